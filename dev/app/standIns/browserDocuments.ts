@@ -1,0 +1,3 @@
+import type { DocumentsAdapter } from '@/adapters/documents/types';
+
+export const browserDocuments: DocumentsAdapter = {};

@@ -1,0 +1,3 @@
+import type { GraphicsAdapter } from '@/adapters/graphics/types';
+
+export const browserGraphics: GraphicsAdapter = {};

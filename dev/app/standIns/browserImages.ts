@@ -1,0 +1,3 @@
+import type { ImagesAdapter } from '@/adapters/images/types';
+
+export const browserImages: ImagesAdapter = {};

@@ -1,0 +1,3 @@
+import type { StorageAdapter } from '@/adapters/storage/types';
+
+export const browserStorage: StorageAdapter = {};

@@ -1,0 +1,19 @@
+import { countCodePoints, matchesSearchQuery } from '@/utils/text';
+
+test('an emoji counts as one code point', () => {
+  expect(countCodePoints('Lift 🛗')).toBe(6);
+});
+
+test.each([
+  ['Hôtel Élysée', 'hotel elysee'],
+  ['Hotel Elysee', 'ÉLYSÉE'],
+  ['Łódź tower', 'lodz'],
+  ['Clinic, east wing', ' wing  clinic '],
+  ['लॉबी ए', 'लॉबी'],
+])('%s matches the query "%s"', (text, query) => {
+  expect(matchesSearchQuery(text, query)).toBe(true);
+});
+
+test('a query with an absent word does not match', () => {
+  expect(matchesSearchQuery('Clinic, east wing', 'west wing')).toBe(false);
+});

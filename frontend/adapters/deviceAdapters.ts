@@ -1,0 +1,12 @@
+import { deviceDocuments } from './documents/deviceDocuments';
+import { deviceGraphics } from './graphics/deviceGraphics';
+import { deviceImages } from './images/deviceImages';
+import { deviceStorage } from './storage/deviceStorage';
+import type { Adapters } from './types';
+
+export const deviceAdapters: Adapters = {
+  storage: deviceStorage,
+  graphics: deviceGraphics,
+  images: deviceImages,
+  documents: deviceDocuments,
+};

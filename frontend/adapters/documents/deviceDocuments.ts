@@ -1,0 +1,3 @@
+import type { DocumentsAdapter } from './types';
+
+export const deviceDocuments: DocumentsAdapter = {};

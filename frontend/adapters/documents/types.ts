@@ -1,0 +1,1 @@
+export type DocumentsAdapter = Record<string, never>;

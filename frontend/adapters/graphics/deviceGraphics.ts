@@ -1,0 +1,3 @@
+import type { GraphicsAdapter } from './types';
+
+export const deviceGraphics: GraphicsAdapter = {};

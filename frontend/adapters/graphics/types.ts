@@ -1,0 +1,1 @@
+export type GraphicsAdapter = Record<string, never>;

@@ -1,0 +1,3 @@
+import type { ImagesAdapter } from './types';
+
+export const deviceImages: ImagesAdapter = {};

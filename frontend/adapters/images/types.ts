@@ -1,0 +1,1 @@
+export type ImagesAdapter = Record<string, never>;

@@ -1,0 +1,3 @@
+import type { StorageAdapter } from './types';
+
+export const deviceStorage: StorageAdapter = {};

@@ -1,0 +1,1 @@
+export type StorageAdapter = Record<string, never>;

@@ -1,0 +1,32 @@
+import type { components } from './api.generated';
+
+type Schemas = components['schemas'];
+
+export type ApiError = Schemas['ApiError'];
+export type AuthSession = Schemas['AuthSession'];
+export type CodeDelivery = Schemas['CodeDelivery'];
+export type User = Schemas['User'];
+export type StoredFile = Schemas['StoredFile'];
+
+export type Catalog = Schemas['Catalog'];
+export type CatalogOption = Schemas['CatalogOption'];
+export type CatalogOptionChanges = Schemas['CatalogOptionChanges'];
+export type NewCatalogOption = Schemas['NewCatalogOption'];
+export type DoorFinish = Schemas['DoorFinish'];
+export type NewDoorFinish = Schemas['NewDoorFinish'];
+export type ProjectTemplate = Schemas['ProjectTemplate'];
+export type Surface = CatalogOption['surface'];
+export type Material = CatalogOption['material'];
+export type Layout = CatalogOption['layout'];
+
+export type Project = Schemas['Project'];
+export type NewProject = Schemas['NewProject'];
+export type ProjectEdit = Schemas['ProjectEdit'];
+export type PrintTransform = Schemas['PrintTransform'];
+
+export type Ticket = Schemas['Ticket'];
+export type TicketDetail = Schemas['TicketDetail'];
+export type TicketMessage = Schemas['TicketMessage'];
+export type TicketPage = Schemas['TicketPage'];
+export type NewTicket = Schemas['NewTicket'];
+export type NewTicketMessage = Schemas['NewTicketMessage'];
