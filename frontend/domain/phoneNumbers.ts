@@ -23,10 +23,14 @@ function stripFormatting(text: string): string {
 
 function findValidNumber({ country, text }: PhoneInput): PhoneNumber | undefined {
   const characters = stripFormatting(text);
+  const formatter = new AsYouType(country);
+  formatter.input(characters);
   // "00" stands for "+" on business cards worldwide, but the parser knows only the prefix of `country`.
-  return [characters, characters.replace(/^00/, '+')]
-    .map((candidate) => parsePhoneNumberFromString(candidate, country))
-    .find((phoneNumber) => phoneNumber?.isValid());
+  const phoneNumber = parsePhoneNumberFromString(
+    formatter.isInternational() ? characters : characters.replace(/^00/, '+'),
+    country,
+  );
+  return phoneNumber?.isValid() ? phoneNumber : undefined;
 }
 
 /** Formatting would restore a deleted bracket or space, so the digit before it is deleted too. */
