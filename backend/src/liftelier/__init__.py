@@ -1,0 +1,1 @@
+"""The Liftelier API server."""
