@@ -1,3 +1,5 @@
+import { convertImage } from './deviceImageConverter';
+import { getInterruptedPick, pickFile } from './deviceImagePicker';
 import type { ImagesAdapter } from './types';
 
-export const deviceImages: ImagesAdapter = {};
+export const deviceImages: ImagesAdapter = { pickFile, getInterruptedPick, convertImage };

@@ -1,1 +1,10 @@
-export type ImagesAdapter = Record<string, never>;
+import type { ImageSource, PickedFile, PreparedImage } from '@/types/images';
+
+export interface ImagesAdapter {
+  /** Opens the system picker. Resolves with null when the user cancels; rejects with ImagePickError. */
+  pickFile(source: ImageSource): Promise<PickedFile | null>;
+  /** Returns, once, the result of a picker during which the system ended the app's process. */
+  getInterruptedPick(): Promise<PickedFile | null>;
+  /** Decodes the image, turns it upright, downscales it for upload and encodes it as `mimeType`. */
+  convertImage(uri: string, mimeType: PreparedImage['mimeType']): Promise<PreparedImage>;
+}

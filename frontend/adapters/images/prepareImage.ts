@@ -1,0 +1,23 @@
+import {
+  ImagePickError,
+  selectUploadMimeType,
+  validatePickedFile,
+  validatePreparedImage,
+} from '@/domain/imageRules';
+import type { ImagePurpose, ImageSource, PickedFile, PreparedImage } from '@/types/images';
+
+import type { ImagesAdapter } from './types';
+
+/** Validates and converts a picked file for upload. Rejects with ImagePickError. */
+export async function prepareImage(
+  images: ImagesAdapter,
+  file: PickedFile,
+  { source, purpose }: { source: ImageSource; purpose: ImagePurpose },
+): Promise<PreparedImage> {
+  validatePickedFile(file, source);
+  const image = await images.convertImage(file.uri, selectUploadMimeType(file)).catch((error: unknown) => {
+    throw new ImagePickError({ code: 'decodingFailed' }, { cause: error });
+  });
+  validatePreparedImage(image, purpose);
+  return image;
+}

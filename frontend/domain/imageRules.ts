@@ -1,0 +1,72 @@
+import type { ImageProblem, ImagePurpose, ImageSource, PickedFile, PreparedImage } from '@/types/images';
+
+import { detectImageFormat } from './imageFormats';
+import type { Size } from './printFraming';
+
+export const BYTES_PER_MEGABYTE = 1024 * 1024;
+export const PIXELS_PER_MEGAPIXEL = 1_000_000;
+
+export const MAX_FILE_BYTES = 10 * BYTES_PER_MEGABYTE;
+// Decoding takes 4 bytes a pixel, so a larger image can exhaust a phone's memory.
+export const MAX_PIXEL_COUNT = 64 * PIXELS_PER_MEGAPIXEL;
+export const MAX_LONG_SIDE_PIXELS = 2048;
+export const MIN_PRINT_SHORT_SIDE_PIXELS = 512;
+export const UPLOAD_JPEG_QUALITY = 0.92;
+
+export class ImagePickError extends Error {
+  readonly problem: ImageProblem;
+
+  constructor(problem: ImageProblem, options?: ErrorOptions) {
+    super(`The image pick failed with problem=${JSON.stringify(problem)}.`, options);
+    this.problem = problem;
+  }
+}
+
+/** Checks a file before it is decoded. Throws ImagePickError. */
+export function validatePickedFile(file: PickedFile, source: ImageSource): void {
+  const format = detectImageFormat(file.header);
+  // The user does not choose the size or format of the phone's own photos, so those are always converted.
+  if (source === 'camera' || format === 'HEIC') {
+    return;
+  }
+  if (file.sizeBytes > MAX_FILE_BYTES) {
+    throw new ImagePickError({ code: 'fileTooLarge', sizeBytes: file.sizeBytes });
+  }
+  if (format === undefined) {
+    throw new ImagePickError({ code: 'notAnImage' });
+  }
+  if (format !== 'JPEG' && format !== 'PNG') {
+    throw new ImagePickError({ code: 'unsupportedFormat', format });
+  }
+  const pixelCount = file.width * file.height;
+  if (pixelCount > MAX_PIXEL_COUNT) {
+    throw new ImagePickError({ code: 'tooManyPixels', pixelCount });
+  }
+}
+
+/** Checks the image that would be uploaded. Throws ImagePickError. */
+export function validatePreparedImage(image: PreparedImage, purpose: ImagePurpose): void {
+  const { width, height, sizeBytes } = image;
+  if (purpose === 'ceilingPrint' && Math.min(width, height) < MIN_PRINT_SHORT_SIDE_PIXELS) {
+    const isAtMaximumSize = Math.max(width, height) === MAX_LONG_SIDE_PIXELS;
+    throw new ImagePickError({ code: isAtMaximumSize ? 'tooNarrow' : 'tooSmall', width, height });
+  }
+  // Re-encoding can enlarge a PNG, for example one that had a palette.
+  if (sizeBytes > MAX_FILE_BYTES) {
+    throw new ImagePickError({ code: 'convertedFileTooLarge', sizeBytes });
+  }
+}
+
+/** A PNG stays a PNG, because Android's JPEG encoder turns transparency black. */
+export function selectUploadMimeType(file: PickedFile): PreparedImage['mimeType'] {
+  return detectImageFormat(file.header) === 'PNG' ? 'image/png' : 'image/jpeg';
+}
+
+/** Returns the size to resize to, or null when the image is already small enough. */
+export function computeDownscaledSize({ width, height }: Size): Size | null {
+  const scale = MAX_LONG_SIDE_PIXELS / Math.max(width, height);
+  if (scale >= 1) {
+    return null;
+  }
+  return { width: Math.max(1, Math.round(width * scale)), height: Math.max(1, Math.round(height * scale)) };
+}
