@@ -1,0 +1,66 @@
+import sumBy from 'lodash/sumBy';
+import type { Texture } from 'three';
+
+import type { TextureSource, TextureSourceLoader } from '@/types/graphics';
+
+import { createTexture } from './createTexture';
+
+// Nine catalog textures of 1024 × 1024 pixels.
+const MAX_CACHE_BYTES = 48 * 1024 * 1024;
+// RGBA8, plus one third for mipmaps.
+const BYTES_PER_TEXEL = (4 * 4) / 3;
+
+export interface TextureCache {
+  has(fileId: string): boolean;
+  /** Adds the texture of `fileId` unless it is cached. Makes no GL call. A failure is not cached. */
+  load(fileId: string, loadSource: TextureSourceLoader): Promise<void>;
+  /** Returns the cached textures of `fileIds`, and disposes of the least recently used others over the limit. */
+  acquire(fileIds: string[]): Map<string, Texture>;
+}
+
+function computeTextureBytes(texture: Texture): number {
+  const { width, height }: TextureSource = texture.image;
+  return Math.floor(width * height * BYTES_PER_TEXEL);
+}
+
+/** Holds the textures of one GL context, because expo-gl decodes an image on the JavaScript thread. */
+export function createTextureCache(): TextureCache {
+  // Iteration order is least recently used first.
+  const textures = new Map<string, Texture>();
+
+  async function load(fileId: string, loadSource: TextureSourceLoader): Promise<void> {
+    if (textures.has(fileId)) {
+      return;
+    }
+    const source = await loadSource(fileId);
+    // A concurrent load of the same file may have finished first.
+    textures.set(fileId, textures.get(fileId) ?? createTexture(source));
+  }
+
+  function evictUnused(usedFileIds: string[]): void {
+    let totalBytes = sumBy([...textures.values()], computeTextureBytes);
+    for (const [fileId, texture] of textures) {
+      if (totalBytes > MAX_CACHE_BYTES && !usedFileIds.includes(fileId)) {
+        totalBytes -= computeTextureBytes(texture);
+        textures.delete(fileId);
+        texture.dispose();
+      }
+    }
+  }
+
+  function acquire(fileIds: string[]): Map<string, Texture> {
+    const acquiredTextures = new Map<string, Texture>();
+    for (const fileId of fileIds) {
+      const texture = textures.get(fileId);
+      if (texture) {
+        textures.delete(fileId);
+        textures.set(fileId, texture);
+        acquiredTextures.set(fileId, texture);
+      }
+    }
+    evictUnused(fileIds);
+    return acquiredTextures;
+  }
+
+  return { has: (fileId) => textures.has(fileId), load, acquire };
+}
