@@ -1,0 +1,84 @@
+"""Wall thumbnails: a close-up of the material under a diagram of the panelling."""
+
+from collections.abc import Callable
+from functools import partial
+
+from PIL import Image, ImageDraw
+
+from liftelier.services.thumbnails.canvas import (
+    CANVAS_BOX,
+    CANVAS_CENTER_PX,
+    Box,
+    create_horizontal_gradient,
+    draw_bevel,
+)
+from liftelier.services.thumbnails.materials import Finish, render_close_up
+
+JOINT_WIDTH_PX = 4
+JOINT_COLOR = (0, 0, 0, 140)
+JOINT_HIGHLIGHT_COLOR = (255, 255, 255, 56)
+SIDE_PANEL_WIDTH_PX = 96
+INLAY_WIDTH_PX = 10
+INLAY_LEVELS = (90, 250, 205, 160, 60)
+FLUTE_COUNT = 12
+FLUTE_SHADOW_LEVELS = (120, 14, 0, 0, 10, 36, 84, 190)
+FLUTE_HIGHLIGHT_LEVELS = (0, 18, 40, 24, 4, 0, 0, 0)
+RAIL_HEIGHT_PX = 28
+STILE_WIDTH_PX = 30
+MOLDING_WIDTH_PX = 8
+
+
+def render_wall(layout: str, finish: Finish) -> Image.Image:
+    canvas = render_close_up(finish)
+    PANELING_PAINTERS[layout](canvas)
+    return canvas
+
+
+def _draw_joints(canvas: Image.Image, *, column_count: int, row_count: int) -> None:
+    draw = ImageDraw.Draw(canvas, "RGBA")
+    for offset_px, color in ((JOINT_WIDTH_PX // 2, JOINT_HIGHLIGHT_COLOR), (-1, JOINT_COLOR)):
+        for column in CANVAS_BOX.split_grid(column_count, 1)[1:]:
+            x = column.left + offset_px
+            draw.line((x, column.top, x, column.bottom), color, JOINT_WIDTH_PX)
+        for row in CANVAS_BOX.split_grid(1, row_count)[1:]:
+            y = row.top + offset_px
+            draw.line((row.left, y, row.right, y), color, JOINT_WIDTH_PX)
+
+
+def _draw_inlays(canvas: Image.Image) -> None:
+    center_panel = CANVAS_BOX.inset_edges(SIDE_PANEL_WIDTH_PX, 0)
+    inlay = create_horizontal_gradient(INLAY_LEVELS, (INLAY_WIDTH_PX, canvas.height))
+    for left in (center_panel.left - INLAY_WIDTH_PX, center_panel.right):
+        canvas.paste(inlay, (left, 0))
+
+
+def _draw_flutes(canvas: Image.Image) -> None:
+    for flute in CANVAS_BOX.split_grid(FLUTE_COUNT, 1):
+        canvas.paste("black", flute, create_horizontal_gradient(FLUTE_SHADOW_LEVELS, flute.size))
+        canvas.paste("white", flute, create_horizontal_gradient(FLUTE_HIGHLIGHT_LEVELS, flute.size))
+
+
+def _draw_wainscot(canvas: Image.Image) -> None:
+    rail = CANVAS_BOX.inset_edges(-MOLDING_WIDTH_PX, CANVAS_CENTER_PX - RAIL_HEIGHT_PX // 2)
+    draw_bevel(canvas, rail, MOLDING_WIDTH_PX)
+    for cell in CANVAS_BOX.inset_edges(STILE_WIDTH_PX // 2, 0).split_grid(2, 2):
+        _draw_raised_panel(
+            canvas, cell.inset_edges(STILE_WIDTH_PX, STILE_WIDTH_PX + RAIL_HEIGHT_PX // 2)
+        )
+
+
+def _draw_raised_panel(canvas: Image.Image, frame: Box) -> None:
+    draw_bevel(canvas, frame, MOLDING_WIDTH_PX, is_raised=False)
+    field_inset_px = 3 * MOLDING_WIDTH_PX
+    draw_bevel(canvas, frame.inset_edges(field_inset_px, field_inset_px), MOLDING_WIDTH_PX)
+
+
+PANELING_PAINTERS: dict[str, Callable[[Image.Image], None]] = {
+    "threePanels": partial(_draw_joints, column_count=3, row_count=1),
+    "twoPanels": partial(_draw_joints, column_count=2, row_count=1),
+    "centerFeature": _draw_inlays,
+    "horizontalBands": partial(_draw_joints, column_count=1, row_count=5),
+    "fluted": _draw_flutes,
+    "wainscot": _draw_wainscot,
+    "grid": partial(_draw_joints, column_count=2, row_count=4),
+}
