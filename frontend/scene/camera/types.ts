@@ -1,0 +1,25 @@
+export interface Interval {
+  min: number;
+  max: number;
+}
+
+/** An orbit about a focus point in the plane x = 0, which always projects to the centre of the view. */
+export interface CameraPose {
+  focusHeightMeters: number;
+  focusZMeters: number;
+  /** 0 looks from the landing toward the rear wall; positive values move the eye to the right. */
+  yawRadians: number;
+  /** Horizontal distance from the focus to the eye. */
+  distanceMeters: number;
+  eyeHeightMeters: number;
+  /** 0 keeps the camera level and shifts the lens, so that joints stay vertical; 1 tilts it to the focus. */
+  tiltFraction: number;
+  /** Tangent of half the vertical field of view at zoom 1. */
+  halfFovTangent: number;
+  zoom: number;
+  /** 0 shows the cut-away cabin, 1 the landing; values between cross-fade. */
+  landingFraction: number;
+  /** null allows full turns. */
+  yawLimitsRadians: Interval | null;
+  eyeHeightLimitsMeters: Interval;
+}
