@@ -1,0 +1,57 @@
+import type { Material, Project, Surface } from '@/types/api';
+
+export const SURFACE_LABELS: Record<Surface, string> = {
+  door: 'Doors',
+  wall: 'Walls',
+  ceiling: 'Ceiling',
+  floor: 'Floors',
+};
+
+/** The number of the wizard step in which each surface is chosen. */
+export const SURFACE_STEPS = { door: 1, wall: 2, ceiling: 3, floor: 4 } as const satisfies Record<
+  Surface,
+  number
+>;
+
+/** The finish named for a wall, ceiling or floor. A door's finish is a catalog entry of its own. */
+export const FINISH_LABELS: Record<Material, string> = {
+  brushedMetal: 'Brushed',
+  polishedMetal: 'Mirror polished',
+  satinMetal: 'Satin',
+  etchedMetal: 'Etched',
+  paint: 'Painted',
+  laminate: 'Matt',
+  wood: 'Satin lacquer',
+  glass: 'Gloss',
+  mirror: 'Mirrored',
+  polishedStone: 'Polished',
+  honedStone: 'Honed',
+  leather: 'Upholstered',
+  textile: 'Textile',
+  vinyl: 'Matt',
+  rubber: 'Matt',
+  diffuser: 'Backlit',
+};
+
+export const HANDRAIL_LABELS: Record<Project['handrailStyle'], string> = {
+  none: 'None',
+  round: 'Round',
+  flat: 'Flat',
+};
+
+export const MIRROR_LABELS: Record<Project['mirrorStyle'], string> = {
+  none: 'None',
+  half: 'Half height',
+  full: 'Full height',
+};
+
+export const CONTROL_PANEL_SIDE_LABELS: Record<Project['controlPanelSide'], string> = {
+  left: 'Left',
+  right: 'Right',
+};
+
+export const LIGHT_COLOR_LABELS: Record<Project['colorTemperatureKelvin'], string> = {
+  3000: 'Warm',
+  4000: 'Neutral',
+  6000: 'Cool',
+};
