@@ -1,3 +1,52 @@
+import { renderJpeg } from '@/adapters/documents/renderJpeg';
 import type { DocumentsAdapter } from '@/adapters/documents/types';
+import { PX_PER_PT } from '@/pdf/pageSetup';
+import type { PageSetup } from '@/types/documents';
 
-export const browserDocuments: DocumentsAdapter = {};
+import { showShareSheet } from './browserShareSheet';
+
+const PAGE_GAP_PX = 24;
+
+/** Shows each page as a sheet of paper that fits `frameWidthPx`. Printing is unaffected. */
+function buildScreenStyle({ widthPt, marginPt }: PageSetup, frameWidthPx: number): string {
+  const zoom = Math.min(1, frameWidthPx / (widthPt * PX_PER_PT + 2 * PAGE_GAP_PX));
+  return `<style media="screen">
+    body { zoom: ${zoom}; width: ${widthPt}pt; margin: auto; }
+    .page { box-sizing: content-box; margin: ${PAGE_GAP_PX}px 0; padding: ${marginPt}pt; background: #fff; }
+  </style>`;
+}
+
+export const browserDocuments: DocumentsAdapter = {
+  async encodeJpeg(image, options) {
+    const { dataUri, temporaryUri } = await renderJpeg(image, options);
+    URL.revokeObjectURL(temporaryUri);
+    return dataUri;
+  },
+
+  // A page cannot write a PDF itself; the browser's print dialog saves one from the same HTML as on a phone.
+  sharePdf({ html, pageSetup }, fileName) {
+    const frame = Object.assign(document.createElement('iframe'), { title: fileName, srcdoc: html });
+    frame.addEventListener('load', () => {
+      frame.contentDocument?.head.insertAdjacentHTML(
+        'beforeend',
+        buildScreenStyle(pageSetup, frame.clientWidth),
+      );
+    });
+    return showShareSheet({
+      fileName,
+      preview: frame,
+      saveLabel: 'Save as PDF',
+      onSave: () => frame.contentWindow?.print(),
+    });
+  },
+
+  shareJpeg(dataUri, fileName) {
+    const image = Object.assign(new Image(), { alt: fileName, src: dataUri });
+    const link = Object.assign(document.createElement('a'), { download: fileName, href: dataUri });
+    return showShareSheet({ fileName, preview: image, saveLabel: 'Save image', onSave: () => link.click() });
+  },
+
+  deleteSharedFiles() {
+    // The stand-in writes no files.
+  },
+};

@@ -1,3 +1,55 @@
+import { randomUUID } from 'expo-crypto';
+import { Directory, File, Paths } from 'expo-file-system';
+import { printToFileAsync } from 'expo-print';
+import { shareAsync } from 'expo-sharing';
+
+import { renderJpeg } from './renderJpeg';
 import type { DocumentsAdapter } from './types';
 
-export const deviceDocuments: DocumentsAdapter = {};
+function getExportsDirectory(): Directory {
+  return new Directory(Paths.cache, 'exports');
+}
+
+/** Each export has its own directory, so that it cannot replace a file that another app has yet to read. */
+function allocateExportFile(fileName: string): File {
+  const directory = new Directory(getExportsDirectory(), randomUUID());
+  directory.create({ intermediates: true });
+  return new File(directory, fileName);
+}
+
+export const deviceDocuments: DocumentsAdapter = {
+  async encodeJpeg(image, options) {
+    const { dataUri, temporaryUri } = await renderJpeg(image, options);
+    new File(temporaryUri).delete();
+    return dataUri;
+  },
+
+  async sharePdf({ html, pageSetup: { widthPt, heightPt, marginPt } }, fileName) {
+    const { uri } = await printToFileAsync({
+      html,
+      width: widthPt,
+      height: heightPt,
+      // Read by iOS only; Android takes the same margins from the document's `@page` rule.
+      margins: { top: marginPt, right: marginPt, bottom: marginPt, left: marginPt },
+      // Android's WebView would otherwise apply the system font size, and the pages would overflow.
+      textZoom: 100,
+    });
+    // The receiver sees the file's name, and expo-print names it with a UUID.
+    const file = allocateExportFile(fileName);
+    await new File(uri).move(file);
+    await shareAsync(file.uri, { mimeType: 'application/pdf', dialogTitle: fileName });
+  },
+
+  async shareJpeg(dataUri, fileName) {
+    const file = allocateExportFile(fileName);
+    file.write(dataUri.slice(dataUri.indexOf(',') + 1), { encoding: 'base64' });
+    await shareAsync(file.uri, { mimeType: 'image/jpeg', dialogTitle: fileName });
+  },
+
+  deleteSharedFiles() {
+    const directory = getExportsDirectory();
+    if (directory.exists) {
+      directory.delete();
+    }
+  },
+};

@@ -1,1 +1,19 @@
-export type DocumentsAdapter = Record<string, never>;
+import type { LocalImage } from '@/types/design';
+import type { ImageRegion, PrintableDocument } from '@/types/documents';
+
+export interface JpegOptions {
+  /** A larger image is downscaled to this long side. */
+  maxSidePx: number;
+  region?: ImageRegion;
+}
+
+export interface DocumentsAdapter {
+  /** Returns a JPEG `data:` URI, the only kind of image that the print engines load on both platforms. */
+  encodeJpeg(image: LocalImage, options: JpegOptions): Promise<string>;
+  /** Resolves when the share sheet closes. On Android it rejects while another share sheet is open. */
+  sharePdf(document: PrintableDocument, fileName: string): Promise<void>;
+  /** Shares a JPEG `data:` URI as a file, and settles like `sharePdf`. */
+  shareJpeg(dataUri: string, fileName: string): Promise<void>;
+  /** Call only at start: a receiving app may read a file long after the share sheet has closed. */
+  deleteSharedFiles(): void;
+}

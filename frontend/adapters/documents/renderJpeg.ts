@@ -1,0 +1,30 @@
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+
+import type { LocalImage } from '@/types/design';
+
+import type { JpegOptions } from './types';
+
+const JPEG_QUALITY = 0.8;
+
+/** Crops, downscales and encodes `image`. The caller deletes `temporaryUri`, which the manipulator always writes. */
+export async function renderJpeg(
+  image: LocalImage,
+  { maxSidePx, region }: JpegOptions,
+): Promise<{ dataUri: string; temporaryUri: string }> {
+  const context = ImageManipulator.manipulate(image.uri);
+  if (region) {
+    const { rotationDegrees, ...rectangle } = region;
+    context.rotate(rotationDegrees).crop(rectangle);
+  }
+  const { width, height } = region ?? image;
+  if (Math.max(width, height) > maxSidePx) {
+    context.resize(width > height ? { width: maxSidePx } : { height: maxSidePx });
+  }
+
+  // Decoded bitmaps are native memory, which would otherwise be held until a garbage collection.
+  const bitmap = await context.renderAsync().finally(() => context.release());
+  const { uri, base64 } = await bitmap
+    .saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY, base64: true })
+    .finally(() => bitmap.release());
+  return { dataUri: `data:image/jpeg;base64,${base64}`, temporaryUri: uri };
+}

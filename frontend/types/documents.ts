@@ -1,0 +1,21 @@
+/** Lengths are PostScript points, 72 to the inch. */
+export interface PageSetup {
+  widthPt: number;
+  heightPt: number;
+  marginPt: number;
+}
+
+/** Self-contained HTML, laid out for `pageSetup`. */
+export interface PrintableDocument {
+  html: string;
+  pageSetup: PageSetup;
+}
+
+/** A rectangle in pixels of an image that has been rotated clockwise by `rotationDegrees`. */
+export interface ImageRegion {
+  originX: number;
+  originY: number;
+  width: number;
+  height: number;
+  rotationDegrees: number;
+}
