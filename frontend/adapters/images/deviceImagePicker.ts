@@ -1,5 +1,6 @@
 import { File, FileMode } from 'expo-file-system';
 import * as ImagePicker from 'expo-image-picker';
+import { Platform } from 'react-native';
 
 import { IMAGE_HEADER_BYTES } from '@/domain/imageFormats';
 import { ImagePickError } from '@/domain/imageRules';
@@ -15,6 +16,10 @@ const PICKER_OPTIONS: ImagePicker.ImagePickerOptions = {
 
 // Before Android 10, the picker itself also asks for the storage permission.
 const PERMISSION_ERROR_CODE = 'ERR_USER_REJECTED_PERMISSIONS';
+
+// iOS returns the result while the picker is still sliding away, and emits no event when it has gone. Until
+// then UIKit ignores a request to present or dismiss a modal.
+const PICKER_DISMISSAL_MS = Platform.select({ ios: 600, default: 0 });
 
 function readHeader(file: File): Uint8Array {
   const handle = file.open(FileMode.ReadOnly);
@@ -49,7 +54,9 @@ export async function pickFile(source: ImageSource): Promise<PickedFile | null> 
   const launchPicker =
     source === 'camera' ? ImagePicker.launchCameraAsync : ImagePicker.launchImageLibraryAsync;
   try {
-    return readPickedFile(await launchPicker(PICKER_OPTIONS));
+    const result = await launchPicker(PICKER_OPTIONS);
+    await new Promise((resolve) => setTimeout(resolve, PICKER_DISMISSAL_MS));
+    return readPickedFile(result);
   } catch (error) {
     const isDenied = error instanceof Error && 'code' in error && error.code === PERMISSION_ERROR_CODE;
     throw new ImagePickError(
