@@ -1,0 +1,50 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { useDeferredAction } from '@/hooks/useDeferredAction';
+
+import type { IconName } from './Icon';
+import { ListRow } from './ListRow';
+import { Sheet } from './Sheet';
+
+export interface SheetAction {
+  label: string;
+  description?: string;
+  icon: IconName;
+  isDestructive?: boolean;
+  /** Runs after the sheet has been dismissed, so it may open a dialog, a picker or the share sheet. */
+  onPress: () => void;
+}
+
+interface ActionSheetProps {
+  title: string;
+  actions: readonly SheetAction[];
+  isVisible: boolean;
+  onClose: () => void;
+}
+
+export function ActionSheet({ title, actions, isVisible, onClose }: ActionSheetProps): ReactNode {
+  const { deferAction, runDeferredAction } = useDeferredAction();
+
+  function chooseAction(action: SheetAction): void {
+    deferAction(action.onPress);
+    onClose();
+  }
+
+  return (
+    <Sheet title={title} isVisible={isVisible} onClose={onClose} onDismissed={runDeferredAction}>
+      <View>
+        {actions.map((action) => (
+          <ListRow
+            key={action.label}
+            title={action.label}
+            subtitle={action.description}
+            icon={action.icon}
+            isDestructive={action.isDestructive}
+            onPress={() => chooseAction(action)}
+          />
+        ))}
+      </View>
+    </Sheet>
+  );
+}

@@ -1,0 +1,81 @@
+import type { ReactNode } from 'react';
+import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+
+import { type ColorPair, radii, sizes, spacing, tones } from '@/config/theme';
+import { useTheme } from '@/contexts/ThemeContext';
+
+import { Icon, type IconName } from './Icon';
+import { Spinner } from './Spinner';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+const VARIANT_COLORS = {
+  primary: { container: 'primary', content: 'onPrimary' },
+  tonal: tones.primary,
+  outlined: { container: 'surface', content: 'onSurface' },
+  destructive: { container: 'error', content: 'onPrimary' },
+} satisfies Record<string, ColorPair>;
+
+const DISABLED_COLORS: ColorPair = { container: 'divider', content: 'onSurfaceMuted' };
+
+interface ButtonProps {
+  label: string;
+  onPress: () => void;
+  variant?: keyof typeof VARIANT_COLORS;
+  /** A pill of the minimum touch height. */
+  isCompact?: boolean;
+  icon?: IconName;
+  trailingIcon?: IconName;
+  isLoading?: boolean;
+  isDisabled?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Button({
+  label,
+  onPress,
+  variant = 'primary',
+  isCompact = false,
+  icon,
+  trailingIcon,
+  isLoading = false,
+  isDisabled = false,
+  style,
+}: ButtonProps): ReactNode {
+  const { colors } = useTheme();
+  const { container, content } = isDisabled ? DISABLED_COLORS : VARIANT_COLORS[variant];
+  const backgroundColor = colors[container];
+  const borderColor = variant === 'outlined' && !isDisabled ? colors.outline : backgroundColor;
+
+  return (
+    <Touchable
+      aria-label={label}
+      aria-busy={isLoading}
+      disabled={isDisabled || isLoading}
+      onPress={onPress}
+      style={[styles.button, isCompact && styles.compact, { backgroundColor, borderColor }, style]}
+    >
+      {isLoading ? <Spinner color={content} /> : icon && <Icon name={icon} color={content} />}
+      <Text variant={isCompact ? 'label' : 'subtitle'} color={content} align="center" style={styles.label}>
+        {label}
+      </Text>
+      {trailingIcon && <Icon name={trailingIcon} color={content} />}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: sizes.control,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.xl,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.control,
+    borderWidth: 1,
+  },
+  compact: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.lg, borderRadius: radii.full },
+  label: { flexShrink: 1 },
+});

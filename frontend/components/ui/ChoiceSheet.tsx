@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import type { ChoiceProps } from '@/types/choice';
+
+import { ListRow } from './ListRow';
+import type { ModalProps } from './ModalLayer';
+import { Sheet } from './Sheet';
+
+export function ChoiceSheet<Value>({
+  label,
+  choices,
+  value,
+  onChange,
+  ...modalProps
+}: ChoiceProps<Value> & ModalProps): ReactNode {
+  function chooseValue(chosenValue: Value): void {
+    onChange(chosenValue);
+    modalProps.onClose();
+  }
+
+  return (
+    <Sheet {...modalProps} title={label}>
+      <View role="radiogroup" aria-label={label}>
+        {choices.map((choice, index) => (
+          <ListRow
+            key={index}
+            title={choice.label}
+            subtitle={choice.description}
+            isSelected={choice.value === value}
+            onPress={() => chooseValue(choice.value)}
+          />
+        ))}
+      </View>
+    </Sheet>
+  );
+}

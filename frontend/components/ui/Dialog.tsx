@@ -1,0 +1,90 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { radii, spacing } from '@/config/theme';
+import { createThemedStyles } from '@/hooks/createThemedStyles';
+
+import { Button } from './Button';
+import { FieldError } from './FieldError';
+import { ModalLayer, type ModalProps } from './ModalLayer';
+import { Text } from './Text';
+
+interface DialogProps extends ModalProps {
+  title: string;
+  message?: string;
+  /** A failure of the confirmed action. It is shown inline because toasts render beneath modals. */
+  error?: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  isDestructive?: boolean;
+  isConfirming?: boolean;
+  onConfirm: () => void;
+}
+
+export function Dialog({
+  title,
+  message,
+  error,
+  confirmLabel,
+  cancelLabel = 'Cancel',
+  isDestructive = false,
+  isConfirming = false,
+  onConfirm,
+  children,
+  ...modalProps
+}: PropsWithChildren<DialogProps>): ReactNode {
+  const styles = useStyles();
+  const { top } = useSafeAreaInsets();
+
+  return (
+    <ModalLayer {...modalProps} label={title} style={[styles.layer, { marginTop: top }]}>
+      <View style={styles.dialog}>
+        <ScrollView
+          bounces={false}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}
+        >
+          <Text role="heading" variant="title">
+            {title}
+          </Text>
+          {message !== undefined && <Text color="onSurfaceVariant">{message}</Text>}
+          {children}
+          <FieldError message={error} />
+        </ScrollView>
+        <View style={styles.buttons}>
+          <Button
+            label={cancelLabel}
+            variant="outlined"
+            isDisabled={isConfirming}
+            onPress={modalProps.onClose}
+            style={styles.button}
+          />
+          <Button
+            label={confirmLabel}
+            variant={isDestructive ? 'destructive' : 'primary'}
+            isLoading={isConfirming}
+            onPress={onConfirm}
+            style={styles.button}
+          />
+        </View>
+      </View>
+    </ModalLayer>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  layer: { alignItems: 'center', justifyContent: 'center', padding: spacing.lg },
+  dialog: {
+    width: '100%',
+    maxWidth: 400,
+    flexShrink: 1,
+    gap: spacing.xl,
+    padding: spacing.xl,
+    borderRadius: radii.sheet,
+    backgroundColor: colors.surface,
+  },
+  content: { gap: spacing.md },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap-reverse', gap: spacing.md },
+  button: { flexGrow: 1, paddingHorizontal: spacing.lg },
+}));

@@ -1,0 +1,25 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { spacing } from '@/config/theme';
+import { createThemedStyles } from '@/hooks/createThemedStyles';
+
+import { layoutStyles } from './layoutStyles';
+
+/** The bar that holds a screen's main action, clear of the home indicator. */
+export function Footer({ children }: PropsWithChildren): ReactNode {
+  const styles = useStyles();
+  const { bottom } = useSafeAreaInsets();
+
+  return (
+    <View style={[styles.bar, { paddingBottom: Math.max(bottom, spacing.md) }]}>
+      <View style={[layoutStyles.column, styles.content]}>{children}</View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  bar: { paddingTop: spacing.md, backgroundColor: colors.surface },
+  content: { gap: spacing.md, paddingHorizontal: spacing.lg },
+}));

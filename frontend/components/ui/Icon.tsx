@@ -1,0 +1,19 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import type { ReactNode } from 'react';
+
+import type { ColorName } from '@/config/theme';
+import { useTheme } from '@/contexts/ThemeContext';
+
+export type IconName = keyof typeof Ionicons.glyphMap;
+
+interface IconProps {
+  name: IconName;
+  size?: number;
+  color?: ColorName;
+}
+
+/** A decorative icon; the control that contains it carries the label. */
+export function Icon({ name, size = 20, color = 'onSurface' }: IconProps): ReactNode {
+  const { colors } = useTheme();
+  return <Ionicons aria-hidden name={name} size={size} color={colors[color]} />;
+}

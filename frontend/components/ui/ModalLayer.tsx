@@ -1,0 +1,66 @@
+import { type PropsWithChildren, type ReactNode, useEffect, useEffectEvent } from 'react';
+import { Modal, Pressable, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+
+import { createThemedStyles } from '@/hooks/createThemedStyles';
+
+export interface ModalProps {
+  isVisible: boolean;
+  /** Called for a tap outside and for Android's back button. */
+  onClose: () => void;
+  /** Called once the modal has left the screen, when another modal or a picker may be presented. */
+  onDismissed?: () => void;
+}
+
+interface ModalLayerProps extends ModalProps {
+  label: string;
+  /** Positions the children in the area above the keyboard. */
+  style: StyleProp<ViewStyle>;
+}
+
+// Modal's `onDismiss` is iOS-only, but both platforms unmount the content when the dismissal ends.
+function DismissalObserver({ onDismissed }: Pick<ModalProps, 'onDismissed'>): null {
+  const reportDismissal = useEffectEvent(() => onDismissed?.());
+  useEffect(() => () => reportDismissal(), []);
+  return null;
+}
+
+/** The scrim and keyboard avoidance beneath sheets and dialogs. */
+export function ModalLayer({
+  isVisible,
+  onClose,
+  onDismissed,
+  label,
+  style,
+  children,
+}: PropsWithChildren<ModalLayerProps>): ReactNode {
+  const styles = useStyles();
+
+  return (
+    <Modal
+      aria-label={label}
+      visible={isVisible}
+      onRequestClose={onClose}
+      animationType="fade"
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+    >
+      <DismissalObserver onDismissed={onDismissed} />
+      <GestureHandlerRootView style={styles.scrim}>
+        <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <KeyboardAvoidingView behavior="padding" style={styles.container}>
+          <View onAccessibilityEscape={onClose} style={[styles.container, style]}>
+            {children}
+          </View>
+        </KeyboardAvoidingView>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  scrim: { flex: 1, backgroundColor: colors.scrim },
+  container: { flex: 1, pointerEvents: 'box-none' },
+}));

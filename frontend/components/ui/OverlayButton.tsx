@@ -1,0 +1,71 @@
+import type { ReactNode } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
+
+import { type ColorName, radii, sizes, spacing } from '@/config/theme';
+import { createThemedStyles } from '@/hooks/createThemedStyles';
+
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+// Larger labels would cover the view that the buttons control.
+const MAX_LABEL_SCALE = 1.3;
+
+interface OverlayButtonProps {
+  label: string;
+  onPress: () => void;
+  icon?: IconName;
+  iconColor?: ColorName;
+  /** A round button whose label is for screen readers only. */
+  isIconOnly?: boolean;
+  /** Makes the button a switch with this state. */
+  isChecked?: boolean;
+  trailing?: ReactNode;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** A dark pill over the 3D view or a photograph. */
+export function OverlayButton({
+  label,
+  onPress,
+  icon,
+  iconColor = 'onOverlay',
+  isIconOnly = false,
+  isChecked,
+  trailing,
+  style,
+}: OverlayButtonProps): ReactNode {
+  const styles = useStyles();
+
+  return (
+    <Touchable
+      role={isChecked === undefined ? 'button' : 'switch'}
+      aria-label={label}
+      aria-checked={isChecked}
+      onPress={onPress}
+      style={[styles.button, !isIconOnly && styles.pill, style]}
+    >
+      {icon && <Icon name={icon} size={isIconOnly ? 22 : 18} color={iconColor} />}
+      {!isIconOnly && (
+        <Text variant="label" color="onOverlay" maxFontSizeMultiplier={MAX_LABEL_SCALE}>
+          {label}
+        </Text>
+      )}
+      {trailing}
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  button: {
+    minWidth: sizes.touchTarget,
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    borderRadius: radii.full,
+    backgroundColor: colors.overlay,
+  },
+  pill: { paddingHorizontal: spacing.md },
+}));

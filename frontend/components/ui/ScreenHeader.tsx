@@ -1,0 +1,62 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { sizes, spacing } from '@/config/theme';
+
+import { IconButton } from './IconButton';
+import { layoutStyles } from './layoutStyles';
+import { Text } from './Text';
+
+const EXIT_BUTTONS = {
+  back: { icon: 'chevron-back', label: 'Go back' },
+  close: { icon: 'close', label: 'Close' },
+} as const;
+
+interface ScreenHeaderProps {
+  title?: string;
+  subtitle?: ReactNode;
+  exit?: keyof typeof EXIT_BUTTONS;
+  /** Replaces the default, which goes back one screen. */
+  onExit?: () => void;
+  /** An IconButton at the end of the header. */
+  action?: ReactNode;
+}
+
+/** The header of a stack screen. */
+export function ScreenHeader({
+  title,
+  subtitle,
+  exit = 'back',
+  onExit,
+  action,
+}: ScreenHeaderProps): ReactNode {
+  const navigation = useNavigation();
+
+  return (
+    <View style={[layoutStyles.column, styles.header]}>
+      <IconButton {...EXIT_BUTTONS[exit]} onPress={onExit ?? (() => navigation.goBack())} />
+      <View style={styles.titles}>
+        {title !== undefined && (
+          <Text role="heading" variant="subtitle" align="center" numberOfLines={1}>
+            {title}
+          </Text>
+        )}
+        {subtitle}
+      </View>
+      <View style={styles.action}>{action}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+  },
+  titles: { flex: 1 },
+  action: { minWidth: sizes.touchTarget },
+});

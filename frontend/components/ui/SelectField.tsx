@@ -1,0 +1,59 @@
+import { type ReactNode, useState } from 'react';
+import { Keyboard, StyleSheet } from 'react-native';
+
+import { spacing } from '@/config/theme';
+import type { ChoiceProps } from '@/types/choice';
+
+import { ChoiceSheet } from './ChoiceSheet';
+import { Field, type FieldProps } from './Field';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+import { useInputStyles } from './useInputStyles';
+
+/** A form field that opens its choices in a sheet. */
+export function SelectField<Value>({
+  choices,
+  value,
+  onChange,
+  ...fieldProps
+}: ChoiceProps<Value> & FieldProps): ReactNode {
+  const inputStyles = useInputStyles();
+  const [isOpen, setIsOpen] = useState(false);
+  const { label, error } = fieldProps;
+  const selectedChoice = choices.find((choice) => choice.value === value);
+  const selectedLabel = selectedChoice?.label ?? 'Choose';
+
+  function openChoices(): void {
+    Keyboard.dismiss();
+    setIsOpen(true);
+  }
+
+  return (
+    <Field {...fieldProps}>
+      <Touchable
+        aria-label={`${label}: ${selectedLabel}`}
+        onPress={openChoices}
+        style={[inputStyles.box, error !== undefined && inputStyles.invalidBox]}
+      >
+        <Text color={selectedChoice ? 'onSurface' : 'onSurfaceMuted'} style={styles.value}>
+          {selectedLabel}
+          {selectedChoice?.description !== undefined && (
+            <Text variant="caption" color="onSurfaceMuted">{` · ${selectedChoice.description}`}</Text>
+          )}
+        </Text>
+        <Icon name="chevron-forward" size={18} color="onSurfaceMuted" />
+      </Touchable>
+      <ChoiceSheet
+        isVisible={isOpen}
+        onClose={() => setIsOpen(false)}
+        label={label}
+        choices={choices}
+        value={value}
+        onChange={onChange}
+      />
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({ value: { flex: 1, paddingVertical: spacing.sm } });

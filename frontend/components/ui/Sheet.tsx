@@ -1,0 +1,64 @@
+import { type PropsWithChildren, type ReactNode, useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { spacing } from '@/config/theme';
+
+import { DiscardDialog } from './DiscardDialog';
+import { ModalLayer, type ModalProps } from './ModalLayer';
+import { SheetPanel } from './SheetPanel';
+
+interface SheetProps extends ModalProps {
+  title: string;
+  /** Stays visible below the scrolling content and above the keyboard. */
+  footer?: ReactNode;
+  /** Fills the screen's height and leaves scrolling and margins to the children, such as a FlashList. */
+  isFullHeight?: boolean;
+  /** Asks before closing. */
+  hasUnsavedChanges?: boolean;
+}
+
+export function Sheet({
+  title,
+  footer,
+  isFullHeight = false,
+  hasUnsavedChanges = false,
+  onClose,
+  children,
+  ...modalProps
+}: PropsWithChildren<SheetProps>): ReactNode {
+  const { top } = useSafeAreaInsets();
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  const requestClose = hasUnsavedChanges ? (): void => setIsConfirmingDiscard(true) : onClose;
+
+  return (
+    <ModalLayer
+      {...modalProps}
+      label={title}
+      onClose={requestClose}
+      style={[styles.layer, { paddingTop: top + spacing.md }]}
+    >
+      <SheetPanel title={title} isFullHeight={isFullHeight} onClose={requestClose}>
+        {isFullHeight ? (
+          children
+        ) : (
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            {children}
+          </ScrollView>
+        )}
+        {footer && <View style={styles.footer}>{footer}</View>}
+      </SheetPanel>
+      <DiscardDialog
+        isVisible={isConfirmingDiscard}
+        onClose={() => setIsConfirmingDiscard(false)}
+        onDiscard={onClose}
+      />
+    </ModalLayer>
+  );
+}
+
+const styles = StyleSheet.create({
+  layer: { justifyContent: 'flex-end' },
+  content: { gap: spacing.lg, paddingHorizontal: spacing.xl, paddingBottom: spacing.xs },
+  footer: { gap: spacing.md, paddingHorizontal: spacing.xl, paddingTop: spacing.md },
+});

@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+
+import { radii } from '@/config/theme';
+import { createThemedStyles } from '@/hooks/createThemedStyles';
+
+const THUMB_SIZE = 22;
+const THUMB_TRAVEL = 16;
+const THUMB_MARGIN = 3;
+
+/** The picture of a switch, for a row or pill that is itself the control. */
+export function SwitchTrack({ isOn }: { isOn: boolean }): ReactNode {
+  const styles = useStyles();
+  const thumbStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: withTiming(isOn ? THUMB_TRAVEL : 0, { duration: 150 }) }],
+  }));
+
+  return (
+    <View style={[styles.track, isOn && styles.activeTrack]}>
+      <Animated.View style={[styles.thumb, thumbStyle]} />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  track: {
+    width: THUMB_SIZE + THUMB_TRAVEL + 2 * THUMB_MARGIN,
+    padding: THUMB_MARGIN,
+    borderRadius: radii.full,
+    backgroundColor: colors.onSurfaceMuted,
+  },
+  activeTrack: { backgroundColor: colors.primary },
+  thumb: {
+    width: THUMB_SIZE,
+    height: THUMB_SIZE,
+    borderRadius: radii.full,
+    backgroundColor: colors.onOverlay,
+  },
+}));

@@ -1,0 +1,80 @@
+import { type ReactNode, type Ref, useState } from 'react';
+import { TextInput, type TextInputProps, View } from 'react-native';
+
+import { useTheme } from '@/contexts/ThemeContext';
+import { countCodePoints } from '@/utils/text';
+
+import { Field, type FieldProps } from './Field';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+import { useInputStyles } from './useInputStyles';
+
+export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> {
+  value: string;
+  onChangeText: (text: string) => void;
+  onBlur?: () => void;
+  /** Shows a counter. Longer text is kept, so that validation can report it. */
+  characterLimit?: number;
+  /** A unit shown after the text. */
+  suffix?: string;
+  leading?: ReactNode;
+  isClearable?: boolean;
+  ref?: Ref<TextInput>;
+}
+
+export function TextField({
+  label,
+  hint,
+  error,
+  annotation,
+  characterLimit,
+  suffix,
+  leading,
+  isClearable = false,
+  onBlur,
+  ...inputProps
+}: TextFieldProps): ReactNode {
+  const { colors, isDark } = useTheme();
+  const styles = useInputStyles();
+  const [isFocused, setIsFocused] = useState(false);
+  const { value, onChangeText, multiline } = inputProps;
+  const counter =
+    characterLimit === undefined ? undefined : `${countCodePoints(value.trim())}/${characterLimit}`;
+
+  function handleBlur(): void {
+    setIsFocused(false);
+    onBlur?.();
+  }
+
+  return (
+    <Field label={label} hint={hint} error={error} annotation={counter ?? annotation}>
+      <View style={[styles.box, isFocused && styles.focusedBox, error !== undefined && styles.invalidBox]}>
+        {leading}
+        <TextInput
+          aria-label={label}
+          keyboardAppearance={isDark ? 'dark' : 'light'}
+          maxFontSizeMultiplier={2}
+          placeholderTextColor={colors.onSurfaceMuted}
+          onFocus={() => setIsFocused(true)}
+          onBlur={handleBlur}
+          style={[styles.input, multiline && styles.multilineInput]}
+          {...inputProps}
+        />
+        {suffix !== undefined && (
+          <Text variant="caption" color="onSurfaceMuted">
+            {suffix}
+          </Text>
+        )}
+        {isClearable && value !== '' && (
+          <IconButton
+            icon="close-circle"
+            label="Clear"
+            variant="muted"
+            onPress={() => onChangeText('')}
+            style={styles.clearButton}
+          />
+        )}
+      </View>
+    </Field>
+  );
+}

@@ -1,0 +1,38 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+import type { Surface } from './api';
+import type { CameraPreset } from './design';
+import type { PreparedImage } from './images';
+
+export type TabParamList = {
+  Projects: undefined;
+  Support: undefined;
+  Staff: undefined;
+  Profile: undefined;
+};
+
+export type StackParamList = {
+  SignIn: undefined;
+  CodeEntry: { phone: string; resendAfterSeconds: number };
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  /** `step` is from 1 to 4 and defaults to the project's current step. */
+  Wizard: { projectId: string; step?: number };
+  Visualizer: { projectId: string; preset?: CameraPreset };
+  Summary: { projectId: string };
+  CabinDetails: { projectId: string };
+  Compare: { projectIds: [string, string] };
+  /** Without `image`, the screen reframes the project's current print. */
+  PrintFraming: { projectId: string; image?: PreparedImage };
+  NewTicket: { projectId?: string } | undefined;
+  Ticket: { ticketId: string };
+  CatalogOption: { surface: Surface; optionId?: string };
+};
+
+export type ScreenProps<Name extends keyof StackParamList> = NativeStackScreenProps<StackParamList, Name>;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends StackParamList {}
+  }
+}
