@@ -1,0 +1,12 @@
+import type { ReactNode } from 'react';
+
+import { Screen } from '@/components/ui/Screen';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+
+export function ProjectsScreen(): ReactNode {
+  return (
+    <Screen>
+      <ScreenHeader title="Projects" />
+    </Screen>
+  );
+}
