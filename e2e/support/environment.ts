@@ -1,0 +1,10 @@
+import path from 'node:path';
+
+export const REPOSITORY_DIRECTORY = path.resolve(__dirname, '../..');
+export const OUTPUT_DIRECTORY = path.join(REPOSITORY_DIRECTORY, 'output');
+export const MEDIA_DIRECTORY = path.join(OUTPUT_DIRECTORY, 'e2e-media');
+
+export const API_PORT = Number(process.env.E2E_PORT ?? 8300);
+export const PREVIEW_PORT = API_PORT + 1;
+export const API_URL = `http://127.0.0.1:${API_PORT}`;
+export const APP_URL = `http://127.0.0.1:${PREVIEW_PORT}/?apiPort=${API_PORT}`;
