@@ -1,0 +1,72 @@
+import { randomUUID } from 'expo-crypto';
+import { Directory, File, Paths } from 'expo-file-system';
+import { Image } from 'react-native';
+
+import type { LocalImage } from '@/types/design';
+
+import type { FileCache } from './types';
+
+// iOS appends ".png" to an image path without an extension. Decoders detect the format from the content.
+const FILE_EXTENSION = '.jpg';
+
+function deleteIfPresent(entry: File | Directory): void {
+  if (entry.exists) {
+    entry.delete();
+  }
+}
+
+export function openDeviceFileCache(userId: string): FileCache {
+  // The system evicts Paths.cache, and these files must stay available offline.
+  const directory = new Directory(Paths.document, 'images', 'v1', userId);
+  const getFile = (key: string): File => new File(directory, key + FILE_EXTENSION);
+
+  /** Writes under a temporary name, because Android leaves a partial file after a failed download. */
+  async function storeImage(key: string, writeFile: (file: File) => Promise<unknown>): Promise<LocalImage> {
+    directory.create({ intermediates: true, idempotent: true });
+    const temporaryFile = new File(Paths.cache, randomUUID() + FILE_EXTENSION);
+    try {
+      await writeFile(temporaryFile);
+      const { width, height } = await Image.getSize(temporaryFile.uri);
+      const file = getFile(key);
+      await temporaryFile.move(file, { overwrite: true });
+      return { uri: file.uri, width, height };
+    } catch (error) {
+      deleteIfPresent(temporaryFile);
+      throw error;
+    }
+  }
+
+  return {
+    async find(key: string): Promise<LocalImage | undefined> {
+      const file = getFile(key);
+      return file.exists ? { uri: file.uri, ...(await Image.getSize(file.uri)) } : undefined;
+    },
+
+    download(key: string, url: string, accessToken: string): Promise<LocalImage> {
+      const headers = { Authorization: `Bearer ${accessToken}` };
+      return storeImage(key, (file) => File.downloadFileAsync(url, file, { headers }));
+    },
+
+    save(key: string, sourceUri: string): Promise<LocalImage> {
+      return storeImage(key, async (file) => {
+        if (sourceUri.startsWith('data:')) {
+          file.write(sourceUri.slice(sourceUri.indexOf(',') + 1), { encoding: 'base64' });
+        } else {
+          await new File(sourceUri).copy(file);
+        }
+      });
+    },
+
+    async listKeys(): Promise<string[]> {
+      return directory.exists ? directory.list().map(({ name }) => name.replace(FILE_EXTENSION, '')) : [];
+    },
+
+    async remove(key: string): Promise<void> {
+      deleteIfPresent(getFile(key));
+    },
+
+    async clear(): Promise<void> {
+      deleteIfPresent(directory);
+    },
+  };
+}

@@ -1,0 +1,62 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { type ReactElement, type ReactNode, useEffect, useMemo, useState } from 'react';
+
+import { type AccountServices, closeAccountServices, createAccountServices } from '@/sync/accountServices';
+import type { User } from '@/types/api';
+import { showToast } from '@/utils/showToast';
+
+import { useAdapters } from './AdaptersContext';
+import { createRequiredContext } from './createRequiredContext';
+import { useSession } from './SessionContext';
+
+interface Account extends AccountServices {
+  user: User;
+}
+
+interface AccountProviderProps {
+  user: User;
+  children: ReactNode;
+}
+
+const [AccountContext, useAccount] = createRequiredContext<Account>('AccountContext');
+
+export { useAccount };
+
+/** Mount with `key={user.id}`. Renders `children` once the user's cache and queue have loaded. */
+export function AccountProvider({ user, children }: AccountProviderProps): ReactElement | null {
+  const { storage } = useAdapters();
+  const { apiUrl, createTokenSource } = useSession();
+  const [loadedServices, setLoadedServices] = useState<AccountServices>();
+  const userId = user.id;
+
+  useEffect(() => {
+    const services = createAccountServices({
+      userId,
+      apiUrl,
+      tokens: createTokenSource(userId),
+      fileCache: storage.openFileCache(userId),
+      reportProblem: (message) => showToast(message, 'error'),
+    });
+    let isMounted = true;
+    void services.sync.load().then(() => {
+      if (isMounted) {
+        services.sync.start();
+        setLoadedServices(services);
+      }
+    });
+    return (): void => {
+      isMounted = false;
+      void closeAccountServices(services);
+    };
+  }, [apiUrl, createTokenSource, storage, userId]);
+
+  const account = useMemo(() => loadedServices && { ...loadedServices, user }, [loadedServices, user]);
+  if (!account) {
+    return null;
+  }
+  return (
+    <AccountContext value={account}>
+      <QueryClientProvider client={account.queryClient}>{children}</QueryClientProvider>
+    </AccountContext>
+  );
+}

@@ -1,0 +1,6 @@
+import { useAccount } from '@/contexts/AccountContext';
+import type { ProjectActions } from '@/sync/projectActions';
+
+export function useProjectActions(): ProjectActions {
+  return useAccount().sync.actions;
+}

@@ -1,0 +1,20 @@
+import { useQuery } from '@tanstack/react-query';
+
+import { useAccount } from '@/contexts/AccountContext';
+import { createImageQuery } from '@/sync/imageQuery';
+import type { LocalImage } from '@/types/design';
+
+interface StoredImageResult {
+  image: LocalImage | undefined;
+  isLoading: boolean;
+  isError: boolean;
+}
+
+export function useStoredImage(fileId: string | null): StoredImageResult {
+  const account = useAccount();
+  const { data, isLoading, isError } = useQuery({
+    ...createImageQuery(account, fileId ?? ''),
+    enabled: fileId !== null,
+  });
+  return { image: data, isLoading, isError };
+}

@@ -1,0 +1,35 @@
+import type { AxiosInstance } from 'axios';
+
+import type { StoredFile } from '@/types/api';
+import type { UploadOptions, UploadPart } from '@/types/files';
+
+const UPLOAD_TIMEOUT_MS = 120_000;
+
+export function getFileUrl(client: AxiosInstance, fileId: string): string {
+  return client.getUri({ url: `/files/${fileId}` });
+}
+
+export async function checkFileAccess(client: AxiosInstance, fileId: string): Promise<void> {
+  await client.head(`/files/${fileId}`);
+}
+
+export async function uploadFile(
+  client: AxiosInstance,
+  filePart: UploadPart,
+  { purpose, projectId, onProgress, signal }: UploadOptions,
+): Promise<StoredFile> {
+  const form = new FormData();
+  form.append('purpose', purpose);
+  if (projectId) {
+    form.append('projectId', projectId);
+  }
+  form.append('file', filePart);
+
+  const response = await client.post<StoredFile>('/files', form, {
+    timeout: UPLOAD_TIMEOUT_MS,
+    signal,
+    // `progress` is absent when the platform does not report the total size.
+    onUploadProgress: ({ progress }) => onProgress?.(progress ?? 0),
+  });
+  return response.data;
+}

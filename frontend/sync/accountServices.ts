@@ -1,0 +1,42 @@
+import type { QueryClient } from '@tanstack/react-query';
+import type { AxiosInstance } from 'axios';
+
+import type { FileCache } from '@/adapters/storage/types';
+import { createApiClient, type TokenSource } from '@/services/apiClient';
+
+import { createProjectSync, type ProjectSync } from './projectSync';
+import { createQueryClient } from './queryClient';
+import type { ReportProblem } from './syncMessages';
+
+/** Everything that holds or sends one user's data. */
+export interface AccountServices extends TokenSource {
+  apiUrl: string;
+  apiClient: AxiosInstance;
+  queryClient: QueryClient;
+  fileCache: FileCache;
+  sync: ProjectSync;
+}
+
+interface AccountDependencies {
+  userId: string;
+  apiUrl: string;
+  tokens: TokenSource;
+  fileCache: FileCache;
+  reportProblem: ReportProblem;
+}
+
+export function createAccountServices(dependencies: AccountDependencies): AccountServices {
+  const { userId, apiUrl, tokens, fileCache, reportProblem } = dependencies;
+  const apiClient = createApiClient(apiUrl, tokens);
+  const queryClient = createQueryClient();
+  const sync = createProjectSync({ userId, apiClient, queryClient, reportProblem });
+  return { ...tokens, apiUrl, apiClient, queryClient, fileCache, sync };
+}
+
+/** Stops replay. If the session has ended, also removes the cache and the files; the queue stays. */
+export async function closeAccountServices(services: AccountServices): Promise<void> {
+  services.sync.stop();
+  if (services.getAccessToken() === null) {
+    await Promise.allSettled([services.sync.clearCache(), services.fileCache.clear()]);
+  }
+}

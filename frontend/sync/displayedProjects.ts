@@ -1,0 +1,63 @@
+import isEqual from 'lodash/isEqual';
+import orderBy from 'lodash/orderBy';
+
+import type { Project } from '@/types/api';
+
+import { applyQueuedEdit, type QueuedEdit } from './queuedEdit';
+
+/** The server's projects with the queued edits applied in order. */
+export interface DisplayedProjects {
+  /** Newest first; undefined until a project list has been fetched or a project has been created. */
+  projects: Project[] | undefined;
+  projectsById: ReadonlyMap<string, Project>;
+}
+
+type ProjectsSelector = (confirmedProjects: Project[] | undefined, edits: QueuedEdit[]) => DisplayedProjects;
+
+/**
+ * Returns a memoized selector. It applies only the edits whose input changed, so a tap does not replay the
+ * whole queue, and an unchanged project keeps its identity, so its components do not render again.
+ */
+export function createDisplayedProjectsSelector(ownerId: string): ProjectsSelector {
+  const editResults = new WeakMap<QueuedEdit, { input?: Project; output?: Project }>();
+  const canonicalProjects = new WeakMap<Project, Project>();
+  let previousProjectsById = new Map<string, Project>();
+
+  function applyEdit(input: Project | undefined, edit: QueuedEdit): Project | undefined {
+    let result = editResults.get(edit);
+    if (!result || result.input !== input) {
+      result = { input, output: applyQueuedEdit(input, edit, ownerId) };
+      editResults.set(edit, result);
+    }
+    return result.output;
+  }
+
+  /** A refetch returns new objects for projects that moved in the list; this restores their identities. */
+  function getCanonicalProject(project: Project): Project {
+    let canonicalProject = canonicalProjects.get(project);
+    if (!canonicalProject) {
+      const previousProject = previousProjectsById.get(project.id);
+      canonicalProject = previousProject && isEqual(previousProject, project) ? previousProject : project;
+      canonicalProjects.set(project, canonicalProject);
+    }
+    return canonicalProject;
+  }
+
+  return (confirmedProjects, edits) => {
+    const projectsById = new Map(
+      confirmedProjects?.map((project) => [project.id, getCanonicalProject(project)]),
+    );
+    for (const edit of edits) {
+      const project = applyEdit(projectsById.get(edit.projectId), edit);
+      if (project) {
+        projectsById.set(project.id, project);
+      } else {
+        projectsById.delete(edit.projectId);
+      }
+    }
+    previousProjectsById = projectsById;
+
+    const projects = orderBy([...projectsById.values()], ({ updatedAt }) => Date.parse(updatedAt), 'desc');
+    return { projects: confirmedProjects || projects.length > 0 ? projects : undefined, projectsById };
+  };
+}

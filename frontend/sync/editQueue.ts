@@ -1,0 +1,75 @@
+import { randomUUID } from 'expo-crypto';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { EditStorage } from './editStorage';
+import type { EditOperation, QueuedEdit } from './queuedEdit';
+import { type ReportProblem, STORAGE_FAILURE_MESSAGE, UNREADABLE_EDITS_MESSAGE } from './syncMessages';
+
+export interface EditQueue {
+  store: StoreApi<{ edits: QueuedEdit[] }>;
+  load(): Promise<void>;
+  /** Appends an edit whose timestamp is at least `minTimestampMs` and follows every earlier edit's. */
+  enqueue(projectId: string, operation: EditOperation, minTimestampMs: number): void;
+  remove(shouldRemove: (edit: QueuedEdit) => boolean): void;
+  /** Resolves once the current edits are stored, or the failure has been reported. */
+  save(): Promise<void>;
+  clear(): Promise<void>;
+}
+
+export function createEditQueue(storage: EditStorage, reportProblem: ReportProblem): EditQueue {
+  const store = createStore<{ edits: QueuedEdit[] }>(() => ({ edits: [] }));
+  let lastTimestampMs = 0;
+  let lastSave = Promise.resolve();
+  let hasLastSaveFailed = false;
+
+  async function writeEdits(): Promise<void> {
+    try {
+      await storage.save(store.getState().edits);
+      hasLastSaveFailed = false;
+    } catch {
+      if (!hasLastSaveFailed) {
+        reportProblem(STORAGE_FAILURE_MESSAGE);
+      }
+      hasLastSaveFailed = true;
+    }
+  }
+
+  function save(): Promise<void> {
+    lastSave = lastSave.then(writeEdits);
+    return lastSave;
+  }
+
+  return {
+    store,
+    save,
+
+    async load(): Promise<void> {
+      const { edits, hasUnreadableEdits } = await storage
+        .load()
+        .catch(() => ({ edits: [], hasUnreadableEdits: true }));
+      if (hasUnreadableEdits) {
+        reportProblem(UNREADABLE_EDITS_MESSAGE);
+      }
+      lastTimestampMs = edits.at(-1)?.timestampMs ?? 0;
+      store.setState({ edits });
+    },
+
+    enqueue(projectId: string, operation: EditOperation, minTimestampMs: number): void {
+      lastTimestampMs = Math.max(minTimestampMs, lastTimestampMs + 1);
+      const edit = { id: randomUUID(), projectId, timestampMs: lastTimestampMs, operation };
+      store.setState(({ edits }) => ({ edits: [...edits, edit] }));
+      void save();
+    },
+
+    remove(shouldRemove: (edit: QueuedEdit) => boolean): void {
+      store.setState(({ edits }) => ({ edits: edits.filter((edit) => !shouldRemove(edit)) }));
+      void save();
+    },
+
+    async clear(): Promise<void> {
+      store.setState({ edits: [] });
+      await lastSave;
+      await storage.clear();
+    },
+  };
+}

@@ -1,0 +1,87 @@
+import { randomUUID } from 'expo-crypto';
+import isEmpty from 'lodash/isEmpty';
+
+import {
+  createCopyName,
+  hasAllSurfaces,
+  normalizeProjectChanges,
+  pickDesignValues,
+  resolveDoorFinish,
+} from '@/domain/projectRules';
+import type { Catalog, Project } from '@/types/api';
+import type { ProjectChanges } from '@/types/design';
+
+import type { EditQueue } from './editQueue';
+import type { EditOperation, InitialProjectValues } from './queuedEdit';
+import type { ServerClock } from './serverClock';
+
+/** Each action queues an edit and takes effect on the displayed projects before it returns. */
+export interface ProjectActions {
+  /** Returns the new project's id. */
+  createProject: (values: InitialProjectValues) => string;
+  editProject: (projectId: string, changes: ProjectChanges) => void;
+  finishProject: (projectId: string) => void;
+  deleteProject: (projectId: string) => void;
+  /** Returns the copy's id. */
+  duplicateProject: (projectId: string) => string;
+}
+
+interface ProjectActionDependencies {
+  queue: EditQueue;
+  clock: ServerClock;
+  getProject: (projectId: string) => Project | undefined;
+  getCatalog: () => Catalog | undefined;
+}
+
+export function createProjectActions(dependencies: ProjectActionDependencies): ProjectActions {
+  const { queue, clock, getProject, getCatalog } = dependencies;
+
+  function enqueueOperation(project: Project, operation: EditOperation): void {
+    // The server ignores an edit that is not newer than the value it replaces.
+    queue.enqueue(project.id, operation, Math.max(clock.getTimeMs(), Date.parse(project.updatedAt) + 1));
+  }
+
+  function createProject(values: InitialProjectValues): string {
+    const projectId = randomUUID();
+    const door = values.doorOptionId ? { doorFinish: resolveDoorFinish(values, getCatalog()) } : {};
+    queue.enqueue(projectId, { type: 'create', values: { ...values, ...door } }, clock.getTimeMs());
+    return projectId;
+  }
+
+  // A refetch can remove a project while a screen is acting on it, so a missing project is not an error.
+  function editProject(projectId: string, requestedChanges: ProjectChanges): void {
+    const project = getProject(projectId);
+    if (!project) {
+      return;
+    }
+    const changes = normalizeProjectChanges(project, requestedChanges, getCatalog());
+    if (!isEmpty(changes)) {
+      enqueueOperation(project, { type: 'update', changes });
+    }
+  }
+
+  function finishProject(projectId: string): void {
+    const project = getProject(projectId);
+    if (project && hasAllSurfaces(project)) {
+      editProject(projectId, { status: 'Complete' });
+    }
+  }
+
+  function deleteProject(projectId: string): void {
+    const project = getProject(projectId);
+    if (project) {
+      enqueueOperation(project, { type: 'delete' });
+    }
+  }
+
+  function duplicateProject(projectId: string): string {
+    const project = getProject(projectId);
+    if (!project) {
+      throw new Error(`Cannot duplicate project ${projectId}: it does not exist.`);
+    }
+    const { name, notes, currentStep } = project;
+    return createProject({ ...pickDesignValues(project), name: createCopyName(name), notes, currentStep });
+  }
+
+  return { createProject, editProject, finishProject, deleteProject, duplicateProject };
+}

@@ -1,0 +1,125 @@
+import { focusManager, onlineManager, type QueryClient } from '@tanstack/react-query';
+import { AxiosError, type AxiosInstance } from 'axios';
+import { z } from 'zod';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { catalogSchema, projectSchema } from '@/services/schemas';
+
+import { createDisplayedProjectsSelector, type DisplayedProjects } from './displayedProjects';
+import { createEditQueue, type EditQueue } from './editQueue';
+import { createEditStorage } from './editStorage';
+import { createPersistedQuery } from './persistedQuery';
+import { createProjectActions, type ProjectActions } from './projectActions';
+import { CATALOG_QUERY_KEY, PROJECTS_QUERY_KEY } from './queryClient';
+import { createReplay, type Replay } from './replay';
+import { createServerClock } from './serverClock';
+import type { ReportProblem } from './syncMessages';
+
+/** One user's cached projects and catalog, edit queue and replay. */
+export interface ProjectSync {
+  displayedProjects: StoreApi<DisplayedProjects>;
+  actions: ProjectActions;
+  queue: EditQueue;
+  replay: Replay;
+  /** Restores the stored state. Must resolve before `start` or any action is called. */
+  load(): Promise<void>;
+  start(): void;
+  stop(): void;
+  /** Resolves once the server has the project, and rejects with the error that prevents it. */
+  waitForCreate(projectId: string): Promise<void>;
+  /** Removes the cached server data and keeps the queue. */
+  clearCache(): Promise<void>;
+}
+
+interface ProjectSyncDependencies {
+  userId: string;
+  apiClient: AxiosInstance;
+  queryClient: QueryClient;
+  reportProblem: ReportProblem;
+}
+
+export function createProjectSync(dependencies: ProjectSyncDependencies): ProjectSync {
+  const { userId, apiClient, queryClient, reportProblem } = dependencies;
+  const confirmedProjects = createPersistedQuery(
+    queryClient,
+    PROJECTS_QUERY_KEY,
+    z.array(projectSchema),
+    userId,
+  );
+  const catalog = createPersistedQuery(queryClient, CATALOG_QUERY_KEY, catalogSchema, userId);
+  const clock = createServerClock(apiClient);
+  const queue = createEditQueue(createEditStorage(userId), reportProblem);
+  const replay = createReplay({ apiClient, queue, confirmedProjects, reportProblem });
+  const selectDisplayedProjects = createDisplayedProjectsSelector(userId);
+  const displayedProjects = createStore(() => selectDisplayedProjects(undefined, []));
+  let unsubscribeFunctions: (() => void)[] = [];
+
+  function updateDisplayedProjects(): void {
+    const { edits } = queue.store.getState();
+    displayedProjects.setState(selectDisplayedProjects(confirmedProjects.getData(), edits));
+  }
+
+  function handleFocusChange(isFocused: boolean): void {
+    // Repeats a failed write: the system may end a background app, or the user may have freed storage.
+    void queue.save();
+    if (isFocused) {
+      void replay.retryNow();
+    }
+  }
+
+  function hasQueuedCreate(projectId: string): boolean {
+    const { edits } = queue.store.getState();
+    return edits.some((edit) => edit.projectId === projectId && edit.operation.type === 'create');
+  }
+
+  return {
+    displayedProjects,
+    queue,
+    replay,
+    actions: createProjectActions({
+      queue,
+      clock,
+      getProject: (projectId) => displayedProjects.getState().projectsById.get(projectId),
+      getCatalog: () => catalog.getData(),
+    }),
+
+    async load(): Promise<void> {
+      await Promise.all([confirmedProjects.restore(), catalog.restore(), queue.load(), clock.load()]);
+      updateDisplayedProjects();
+    },
+
+    start(): void {
+      unsubscribeFunctions = [
+        catalog.subscribe(),
+        confirmedProjects.subscribe(updateDisplayedProjects),
+        queue.store.subscribe(updateDisplayedProjects),
+        onlineManager.subscribe(() => void replay.retryNow()),
+        focusManager.subscribe(handleFocusChange),
+      ];
+      replay.start();
+    },
+
+    stop(): void {
+      replay.stop();
+      unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
+    },
+
+    async waitForCreate(projectId: string): Promise<void> {
+      if (hasQueuedCreate(projectId)) {
+        await replay.retryNow();
+      }
+      if (hasQueuedCreate(projectId)) {
+        const { createErrors, transientError } = replay.store.getState();
+        throw (
+          createErrors[projectId] ??
+          transientError ??
+          new AxiosError(`Project ${projectId} cannot be created while offline.`, AxiosError.ERR_NETWORK)
+        );
+      }
+    },
+
+    async clearCache(): Promise<void> {
+      await Promise.all([confirmedProjects.clear(), catalog.clear()]);
+    },
+  };
+}

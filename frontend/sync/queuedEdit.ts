@@ -1,0 +1,72 @@
+import isPlainObject from 'lodash/isPlainObject';
+import { z } from 'zod';
+
+import { applyProjectChanges, DEFAULT_DESIGN_VALUES, isContentChange } from '@/domain/projectRules';
+import type { Project } from '@/types/api';
+import type { DesignValues, ProjectChanges } from '@/types/design';
+
+export type InitialProjectValues = Pick<Project, 'name'> &
+  Partial<DesignValues & Pick<Project, 'notes' | 'currentStep'>>;
+
+const operationSchema = z.discriminatedUnion('type', [
+  z.object({ type: z.literal('create'), values: z.custom<InitialProjectValues>(isPlainObject) }),
+  z.object({ type: z.literal('update'), changes: z.custom<ProjectChanges>(isPlainObject) }),
+  z.object({ type: z.literal('delete') }),
+]);
+
+export const queuedEditSchema = z.object({
+  id: z.string(),
+  projectId: z.string(),
+  timestampMs: z.number(),
+  operation: operationSchema,
+});
+
+export type EditOperation = z.infer<typeof operationSchema>;
+export type QueuedEdit = z.infer<typeof queuedEditSchema>;
+
+export function formatEditTimestamp(edit: QueuedEdit): string {
+  return new Date(edit.timestampMs).toISOString();
+}
+
+/** False for an edit that only records the wizard step or the thumbnail. */
+export function isContentEdit({ operation }: QueuedEdit): boolean {
+  return operation.type !== 'update' || isContentChange(operation.changes);
+}
+
+function createDraftProject(edit: QueuedEdit, values: InitialProjectValues, ownerId: string): Project {
+  const timestamp = formatEditTimestamp(edit);
+  return {
+    ...DEFAULT_DESIGN_VALUES,
+    id: edit.projectId,
+    ownerId,
+    status: 'Draft',
+    notes: '',
+    currentStep: 1,
+    thumbnailFileId: null,
+    createdAt: timestamp,
+    updatedAt: timestamp,
+    ...values,
+  };
+}
+
+/** Returns the project after `edit`. Undefined stands for a project that does not exist. */
+export function applyQueuedEdit(
+  project: Project | undefined,
+  edit: QueuedEdit,
+  ownerId: string,
+): Project | undefined {
+  const { operation } = edit;
+  switch (operation.type) {
+    case 'create':
+      return project ?? createDraftProject(edit, operation.values, ownerId);
+    case 'update':
+      return (
+        project && {
+          ...applyProjectChanges(project, operation.changes),
+          updatedAt: isContentEdit(edit) ? formatEditTimestamp(edit) : project.updatedAt,
+        }
+      );
+    case 'delete':
+      return undefined;
+  }
+}

@@ -1,0 +1,21 @@
+import type { PreparedImage } from './images';
+
+export type FilePurpose = 'ceilingPrint' | 'projectThumbnail' | 'ticketAttachment' | 'catalogTexture';
+
+export type UploadSource = Pick<PreparedImage, 'uri' | 'mimeType'>;
+
+export type UploadPart = Blob | { uri: string; name: string; type: string };
+
+export interface UploadOptions {
+  purpose: FilePurpose;
+  projectId?: string;
+  onProgress?: (fraction: number) => void;
+  signal?: AbortSignal;
+}
+
+declare global {
+  // React Native's FormData accepts a file descriptor, which the DOM declaration lacks.
+  interface FormData {
+    append(name: string, value: UploadPart): void;
+  }
+}
