@@ -43,7 +43,7 @@ export const DEFAULT_DESIGN_VALUES: DesignValues = {
 
 // The server merges edits by field group, and an edit replaces its whole group.
 const CEILING_GROUP = ['ceilingOptionId', 'ceilingUploadId', 'printTransform'] as const;
-/** A change to one of these groups returns a Complete project to Draft. */
+/** A change to one of these groups returns a Complete project to Draft and clears its thumbnail. */
 const DESIGN_GROUPS = [
   ['cabinWidthMm', 'cabinDepthMm', 'cabinHeightMm', 'doorWidthMm', 'doorHeightMm'],
   ['doorOptionId', 'doorFinish'],
@@ -138,12 +138,13 @@ export function normalizeProjectChanges(
 
 /** Applies normalized `changes` as the server applies its newest edit. Does not set `updatedAt`. */
 export function applyProjectChanges(project: Project, changes: ProjectChanges): Project {
+  const isDesignChange = hasAnyField(changes, DESIGN_FIELDS);
   const updatedProject = {
     ...project,
+    ...(isDesignChange && { thumbnailFileId: null }),
     ...changes,
     ...(hasAnyField(changes, CEILING_GROUP) && resolveCeiling(project, changes)),
   };
-  const isFinished =
-    changes.status === 'Complete' || (project.status === 'Complete' && !hasAnyField(changes, DESIGN_FIELDS));
+  const isFinished = changes.status === 'Complete' || (project.status === 'Complete' && !isDesignChange);
   return { ...updatedProject, status: isFinished && hasAllSurfaces(updatedProject) ? 'Complete' : 'Draft' };
 }
