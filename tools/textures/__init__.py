@@ -1,0 +1,1 @@
+"""Seeded generator of the starter catalogue's tileable textures."""

@@ -1,0 +1,31 @@
+"""Write the textures that the starter catalogue refers to."""
+
+import argparse
+
+from tools.textures.catalog import TEXTURE_DIRECTORY, read_base_colors
+from tools.textures.recipes import RECIPES
+
+JPEG_QUALITY = 88
+
+
+def main() -> None:
+    base_colors = read_base_colors()
+    parser = argparse.ArgumentParser(prog="python -m tools.textures", description=__doc__)
+    parser.add_argument(
+        "--only",
+        nargs="+",
+        choices=list(base_colors),
+        default=list(base_colors),
+        metavar="NAME",
+        help="texture file names without the extension (default: all)",
+    )
+
+    for name in parser.parse_args().only:
+        path = TEXTURE_DIRECTORY / f"{name}.jpg"
+        texture = RECIPES[name].render_texture(base_colors[name])
+        texture.save(path, quality=JPEG_QUALITY, optimize=True)
+        print(f"{path.name}: {texture.width} x {texture.height} px, {path.stat().st_size / 1000:.1f} kB")
+
+
+if __name__ == "__main__":
+    main()

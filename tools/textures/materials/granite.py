@@ -1,0 +1,56 @@
+"""Granite: large crystals in a matrix of fine mineral grains."""
+
+from dataclasses import dataclass
+
+import numpy as np
+from scipy.ndimage import gaussian_filter
+
+from tools.textures.shading import apply_smoothstep, match_mean_color, mix_colors, modulate_brightness
+from tools.textures.tile import Color, Field, Pixels, Tile
+from tools.textures.voronoi import CellPattern, generate_cells
+
+GRAIN_COUNT = 36_000
+
+
+@dataclass(frozen=True)
+class Granite:
+    # Each palette maps a mineral's colour to its share of the cells.
+    grain_palette: dict[Color, float]
+    crystal_palette: dict[Color, float]
+    crystal_count: int
+
+
+BLACK_GRANITE = Granite(
+    grain_palette={(18, 18, 20): 0.66, (38, 39, 42): 0.28, (76, 77, 80): 0.045, (190, 178, 156): 0.015},
+    crystal_palette={(16, 16, 18): 0.6, (30, 31, 34): 0.4},
+    crystal_count=5000,
+)
+GRAY_GRANITE = Granite(
+    grain_palette={(34, 34, 37): 0.2, (104, 105, 108): 0.3, (152, 152, 152): 0.32, (206, 205, 202): 0.18},
+    crystal_palette={(116, 118, 121): 0.36, (160, 160, 160): 0.36, (198, 197, 193): 0.22, (52, 52, 55): 0.06},
+    crystal_count=7000,
+)
+BROWN_GRANITE = Granite(
+    grain_palette={(20, 19, 19): 0.6, (48, 40, 37): 0.26, (92, 66, 52): 0.09, (108, 106, 104): 0.05},
+    crystal_palette={(122, 78, 58): 0.38, (96, 60, 46): 0.3, (148, 104, 80): 0.16, (28, 25, 25): 0.16},
+    crystal_count=1100,
+)
+
+
+def generate_granite(granite: Granite, tile: Tile, base_color: Color) -> Pixels:
+    grains, _ = _generate_minerals(tile, granite.grain_palette, GRAIN_COUNT)
+    crystals, edge_distance = _generate_minerals(tile, granite.crystal_palette, granite.crystal_count)
+    crystal_coverage = apply_smoothstep(0.02, 0.12, edge_distance + 0.06 * tile.generate_noise(70))
+    cleavage = 0.11 * tile.generate_noise(110, rolloff=1.6)
+
+    pixels = modulate_brightness(mix_colors(grains, crystals, 0.92 * crystal_coverage), cleavage)
+    return match_mean_color(gaussian_filter(pixels, sigma=(0.45, 0.45, 0), mode="wrap"), base_color)
+
+
+def _generate_minerals(tile: Tile, palette: dict[Color, float], cell_count: int) -> tuple[Pixels, Field]:
+    """Return the colour of each pixel's cell and its edge distance in mean cell widths."""
+    cells_per_side = cell_count**0.5
+    pattern = CellPattern(cell_count, warp=0.16 / cells_per_side, warp_cycles=cells_per_side / 2)
+    cells = generate_cells(tile, pattern)
+    colors = tile.random.choice(np.array(list(palette), dtype=float), cell_count, p=list(palette.values()))
+    return colors[cells.index], cells.edge_distance * cells_per_side

@@ -1,0 +1,77 @@
+"""Mechanically finished and embossed sheet metal."""
+
+import numpy as np
+from scipy.ndimage import gaussian_filter
+
+from tools.textures.shading import (
+    apply_smoothstep,
+    compute_relief,
+    match_mean_color,
+    mix_colors,
+    modulate_brightness,
+)
+from tools.textures.tile import Color, Pixels, Tile, compute_cell_offset, select_by_checkerboard
+
+PATINA_COLOR: Color = (52, 42, 32)
+SCRATCH_COUNT = 9000
+SCRATCH_POINT_COUNT = 110
+SCRATCH_RADIUS_RANGE = (0.018, 0.06)
+SCRATCH_ARC_RADIANS = 2.6
+LINEN_THREAD_COUNT = 48
+TREAD_CELL_COUNT = 3
+TREAD_BAR_COUNT = 5
+
+
+def generate_hairline(tile: Tile, base_color: Color, *, contrast: float = 1) -> Pixels:
+    scratches = 0.024 * tile.generate_noise(300, 1.2, rolloff=2.5)
+    belt_marks = 0.005 * tile.generate_noise(24, 0.4, rolloff=2.5)
+    return modulate_brightness(base_color, contrast * (scratches + belt_marks))
+
+
+def generate_antique_metal(tile: Tile, base_color: Color) -> Pixels:
+    clouding = tile.generate_noise(6, 4, rolloff=1.9) + 0.45 * tile.generate_noise(140, 4)
+    brushed = generate_hairline(tile, base_color, contrast=1.6)
+    patinated = mix_colors(brushed, PATINA_COLOR, 0.55 * apply_smoothstep(-1.8, 2.6, clouding))
+    return match_mean_color(patinated, base_color)
+
+
+def generate_bead_blasted(tile: Tile, base_color: Color) -> Pixels:
+    return modulate_brightness(base_color, 0.022 * tile.generate_noise(160))
+
+
+def generate_vibration(tile: Tile, base_color: Color) -> Pixels:
+    """Accumulate the short circular scratches of an orbital sander."""
+    shape = (SCRATCH_COUNT, 1)
+    radius = tile.random.uniform(*SCRATCH_RADIUS_RANGE, shape)
+    arc_fraction = np.linspace(0, 1, SCRATCH_POINT_COUNT)
+    angle = tile.random.uniform(0, 2 * np.pi, shape) + SCRATCH_ARC_RADIANS * arc_fraction
+    x = (tile.random.random(shape) + radius * np.cos(angle)) % 1
+    y = (tile.random.random(shape) + radius * np.sin(angle)) % 1
+    depth = tile.random.laplace(size=shape) * np.sin(np.pi * arc_fraction) * radius
+
+    histogram, _, _ = np.histogram2d(y.ravel(), x.ravel(), bins=tile.x.shape, weights=depth.ravel())
+    scratches = gaussian_filter(histogram, sigma=0.6, mode="wrap")
+    pearl_sheen = 0.008 * tile.generate_noise(14, rolloff=3)
+    return modulate_brightness(base_color, 0.04 * scratches / scratches.std() + pearl_sheen)
+
+
+def generate_linen_emboss(tile: Tile, base_color: Color) -> Pixels:
+    u, v = tile.x * LINEN_THREAD_COUNT, tile.y * LINEN_THREAD_COUNT
+    warp_height = abs(np.sin(np.pi * u)) * (1 + 0.25 * tile.generate_noise(60, 6))
+    weft_height = abs(np.sin(np.pi * v)) * (1 + 0.25 * tile.generate_noise(6, 60))
+    height = select_by_checkerboard(u, v, warp_height, weft_height)
+    embossed = modulate_brightness(base_color, 0.1 * height + 0.07 * compute_relief(height))
+    return match_mean_color(embossed, base_color)
+
+
+def generate_tread_plate(tile: Tile, base_color: Color) -> Pixels:
+    """Emboss groups of lens-shaped bars whose direction alternates like a checkerboard."""
+    u, v = tile.compute_diagonal_coordinates(TREAD_CELL_COUNT)
+    along = compute_cell_offset(select_by_checkerboard(u, v, u, v))
+    across = compute_cell_offset(select_by_checkerboard(u, v, v, u) * TREAD_BAR_COUNT)
+    bars = apply_smoothstep(0, 0.75, 1 - (along / 0.49) ** 4 - (across / 0.3) ** 2)
+    cast_shadow = np.roll(gaussian_filter(bars, sigma=2, mode="wrap"), 3, axis=0) * (1 - bars)
+    wear = 0.014 * tile.generate_noise(8, rolloff=1.4)
+
+    variation = 0.55 * compute_relief(bars) + 0.1 * bars - 0.36 * cast_shadow + wear
+    return match_mean_color(modulate_brightness(generate_hairline(tile, base_color), variation), base_color)
