@@ -4,6 +4,7 @@ import type { TextStyle } from 'react-native';
 const overlayColors = {
   overlay: 'rgba(15, 23, 42, 0.72)',
   onOverlay: '#FFFFFF',
+  onOverlayDisabled: 'rgba(255, 255, 255, 0.4)',
   overlaySelected: '#FFFFFF',
   onOverlaySelected: '#0F172A',
   lamp: '#FCD34D',

@@ -26,7 +26,7 @@ export function ChoiceSheet<Value>({
           <ListRow
             key={index}
             title={choice.label}
-            subtitle={choice.description}
+            subtitle={[choice.description, choice.detail].filter(Boolean).join(' · ') || undefined}
             isSelected={choice.value === value}
             onPress={() => chooseValue(choice.value)}
           />

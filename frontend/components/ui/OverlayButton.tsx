@@ -20,6 +20,7 @@ interface OverlayButtonProps {
   isIconOnly?: boolean;
   /** Makes the button a switch with this state. */
   isChecked?: boolean;
+  isDisabled?: boolean;
   trailing?: ReactNode;
   style?: StyleProp<ViewStyle>;
 }
@@ -32,6 +33,7 @@ export function OverlayButton({
   iconColor = 'onOverlay',
   isIconOnly = false,
   isChecked,
+  isDisabled = false,
   trailing,
   style,
 }: OverlayButtonProps): ReactNode {
@@ -42,10 +44,13 @@ export function OverlayButton({
       role={isChecked === undefined ? 'button' : 'switch'}
       aria-label={label}
       aria-checked={isChecked}
+      disabled={isDisabled}
       onPress={onPress}
       style={[styles.button, !isIconOnly && styles.pill, style]}
     >
-      {icon && <Icon name={icon} size={isIconOnly ? 22 : 18} color={iconColor} />}
+      {icon && (
+        <Icon name={icon} size={isIconOnly ? 22 : 18} color={isDisabled ? 'onOverlayDisabled' : iconColor} />
+      )}
       {!isIconOnly && (
         <Text variant="label" color="onOverlay" maxFontSizeMultiplier={MAX_LABEL_SCALE}>
           {label}

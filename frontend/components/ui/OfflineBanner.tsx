@@ -1,0 +1,21 @@
+import type { ReactNode } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
+
+import { useIsOffline } from '@/hooks/useIsOffline';
+
+import { Banner } from './Banner';
+
+interface OfflineBannerProps {
+  /** What being offline means on this screen. */
+  message: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** Renders nothing while the phone is online. */
+export function OfflineBanner(props: OfflineBannerProps): ReactNode {
+  return (
+    useIsOffline() && (
+      <Banner tone="warning" icon="cloud-offline-outline" title="You're offline." {...props} />
+    )
+  );
+}

@@ -1,0 +1,111 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { radii, spacing } from '@/config/theme';
+import { createThemedStyles } from '@/hooks/createThemedStyles';
+
+import { Icon } from './Icon';
+import { Spinner } from './Spinner';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+const RING_WIDTH = 2;
+/** The space around a tile's picture that its selection ring occupies. */
+export const TILE_INSET = 2 * RING_WIDTH;
+export const TILE_LABEL_LINE_HEIGHT = 15;
+export const TILE_LABEL_LINE_COUNT = 2;
+
+interface SelectableTileProps {
+  label: string;
+  /** A muted second line below a one-line label. */
+  hint?: string;
+  /** The size of the picture with its ring; the label is below it. */
+  width: number;
+  height: number;
+  isSelected: boolean;
+  isLoading?: boolean;
+  onPress: () => void;
+}
+
+/** A radio button that shows its children as a picture. */
+export function SelectableTile({
+  label,
+  hint,
+  width,
+  height,
+  isSelected,
+  isLoading = false,
+  onPress,
+  children,
+}: PropsWithChildren<SelectableTileProps>): ReactNode {
+  const styles = useStyles();
+
+  return (
+    <Touchable
+      role="radio"
+      aria-label={label}
+      accessibilityHint={hint}
+      aria-checked={isSelected}
+      aria-busy={isLoading}
+      onPress={onPress}
+      style={{ width }}
+    >
+      <View style={[styles.ring, isSelected && styles.selectedRing, { height }]}>
+        <View style={styles.picture}>{children}</View>
+        {isSelected && (
+          <View style={styles.marker}>
+            {isLoading ? (
+              <Spinner color="onPrimary" />
+            ) : (
+              <Icon name="checkmark" size={16} color="onPrimary" />
+            )}
+          </View>
+        )}
+      </View>
+      <Text variant="captionStrong" numberOfLines={TILE_LABEL_LINE_COUNT} style={styles.label}>
+        {label}
+      </Text>
+      {hint !== undefined && (
+        <Text variant="caption" color="onSurfaceMuted" style={styles.label}>
+          {hint}
+        </Text>
+      )}
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  ring: {
+    padding: TILE_INSET - RING_WIDTH,
+    borderWidth: RING_WIDTH,
+    borderRadius: radii.control + TILE_INSET,
+    borderColor: colors.surface,
+  },
+  selectedRing: { borderColor: colors.primary },
+  picture: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderRadius: radii.control,
+    backgroundColor: colors.surfaceVariant,
+  },
+  marker: {
+    position: 'absolute',
+    top: spacing.sm,
+    right: spacing.sm,
+    width: 24,
+    height: 24,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.full,
+    backgroundColor: colors.primary,
+  },
+  label: {
+    paddingTop: 2,
+    paddingLeft: TILE_INSET,
+    fontSize: 12,
+    lineHeight: TILE_LABEL_LINE_HEIGHT,
+    letterSpacing: -0.1,
+  },
+}));
