@@ -1,0 +1,16 @@
+import type { ExpoConfig } from 'expo/config';
+
+import releaseConfig from '../../frontend/app.json';
+
+const config: ExpoConfig = {
+  name: releaseConfig.expo.name,
+  slug: 'liftelier-dev',
+  version: releaseConfig.expo.version,
+  platforms: ['ios', 'android', 'web'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  web: { lang: 'en-GB', favicon: '../../frontend/assets/icons/splash-icon.png' },
+  extra: { apiPort: process.env.API_PORT ?? '8000' },
+};
+
+export default config;

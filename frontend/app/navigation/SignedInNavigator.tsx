@@ -1,0 +1,40 @@
+import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
+import type { ReactNode } from 'react';
+
+import { CompareScreen } from '@/app/compare/CompareScreen';
+import { CabinDetailsScreen } from '@/app/details/CabinDetailsScreen';
+import { PrintFramingScreen } from '@/app/print/PrintFramingScreen';
+import { CatalogOptionScreen } from '@/app/staff/CatalogOptionScreen';
+import { SummaryScreen } from '@/app/summary/SummaryScreen';
+import { NewTicketScreen } from '@/app/support/NewTicketScreen';
+import { TicketScreen } from '@/app/support/TicketScreen';
+import { VisualizerScreen } from '@/app/visualizer/VisualizerScreen';
+import { WizardScreen } from '@/app/wizard/WizardScreen';
+
+import { Stack } from './Stack';
+import { TabNavigator } from './TabNavigator';
+
+// These screens use horizontal drags, which would compete with iOS's swipe-back gesture.
+const CANVAS_SCREEN_OPTIONS: NativeStackNavigationOptions = {
+  gestureEnabled: false,
+  animation: 'fade_from_bottom',
+};
+
+export function SignedInNavigator(): ReactNode {
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Screen name="Tabs" component={TabNavigator} />
+      <Stack.Screen name="Summary" component={SummaryScreen} />
+      <Stack.Screen name="Compare" component={CompareScreen} />
+      <Stack.Screen name="NewTicket" component={NewTicketScreen} />
+      <Stack.Screen name="Ticket" component={TicketScreen} />
+      <Stack.Screen name="CatalogOption" component={CatalogOptionScreen} />
+      <Stack.Group screenOptions={CANVAS_SCREEN_OPTIONS}>
+        <Stack.Screen name="Wizard" component={WizardScreen} />
+        <Stack.Screen name="CabinDetails" component={CabinDetailsScreen} />
+        <Stack.Screen name="Visualizer" component={VisualizerScreen} />
+        <Stack.Screen name="PrintFraming" component={PrintFramingScreen} />
+      </Stack.Group>
+    </Stack.Navigator>
+  );
+}
