@@ -1,6 +1,6 @@
 import ceil from 'lodash/ceil';
 
-import type { ImageProblem, PreparedImage } from '@/types/images';
+import type { ImageProblem, ImagePurpose, PreparedImage } from '@/types/images';
 
 import {
   BYTES_PER_MEGABYTE,
@@ -30,6 +30,11 @@ export function formatPixelSize({ width, height }: Size): string {
 export function describeImage(image: PreparedImage): string {
   const format = image.mimeType === 'image/png' ? 'PNG' : 'JPEG';
   return `${formatPixelSize(image)} · ${format} · ${formatMegabytes(image.sizeBytes)}`;
+}
+
+export function describeImageRequirements(purpose: ImagePurpose): string {
+  const fileRule = `JPEG or PNG, up to ${formatMegabytes(MAX_FILE_BYTES)}`;
+  return purpose === 'ceilingPrint' ? `${fileRule}, at least ${MIN_PRINT_SHORT_SIDE_PIXELS} px` : fileRule;
 }
 
 export function describeImageProblem(problem: ImageProblem): { title: string; message: string } {

@@ -22,6 +22,10 @@ export class ImagePickError extends Error {
   }
 }
 
+export function getImageProblem(error: unknown, source: ImageSource): ImageProblem {
+  return error instanceof ImagePickError ? error.problem : { code: 'pickerFailed', source };
+}
+
 /** Checks a file before it is decoded. Throws ImagePickError. */
 export function validatePickedFile(file: PickedFile, source: ImageSource): void {
   const format = detectImageFormat(file.header);

@@ -44,13 +44,14 @@ export const DEFAULT_PRINT_TRANSFORM: PrintTransform = {
 };
 
 const NEXT_ROTATION_DEGREES = { 0: 90, 90: 180, 180: 270, 270: 0 } as const;
+const MIN_VISIBLE_FRACTION = 1e-4;
 
 // lodash is not available on the UI thread.
 function clamp(value: number, minimum: number, maximum: number): number {
   return Math.min(Math.max(value, minimum), maximum);
 }
 
-function rotateSize({ width, height }: Size, rotationDegrees: number): Size {
+export function rotateSize({ width, height }: Size, rotationDegrees: number): Size {
   return rotationDegrees % 180 === 0 ? { width, height } : { width: height, height: width };
 }
 
@@ -133,4 +134,25 @@ export function adjustPrint(
     centerY: adjustedCrop.y + adjustedCrop.height / 2,
     rotationDegrees: transform.rotationDegrees,
   };
+}
+
+/** Tests whether `adjustment` would visibly change the framing. */
+export function canAdjustPrint(
+  imageSize: Size,
+  panel: PanelSize,
+  transform: PrintTransform,
+  adjustment: PrintAdjustment,
+): boolean {
+  const crop = computePrintCrop(imageSize, panel, transform);
+  const adjustedCrop = computePrintCrop(
+    imageSize,
+    panel,
+    adjustPrint(imageSize, panel, transform, adjustment),
+  );
+  const change = Math.hypot(
+    adjustedCrop.x - crop.x,
+    adjustedCrop.y - crop.y,
+    adjustedCrop.width - crop.width,
+  );
+  return change > MIN_VISIBLE_FRACTION;
 }

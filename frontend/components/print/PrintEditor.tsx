@@ -1,0 +1,84 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { IconButton } from '@/components/ui/IconButton';
+import { layoutStyles } from '@/components/ui/layoutStyles';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { Text } from '@/components/ui/Text';
+import { spacing } from '@/config/theme';
+import { computePrintPanel } from '@/domain/cabinLayout/ceiling';
+import { rotatePrint } from '@/domain/printFraming';
+import { useImageUpload } from '@/hooks/useImageUpload';
+import { usePrintFraming } from '@/hooks/usePrintFraming';
+import { useProjectActions } from '@/hooks/useProjectActions';
+import type { Project } from '@/types/api';
+import type { CeilingPrint, LocalImage } from '@/types/design';
+import type { PreparedImage } from '@/types/images';
+
+import { FramingControls } from './FramingControls';
+import { FramingStage } from './FramingStage';
+import { PrintFooter } from './PrintFooter';
+
+// On a tall phone this leaves room for the progress bar, so the print does not move when the upload starts.
+const MAX_STAGE_HEIGHT_PER_WINDOW_WIDTH = 1.2;
+
+type PrintEditorProps = { project: Project } & (
+  { image: PreparedImage; currentPrint?: undefined } | { image: LocalImage; currentPrint: CeilingPrint }
+);
+
+/** Frames `image` and applies it to the project, after uploading it unless it is the current print. */
+export function PrintEditor({ project, image, currentPrint }: PrintEditorProps): ReactNode {
+  const navigation = useNavigation();
+  const { width: windowWidth } = useWindowDimensions();
+  const { editProject } = useProjectActions();
+  const framing = usePrintFraming(image, computePrintPanel(project), currentPrint?.transform ?? null);
+
+  function applyPrint(fileId: string): void {
+    editProject(project.id, { ceilingUploadId: fileId, printTransform: framing.liveTransform.get() });
+    navigation.goBack();
+  }
+
+  const upload = useImageUpload({
+    purpose: 'ceilingPrint',
+    projectId: project.id,
+    onUploaded: (file) => applyPrint(file.id),
+  });
+
+  return (
+    <Screen>
+      <ScreenHeader
+        title="Ceiling print"
+        exit="close"
+        action={
+          <IconButton
+            icon="refresh"
+            label="Rotate a quarter turn"
+            onPress={() => framing.setTransform(rotatePrint(framing.transform))}
+          />
+        }
+      />
+      <ScrollView bounces={false} contentContainerStyle={[layoutStyles.scrollContent, styles.content]}>
+        <View style={[styles.stage, { maxHeight: windowWidth * MAX_STAGE_HEIGHT_PER_WINDOW_WIDTH }]}>
+          <FramingStage framing={framing} />
+        </View>
+        <Text variant="caption" color="onSurfaceMuted" align="center">
+          Drag and pinch to frame your print
+        </Text>
+        <FramingControls framing={framing} />
+      </ScrollView>
+      <PrintFooter
+        newImage={currentPrint ? undefined : image}
+        upload={upload}
+        onUse={() => (currentPrint ? applyPrint(currentPrint.fileId) : upload.startUpload(image))}
+        onCancel={() => navigation.goBack()}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingTop: spacing.xs, paddingBottom: spacing.md },
+  stage: { flexGrow: 1, minHeight: 200 },
+});

@@ -1,0 +1,62 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { UploadProgress } from '@/components/media/UploadProgress';
+import { Button } from '@/components/ui/Button';
+import { FieldError } from '@/components/ui/FieldError';
+import { Footer } from '@/components/ui/Footer';
+import { layoutStyles } from '@/components/ui/layoutStyles';
+import { OfflineBanner } from '@/components/ui/OfflineBanner';
+import { Text } from '@/components/ui/Text';
+import { spacing } from '@/config/theme';
+import { describeImage } from '@/domain/imageMessages';
+import type { ImageUpload } from '@/hooks/useImageUpload';
+import { describeError } from '@/services/errors';
+import type { PreparedImage } from '@/types/images';
+
+interface PrintFooterProps {
+  /** Absent when the project's current print is reframed, which needs no upload. */
+  newImage?: PreparedImage;
+  upload: ImageUpload;
+  onUse: () => void;
+  onCancel: () => void;
+}
+
+function UploadStatus({ upload }: { upload: ImageUpload }): ReactNode {
+  if (upload.isUploading) {
+    return <UploadProgress label="Uploading print" fraction={upload.progress} />;
+  }
+  if (upload.error) {
+    return <FieldError message={`Your print wasn't uploaded. ${describeError(upload.error)}`} />;
+  }
+  return <OfflineBanner message="Uploads need a connection." />;
+}
+
+export function PrintFooter({ newImage, upload, onUse, onCancel }: PrintFooterProps): ReactNode {
+  return (
+    <Footer>
+      {newImage && (
+        <View style={styles.status}>
+          <UploadStatus upload={upload} />
+          <Text variant="caption" color="onSurfaceMuted">
+            {describeImage(newImage)}
+          </Text>
+        </View>
+      )}
+      <View style={styles.buttons}>
+        <Button label="Cancel" variant="outlined" onPress={onCancel} />
+        <Button
+          label={upload.error ? 'Retry' : 'Use'}
+          isDisabled={upload.isUploading}
+          onPress={onUse}
+          style={layoutStyles.fill}
+        />
+      </View>
+    </Footer>
+  );
+}
+
+const styles = StyleSheet.create({
+  status: { gap: spacing.sm, padding: spacing.xs },
+  buttons: { flexDirection: 'row', gap: spacing.md },
+});

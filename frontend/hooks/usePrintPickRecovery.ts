@@ -1,0 +1,60 @@
+import { useNavigation } from '@react-navigation/native';
+import noop from 'lodash/noop';
+import { useEffect, useEffectEvent } from 'react';
+
+import { prepareImage } from '@/adapters/images/prepareImage';
+import { useAccount } from '@/contexts/AccountContext';
+import { useAdapters } from '@/contexts/AdaptersContext';
+import { SURFACE_STEPS } from '@/domain/designLabels';
+import { describeImageProblem } from '@/domain/imageMessages';
+import { getImageProblem } from '@/domain/imageRules';
+import {
+  clearPrintPickProjectId,
+  loadPrintPickProjectId,
+  savePrintPickProjectId,
+} from '@/services/printPickRecord';
+import { showToast } from '@/utils/showToast';
+
+/** Records the project for `usePrintPickRecovery` while `isPicking`. A failed write only disables recovery. */
+export function usePrintPickRecord(projectId: string, isPicking: boolean): void {
+  const { user } = useAccount();
+
+  useEffect(() => {
+    if (!isPicking) {
+      return;
+    }
+    savePrintPickProjectId(user.id, projectId).catch(noop);
+    return (): void => void clearPrintPickProjectId(user.id).catch(noop);
+  }, [user.id, projectId, isPicking]);
+}
+
+/**
+ * Android can end the app's process while the camera is open. At the next start, this opens the photo on its
+ * project's framing screen, above the ceiling step. Mount it once, in the first signed-in screen.
+ */
+export function usePrintPickRecovery(): void {
+  const navigation = useNavigation();
+  const { images } = useAdapters();
+  const { user } = useAccount();
+
+  const recoverPick = useEffectEvent(async (): Promise<void> => {
+    const projectId = await loadPrintPickProjectId(user.id);
+    if (projectId === null) {
+      return;
+    }
+    await clearPrintPickProjectId(user.id);
+    const file = await images.getInterruptedPick();
+    if (file) {
+      const image = await prepareImage(images, file, { source: 'camera', purpose: 'ceilingPrint' });
+      navigation.navigate('Wizard', { projectId, step: SURFACE_STEPS.ceiling });
+      navigation.navigate('PrintFraming', { projectId, image });
+    }
+  });
+
+  useEffect(() => {
+    recoverPick().catch((error: unknown) => {
+      const { title, message } = describeImageProblem(getImageProblem(error, 'camera'));
+      showToast(`${title}. ${message}`, 'error');
+    });
+  }, []);
+}
