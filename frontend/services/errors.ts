@@ -1,18 +1,44 @@
 import { onlineManager } from '@tanstack/react-query';
-import { isAxiosError } from 'axios';
+import { AxiosError, isAxiosError } from 'axios';
 
 import type { ApiError } from '@/types/api';
 
 const OFFLINE_MESSAGE = "You're offline. Check your connection and try again.";
 const UNREACHABLE_MESSAGE = "We couldn't reach Liftelier. Check your connection and try again.";
 const FALLBACK_MESSAGE = 'Something went wrong. Please try again.';
+const UNAVAILABLE_MESSAGE = 'Liftelier is having trouble right now. Please try again in a moment.';
 
-const ERROR_MESSAGES: Partial<Record<ApiError['code'], string>> = {};
+const ERROR_MESSAGES: Record<ApiError['code'], string> = {
+  bad_request: FALLBACK_MESSAGE,
+  code_expired: 'That code has expired. Request a new one.',
+  code_invalid: "That code isn't right. Check it and try again.",
+  code_locked: 'Too many wrong attempts. Request a new code.',
+  conflict: 'Something changed in the meantime. Please try again.',
+  database_unavailable: UNAVAILABLE_MESSAGE,
+  duplicate_value: 'That is already in use. Choose another.',
+  forbidden: "You don't have permission to do that.",
+  image_corrupt: "That image is damaged and can't be read. Choose another.",
+  image_too_many_pixels: 'That image has too many pixels. Choose a smaller one.',
+  image_too_small: 'That image is too small to print. Choose a larger one.',
+  image_type_unsupported: 'Choose a JPEG or PNG image.',
+  internal_error: UNAVAILABLE_MESSAGE,
+  not_found: 'This is no longer available. It may have been deleted.',
+  payload_too_large: 'That file is larger than 10 MB. Choose a smaller one.',
+  phone_invalid: 'Enter a valid mobile number.',
+  project_limit_reached: "You've reached the project limit. Delete a project you no longer need.",
+  rate_limited: 'Too many requests. Wait a moment and try again.',
+  sms_unavailable: "We couldn't send the code. Please try again in a moment.",
+  storage_quota_exceeded: 'Your storage is full. Delete a project you no longer need.',
+  storage_unavailable: UNAVAILABLE_MESSAGE,
+  ticket_closed: "This ticket is closed and can't be changed. Open a new ticket instead.",
+  unauthorized: 'Your session has expired. Sign in again.',
+  validation_failed: "Some details weren't accepted. Check them and try again.",
+};
 
 /** Returns the API's own error body. A proxy's or captive portal's response has none. */
 export function getApiError(error: unknown): ApiError | undefined {
   const body = isAxiosError<ApiError | null>(error) ? error.response?.data : undefined;
-  return typeof body?.code === 'string' ? body : undefined;
+  return body && Object.hasOwn(ERROR_MESSAGES, body.code) ? body : undefined;
 }
 
 export function getResponseStatus(error: unknown): number | undefined {
@@ -28,5 +54,7 @@ export function describeError(error: unknown): string {
   if (!isAxiosError(error)) {
     return FALLBACK_MESSAGE;
   }
-  return error.code === 'ERR_NETWORK' || !onlineManager.isOnline() ? OFFLINE_MESSAGE : UNREACHABLE_MESSAGE;
+  return error.code === AxiosError.ERR_NETWORK || !onlineManager.isOnline()
+    ? OFFLINE_MESSAGE
+    : UNREACHABLE_MESSAGE;
 }

@@ -8,6 +8,8 @@ const MIN_RETRY_DELAY_MS = 1000;
 const MAX_RETRY_DELAY_MS = 60_000;
 const TRANSIENT_CLIENT_STATUSES: number[] = [
   HttpStatusCode.Unauthorized,
+  // Without the code `not_found`, this is an unknown route, as behind a misconfigured proxy.
+  HttpStatusCode.NotFound,
   HttpStatusCode.RequestTimeout,
   HttpStatusCode.TooManyRequests,
 ];
@@ -17,15 +19,16 @@ type FailureType = 'transient' | 'notFound' | 'rejected';
 /** Only the API's own 4xx response is final: a proxy or captive portal says nothing about the edit. */
 export function classifyFailure(error: unknown): FailureType {
   const status = getResponseStatus(error);
-  if (
-    status === undefined ||
-    status >= HttpStatusCode.InternalServerError ||
-    TRANSIENT_CLIENT_STATUSES.includes(status) ||
-    !getApiError(error)
-  ) {
+  const apiError = getApiError(error);
+  if (!apiError || !status) {
     return 'transient';
   }
-  return status === HttpStatusCode.NotFound ? 'notFound' : 'rejected';
+  if (apiError.code === 'not_found') {
+    return 'notFound';
+  }
+  const isTransient =
+    status >= HttpStatusCode.InternalServerError || TRANSIENT_CLIENT_STATUSES.includes(status);
+  return isTransient ? 'transient' : 'rejected';
 }
 
 /** Returns the server's requested delay, or exponential backoff with jitter. `failureCount` starts at 1. */

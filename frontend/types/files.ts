@@ -1,6 +1,7 @@
+import type { components } from './api.generated';
 import type { PreparedImage } from './images';
 
-export type FilePurpose = 'ceilingPrint' | 'projectThumbnail' | 'ticketAttachment' | 'catalogTexture';
+export type FilePurpose = components['schemas']['NewFile']['purpose'];
 
 export type UploadSource = Pick<PreparedImage, 'uri' | 'mimeType'>;
 
