@@ -2,7 +2,8 @@ import { randomUUID } from 'node:crypto';
 
 import { DEFAULT_DESIGN_VALUES } from '@/domain/projectRules';
 import { resolveDesign } from '@/domain/resolveDesign';
-import type { Catalog, CatalogOption, DoorFinish, Project, User } from '@/types/api';
+import type { QueuedEdit } from '@/sync/queuedEdit';
+import type { AuthSession, Catalog, CatalogOption, DoorFinish, Project, User } from '@/types/api';
 import type { CabinDesign } from '@/types/design';
 
 const CREATED_AT = '2026-03-02T09:00:00.000Z';
@@ -51,6 +52,10 @@ export function buildUser(overrides: Partial<User> = {}): User {
     createdAt: CREATED_AT,
     ...overrides,
   };
+}
+
+export function buildAuthSession(overrides: Partial<AuthSession> = {}): AuthSession {
+  return { accessToken: randomUUID(), refreshToken: randomUUID(), user: buildUser(), ...overrides };
 }
 
 /** Builds a Draft without selections. */
@@ -136,4 +141,15 @@ export function buildCatalog(overrides: Partial<Catalog> = {}): Catalog {
 /** Builds a design of the default size with all four surfaces selected. */
 export function buildDesign(overrides: Partial<CabinDesign> = {}): CabinDesign {
   return { ...resolveDesign(buildProject(ALL_SURFACES), buildCatalog()), ...overrides };
+}
+
+/** Builds a rename. */
+export function buildQueuedEdit(overrides: Partial<QueuedEdit> = {}): QueuedEdit {
+  return {
+    id: randomUUID(),
+    projectId: 'project-1',
+    timestampMs: Date.parse(CREATED_AT) + 1,
+    operation: { type: 'update', changes: { name: 'Tower B' } },
+    ...overrides,
+  };
 }

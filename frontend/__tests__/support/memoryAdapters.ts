@@ -1,0 +1,79 @@
+import memoize from 'lodash/memoize';
+
+import type { FileCache, StorageAdapter } from '@/adapters/storage/types';
+import type { Adapters } from '@/adapters/types';
+import type { LocalImage } from '@/types/design';
+
+import { isNetworkConnected } from './network';
+
+export type AdapterOverrides = { [Group in keyof Adapters]?: Partial<Adapters[Group]> };
+
+function createMemoryFileCache(userId: string): FileCache {
+  const images = new Map<string, LocalImage>();
+
+  async function storeImage(key: string) {
+    const image = { uri: `file:///images/${userId}/${key}.jpg`, width: 1024, height: 768 };
+    images.set(key, image);
+    return image;
+  }
+
+  return {
+    find: async (key) => images.get(key),
+    download: jest.fn((key) =>
+      isNetworkConnected() ? storeImage(key) : Promise.reject(new Error('Download failed: offline.')),
+    ),
+    save: jest.fn(storeImage),
+    listKeys: async () => [...images.keys()],
+    remove: async (key) => void images.delete(key),
+    clear: async () => images.clear(),
+  };
+}
+
+export function createMemoryStorage(): StorageAdapter {
+  let storedSession: string | null = null;
+  return {
+    session: {
+      read: async () => storedSession,
+      async write(serializedSession) {
+        storedSession = serializedSession;
+      },
+      async clear() {
+        storedSession = null;
+      },
+    },
+    openFileCache: memoize(createMemoryFileCache),
+    readDataUri: async (uri) => `data:image/jpeg;base64,${btoa(uri)}`,
+    createUploadPart: async ({ uri, mimeType }) => ({ uri, name: 'image', type: mimeType }),
+  };
+}
+
+/** By default the device has no GPU, the user cancels every picker, and sharing succeeds. */
+export function createMemoryAdapters(overrides: AdapterOverrides = {}): Adapters {
+  return {
+    storage: { ...createMemoryStorage(), ...overrides.storage },
+    graphics: {
+      loadTextureSource: jest.fn().mockRejectedValue(new Error('No GPU.')),
+      createOffscreenContext: jest.fn().mockRejectedValue(new Error('No GPU.')),
+      ...overrides.graphics,
+    },
+    images: {
+      pickFile: jest.fn().mockResolvedValue(null),
+      getInterruptedPick: jest.fn().mockResolvedValue(null),
+      convertImage: jest.fn(async (uri, mimeType) => ({
+        uri,
+        mimeType,
+        width: 2048,
+        height: 1365,
+        sizeBytes: 500_000,
+      })),
+      ...overrides.images,
+    },
+    documents: {
+      encodeJpeg: jest.fn(async ({ uri }) => `data:image/jpeg;base64,${btoa(uri)}`),
+      sharePdf: jest.fn().mockResolvedValue(undefined),
+      shareJpeg: jest.fn().mockResolvedValue(undefined),
+      deleteSharedFiles: jest.fn(),
+      ...overrides.documents,
+    },
+  };
+}
