@@ -1,11 +1,10 @@
-import { useQuery } from '@tanstack/react-query';
 import { useCallback, useState } from 'react';
 import { useStore } from 'zustand';
 
 import { useAccount } from '@/contexts/AccountContext';
-import { fetchProjects } from '@/services/projects';
-import { PROJECTS_QUERY_KEY } from '@/sync/queryClient';
 import type { Project } from '@/types/api';
+
+import { useProjectsQuery } from './useProjectsQuery';
 
 interface ProjectsResult {
   /** The displayed projects, newest first. */
@@ -17,12 +16,9 @@ interface ProjectsResult {
 }
 
 export function useProjects(): ProjectsResult {
-  const { apiClient, sync } = useAccount();
+  const { sync } = useAccount();
   const projects = useStore(sync.displayedProjects, (state) => state.projects);
-  const { error, refetch } = useQuery({
-    queryKey: PROJECTS_QUERY_KEY,
-    queryFn: () => fetchProjects(apiClient),
-  });
+  const { error, refetch } = useProjectsQuery();
   const [isRefreshing, setIsRefreshing] = useState(false);
 
   const refresh = useCallback(() => {

@@ -1,0 +1,25 @@
+import compact from 'lodash/compact';
+import uniq from 'lodash/uniq';
+
+import type { Catalog, Project } from '@/types/api';
+
+import { resolveDesign } from './resolveDesign';
+
+/** Lists the ids of the files that the app needs offline, most urgent first. `projects` is newest first. */
+export function listOfflineFileIds(projects: Project[], catalog: Catalog): string[] {
+  const finishesInUse = projects.flatMap((project) => {
+    const { door, doorFinish, wall, rearWall, ceiling, floor } = resolveDesign(project, catalog);
+    return compact([door, doorFinish, wall, rearWall, ceiling, floor]);
+  });
+  const availableFinishes = [...catalog.doorFinishes, ...catalog.options.filter(({ active }) => active)];
+  const thumbnailOwners = [...finishesInUse, ...catalog.templates, ...availableFinishes, ...projects];
+
+  return uniq(
+    compact([
+      ...finishesInUse.map(({ textureFileId }) => textureFileId),
+      ...projects.map(({ ceilingUploadId }) => ceilingUploadId),
+      ...thumbnailOwners.map(({ thumbnailFileId }) => thumbnailFileId),
+      ...availableFinishes.map(({ textureFileId }) => textureFileId),
+    ]),
+  );
+}

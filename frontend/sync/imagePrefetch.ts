@@ -1,0 +1,51 @@
+import type { QueryClient } from '@tanstack/react-query';
+import difference from 'lodash/difference';
+import { z } from 'zod';
+
+import type { AccountServices } from './accountServices';
+import { createImageQuery, IMAGES_QUERY_KEY } from './imageQuery';
+
+const fileIdSchema = z.guid();
+
+function waitForImageLoads(queryClient: QueryClient): Promise<void> {
+  return new Promise((resolve) => {
+    const unsubscribe = queryClient.getQueryCache().subscribe(resolveIfIdle);
+    function resolveIfIdle(): void {
+      if (queryClient.isFetching({ queryKey: IMAGES_QUERY_KEY }) === 0) {
+        unsubscribe();
+        resolve();
+      }
+    }
+    resolveIfIdle();
+  });
+}
+
+/**
+ * Downloads the uncached `fileIds` in order. One download runs at a time, and none starts while a screen is
+ * loading an image, so the prefetch does not compete with the visible cabin or a tapped option.
+ */
+export async function prefetchImages(
+  services: AccountServices,
+  fileIds: string[],
+  signal: AbortSignal,
+): Promise<void> {
+  const { fileCache, queryClient } = services;
+  for (const fileId of difference(fileIds, await fileCache.listKeys())) {
+    await waitForImageLoads(queryClient);
+    if (signal.aborted) {
+      return;
+    }
+    await queryClient.prefetchQuery(createImageQuery(services, fileId));
+  }
+}
+
+/** Removes cached server files outside `retainedFileIds`, except those that a screen may be displaying. */
+export async function pruneImages(services: AccountServices, retainedFileIds: string[]): Promise<void> {
+  const { fileCache, queryClient } = services;
+  for (const key of difference(await fileCache.listKeys(), retainedFileIds)) {
+    const isServerFile = fileIdSchema.safeParse(key).success;
+    if (isServerFile && !queryClient.getQueryState(createImageQuery(services, key).queryKey)) {
+      await fileCache.remove(key);
+    }
+  }
+}
