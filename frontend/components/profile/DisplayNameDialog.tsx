@@ -1,0 +1,54 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { z } from 'zod';
+
+import { Dialog } from '@/components/ui/Dialog';
+import { FormTextField } from '@/components/ui/FormTextField';
+import type { ModalProps } from '@/components/ui/ModalLayer';
+import { useAccount } from '@/contexts/AccountContext';
+import { displayNameSchema } from '@/domain/displayName';
+import { useUpdateDisplayName } from '@/hooks/useAccountMutations';
+import { describeError } from '@/services/errors';
+
+const formSchema = z.object({ displayName: displayNameSchema });
+
+export function DisplayNameDialog({ isVisible, onClose }: ModalProps): ReactNode {
+  const { user } = useAccount();
+  const update = useUpdateDisplayName();
+  const { control, handleSubmit, reset } = useForm({
+    resolver: zodResolver(formSchema),
+    values: { displayName: user.displayName ?? '' },
+  });
+  const submitName = handleSubmit(({ displayName }) => update.mutate(displayName, { onSuccess: onClose }));
+
+  function resetDialog(): void {
+    reset();
+    update.reset();
+  }
+
+  return (
+    <Dialog
+      isVisible={isVisible}
+      onClose={onClose}
+      onDismissed={resetDialog}
+      title="Your name"
+      message="Your name or your studio's. It appears on your PDFs and support tickets."
+      error={update.error ? describeError(update.error) : undefined}
+      confirmLabel="Save"
+      isConfirming={update.isPending}
+      onConfirm={submitName}
+    >
+      <FormTextField
+        control={control}
+        name="displayName"
+        label="Display name"
+        autoFocus
+        autoCapitalize="words"
+        autoComplete="name"
+        returnKeyType="done"
+        onSubmitEditing={submitName}
+      />
+    </Dialog>
+  );
+}
