@@ -1,0 +1,18 @@
+import path from 'node:path';
+
+import { test } from '@playwright/test';
+
+import { OUTPUT_DIRECTORY } from '../support/environment';
+import { loadTours, runInBothThemes } from '../support/tours';
+
+for (const [tourName, runTour] of Object.entries(loadTours())) {
+  test(tourName, async ({ page }, { project }) => {
+    const outputDirectory = path.join(OUTPUT_DIRECTORY, 'screenshots', project.name);
+
+    await runTour(page, (stateName) =>
+      runInBothThemes(page, (theme) =>
+        page.screenshot({ path: path.join(outputDirectory, theme, `${stateName}.png`) }),
+      ),
+    );
+  });
+}

@@ -1,0 +1,14 @@
+import { defineConfig } from '@playwright/test';
+
+import e2eConfig from '../playwright.config';
+
+export default defineConfig({
+  ...e2eConfig,
+  testMatch: 'captureScreens.ts',
+  timeout: 600_000,
+  projects: [
+    { name: 'small', use: { viewport: { width: 320, height: 568 } } },
+    { name: 'phone', use: { viewport: { width: 390, height: 844 } } },
+    { name: 'tablet', use: { viewport: { width: 820, height: 1180 } } },
+  ],
+});
