@@ -11,7 +11,7 @@ BLACK: Color = (0, 0, 0)
 
 def apply_smoothstep(start: float, end: float, field: Field) -> Field:
     """Return 0 where `field` is at `start`, easing to 1 at `end`; `end` may be the smaller."""
-    fraction = np.clip((field - start) / (end - start), 0, 1)
+    fraction: Field = np.clip((field - start) / (end - start), 0, 1)
     return fraction * fraction * (3 - 2 * fraction)
 
 
@@ -40,5 +40,7 @@ def sample_pixels(source: Pixels, x: Field, y: Field) -> Pixels:
     """Return `source` interpolated at (`x`, `y`), which are fractions of its size and wrap around."""
     height_px, width_px, _ = source.shape
     coordinates = [y * height_px - 0.5, x * width_px - 0.5]
-    channels = [map_coordinates(channel, coordinates, mode="grid-wrap") for channel in np.moveaxis(source, -1, 0)]
+    channels = [
+        map_coordinates(channel, coordinates, mode="grid-wrap") for channel in np.moveaxis(source, -1, 0)
+    ]
     return np.stack(channels, axis=-1)

@@ -40,7 +40,8 @@ def generate_cells(tile: Tile, pattern: CellPattern) -> Cells:
         for coordinate in (tile.x, tile.y)
     ]
 
-    distances, indices = KDTree(sites).query(np.stack(warped_coordinates, axis=-1) @ transform, k=2)
+    points = np.stack(warped_coordinates, axis=-1) @ transform
+    distances, indices = map(np.asarray, KDTree(sites).query(points, k=2))
     site_separation = np.linalg.norm(sites[indices[..., 0]] - sites[indices[..., 1]], axis=-1)
     return Cells(
         index=indices[..., 0] % pattern.cell_count,

@@ -32,7 +32,7 @@ GRAY_GRANITE = Granite(
 )
 BROWN_GRANITE = Granite(
     grain_palette={(20, 19, 19): 0.6, (48, 40, 37): 0.26, (92, 66, 52): 0.09, (108, 106, 104): 0.05},
-    crystal_palette={(122, 78, 58): 0.38, (96, 60, 46): 0.3, (148, 104, 80): 0.16, (28, 25, 25): 0.16},
+    crystal_palette={(118, 80, 60): 0.38, (98, 66, 50): 0.32, (138, 100, 76): 0.16, (34, 29, 27): 0.14},
     crystal_count=1100,
 )
 
@@ -40,7 +40,9 @@ BROWN_GRANITE = Granite(
 def generate_granite(granite: Granite, tile: Tile, base_color: Color) -> Pixels:
     grains, _ = _generate_minerals(tile, granite.grain_palette, GRAIN_COUNT)
     crystals, edge_distance = _generate_minerals(tile, granite.crystal_palette, granite.crystal_count)
-    crystal_coverage = apply_smoothstep(0.02, 0.12, edge_distance + 0.06 * tile.generate_noise(70))
+    crystal_coverage = apply_smoothstep(
+        -0.04, 0.08, edge_distance + 0.13 * tile.generate_noise(44, rolloff=1.7)
+    )
     cleavage = 0.11 * tile.generate_noise(110, rolloff=1.6)
 
     pixels = modulate_brightness(mix_colors(grains, crystals, 0.92 * crystal_coverage), cleavage)

@@ -64,14 +64,15 @@ CREAM_MARBLE = Marble(
     veins=(
         Veins(BRECCIA, (192, 170, 134), width=0.001, opacity=0.3, halo_opacity=0.18, continuity=-0.3),
         Veins(CROSS_FRACTURES, (246, 240, 226), width=0.0014, opacity=0.75, halo_opacity=0.2),
-        Veins(MINOR_FRACTURES, (172, 138, 94), width=0.0008, opacity=0.65, halo_opacity=0.12),
+        Veins(MINOR_FRACTURES, (168, 132, 88), width=0.001, opacity=0.66, halo_opacity=0.14, continuity=0.5),
     ),
 )
 BEIGE_MARBLE = Marble(
-    cloud_contrast=0.028,
+    cloud_contrast=0.022,
     veins=(
         Veins(BRECCIA, (238, 229, 210), width=0.002, opacity=0.4, halo_opacity=0.3),
-        Veins(HAIRLINE_CRACKS, (170, 144, 108), width=0.0008, opacity=0.5, halo_opacity=0.14, continuity=-0.3),
+        Veins(HAIRLINE_CRACKS, (170, 144, 108), width=0.001, opacity=0.55, halo_opacity=0.14),
+        Veins(MINOR_FRACTURES, (248, 243, 232), width=0.0018, opacity=0.9, halo_opacity=0.2, continuity=0.4),
     ),
 )
 GREEN_MARBLE = Marble(

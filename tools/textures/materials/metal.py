@@ -17,7 +17,7 @@ SCRATCH_COUNT = 9000
 SCRATCH_POINT_COUNT = 110
 SCRATCH_RADIUS_RANGE = (0.018, 0.06)
 SCRATCH_ARC_RADIANS = 2.6
-LINEN_THREAD_COUNT = 48
+LINEN_THREAD_COUNT = 40
 TREAD_CELL_COUNT = 3
 TREAD_BAR_COUNT = 5
 
@@ -29,9 +29,9 @@ def generate_hairline(tile: Tile, base_color: Color, *, contrast: float = 1) -> 
 
 
 def generate_antique_metal(tile: Tile, base_color: Color) -> Pixels:
-    clouding = tile.generate_noise(6, 4, rolloff=1.9) + 0.45 * tile.generate_noise(140, 4)
+    clouding = tile.generate_noise(3, 2, rolloff=1.7) + 0.3 * tile.generate_noise(200, 3)
     brushed = generate_hairline(tile, base_color, contrast=1.6)
-    patinated = mix_colors(brushed, PATINA_COLOR, 0.55 * apply_smoothstep(-1.8, 2.6, clouding))
+    patinated = mix_colors(brushed, PATINA_COLOR, 0.48 * apply_smoothstep(-3, 3.4, clouding))
     return match_mean_color(patinated, base_color)
 
 
@@ -60,7 +60,7 @@ def generate_linen_emboss(tile: Tile, base_color: Color) -> Pixels:
     warp_height = abs(np.sin(np.pi * u)) * (1 + 0.25 * tile.generate_noise(60, 6))
     weft_height = abs(np.sin(np.pi * v)) * (1 + 0.25 * tile.generate_noise(6, 60))
     height = select_by_checkerboard(u, v, warp_height, weft_height)
-    embossed = modulate_brightness(base_color, 0.1 * height + 0.07 * compute_relief(height))
+    embossed = modulate_brightness(base_color, 0.14 * height + 0.1 * compute_relief(height))
     return match_mean_color(embossed, base_color)
 
 

@@ -73,7 +73,10 @@ def generate_checkerboard(tile: Tile, base_color: Color) -> Pixels:
     squares = Pieces(identifier, tile.x, tile.y)
     light, dark = (
         _cut_pieces(tile, generate_marble(marble, tile, color), squares, tone_deviation=0.012)
-        for marble, color in ((WHITE_MARBLE, CHECKERBOARD_LIGHT_COLOR), (BLACK_MARBLE, CHECKERBOARD_DARK_COLOR))
+        for marble, color in (
+            (WHITE_MARBLE, CHECKERBOARD_LIGHT_COLOR),
+            (BLACK_MARBLE, CHECKERBOARD_DARK_COLOR),
+        )
     )
 
     stone = select_by_checkerboard(u[..., None], v[..., None], light, dark)

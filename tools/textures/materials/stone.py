@@ -43,7 +43,7 @@ def generate_concrete(tile: Tile, base_color: Color) -> Pixels:
     clouding = 0.036 * tile.generate_noise(4, rolloff=1.45)
     laitance = 0.04 * apply_smoothstep(0.2, 1, tile.generate_noise(7, 4, rolloff=1.6))
     sand = 0.016 * tile.generate_noise(300)
-    pinholes = apply_smoothstep(2.9, 3.5, tile.generate_noise(130, rolloff=5) + 0.35 * tile.generate_noise(5))
+    pinholes = apply_smoothstep(2.7, 3.3, tile.generate_noise(130, rolloff=5) + 0.35 * tile.generate_noise(5))
 
     variation = clouding + laitance + sand - 0.36 * pinholes - 0.25 * compute_relief(pinholes)
     return match_mean_color(modulate_brightness(base_color, variation), base_color)

@@ -35,7 +35,7 @@ def generate_quilted_leather(tile: Tile, base_color: Color) -> Pixels:
     u, v = x + y, x - y
     padding = (1 - np.exp(-7 * compute_grid_distance(u))) * (1 - np.exp(-7 * compute_grid_distance(v)))
     grain = apply_smoothstep(0, 0.003, generate_cells(tile, LEATHER_GRAIN).edge_distance)
-    variation = 0.2 * padding + compute_relief(3 * padding + 0.07 * grain) + 0.02 * tile.generate_noise(7)
+    variation = 0.28 * padding + compute_relief(4 * padding + 0.07 * grain) + 0.02 * tile.generate_noise(7)
     pixels = modulate_brightness(base_color, variation)
 
     seam_pitch = 1 / float(np.hypot(QUILT_COLUMN_COUNT, QUILT_ROW_COUNT))
@@ -55,7 +55,9 @@ def generate_basket_weave(tile: Tile, base_color: Color) -> Pixels:
     height = abs(np.sin(np.pi * along)) ** 0.4 * (0.4 + 0.6 * abs(np.sin(np.pi * across * THREADS_PER_BLOCK)))
     yarn_tone = select_by_checkerboard(u, v, tile.generate_noise(4, 70), tile.generate_noise(70, 4))
 
-    variation = 0.3 * height + 0.16 * compute_relief(height) + 0.045 * yarn_tone + 0.03 * tile.generate_noise(240)
+    variation = (
+        0.3 * height + 0.16 * compute_relief(height) + 0.045 * yarn_tone + 0.03 * tile.generate_noise(240)
+    )
     return match_mean_color(modulate_brightness(base_color, variation), base_color)
 
 
@@ -67,5 +69,7 @@ def generate_loop_carpet(tile: Tile, base_color: Color) -> Pixels:
     row, column = (np.floor(coordinate).astype(int) % LOOPS_PER_SIDE for coordinate in (v, u))
     yarn_tone = tile.random.choice([0.45, 0.8, 1.5], (LOOPS_PER_SIDE, LOOPS_PER_SIDE), p=[0.42, 0.45, 0.13])
 
-    variation = height * yarn_tone[row, column] + 0.6 * compute_relief(height) + 0.13 * tile.generate_noise(240)
+    variation = (
+        height * yarn_tone[row, column] + 0.6 * compute_relief(height) + 0.13 * tile.generate_noise(240)
+    )
     return match_mean_color(modulate_brightness(base_color, variation), base_color)

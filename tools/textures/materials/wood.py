@@ -7,6 +7,9 @@ import numpy as np
 from tools.textures.shading import apply_smoothstep, match_mean_color, mix_colors
 from tools.textures.tile import Color, Field, Pixels, Tile, compute_cell_offset
 
+# Distance of the slicing plane from the log's axis, in leaf widths; a larger one rounds the arches.
+SLICE_DEPTH = 0.15
+
 
 @dataclass(frozen=True)
 class Veneer:
@@ -118,13 +121,13 @@ def _generate_latewood(veneer: Veneer, tile: Tile, leaf_position: Field) -> Fiel
         + tile.random.normal(veneer.pith_offset, 0.06, veneer.leaf_count)[leaf_index]
         + 0.03 * tile.generate_noise(2, 1.6, rolloff=5)
     )
-    slice_depth = 0.15
     season = (
-        np.hypot(pith_distance, slice_depth) * veneer.rings_per_leaf
-        + tile.y * veneer.arch_count
+        np.hypot(pith_distance, SLICE_DEPTH) * veneer.rings_per_leaf
+        - tile.y * veneer.arch_count
         + tile.random.random(veneer.leaf_count)[leaf_index]
         + 0.4 * tile.generate_noise(1.5 * veneer.leaf_count, 2, rolloff=3.6)
         + 0.07 * tile.generate_noise(tile.width_px / 5, 12, rolloff=3)
     ) % 1
     density = apply_smoothstep(0.1, 0.8, season) ** 2 * apply_smoothstep(1, 0.8, season)
-    return density * np.clip(0.8 + 0.3 * tile.generate_noise(20, 2, rolloff=3), 0.1, 1.4)
+    ring_strength: Field = np.clip(0.8 + 0.3 * tile.generate_noise(20, 2, rolloff=3), 0.1, 1.4)
+    return density * ring_strength

@@ -25,10 +25,12 @@ from liftelier.services.thumbnails.materials import (
 LIGHT_COLOR = "#FFFDF6"
 GLOW_COLOR = "#FFEFD0"
 TRIM_COLOR = "#A4A7AB"
+COVE_RECESS_COLOR = "#74695A"
 JOINT_COLOR = (0, 0, 0, 150)
 BEZEL_COLOR = (40, 40, 42, 110)
 # The body is underexposed so that lights stand out on a white ceiling too.
-BODY_EXPOSURE = 0.76
+BODY_EXPOSURE = 0.8
+COVE_ISLAND_EXPOSURE = 0.89
 # Texels of a backlit texture start to emit at this level.
 EMISSION_THRESHOLD_LEVEL = 215
 BEZEL_WIDTH_PX = 7
@@ -38,7 +40,7 @@ HALO_RADIUS_PX = 146
 HALO_WIDTH_PX = 20
 DOWNLIGHT_AREA = CANVAS_BOX.inset_edges(0, 76)
 LIGHT_PANEL = SAFE_BOX.inset_edges(128, 44)
-COVE_ISLAND = CANVAS_BOX.inset_edges(70, 70)
+COVE_ISLAND = SAFE_BOX.inset_edges(104, 26)
 STRIP_AREA = CANVAS_BOX.inset_edges(48, 64)
 
 
@@ -84,12 +86,12 @@ def _render_framed_light_panel(finish: Finish) -> Image.Image:
 
 
 def _render_cove(finish: Finish) -> Image.Image:
-    canvas = _render_body(finish)
-    island = canvas.crop(COVE_ISLAND)
+    canvas = create_canvas(COVE_RECESS_COLOR)
     emitter = create_mask([COVE_ISLAND])
-    canvas.paste(GLOW_COLOR, mask=blur_mask(emitter, radius_px=48, gain=4))
-    canvas.paste(LIGHT_COLOR, mask=blur_mask(emitter, radius_px=20, gain=3))
-    canvas.paste(island, COVE_ISLAND)
+    canvas.paste(GLOW_COLOR, mask=blur_mask(emitter, radius_px=52, gain=2.6))
+    canvas.paste(LIGHT_COLOR, mask=blur_mask(emitter, radius_px=18, gain=3))
+    island = ImageEnhance.Brightness(render_close_up(finish)).enhance(COVE_ISLAND_EXPOSURE)
+    canvas.paste(island, mask=emitter)
     return canvas
 
 

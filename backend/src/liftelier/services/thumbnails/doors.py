@@ -11,8 +11,8 @@ from liftelier.services.thumbnails.canvas import (
     CANVAS_SIZE_PX,
     Box,
     blur_mask,
-    create_mask,
     create_horizontal_gradient,
+    create_mask,
     create_vertical_gradient,
     draw_bevel,
     tile_texture,
@@ -33,7 +33,8 @@ CABIN_SHADOW_COLOR = "#A9773F"
 CABIN_LIGHT_COLOR = "#FFF4DA"
 DISPLAY_COLOR = "#15161A"
 SIGNAL_COLOR = "#FFB454"
-GLASS_COLOR = "#8DBBD0"
+GLASS_SHADOW_COLOR = "#27566E"
+GLASS_LIGHT_COLOR = "#C4E3EE"
 FROST_COLOR = "#F4F5F6"
 EDGE_COLOR = (0, 0, 0, 120)
 
@@ -44,8 +45,9 @@ LINTEL_SHADOW_HEIGHT_PX = 30
 ARROW_SIZE_PX = 20
 GLASS_FRAME_WIDTH_PX = 22
 VISION_PANEL_SIZE_PX = (44, 270)
-HANDLE = Box(left=34, top=140, right=48, bottom=290)
-HANDLE_LEVELS = (70, 235, 150, 40)
+HANDLE = Box(left=32, top=140, right=50, bottom=290)
+TUBE_LEVELS = (70, 235, 150, 40)
+HANDRAIL = Box(left=0, top=240, right=OPENING_WIDTH_PX, bottom=254)
 HINGE_SIZE_PX = (10, 40)
 HINGE_TOPS_PX = (56, 316)
 
@@ -56,7 +58,7 @@ def render_door(layout: str, finish: Finish) -> Image.Image:
     draw_bevel(canvas, ARCHITRAVE, 3)
     _draw_indicator(canvas)
 
-    opening = _render_cabin_light()
+    opening = _render_cabin(CABIN_SHADOW_COLOR, CABIN_LIGHT_COLOR)
     LEAF_PAINTERS[layout](opening, finish)
     lintel_shadow = create_vertical_gradient((130, 36, 0), (opening.width, LINTEL_SHADOW_HEIGHT_PX))
     opening.paste("black", (0, 0), lintel_shadow)
@@ -84,9 +86,10 @@ def _draw_indicator(canvas: Image.Image) -> None:
     draw.regular_polygon((CANVAS_CENTER_PX, INDICATOR.center[1] + 2, 8), 3, fill=SIGNAL_COLOR)
 
 
-def _render_cabin_light() -> Image.Image:
-    falloff = create_vertical_gradient((255, 225, 170, 90), OPENING.size)
-    return ImageOps.colorize(falloff, CABIN_SHADOW_COLOR, CABIN_LIGHT_COLOR)
+def _render_cabin(shadow_color: str, light_color: str) -> Image.Image:
+    interior = create_vertical_gradient((255, 220, 160, 80), OPENING.size)
+    interior.paste(create_vertical_gradient(TUBE_LEVELS, HANDRAIL.size), HANDRAIL)
+    return ImageOps.colorize(interior, shadow_color, light_color)
 
 
 def _render_sheet(finish: Finish, size: tuple[int, int]) -> Image.Image:
@@ -96,7 +99,9 @@ def _render_sheet(finish: Finish, size: tuple[int, int]) -> Image.Image:
 
 def _render_leaf(finish: Finish, width_px: int) -> Image.Image:
     """Return a leaf whose etch mask, `finish.texture`, starts at its left edge."""
-    leaf = _render_sheet(finish, (width_px, OPENING_HEIGHT_PX))
+    # A narrow leaf shows part of the reflection; compressed bands would look like further leaves.
+    sheet = _render_sheet(finish, (max(width_px, OPENING_WIDTH_PX // 2), OPENING_HEIGHT_PX))
+    leaf = sheet.crop((0, 0, width_px, sheet.height))
     canvas_width_mm = OPENING_WIDTH_MM * CANVAS_SIZE_PX / OPENING_WIDTH_PX
     etch_mask = tile_texture(finish.texture, canvas_width_mm / finish.texture_width_mm)
     leaf.paste(FROST_COLOR, mask=ImageOps.invert(etch_mask.crop((0, 0, *leaf.size)).convert("L")))
@@ -112,7 +117,8 @@ def _draw_arrow(leaf: Image.Image) -> None:
 
 def _draw_glass(leaf: Image.Image, x_inset_px: int, y_inset_px: int) -> None:
     pane = Box(0, 0, *leaf.size).inset_edges(x_inset_px, y_inset_px)
-    leaf.paste(apply_reflection(Image.new("RGB", pane.size, GLASS_COLOR), GLASS), pane)
+    view = _render_cabin(GLASS_SHADOW_COLOR, GLASS_LIGHT_COLOR).crop(pane)
+    leaf.paste(apply_reflection(view, GLASS), pane)
     ImageDraw.Draw(leaf, "RGBA").rectangle(pane, outline=EDGE_COLOR, width=3)
 
 
@@ -160,8 +166,8 @@ def _draw_side_opening(opening: Image.Image, finish: Finish) -> None:
 def _draw_swing_door(opening: Image.Image, finish: Finish) -> None:
     opening.paste(_render_leaf(finish, opening.width))
     _draw_vision_panel(opening)
-    opening.paste(create_horizontal_gradient(HANDLE_LEVELS, HANDLE.size), HANDLE)
-    hinge = create_horizontal_gradient(HANDLE_LEVELS, HINGE_SIZE_PX)
+    opening.paste(create_horizontal_gradient(TUBE_LEVELS, HANDLE.size), HANDLE)
+    hinge = create_horizontal_gradient(TUBE_LEVELS, HINGE_SIZE_PX)
     for top in HINGE_TOPS_PX:
         opening.paste(hinge, (opening.width - hinge.width - 2, top))
 

@@ -13,8 +13,8 @@ from liftelier.services.thumbnails.canvas import (
 )
 
 # A close-up shows one texture repeat, within these limits.
-MIN_CLOSE_UP_WIDTH_MM = 120
-MAX_CLOSE_UP_WIDTH_MM = 850
+MIN_CLOSE_UP_WIDTH_MM = 100
+MAX_CLOSE_UP_WIDTH_MM = 1300
 # Etched metal is fully frosted where its albedo is this many levels brighter than its base colour.
 FULL_FROST_LEVEL_COUNT = 16
 
@@ -42,8 +42,8 @@ MATTE = Reflection((136, 129, 116), slant=0.8)
 LACQUER = Reflection((120, 144, 130, 112), slant=0.6)
 SATIN = Reflection((96, 134, 166, 132, 98, 84), slant=0.7)
 BRUSHED = Reflection((80, 104, 150, 192, 136, 94, 88, 122, 148, 104), slant=0.06)
-POLISH = Reflection((134, 130, 126, 120), slant=0.55, streaks=((0.0, 0.34, 16),))
-GLASS = Reflection((130, 122, 120, 106), slant=0.55, streaks=((0.16, 0.38, 40), (0.42, 0.46, 32)))
+POLISH = Reflection((134, 130, 126, 120), slant=0.55, streaks=((0.0, 0.34, 11),))
+GLASS = Reflection((122, 114, 122, 104), slant=0.55, streaks=((0.16, 0.38, 40), (0.42, 0.46, 32)))
 MIRROR = Reflection(
     (150, 128, 104, 112, 62, 40, 76, 124, 150, 96),
     slant=0.35,
@@ -91,9 +91,7 @@ def shade_material(albedo: Image.Image, material: str, base_color: str) -> Image
 def apply_reflection(albedo: Image.Image, reflection: Reflection) -> Image.Image:
     light_map = _render_light_map(reflection).resize(albedo.size).convert("RGB")
     # Overlay alone leaves black and white unlit; hard light alone desaturates coloured metal.
-    return Image.blend(
-        ImageChops.overlay(albedo, light_map), ImageChops.hard_light(albedo, light_map), 0.6
-    )
+    return Image.blend(ImageChops.overlay(albedo, light_map), ImageChops.hard_light(albedo, light_map), 0.6)
 
 
 @cache

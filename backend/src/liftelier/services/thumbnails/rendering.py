@@ -35,9 +35,7 @@ def render_option_thumbnail(
     return SURFACE_RENDERERS[surface](layout, finish).reduce(SUPERSAMPLING_FACTOR)
 
 
-def render_finish_thumbnail(
-    *, material: str, base_color: str, texture: Image.Image | None
-) -> Image.Image:
+def render_finish_thumbnail(*, material: str, base_color: str, texture: Image.Image | None) -> Image.Image:
     """Return a square RGB thumbnail of a door finish, in `base_color` if `texture` is None."""
     albedo = (
         create_canvas(base_color)

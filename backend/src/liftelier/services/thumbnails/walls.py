@@ -7,7 +7,6 @@ from PIL import Image, ImageDraw
 
 from liftelier.services.thumbnails.canvas import (
     CANVAS_BOX,
-    CANVAS_CENTER_PX,
     Box,
     create_horizontal_gradient,
     draw_bevel,
@@ -23,9 +22,11 @@ INLAY_LEVELS = (90, 250, 205, 160, 60)
 FLUTE_COUNT = 12
 FLUTE_SHADOW_LEVELS = (120, 14, 0, 0, 10, 36, 84, 190)
 FLUTE_HIGHLIGHT_LEVELS = (0, 18, 40, 24, 4, 0, 0, 0)
-RAIL_HEIGHT_PX = 28
-STILE_WIDTH_PX = 30
-MOLDING_WIDTH_PX = 8
+PANEL_MARGIN_PX = 18
+MOLDING_WIDTH_PX = 7
+DADO_RAIL = CANVAS_BOX.inset_edges(-MOLDING_WIDTH_PX, 0)._replace(top=366, bottom=392)
+WAINSCOT_AREA = CANVAS_BOX.inset_edges(PANEL_MARGIN_PX, PANEL_MARGIN_PX)
+WAINSCOT_ROWS = (WAINSCOT_AREA._replace(bottom=DADO_RAIL.top), WAINSCOT_AREA._replace(top=DADO_RAIL.bottom))
 
 
 def render_wall(layout: str, finish: Finish) -> Image.Image:
@@ -59,12 +60,10 @@ def _draw_flutes(canvas: Image.Image) -> None:
 
 
 def _draw_wainscot(canvas: Image.Image) -> None:
-    rail = CANVAS_BOX.inset_edges(-MOLDING_WIDTH_PX, CANVAS_CENTER_PX - RAIL_HEIGHT_PX // 2)
-    draw_bevel(canvas, rail, MOLDING_WIDTH_PX)
-    for cell in CANVAS_BOX.inset_edges(STILE_WIDTH_PX // 2, 0).split_grid(2, 2):
-        _draw_raised_panel(
-            canvas, cell.inset_edges(STILE_WIDTH_PX, STILE_WIDTH_PX + RAIL_HEIGHT_PX // 2)
-        )
+    draw_bevel(canvas, DADO_RAIL, MOLDING_WIDTH_PX)
+    for row in WAINSCOT_ROWS:
+        for cell in row.split_grid(3, 1):
+            _draw_raised_panel(canvas, cell.inset_edges(PANEL_MARGIN_PX, PANEL_MARGIN_PX))
 
 
 def _draw_raised_panel(canvas: Image.Image, frame: Box) -> None:
@@ -77,7 +76,7 @@ PANELING_PAINTERS: dict[str, Callable[[Image.Image], None]] = {
     "threePanels": partial(_draw_joints, column_count=3, row_count=1),
     "twoPanels": partial(_draw_joints, column_count=2, row_count=1),
     "centerFeature": _draw_inlays,
-    "horizontalBands": partial(_draw_joints, column_count=1, row_count=5),
+    "horizontalBands": partial(_draw_joints, column_count=1, row_count=4),
     "fluted": _draw_flutes,
     "wainscot": _draw_wainscot,
     "grid": partial(_draw_joints, column_count=2, row_count=4),
