@@ -55,3 +55,7 @@ export const LIGHT_COLOR_LABELS: Record<Project['colorTemperatureKelvin'], strin
   4000: 'Neutral',
   6000: 'Cool',
 };
+
+export function formatLightColor(kelvin: Project['colorTemperatureKelvin']): string {
+  return `${LIGHT_COLOR_LABELS[kelvin]}, ${kelvin} K`;
+}

@@ -102,7 +102,7 @@ export function getWheelchairGuidance(design: CabinDesign, units: LengthUnits): 
     const floorSize = formatDimensions([widthMm, depthMm], units);
     return {
       isSizeReached: false,
-      title: 'Below wheelchair size',
+      title: 'Below the standard sizes',
       description: `The smallest is ${floorSize}, with a door opening of ${formatLength(doorWidthMm, units)}.`,
       notes: compact([doorNote]),
     };

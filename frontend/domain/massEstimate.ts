@@ -1,0 +1,21 @@
+import type { LengthUnits } from '@/types/design';
+
+import type { SurfaceRow } from './finishSchedule';
+import { formatTotalMass } from './quantities';
+
+export interface MassEstimate {
+  /** Null when no surface has a mass figure. */
+  total: string | null;
+  /** Names what the total leaves out. */
+  note: string;
+}
+
+export function estimateFinishMass(surfaces: SurfaceRow[], units: LengthUnits): MassEstimate {
+  const massesKg = surfaces.flatMap((row) => row.massKg ?? []);
+  const excludedLabels = surfaces.filter((row) => row.massKg === null).map((row) => row.label.toLowerCase());
+  const exclusions = `${[...excludedLabels, 'fittings'].join(', ')} and trim`;
+  return {
+    total: massesKg.length > 0 ? formatTotalMass(massesKg, units) : null,
+    note: `Not included: ${exclusions}. Finishes affect the lift’s balance, so confirm the total with your lift supplier.`,
+  };
+}
