@@ -14,6 +14,6 @@ export interface DocumentsAdapter {
   sharePdf(document: PrintableDocument, fileName: string): Promise<void>;
   /** Shares a JPEG `data:` URI as a file, and settles like `sharePdf`. */
   shareJpeg(dataUri: string, fileName: string): Promise<void>;
-  /** Call only at start: a receiving app may read a file long after the share sheet has closed. */
+  /** Sharing deletes nothing, because the receiving app may read a file long after the share sheet has closed. */
   deleteSharedFiles(): void;
 }

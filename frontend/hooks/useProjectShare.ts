@@ -1,0 +1,55 @@
+import { useMutation, useMutationState } from '@tanstack/react-query';
+import { isAxiosError } from 'axios';
+
+import { useAccount } from '@/contexts/AccountContext';
+import { resolveDesign } from '@/domain/resolveDesign';
+import { fetchCatalog } from '@/services/catalog';
+import { describeError } from '@/services/errors';
+import { CATALOG_QUERY_KEY } from '@/sync/queryClient';
+import type { Project } from '@/types/api';
+import type { CabinDesign } from '@/types/design';
+import { showToast } from '@/utils/showToast';
+
+const SHARE_MUTATION_KEY = ['share'];
+
+interface ProjectShareOptions {
+  format: 'pdf' | 'jpeg';
+  shareFile: (project: Project, design: CabinDesign) => Promise<void>;
+  /** Shown when the file cannot be made or shared. */
+  failureMessage: string;
+}
+
+interface ProjectShare {
+  startShare: (project: Project) => void;
+  /** Set until the share sheet closes, in every component that uses this hook with the same `format`. */
+  sharingProjectId: string | null;
+}
+
+export function useProjectShare({ format, shareFile, failureMessage }: ProjectShareOptions): ProjectShare {
+  const { apiClient, queryClient } = useAccount();
+  const mutationKey = [...SHARE_MUTATION_KEY, format];
+  const { mutate } = useMutation({
+    mutationKey,
+    async mutationFn(project: Project) {
+      const catalog = await queryClient.ensureQueryData({
+        queryKey: CATALOG_QUERY_KEY,
+        queryFn: () => fetchCatalog(apiClient, undefined),
+      });
+      await shareFile(project, resolveDesign(project, catalog));
+    },
+    onError: (error) => showToast(isAxiosError(error) ? describeError(error) : failureMessage, 'error'),
+  });
+  const [sharingProjectId = null] = useMutationState({
+    filters: { mutationKey, status: 'pending' },
+    select: (mutation) => (mutation.state.variables as Project).id,
+  });
+
+  function startShare(project: Project): void {
+    // Android rejects a second share while one is open. Unlike React state, this count changes synchronously.
+    if (queryClient.isMutating({ mutationKey: SHARE_MUTATION_KEY }) === 0) {
+      mutate(project);
+    }
+  }
+
+  return { startShare, sharingProjectId };
+}

@@ -1,0 +1,56 @@
+import { computePrintPanel } from '@/domain/cabinLayout/ceiling';
+import { buildFinishSchedule } from '@/domain/finishSchedule';
+import { computePrintCrop, rotateSize, type Size } from '@/domain/printFraming';
+import type { PrintTransform } from '@/types/api';
+import type { CabinDesign, CabinSize, CameraPreset } from '@/types/design';
+import type { ImageRegion, PageSetup } from '@/types/documents';
+
+import { computeContentSize } from './pageSetup';
+
+export interface DocumentView extends Size {
+  preset: CameraPreset;
+}
+
+// Even noise, which JPEG compresses worst, then leaves the PDF under 2 MB.
+export const PRINT_MAX_SIDE_PX = 1200;
+export const SWATCH_MAX_SIDE_PX = 128;
+
+// Image pixels per CSS pixel, which gives about 200 pixels per inch.
+const VIEW_PIXEL_RATIO = 2.1;
+// What the title, schedule, header and footer of the first page typically leave to the views.
+const TEXT_HEIGHT_PX = 590;
+
+/** Returns one large and two small views, with the proportions that the first page has room for. */
+export function listDocumentViews(pageSetup: PageSetup): DocumentView[] {
+  const { widthPx, heightPx } = computeContentSize(pageSetup);
+  const width = Math.round((widthPx / 3) * VIEW_PIXEL_RATIO);
+  const height = Math.round(((heightPx - TEXT_HEIGHT_PX) / 2) * VIEW_PIXEL_RATIO);
+  return [
+    { preset: 'corner', width: 2 * width, height: 2 * height },
+    { preset: 'entrance', width, height },
+    { preset: 'ceilingUp', width, height },
+  ];
+}
+
+/** Returns the whole pixels of `imageSize` that fill the ceiling panel. They never exceed the image. */
+export function computePrintRegion(
+  imageSize: Size,
+  size: CabinSize,
+  transform: PrintTransform | null,
+): ImageRegion {
+  const crop = computePrintCrop(imageSize, computePrintPanel(size), transform);
+  const rotatedSize = rotateSize(imageSize, crop.rotationDegrees);
+  return {
+    originX: Math.floor(crop.x * rotatedSize.width),
+    originY: Math.floor(crop.y * rotatedSize.height),
+    width: Math.round(crop.width * rotatedSize.width),
+    height: Math.round(crop.height * rotatedSize.height),
+    rotationDegrees: crop.rotationDegrees,
+  };
+}
+
+export function listSwatchFileIds(design: CabinDesign): string[] {
+  // Fittings repeat the doors' swatch, and units do not affect swatches.
+  const { surfaces } = buildFinishSchedule(design, 'millimeters');
+  return surfaces.flatMap((row) => row.swatch?.fileId ?? []);
+}

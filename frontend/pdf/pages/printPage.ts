@@ -1,0 +1,46 @@
+import { computePrintPanel } from '@/domain/cabinLayout/ceiling';
+import type { FinishSchedule } from '@/domain/finishSchedule';
+import { formatDimensions, MM_PER_INCH } from '@/domain/lengths';
+import type { PanelSize } from '@/domain/printFraming';
+
+import { html, type Markup } from '../markup';
+import type { DocumentInput, FramedPrintImage } from '../types';
+import { renderDefinition } from './elements';
+
+const MAX_IMAGE_SIDE_PX = 640;
+
+function renderResolution({ region }: FramedPrintImage, panel: PanelSize): Markup[] {
+  const pixelsPerInch = Math.round(region.width / (panel.widthMm / MM_PER_INCH));
+  return [
+    renderDefinition('Image as framed', `${region.width} × ${region.height} px`),
+    renderDefinition('Resolution at full size', `${pixelsPerInch} ppi`),
+  ];
+}
+
+function renderImage({ uri }: FramedPrintImage, { widthMm, depthMm }: PanelSize): Markup {
+  const pxPerMm = MAX_IMAGE_SIDE_PX / Math.max(widthMm, depthMm);
+  return html`<figure class="print">
+      <span>Door side</span>
+      <img alt="Ceiling print" width="${widthMm * pxPerMm}" height="${depthMm * pxPerMm}" src="${uri}" />
+      <span class="muted">Rear wall</span>
+    </figure>
+    <p class="callout">
+      This picture shows the framing. Ask the designer for the original image before printing the panel.
+    </p>`;
+}
+
+export function renderPrintPage({ design, units, images }: DocumentInput, { keys }: FinishSchedule): Markup {
+  const panel = computePrintPanel(design.size);
+  const missingImageNotice = html`<p class="callout warning">
+    The image was not available when this document was made. Ask the designer for it.
+  </p>`;
+
+  return html`<h2>Ceiling print</h2>
+    <p class="muted">As seen from below, looking up from the entrance. Print it this way round.</p>
+    <dl>
+      ${renderDefinition('Key', keys.ceiling)}
+      ${renderDefinition('Panel (W × D)', formatDimensions([panel.widthMm, panel.depthMm], units))}
+      ${images.print && renderResolution(images.print, panel)}
+    </dl>
+    ${images.print ? renderImage(images.print, panel) : missingImageNotice}`;
+}

@@ -1,0 +1,27 @@
+import type { Project, User } from '@/types/api';
+import type { CabinDesign, LengthUnits } from '@/types/design';
+import type { ImageRegion, PageSetup } from '@/types/documents';
+
+export interface FramedPrintImage {
+  uri: string;
+  /** The pixels of the uploaded image that fill the panel. `uri` may be a downscaled copy of them. */
+  region: ImageRegion;
+}
+
+/** JPEG `data:` URIs. The document is complete without any of them, as when offline or without a GPU. */
+export interface DocumentImages {
+  /** In the order of `listDocumentViews`, or empty. */
+  viewUris: string[];
+  swatchUrisByFileId: Record<string, string | undefined>;
+  print: FramedPrintImage | undefined;
+}
+
+export interface DocumentInput {
+  project: Pick<Project, 'name' | 'status' | 'notes'>;
+  design: CabinDesign;
+  designer: Pick<User, 'phone' | 'displayName'>;
+  date: Date;
+  units: LengthUnits;
+  pageSetup: PageSetup;
+  images: DocumentImages;
+}
