@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react';
+import { type StyleProp, View, type ViewStyle } from 'react-native';
+
+import { StoredImage } from '@/components/media/StoredImage';
+import { FramedPrint } from '@/components/print/FramedPrint';
+import type { SurfaceRow } from '@/domain/finishSchedule';
+import { createThemedStyles } from '@/hooks/createThemedStyles';
+import type { CabinDesign } from '@/types/design';
+
+interface SurfaceSwatchProps {
+  row: SurfaceRow;
+  design: CabinDesign;
+  /** Gives the swatch its size and corner radius. */
+  style: StyleProp<ViewStyle>;
+}
+
+export function SurfaceSwatch({ row, design, style }: SurfaceSwatchProps): ReactNode {
+  const styles = useStyles();
+
+  if (row.isCustomPrint && design.print) {
+    return <FramedPrint print={design.print} size={design.size} style={style} />;
+  }
+  return row.swatch ? (
+    <StoredImage
+      fileId={row.swatch.fileId}
+      placeholderColor={row.swatch.color}
+      style={[styles.edge, style]}
+    />
+  ) : (
+    <View style={[styles.empty, style]} />
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  // Separates a white or black finish from a card of the same colour.
+  edge: { borderWidth: 1, borderColor: colors.divider },
+  empty: {
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderColor: colors.outline,
+    backgroundColor: colors.surfaceVariant,
+  },
+}));
