@@ -2,6 +2,7 @@ import { preventAutoHideAsync as keepSplashScreen } from 'expo-splash-screen';
 import type { ReactNode } from 'react';
 
 import type { Adapters } from '@/adapters/types';
+import { AppErrorBoundary } from '@/components/AppErrorBoundary';
 import { AppProviders } from '@/components/AppProviders';
 import { SessionProvider } from '@/contexts/SessionContext';
 
@@ -17,9 +18,11 @@ interface AppProps {
 export function App({ adapters, apiUrl }: AppProps): ReactNode {
   return (
     <AppProviders adapters={adapters}>
-      <SessionProvider apiUrl={apiUrl}>
-        <RootNavigator />
-      </SessionProvider>
+      <AppErrorBoundary>
+        <SessionProvider apiUrl={apiUrl}>
+          <RootNavigator />
+        </SessionProvider>
+      </AppErrorBoundary>
     </AppProviders>
   );
 }

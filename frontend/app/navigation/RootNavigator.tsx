@@ -10,6 +10,7 @@ import { useTheme } from '@/contexts/ThemeContext';
 import { useAreFontsReady } from '@/hooks/useAreFontsReady';
 import { useSystemAppearance } from '@/hooks/useSystemAppearance';
 
+import { BackgroundTasks } from './BackgroundTasks';
 import { SignedInNavigator } from './SignedInNavigator';
 import { SignedOutNavigator } from './SignedOutNavigator';
 
@@ -39,6 +40,7 @@ export function RootNavigator(): ReactNode {
       {session.status === 'signedIn' ? (
         <AccountProvider key={session.user.id} user={session.user}>
           <SignedInNavigator />
+          <BackgroundTasks />
         </AccountProvider>
       ) : (
         <SignedOutNavigator />

@@ -6,6 +6,7 @@ import { ProjectsScreen } from '@/app/projects/ProjectsScreen';
 import { StaffScreen } from '@/app/staff/StaffScreen';
 import { SupportScreen } from '@/app/support/SupportScreen';
 import { useAccount } from '@/contexts/AccountContext';
+import { usePrintPickRecovery } from '@/hooks/usePrintPickRecovery';
 import type { TabParamList } from '@/types/navigation';
 
 import { TabBar } from './TabBar';
@@ -14,6 +15,7 @@ const Tab = createBottomTabNavigator<TabParamList>();
 
 export function TabNavigator(): ReactNode {
   const { user } = useAccount();
+  usePrintPickRecovery();
 
   return (
     <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
