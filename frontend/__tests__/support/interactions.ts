@@ -1,0 +1,14 @@
+import { fireEventAsync, screen } from '@testing-library/react-native';
+
+/** Presses the last match, which is the topmost modal's button when the screen has one of the same name. */
+export async function pressButton(name: string | RegExp) {
+  await fireEventAsync.press(screen.getAllByRole('button', { name }).at(-1));
+}
+
+export async function chooseOption(name: string | RegExp) {
+  await fireEventAsync.press(screen.getByRole('radio', { name }));
+}
+
+export async function fillField(label: string, text: string) {
+  await fireEventAsync.changeText(screen.getByLabelText(label), text);
+}
