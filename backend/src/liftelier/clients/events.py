@@ -1,0 +1,47 @@
+"""Socket.IO events. They carry ids only; the app fetches the data over HTTP."""
+
+from uuid import UUID
+
+from flask import Flask, current_app
+from flask_socketio import SocketIO, disconnect, join_room
+
+from liftelier.config import Config
+
+STAFF_ROOM = "staff"
+# Clients send nothing but their access token.
+MAX_PACKET_BYTES = 8 * 1024
+
+
+def init_app(app: Flask, config: Config) -> SocketIO:
+    return SocketIO(
+        app,
+        async_mode=config.async_mode,
+        message_queue=config.redis_url,
+        # Long polling would need sticky routing between workers.
+        transports=["websocket"],
+        cors_allowed_origins=config.socket_allowed_origins,
+        max_http_buffer_size=MAX_PACKET_BYTES,
+    )
+
+
+def subscribe_socket(socket_id: str, user_id: UUID, *, is_staff: bool) -> None:
+    join_room(str(user_id), socket_id)
+    if is_staff:
+        join_room(STAFF_ROOM, socket_id)
+
+
+def emit_ticket_changed(ticket_id: UUID, owner_id: UUID) -> None:
+    _get_socketio().emit("ticketChanged", {"ticketId": str(ticket_id)}, to=[str(owner_id), STAFF_ROOM])
+
+
+def emit_catalog_changed(revision: int) -> None:
+    _get_socketio().emit("catalogChanged", {"revision": revision})
+
+
+def close_socket(socket_id: str) -> None:
+    disconnect(socket_id, namespace="/")
+
+
+def _get_socketio() -> SocketIO:
+    socketio: SocketIO = current_app.extensions["socketio"]
+    return socketio

@@ -1,0 +1,39 @@
+from enum import StrEnum, auto
+from typing import Any
+
+from celery import Celery, Task
+from flask import Flask, current_app
+
+from liftelier.config import Config
+
+BROKER_CONNECT_TIMEOUT_SECONDS = 2
+
+
+class TaskName(StrEnum):
+    SEND_SUPPORT_MAIL = auto()
+    DELETE_EXPIRED_CODES = auto()
+    DELETE_EXPIRED_TOKENS = auto()
+    DELETE_ORPHANED_FILES = auto()
+
+
+def init_app(app: Flask, config: Config) -> Celery:
+    class AppContextTask(Task[Any, Any]):
+        def __call__(self, *args: Any, **kwargs: Any) -> Any:
+            with app.app_context():
+                return self.run(*args, **kwargs)
+
+    celery: Celery = Celery(app.name, task_cls=AppContextTask, broker=config.redis_url)
+    celery.conf.update(
+        task_ignore_result=True,
+        task_acks_late=True,
+        # Tasks are published during a request, which must not wait for an unreachable broker.
+        task_publish_retry=False,
+        broker_transport_options={"max_retries": 0, "socket_connect_timeout": BROKER_CONNECT_TIMEOUT_SECONDS},
+        **config.celery_settings,
+    )
+    app.extensions["celery"] = celery
+    return celery
+
+
+def enqueue_task(name: TaskName, *arguments: str) -> None:
+    current_app.extensions["celery"].tasks[name].apply_async(arguments)

@@ -1,0 +1,48 @@
+from collections.abc import Mapping
+from dataclasses import dataclass, field
+from pathlib import Path
+from typing import Literal
+
+from flask import current_app
+from sqlalchemy import URL, make_url
+
+BYTES_PER_MEGABYTE = 1024 * 1024
+
+
+@dataclass(frozen=True)
+class SmsLimits:
+    per_phone_per_minute: int = 1
+    per_phone_per_hour: int = 5
+    per_phone_per_day: int = 10
+    per_address_per_hour: int = 20
+    total_per_day: int = 2000
+
+
+@dataclass(frozen=True, kw_only=True, repr=False)
+class Config:
+    database_url: URL
+    secret_key: str
+    media_directory: Path
+    support_email: str
+    # Flask-Mail's MAIL_* settings.
+    mail_settings: Mapping[str, object]
+    # Without Redis, events reach only this process's sockets.
+    redis_url: str | None = None
+    celery_settings: Mapping[str, object] = field(default_factory=dict)
+    engine_options: Mapping[str, object] = field(default_factory=dict)
+    async_mode: Literal["gevent", "threading"] = "gevent"
+    # None allows the server's own origin, which is the one that phones send.
+    socket_allowed_origins: str | None = None
+    trusted_proxy_count: int = 0
+    storage_quota_bytes: int = 500 * BYTES_PER_MEGABYTE
+    sms_limits: SmsLimits = SmsLimits()
+
+
+def get_config() -> Config:
+    config: Config = current_app.extensions["config"]
+    return config
+
+
+def parse_database_url(database_url: str) -> URL:
+    """Parse a `postgresql://` or `postgres://` URL, selecting the psycopg driver."""
+    return make_url(database_url).set(drivername="postgresql+psycopg")

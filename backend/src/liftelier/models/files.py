@@ -1,0 +1,40 @@
+from enum import StrEnum
+from uuid import UUID
+
+from sqlalchemy import ForeignKey
+from sqlalchemy.orm import Mapped, mapped_column
+
+from liftelier.models.base import Base, DefaultNow, UuidPrimaryKey
+
+
+class FilePurpose(StrEnum):
+    CEILING_PRINT = "ceilingPrint"
+    PROJECT_THUMBNAIL = "projectThumbnail"
+    TICKET_ATTACHMENT = "ticketAttachment"
+    CATALOG_TEXTURE = "catalogTexture"
+
+
+class StoredFile(Base):
+    """The metadata of a normalized JPEG. `id` is also its handle in the media store."""
+
+    __tablename__ = "files"
+
+    mime_type = "image/jpeg"
+
+    id: Mapped[UuidPrimaryKey]
+    purpose: Mapped[FilePurpose]
+    # The account whose quota the file uses; null for catalog files.
+    owner_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id", ondelete="SET NULL"), index=True)
+    project_id: Mapped[UUID | None] = mapped_column(ForeignKey("projects.id", ondelete="CASCADE"), index=True)
+    ticket_id: Mapped[UUID | None] = mapped_column(ForeignKey("tickets.id", ondelete="CASCADE"), index=True)
+    # The print that this one copies. Not a foreign key: the id must outlive that row.
+    source_file_id: Mapped[UUID | None]
+    original_name: Mapped[str | None]
+    width: Mapped[int]
+    height: Mapped[int]
+    size_bytes: Mapped[int]
+    created_at: Mapped[DefaultNow]
+
+    @property
+    def url(self) -> str:
+        return f"/files/{self.id}"

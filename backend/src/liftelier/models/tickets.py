@@ -1,0 +1,68 @@
+from enum import StrEnum
+from uuid import UUID
+
+from sqlalchemy import ForeignKey, Index
+from sqlalchemy.orm import Mapped, mapped_column, relationship
+
+from liftelier.models.accounts import User
+from liftelier.models.base import Base, DefaultNow, UuidPrimaryKey
+from liftelier.models.projects import Project
+
+
+class TicketType(StrEnum):
+    SUPPORT = "Support"
+    FEATURE_REQUEST = "FeatureRequest"
+
+
+class TicketStatus(StrEnum):
+    OPEN = "Open"
+    IN_PROGRESS = "InProgress"
+    AWAITING_USER = "AwaitingUser"
+    RESOLVED = "Resolved"
+    CLOSED = "Closed"
+
+
+class Ticket(Base):
+    __tablename__ = "tickets"
+    # One index for each paged list.
+    __table_args__ = (
+        Index(None, "updated_at", "id"),
+        Index(None, "status", "updated_at", "id"),
+        Index(None, "owner_id", "updated_at", "id"),
+    )
+
+    id: Mapped[UuidPrimaryKey]
+    owner_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"))
+    type: Mapped[TicketType]
+    subject: Mapped[str]
+    status: Mapped[TicketStatus] = mapped_column(default=TicketStatus.OPEN)
+    project_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("projects.id", ondelete="SET NULL"), index=True
+    )
+    was_project_linked: Mapped[bool] = mapped_column(default=False)
+    created_at: Mapped[DefaultNow]
+    updated_at: Mapped[DefaultNow]
+
+    owner: Mapped[User] = relationship()
+    project: Mapped[Project | None] = relationship()
+    messages: Mapped[list["TicketMessage"]] = relationship(
+        back_populates="ticket", order_by="TicketMessage.created_at", passive_deletes=True
+    )
+
+    @property
+    def is_project_deleted(self) -> bool:
+        return self.was_project_linked and self.project_id is None
+
+
+class TicketMessage(Base):
+    __tablename__ = "ticket_messages"
+
+    id: Mapped[UuidPrimaryKey]
+    ticket_id: Mapped[UUID] = mapped_column(ForeignKey("tickets.id", ondelete="CASCADE"), index=True)
+    author_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id", ondelete="SET NULL"), index=True)
+    is_staff: Mapped[bool]
+    body: Mapped[str]
+    attachment_file_ids: Mapped[list[str]] = mapped_column(default=list)
+    created_at: Mapped[DefaultNow]
+
+    ticket: Mapped[Ticket] = relationship(back_populates="messages")

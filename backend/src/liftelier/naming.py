@@ -1,0 +1,3 @@
+def to_camel_case(snake_case_name: str) -> str:
+    first_word, *other_words = snake_case_name.split("_")
+    return first_word + "".join(word.title() for word in other_words)

@@ -1,0 +1,43 @@
+import flask_smorest
+from apispec import APISpec
+from flask import Flask, Response
+
+from liftelier.routes import account, auth, catalog, files, health, projects, staff, tickets
+from liftelier.routes.authentication import authenticate_request
+from liftelier.routes.error_handlers import register_error_handlers
+from liftelier.routes.request_logging import register_request_logging
+from liftelier.schemas.errors import ApiErrorSchema
+
+MAX_JSON_BODY_BYTES = 64 * 1024
+
+
+class Api(flask_smorest.Api):
+    ERROR_SCHEMA = ApiErrorSchema
+
+
+def register_api(app: Flask) -> APISpec:
+    """Register every HTTP route and return their OpenAPI description."""
+    app.config.update(
+        MAX_CONTENT_LENGTH=MAX_JSON_BODY_BYTES,
+        API_TITLE="Liftelier API",
+        API_VERSION="1",
+        OPENAPI_VERSION="3.1.0",
+        API_SPEC_OPTIONS={"security": [{"bearerAuth": []}]},
+    )
+    api = Api(app)
+    api.spec.components.security_scheme("bearerAuth", {"type": "http", "scheme": "bearer"})
+    for module in (health, auth, account, catalog, projects, files, tickets, staff):
+        api.register_blueprint(module.blueprint)
+
+    register_request_logging(app)
+    register_error_handlers(app)
+    app.before_request(authenticate_request)
+    app.after_request(add_default_headers)
+    return api.spec
+
+
+def add_default_headers(response: Response) -> Response:
+    # Phones' HTTP stacks would otherwise keep tokens and private data in their disk caches.
+    response.headers.setdefault("Cache-Control", "no-store")
+    response.headers["X-Content-Type-Options"] = "nosniff"
+    return response

@@ -1,0 +1,44 @@
+from datetime import datetime
+from http import HTTPStatus
+from typing import Any
+from uuid import UUID
+
+from liftelier.models.projects import Project
+from liftelier.routes.authentication import get_current_identity
+from liftelier.routes.blueprint import Blueprint, get_creation_status
+from liftelier.schemas.projects import NewProjectSchema, ProjectEditSchema, ProjectListSchema, ProjectSchema
+from liftelier.services import projects
+
+blueprint = Blueprint("projects", __name__)
+
+
+@blueprint.get("/projects")
+@blueprint.response(200, ProjectListSchema)
+def list_projects() -> dict[str, list[Project]]:
+    """List the caller's projects, most recently updated first."""
+    return {"items": projects.list_projects(get_current_identity())}
+
+
+@blueprint.post("/projects")
+@blueprint.arguments(NewProjectSchema)
+@blueprint.response(201, ProjectSchema)
+@blueprint.alt_response(200, schema=ProjectSchema, description="The project already exists.", success=True)
+def create_project(values: dict[str, Any]) -> tuple[Project, HTTPStatus]:
+    """Create a project."""
+    project, is_created = projects.create_project(get_current_identity(), values)
+    return project, get_creation_status(is_created)
+
+
+@blueprint.patch("/projects/<uuid:project_id>")
+@blueprint.arguments(ProjectEditSchema, as_kwargs=True)
+@blueprint.response(200, ProjectSchema)
+def edit_project(project_id: UUID, updated_at: datetime, **changes: Any) -> Project:
+    """Merge an edit into a project. The newest timestamp wins in each field group."""
+    return projects.edit_project(get_current_identity(), project_id, updated_at, changes)
+
+
+@blueprint.delete("/projects/<uuid:project_id>")
+@blueprint.response(204)
+def delete_project(project_id: UUID) -> None:
+    """Delete a project and its files."""
+    projects.delete_project(get_current_identity(), project_id)

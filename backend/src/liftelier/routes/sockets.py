@@ -1,0 +1,34 @@
+from typing import Protocol, cast
+
+from flask import request
+from flask_socketio import ConnectionRefusedError, SocketIO
+
+from liftelier.errors import UnauthorizedError
+from liftelier.services import auth_sessions
+
+
+class SocketRequest(Protocol):
+    """Flask's request inside a Flask-SocketIO handler."""
+
+    sid: str
+
+
+def register_socket_handlers(socketio: SocketIO) -> None:
+    socketio.on_event("connect", handle_connect)
+    socketio.on_event("disconnect", handle_disconnect)
+
+
+def handle_connect(auth: object = None) -> None:
+    access_token = auth.get("token") if isinstance(auth, dict) else None
+    try:
+        auth_sessions.connect_socket(get_socket_id(), str(access_token))
+    except UnauthorizedError as error:
+        raise ConnectionRefusedError(error.code.value) from error
+
+
+def handle_disconnect(_reason: str) -> None:
+    auth_sessions.disconnect_socket(get_socket_id())
+
+
+def get_socket_id() -> str:
+    return cast(SocketRequest, request).sid

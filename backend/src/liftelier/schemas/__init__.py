@@ -1,0 +1,1 @@
+"""marshmallow schemas: request validation, response serialization and the source of openapi.json."""

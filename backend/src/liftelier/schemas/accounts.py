@@ -1,0 +1,39 @@
+from marshmallow import fields, validate
+
+from liftelier.schemas.base import CamelCaseSchema, ResponseSchema
+from liftelier.schemas.fields import Text, Timestamp
+
+
+class UserSchema(ResponseSchema):
+    id = fields.UUID()
+    auth_subject = fields.String()
+    phone = fields.String()
+    display_name = fields.String(allow_none=True)
+    is_staff = fields.Boolean()
+    created_at = Timestamp()
+
+
+class UserChangesSchema(CamelCaseSchema):
+    display_name = Text(0, 60, required=True, allow_none=True, metadata={"description": "Blank is null."})
+
+
+class CodeRequestSchema(CamelCaseSchema):
+    phone = Text(1, 64, required=True, metadata={"description": "A mobile number with its country code."})
+
+
+class CodeDeliverySchema(ResponseSchema):
+    resend_after_seconds = fields.Integer()
+
+
+class CodeVerificationSchema(CodeRequestSchema):
+    code = fields.String(required=True, validate=validate.Regexp(r"^[0-9]{6}$", error="Must be six digits."))
+
+
+class RefreshRequestSchema(CamelCaseSchema):
+    refresh_token = Text(1, 256, required=True)
+
+
+class AuthSessionSchema(ResponseSchema):
+    access_token = fields.String()
+    refresh_token = fields.String()
+    user = fields.Nested(UserSchema)

@@ -1,0 +1,58 @@
+import re
+from datetime import UTC, datetime
+from enum import StrEnum
+from typing import Any
+
+from marshmallow import ValidationError, fields, validate
+
+# PostgreSQL cannot store NUL, and UTF-8 cannot encode a lone surrogate.
+UNSTORABLE_CHARACTER_PATTERN = re.compile(r"[\x00\ud800-\udfff]")
+MIN_TIMESTAMP = datetime(1970, 1, 1, tzinfo=UTC)
+
+
+class Text(fields.String):
+    """User-entered text: trimmed, then measured in Unicode code points."""
+
+    def __init__(self, min_length: int, max_length: int, **kwargs: Any) -> None:
+        super().__init__(validate=validate.Length(min_length, max_length), **kwargs)
+
+    def _deserialize(self, value: Any, *args: Any, **kwargs: Any) -> str:
+        text = super()._deserialize(value, *args, **kwargs)
+        if UNSTORABLE_CHARACTER_PATTERN.search(text):
+            raise ValidationError("Must not contain NUL or a lone surrogate.")
+        return text.strip()
+
+
+class BoundedInteger(fields.Integer):
+    def __init__(self, minimum: int, maximum: int, **kwargs: Any) -> None:
+        super().__init__(strict=True, validate=validate.Range(minimum, maximum), **kwargs)
+
+
+class StringEnum(fields.Enum[StrEnum]):
+    def __init__(self, enum: type[StrEnum], **kwargs: Any) -> None:
+        super().__init__(enum, by_value=fields.String, **kwargs)
+
+
+class HexColor(fields.String):
+    def __init__(self, **kwargs: Any) -> None:
+        # `$` also matches before a final line break, which the length excludes.
+        super().__init__(
+            validate=[
+                validate.Regexp(r"^#[0-9A-Fa-f]{6}$", error="Must match #RRGGBB."),
+                validate.Length(max=7),
+            ],
+            **kwargs,
+        )
+
+
+class Timestamp(fields.AwareDateTime):
+    """ISO 8601, written as JavaScript's `toISOString` does so that the app can compare strings."""
+
+    def _serialize(self, value: datetime | None, *args: Any, **kwargs: Any) -> str | None:
+        return value.isoformat(timespec="milliseconds").replace("+00:00", "Z") if value else None
+
+    def _deserialize(self, value: Any, *args: Any, **kwargs: Any) -> datetime:
+        timestamp = super()._deserialize(value, *args, **kwargs)
+        if timestamp < MIN_TIMESTAMP:
+            raise ValidationError(f"Must not be before {MIN_TIMESTAMP.isoformat()}.")
+        return timestamp

@@ -1,0 +1,50 @@
+from typing import Any
+
+from flask_smorest.fields import Upload
+from marshmallow import ValidationError, fields, post_load, validates, validates_schema
+from werkzeug.datastructures import FileStorage
+
+from liftelier.models.files import FilePurpose
+from liftelier.schemas.base import CamelCaseSchema, ResponseSchema
+from liftelier.schemas.fields import StringEnum
+from liftelier.services.uploads import NewFile
+
+PROJECT_PURPOSES = (FilePurpose.CEILING_PRINT, FilePurpose.PROJECT_THUMBNAIL)
+
+
+class NewFileSchema(CamelCaseSchema):
+    file = Upload(required=True)
+    purpose = StringEnum(FilePurpose, required=True)
+    project_id = fields.UUID(
+        metadata={"description": "For ceilingPrint and projectThumbnail; otherwise ignored."}
+    )
+
+    @validates("file")
+    def validate_file(self, value: object, **_kwargs: Any) -> None:
+        if not isinstance(value, FileStorage):
+            raise ValidationError(
+                "Must be a file part: Content-Disposition needs a filename parameter, which may be empty."
+            )
+
+    @validates_schema
+    def validate_project_id(self, values: dict[str, Any], **_kwargs: Any) -> None:
+        if values["purpose"] in PROJECT_PURPOSES and "project_id" not in values:
+            raise ValidationError({"projectId": [f"Required for purpose {values['purpose']}."]})
+
+    @post_load
+    def build_new_file(self, values: dict[str, Any], **_kwargs: Any) -> NewFile:
+        return NewFile(
+            stream=values["file"].stream,
+            name=values["file"].filename or "",
+            purpose=values["purpose"],
+            project_id=values["project_id"] if values["purpose"] in PROJECT_PURPOSES else None,
+        )
+
+
+class StoredFileSchema(ResponseSchema):
+    id = fields.UUID()
+    url = fields.String(metadata={"description": "Relative to the API's address."})
+    width = fields.Integer()
+    height = fields.Integer()
+    mime_type = fields.String()
+    size_bytes = fields.Integer()

@@ -1,0 +1,1 @@
+"""The product's rules. Services raise `ApiError` and never read the HTTP request."""

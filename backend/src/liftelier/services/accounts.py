@@ -1,0 +1,55 @@
+from sqlalchemy import delete, select
+
+from liftelier.errors import NotFoundError
+from liftelier.models.accounts import AuthSession, SignInCode, User
+from liftelier.models.base import db
+from liftelier.models.files import StoredFile
+from liftelier.models.tickets import Ticket
+from liftelier.services import auth_sessions, files, tickets
+from liftelier.services.database import transaction
+from liftelier.services.identity import Identity, lock_user
+from liftelier.services.phone_numbers import normalize_phone
+
+
+def get_or_create_user(phone: str) -> User:
+    user = _find_user(phone) or User(phone=phone)
+    db.session.add(user)
+    db.session.flush()
+    return user
+
+
+@transaction()
+def set_display_name(identity: Identity, display_name: str | None) -> User:
+    user = lock_user(identity)
+    user.display_name = display_name or None
+    return user
+
+
+@transaction()
+def set_staff_role(phone: str, *, is_staff: bool) -> User:
+    phone = normalize_phone(phone)
+    user = get_or_create_user(phone) if is_staff else _find_user(phone)
+    if user is None:
+        raise NotFoundError("Account", phone)
+    if user.is_staff != is_staff:
+        user.is_staff = is_staff
+        # Access tokens carry the role.
+        auth_sessions.revoke_sessions(AuthSession.user_id == user.id)
+    return user
+
+
+@transaction()
+def delete_account(identity: Identity) -> None:
+    """Delete the caller's data. Staff replies to other users' tickets stay, with their attachments."""
+    user = lock_user(identity)
+    auth_sessions.revoke_sessions(AuthSession.user_id == user.id)
+    tickets.emit_changes_after_commit(Ticket.owner_id == user.id)
+    files.delete_files((StoredFile.owner_id == user.id) & StoredFile.ticket_id.is_(None))
+    files.delete_files(StoredFile.ticket_id.in_(select(Ticket.id).where(Ticket.owner_id == user.id)))
+    db.session.execute(delete(SignInCode).where(SignInCode.phone == user.phone))
+    db.session.delete(user)
+
+
+def _find_user(phone: str) -> User | None:
+    # Locked, so that a sign-in cannot issue a token with a role that is being changed.
+    return db.session.scalar(select(User).where(User.phone == phone).with_for_update(key_share=True))

@@ -1,0 +1,129 @@
+import secrets
+from dataclasses import dataclass
+from datetime import timedelta
+from uuid import UUID
+
+import jwt
+from sqlalchemy import ColumnElement, delete, exists, select
+
+from liftelier.clients import events
+from liftelier.clock import get_current_time
+from liftelier.config import get_config
+from liftelier.errors import UnauthorizedError
+from liftelier.models.accounts import AuthSession, RefreshToken, SocketConnection, User
+from liftelier.models.base import db
+from liftelier.services.database import run_after_commit, transaction
+from liftelier.services.hashing import compute_hash
+from liftelier.services.identity import Identity
+
+ACCESS_TOKEN_LIFETIME = timedelta(minutes=15)
+REFRESH_TOKEN_LIFETIME = timedelta(days=90)
+JWT_ALGORITHM = "HS256"
+
+
+@dataclass(frozen=True, repr=False)
+class IssuedTokens:
+    access_token: str
+    refresh_token: str
+    user: User
+
+
+def start_session(user: User) -> IssuedTokens:
+    auth_session = AuthSession(user=user)
+    db.session.add(auth_session)
+    db.session.flush()
+    return _issue_tokens(auth_session)
+
+
+def authenticate_token(access_token: str) -> Identity:
+    try:
+        claims = jwt.decode(
+            access_token,
+            get_config().secret_key,
+            algorithms=[JWT_ALGORITHM],
+            options={"require": ["exp", "sub", "sid", "isStaff"]},
+        )
+    except (jwt.InvalidTokenError, UnicodeError) as error:
+        raise UnauthorizedError("The access token is invalid or expired.") from error
+    identity = Identity(UUID(claims["sub"]), claims["isStaff"], UUID(claims["sid"]))
+    if db.session.scalar(select(AuthSession.id).where(AuthSession.id == identity.auth_session_id)) is None:
+        raise UnauthorizedError("The auth session was revoked.")
+    return identity
+
+
+def refresh_tokens(refresh_token: str) -> IssuedTokens:
+    """Rotate `refresh_token`, which stays valid until one of its successors is used."""
+    with transaction():
+        row = db.session.execute(
+            select(RefreshToken, AuthSession)
+            .join(AuthSession)
+            .where(
+                RefreshToken.token_hash == compute_hash(refresh_token),
+                RefreshToken.expires_at > get_current_time(),
+            )
+            .with_for_update(of=AuthSession)
+        ).one_or_none()
+        if row is None:
+            raise UnauthorizedError("refreshToken is unknown, expired or revoked.")
+        token, auth_session = row
+        if auth_session.last_used_token_hash in (token.token_hash, token.predecessor_hash):
+            auth_session.last_used_token_hash = token.token_hash
+            return _issue_tokens(auth_session)
+        # A superseded token means that two parties hold this session's tokens.
+        revoke_sessions(AuthSession.id == auth_session.id)
+    raise UnauthorizedError("refreshToken was superseded; the auth session is revoked.")
+
+
+@transaction()
+def log_out(identity: Identity) -> None:
+    revoke_sessions(AuthSession.id == identity.auth_session_id)
+
+
+def revoke_sessions(condition: ColumnElement[bool]) -> None:
+    """Delete the auth sessions matching `condition` and close their sockets."""
+    # The lock makes a socket that is still connecting either appear in the next query or be refused.
+    db.session.execute(select(AuthSession.id).where(condition).with_for_update())
+    for socket_id in db.session.scalars(
+        select(SocketConnection.socket_id).join(AuthSession).where(condition)
+    ):
+        run_after_commit(events.close_socket, socket_id)
+    db.session.execute(delete(AuthSession).where(condition))
+
+
+@transaction()
+def delete_expired_tokens() -> None:
+    db.session.execute(delete(RefreshToken).where(RefreshToken.expires_at <= get_current_time()))
+    revoke_sessions(~exists().where(RefreshToken.auth_session_id == AuthSession.id))
+
+
+@transaction()
+def connect_socket(socket_id: str, access_token: str) -> None:
+    identity = authenticate_token(access_token)
+    db.session.add(SocketConnection(socket_id=socket_id, auth_session_id=identity.auth_session_id))
+    run_after_commit(events.subscribe_socket, socket_id, identity.user_id, is_staff=identity.is_staff)
+
+
+@transaction()
+def disconnect_socket(socket_id: str) -> None:
+    db.session.execute(delete(SocketConnection).where(SocketConnection.socket_id == socket_id))
+
+
+def _issue_tokens(auth_session: AuthSession) -> IssuedTokens:
+    now = get_current_time()
+    refresh_token = secrets.token_urlsafe(32)
+    db.session.add(
+        RefreshToken(
+            token_hash=compute_hash(refresh_token),
+            predecessor_hash=auth_session.last_used_token_hash,
+            auth_session_id=auth_session.id,
+            expires_at=now + REFRESH_TOKEN_LIFETIME,
+        )
+    )
+    user = auth_session.user
+    claims = {
+        "sub": user.auth_subject,
+        "sid": str(auth_session.id),
+        "isStaff": user.is_staff,
+        "exp": now + ACCESS_TOKEN_LIFETIME,
+    }
+    return IssuedTokens(jwt.encode(claims, get_config().secret_key, JWT_ALGORITHM), refresh_token, user)

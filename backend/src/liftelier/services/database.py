@@ -1,0 +1,81 @@
+import logging
+from collections.abc import Callable, Iterator
+from contextlib import contextmanager
+from functools import partial
+from typing import ParamSpec
+
+import alembic.command
+import alembic.config
+from sqlalchemy import Connection, select, update
+
+from liftelier.models.base import db
+from liftelier.models.counters import Counter, CounterName
+
+Parameters = ParamSpec("Parameters")
+
+logger = logging.getLogger(__name__)
+
+
+@contextmanager
+def transaction() -> Iterator[None]:
+    """Commit on success and roll back on an exception, then run the matching callbacks. Not reentrant."""
+    commit_callbacks: list[Callable[[], None]] = []
+    rollback_callbacks: list[Callable[[], None]] = []
+    db.session.info.update(commit_callbacks=commit_callbacks, rollback_callbacks=rollback_callbacks)
+    try:
+        yield
+        db.session.flush()
+    except BaseException:
+        db.session.rollback()
+        _run_callbacks(rollback_callbacks)
+        raise
+    # A commit that raises may still have succeeded on the server, so it runs no rollback callback.
+    db.session.commit()
+    _run_callbacks(commit_callbacks)
+
+
+def run_after_commit(
+    function: Callable[Parameters, None], *args: Parameters.args, **kwargs: Parameters.kwargs
+) -> None:
+    db.session.info["commit_callbacks"].append(partial(function, *args, **kwargs))
+
+
+def run_after_rollback(
+    function: Callable[Parameters, None], *args: Parameters.args, **kwargs: Parameters.kwargs
+) -> None:
+    db.session.info["rollback_callbacks"].append(partial(function, *args, **kwargs))
+
+
+def _run_callbacks(callbacks: list[Callable[[], None]]) -> None:
+    for callback in callbacks:
+        # The operation's outcome is final; a failed event, task or unlink must not change its response.
+        try:
+            callback()
+        except Exception:
+            logger.exception("Transaction callback %r failed.", callback)
+
+
+def increment_counter(name: CounterName) -> int:
+    """Return the counter's new value. Its row stays locked until the transaction ends."""
+    statement = update(Counter).where(Counter.name == name).values(value=Counter.value + 1)
+    return db.session.scalars(statement.returning(Counter.value)).one()
+
+
+def check_connection() -> None:
+    db.session.execute(select(1))
+
+
+def release_connection() -> None:
+    """Return the session's connection to the pool before slow work. Call it outside `transaction`."""
+    db.session.close()
+
+
+def apply_migrations() -> None:
+    with db.engine.begin() as connection:
+        alembic.command.upgrade(build_alembic_config(connection), "head")
+
+
+def build_alembic_config(connection: Connection) -> alembic.config.Config:
+    alembic_config = alembic.config.Config(attributes={"connection": connection})
+    alembic_config.set_main_option("script_location", "liftelier:migrations")
+    return alembic_config

@@ -1,0 +1,44 @@
+from datetime import timedelta
+from itertools import islice
+
+from sqlalchemy import and_, exists, select
+
+from liftelier.clients import media_store
+from liftelier.clock import get_current_time
+from liftelier.models.base import db
+from liftelier.models.catalog import CatalogOption, DoorFinish, ProjectTemplate
+from liftelier.models.files import StoredFile
+from liftelier.services import files
+from liftelier.services.database import transaction
+
+# Long enough for an upload in a form that has not been sent yet.
+GRACE_PERIOD = timedelta(days=7)
+BATCH_SIZE = 1000
+CATALOG_FILE_COLUMNS = (
+    CatalogOption.texture_file_id,
+    CatalogOption.thumbnail_file_id,
+    DoorFinish.texture_file_id,
+    DoorFinish.thumbnail_file_id,
+    ProjectTemplate.thumbnail_file_id,
+)
+
+
+def delete_orphaned_files() -> None:
+    """Delete files that nothing refers to, then bytes that a crash left without a row."""
+    cutoff_time = get_current_time() - GRACE_PERIOD
+    with transaction():
+        files.delete_files(
+            and_(
+                StoredFile.created_at < cutoff_time,
+                StoredFile.project_id.is_(None),
+                StoredFile.ticket_id.is_(None),
+                *(~exists().where(column == StoredFile.id) for column in CATALOG_FILE_COLUMNS),
+            )
+        )
+
+    file_ids = media_store.list_file_ids(modified_before=cutoff_time)
+    while batch := set(islice(file_ids, BATCH_SIZE)):
+        for file_id in batch.difference(
+            db.session.scalars(select(StoredFile.id).where(StoredFile.id.in_(batch)))
+        ):
+            media_store.delete_file(file_id)

@@ -1,0 +1,116 @@
+"""Converts uploads to the one format that every decoder in the app displays alike.
+
+expo-gl ignores orientation and color profiles, so stored pixels are upright 8-bit sRGB.
+"""
+
+import struct
+from contextlib import suppress
+from dataclasses import dataclass
+from http import HTTPStatus
+from io import BytesIO
+from typing import IO
+
+from PIL import ExifTags, Image, ImageCms
+
+from liftelier.errors import ApiError, ErrorCode, InvalidFieldError
+
+MAX_PIXEL_COUNT = 64_000_000
+JPEG_QUALITY = 88
+JPEG_SIGNATURE = b"\xff\xd8\xff"
+PNG_SIGNATURE = b"\x89PNG\r\n\x1a\n"
+# What Pillow's parsers raise for malformed input.
+DECODING_ERRORS = (OSError, SyntaxError, ValueError, TypeError, IndexError, EOFError, struct.error)
+TRANSPOSITIONS_BY_ORIENTATION = {
+    2: Image.Transpose.FLIP_LEFT_RIGHT,
+    3: Image.Transpose.ROTATE_180,
+    4: Image.Transpose.FLIP_TOP_BOTTOM,
+    5: Image.Transpose.TRANSPOSE,
+    6: Image.Transpose.ROTATE_270,
+    7: Image.Transpose.TRANSVERSE,
+    8: Image.Transpose.ROTATE_90,
+}
+
+# MAX_PIXEL_COUNT is stricter than Pillow's own limit, and its error can report the dimensions.
+Image.MAX_IMAGE_PIXELS = None
+
+
+@dataclass(frozen=True)
+class EncodedImage:
+    content: bytes
+    width: int
+    height: int
+
+
+def normalize_image(stream: IO[bytes], max_side_pixels: int) -> EncodedImage:
+    if not stream.read(len(PNG_SIGNATURE)).startswith((JPEG_SIGNATURE, PNG_SIGNATURE)):
+        message = "The content of file is neither JPEG nor PNG."
+        raise ApiError(HTTPStatus.UNSUPPORTED_MEDIA_TYPE, ErrorCode.IMAGE_TYPE_UNSUPPORTED, message)
+    stream.seek(0)
+    try:
+        # The JPEG plugin also opens multi-picture (MPO) files, at their first picture.
+        with Image.open(stream, formats=["JPEG", "PNG"]) as source:
+            return encode_jpeg(_decode_image(source, max_side_pixels))
+    except DECODING_ERRORS as error:
+        raise InvalidFieldError(
+            "file", "The image is truncated or corrupt.", ErrorCode.IMAGE_CORRUPT
+        ) from error
+
+
+def encode_jpeg(image: Image.Image) -> EncodedImage:
+    buffer = BytesIO()
+    # Pillow copies a source's comment unless it is overridden. Chroma subsampling blurs colored line art.
+    image.save(buffer, "JPEG", quality=JPEG_QUALITY, subsampling=0, comment=b"")
+    return EncodedImage(buffer.getvalue(), image.width, image.height)
+
+
+def _decode_image(source: Image.Image, max_side_pixels: int) -> Image.Image:
+    if source.width * source.height > MAX_PIXEL_COUNT:
+        message = f"{source.width} x {source.height} exceeds the limit of {MAX_PIXEL_COUNT} pixels."
+        raise InvalidFieldError("file", message, ErrorCode.IMAGE_TOO_MANY_PIXELS)
+    scale = min(1, max_side_pixels / max(source.size))
+    target_size = (max(1, round(source.width * scale)), max(1, round(source.height * scale)))
+    # Lets libjpeg decode a large photo at a half, a quarter or an eighth of its size.
+    source.draft(None, target_size)
+    source.load()
+
+    image = _convert_to_eight_bits(source).resize(target_size, Image.Resampling.LANCZOS)
+    opaque_image = Image.new("RGB", target_size, "white")
+    opaque_image.paste(
+        _convert_to_srgb(image, source.info.get("icc_profile")),
+        mask=image.getchannel("A") if "A" in image.getbands() else None,
+    )
+    transposition = _read_transposition(source)
+    return opaque_image if transposition is None else opaque_image.transpose(transposition)
+
+
+def _convert_to_eight_bits(image: Image.Image) -> Image.Image:
+    """Return `image` in mode L, LA, RGB, RGBA or CMYK, which Pillow can resample."""
+    if image.mode == "I;16":
+        # `convert` alone would clip the samples at 255 instead of scaling them.
+        gray_image = image.point(lambda sample: sample / 257 + 0.5).convert("L")
+        if image.has_transparency_data:
+            gray_image.putalpha(image.convert("LA").getchannel("A"))
+        return gray_image
+    if image.mode in ("1", "P") or "transparency" in image.info:
+        return image.convert("LA" if image.mode in ("1", "L") else "RGBA")
+    return image
+
+
+def _convert_to_srgb(image: Image.Image, icc_profile: bytes | None) -> Image.Image:
+    color_image = image.convert(image.mode.removesuffix("A"))
+    if icc_profile:
+        # Like photo viewers, ignore a profile that is malformed or made for another color space.
+        with suppress(ImageCms.PyCMSError):
+            transform = ImageCms.buildTransform(
+                BytesIO(icc_profile), ImageCms.createProfile("sRGB"), color_image.mode, "RGB"
+            )
+            return transform.apply(color_image)
+    return color_image.convert("RGB")
+
+
+def _read_transposition(image: Image.Image) -> Image.Transpose | None:
+    # `ImageOps.exif_transpose` also rewrites the EXIF block, which fails on unrelated malformed tags.
+    try:
+        return TRANSPOSITIONS_BY_ORIENTATION.get(image.getexif().get(ExifTags.Base.Orientation, 1))
+    except DECODING_ERRORS:
+        return None

@@ -1,0 +1,94 @@
+from datetime import UTC, datetime
+from http import HTTPStatus
+from uuid import UUID, uuid4
+
+from sqlalchemy import func, select
+from sqlalchemy.orm import undefer_group
+
+from liftelier.clock import get_current_time
+from liftelier.errors import ApiError, ErrorCode, NotFoundError
+from liftelier.models.base import db
+from liftelier.models.files import StoredFile
+from liftelier.models.projects import Project
+from liftelier.models.tickets import Ticket
+from liftelier.services import files, project_files, project_merge, tickets
+from liftelier.services.database import transaction
+from liftelier.services.identity import Identity, lock_user
+from liftelier.services.project_merge import Changes
+from liftelier.services.project_options import resolve_options
+
+MAX_PROJECT_COUNT = 1000
+
+
+def list_projects(identity: Identity) -> list[Project]:
+    statement = select(Project).where(Project.owner_id == identity.user_id)
+    return list(db.session.scalars(statement.order_by(Project.updated_at.desc(), Project.id)))
+
+
+@transaction()
+def create_project(identity: Identity, values: Changes) -> tuple[Project, bool]:
+    """Return the project and whether this call created it."""
+    lock_user(identity)
+    project_id = values.get("id") or uuid4()
+    if project := db.session.get(Project, project_id):
+        if project.owner_id != identity.user_id:
+            raise NotFoundError("Project", project_id)
+        return project, False
+    _check_project_limit(identity)
+
+    now = get_current_time()
+    created_at = min(values.get("created_at", now), now).astimezone(UTC)
+    server_values = {
+        "id": project_id,
+        "owner_id": identity.user_id,
+        "created_at": created_at,
+        "updated_at": created_at,
+    }
+    project = Project(**resolve_options(values) | server_values)
+    db.session.add(project)
+    if project.ceiling_upload_id:
+        project.ceiling_upload_id = project_files.resolve_print(project, project.ceiling_upload_id)
+    return project, True
+
+
+@transaction()
+def edit_project(identity: Identity, project_id: UUID, updated_at: datetime, changes: Changes) -> Project:
+    project = lock_project(identity, project_id)
+    edit_time = project_merge.resolve_edit_time(project, updated_at, changes)
+    if edit_time is None:
+        return project
+    changes = project_merge.select_newer_changes(project, changes, edit_time)
+    changes = project_files.resolve_files(project, resolve_options(changes))
+
+    previous_thumbnail_id = project.thumbnail_file_id
+    project_merge.apply_changes(project, changes, edit_time)
+    if previous_thumbnail_id not in (None, project.thumbnail_file_id):
+        files.delete_files(StoredFile.id == previous_thumbnail_id)
+    return project
+
+
+@transaction()
+def delete_project(identity: Identity, project_id: UUID) -> None:
+    project = lock_project(identity, project_id)
+    tickets.emit_changes_after_commit(Ticket.project_id == project.id)
+    files.delete_files(StoredFile.project_id == project.id)
+    db.session.delete(project)
+
+
+def lock_project(identity: Identity, project_id: UUID) -> Project:
+    project = db.session.scalar(
+        select(Project)
+        .where(Project.id == project_id, Project.owner_id == identity.user_id)
+        .options(undefer_group("merge_state"))
+        .with_for_update()
+    )
+    if project is None:
+        raise NotFoundError("Project", project_id)
+    return project
+
+
+def _check_project_limit(identity: Identity) -> None:
+    project_count = db.session.scalars(select(func.count()).where(Project.owner_id == identity.user_id)).one()
+    if project_count >= MAX_PROJECT_COUNT:
+        message = f"An account can have at most {MAX_PROJECT_COUNT} projects."
+        raise ApiError(HTTPStatus.CONFLICT, ErrorCode.PROJECT_LIMIT_REACHED, message)

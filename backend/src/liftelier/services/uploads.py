@@ -1,0 +1,68 @@
+import os
+from dataclasses import dataclass
+from http import HTTPStatus
+from typing import IO
+from uuid import UUID
+
+from werkzeug.utils import secure_filename
+
+from liftelier.clients.image_pool import run_in_image_pool
+from liftelier.config import BYTES_PER_MEGABYTE
+from liftelier.errors import ApiError, ErrorCode, InvalidFieldError
+from liftelier.models.files import FilePurpose, StoredFile
+from liftelier.services import files, project_files, projects
+from liftelier.services.database import transaction
+from liftelier.services.identity import Identity, lock_user
+from liftelier.services.images import EncodedImage, normalize_image
+
+MAX_FILE_BYTES = 10 * BYTES_PER_MEGABYTE
+MAX_NAME_LENGTH = 100
+MIN_PRINT_SIDE_PIXELS = 512
+MAX_SIDE_PIXELS = 2048
+MAX_TEXTURE_SIDE_PIXELS = 1024
+
+
+@dataclass(frozen=True)
+class NewFile:
+    stream: IO[bytes]
+    name: str
+    purpose: FilePurpose
+    project_id: UUID | None
+
+
+def upload_file(identity: Identity, new_file: NewFile) -> StoredFile:
+    is_catalog_file = new_file.purpose is FilePurpose.CATALOG_TEXTURE
+    if is_catalog_file:
+        identity.require_staff()
+    image = _read_image(new_file, MAX_TEXTURE_SIDE_PIXELS if is_catalog_file else MAX_SIDE_PIXELS)
+
+    with transaction():
+        lock_user(identity)
+        if new_file.project_id:
+            project = projects.lock_project(identity, new_file.project_id)
+            if new_file.purpose is FilePurpose.PROJECT_THUMBNAIL:
+                project_files.delete_unused_thumbnails(project)
+        return files.store_image(
+            image,
+            new_file.purpose,
+            owner_id=None if is_catalog_file else identity.user_id,
+            project_id=new_file.project_id,
+            original_name=secure_filename(new_file.name)[:MAX_NAME_LENGTH] or None,
+        )
+
+
+def _read_image(new_file: NewFile, max_side_pixels: int) -> EncodedImage:
+    size_bytes = new_file.stream.seek(0, os.SEEK_END)
+    if size_bytes > MAX_FILE_BYTES:
+        message = f"file has {size_bytes} bytes; the limit is {MAX_FILE_BYTES}."
+        raise ApiError(HTTPStatus.REQUEST_ENTITY_TOO_LARGE, ErrorCode.PAYLOAD_TOO_LARGE, message)
+    new_file.stream.seek(0)
+
+    image = run_in_image_pool(normalize_image, new_file.stream, max_side_pixels)
+    short_side_pixels = min(image.width, image.height)
+    if new_file.purpose is FilePurpose.CEILING_PRINT and short_side_pixels < MIN_PRINT_SIDE_PIXELS:
+        message = (
+            f"The stored short side would be {short_side_pixels} px; a print needs {MIN_PRINT_SIDE_PIXELS}."
+        )
+        raise InvalidFieldError("file", message, ErrorCode.IMAGE_TOO_SMALL)
+    return image

@@ -1,0 +1,1 @@
+"""The development entry point of the server, and its stand-ins."""
