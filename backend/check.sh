@@ -5,7 +5,7 @@ cd "$(dirname "$0")/.."
 
 ruff check
 ruff format --check
-mypy --config-file backend/pyproject.toml --package liftelier --package dev.server
-lint-imports backend/pyproject.toml
+python -m mypy --config-file backend/pyproject.toml --package liftelier --package dev.server --package tools.textures
+lint-imports --no-logo backend/pyproject.toml
 python -m dev.server.write_openapi --check
 python -m dev.server.check_migrations

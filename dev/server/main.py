@@ -21,7 +21,7 @@ DEFAULT_MEDIA_DIRECTORY = Path(__file__).parents[1] / "media"
 class WebSocketAwareHandler(WSGIHandler):
     def run_application(self) -> None:
         # Otherwise gevent parses the last frames of a closed WebSocket as another HTTP request.
-        if "HTTP_UPGRADE" in self.environ:
+        if self.environ and "HTTP_UPGRADE" in self.environ:
             self.close_connection = True
         super().run_application()
 

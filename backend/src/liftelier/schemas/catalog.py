@@ -39,6 +39,7 @@ class NewCatalogOptionSchema(OptionFieldsSchema):
 
 class CatalogOptionSchema(ResponseSchema, NewCatalogOptionSchema):
     id = fields.UUID()
+    thumbnail_file_id = fields.UUID()
 
 
 class NewDoorFinishSchema(CamelCaseSchema):
