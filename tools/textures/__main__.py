@@ -5,8 +5,6 @@ import argparse
 from tools.textures.catalog import TEXTURE_DIRECTORY, read_base_colors
 from tools.textures.recipes import RECIPES
 
-JPEG_QUALITY = 88
-
 
 def main() -> None:
     base_colors = read_base_colors()
@@ -22,9 +20,8 @@ def main() -> None:
 
     for name in parser.parse_args().only:
         path = TEXTURE_DIRECTORY / f"{name}.jpg"
-        texture = RECIPES[name].render_texture(base_colors[name])
-        texture.save(path, quality=JPEG_QUALITY, optimize=True)
-        print(f"{path.name}: {texture.width} x {texture.height} px, {path.stat().st_size / 1000:.1f} kB")
+        RECIPES[name].write_texture(base_colors[name], path)
+        print(f"{path.name}: {path.stat().st_size / 1000:.1f} kB")
 
 
 if __name__ == "__main__":

@@ -3,6 +3,7 @@
 from collections.abc import Callable
 from dataclasses import dataclass
 from functools import partial
+from pathlib import Path
 
 import numpy as np
 from PIL import Image, ImageColor
@@ -23,6 +24,7 @@ from tools.textures.materials import (
 )
 from tools.textures.tile import Color, Pixels, Tile
 
+JPEG_QUALITY = 88
 # The app decodes textures on its JavaScript thread, so each has the smallest size that holds its detail.
 SOLID_PX = (16, 16)
 SMALL_PX = (256, 256)
@@ -39,9 +41,10 @@ class Recipe:
     size_px: tuple[int, int]
     seed: int = 0
 
-    def render_texture(self, base_color: str) -> Image.Image:
+    def write_texture(self, base_color: str, path: Path) -> None:
         pixels = self.generate_pixels(Tile(*self.size_px, self.seed), ImageColor.getrgb(base_color)[:3])
-        return Image.fromarray(np.clip(pixels.round(), 0, 255).astype(np.uint8))
+        image = Image.fromarray(np.clip(pixels.round(), 0, 255).astype(np.uint8))
+        image.save(path, quality=JPEG_QUALITY, optimize=True)
 
 
 RECIPES: dict[str, Recipe] = {

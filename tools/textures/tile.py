@@ -31,7 +31,7 @@ class Tile:
         y_frequency = np.fft.fftfreq(self.height_px, 1 / self.height_px) / (y_cycles or x_cycles)
         amplitude = (1 + x_frequency[None, :] ** 2 + y_frequency[:, None] ** 2) ** (-rolloff / 2)
         noise = np.fft.irfft2(np.fft.rfft2(self.random.normal(size=self.x.shape)) * amplitude)
-        return np.asarray((noise - noise.mean()) / noise.std())
+        return np.asarray((noise - noise.mean()) / noise.std(), dtype=np.float64)
 
     def fill_shape(self, signed_distance: Field) -> Field:
         """Return anti-aliased coverage of the region where `signed_distance`, in tile widths, is negative."""

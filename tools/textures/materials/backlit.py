@@ -22,9 +22,9 @@ INNER_STAR_RADIUS = 0.2
 # Ratio between the radii of an eight-point star's inner vertices and its tips.
 STAR_VERTEX_RADIUS_RATIO = math.cos(math.pi / 4) / math.cos(math.pi / 8)
 NIGHT_HAZE_COLOR: Color = (22, 30, 58)
-PINPOINT_COUNT = 420
-MIN_PINPOINT_RADIUS = 0.0014
-MAX_PINPOINT_RADIUS = 0.004
+PINPOINT_COUNT = 460
+MIN_PINPOINT_RADIUS = 0.0018
+MAX_PINPOINT_RADIUS = 0.0046
 ZENITH_COLOR: Color = (72, 144, 218)
 CLOUD_LIGHT_COLOR: Color = (255, 254, 251)
 CLOUD_SHADOW_COLOR: Color = (200, 213, 232)
@@ -52,7 +52,7 @@ def generate_jaali_screen(tile: Tile, base_color: Color) -> Pixels:
 
 
 def generate_star_field(tile: Tile, base_color: Color) -> Pixels:
-    pinpoints = KDTree(tile.random.random((PINPOINT_COUNT, 2)), boxsize=(1, 1))
+    pinpoints = KDTree(tile.random.random((PINPOINT_COUNT, 2)), boxsize=np.ones(2))
     distance, index = pinpoints.query(np.stack([tile.x, tile.y], axis=-1))
     # The exponent makes most pinpoints small.
     size_fraction = tile.random.random(PINPOINT_COUNT) ** 4

@@ -19,7 +19,6 @@ from liftelier.services.thumbnails.materials import (
     Finish,
     apply_reflection,
     render_close_up,
-    shade_material,
 )
 
 LIGHT_COLOR = "#FFFDF6"
@@ -118,8 +117,7 @@ def _render_backlit_texture(finish: Finish, *, repeat_count: float, glow_gain: f
     emitter = albedo.convert("L").point(
         [255 if level >= EMISSION_THRESHOLD_LEVEL else 0 for level in range(256)]
     )
-    body = shade_material(albedo, finish.material, finish.base_color)
-    canvas = ImageEnhance.Brightness(body).enhance(BODY_EXPOSURE)
+    canvas = ImageEnhance.Brightness(albedo).enhance(BODY_EXPOSURE)
     canvas.paste(GLOW_COLOR, mask=blur_mask(emitter, radius_px=8, gain=glow_gain))
     canvas.paste(albedo, mask=emitter)
     return canvas
@@ -153,7 +151,7 @@ CEILING_RENDERERS: dict[str, Callable[[Finish], Image.Image]] = {
     "cove": _render_cove,
     "linearStrips": _render_linear_strips,
     "haloRing": _render_halo_ring,
-    "backlitScreen": partial(_render_backlit_texture, repeat_count=1, glow_gain=0.25),
+    "backlitScreen": partial(_render_backlit_texture, repeat_count=1, glow_gain=0.1),
     "starlight": partial(_render_backlit_texture, repeat_count=0.6, glow_gain=2),
     "backlitPrint": _render_backlit_print,
 }

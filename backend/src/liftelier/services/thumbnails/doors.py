@@ -36,13 +36,15 @@ SIGNAL_COLOR = "#FFB454"
 GLASS_SHADOW_COLOR = "#27566E"
 GLASS_LIGHT_COLOR = "#C4E3EE"
 FROST_COLOR = "#F4F5F6"
+ARROW_DISC_COLOR = (24, 28, 36, 205)
 EDGE_COLOR = (0, 0, 0, 120)
 
 CENTER_GAP_PX = 28
 SIDE_GAP_PX = 48
 STEP_SHADOW_WIDTH_PX = 18
 LINTEL_SHADOW_HEIGHT_PX = 30
-ARROW_SIZE_PX = 20
+ARROW_DISC_RADIUS_PX = 25
+ARROW_POINT_OFFSETS_PX = ((-5, -13), (8, 0), (-5, 13))
 GLASS_FRAME_WIDTH_PX = 22
 VISION_PANEL_SIZE_PX = (44, 270)
 HANDLE = Box(left=32, top=140, right=50, bottom=290)
@@ -110,9 +112,12 @@ def _render_leaf(finish: Finish, width_px: int) -> Image.Image:
 
 
 def _draw_arrow(leaf: Image.Image) -> None:
-    x, y = leaf.width // 2 - ARROW_SIZE_PX // 2, leaf.height // 2
-    points = [(x, y - ARROW_SIZE_PX), (x + ARROW_SIZE_PX, y), (x, y + ARROW_SIZE_PX)]
-    ImageDraw.Draw(leaf).line(points, DISPLAY_COLOR, width=7, joint="curve")
+    x, y = leaf.width // 2, leaf.height // 2
+    draw = ImageDraw.Draw(leaf, "RGBA")
+    # The disc keeps the arrow legible on a dark or patterned leaf.
+    draw.circle((x, y), ARROW_DISC_RADIUS_PX, fill=ARROW_DISC_COLOR)
+    points = [(x + x_offset, y + y_offset) for x_offset, y_offset in ARROW_POINT_OFFSETS_PX]
+    draw.line(points, "white", width=6, joint="curve")
 
 
 def _draw_glass(leaf: Image.Image, x_inset_px: int, y_inset_px: int) -> None:

@@ -18,7 +18,7 @@ SURFACE_RENDERERS: dict[str, Callable[[str, Finish], Image.Image]] = {
     "floor": render_floor,
 }
 # A finish is displayed as a small disc, where only a magnified grain is visible.
-FINISH_REPEAT_COUNT = 0.4
+FINISH_REPEAT_COUNT = 0.5
 
 
 def render_option_thumbnail(
