@@ -1,4 +1,6 @@
-import type { CameraPreset } from './design';
+import type { WebGLRenderer } from 'three';
+
+import type { CameraPreset, LocalImage } from './design';
 
 export interface PixelSize {
   width: number;
@@ -12,4 +14,28 @@ export type TextureSourceLoader = (fileId: string) => Promise<TextureSource>;
 
 export interface SnapshotView extends PixelSize {
   preset: CameraPreset;
+}
+
+/** A rendered picture; `uri` is a JPEG `data:` URI. */
+export interface Snapshot extends LocalImage {
+  /** False when a surface shows its base color because its texture did not load. */
+  hasAllTextures: boolean;
+}
+
+/** The GL context of a view on the screen. */
+export interface ViewContext {
+  /** No GL call is allowed while this returns false. */
+  isActive(): boolean;
+  createRenderer(): WebGLRenderer;
+  /** Runs `draw` and displays the result. */
+  presentFrame(draw: () => void): void;
+}
+
+/** A GL context without a view. */
+export interface OffscreenContext {
+  gl: WebGL2RenderingContext;
+  /** Encodes the bound `framebuffer` as a JPEG `data:` URI. `quality` is from 0 to 1. */
+  captureJpeg(framebuffer: WebGLFramebuffer, size: PixelSize, quality: number): Promise<string>;
+  /** Frees the context and every GL object in it. */
+  destroy(): Promise<void>;
 }

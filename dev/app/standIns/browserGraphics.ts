@@ -1,6 +1,6 @@
-import type { GraphicsAdapter, OffscreenContext } from '@/adapters/graphics/types';
+import type { GraphicsAdapter } from '@/adapters/graphics/types';
 import type { LocalImage } from '@/types/design';
-import type { PixelSize } from '@/types/graphics';
+import type { OffscreenContext, PixelSize } from '@/types/graphics';
 
 async function loadTextureSource({ uri }: LocalImage): Promise<HTMLImageElement> {
   const image = new Image();

@@ -2,9 +2,9 @@ import { File } from 'expo-file-system';
 import { GLView } from 'expo-gl';
 
 import type { LocalImage } from '@/types/design';
-import type { PixelSize, TextureSource } from '@/types/graphics';
+import type { OffscreenContext, PixelSize, TextureSource } from '@/types/graphics';
 
-import type { GraphicsAdapter, OffscreenContext } from './types';
+import type { GraphicsAdapter } from './types';
 
 interface FileTextureSource extends TextureSource {
   localUri: string;

@@ -1,12 +1,34 @@
 import type { ReactNode } from 'react';
 
+import { MissingProject } from '@/components/projects/MissingProject';
+import { ErrorState } from '@/components/ui/ErrorState';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { Visualizer } from '@/components/visualizer/Visualizer';
+import { useCabinDesign } from '@/hooks/useCabinDesign';
+import { useCatalog } from '@/hooks/useCatalog';
+import { useProject } from '@/hooks/useProject';
+import type { ScreenProps } from '@/types/navigation';
 
-export function VisualizerScreen(): ReactNode {
+export function VisualizerScreen({ route }: ScreenProps<'Visualizer'>): ReactNode {
+  const { projectId, preset = 'inside' } = route.params;
+  const project = useProject(projectId);
+  const design = useCabinDesign(project);
+  const { error, refresh } = useCatalog();
+
+  if (!project) {
+    return <MissingProject />;
+  }
+  if (!design && error) {
+    return (
+      <Screen>
+        <ScreenHeader title={project.name} exit="close" />
+        <ErrorState title="Couldn't load the catalogue" error={error} onRetry={refresh} />
+      </Screen>
+    );
+  }
+  // Floor is a preset of the wizard only; Corner is the nearest one here.
   return (
-    <Screen>
-      <ScreenHeader title="Visualizer" />
-    </Screen>
+    <Visualizer project={project} design={design} initialPreset={preset === 'floor' ? 'corner' : preset} />
   );
 }

@@ -1,7 +1,7 @@
 import sumBy from 'lodash/sumBy';
 import type { Texture } from 'three';
 
-import type { TextureSource, TextureSourceLoader } from '@/types/graphics';
+import type { TextureSource } from '@/types/graphics';
 
 import { createTexture } from './createTexture';
 
@@ -12,8 +12,8 @@ const BYTES_PER_TEXEL = (4 * 4) / 3;
 
 export interface TextureCache {
   has(fileId: string): boolean;
-  /** Adds the texture of `fileId` unless it is cached. Makes no GL call. A failure is not cached. */
-  load(fileId: string, loadSource: TextureSourceLoader): Promise<void>;
+  /** Adds the texture of `fileId` unless it is cached. Makes no GL call. */
+  add(fileId: string, source: TextureSource): void;
   /** Returns the cached textures of `fileIds`, and disposes of the least recently used others over the limit. */
   acquire(fileIds: string[]): Map<string, Texture>;
 }
@@ -28,13 +28,10 @@ export function createTextureCache(): TextureCache {
   // Iteration order is least recently used first.
   const textures = new Map<string, Texture>();
 
-  async function load(fileId: string, loadSource: TextureSourceLoader): Promise<void> {
-    if (textures.has(fileId)) {
-      return;
+  function add(fileId: string, source: TextureSource): void {
+    if (!textures.has(fileId)) {
+      textures.set(fileId, createTexture(source));
     }
-    const source = await loadSource(fileId);
-    // A concurrent load of the same file may have finished first.
-    textures.set(fileId, textures.get(fileId) ?? createTexture(source));
   }
 
   function evictUnused(usedFileIds: string[]): void {
@@ -62,5 +59,5 @@ export function createTextureCache(): TextureCache {
     return acquiredTextures;
   }
 
-  return { has: (fileId) => textures.has(fileId), load, acquire };
+  return { has: (fileId) => textures.has(fileId), add, acquire };
 }

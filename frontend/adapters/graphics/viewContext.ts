@@ -1,0 +1,28 @@
+import type { ExpoWebGLRenderingContext } from 'expo-gl';
+import { Platform } from 'react-native';
+
+import type { ViewContext } from '@/types/graphics';
+
+import { isAppActive } from './appState';
+import { createRenderer } from './createRenderer';
+
+/** Android destroys a covered view's context without an event; every call on it then returns undefined. */
+export function isContextDestroyed(gl: ExpoWebGLRenderingContext): boolean {
+  return !gl.getParameter(gl.VERSION);
+}
+
+export function createViewContext(gl: ExpoWebGLRenderingContext): ViewContext {
+  return {
+    isActive: isAppActive,
+    createRenderer: () => createRenderer(gl),
+    presentFrame(draw): void {
+      // Waiting for the previous frame keeps frames from queuing without limit on a slow GPU. On iOS the wait
+      // would freeze JavaScript if the app became inactive during it.
+      if (Platform.OS === 'android') {
+        gl.flushEXP();
+      }
+      draw();
+      gl.endFrameEXP();
+    },
+  };
+}

@@ -1,0 +1,58 @@
+import { Image } from 'expo-image';
+import type { ReactNode } from 'react';
+import { type StyleProp, View, type ViewStyle } from 'react-native';
+
+import { layoutStyles } from '@/components/ui/layoutStyles';
+import { describeDesign } from '@/domain/describeDesign';
+import { createThemedStyles } from '@/hooks/createThemedStyles';
+import { usePixelSize } from '@/hooks/usePixelSize';
+import { useSnapshot } from '@/hooks/useSnapshot';
+import type { CabinDesign, CameraPreset } from '@/types/design';
+
+import { CabinPlaceholder } from './CabinPlaceholder';
+import { SwatchBoard } from './SwatchBoard';
+
+interface CabinSnapshotProps {
+  design: CabinDesign;
+  preset: CameraPreset;
+  /** Gives the picture its size. */
+  style?: StyleProp<ViewStyle>;
+}
+
+/** A still picture of the cabin with its lights on. */
+export function CabinSnapshot({ design, preset, style }: CabinSnapshotProps): ReactNode {
+  const styles = useStyles();
+  const [size, handleLayout] = usePixelSize();
+  const { snapshot, isError } = useSnapshot(design, size && { preset, ...size });
+
+  return (
+    <View onLayout={handleLayout} style={[styles.frame, style]}>
+      {isError && !snapshot ? (
+        <SwatchBoard design={design} />
+      ) : (
+        <View
+          accessible
+          role="img"
+          aria-label={`3D view of the cabin. ${describeDesign(design)}`}
+          aria-busy={!snapshot}
+          style={layoutStyles.fill}
+        >
+          {snapshot ? (
+            <Image
+              source={{ uri: snapshot.uri }}
+              accessibilityLabel=""
+              cachePolicy="memory"
+              style={layoutStyles.fill}
+            />
+          ) : (
+            <CabinPlaceholder />
+          )}
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  frame: { overflow: 'hidden', backgroundColor: colors.sceneBackground },
+}));

@@ -1,0 +1,66 @@
+import { Image } from 'expo-image';
+import type { ReactNode } from 'react';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+
+import { SurfaceSwatch } from '@/components/summary/SurfaceSwatch';
+import { Icon } from '@/components/ui/Icon';
+import { layoutStyles } from '@/components/ui/layoutStyles';
+import { listSurfaces } from '@/domain/describeDesign';
+import { createThemedStyles } from '@/hooks/createThemedStyles';
+import { useCabinDesign } from '@/hooks/useCabinDesign';
+import { useSnapshot } from '@/hooks/useSnapshot';
+import { useStoredImage } from '@/hooks/useStoredImage';
+import { useThumbnailSync } from '@/hooks/useThumbnailSync';
+import type { Project } from '@/types/api';
+import type { SnapshotView } from '@/types/graphics';
+
+const THUMBNAIL_VIEW: SnapshotView = { preset: 'corner', width: 300, height: 360 };
+
+interface ProjectThumbnailProps {
+  project: Project;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** Shows the stored thumbnail. A design change clears it, and the phone then renders a new one, offline too. */
+export function ProjectThumbnail({ project, style }: ProjectThumbnailProps): ReactNode {
+  const styles = useStyles();
+  const design = useCabinDesign(project);
+  const stored = useStoredImage(project.thumbnailFileId);
+  const { snapshot, isError } = useSnapshot(design, THUMBNAIL_VIEW, {
+    isEnabled: project.thumbnailFileId === null || stored.isError,
+    isDebounced: true,
+  });
+  useThumbnailSync(project, snapshot);
+  const image = stored.image ?? snapshot;
+
+  return (
+    <View aria-hidden testID="project-thumbnail" style={[styles.frame, style]}>
+      {image && (
+        <Image
+          testID="project-thumbnail-image"
+          source={{ uri: image.uri }}
+          recyclingKey={project.id}
+          accessibilityLabel=""
+          cachePolicy="memory"
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+      {!image &&
+        isError &&
+        design &&
+        listSurfaces(design).map((row) => (
+          <SurfaceSwatch key={row.part} row={row} design={design} style={layoutStyles.fill} />
+        ))}
+      {!image && !isError && (
+        <View style={styles.placeholder}>
+          <Icon name="cube-outline" size={28} color="onOverlay" />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  frame: { overflow: 'hidden', gap: 1, backgroundColor: colors.sceneBackground },
+  placeholder: { flex: 1, alignItems: 'center', justifyContent: 'center', opacity: 0.35 },
+}));

@@ -1,0 +1,48 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { LinearGradient } from 'expo-linear-gradient';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { layoutStyles } from '@/components/ui/layoutStyles';
+import { OverlayButton } from '@/components/ui/OverlayButton';
+import { Text } from '@/components/ui/Text';
+import { sizes, spacing } from '@/config/theme';
+
+// Keeps the status bar and the title legible over a luminous ceiling.
+const SCRIM = {
+  colors: ['rgba(0, 0, 0, 0.62)', 'rgba(0, 0, 0, 0.52)', 'rgba(0, 0, 0, 0.14)', 'rgba(0, 0, 0, 0)'],
+  locations: [0, 0.45, 0.8, 1],
+} as const;
+
+export function VisualizerHeader({ title, action }: { title: string; action: ReactNode }): ReactNode {
+  const navigation = useNavigation();
+  const isFocused = useIsFocused();
+  const { top } = useSafeAreaInsets();
+
+  return (
+    <View style={[styles.header, { paddingTop: top + spacing.sm }]}>
+      {isFocused && <StatusBar style="light" />}
+      <LinearGradient {...SCRIM} style={[StyleSheet.absoluteFill, styles.scrim]} />
+      <OverlayButton isIconOnly icon="close" label="Close" onPress={() => navigation.goBack()} />
+      <Text
+        role="heading"
+        variant="subtitle"
+        color="onOverlay"
+        align="center"
+        numberOfLines={1}
+        style={layoutStyles.fill}
+      >
+        {title}
+      </Text>
+      <View style={styles.action}>{action}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingHorizontal: spacing.lg },
+  scrim: { bottom: -sizes.control, pointerEvents: 'none' },
+  action: { minWidth: sizes.touchTarget },
+});

@@ -1,0 +1,39 @@
+import memoize from 'lodash/memoize';
+import { useCallback } from 'react';
+
+import { waitUntilAppIsActive } from '@/adapters/graphics/appState';
+import { createRenderer } from '@/adapters/graphics/createRenderer';
+import type { GraphicsAdapter } from '@/adapters/graphics/types';
+import { useAdapters } from '@/contexts/AdaptersContext';
+import { createSnapshotQueue, type SnapshotOptions } from '@/scene/runtime/snapshotQueue';
+import type { CabinDesign } from '@/types/design';
+import type { Snapshot, SnapshotView } from '@/types/graphics';
+
+import { useTextureSourceLoader } from './useTextureSourceLoader';
+
+type RenderSnapshots = (
+  design: CabinDesign,
+  views: SnapshotView[],
+  options?: SnapshotOptions,
+) => Promise<Snapshot[]>;
+
+// All screens share one queue, so that at most one offscreen context exists.
+const getSnapshotQueue = memoize((graphics: GraphicsAdapter) =>
+  createSnapshotQueue({
+    createContext: graphics.createOffscreenContext,
+    createRenderer,
+    waitUntilActive: waitUntilAppIsActive,
+  }),
+);
+
+/** Returns a function that renders still pictures with the lights on, and rejects when there is no GPU. */
+export function useSnapshotRenderer(): RenderSnapshots {
+  const queue = getSnapshotQueue(useAdapters().graphics);
+  const loadSource = useTextureSourceLoader();
+
+  return useCallback(
+    (design, views, options) =>
+      queue.renderSnapshots({ design: { ...design, lightsOn: true }, views, loadSource, ...options }),
+    [queue, loadSource],
+  );
+}

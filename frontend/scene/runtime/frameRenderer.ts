@@ -1,0 +1,50 @@
+import type { Texture, WebGLRenderer } from 'three';
+
+import type { CabinDesign } from '@/types/design';
+import type { PixelSize } from '@/types/graphics';
+
+import { createCabinScene } from './unavailableScene';
+import type { FrameQuality } from './frameScheduler';
+import { createResampler } from './resampler';
+import { computeDraftSize, computeSupersampledSize } from './resolution';
+import type { Frame } from './types';
+
+export interface FrameRenderer {
+  setDesign(design: CabinDesign, textures: ReadonlyMap<string, Texture>): void;
+  renderFrame(frame: Frame, quality: FrameQuality): void;
+}
+
+/** Draws on the screen. A draft reuses the previous reflections; a final frame updates them and is anti-aliased. */
+export function createFrameRenderer(renderer: WebGLRenderer): FrameRenderer {
+  const gl = renderer.getContext();
+  // expo-gl's context attributes always report `antialias: false`, although iOS multisamples.
+  const isMultisampled = gl.getParameter(gl.SAMPLES) > 1;
+  const scene = createCabinScene(renderer);
+  const resampler = createResampler(renderer);
+  let isFirstFrame = true;
+
+  function computeRenderSize(size: PixelSize, quality: FrameQuality): PixelSize {
+    if (quality === 'draft') {
+      return computeDraftSize(size);
+    }
+    return isMultisampled ? size : computeSupersampledSize(size);
+  }
+
+  return {
+    setDesign: scene.setDesign,
+    renderFrame({ pose, doorOpenFraction, size }, quality): void {
+      renderer.setSize(size.width, size.height, false);
+      scene.setDoorOpenFraction(doorOpenFraction);
+      if (isFirstFrame || quality === 'final') {
+        scene.captureReflections();
+      }
+      isFirstFrame = false;
+      const renderSize = computeRenderSize(size, quality);
+      if (renderSize.width === size.width) {
+        scene.render(pose);
+      } else {
+        resampler.render(renderSize, (target) => scene.render(pose, target), null);
+      }
+    },
+  };
+}

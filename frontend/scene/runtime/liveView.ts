@@ -1,0 +1,103 @@
+import once from 'lodash/once';
+
+import type { CabinDesign } from '@/types/design';
+import type { TextureSourceLoader, ViewContext } from '@/types/graphics';
+
+import { listTextureFileIds } from './unavailableScene';
+import { createFrameRenderer } from './frameRenderer';
+import { createFrameScheduler, type FrameQuality } from './frameScheduler';
+import { createTextureCache } from './textureCache';
+import { startTextureLoading } from './textureLoading';
+import type { CameraControls, ViewState } from './types';
+import { createViewMotion } from './viewMotion';
+
+interface LiveViewOptions {
+  context: ViewContext;
+  initialState: ViewState;
+  loadSource: TextureSourceLoader;
+  /** Called after every frame. `settledState` is null unless the frame is the last one for that state. */
+  onFrame(settledState: ViewState | null): void;
+  /** Called once when drawing throws; the view is then disposed of. */
+  onError(error: unknown): void;
+}
+
+export interface LiveView {
+  controls: CameraControls;
+  setState(state: ViewState): void;
+  requestFrame(): void;
+  /** Stops all work. Makes no GL call: the context frees its objects when it is destroyed. */
+  dispose(): void;
+}
+
+/** Keeps one GL context showing the latest state. Every GL call happens inside a scheduled frame. */
+export function createLiveView({
+  context,
+  initialState,
+  loadSource,
+  onFrame,
+  onError,
+}: LiveViewOptions): LiveView {
+  const cache = createTextureCache();
+  const getFrameRenderer = once(() => createFrameRenderer(context.createRenderer()));
+  const motion = createViewMotion(initialState, () => scheduler.requestFrame());
+  const scheduler = createFrameScheduler({
+    canDraw: () => hasDesign && context.isActive(),
+    isAnimating: motion.isAnimating,
+    drawFrame,
+  });
+  let state = initialState;
+  let hasDesign = false;
+  let pendingDesign: CabinDesign | null = null;
+  let isLoadingTextures = true;
+  let cancelLoading = loadDesign(state.design);
+
+  function loadDesign(design: CabinDesign): () => void {
+    isLoadingTextures = true;
+    return startTextureLoading({
+      fileIds: listTextureFileIds(design),
+      cache,
+      loadSource,
+      onProgress(isLoading): void {
+        isLoadingTextures = isLoading;
+        hasDesign = true;
+        pendingDesign = design;
+        scheduler.requestFrame();
+      },
+    });
+  }
+
+  function drawFrame(quality: FrameQuality): void {
+    try {
+      context.presentFrame(() => {
+        const frameRenderer = getFrameRenderer();
+        if (pendingDesign) {
+          frameRenderer.setDesign(pendingDesign, cache.acquire(listTextureFileIds(pendingDesign)));
+          pendingDesign = null;
+        }
+        frameRenderer.renderFrame(motion.getFrame(), quality);
+      });
+      onFrame(quality === 'final' && !isLoadingTextures ? state : null);
+    } catch (error) {
+      dispose();
+      onError(error);
+    }
+  }
+
+  function setState(nextState: ViewState): void {
+    if (nextState.design !== state.design) {
+      cancelLoading();
+      cancelLoading = loadDesign(nextState.design);
+    } else if (nextState !== state) {
+      scheduler.requestFrame();
+    }
+    state = nextState;
+    motion.setState(state);
+  }
+
+  function dispose(): void {
+    cancelLoading();
+    scheduler.dispose();
+  }
+
+  return { controls: motion.controls, setState, requestFrame: scheduler.requestFrame, dispose };
+}

@@ -1,0 +1,118 @@
+import noop from 'lodash/noop';
+import type { WebGLRenderer } from 'three';
+
+import type { CabinDesign, LocalImage } from '@/types/design';
+import type {
+  OffscreenContext,
+  Snapshot,
+  SnapshotView,
+  TextureSource,
+  TextureSourceLoader,
+} from '@/types/graphics';
+import { applyTimeout, delay } from '@/utils/promises';
+
+import { listTextureFileIds } from './unavailableScene';
+import { createSnapshotRenderer, type SnapshotJob, type SnapshotRenderer } from './snapshotRenderer';
+
+const CONTEXT_TIMEOUT_MS = 8_000;
+// A scrolling list requests thumbnails more often than this, so none is rendered until it stops.
+const DEBOUNCE_MS = 400;
+
+interface SnapshotQueueOptions {
+  createContext(): Promise<OffscreenContext>;
+  createRenderer(gl: WebGL2RenderingContext): WebGLRenderer;
+  /** Resolves once GL calls are allowed. */
+  waitUntilActive(): Promise<void>;
+}
+
+export interface SnapshotOptions {
+  signal?: AbortSignal;
+  /** Pauses this request while other debounced requests keep arriving. */
+  isDebounced?: boolean;
+}
+
+interface SnapshotRequest extends SnapshotOptions {
+  design: CabinDesign;
+  views: SnapshotView[];
+  loadSource: TextureSourceLoader;
+}
+
+export interface SnapshotQueue {
+  renderSnapshots(request: SnapshotRequest): Promise<Snapshot[]>;
+}
+
+/** Renders one request at a time. Consecutive requests share a context, which is destroyed after the last. */
+export function createSnapshotQueue({
+  createContext,
+  createRenderer,
+  waitUntilActive,
+}: SnapshotQueueOptions): SnapshotQueue {
+  let context: OffscreenContext | null = null;
+  let renderJob: SnapshotRenderer | null = null;
+  let lastJob: Promise<unknown> = Promise.resolve();
+  let jobCount = 0;
+  let debounce = Promise.resolve();
+
+  async function waitForDebounce(signal?: AbortSignal): Promise<void> {
+    let awaitedDebounce;
+    while (awaitedDebounce !== debounce && !signal?.aborted) {
+      awaitedDebounce = debounce;
+      await awaitedDebounce;
+    }
+  }
+
+  async function waitBeforeStep({ signal, isDebounced }: SnapshotOptions): Promise<void> {
+    await delay(0);
+    if (isDebounced) {
+      await waitForDebounce(signal);
+    }
+    await waitUntilActive();
+    if (signal?.aborted) {
+      throw new Error('The snapshot request was aborted.');
+    }
+  }
+
+  async function runJob(job: SnapshotJob): Promise<LocalImage[]> {
+    try {
+      await job.waitBeforeStep();
+      context ??= await applyTimeout(createContext(), CONTEXT_TIMEOUT_MS, 'createContext');
+      await job.waitBeforeStep();
+      renderJob ??= createSnapshotRenderer(context, createRenderer(context.gl));
+      return await renderJob(job);
+    } finally {
+      jobCount -= 1;
+      if (jobCount === 0) {
+        const unusedContext = context;
+        context = null;
+        renderJob = null;
+        await unusedContext?.destroy();
+      }
+    }
+  }
+
+  async function renderSnapshots({
+    design,
+    views,
+    loadSource,
+    ...options
+  }: SnapshotRequest): Promise<Snapshot[]> {
+    if (options.isDebounced) {
+      debounce = delay(DEBOUNCE_MS);
+      await waitBeforeStep(options);
+    }
+    // Textures load outside the queue, so that a slow download delays no other request.
+    const fileIds = listTextureFileIds(design);
+    const sources = new Map<string, TextureSource>();
+    await Promise.allSettled(fileIds.map(async (fileId) => sources.set(fileId, await loadSource(fileId))));
+
+    jobCount += 1;
+    const images = lastJob.then(() =>
+      runJob({ design, sources, views, waitBeforeStep: () => waitBeforeStep(options) }),
+    );
+    lastJob = images.catch(noop);
+    const hasAllTextures = fileIds.every((fileId) => sources.has(fileId));
+    return (await images).map((image) => ({ ...image, hasAllTextures }));
+  }
+
+  return { renderSnapshots };
+}

@@ -1,0 +1,58 @@
+import type { TextureSourceLoader } from '@/types/graphics';
+
+import type { TextureCache } from './textureCache';
+
+// A file on disk loads within this time, so its base color never flashes before it.
+const PLACEHOLDER_DELAY_MS = 120;
+const FIRST_RETRY_DELAY_MS = 2_000;
+const MAX_RETRY_DELAY_MS = 16_000;
+
+interface TextureLoadingOptions {
+  fileIds: string[];
+  cache: TextureCache;
+  loadSource: TextureSourceLoader;
+  /** Called each time the cached textures of `fileIds` are worth a frame. A retry does not count as loading. */
+  onProgress(isLoading: boolean): void;
+}
+
+/** Loads the textures of one design, retrying failures. Returns a function that cancels all callbacks. */
+export function startTextureLoading({
+  fileIds,
+  cache,
+  loadSource,
+  onProgress,
+}: TextureLoadingOptions): () => void {
+  let isCanceled = false;
+  let timer = setTimeout(() => onProgress(true), PLACEHOLDER_DELAY_MS);
+  let previousMissingCount = Infinity;
+
+  function listMissingFileIds(): string[] {
+    return fileIds.filter((fileId) => !cache.has(fileId));
+  }
+
+  async function loadMissingTextures(retryDelayMs: number): Promise<void> {
+    await Promise.allSettled(
+      listMissingFileIds().map(async (fileId) => cache.add(fileId, await loadSource(fileId))),
+    );
+    if (isCanceled) {
+      return;
+    }
+    clearTimeout(timer);
+    const missingCount = listMissingFileIds().length;
+    if (missingCount < previousMissingCount) {
+      onProgress(false);
+    }
+    previousMissingCount = missingCount;
+    if (missingCount > 0) {
+      const nextRetryDelayMs = Math.min(2 * retryDelayMs, MAX_RETRY_DELAY_MS);
+      timer = setTimeout(() => void loadMissingTextures(nextRetryDelayMs), retryDelayMs);
+    }
+  }
+
+  void loadMissingTextures(FIRST_RETRY_DELAY_MS);
+
+  return () => {
+    isCanceled = true;
+    clearTimeout(timer);
+  };
+}

@@ -1,0 +1,101 @@
+import isEqual from 'lodash/isEqual';
+import { MathUtils } from 'three';
+
+import { interpolatePose, orbitPose, zoomPose } from '../camera/motion';
+import { computePresetPose } from '../camera/presets';
+import type { CameraPose } from '../camera/types';
+import { createAnimatedValue, easeInOut } from './animatedValue';
+import type { CameraControls, Frame, ViewState } from './types';
+
+const CAMERA_TRANSITION_MS = 650;
+const DOOR_TRAVEL_MS = 1200;
+const INERTIA_MS = 700;
+const INERTIA_EASING_EXPONENT = 3;
+
+export interface ViewMotion {
+  controls: CameraControls;
+  setState(state: ViewState): void;
+  getFrame(): Frame;
+  isAnimating(): boolean;
+}
+
+function computeStatePose({ preset, design, size }: ViewState): CameraPose {
+  return computePresetPose(preset, design.size, size.width / size.height, design.controlPanelSide);
+}
+
+/** Moves the camera and the doors. Calls `onGesture` when the controls move the camera. */
+export function createViewMotion(initialState: ViewState, onGesture: () => void): ViewMotion {
+  let state = initialState;
+  // Gestures move `endPose`, so a drag during a transition cannot leave the camera between two presets.
+  const endPose = createAnimatedValue(computeStatePose(state));
+  let startPose = endPose.getValue();
+  const transitionFraction = createAnimatedValue(1);
+  const doorOpenFraction = createAnimatedValue(Number(state.isDoorOpen));
+
+  function getPose(): CameraPose {
+    return interpolatePose(startPose, endPose.getValue(), transitionFraction.getValue());
+  }
+
+  function applyGesture(pose: CameraPose): void {
+    endPose.setValue(pose);
+    onGesture();
+  }
+
+  function updateCamera(previousState: ViewState): void {
+    const pose = computeStatePose(state);
+    const isNewViewpoint =
+      state.preset !== previousState.preset ||
+      state.resetKey !== previousState.resetKey ||
+      state.design.controlPanelSide !== previousState.design.controlPanelSide;
+    if (isNewViewpoint && !state.isMotionReduced) {
+      startPose = getPose();
+      transitionFraction.animate(CAMERA_TRANSITION_MS, easeInOut);
+    }
+    // A new cabin size applies without a transition, because the previous eye may be inside the new walls.
+    if (isNewViewpoint || !isEqual(pose, computeStatePose(previousState))) {
+      endPose.setValue(pose);
+    }
+  }
+
+  function moveDoors(): void {
+    const start = doorOpenFraction.getValue();
+    const end = Number(state.isDoorOpen);
+    const durationMs = state.isMotionReduced ? 0 : DOOR_TRAVEL_MS * Math.abs(end - start);
+    doorOpenFraction.animate(durationMs, (fraction) => MathUtils.lerp(start, end, easeInOut(fraction)));
+  }
+
+  function setState(nextState: ViewState): void {
+    const previousState = state;
+    state = nextState;
+    updateCamera(previousState);
+    if (state.isDoorOpen !== previousState.isDoorOpen) {
+      moveDoors();
+    }
+  }
+
+  function startInertia(xPointsPerSecond: number, yPointsPerSecond: number): void {
+    if (state.isMotionReduced) {
+      return;
+    }
+    const releasePose = endPose.getValue();
+    endPose.animate(INERTIA_MS, (fraction) => {
+      // The curve starts at the release velocity and ends at rest.
+      const easedFraction = (1 - (1 - fraction) ** INERTIA_EASING_EXPONENT) / INERTIA_EASING_EXPONENT;
+      const seconds = (easedFraction * INERTIA_MS) / 1000;
+      return orbitPose(releasePose, xPointsPerSecond * seconds, yPointsPerSecond * seconds);
+    });
+    onGesture();
+  }
+
+  return {
+    controls: {
+      orbit: (deltaX, deltaY) => applyGesture(orbitPose(endPose.getValue(), deltaX, deltaY)),
+      zoom: (scale) => applyGesture(zoomPose(endPose.getValue(), scale)),
+      startInertia,
+      stopInertia: () => endPose.setValue(endPose.getValue()),
+    },
+    setState,
+    getFrame: () => ({ pose: getPose(), doorOpenFraction: doorOpenFraction.getValue(), size: state.size }),
+    isAnimating: () => [endPose, transitionFraction, doorOpenFraction].some((value) => value.isAnimating()),
+  };
+}
