@@ -1,12 +1,11 @@
 import type { ReactNode } from 'react';
 
-import { Screen } from '@/components/ui/Screen';
-import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { CabinDetails } from '@/components/details/CabinDetails';
+import { MissingProject } from '@/components/projects/MissingProject';
+import { useProject } from '@/hooks/useProject';
+import type { ScreenProps } from '@/types/navigation';
 
-export function CabinDetailsScreen(): ReactNode {
-  return (
-    <Screen>
-      <ScreenHeader title="CabinDetails" />
-    </Screen>
-  );
+export function CabinDetailsScreen({ route }: ScreenProps<'CabinDetails'>): ReactNode {
+  const project = useProject(route.params.projectId);
+  return project ? <CabinDetails project={project} /> : <MissingProject />;
 }

@@ -1,0 +1,81 @@
+import { screen } from '@testing-library/react-native';
+
+import { ALL_SURFACES, buildProject } from '@/__tests__/support/factories';
+import { chooseOption, fillField, pressButton } from '@/__tests__/support/interactions';
+import { renderScreen } from '@/__tests__/support/renderSignedIn';
+import { CabinDetailsScreen } from '@/app/details/CabinDetailsScreen';
+import { savePreference } from '@/services/preferences';
+
+const project = buildProject({ ...ALL_SURFACES, status: 'Complete' });
+
+async function renderDetails(units = 'millimeters') {
+  await savePreference('units', units);
+  return renderScreen('CabinDetails', CabinDetailsScreen, {
+    params: { projectId: project.id },
+    projects: [project],
+  });
+}
+
+test('the size and the fittings are saved together', async () => {
+  const { server } = await renderDetails();
+
+  await fillField('Width', '1,600 mm');
+  await chooseOption('Flat');
+  await chooseOption('Full height');
+  await chooseOption('Right');
+  await chooseOption('Warm');
+  await pressButton('Save details');
+
+  expect(server.projectsById.get(project.id)).toMatchObject({
+    cabinWidthMm: 1600,
+    handrailStyle: 'flat',
+    mirrorStyle: 'full',
+    controlPanelSide: 'right',
+    colorTemperatureKelvin: 3000,
+  });
+});
+
+test('notes saved while sizes show in inches leave the project Complete', async () => {
+  const { server } = await renderDetails('inches');
+
+  await fillField('Notes', ' Match the lobby. ');
+  await pressButton('Save details');
+
+  expect(server.projectsById.get(project.id)).toMatchObject({
+    notes: 'Match the lobby.',
+    status: 'Complete',
+  });
+});
+
+test('saving closes the screen without a question', async () => {
+  const { navigation } = await renderDetails();
+  await chooseOption('Flat');
+
+  await pressButton('Save details');
+
+  expect(navigation.getCurrentRoute().name).toBe('Tabs');
+});
+
+test.each([
+  ['Door width', '1050', 'Enter 600 to 1000 mm to fit this cabin.'],
+  ['Notes', 'a'.repeat(1001), 'Use 1000 characters or fewer.'],
+])('an invalid %s is reported and nothing is saved', async (label, text, expected) => {
+  const { server } = await renderDetails();
+
+  await fillField(label, text);
+  await pressButton('Save details');
+
+  expect(screen.getByText(expected)).toBeVisible();
+  expect(server.findRequests('PATCH /projects/:id')).toEqual([]);
+});
+
+test('closing with a change asks before discarding it', async () => {
+  const { navigation } = await renderDetails();
+  await chooseOption('Flat');
+  await pressButton('Close');
+  expect(navigation.getCurrentRoute().name).toBe('CabinDetails');
+
+  await pressButton('Discard');
+
+  expect(navigation.getCurrentRoute().name).toBe('Tabs');
+});

@@ -1,0 +1,53 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactNode, useEffect } from 'react';
+
+import { CabinFormLayout } from '@/components/cabin/CabinFormLayout';
+import { Button } from '@/components/ui/Button';
+import { DiscardGuard } from '@/components/ui/DiscardGuard';
+import { FormTextField } from '@/components/ui/FormTextField';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { MAX_NOTES_LENGTH } from '@/domain/projectNotes';
+import { useCabinDesign } from '@/hooks/useCabinDesign';
+import { useCabinDetailsDraft } from '@/hooks/useCabinDetailsDraft';
+import type { Project } from '@/types/api';
+
+import { CabinSizeFields } from './CabinSizeFields';
+import { FittingFields } from './FittingFields';
+
+/** The size, fittings and notes in a sheet below a live preview. */
+export function CabinDetails({ project }: { project: Project }): ReactNode {
+  const navigation = useNavigation();
+  const draft = useCabinDetailsDraft(project);
+  const design = useCabinDesign(draft.previewValues);
+
+  useEffect(() => {
+    if (draft.isSaved) {
+      navigation.goBack();
+    }
+  }, [draft.isSaved, navigation]);
+
+  return (
+    <Screen>
+      <ScreenHeader title="Cabin details" exit="close" />
+      <CabinFormLayout
+        design={design}
+        preset="corner"
+        footer={<Button label="Save details" onPress={draft.saveDraft} />}
+      >
+        <CabinSizeFields {...draft.sizeForm} />
+        <FittingFields fittings={draft.previewValues} onChange={draft.changeFittings} />
+        <FormTextField
+          control={draft.notesForm.control}
+          name="notes"
+          label="Notes"
+          placeholder="Anything the manufacturer should know"
+          hint="Printed in the PDF."
+          characterLimit={MAX_NOTES_LENGTH}
+          multiline
+        />
+      </CabinFormLayout>
+      <DiscardGuard hasUnsavedChanges={draft.hasUnsavedChanges} />
+    </Screen>
+  );
+}
