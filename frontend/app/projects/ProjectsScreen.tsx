@@ -1,12 +1,74 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
+import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 
+import { EmptyProjects } from '@/components/projects/EmptyProjects';
+import { NewProjectSheet } from '@/components/projects/NewProjectSheet';
+import { ProjectList } from '@/components/projects/ProjectList';
+import { ProjectRowSkeleton } from '@/components/projects/ProjectRow';
+import { Banner } from '@/components/ui/Banner';
+import { ErrorState } from '@/components/ui/ErrorState';
+import { layoutStyles } from '@/components/ui/layoutStyles';
+import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { Screen } from '@/components/ui/Screen';
-import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { TabHeader } from '@/components/ui/TabHeader';
+import { spacing } from '@/config/theme';
+import { useIsOffline } from '@/hooks/useIsOffline';
+import { useProjects } from '@/hooks/useProjects';
 
 export function ProjectsScreen(): ReactNode {
+  const { projects, error, isRefreshing, refresh } = useProjects();
+  const isOffline = useIsOffline();
+  const [isCreating, setIsCreating] = useState(false);
+  const openNewProject = (): void => setIsCreating(true);
+  const refreshControl = <RefreshControl refreshing={isRefreshing} onRefresh={refresh} />;
+  const isListOutdated = projects !== undefined && error !== null && !isOffline;
+
+  function renderContent(): ReactNode {
+    if (projects && projects.length > 0) {
+      return <ProjectList projects={projects} refreshControl={refreshControl} onCreate={openNewProject} />;
+    }
+    if (!projects && !error) {
+      return (
+        <View accessible role="progressbar" aria-label="Loading projects" style={styles.skeleton}>
+          <ProjectRowSkeleton />
+          <ProjectRowSkeleton />
+          <ProjectRowSkeleton />
+        </View>
+      );
+    }
+    return (
+      <ScrollView refreshControl={refreshControl} contentContainerStyle={layoutStyles.scrollContent}>
+        {projects ? (
+          <EmptyProjects onCreate={openNewProject} />
+        ) : (
+          <ErrorState title="We couldn't load your projects" error={error} onRetry={refresh} />
+        )}
+      </ScrollView>
+    );
+  }
+
   return (
     <Screen>
-      <ScreenHeader title="Projects" />
+      <TabHeader title="My Projects" />
+      <View style={[layoutStyles.column, layoutStyles.fill]}>
+        <OfflineBanner message="Changes are saved on this phone." style={styles.banner} />
+        {isListOutdated && (
+          <Banner
+            tone="error"
+            icon="alert-circle-outline"
+            message="We couldn't refresh your projects."
+            action={{ label: 'Retry', onPress: refresh }}
+            style={styles.banner}
+          />
+        )}
+        {renderContent()}
+      </View>
+      <NewProjectSheet isVisible={isCreating} onClose={() => setIsCreating(false)} />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  banner: { marginHorizontal: spacing.lg, marginBottom: spacing.md },
+  skeleton: { flex: 1, overflow: 'hidden', paddingHorizontal: spacing.lg },
+});

@@ -1,0 +1,133 @@
+import { screen } from '@testing-library/react-native';
+
+import { ALL_SURFACES, buildProject } from '@/__tests__/support/factories';
+import { buildErrorResponse } from '@/__tests__/support/fakeApi';
+import { startFakeServer } from '@/__tests__/support/fakeServer';
+import { fillField, pressButton } from '@/__tests__/support/interactions';
+import { setOffline } from '@/__tests__/support/network';
+import { renderScreen } from '@/__tests__/support/renderSignedIn';
+import { ProjectsScreen } from '@/app/projects/ProjectsScreen';
+
+const lobby = buildProject({
+  ...ALL_SURFACES,
+  name: 'Lobby A',
+  updatedAt: '2026-03-05T12:00:00.000Z',
+  createdAt: '2026-03-02T12:00:00.000Z',
+});
+const hotel = buildProject({ ...ALL_SURFACES, name: 'Hôtel Élysée', status: 'Complete' });
+
+function renderProjects(projects = [lobby, hotel]) {
+  return renderScreen('Tabs', ProjectsScreen, { projects });
+}
+
+async function runLobbyAction(label) {
+  await pressButton('Actions for Lobby A');
+  await pressButton(label);
+}
+
+test('an account without projects shows the empty state', async () => {
+  await renderProjects([]);
+
+  expect(screen.getByText('No projects yet')).toBeVisible();
+});
+
+test('a row shows the status and both dates', async () => {
+  await renderProjects([lobby]);
+
+  expect(screen.getByRole('button', { name: 'Lobby A' })).toHaveTextContent(
+    /Draft.*Updated 5 Mar 2026.*Created 2 Mar 2026/,
+  );
+});
+
+test.each([
+  ['Draft', 'Wizard', lobby],
+  ['Complete', 'Summary', hotel],
+])('a %s project opens in the %s', async (_status, routeName, project) => {
+  const { navigation } = await renderProjects();
+
+  await pressButton(project.name);
+
+  expect(navigation.getCurrentRoute()).toMatchObject({ name: routeName, params: { projectId: project.id } });
+});
+
+test('search ignores case and accents', async () => {
+  await renderProjects();
+
+  await fillField('Search projects', 'ELYSEE');
+
+  expect(screen.getByText('Hôtel Élysée')).toBeOnTheScreen();
+  expect(screen.queryByText('Lobby A')).toBeNull();
+});
+
+test('a search without matches says so', async () => {
+  await renderProjects();
+
+  await fillField('Search projects', 'Penthouse');
+
+  expect(screen.getByText('No matching projects')).toBeOnTheScreen();
+});
+
+test.each([
+  [' Tower B ', 'Tower B'],
+  ['🛗'.repeat(60), '🛗'.repeat(60)],
+])('rename saves valid name %#', async (input, expected) => {
+  const { server } = await renderProjects();
+  await runLobbyAction('Rename');
+
+  await fillField('Name', input);
+  await pressButton('Save');
+
+  expect(server.projectsById.get(lobby.id).name).toBe(expected);
+});
+
+test.each([
+  ['Enter a name for the project.', '   '],
+  ['Use 60 characters or fewer.', 'a'.repeat(61)],
+])('rename reports "%s"', async (expected, input) => {
+  await renderProjects();
+  await runLobbyAction('Rename');
+
+  await fillField('Name', input);
+  await pressButton('Save');
+
+  expect(screen.getByText(expected)).toBeVisible();
+});
+
+test('a project is deleted only after confirmation', async () => {
+  const { server } = await renderProjects();
+  await runLobbyAction('Delete');
+  expect(server.projectsById.has(lobby.id)).toBe(true);
+
+  await pressButton('Delete project');
+
+  expect(server.projectsById.has(lobby.id)).toBe(false);
+});
+
+test('a duplicate made offline is listed as saved on this phone', async () => {
+  await renderProjects();
+  await setOffline(true);
+
+  await runLobbyAction('Duplicate');
+
+  expect(screen.getByRole('button', { name: 'Lobby A copy' })).toHaveTextContent(/Saved on this phone/);
+});
+
+test('Compare opens the two chosen projects', async () => {
+  const { navigation } = await renderProjects();
+  await runLobbyAction('Compare');
+
+  await pressButton(hotel.name);
+
+  expect(navigation.getCurrentRoute().params).toEqual({ projectIds: [lobby.id, hotel.id] });
+});
+
+test('Retry loads a list that failed to load', async () => {
+  const server = startFakeServer();
+  server.on('GET /projects', () => buildErrorResponse(500, 'internal_error'));
+  await renderScreen('Tabs', ProjectsScreen, { server });
+  server.on('GET /projects', () => ({ data: { items: [lobby] } }));
+
+  await pressButton('Retry');
+
+  expect(screen.getByText('Lobby A')).toBeOnTheScreen();
+});

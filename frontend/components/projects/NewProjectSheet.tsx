@@ -1,0 +1,70 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactNode, useState } from 'react';
+
+import { CabinSizeFields } from '@/components/details/CabinSizeFields';
+import { Button } from '@/components/ui/Button';
+import { FormTextField } from '@/components/ui/FormTextField';
+import { Sheet } from '@/components/ui/Sheet';
+import { DEFAULT_DESIGN_VALUES } from '@/domain/projectRules';
+import { listAvailableTemplates, pickTemplateValues } from '@/domain/templates';
+import { useCabinSizeForm } from '@/hooks/useCabinSizeForm';
+import { useCatalog } from '@/hooks/useCatalog';
+import { useDeferredAction } from '@/hooks/useDeferredAction';
+import { useProjectActions } from '@/hooks/useProjectActions';
+import { useProjectNameForm } from '@/hooks/useProjectNameForm';
+import type { CabinSize } from '@/types/design';
+import { formatDate } from '@/utils/dates';
+
+import { TemplatePicker } from './TemplatePicker';
+
+interface NewProjectSheetProps {
+  isVisible: boolean;
+  onClose: () => void;
+}
+
+export function NewProjectSheet({ isVisible, onClose }: NewProjectSheetProps): ReactNode {
+  const navigation = useNavigation();
+  const { catalog } = useCatalog();
+  const { createProject } = useProjectActions();
+  const { deferAction, runDeferredAction } = useDeferredAction();
+  const nameForm = useProjectNameForm(`Cabin ${formatDate(new Date())}`);
+  const { form: sizeForm, enteredSize } = useCabinSizeForm(DEFAULT_DESIGN_VALUES);
+  const [templateId, setTemplateId] = useState<string>();
+  const templates = catalog ? listAvailableTemplates(catalog) : [];
+  const template = templates.find(({ id }) => id === templateId);
+
+  // Creating after the dismissal means that a double tap creates one project.
+  function closeAndCreateProject(name: string, size: CabinSize): void {
+    deferAction(() => {
+      const projectId = createProject({ name, ...size, ...(template && pickTemplateValues(template)) });
+      navigation.navigate('Wizard', { projectId });
+    });
+    onClose();
+  }
+
+  const submitForms = nameForm.handleSubmit(({ name }) =>
+    sizeForm.handleSubmit((size) => closeAndCreateProject(name, size))(),
+  );
+
+  function handleDismissal(): void {
+    runDeferredAction();
+    nameForm.reset();
+    sizeForm.reset();
+    setTemplateId(undefined);
+  }
+
+  return (
+    <Sheet
+      title="New project"
+      isVisible={isVisible}
+      hasUnsavedChanges={nameForm.formState.isDirty || sizeForm.formState.isDirty}
+      onClose={onClose}
+      onDismissed={handleDismissal}
+      footer={<Button label="Create project" onPress={submitForms} />}
+    >
+      <FormTextField control={nameForm.control} name="name" label="Name" isClearable enterKeyHint="done" />
+      <CabinSizeFields form={sizeForm} enteredSize={enteredSize} isInitiallyCollapsed />
+      <TemplatePicker templates={templates} selectedId={template?.id} onSelect={setTemplateId} />
+    </Sheet>
+  );
+}

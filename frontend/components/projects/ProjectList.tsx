@@ -1,0 +1,91 @@
+import { useNavigation } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+import { type ReactElement, type ReactNode, useCallback, useState } from 'react';
+import { type RefreshControlProps, StyleSheet, View } from 'react-native';
+
+import type { SheetAction } from '@/components/ui/ActionSheet';
+import { SearchField } from '@/components/ui/SearchField';
+import { spacing } from '@/config/theme';
+import { usePdfExport } from '@/hooks/usePdfExport';
+import type { Project } from '@/types/api';
+import { matchesSearchQuery } from '@/utils/text';
+
+import { NewProjectCard } from './NewProjectCard';
+import { NoMatchingProjects } from './NoMatchingProjects';
+import { ProjectMenu } from './ProjectMenu';
+import { ProjectRow } from './ProjectRow';
+
+interface ProjectListProps {
+  projects: Project[];
+  refreshControl: ReactElement<RefreshControlProps>;
+  onCreate: () => void;
+}
+
+export function ProjectList({ projects, refreshControl, onCreate }: ProjectListProps): ReactNode {
+  const navigation = useNavigation();
+  const { exportPdf, exportingProjectId } = usePdfExport();
+  const [query, setQuery] = useState('');
+  // The id outlives the open menu, because the menu's dialogs appear after it closes.
+  const [menuProjectId, setMenuProjectId] = useState<string>();
+  const [isMenuVisible, setIsMenuVisible] = useState(false);
+  const menuProject = projects.find(({ id }) => id === menuProjectId);
+  const isSearching = query.trim() !== '';
+
+  const openMenu = useCallback((project: Project) => {
+    setMenuProjectId(project.id);
+    setIsMenuVisible(true);
+  }, []);
+
+  function listRowActions(project: Project): SheetAction[] {
+    const params = { projectId: project.id };
+    return [
+      {
+        label: 'Edit design',
+        icon: 'color-palette-outline',
+        onPress: () => navigation.navigate('Wizard', params),
+      },
+      {
+        label: 'View summary',
+        icon: 'reader-outline',
+        onPress: () => navigation.navigate('Summary', params),
+      },
+      { label: 'Export PDF', icon: 'share-outline', onPress: () => exportPdf(project) },
+    ];
+  }
+
+  return (
+    <>
+      <View style={styles.search}>
+        <SearchField label="Search projects" value={query} onChangeText={setQuery} />
+      </View>
+      <FlashList
+        data={isSearching ? projects.filter(({ name }) => matchesSearchQuery(name, query)) : projects}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => (
+          <ProjectRow project={item} isExporting={item.id === exportingProjectId} onOpenMenu={openMenu} />
+        )}
+        ListHeaderComponent={isSearching ? null : <NewProjectCard onPress={onCreate} />}
+        ListEmptyComponent={<NoMatchingProjects onClearSearch={() => setQuery('')} />}
+        // Anchoring would hide a row that moves to the top after an edit.
+        maintainVisibleContentPosition={{ disabled: true }}
+        refreshControl={refreshControl}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.list}
+      />
+      {menuProject && (
+        <ProjectMenu
+          project={menuProject}
+          extraActions={listRowActions(menuProject)}
+          isVisible={isMenuVisible}
+          onClose={() => setIsMenuVisible(false)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+  list: { paddingHorizontal: spacing.lg },
+});

@@ -1,0 +1,63 @@
+import { type ReactNode, useState } from 'react';
+
+import { ActionSheet, type SheetAction } from '@/components/ui/ActionSheet';
+import { Dialog } from '@/components/ui/Dialog';
+import { useProjectActions } from '@/hooks/useProjectActions';
+import { useProjectNavigation } from '@/hooks/useProjectNavigation';
+import type { Project } from '@/types/api';
+import { showToast } from '@/utils/showToast';
+
+import { CompareSheet } from './CompareSheet';
+import { RenameDialog } from './RenameDialog';
+
+interface ProjectMenuProps {
+  project: Project;
+  isVisible: boolean;
+  onClose: () => void;
+  /** The screen's own actions, listed first. */
+  extraActions?: readonly SheetAction[];
+}
+
+export function ProjectMenu({ project, isVisible, onClose, extraActions = [] }: ProjectMenuProps): ReactNode {
+  const { deleteProject, duplicateProject } = useProjectActions();
+  const { showProjectList } = useProjectNavigation();
+  const [openModal, setOpenModal] = useState<'rename' | 'compare' | 'delete' | null>(null);
+  const closeModal = (): void => setOpenModal(null);
+
+  function createDuplicate(): void {
+    duplicateProject(project.id);
+    showProjectList();
+    showToast('Project duplicated.');
+  }
+
+  function confirmDeletion(): void {
+    closeModal();
+    showProjectList();
+    deleteProject(project.id);
+  }
+
+  const actions: SheetAction[] = [
+    ...extraActions,
+    { label: 'Rename', icon: 'create-outline', onPress: () => setOpenModal('rename') },
+    { label: 'Duplicate', icon: 'copy-outline', onPress: createDuplicate },
+    { label: 'Compare', icon: 'swap-horizontal-outline', onPress: () => setOpenModal('compare') },
+    { label: 'Delete', icon: 'trash-outline', isDestructive: true, onPress: () => setOpenModal('delete') },
+  ];
+
+  return (
+    <>
+      <ActionSheet title={project.name} actions={actions} isVisible={isVisible} onClose={onClose} />
+      <RenameDialog project={project} isVisible={openModal === 'rename'} onClose={closeModal} />
+      <CompareSheet project={project} isVisible={openModal === 'compare'} onClose={closeModal} />
+      <Dialog
+        title="Delete this project?"
+        message={`“${project.name}” and any prints uploaded to it will be deleted. This can't be undone.`}
+        confirmLabel="Delete project"
+        isDestructive
+        isVisible={openModal === 'delete'}
+        onConfirm={confirmDeletion}
+        onClose={closeModal}
+      />
+    </>
+  );
+}

@@ -1,0 +1,99 @@
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { ProjectThumbnail } from '@/components/cabin/ProjectThumbnail';
+import { Card } from '@/components/ui/Card';
+import { IconButton } from '@/components/ui/IconButton';
+import { Skeleton } from '@/components/ui/Skeleton';
+import { Text } from '@/components/ui/Text';
+import { radii, spacing } from '@/config/theme';
+import { usePreferences } from '@/contexts/PreferencesContext';
+import { formatDimensions } from '@/domain/lengths';
+import { useProjectNavigation } from '@/hooks/useProjectNavigation';
+import { useSyncStatus } from '@/hooks/useSyncStatus';
+import type { Project } from '@/types/api';
+import { formatDate, formatRecentTime } from '@/utils/dates';
+
+import { ProjectStatusBadge } from './ProjectStatusBadge';
+import { SyncStatusLabel } from './SyncStatusLabel';
+
+interface ProjectRowProps {
+  project: Project;
+  isExporting: boolean;
+  onOpenMenu: (project: Project) => void;
+}
+
+export const ProjectRow = memo(function ProjectRow({
+  project,
+  isExporting,
+  onOpenMenu,
+}: ProjectRowProps): ReactNode {
+  const { units } = usePreferences();
+  const { openProject } = useProjectNavigation();
+  const syncStatus = useSyncStatus(project.id);
+
+  return (
+    <View>
+      <Card onPress={() => openProject(project)} style={styles.card}>
+        <ProjectThumbnail project={project} style={styles.thumbnail} />
+        <View style={styles.details}>
+          <View>
+            <Text variant="subtitle" numberOfLines={2} style={styles.name}>
+              {project.name}
+            </Text>
+            <Text variant="caption" color="onSurfaceVariant">
+              {formatDimensions([project.cabinWidthMm, project.cabinDepthMm], units)}
+            </Text>
+          </View>
+          <View style={styles.statuses}>
+            <ProjectStatusBadge status={project.status} />
+            {syncStatus !== 'saved' && <SyncStatusLabel status={syncStatus} />}
+          </View>
+          <View>
+            <Text
+              variant="caption"
+              color="onSurfaceMuted"
+            >{`Updated ${formatRecentTime(project.updatedAt)}`}</Text>
+            <Text variant="caption" color="onSurfaceMuted">{`Created ${formatDate(project.createdAt)}`}</Text>
+          </View>
+        </View>
+      </Card>
+      <IconButton
+        icon="ellipsis-horizontal"
+        label={`Actions for ${project.name}`}
+        variant="muted"
+        isLoading={isExporting}
+        onPress={() => onOpenMenu(project)}
+        style={styles.menuButton}
+      />
+    </View>
+  );
+});
+
+export function ProjectRowSkeleton(): ReactNode {
+  return (
+    <Card style={styles.card}>
+      <Skeleton style={styles.thumbnail} />
+      <View style={styles.details}>
+        <Skeleton style={{ width: '65%', height: 22 }} />
+        <Skeleton style={{ width: '35%', height: 22 }} />
+        <Skeleton style={{ width: '80%', height: 32 }} />
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', gap: 14, marginBottom: spacing.md, padding: spacing.md },
+  thumbnail: { width: 104, minHeight: 124, overflow: 'hidden', borderRadius: radii.control },
+  details: { flex: 1, justifyContent: 'space-between', gap: 6 },
+  name: { paddingRight: spacing.xxxl },
+  statuses: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    rowGap: spacing.xs,
+  },
+  menuButton: { position: 'absolute', top: spacing.xs, right: spacing.xs },
+});

@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+
+import { Dialog } from '@/components/ui/Dialog';
+import { FormTextField } from '@/components/ui/FormTextField';
+import { useProjectActions } from '@/hooks/useProjectActions';
+import { useProjectNameForm } from '@/hooks/useProjectNameForm';
+import type { Project } from '@/types/api';
+
+interface RenameDialogProps {
+  project: Project;
+  isVisible: boolean;
+  onClose: () => void;
+}
+
+export function RenameDialog({ project, isVisible, onClose }: RenameDialogProps): ReactNode {
+  const { editProject } = useProjectActions();
+  const { control, handleSubmit, reset } = useProjectNameForm(project.name);
+
+  const submitName = handleSubmit(({ name }) => {
+    editProject(project.id, { name });
+    onClose();
+  });
+
+  return (
+    <Dialog
+      title="Rename project"
+      confirmLabel="Save"
+      isVisible={isVisible}
+      onConfirm={submitName}
+      onClose={onClose}
+      onDismissed={() => reset()}
+    >
+      <FormTextField
+        control={control}
+        name="name"
+        label="Name"
+        autoFocus
+        isClearable
+        enterKeyHint="done"
+        onSubmitEditing={submitName}
+      />
+    </Dialog>
+  );
+}

@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { type ColorName, spacing } from '@/config/theme';
+import type { SyncStatus } from '@/hooks/useSyncStatus';
+
+const APPEARANCES: Record<SyncStatus, { label: string; icon: IconName; color: ColorName }> = {
+  saved: { label: 'Saved', icon: 'cloud-done-outline', color: 'onSurfaceMuted' },
+  saving: { label: 'Saving…', icon: 'cloud-upload-outline', color: 'onSurfaceMuted' },
+  savedLocally: { label: 'Saved on this phone', icon: 'cloud-offline-outline', color: 'warning' },
+  rejected: { label: 'Not synchronised', icon: 'alert-circle-outline', color: 'error' },
+};
+
+interface SyncStatusLabelProps {
+  status: SyncStatus;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function SyncStatusLabel({ status, style }: SyncStatusLabelProps): ReactNode {
+  const { label, icon, color } = APPEARANCES[status];
+
+  return (
+    <View style={[styles.row, style]}>
+      <Icon name={icon} size={15} color={color} />
+      <Text variant="caption" color={color} style={styles.label}>
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  label: { flexShrink: 1 },
+});

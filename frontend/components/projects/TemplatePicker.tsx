@@ -1,0 +1,63 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+
+import { StoredImage } from '@/components/media/StoredImage';
+import { Field } from '@/components/ui/Field';
+import { Icon } from '@/components/ui/Icon';
+import { SelectableTile, TILE_INSET } from '@/components/ui/SelectableTile';
+import { spacing } from '@/config/theme';
+import type { ProjectTemplate } from '@/types/api';
+
+const TILE_WIDTH = 104;
+const TILE_HEIGHT = 136;
+
+interface TemplatePickerProps {
+  templates: ProjectTemplate[];
+  /** Undefined selects the blank cabin. */
+  selectedId: string | undefined;
+  onSelect: (templateId: string | undefined) => void;
+}
+
+export function TemplatePicker({ templates, selectedId, onSelect }: TemplatePickerProps): ReactNode {
+  const { fontScale } = useWindowDimensions();
+  const tileSize = { width: TILE_WIDTH * Math.max(fontScale, 1), height: TILE_HEIGHT };
+
+  return (
+    <Field label="Start from">
+      <ScrollView
+        role="radiogroup"
+        aria-label="Start from"
+        horizontal
+        keyboardShouldPersistTaps="handled"
+        showsHorizontalScrollIndicator={false}
+        style={styles.scroller}
+        contentContainerStyle={styles.tiles}
+      >
+        <SelectableTile
+          {...tileSize}
+          label="Blank cabin"
+          isSelected={selectedId === undefined}
+          onPress={() => onSelect(undefined)}
+        >
+          <Icon name="cube-outline" size={36} color="onSurfaceMuted" />
+        </SelectableTile>
+        {templates.map(({ id, name, thumbnailFileId }) => (
+          <SelectableTile
+            {...tileSize}
+            key={id}
+            label={name}
+            isSelected={id === selectedId}
+            onPress={() => onSelect(id)}
+          >
+            <StoredImage fileId={thumbnailFileId} style={StyleSheet.absoluteFill} />
+          </SelectableTile>
+        ))}
+      </ScrollView>
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  scroller: { marginHorizontal: -spacing.xl },
+  tiles: { gap: spacing.xs, paddingHorizontal: spacing.xl - TILE_INSET },
+});
