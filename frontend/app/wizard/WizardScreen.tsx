@@ -1,12 +1,16 @@
 import type { ReactNode } from 'react';
 
-import { Screen } from '@/components/ui/Screen';
-import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { MissingProject } from '@/components/projects/MissingProject';
+import { Wizard } from '@/components/wizard/Wizard';
+import { findStep, WIZARD_STEPS } from '@/domain/wizardSteps';
+import { useProject } from '@/hooks/useProject';
+import type { ScreenProps } from '@/types/navigation';
 
-export function WizardScreen(): ReactNode {
-  return (
-    <Screen>
-      <ScreenHeader title="Wizard" />
-    </Screen>
-  );
+export function WizardScreen({ route }: ScreenProps<'Wizard'>): ReactNode {
+  const project = useProject(route.params.projectId);
+  if (!project) {
+    return <MissingProject />;
+  }
+  const initialStep = findStep(route.params.step ?? project.currentStep) ?? WIZARD_STEPS[0];
+  return <Wizard project={project} initialStep={initialStep} />;
 }

@@ -1,0 +1,59 @@
+import { expect, test } from '@playwright/test';
+
+import { listProjects } from './support/api';
+import { captureCabinPixels } from './support/cabin';
+import { signIn } from './support/signIn';
+import {
+  advanceToCeilingStep,
+  chooseOption,
+  createProject,
+  finishFromCeilingStep,
+  openProject,
+  tapButton,
+} from './support/wizard';
+
+test('check 4: a door and a finish each change the 3D view, and enable Next', async ({ page }) => {
+  await signIn(page);
+  await createProject(page, 'Lobby A');
+  const blankPixels = await captureCabinPixels(page);
+  await expect(page.getByRole('button', { name: 'Next' })).toBeDisabled();
+
+  await chooseOption(page, 'Centre opening, two panel');
+  const steelPixels = await captureCabinPixels(page);
+  await chooseOption(page, 'Gold mirror');
+  const goldPixels = await captureCabinPixels(page);
+
+  expect(steelPixels).not.toEqual(blankPixels);
+  expect(goldPixels).not.toEqual(steelPixels);
+  await expect(page.getByRole('button', { name: 'Next' })).toBeEnabled();
+});
+
+test('check 7: lights that were switched off are off when the project is reopened', async ({ page }) => {
+  const session = await signIn(page);
+  await createProject(page, 'Lobby A');
+  await advanceToCeilingStep(page);
+
+  await page.getByRole('switch', { name: 'Lights on' }).click();
+  await expect.poll(() => listProjects(session)).toMatchObject([{ lightsOn: false }]);
+  await page.reload();
+  await openProject(page, 'Lobby A');
+
+  await expect(page.getByRole('switch', { name: 'Lights off' })).not.toBeChecked();
+});
+
+test('check 8: Finish completes a project, and a floor change returns it to Draft', async ({ page }) => {
+  const session = await signIn(page);
+  await createProject(page, 'Lobby A');
+  await advanceToCeilingStep(page);
+  await chooseOption(page, 'Floating cove');
+
+  await finishFromCeilingStep(page);
+  await expect(page.getByRole('main').getByText('Complete', { exact: true })).toBeVisible();
+  await expect.poll(() => listProjects(session)).toMatchObject([{ status: 'Complete' }]);
+
+  await page.getByRole('button', { name: /Edit step.*Floor/ }).click();
+  await chooseOption(page, 'Black granite');
+  await tapButton(page, 'Close');
+  await expect(page.getByRole('main').getByText('Draft', { exact: true })).toBeVisible();
+  await expect.poll(() => listProjects(session)).toMatchObject([{ status: 'Draft' }]);
+});

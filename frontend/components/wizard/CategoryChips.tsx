@@ -1,0 +1,25 @@
+import { memo, type ReactNode } from 'react';
+
+import { ChipRow } from '@/components/ui/ChipRow';
+
+interface CategoryChipsProps {
+  categories: string[];
+  /** Undefined selects "All". */
+  selectedCategory: string | undefined;
+  onSelect: (category: string | undefined) => void;
+}
+
+export const CategoryChips = memo(function CategoryChips({
+  categories,
+  selectedCategory,
+  onSelect,
+}: CategoryChipsProps): ReactNode {
+  const choices = [
+    { value: undefined, label: 'All' },
+    ...categories.map((name) => ({ value: name, label: name })),
+  ];
+
+  return (
+    <ChipRow label="Category" choices={choices} value={selectedCategory} onChange={onSelect} isOnSurface />
+  );
+});

@@ -1,0 +1,122 @@
+import { memo, type ReactNode, useRef } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import { StoredImage } from '@/components/media/StoredImage';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { radii, spacing } from '@/config/theme';
+import { createThemedStyles } from '@/hooks/createThemedStyles';
+import type { CatalogOption, DoorFinish } from '@/types/api';
+
+const SWATCH_SIZE = 48;
+
+interface FinishSwatchProps {
+  finish: DoorFinish;
+  isSelected: boolean;
+  onSelect: (finishName: string) => void;
+}
+
+const FinishSwatch = memo(function FinishSwatch({
+  finish,
+  isSelected,
+  onSelect,
+}: FinishSwatchProps): ReactNode {
+  const styles = useStyles();
+
+  return (
+    <Touchable
+      role="radio"
+      aria-label={finish.name}
+      aria-checked={isSelected}
+      onPress={() => onSelect(finish.name)}
+      style={[styles.ring, isSelected && styles.selectedRing]}
+    >
+      <StoredImage
+        fileId={finish.thumbnailFileId}
+        placeholderColor={finish.baseColor}
+        style={styles.swatch}
+      />
+    </Touchable>
+  );
+});
+
+interface FinishPickerProps {
+  door: CatalogOption | null;
+  catalogFinishes: DoorFinish[];
+  selectedName: string | null;
+  onSelect: (finishName: string) => void;
+}
+
+/** The finishes that the chosen door is made in. */
+export function FinishPicker({
+  door,
+  catalogFinishes,
+  selectedName,
+  onSelect,
+}: FinishPickerProps): ReactNode {
+  const styles = useStyles();
+  const finishes = door?.finishes.flatMap((name) => catalogFinishes.filter((finish) => finish.name === name));
+  const scrollViewRef = useRef<ScrollView>(null);
+
+  function scrollToSelection(): void {
+    const selectedIndex = finishes?.findIndex((finish) => finish.name === selectedName) ?? 0;
+    scrollViewRef.current?.scrollTo({ x: Math.max(selectedIndex - 1, 0) * SWATCH_SIZE, animated: false });
+  }
+
+  return (
+    <View style={styles.row}>
+      <View style={door ? styles.title : styles.prompt}>
+        <Text variant="caption" color="onSurfaceMuted">
+          Finish
+        </Text>
+        <Text variant="captionStrong" numberOfLines={2} style={styles.name}>
+          {selectedName ?? 'Choose a door style to see its finishes'}
+        </Text>
+      </View>
+      {finishes && (
+        <ScrollView
+          ref={scrollViewRef}
+          onContentSizeChange={scrollToSelection}
+          role="radiogroup"
+          aria-label="Door finish"
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          contentContainerStyle={styles.swatches}
+        >
+          {finishes.map((finish) => (
+            <FinishSwatch
+              key={finish.name}
+              finish={finish}
+              isSelected={finish.name === selectedName}
+              onSelect={onSelect}
+            />
+          ))}
+        </ScrollView>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  row: { minHeight: SWATCH_SIZE, flexDirection: 'row', alignItems: 'center', paddingLeft: spacing.lg },
+  title: { width: '28%', maxWidth: 180, paddingRight: spacing.xs },
+  prompt: { flex: 1 },
+  name: { lineHeight: 15 },
+  swatches: { paddingRight: spacing.md },
+  ring: {
+    width: SWATCH_SIZE,
+    height: SWATCH_SIZE,
+    padding: 2,
+    borderWidth: 2,
+    borderRadius: radii.full,
+    borderColor: colors.surface,
+  },
+  selectedRing: { borderColor: colors.primary },
+  swatch: {
+    flex: 1,
+    overflow: 'hidden',
+    borderRadius: radii.full,
+    borderWidth: 1,
+    borderColor: colors.divider,
+  },
+}));

@@ -1,0 +1,82 @@
+import chunk from 'lodash/chunk';
+import { type ReactNode, useRef, useState } from 'react';
+import { type LayoutRectangle, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { TILE_INSET, TILE_LABEL_LINE_COUNT, TILE_LABEL_LINE_HEIGHT } from '@/components/ui/SelectableTile';
+import { spacing } from '@/config/theme';
+
+const MIN_TILE_WIDTH = 108;
+const MIN_TILE_HEIGHT = 56;
+const MAX_TILE_HEIGHT = 136;
+const MAX_FONT_SCALE = 2;
+
+export interface TileSize {
+  width: number;
+  height: number;
+}
+
+interface OptionGridProps {
+  label: string;
+  /** A further row is added only if its tiles reach this height. */
+  preferredTileHeight?: number;
+  /** The tile that the grid opens on. */
+  selectedIndex: number;
+  renderTiles: (size: TileSize) => ReactNode[];
+}
+
+/** A horizontally scrolling grid with as many rows as fit its height. */
+export function OptionGrid({
+  label,
+  preferredTileHeight = MIN_TILE_HEIGHT,
+  selectedIndex,
+  renderTiles,
+}: OptionGridProps): ReactNode {
+  const scrollViewRef = useRef<ScrollView>(null);
+  const [layout, setLayout] = useState<LayoutRectangle>();
+  const { width: windowWidth, fontScale: systemFontScale } = useWindowDimensions();
+  const fontScale = Math.min(systemFontScale, MAX_FONT_SCALE);
+
+  const labelHeight = TILE_LABEL_LINE_COUNT * TILE_LABEL_LINE_HEIGHT * fontScale + spacing.xs;
+  const minHeight = MIN_TILE_HEIGHT + labelHeight;
+  const gridHeight = layout?.height ?? minHeight;
+  const rowCount = Math.max(Math.floor(gridHeight / (preferredTileHeight + labelHeight)), 1);
+  const height = Math.min(Math.floor(gridHeight / rowCount - labelHeight), MAX_TILE_HEIGHT);
+  const width = Math.max(MIN_TILE_WIDTH * fontScale, MIN_TILE_WIDTH, height);
+
+  function scrollToSelection(): void {
+    const columnCenter = (Math.floor(selectedIndex / rowCount) + 0.5) * (width + spacing.xs);
+    scrollViewRef.current?.scrollTo({ x: Math.max(columnCenter - windowWidth / 2, 0), animated: false });
+  }
+
+  return (
+    <View
+      role="radiogroup"
+      aria-label={label}
+      onLayout={(event) => setLayout(event.nativeEvent.layout)}
+      style={{ flexGrow: 1, minHeight }}
+    >
+      <ScrollView
+        ref={scrollViewRef}
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        onContentSizeChange={scrollToSelection}
+        style={StyleSheet.absoluteFill}
+        contentContainerStyle={styles.columns}
+      >
+        {chunk(renderTiles({ width, height }), rowCount).map((tiles, columnIndex) => (
+          <View key={columnIndex}>
+            {tiles.map((tile, rowIndex) => (
+              <View key={rowIndex} style={{ height: height + labelHeight }}>
+                {tile}
+              </View>
+            ))}
+          </View>
+        ))}
+      </ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  columns: { gap: spacing.xs, paddingHorizontal: spacing.lg - TILE_INSET },
+});

@@ -1,0 +1,118 @@
+import uniq from 'lodash/uniq';
+import { type ReactNode, useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
+
+import { Badge } from '@/components/ui/Badge';
+import { Banner } from '@/components/ui/Banner';
+import { Text } from '@/components/ui/Text';
+import { spacing } from '@/config/theme';
+import { SURFACE_LABELS } from '@/domain/designLabels';
+import {
+  buildSelectionChanges,
+  getSelectedOptionId,
+  listActiveOptions,
+  type WallTarget,
+} from '@/domain/wizardSteps';
+import { useProjectActions } from '@/hooks/useProjectActions';
+import type { Catalog, CatalogOption, Project, Surface } from '@/types/api';
+import type { CabinDesign } from '@/types/design';
+
+import { CategoryChips } from './CategoryChips';
+import { FinishPicker } from './FinishPicker';
+import { OptionGrid, type TileSize } from './OptionGrid';
+import { OptionTile } from './OptionTile';
+import { PrintTile } from './PrintTile';
+
+// A door's thumbnail is upright, so it needs a taller tile than a texture does.
+const DOOR_TILE_HEIGHT = 96;
+
+interface OptionPickerProps {
+  project: Project;
+  design: CabinDesign;
+  catalog: Catalog;
+  surface: Surface;
+  wallTarget: WallTarget;
+}
+
+/** The categories and options of one step. */
+export function OptionPicker({
+  project,
+  design,
+  catalog,
+  surface,
+  wallTarget,
+}: OptionPickerProps): ReactNode {
+  const { editProject } = useProjectActions();
+  const options = useMemo(() => listActiveOptions(catalog, surface), [catalog, surface]);
+  const categories = useMemo(() => uniq(options.map((option) => option.category)), [options]);
+  const [chosenCategory, setChosenCategory] = useState<string>();
+  // Staff can retire the last option of a category while it is chosen.
+  const category = categories.find((name) => name === chosenCategory);
+  const visibleOptions = options.filter((option) => category === undefined || option.category === category);
+
+  const selectedId = getSelectedOptionId(project, surface, wallTarget);
+  const retiredSelection = catalog.options.find((option) => option.id === selectedId && !option.active);
+  const print = surface === 'ceiling' ? design.print : null;
+
+  const selectOption = useLatestCallback((option: CatalogOption) =>
+    editProject(project.id, buildSelectionChanges(project, option, wallTarget)),
+  );
+  const selectFinish = useLatestCallback((doorFinish: string) => editProject(project.id, { doorFinish }));
+
+  function renderTiles(size: TileSize): ReactNode[] {
+    const optionTiles = visibleOptions.map((option) => (
+      <OptionTile
+        {...size}
+        key={option.id}
+        option={option}
+        isSelected={option.id === selectedId}
+        onSelect={selectOption}
+      />
+    ));
+    return print
+      ? [<PrintTile {...size} key="print" project={project} print={print} />, ...optionTiles]
+      : optionTiles;
+  }
+
+  return (
+    <View style={styles.picker}>
+      {options.length > 0 ? (
+        <CategoryChips categories={categories} selectedCategory={category} onSelect={setChosenCategory} />
+      ) : (
+        <Banner
+          tone="warning"
+          icon="information-circle-outline"
+          message="The catalogue has nothing for this step yet. Ask us in the Support tab."
+          style={styles.notice}
+        />
+      )}
+      {retiredSelection && (
+        <View style={[styles.notice, styles.retiredSelection]}>
+          <Text variant="captionStrong">{retiredSelection.name}</Text>
+          <Badge label="Discontinued" tone="warning" />
+        </View>
+      )}
+      <OptionGrid
+        label={SURFACE_LABELS[surface]}
+        preferredTileHeight={surface === 'door' ? DOOR_TILE_HEIGHT : undefined}
+        selectedIndex={visibleOptions.findIndex((option) => option.id === selectedId)}
+        renderTiles={renderTiles}
+      />
+      {surface === 'door' && (
+        <FinishPicker
+          door={design.door}
+          catalogFinishes={catalog.doorFinishes}
+          selectedName={project.doorFinish}
+          onSelect={selectFinish}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  picker: { flexGrow: 1, gap: spacing.xs },
+  notice: { marginHorizontal: spacing.lg },
+  retiredSelection: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+});

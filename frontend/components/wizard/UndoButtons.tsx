@@ -1,0 +1,29 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { OverlayButton } from '@/components/ui/OverlayButton';
+import { spacing } from '@/config/theme';
+import { useDesignHistory } from '@/hooks/useDesignHistory';
+import type { Project } from '@/types/api';
+
+export function UndoButtons({ project }: { project: Project }): ReactNode {
+  const { canUndo, canRedo, undoChange, redoChange } = useDesignHistory(project);
+
+  // Undo stays while Redo is shown, so that repeated taps on Undo never land on Redo.
+  return (
+    <View style={styles.buttons}>
+      {(canUndo || canRedo) && (
+        <OverlayButton
+          isIconOnly
+          icon="arrow-undo-outline"
+          label="Undo"
+          isDisabled={!canUndo}
+          onPress={undoChange}
+        />
+      )}
+      {canRedo && <OverlayButton isIconOnly icon="arrow-redo-outline" label="Redo" onPress={redoChange} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ buttons: { flexDirection: 'row', gap: spacing.sm } });

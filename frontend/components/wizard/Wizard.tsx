@@ -1,0 +1,114 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+
+import { Screen } from '@/components/ui/Screen';
+import { radii, spacing } from '@/config/theme';
+import { SURFACE_LABELS } from '@/domain/designLabels';
+import {
+  findFirstIncompleteStep,
+  findStep,
+  getWallOptionId,
+  hasSelection,
+  type WallTarget,
+  type WizardStep,
+} from '@/domain/wizardSteps';
+import { createThemedStyles } from '@/hooks/createThemedStyles';
+import { useAndroidBackButton } from '@/hooks/useAndroidBackButton';
+import { useCabinDesign } from '@/hooks/useCabinDesign';
+import { useCatalog } from '@/hooks/useCatalog';
+import { useProjectActions } from '@/hooks/useProjectActions';
+import type { Project } from '@/types/api';
+import { showToast } from '@/utils/showToast';
+
+import { OptionPicker } from './OptionPicker';
+import { StepBar } from './StepBar';
+import { PANEL_OVERLAP, WizardCabin } from './WizardCabin';
+import { WizardFooter } from './WizardFooter';
+import { WizardHeader } from './WizardHeader';
+import { WizardPlaceholder } from './WizardPlaceholder';
+
+interface WizardProps {
+  project: Project;
+  initialStep: WizardStep;
+}
+
+export function Wizard({ project, initialStep }: WizardProps): ReactNode {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const { editProject, finishProject } = useProjectActions();
+  const { catalog, error, refresh } = useCatalog();
+  const design = useCabinDesign(project);
+  const [step, setStep] = useState(initialStep);
+  const hasSeparateRearWall = getWallOptionId(project, 'rear') !== getWallOptionId(project, 'sides');
+  const [wallTarget, setWallTarget] = useState<WallTarget>(hasSeparateRearWall ? 'sides' : 'all');
+  const previousStep = findStep(step.number - 1);
+  const nextStep = findStep(step.number + 1);
+
+  function openStep(targetStep: WizardStep): void {
+    setStep(targetStep);
+    editProject(project.id, { currentStep: targetStep.number });
+  }
+
+  function finishDesign(): void {
+    // "Edit step" on a Draft's Summary can skip steps.
+    const incompleteStep = findFirstIncompleteStep(project);
+    if (incompleteStep) {
+      showToast(`Complete the ${SURFACE_LABELS[incompleteStep.surface]} step to finish.`, 'error');
+      openStep(incompleteStep);
+      return;
+    }
+    finishProject(project.id);
+    navigation.dispatch(StackActions.popTo('Summary', { projectId: project.id }));
+  }
+
+  const openPreviousStep = previousStep && (() => openStep(previousStep));
+  useAndroidBackButton(openPreviousStep);
+
+  return (
+    <Screen>
+      <WizardHeader project={project} />
+      <StepBar values={project} currentStep={step} onOpenStep={openStep} />
+      {catalog && design ? (
+        <>
+          <WizardCabin
+            project={project}
+            design={design}
+            step={step}
+            wallTarget={wallTarget}
+            onWallTargetChange={setWallTarget}
+          />
+          <View style={styles.panel}>
+            <OptionPicker
+              key={`${step.surface}/${wallTarget}`}
+              project={project}
+              design={design}
+              catalog={catalog}
+              surface={step.surface}
+              wallTarget={wallTarget}
+            />
+            <WizardFooter
+              isLastStep={!nextStep}
+              canContinue={hasSelection(project, step.surface)}
+              onBack={openPreviousStep}
+              onContinue={nextStep ? () => openStep(nextStep) : finishDesign}
+            />
+          </View>
+        </>
+      ) : (
+        <WizardPlaceholder error={error} onRetry={refresh} />
+      )}
+    </Screen>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  panel: {
+    minHeight: '44%',
+    marginTop: -PANEL_OVERLAP,
+    paddingTop: spacing.sm,
+    borderTopLeftRadius: radii.card,
+    borderTopRightRadius: radii.card,
+    backgroundColor: colors.surface,
+  },
+}));
