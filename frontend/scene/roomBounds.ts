@@ -5,7 +5,7 @@ import type { CabinSize } from '@/types/design';
 import { computeCabinExtent, METERS_PER_MM } from './units';
 
 /** From the inner face of the cabin's front wall to the face of the landing wall. */
-export const LANDING_OFFSET_MM = 300;
+export const LANDING_OFFSET_MM = 200;
 export const LANDING_WIDTH_MM = 6400;
 export const LANDING_DEPTH_MM = 3600;
 const LANDING_HEADROOM_MM = 720;

@@ -85,7 +85,9 @@ function isCeilingStyle(layout: string): layout is CeilingStyle {
 }
 
 function getCeilingStyle({ print, ceiling }: CabinDesign): CeilingStyle {
-  if (print) return 'backlitPrint';
+  if (print) {
+    return 'backlitPrint';
+  }
   return ceiling && isCeilingStyle(ceiling.layout) ? ceiling.layout : 'fourDownlights';
 }
 

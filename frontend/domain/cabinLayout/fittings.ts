@@ -22,14 +22,18 @@ const MIRROR_MARGIN_FRACTION = 0.23;
 const CONTROL_PANEL = { frontDistanceMm: 352, widthMm: 230, bottomMm: 800, topMm: 1860 };
 
 export function computeMirror({ size, mirrorStyle }: CabinDesign, side: WallSide): Rectangle | null {
-  if (side !== 'rear' || mirrorStyle === 'none') return null;
+  if (side !== 'rear' || mirrorStyle === 'none') {
+    return null;
+  }
   const marginMm = Math.round(size.cabinWidthMm * MIRROR_MARGIN_FRACTION);
   const bottomMm = mirrorStyle === 'full' ? SKIRTING_HEIGHT_MM : DADO_HEIGHT_MM;
   return createRectangle(marginMm, bottomMm, size.cabinWidthMm - marginMm, size.cabinHeightMm);
 }
 
 export function computeControlPanel(design: CabinDesign, side: WallSide): Rectangle | null {
-  if (side !== design.controlPanelSide) return null;
+  if (side !== design.controlPanelSide) {
+    return null;
+  }
   const { frontDistanceMm, widthMm, bottomMm, topMm } = CONTROL_PANEL;
   const leftMm = side === 'left' ? frontDistanceMm : design.size.cabinDepthMm - frontDistanceMm - widthMm;
   return createRectangle(leftMm, bottomMm, leftMm + widthMm, topMm);
@@ -37,7 +41,9 @@ export function computeControlPanel(design: CabinDesign, side: WallSide): Rectan
 
 /** On the control panel's wall the handrail runs from the panel to the rear, or is omitted if too short. */
 export function computeHandrail(design: CabinDesign, side: WallSide, wallWidthMm: number): Rectangle | null {
-  if (design.handrailStyle === 'none') return null;
+  if (design.handrailStyle === 'none') {
+    return null;
+  }
   const controlPanel = computeControlPanel(design, side);
   const leftMm =
     controlPanel && side === 'left'
@@ -47,7 +53,9 @@ export function computeHandrail(design: CabinDesign, side: WallSide, wallWidthMm
     controlPanel && side === 'right'
       ? controlPanel.left - HANDRAIL_PANEL_CLEARANCE_MM
       : wallWidthMm - HANDRAIL_CORNER_CLEARANCE_MM;
-  if (rightMm - leftMm < MIN_HANDRAIL_LENGTH_MM) return null;
+  if (rightMm - leftMm < MIN_HANDRAIL_LENGTH_MM) {
+    return null;
+  }
 
   const { heightMm } = HANDRAIL_SECTIONS[design.handrailStyle];
   const bottomMm = HANDRAIL_HEIGHT_MM - heightMm / 2;

@@ -64,7 +64,9 @@ export function hasOverlap(first: Rectangle, second: Rectangle): boolean {
 
 /** Returns the parts of `source` outside `hole`: full-height sides, then the parts below and above it. */
 export function subtractRectangle(source: Rectangle, hole: Rectangle | null): Rectangle[] {
-  if (!hole || !hasOverlap(source, hole)) return [source];
+  if (!hole || !hasOverlap(source, hole)) {
+    return [source];
+  }
   const left = Math.max(source.left, hole.left);
   const right = Math.min(source.right, hole.right);
   return [

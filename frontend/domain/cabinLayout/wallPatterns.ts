@@ -65,7 +65,9 @@ const WALL_PATTERNS: Partial<Record<Layout, Partial<WallPattern>>> = {
 };
 
 export function getWallPattern(option: CatalogOption | null): WallPattern {
-  if (!option) return DEFAULT_PATTERN;
+  if (!option) {
+    return DEFAULT_PATTERN;
+  }
   const pattern = { ...DEFAULT_PATTERN, ...WALL_PATTERNS[option.layout] };
   const isUpholstered = option.material === 'leather' && pattern.panelProfile === 'flat';
   return isUpholstered ? { ...pattern, panelProfile: 'padded' } : pattern;

@@ -12,7 +12,9 @@ const JOINT_SNAP_FRACTION = 0.15;
 
 /** Moves joints that are near a side of `mirror` onto it, so that the mirror leaves no narrow offcut. */
 function snapToMirror(columnEdges: number[], mirror: Rectangle | null, wallWidthMm: number): number[] {
-  if (!mirror) return columnEdges;
+  if (!mirror) {
+    return columnEdges;
+  }
   const snapDistanceMm = wallWidthMm * JOINT_SNAP_FRACTION;
   const mirrorEdges = [mirror.left, mirror.right];
   return uniq(

@@ -29,7 +29,9 @@ export function zoomPose(pose: CameraPose, scale: number): CameraPose {
 
 /** Linear in `fraction` (0 to 1), along the shorter arc around the cabin. The limits are those of `end`. */
 export function interpolatePose(start: CameraPose, end: CameraPose, fraction: number): CameraPose {
-  if (fraction >= 1) return end;
+  if (fraction >= 1) {
+    return end;
+  }
   const interpolateField = (field: Exclude<keyof CameraPose, `${string}Limits${string}`>): number =>
     MathUtils.lerp(start[field], end[field], fraction);
   const yawChange =

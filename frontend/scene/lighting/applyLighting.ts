@@ -1,0 +1,23 @@
+import type { Texture, Vector2Tuple } from 'three';
+
+import type { SceneState } from '../sceneState';
+import { METERS_PER_MM } from '../units';
+import { computeCabinLighting } from './cabinLighting';
+import { computeLandingLighting } from './landingLighting';
+import type { RoomName, Rooms } from './room';
+
+/** The mean color of each texture in `lightTintMaps` tints that room's light. */
+export function applyLighting(
+  rooms: Rooms,
+  { design, layout, bounds }: SceneState,
+  lightTintMaps: Record<RoomName, Texture>,
+): void {
+  const { doorWidthMm, doorHeightMm } = design.size;
+  const doorOpening: Vector2Tuple = [(doorWidthMm / 2) * METERS_PER_MM, doorHeightMm * METERS_PER_MM];
+  for (const name of ['cabin', 'landing'] as const) {
+    const { min, max } = bounds[name];
+    rooms[name].set({ roomMin: min, roomMax: max, doorOpening, lightTintMap: lightTintMaps[name] });
+  }
+  rooms.cabin.set(computeCabinLighting(design, layout));
+  rooms.landing.set(computeLandingLighting(bounds.landing));
+}

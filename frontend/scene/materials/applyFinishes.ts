@@ -1,0 +1,117 @@
+import { Color, Matrix3, type Texture } from 'three';
+
+import type { CabinLayout } from '@/domain/cabinLayout/types';
+import type { CabinDesign } from '@/types/design';
+
+import { POCKET_MARGIN_MM } from '../parts/frontWall';
+import { METERS_PER_MM } from '../units';
+import type { BuiltInTextures } from './builtInTextures';
+import { createCatalogFinish, createDoorEtching, type FinishSource } from './catalogFinish';
+import { createCeilingFinishes } from './ceilingFinishes';
+import type { Materials } from './createMaterials';
+import { createFinish, createGray, type Finish, type TextureMap } from './finish';
+import { SLOT_NAMES, type MaterialSlot } from './slots';
+import { setUniforms } from './uniforms';
+
+const SATIN_STEEL: FinishSource = {
+  baseColor: '#C9CCCF',
+  material: 'satinMetal',
+  textureFileId: null,
+  textureWidthMm: 0,
+};
+const METAL_TRIM = { metalness: 0.84, roughness: 0.2, colorGain: 1.25 };
+const INLAY_STONE = { albedo: 0.016, veinContrast: 0.14 };
+const SHELL_COLOR = '#1B1B1D';
+const BACKDROP_COLOR = '#42434A';
+const LIGHTS_OFF_SURROUND_FACTOR = 0.35;
+const GROUND_SHADOW_OPACITY = 0.5;
+const LANDING_STONE = { widthMm: 1900, heightMm: 1100, wallColor: '#D0CBC3', floorColor: '#4C4B4B' };
+const LANDING_FLOOR = { roughness: 0.14, reflectance: 0.12 };
+
+/** Fittings take the door's color without its grain; metal ones are buffed brighter than sheet. */
+function createTrimFinish({ doorFinish }: CabinDesign): Partial<Finish> {
+  const finish = createCatalogFinish(doorFinish ?? SATIN_STEEL, new Map());
+  if (!finish.metalness) {
+    return finish;
+  }
+  const { colorGain, ...metal } = METAL_TRIM;
+  return { ...metal, colorScale: createFinish(finish).colorScale.multiplyScalar(colorGain) };
+}
+
+/** The negative of the floor's texture: its dark veins become pale veins in black stone. */
+function createInlayFinish({ floor }: CabinDesign, floorFinish: Partial<Finish>): Partial<Finish> {
+  const { albedo, veinContrast } = INLAY_STONE;
+  if (!floor || !floorFinish.colorMap) {
+    return { ...floorFinish, colorScale: createGray(albedo) };
+  }
+  const channelScales = new Color(floor.baseColor)
+    .toArray()
+    .map((mean) => -veinContrast / Math.max(mean, albedo));
+  return {
+    ...floorFinish,
+    colorScale: new Color().fromArray(channelScales),
+    colorOffset: createGray(albedo + veinContrast),
+  };
+}
+
+function createStoneFinish(colorMap: Texture, color: string): Partial<Finish> {
+  const mapTransform = new Matrix3().makeScale(1 / LANDING_STONE.widthMm, 1 / LANDING_STONE.heightMm);
+  return { colorMap, mapTransform, seedWeight: 1, colorScale: new Color(color) };
+}
+
+function createFinishes(
+  design: CabinDesign,
+  layout: CabinLayout,
+  textures: TextureMap,
+  stoneTexture: Texture,
+): Record<MaterialSlot, Partial<Finish>> {
+  const doorFinish = createCatalogFinish(design.doorFinish, textures);
+  const doorLeaf = {
+    ...doorFinish,
+    ...createDoorEtching(design.door, textures),
+    ...(!layout.front.isHinged && {
+      slideLimit: (design.size.doorWidthMm / 2 + POCKET_MARGIN_MM) * METERS_PER_MM,
+    }),
+  };
+  const trim = createTrimFinish(design);
+  const floor = createCatalogFinish(design.floor, textures);
+  const surroundFactor = design.lightsOn ? 1 : LIGHTS_OFF_SURROUND_FACTOR;
+  return {
+    ...createCeilingFinishes(design, textures),
+    sideWall: createCatalogFinish(design.wall, textures),
+    rearWall: createCatalogFinish(design.rearWall, textures),
+    floor,
+    floorInlay: createInlayFinish(design, floor),
+    doorFinish,
+    doorLeaf,
+    trim,
+    sill: createCatalogFinish(SATIN_STEEL, textures),
+    glass: doorLeaf,
+    mirror: {},
+    signage: {},
+    shell: { colorScale: new Color(SHELL_COLOR).multiplyScalar(surroundFactor) },
+    backdrop: { colorScale: new Color(BACKDROP_COLOR).multiplyScalar(surroundFactor) },
+    groundShadow: { colorScale: createGray(0), overlayOpacity: GROUND_SHADOW_OPACITY },
+    landingDoorFinish: doorFinish,
+    landingDoorLeaf: doorLeaf,
+    landingTrim: trim,
+    landingGlass: doorLeaf,
+    landingUnlit: {},
+    landingWall: createStoneFinish(stoneTexture, LANDING_STONE.wallColor),
+    landingFloor: { ...createStoneFinish(stoneTexture, LANDING_STONE.floorColor), ...LANDING_FLOOR },
+  };
+}
+
+export function applyFinishes(
+  materials: Materials,
+  design: CabinDesign,
+  layout: CabinLayout,
+  textures: TextureMap,
+  builtInTextures: BuiltInTextures,
+): void {
+  const defaultFinish = createFinish({ colorMap: builtInTextures.white, patternMap: builtInTextures.white });
+  const finishes = createFinishes(design, layout, textures, builtInTextures.stone);
+  for (const slot of SLOT_NAMES) {
+    setUniforms(materials[slot].uniforms, { ...defaultFinish, ...finishes[slot] });
+  }
+}

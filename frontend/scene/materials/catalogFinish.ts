@@ -1,0 +1,89 @@
+import { Color, Matrix3, type Texture, type Vector2Tuple } from 'three';
+
+import type { CatalogOption, DoorFinish } from '@/types/api';
+import type { PixelSize } from '@/types/graphics';
+
+import { METERS_PER_MM } from '../units';
+import type { Finish, TextureMap } from './finish';
+import { MATERIAL_PRESETS } from './materialPresets';
+
+/** A catalog option or a door finish. */
+export type FinishSource = Pick<DoorFinish, 'baseColor' | 'material' | 'textureFileId' | 'textureWidthMm'>;
+
+const UNSELECTED_COLOR = '#B4B5B7';
+/** Above the base color's darkest sRGB channel; the lower level ignores JPEG noise. */
+const FROST_LEVEL_OFFSETS: Vector2Tuple = [0.015, 0.11];
+const DOOR_MASK_LEVELS: Vector2Tuple = [0.97, 0.1];
+const DOOR_FROST_LIGHTENING = 0.55;
+
+export function findTexture(source: FinishSource | null, textures: TextureMap): Texture | undefined {
+  return source?.textureFileId ? textures.get(source.textureFileId) : undefined;
+}
+
+function computeRepeatsPerMm(texture: Texture, textureWidthMm: number): Vector2Tuple {
+  const { width, height }: PixelSize = texture.image;
+  return [1 / textureWidthMm, width / height / textureWidthMm];
+}
+
+/** Returns the darkest sRGB channel of `hexColor`, the value by which the shader detects a pattern. */
+export function computePatternLevel(hexColor: string): number {
+  return Math.min(...new Color(hexColor).convertLinearToSRGB().toArray());
+}
+
+export function createPattern(
+  texture: Texture,
+  textureWidthMm: number,
+  patternLevels: Vector2Tuple,
+): Partial<Finish> {
+  const [repeatsX, repeatsY] = computeRepeatsPerMm(texture, textureWidthMm);
+  return {
+    patternMap: texture,
+    patternScale: [repeatsX / METERS_PER_MM, repeatsY / METERS_PER_MM],
+    patternLevels,
+  };
+}
+
+function createEtchedPattern(source: FinishSource, texture: Texture): Partial<Finish> {
+  const level = computePatternLevel(source.baseColor);
+  return createPattern(texture, source.textureWidthMm, [
+    level + FROST_LEVEL_OFFSETS[0],
+    level + FROST_LEVEL_OFFSETS[1],
+  ]);
+}
+
+/** A null `source` is neutral matt gray. A source whose texture is not loaded shows its base color. */
+export function createCatalogFinish(source: FinishSource | null, textures: TextureMap): Partial<Finish> {
+  if (!source) {
+    return { colorScale: new Color(UNSELECTED_COLOR) };
+  }
+  const { colorGain = 1, ...preset } = MATERIAL_PRESETS[source.material];
+  const baseColor = new Color(source.baseColor);
+  const gain = Math.min(colorGain, 1 / Math.max(baseColor.r, baseColor.g, baseColor.b));
+  const texture = findTexture(source, textures);
+  if (!texture) {
+    return { ...preset, colorScale: baseColor.multiplyScalar(gain) };
+  }
+
+  return {
+    ...preset,
+    ...(source.material === 'etchedMetal' && createEtchedPattern(source, texture)),
+    colorMap: texture,
+    colorScale: baseColor.setScalar(gain),
+    mapTransform: new Matrix3()
+      .makeScale(...computeRepeatsPerMm(texture, source.textureWidthMm))
+      .translate(0.5, 0.5),
+  };
+}
+
+/** A door option's texture is an etch mask in which black is frosted, mirrored about the centre joint. */
+export function createDoorEtching(door: CatalogOption | null, textures: TextureMap): Partial<Finish> {
+  const mask = findTexture(door, textures);
+  if (!door || !mask) {
+    return {};
+  }
+  return {
+    ...createPattern(mask, door.textureWidthMm, DOOR_MASK_LEVELS),
+    isPatternMirrored: true,
+    patternLightening: DOOR_FROST_LIGHTENING,
+  };
+}

@@ -1,0 +1,49 @@
+import mapValues from 'lodash/mapValues';
+import { CustomBlending, NoBlending, OneFactor, ShaderMaterial } from 'three';
+
+import { createFinish } from './finish';
+import { MATERIAL_SLOTS, SLOT_NAMES, type MaterialSlot, type SlotDefinition } from './slots';
+import { createUniforms, type Uniforms } from './uniforms';
+import type { Rooms } from '../lighting/room';
+import { PROGRAMS } from '../shaders/programs';
+
+export type Materials = Record<MaterialSlot, ShaderMaterial>;
+
+function isTranslucent({ program }: SlotDefinition): boolean {
+  return program === 'glass' || program === 'overlay';
+}
+
+// three compiles a second program for an opaque material with NormalBlending; these two modes share one.
+function setBlending(material: ShaderMaterial, isBlended: boolean): void {
+  material.transparent = isBlended;
+  material.blending = isBlended ? CustomBlending : NoBlending;
+}
+
+export function createMaterials(passUniforms: Uniforms, rooms: Rooms): Materials {
+  const materials = mapValues(MATERIAL_SLOTS, (slot) => {
+    const material = new ShaderMaterial({
+      ...PROGRAMS[slot.program],
+      uniforms: { ...passUniforms, ...rooms[slot.room].uniforms, ...createUniforms(createFinish({})) },
+      depthWrite: !isTranslucent(slot),
+      // Keeps the framebuffer opaque; the view behind a GLView would show through otherwise.
+      blendSrcAlpha: OneFactor,
+      blendDstAlpha: OneFactor,
+    });
+    setBlending(material, isTranslucent(slot));
+    return material;
+  });
+  // The mirror writes depth only, which preserves the mirror pass's pixels inside its outline.
+  materials.mirror.colorWrite = false;
+  return materials;
+}
+
+/** Below 1, the landing is blended over the cut-away cabin. */
+export function setLandingOpacity(materials: Materials, rooms: Rooms, roomOpacity: number): void {
+  rooms.landing.set({ roomOpacity });
+  for (const slot of SLOT_NAMES) {
+    const definition = MATERIAL_SLOTS[slot];
+    if (definition.room === 'landing') {
+      setBlending(materials[slot], roomOpacity < 1 || isTranslucent(definition));
+    }
+  }
+}

@@ -1,0 +1,56 @@
+import { Color, Matrix3, type Texture, type Vector2Tuple } from 'three';
+
+/** The uniforms of one material. The shaders document each of them. */
+export interface Finish {
+  colorMap: Texture | null;
+  mapTransform: Matrix3;
+  seedWeight: number;
+  colorScale: Color;
+  colorOffset: Color;
+  metalness: number;
+  roughness: number;
+  reflectance: number;
+  grainStretch: number;
+  waviness: number;
+  patternMap: Texture | null;
+  patternScale: Vector2Tuple;
+  patternLevels: Vector2Tuple;
+  isPatternMirrored: boolean;
+  patternEmission: Color;
+  patternLightening: number;
+  slideLimit: number;
+  overlayOpacity: number;
+}
+
+/** Loaded textures by file id. */
+export type TextureMap = ReadonlyMap<string, Texture>;
+
+const UNLIMITED_SLIDE_METERS = 100;
+
+export function createGray(level: number): Color {
+  return new Color(level, level, level);
+}
+
+export function createFinish(values: Partial<Finish>): Finish {
+  return {
+    colorMap: null,
+    mapTransform: new Matrix3(),
+    seedWeight: 0,
+    colorScale: createGray(1),
+    colorOffset: createGray(0),
+    metalness: 0,
+    roughness: 1,
+    reflectance: 0,
+    grainStretch: 0,
+    waviness: 0,
+    patternMap: null,
+    patternScale: [0, 0],
+    patternLevels: [0, 1],
+    isPatternMirrored: false,
+    patternEmission: createGray(0),
+    patternLightening: 0,
+    slideLimit: UNLIMITED_SLIDE_METERS,
+    overlayOpacity: 0,
+    ...values,
+  };
+}

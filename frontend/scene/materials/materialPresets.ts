@@ -1,0 +1,30 @@
+import type { Material } from '@/types/api';
+
+import type { Finish } from './finish';
+
+export interface MaterialPreset extends Partial<Finish> {
+  /** A catalog color is how a sample looks; a metal's reflectance is this much higher. */
+  colorGain?: number;
+}
+
+const POLISHED_METAL: MaterialPreset = { metalness: 0.94, roughness: 0.04, waviness: 0.007, colorGain: 1.15 };
+
+// Glossy non-metals reflect more than the physical 4%, which a tone-mapped picture would not show.
+export const MATERIAL_PRESETS: Record<Material, MaterialPreset> = {
+  brushedMetal: { metalness: 0.86, roughness: 0.25, grainStretch: 0.42, colorGain: 1.35, seedWeight: 1 },
+  polishedMetal: POLISHED_METAL,
+  satinMetal: { metalness: 0.72, roughness: 0.42, colorGain: 1.25 },
+  etchedMetal: POLISHED_METAL,
+  mirror: { metalness: 1, roughness: 0, colorGain: 1.7 },
+  paint: { roughness: 0.55, reflectance: 0.03 },
+  laminate: { roughness: 0.62, reflectance: 0.025, seedWeight: 1 },
+  wood: { roughness: 0.42, reflectance: 0.03, seedWeight: 1, colorGain: 1.15 },
+  glass: { roughness: 0.02, reflectance: 0.13 },
+  polishedStone: { roughness: 0.08, reflectance: 0.08, seedWeight: 1 },
+  honedStone: { roughness: 0.45, reflectance: 0.03, seedWeight: 1 },
+  leather: { roughness: 0.46, reflectance: 0.045, seedWeight: 1 },
+  textile: { roughness: 1 },
+  vinyl: { roughness: 0.38, reflectance: 0.03 },
+  rubber: { roughness: 0.6, reflectance: 0.025 },
+  diffuser: { roughness: 0.6, reflectance: 0.03 },
+};

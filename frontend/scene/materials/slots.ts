@@ -1,0 +1,47 @@
+import type { RoomName } from '../lighting/room';
+import type { ProgramName } from '../shaders/programs';
+
+export interface SlotDefinition {
+  program: ProgramName;
+  /** The room whose light and reflections the material receives. */
+  room: RoomName;
+}
+
+/** In drawing order: surfaces come before those they cover, whose fragments the depth test then rejects. */
+export const MATERIAL_SLOTS = {
+  landingTrim: { program: 'lit', room: 'landing' },
+  landingDoorFinish: { program: 'lit', room: 'landing' },
+  landingUnlit: { program: 'unlit', room: 'landing' },
+  landingWall: { program: 'lit', room: 'landing' },
+  landingDoorLeaf: { program: 'lit', room: 'landing' },
+  landingFloor: { program: 'lit', room: 'landing' },
+  mirror: { program: 'unlit', room: 'cabin' },
+  signage: { program: 'unlit', room: 'cabin' },
+  downlight: { program: 'unlit', room: 'cabin' },
+  trim: { program: 'lit', room: 'cabin' },
+  doorFinish: { program: 'lit', room: 'cabin' },
+  doorLeaf: { program: 'lit', room: 'cabin' },
+  sill: { program: 'lit', room: 'cabin' },
+  ceiling: { program: 'lit', room: 'cabin' },
+  diffuser: { program: 'unlit', room: 'cabin' },
+  print: { program: 'unlit', room: 'cabin' },
+  sideWall: { program: 'lit', room: 'cabin' },
+  rearWall: { program: 'lit', room: 'cabin' },
+  floorInlay: { program: 'lit', room: 'cabin' },
+  floor: { program: 'lit', room: 'cabin' },
+  lightStrip: { program: 'unlit', room: 'cabin' },
+  shell: { program: 'unlit', room: 'cabin' },
+  backdrop: { program: 'backdrop', room: 'cabin' },
+  groundShadow: { program: 'overlay', room: 'cabin' },
+  glow: { program: 'overlay', room: 'cabin' },
+  glass: { program: 'glass', room: 'cabin' },
+  landingGlass: { program: 'glass', room: 'landing' },
+} satisfies Record<string, SlotDefinition>;
+
+export type MaterialSlot = keyof typeof MATERIAL_SLOTS;
+
+export const SLOT_NAMES = Object.keys(MATERIAL_SLOTS) as MaterialSlot[];
+
+export function getRenderOrder(slot: MaterialSlot): number {
+  return SLOT_NAMES.indexOf(slot);
+}

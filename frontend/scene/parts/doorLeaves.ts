@@ -1,0 +1,133 @@
+import { MathUtils, Matrix4, Vector3 } from 'three';
+
+import {
+  createCenteredRectangle,
+  getCenter,
+  insetRectangle,
+  subtractRectangle,
+  type Rectangle,
+} from '@/domain/cabinLayout/shapes';
+import type { DoorLeaf, FrontWallLayout } from '@/domain/cabinLayout/types';
+
+import { JAMB_DEPTH_MM } from './frontWall';
+import { addBracket } from './handrail';
+import { defineShape, type Part } from './part';
+import { translatePlacement } from './placements';
+import type { PartBuilder, ShapeWriter } from '../geometry/partBuilder';
+import { createRodProfile, type Profile } from '../geometry/profiles';
+import { addFrame, addPanel, addPlane } from '../geometry/shapes';
+import type { RoomName } from '../lighting/room';
+import type { MaterialSlot } from '../materials/slots';
+
+const LEAF_THICKNESS_MM = 40;
+const TRACK_CLEARANCE_MM = 6;
+const LEAF_BOW_RADIANS = 0.022;
+/** The part of an open sliding leaf that stays in the opening. */
+const OPEN_LEAF_PROJECTION_MM = 8;
+const HINGED_TRACK_INDEX = 1;
+const HINGED_OPEN_RADIANS = MathUtils.degToRad(90);
+const HANDLE = { edgeDistanceMm: 85, centerHeightMm: 1080, lengthMm: 520, radiusMm: 14, depthMm: 52 };
+const HANDLE_BRACKET_OFFSET_MM = 190;
+
+// The dark margin is the seal between two leaves.
+const EDGE_WIDTH_MM = 5;
+const EDGE_PROFILE: Profile = [
+  { insetMm: 0, depthMm: -LEAF_THICKNESS_MM / 2, tiltDegrees: 90, shade: 0.5 },
+  { insetMm: 0, depthMm: -3, tiltDegrees: 90, shade: 0.5 },
+  { insetMm: 0, depthMm: -3, shade: 0.02 },
+  { insetMm: 3, depthMm: -3, shade: 0.02 },
+  { insetMm: 3, depthMm: -2, tiltDegrees: 80 },
+  { insetMm: EDGE_WIDTH_MM, depthMm: 0 },
+];
+const GLASS_DEPTH_MM = -12;
+const GLAZING_PROFILE: Profile = [
+  { insetMm: 0, depthMm: 0 },
+  { insetMm: 3, depthMm: -3, tiltDegrees: -80 },
+  { insetMm: 3, depthMm: -8, tiltDegrees: -90, shade: 0.03 },
+  { insetMm: 8, depthMm: -9, shade: 0.03 },
+  { insetMm: 8, depthMm: -LEAF_THICKNESS_MM / 2, tiltDegrees: -90, shade: 0.03 },
+];
+
+const FACE_SLOTS: Record<RoomName, Record<'leaf' | 'glass' | 'trim', MaterialSlot>> = {
+  cabin: { leaf: 'doorLeaf', glass: 'glass', trim: 'trim' },
+  landing: { leaf: 'landingDoorLeaf', glass: 'landingGlass', trim: 'landingTrim' },
+};
+
+/** One side of a leaf, lit by the room that it faces. */
+interface LeafFace extends Pick<DoorLeaf, 'outline' | 'window'> {
+  room: RoomName;
+  doorCenterXMm: number;
+  hasHandle: boolean;
+}
+
+function addHandle(writer: ShapeWriter, leaf: Rectangle): void {
+  const center = { x: leaf.left + HANDLE.edgeDistanceMm, y: HANDLE.centerHeightMm };
+  const bar = createCenteredRectangle(center, 2 * HANDLE.radiusMm, HANDLE.lengthMm);
+  addFrame(writer, bar, createRodProfile(HANDLE.radiusMm, HANDLE.depthMm));
+  for (const offsetMm of [-HANDLE_BRACKET_OFFSET_MM, HANDLE_BRACKET_OFFSET_MM]) {
+    addBracket(writer, { x: center.x, y: center.y + offsetMm }, HANDLE.depthMm);
+  }
+}
+
+function buildLeafFace(
+  builder: PartBuilder,
+  { outline, window, room, doorCenterXMm, hasHandle }: LeafFace,
+): void {
+  const slots = FACE_SLOTS[room];
+  const style = { textureOrigin: { x: doorCenterXMm, y: 0 } };
+  const writer = builder.getWriter(slots.leaf, style);
+  if (window) {
+    addFrame(writer, outline, EDGE_PROFILE);
+    for (const area of subtractRectangle(insetRectangle(outline, EDGE_WIDTH_MM), window)) {
+      addPlane(writer, area, 0);
+    }
+    addFrame(writer, window, GLAZING_PROFILE);
+    addPlane(builder.getWriter(slots.glass, style), window, GLASS_DEPTH_MM);
+  } else {
+    addPanel(writer, outline, EDGE_PROFILE, LEAF_BOW_RADIANS);
+  }
+  if (hasHandle) {
+    addHandle(builder.getWriter(slots.trim), outline);
+  }
+}
+
+/** Returns the transform of a leaf's cabin face in the front wall's coordinates. */
+function computeLeafTransform(leaf: DoorLeaf, isHinged: boolean, openFraction: number): Matrix4 {
+  const trackIndex = isHinged ? HINGED_TRACK_INDEX : leaf.trackIndex;
+  const depthMm = -JAMB_DEPTH_MM - TRACK_CLEARANCE_MM - trackIndex * (LEAF_THICKNESS_MM + TRACK_CLEARANCE_MM);
+  if (!isHinged) {
+    const travelMm = leaf.travelMm - Math.sign(leaf.travelMm) * OPEN_LEAF_PROJECTION_MM;
+    return new Matrix4().makeTranslation(travelMm * openFraction, 0, depthMm);
+  }
+  const hinge = new Matrix4()
+    .makeRotationY(-HINGED_OPEN_RADIANS * openFraction)
+    .setPosition(leaf.outline.right, 0, depthMm - LEAF_THICKNESS_MM);
+  return translatePlacement(hinge, -leaf.outline.right, 0, LEAF_THICKNESS_MM);
+}
+
+/** Only the placements depend on `openFraction`, so a moving door rebuilds no geometry. */
+export function listDoorLeafParts(
+  front: FrontWallLayout,
+  wallPlacement: Matrix4,
+  openFraction: number,
+): Part[] {
+  return front.leaves.flatMap((leaf, index): Part[] => {
+    const { outline, window } = leaf;
+    const face = { outline, window, doorCenterXMm: getCenter(front.opening).x, hasHandle: front.isHinged };
+    const placement = computeLeafTransform(leaf, front.isHinged, openFraction).premultiply(wallPlacement);
+    return [
+      {
+        name: `cabinLeaf${index}`,
+        group: 'front',
+        placement,
+        shape: defineShape(buildLeafFace, { ...face, room: 'cabin' }),
+      },
+      {
+        name: `landingLeaf${index}`,
+        group: 'landing',
+        placement: translatePlacement(placement, 0, 0, -LEAF_THICKNESS_MM).scale(new Vector3(1, 1, -1)),
+        shape: defineShape(buildLeafFace, { ...face, room: 'landing' }),
+      },
+    ];
+  });
+}

@@ -1,0 +1,59 @@
+import type { Matrix4 } from 'three';
+
+import { HANDRAIL_OFFSET_MM, HANDRAIL_SECTIONS } from '@/domain/cabinLayout/fittings';
+import { getCenter, type Point, type Rectangle } from '@/domain/cabinLayout/shapes';
+import type { WallSide } from '@/domain/cabinLayout/types';
+
+import { defineShape, type Part } from './part';
+import type { PartBuilder, ShapeWriter } from '../geometry/partBuilder';
+import { createRodProfile, createSlabProfile, type Profile } from '../geometry/profiles';
+import { addPanel, addRing } from '../geometry/shapes';
+
+type HandrailSection = keyof typeof HANDRAIL_SECTIONS;
+
+interface Handrail {
+  outline: Rectangle;
+  section: HandrailSection;
+}
+
+const BRACKET = { endDistanceMm: 80, plateRadiusMm: 23, plateDepthMm: 12, stemRadiusMm: 8 };
+const FLAT_BEVEL_MM = 5;
+
+function createFlatBarProfile(): Profile {
+  const { heightMm, depthMm } = HANDRAIL_SECTIONS.flat;
+  const backDepthMm = HANDRAIL_OFFSET_MM - depthMm / 2;
+  // The back face shows in the mirror.
+  return [
+    { insetMm: heightMm / 2, depthMm: backDepthMm, tiltDegrees: 180 },
+    { insetMm: 0, depthMm: backDepthMm, tiltDegrees: 180 },
+    ...createSlabProfile(backDepthMm + depthMm, depthMm, FLAT_BEVEL_MM),
+  ];
+}
+
+const BAR_PROFILES: Record<HandrailSection, Profile> = {
+  round: createRodProfile(HANDRAIL_SECTIONS.round.heightMm / 2, HANDRAIL_OFFSET_MM),
+  flat: createFlatBarProfile(),
+};
+
+/** A round plate with a stem that ends at `stemDepthMm`. */
+export function addBracket(writer: ShapeWriter, center: Point, stemDepthMm: number): void {
+  const stemInsetMm = BRACKET.plateRadiusMm - BRACKET.stemRadiusMm;
+  addRing(writer, { ...center, radius: BRACKET.plateRadiusMm }, [
+    ...createSlabProfile(BRACKET.plateDepthMm, BRACKET.plateDepthMm, 2),
+    { insetMm: stemInsetMm, depthMm: BRACKET.plateDepthMm, tiltDegrees: 45, shade: 0.6 },
+    { insetMm: stemInsetMm, depthMm: stemDepthMm, tiltDegrees: 90 },
+  ]);
+}
+
+function buildHandrail(builder: PartBuilder, { outline, section }: Handrail): void {
+  const writer = builder.getWriter('trim');
+  addPanel(writer, outline, BAR_PROFILES[section]);
+  for (const x of [outline.left + BRACKET.endDistanceMm, outline.right - BRACKET.endDistanceMm]) {
+    addBracket(writer, { x, y: getCenter(outline).y }, HANDRAIL_OFFSET_MM);
+  }
+}
+
+export function createHandrailPart(side: WallSide, handrail: Handrail, placement: Matrix4): Part {
+  const group = side === 'rear' ? 'rearHandrail' : side;
+  return { name: `${side}Handrail`, group, placement, shape: defineShape(buildHandrail, handrail) };
+}

@@ -1,0 +1,137 @@
+import type { Matrix4, Vector3Tuple } from 'three';
+
+import {
+  createCenteredRectangle,
+  createGrid,
+  createRectangle,
+  divideEvenly,
+  divideRectangle,
+  getCenter,
+  getHeight,
+  hasOverlap,
+  insetRectangle,
+  subtractRectangle,
+  type Rectangle,
+} from '@/domain/cabinLayout/shapes';
+import type { CabinSize } from '@/types/design';
+
+import { computeTextureSeed, type PartBuilder } from '../geometry/partBuilder';
+import { createJointProfile, type Profile } from '../geometry/profiles';
+import { addPanel, addPlane } from '../geometry/shapes';
+import type { MaterialSlot } from '../materials/slots';
+import {
+  computeLandingBounds,
+  computeLandingHeightMm,
+  LANDING_DEPTH_MM,
+  LANDING_WIDTH_MM,
+} from '../roomBounds';
+import { buildLandingPortal, computePortalOutline } from './landingPortal';
+import { defineShape, type Part, type PartShape } from './part';
+import { computeRoomPlacements } from './placements';
+import { LAYER_SPACING_MM, SIGN_BLACK } from './signage';
+
+const WALL_TILE_PROFILE = createJointProfile(0, 2.5, 0.42);
+const FLOOR_TILE_PROFILE = createJointProfile(0, 3, 2.2);
+const WALL_TILES = { columnCount: 3, rowCount: 3 };
+const FLOOR_TILES = { columnCount: 5, rowCount: 4 };
+const SHADOW_GAP_MM = 9;
+const SKIRTING_HEIGHT_MM = 70;
+const SKIRTING_COLOR: Vector3Tuple = [0.035, 0.034, 0.034];
+const CEILING_COLOR: Vector3Tuple = [0.56, 0.55, 0.52];
+/** Closes the hairline cracks between the room's separately transformed faces. */
+const SEAM_OVERLAP_MM = 10;
+
+// The wall behind the camera appears only in reflections. Tall bands of contrast make a polished door read
+// as metal, where a window's grid would make it read as glazing.
+const OPPOSITE_WALL = {
+  bayCount: 7,
+  pilasterWidthMm: 300,
+  lightWidthMm: 50,
+  bottomShade: 0.4,
+  layerSpacingMm: 30,
+};
+const BAY_COLOR: Vector3Tuple = [0.95, 0.92, 0.86];
+const PILASTER_COLOR: Vector3Tuple = [0.2, 0.18, 0.16];
+const PILASTER_LIGHT_COLOR: Vector3Tuple = [1.7, 1.6, 1.45];
+
+function addTiles(builder: PartBuilder, slot: MaterialSlot, tiles: Rectangle[], profile: Profile): void {
+  tiles.forEach((tile, index) => {
+    addPanel(builder.getWriter(slot, { textureSeed: computeTextureSeed(index) }), tile, profile);
+  });
+}
+
+function buildDoorWall(
+  builder: PartBuilder,
+  { outline, opening }: Record<'outline' | 'opening', Rectangle>,
+): void {
+  const portal = computePortalOutline(opening);
+  const columnEdges = [
+    ...divideEvenly(-SEAM_OVERLAP_MM, portal.left, WALL_TILES.columnCount),
+    ...divideEvenly(portal.right, outline.right + SEAM_OVERLAP_MM, WALL_TILES.columnCount),
+  ];
+  const rowEdges = [...divideEvenly(0, portal.top, WALL_TILES.rowCount), outline.top];
+  const tiles = createGrid(columnEdges, rowEdges).filter((tile) => !hasOverlap(tile, opening));
+  addTiles(builder, 'landingWall', tiles, WALL_TILE_PROFILE);
+
+  const clearance = insetRectangle(opening, -SHADOW_GAP_MM);
+  for (const gap of subtractRectangle(insetRectangle(portal, -SHADOW_GAP_MM), clearance)) {
+    addPlane(builder.getWriter('landingUnlit', { tint: SIGN_BLACK }), gap, LAYER_SPACING_MM);
+  }
+  const skirting = { ...outline, bottom: -SEAM_OVERLAP_MM, top: SKIRTING_HEIGHT_MM };
+  for (const strip of subtractRectangle(skirting, clearance)) {
+    addPlane(builder.getWriter('landingUnlit', { tint: SKIRTING_COLOR }), strip, 2 * LAYER_SPACING_MM);
+  }
+}
+
+function buildSideWall(builder: PartBuilder, outline: Rectangle): void {
+  const tiles = divideRectangle(outline, WALL_TILES.columnCount, WALL_TILES.rowCount);
+  addTiles(builder, 'landingWall', tiles, WALL_TILE_PROFILE);
+}
+
+function buildOppositeWall(builder: PartBuilder, outline: Rectangle): void {
+  const { bayCount, pilasterWidthMm, lightWidthMm, bottomShade, layerSpacingMm } = OPPOSITE_WALL;
+  const addLayer = (area: Rectangle, tint: Vector3Tuple, layerIndex: number): void =>
+    addPlane(builder.getWriter('landingUnlit', { tint }), area, layerIndex * layerSpacingMm, bottomShade);
+  addLayer(outline, BAY_COLOR, 0);
+  for (const x of divideEvenly(0, outline.right, bayCount)) {
+    const center = { x, y: getCenter(outline).y };
+    addLayer(createCenteredRectangle(center, pilasterWidthMm, getHeight(outline)), PILASTER_COLOR, 1);
+    addLayer(createCenteredRectangle(center, lightWidthMm, getHeight(outline)), PILASTER_LIGHT_COLOR, 2);
+  }
+}
+
+function buildFloor(builder: PartBuilder, outline: Rectangle): void {
+  const tiles = divideRectangle(outline, FLOOR_TILES.columnCount, FLOOR_TILES.rowCount);
+  addTiles(builder, 'landingFloor', tiles, FLOOR_TILE_PROFILE);
+}
+
+function buildCeiling(builder: PartBuilder, outline: Rectangle): void {
+  addPlane(
+    builder.getWriter('landingUnlit', { tint: CEILING_COLOR }),
+    insetRectangle(outline, -SEAM_OVERLAP_MM),
+    0,
+  );
+}
+
+function createLandingPart(name: string, placement: Matrix4, shape: PartShape): Part {
+  return { name, group: 'landing', placement, shape };
+}
+
+export function listLandingParts(size: CabinSize): Part[] {
+  const placements = computeRoomPlacements(computeLandingBounds(size));
+  const heightMm = computeLandingHeightMm(size);
+  const outline = createRectangle(0, 0, LANDING_WIDTH_MM, heightMm);
+  const sideOutline = createRectangle(0, -SEAM_OVERLAP_MM, LANDING_DEPTH_MM, heightMm);
+  const plan = createRectangle(0, 0, LANDING_WIDTH_MM, LANDING_DEPTH_MM);
+  const doorCenter = { x: LANDING_WIDTH_MM / 2, y: size.doorHeightMm / 2 };
+  const opening = createCenteredRectangle(doorCenter, size.doorWidthMm, size.doorHeightMm);
+  return [
+    createLandingPart('landingPortal', placements.rear, defineShape(buildLandingPortal, opening)),
+    createLandingPart('landingDoorWall', placements.rear, defineShape(buildDoorWall, { outline, opening })),
+    createLandingPart('landingLeftWall', placements.left, defineShape(buildSideWall, sideOutline)),
+    createLandingPart('landingRightWall', placements.right, defineShape(buildSideWall, sideOutline)),
+    createLandingPart('landingOppositeWall', placements.front, defineShape(buildOppositeWall, outline)),
+    createLandingPart('landingFloor', placements.floor, defineShape(buildFloor, plan)),
+    createLandingPart('landingCeiling', placements.ceiling, defineShape(buildCeiling, plan)),
+  ];
+}

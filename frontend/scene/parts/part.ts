@@ -1,0 +1,40 @@
+import type { Matrix4 } from 'three';
+
+import type { PartBuilder } from '../geometry/partBuilder';
+
+/** Parts of one group are shown and hidden together. */
+export const PART_GROUPS = [
+  'left',
+  'rear',
+  'right',
+  'rearHandrail',
+  'front',
+  'ceiling',
+  'floor',
+  'landing',
+  'backdrop',
+] as const;
+
+export type PartGroup = (typeof PART_GROUPS)[number];
+
+export interface PartShape {
+  /** The geometry is rebuilt only when this changes. */
+  cacheKey: string;
+  build: (builder: PartBuilder) => void;
+}
+
+export interface Part {
+  name: string;
+  group: PartGroup;
+  /** From the shape's millimetres to world coordinates. */
+  placement: Matrix4;
+  shape: PartShape;
+}
+
+/** `build` must depend on nothing but `input`, which must be JSON-serializable. */
+export function defineShape<Input>(
+  build: (builder: PartBuilder, input: Input) => void,
+  input: Input,
+): PartShape {
+  return { cacheKey: JSON.stringify(input), build: (builder) => build(builder, input) };
+}

@@ -1,0 +1,66 @@
+import { Group, Scene, Vector3, type Vector2Tuple, type Vector3Tuple, type WebGLRenderer } from 'three';
+
+import { createRoom, type Rooms } from './lighting/room';
+import { createMaterials, type Materials } from './materials/createMaterials';
+import { createUniformGroup, type UniformGroup } from './materials/uniforms';
+import { PART_GROUPS, type PartGroup } from './parts/part';
+
+/** The uniforms that differ between the main, mirror and capture passes. */
+interface PassValues {
+  eyePosition: Vector3;
+  passTint: Vector3Tuple;
+  mirrorTransform: Vector2Tuple;
+  isCapturePass: boolean;
+}
+
+export interface SceneGraph {
+  renderer: WebGLRenderer;
+  root: Scene;
+  groups: Record<PartGroup, Group>;
+  materials: Materials;
+  rooms: Rooms;
+  pass: UniformGroup<PassValues>;
+}
+
+export type GroupVisibility = Record<PartGroup, boolean>;
+
+const MAIN_PASS_VALUES: Omit<PassValues, 'eyePosition'> = {
+  passTint: [1, 1, 1],
+  mirrorTransform: [1, 0],
+  isCapturePass: false,
+};
+
+export function createSceneGraph(renderer: WebGLRenderer): SceneGraph {
+  const groups = {
+    left: new Group(),
+    rear: new Group(),
+    right: new Group(),
+    rearHandrail: new Group(),
+    front: new Group(),
+    ceiling: new Group(),
+    floor: new Group(),
+    landing: new Group(),
+    backdrop: new Group(),
+  };
+  const root = new Scene().add(...Object.values(groups));
+  const rooms = { cabin: createRoom(), landing: createRoom() };
+  const pass = createUniformGroup<PassValues>({ ...MAIN_PASS_VALUES, eyePosition: new Vector3() });
+  return { renderer, root, groups, materials: createMaterials(pass.uniforms, rooms), rooms, pass };
+}
+
+/** Sets all state that a pass depends on, so that no pass has to restore anything. */
+export function preparePass(
+  { root, groups, materials, pass }: SceneGraph,
+  visibility: GroupVisibility,
+  values: Pick<PassValues, 'eyePosition'> & Partial<PassValues>,
+): void {
+  const passValues = { ...MAIN_PASS_VALUES, ...values };
+  pass.set(passValues);
+  [root.scale.z, root.position.z] = passValues.mirrorTransform;
+  for (const group of PART_GROUPS) {
+    groups[group].visible = visibility[group];
+  }
+  // Downlights are reflected as analytic highlights; in a capture they would smear into blotches.
+  materials.downlight.visible = !passValues.isCapturePass;
+  materials.glow.visible = !passValues.isCapturePass;
+}

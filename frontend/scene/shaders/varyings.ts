@@ -1,0 +1,8 @@
+export const varyings = /* glsl */ `
+varying vec3 worldPosition; // Metres; unmirrored in the mirror pass.
+varying vec3 worldNormal;
+varying vec2 mapCoordinates;
+varying vec2 sheetPosition; // Metres from the shape's texture origin; moves with a door leaf.
+varying vec3 vertexTint;
+varying vec3 lightTint;
+`;

@@ -1,0 +1,45 @@
+import { METERS_PER_MM } from '../units';
+import { varyings } from './varyings';
+
+export const vertexShader = /* glsl */ `
+${varyings}
+attribute vec3 mapping; // Millimetres from the texture origin, and the texture seed.
+attribute vec3 tint;
+
+uniform vec2 mirrorTransform; // Scale and offset that undo the mirror pass's reflection of z.
+uniform mat3 mapTransform;
+uniform float seedWeight;
+uniform float slideLimit; // Largest abs(x) in metres.
+uniform sampler2D lightTintMap;
+
+const float LAST_MIP_LEVEL = 16.0;
+const vec2 SEED_DIRECTION = vec2(1.0, 3.7);
+const vec3 LUMINANCE_WEIGHTS = vec3(0.2126, 0.7152, 0.0722);
+const float LIGHT_TINT_STRENGTH = 0.42;
+const float LIGHT_TINT_BLACK_LEVEL = 0.12;
+const float DARKEST_PRINT_TRANSMISSION = 0.6;
+
+// The last mip level is the mean color; expo-gl gives JavaScript no access to an image's pixels.
+vec3 computeLightTint() {
+  vec3 meanColor = textureLod(lightTintMap, vec2(0.5), LAST_MIP_LEVEL).rgb;
+  float brightness = dot(meanColor, LUMINANCE_WEIGHTS);
+  vec3 chromaticity = (meanColor + LIGHT_TINT_BLACK_LEVEL) / (brightness + LIGHT_TINT_BLACK_LEVEL);
+  return mix(vec3(1.0), min(chromaticity, 2.0), LIGHT_TINT_STRENGTH) * mix(DARKEST_PRINT_TRANSMISSION, 1.0, brightness);
+}
+
+void main() {
+  vec4 drawnPosition = modelMatrix * vec4(position, 1.0);
+  // Crops a sliding leaf at its pocket; in the cut-away it would protrude from the cabin.
+  float overshoot = drawnPosition.x - clamp(drawnPosition.x, -slideLimit, slideLimit);
+  drawnPosition.x -= overshoot;
+  vec2 mappedPosition = mapping.xy + vec2(overshoot / ${METERS_PER_MM}, 0.0);
+
+  worldPosition = vec3(drawnPosition.xy, drawnPosition.z * mirrorTransform.x + mirrorTransform.y);
+  worldNormal = normalize(mat3(modelMatrix) * normal) * vec3(1.0, 1.0, mirrorTransform.x);
+  mapCoordinates = (mapTransform * vec3(mappedPosition, 1.0)).xy + seedWeight * mapping.z * SEED_DIRECTION;
+  sheetPosition = mappedPosition * ${METERS_PER_MM};
+  vertexTint = tint;
+  lightTint = computeLightTint();
+  gl_Position = projectionMatrix * viewMatrix * drawnPosition;
+}
+`;

@@ -1,0 +1,57 @@
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
+
+import { DEFAULT_DESIGN_VALUES } from '@/domain/projectRules';
+import { resolveDesign } from '@/domain/resolveDesign';
+import type { Catalog, CatalogOption, DoorFinish } from '@/types/api';
+import type { CabinDesign, DesignValues } from '@/types/design';
+
+export const REPOSITORY_DIRECTORY = path.join(__dirname, '../..');
+const CATALOG_DIRECTORY = path.join(REPOSITORY_DIRECTORY, 'backend/src/liftelier/starter_catalog');
+
+type TemplateField =
+  'name' | 'thumbnail' | 'doorFinish' | `${'door' | 'wall' | 'rearWall' | 'ceiling' | 'floor'}OptionCode`;
+type StoredFields = 'id' | 'textureFileId' | 'thumbnailFileId';
+
+interface CatalogFile {
+  options: (Omit<CatalogOption, StoredFields> & { texture: string })[];
+  doorFinishes: (Omit<DoorFinish, StoredFields> & { texture?: string | null })[];
+  templates: Record<TemplateField, string>[];
+}
+
+const resolvePath = (relativePath: string): string => path.join(CATALOG_DIRECTORY, relativePath);
+const catalogFile: CatalogFile = JSON.parse(readFileSync(resolvePath('catalog.json'), 'utf8'));
+
+/** The server's starter catalog, with option codes as ids and image paths as file ids. */
+export const starterCatalog: Catalog = {
+  revision: 0,
+  options: catalogFile.options.map((option) => ({
+    ...option,
+    id: option.code,
+    textureFileId: resolvePath(option.texture),
+    thumbnailFileId: '',
+  })),
+  doorFinishes: catalogFile.doorFinishes.map((finish) => ({
+    ...finish,
+    textureFileId: finish.texture ? resolvePath(finish.texture) : null,
+    thumbnailFileId: '',
+  })),
+  templates: [],
+};
+
+export const starterTemplates = catalogFile.templates.map((template) => ({
+  name: template.name,
+  thumbnailPath: resolvePath(template.thumbnail),
+  values: {
+    doorOptionId: template.doorOptionCode,
+    doorFinish: template.doorFinish,
+    wallOptionId: template.wallOptionCode,
+    rearWallOptionId: template.rearWallOptionCode,
+    ceilingOptionId: template.ceilingOptionCode,
+    floorOptionId: template.floorOptionCode,
+  },
+}));
+
+export function createDesign(values: Partial<DesignValues>): CabinDesign {
+  return resolveDesign({ ...DEFAULT_DESIGN_VALUES, ...values }, starterCatalog);
+}
