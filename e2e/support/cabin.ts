@@ -4,7 +4,7 @@ import sharp from 'sharp';
 // Averaging down to this size removes dithering noise.
 const SAMPLE_SIZE_PIXELS = 96;
 // Hides the controls over the view, whose press animations and labels are not part of the picture.
-const CABIN_ONLY_STYLE = '* { visibility: hidden; } [role=img], [role=img] * { visibility: visible; }';
+export const CABIN_ONLY_STYLE = '* { visibility: hidden; } [role=img], [role=img] * { visibility: visible; }';
 
 /** Locates the live view, a snapshot or the swatch fallback on the visible screen. */
 export function locateCabin(page: Page): Locator {

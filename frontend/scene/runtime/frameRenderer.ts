@@ -3,7 +3,7 @@ import type { Texture, WebGLRenderer } from 'three';
 import type { CabinDesign } from '@/types/design';
 import type { PixelSize } from '@/types/graphics';
 
-import { createCabinScene } from './unavailableScene';
+import { createCabinScene } from '../createCabinScene';
 import type { FrameQuality } from './frameScheduler';
 import { createResampler } from './resampler';
 import { computeDraftSize, computeSupersampledSize } from './resolution';

@@ -3,7 +3,7 @@ import once from 'lodash/once';
 import type { CabinDesign } from '@/types/design';
 import type { TextureSourceLoader, ViewContext } from '@/types/graphics';
 
-import { listTextureFileIds } from './unavailableScene';
+import { listTextureFileIds } from '../listTextureFileIds';
 import { createFrameRenderer } from './frameRenderer';
 import { createFrameScheduler, type FrameQuality } from './frameScheduler';
 import { createTextureCache } from './textureCache';

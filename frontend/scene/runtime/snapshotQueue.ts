@@ -11,7 +11,7 @@ import type {
 } from '@/types/graphics';
 import { applyTimeout, delay } from '@/utils/promises';
 
-import { listTextureFileIds } from './unavailableScene';
+import { listTextureFileIds } from '../listTextureFileIds';
 import { createSnapshotRenderer, type SnapshotJob, type SnapshotRenderer } from './snapshotRenderer';
 
 const CONTEXT_TIMEOUT_MS = 8_000;

@@ -5,7 +5,7 @@ import type { OffscreenContext, SnapshotView, TextureSource } from '@/types/grap
 import { applyTimeout } from '@/utils/promises';
 
 import { computePresetPose } from '../camera/presets';
-import { createCabinScene } from './unavailableScene';
+import { createCabinScene } from '../createCabinScene';
 import { createResampler } from './resampler';
 import { computeSupersampledSize } from './resolution';
 import { createTextureCache } from './textureCache';

@@ -1,0 +1,97 @@
+import { File } from 'expo-file-system';
+import { GLView } from 'expo-gl';
+
+import { deviceGraphics } from '@/adapters/graphics/deviceGraphics';
+
+import { createFakeGlContext } from '../../support/fakeGlContext';
+
+jest.mock('expo-file-system', () => ({ File: jest.fn() }));
+jest.mock('expo-gl', () => ({
+  GLView: { createContextAsync: jest.fn(), destroyContextAsync: jest.fn(), takeSnapshotAsync: jest.fn() },
+}));
+
+const SIZE = { width: 300, height: 200 };
+const FRAMEBUFFER = { id: 7 };
+const base64ByUri = new Map();
+
+beforeEach(() => {
+  base64ByUri.clear();
+  File.mockImplementation((uri) => ({
+    exists: base64ByUri.has(uri),
+    base64: async () => base64ByUri.get(uri),
+    delete: () => base64ByUri.delete(uri),
+  }));
+  GLView.createContextAsync.mockResolvedValue(createFakeGlContext());
+  GLView.takeSnapshotAsync.mockImplementation(async (gl) => {
+    const localUri = 'file:///cache/GLView/snapshot.jpeg';
+    base64ByUri.set(localUri, btoa(gl.countCalls('flushEXP') > 0 ? 'cabin' : 'black'));
+    return { localUri };
+  });
+});
+
+test('a texture source has the file URI and the exact size', async () => {
+  base64ByUri.set('file:///images/oak.jpg', '');
+
+  const source = await deviceGraphics.loadTextureSource({ uri: 'file:///images/oak.jpg', ...SIZE });
+
+  expect(source).toEqual({ localUri: 'file:///images/oak.jpg', width: 300, height: 200 });
+});
+
+test('a plus sign in a texture path is percent-encoded', async () => {
+  base64ByUri.set('file:///a+b/oak.jpg', '');
+
+  const source = await deviceGraphics.loadTextureSource({ uri: 'file:///a+b/oak.jpg', ...SIZE });
+
+  expect(source.localUri).toBe('file:///a%2Bb/oak.jpg');
+});
+
+test('a missing texture file is rejected', async () => {
+  const loading = deviceGraphics.loadTextureSource({ uri: 'file:///images/missing.jpg', ...SIZE });
+
+  await expect(loading).rejects.toThrow('missing.jpg');
+});
+
+test('a texture URI with another scheme than file is rejected', async () => {
+  base64ByUri.set('content://media/1', '');
+
+  const loading = deviceGraphics.loadTextureSource({ uri: 'content://media/1', ...SIZE });
+
+  await expect(loading).rejects.toThrow('content://media/1');
+});
+
+test('a snapshot includes the commands that were still batched', async () => {
+  const context = await deviceGraphics.createOffscreenContext();
+
+  const uri = await context.captureJpeg(FRAMEBUFFER, SIZE, 0.9);
+
+  expect(uri).toBe(`data:image/jpeg;base64,${btoa('cabin')}`);
+});
+
+test('a snapshot names its framebuffer and rectangle, and has no undefined option', async () => {
+  const context = await deviceGraphics.createOffscreenContext();
+
+  await context.captureJpeg(FRAMEBUFFER, SIZE, 0.9);
+
+  expect(GLView.takeSnapshotAsync.mock.lastCall[1]).toStrictEqual({
+    framebuffer: FRAMEBUFFER,
+    rect: { x: 0, y: 0, width: 300, height: 200 },
+    format: 'jpeg',
+    compress: 0.9,
+  });
+});
+
+test('a snapshot leaves no file', async () => {
+  const context = await deviceGraphics.createOffscreenContext();
+
+  await context.captureJpeg(FRAMEBUFFER, SIZE, 0.9);
+
+  expect(base64ByUri.size).toBe(0);
+});
+
+test('destroy frees the native context', async () => {
+  const context = await deviceGraphics.createOffscreenContext();
+
+  await context.destroy();
+
+  expect(GLView.destroyContextAsync.mock.lastCall[0].contextId).toBe(context.gl.contextId);
+});

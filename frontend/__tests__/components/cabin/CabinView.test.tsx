@@ -1,0 +1,269 @@
+import { act, fireEventAsync, screen } from '@testing-library/react-native';
+import { GLView } from 'expo-gl';
+import { PixelRatio, Platform } from 'react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { create } from 'zustand';
+
+import { CabinView } from '@/components/cabin/CabinView';
+
+import { setAppState } from '../../support/appState';
+import { buildCatalogOption, buildDesign } from '../../support/factories';
+import { createFakeGlContext } from '../../support/fakeGlContext';
+import { advanceTime, countTextureUploads, createFakeGraphics } from '../../support/fakeGraphics';
+import { renderScreen } from '../../support/renderSignedIn';
+
+const SETTLE_MS = 500;
+const CONTEXT_TIMEOUT_MS = 8_000;
+const NOTICE = /3D view isn't available/;
+
+async function renderCabinView() {
+  const graphics = createFakeGraphics();
+  const useProps = create(() => ({ design: buildDesign(), preset: 'corner' }));
+  function CabinScreen() {
+    return <CabinView isInteractive {...useProps()} />;
+  }
+  const { navigation } = await renderScreen('Wizard', CabinScreen, { adapters: { graphics } });
+  await setLayout({ width: 390, height: 380 });
+  return { graphics, navigation, setProps: (props) => act(async () => useProps.setState(props)) };
+}
+
+async function setLayout(layout) {
+  await fireEventAsync(screen.UNSAFE_getByType(GLView), 'layout', { nativeEvent: { layout } });
+}
+
+async function deliverContext(gl = createFakeGlContext()) {
+  await act(async () => screen.UNSAFE_getByType(GLView).props.onContextCreate(gl));
+  await advanceTime(SETTLE_MS);
+  return gl;
+}
+
+function buildFloorDesign(id: string) {
+  return buildDesign({ floor: buildCatalogOption({ id, surface: 'floor' }) });
+}
+
+function getView() {
+  return screen.getByRole('img', { name: /^3D view/ });
+}
+
+beforeEach(() => jest.useFakeTimers());
+
+describe('drawing', () => {
+  test('the view describes the design', async () => {
+    await renderCabinView();
+
+    expect(getView()).toHaveAccessibleName(/Walls: Walnut.*Floors: Black marble.*Lights on, doors closed/);
+  });
+
+  test('every frame ends with endFrameEXP', async () => {
+    await renderCabinView();
+
+    const gl = await deliverContext();
+
+    expect(gl.countCalls('endFrameEXP')).toBe(2);
+    expect(gl.calls.at(-1).name).toBe('endFrameEXP');
+  });
+
+  test('only Android waits for the previous frame', async () => {
+    await renderCabinView();
+
+    const gl = await deliverContext();
+
+    expect(gl.countCalls('flushEXP')).toBe(Platform.select({ android: 2, ios: 0 }));
+  });
+
+  test('an idle view makes no GL call', async () => {
+    await renderCabinView();
+    const gl = await deliverContext();
+    const callCount = gl.calls.length;
+
+    await advanceTime(60_000);
+
+    expect(gl.calls.length).toBe(callCount);
+  });
+
+  test('the view is busy from a change until its final frame', async () => {
+    const { setProps } = await renderCabinView();
+    await deliverContext();
+
+    await setProps({ design: buildFloorDesign('slate') });
+    expect(getView()).toBeBusy();
+    await advanceTime(SETTLE_MS);
+
+    expect(getView()).not.toBeBusy();
+  });
+
+  test('a drag draws a frame', async () => {
+    await renderCabinView();
+    const gl = await deliverContext();
+    const frameCount = gl.countCalls('endFrameEXP');
+
+    fireGestureHandler(getByGestureTestId('camera-drag'), [{ translationX: 0 }, { translationX: 40 }]);
+    await advanceTime(SETTLE_MS);
+
+    expect(gl.countCalls('endFrameEXP')).toBeGreaterThan(frameCount);
+  });
+
+  test('the viewport follows the layout in pixels', async () => {
+    await renderCabinView();
+    const gl = await deliverContext();
+
+    await setLayout({ width: 300, height: 200 });
+    await advanceTime(SETTLE_MS);
+
+    const { args } = gl.calls.findLast(({ name }) => name === 'viewport');
+    expect(args).toEqual([0, 0, 300 * PixelRatio.get(), 200 * PixelRatio.get()]);
+  });
+});
+
+describe('textures', () => {
+  test('a texture is decoded once however often it is selected', async () => {
+    const { setProps } = await renderCabinView();
+    const gl = await deliverContext();
+
+    for (const floorId of ['slate', 'oak', 'slate']) {
+      await setProps({ design: buildFloorDesign(floorId) });
+      await advanceTime(SETTLE_MS);
+    }
+
+    expect(countTextureUploads(gl, 'slate-texture')).toBe(1);
+  });
+
+  test('a design is drawn in its base color while its texture loads', async () => {
+    const { graphics } = await renderCabinView();
+    graphics.loadTextureSource.mockReturnValue(new Promise(() => {}));
+
+    const gl = await deliverContext();
+
+    expect(gl.countCalls('endFrameEXP')).toBeGreaterThan(0);
+    expect(getView()).toBeBusy();
+  });
+
+  test('a texture that arrives after a later change is not drawn', async () => {
+    const { graphics, setProps } = await renderCabinView();
+    const gl = await deliverContext();
+    let finishLoad;
+    graphics.loadTextureSource.mockReturnValueOnce(new Promise((resolve) => (finishLoad = resolve)));
+    await setProps({ design: buildFloorDesign('slate') });
+    await setProps({ design: buildFloorDesign('oak') });
+
+    finishLoad({ localUri: 'file:///slate-texture.jpg', width: 8, height: 8 });
+    await advanceTime(SETTLE_MS);
+
+    expect(countTextureUploads(gl, 'slate-texture')).toBe(0);
+    expect(countTextureUploads(gl, 'oak-texture')).toBe(1);
+  });
+
+  test('the view settles and stays idle while a texture keeps failing', async () => {
+    const { graphics } = await renderCabinView();
+    graphics.loadTextureSource.mockRejectedValue(new Error('Unreadable file.'));
+    const gl = await deliverContext();
+
+    await advanceTime(60_000);
+
+    expect(getView()).not.toBeBusy();
+    expect(gl.countCalls('endFrameEXP')).toBe(2);
+  });
+
+  test('a failed texture is retried', async () => {
+    const { graphics, setProps } = await renderCabinView();
+    const gl = await deliverContext();
+    graphics.loadTextureSource.mockRejectedValueOnce(new Error('Unreadable file.'));
+
+    await setProps({ design: buildFloorDesign('slate') });
+    await advanceTime(5_000);
+
+    expect(countTextureUploads(gl, 'slate-texture')).toBe(1);
+  });
+});
+
+describe('context lifecycle', () => {
+  test('a second context replaces the first', async () => {
+    const { setProps } = await renderCabinView();
+    const firstGl = await deliverContext();
+    const firstCallCount = firstGl.calls.length;
+    await setProps({ design: buildFloorDesign('slate') });
+
+    const secondGl = await deliverContext();
+
+    expect(firstGl.calls.length).toBe(firstCallCount);
+    expect(countTextureUploads(secondGl, 'slate-texture')).toBe(1);
+    expect(getView()).not.toBeBusy();
+  });
+
+  test('a context that was destroyed without an event is not a GPU failure', async () => {
+    await renderCabinView();
+
+    await deliverContext(createFakeGlContext({ getParameter: () => undefined }));
+
+    expect(screen.queryByText(NOTICE)).toBeNull();
+    expect(getView()).toBeBusy();
+  });
+
+  test('an inactive app makes no GL call', async () => {
+    await renderCabinView();
+    await setAppState('inactive');
+
+    const gl = await deliverContext();
+
+    expect(gl.calls.length).toBe(0);
+  });
+
+  test('a change made while the app is inactive is drawn on return', async () => {
+    const { setProps } = await renderCabinView();
+    const gl = await deliverContext();
+    await setAppState('inactive');
+    await setProps({ design: buildFloorDesign('slate') });
+    await advanceTime(SETTLE_MS);
+
+    await setAppState('active');
+    await advanceTime(SETTLE_MS);
+
+    expect(countTextureUploads(gl, 'slate-texture')).toBe(1);
+  });
+
+  test('a covered screen has no GLView', async () => {
+    const { navigation } = await renderCabinView();
+
+    await act(async () => navigation.navigate('Visualizer'));
+
+    expect(screen.UNSAFE_queryByType(GLView)).toBeNull();
+  });
+
+  test('time in the background does not count toward the context timeout', async () => {
+    await renderCabinView();
+
+    await setAppState('background');
+    await advanceTime(2 * CONTEXT_TIMEOUT_MS);
+    await setAppState('active');
+
+    expect(screen.queryByText(NOTICE)).toBeNull();
+  });
+});
+
+describe('swatch fallback', () => {
+  let warn;
+  beforeEach(() => {
+    warn = jest.spyOn(console, 'warn').mockImplementation(() => {});
+  });
+  afterEach(() => warn.mockRestore());
+
+  test('swatches appear when no context arrives', async () => {
+    await renderCabinView();
+
+    await advanceTime(CONTEXT_TIMEOUT_MS);
+
+    expect(screen.getByText(NOTICE)).toBeVisible();
+    expect(getView()).toHaveAccessibleName(/Walls: Walnut/);
+  });
+
+  test.each([
+    ['on OpenGL ES 2', { supportsWebGL2: false }],
+    ['when the driver rejects a shader', { getProgramParameter: () => false }],
+  ])('swatches appear %s', async (_condition, overrides) => {
+    await renderCabinView();
+
+    await deliverContext(createFakeGlContext(overrides));
+
+    expect(screen.getByText(NOTICE)).toBeVisible();
+  });
+});

@@ -1,0 +1,123 @@
+import { waitUntilAppIsActive } from '@/adapters/graphics/appState';
+import { createRenderer } from '@/adapters/graphics/createRenderer';
+import { createSnapshotQueue } from '@/scene/runtime/snapshotQueue';
+
+import { setAppState } from '../../support/appState';
+import { buildDesign } from '../../support/factories';
+import { advanceTime, createFakeGraphics, getSnapshotUri } from '../../support/fakeGraphics';
+
+const VIEW = { preset: 'corner', width: 300, height: 200 };
+
+function createQueue() {
+  const graphics = createFakeGraphics();
+  const queue = createSnapshotQueue({
+    createContext: graphics.createOffscreenContext,
+    createRenderer,
+    waitUntilActive: waitUntilAppIsActive,
+  });
+  /** Resolves to the snapshots or to the error. */
+  const requestSnapshots = (overrides = {}) =>
+    queue
+      .renderSnapshots({
+        design: buildDesign(),
+        views: [VIEW],
+        loadSource: async () => ({ width: 8, height: 8 }),
+        ...overrides,
+      })
+      .catch((error) => error);
+  return { graphics, requestSnapshots };
+}
+
+async function runUntilSettled(promise) {
+  await jest.runAllTimersAsync();
+  return promise;
+}
+
+beforeEach(() => jest.useFakeTimers());
+
+test('each view gives a snapshot of its size', async () => {
+  const { requestSnapshots } = createQueue();
+
+  const snapshots = await runUntilSettled(
+    requestSnapshots({ views: [VIEW, { preset: 'entrance', width: 100, height: 150 }] }),
+  );
+
+  expect(snapshots).toEqual([
+    { uri: getSnapshotUri(1), width: 300, height: 200, hasAllTextures: true },
+    { uri: getSnapshotUri(2), width: 100, height: 150, hasAllTextures: true },
+  ]);
+});
+
+test('a failed texture marks the snapshot as incomplete', async () => {
+  const { requestSnapshots } = createQueue();
+
+  const [snapshot] = await runUntilSettled(
+    requestSnapshots({ loadSource: () => Promise.reject(new Error('Offline.')) }),
+  );
+
+  expect(snapshot.hasAllTextures).toBe(false);
+});
+
+test('concurrent requests share one context, which is then destroyed', async () => {
+  const { graphics, requestSnapshots } = createQueue();
+
+  await runUntilSettled(Promise.all([requestSnapshots(), requestSnapshots(), requestSnapshots()]));
+
+  expect(graphics.captureJpeg).toHaveBeenCalledTimes(3);
+  expect(graphics.createOffscreenContext).toHaveBeenCalledTimes(1);
+  expect(graphics.destroy).toHaveBeenCalledTimes(1);
+});
+
+test('a capture that never returns times out and frees the context', async () => {
+  const { graphics, requestSnapshots } = createQueue();
+  graphics.captureJpeg.mockReturnValue(new Promise(() => {}));
+
+  const error = await runUntilSettled(requestSnapshots());
+
+  expect(error.message).toMatch('captureJpeg timed out');
+  expect(graphics.destroy).toHaveBeenCalledTimes(1);
+});
+
+test('a context that never arrives fails its own request only', async () => {
+  const { graphics, requestSnapshots } = createQueue();
+  graphics.createOffscreenContext.mockReturnValueOnce(new Promise(() => {}));
+
+  const [error, snapshots] = await runUntilSettled(Promise.all([requestSnapshots(), requestSnapshots()]));
+
+  expect(error.message).toMatch('createContext timed out');
+  expect(snapshots).toHaveLength(1);
+});
+
+test('a request waits while the app is inactive', async () => {
+  const { graphics, requestSnapshots } = createQueue();
+  await setAppState('inactive');
+
+  const request = requestSnapshots();
+  await advanceTime(60_000);
+  expect(graphics.createOffscreenContext).not.toHaveBeenCalled();
+  await setAppState('active');
+
+  expect(await runUntilSettled(request)).toHaveLength(1);
+});
+
+test('debounced requests render nothing while more keep arriving', async () => {
+  const { graphics, requestSnapshots } = createQueue();
+
+  for (let rowIndex = 0; rowIndex < 10; rowIndex++) {
+    requestSnapshots({ isDebounced: true });
+    await advanceTime(200);
+  }
+
+  expect(graphics.createOffscreenContext).not.toHaveBeenCalled();
+});
+
+test('an aborted request is not rendered', async () => {
+  const { graphics, requestSnapshots } = createQueue();
+  const abortController = new AbortController();
+  const request = requestSnapshots({ signal: abortController.signal });
+
+  abortController.abort();
+  await runUntilSettled(request);
+
+  expect(graphics.captureJpeg).not.toHaveBeenCalled();
+});
