@@ -8,6 +8,8 @@ import {
   type PhoneNumber,
 } from 'libphonenumber-js';
 
+import { normalizeDigits } from '@/utils/normalizeDigits';
+
 const UNMASKED_DIGIT_COUNT = 4;
 
 /** The state of the phone number field. `country` applies when `text` has no calling code. */
@@ -18,7 +20,7 @@ export interface PhoneInput {
 
 /** Keeps the digits and a leading plus sign. NFKC converts the full-width plus sign. */
 function stripFormatting(text: string): string {
-  return parseIncompletePhoneNumber(text.normalize('NFKC'));
+  return parseIncompletePhoneNumber(normalizeDigits(text.normalize('NFKC')));
 }
 
 function findValidNumber({ country, text }: PhoneInput): PhoneNumber | undefined {

@@ -1,12 +1,106 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import type { OtpInputRef } from 'react-native-otp-entry';
 
+import { CodeField } from '@/components/auth/CodeField';
+import { Button } from '@/components/ui/Button';
+import { FieldError } from '@/components/ui/FieldError';
+import { layoutStyles } from '@/components/ui/layoutStyles';
+import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { Text } from '@/components/ui/Text';
+import { TextButton } from '@/components/ui/TextButton';
+import { sizes, spacing } from '@/config/theme';
+import { formatPhoneNumber } from '@/domain/phoneNumbers';
+import { formatWaitTime } from '@/domain/signInCodes';
+import { useCodeRequest } from '@/hooks/useCodeRequest';
+import { useCodeVerification } from '@/hooks/useCodeVerification';
+import { describeError } from '@/services/errors';
+import type { ScreenProps } from '@/types/navigation';
+import { showToast } from '@/utils/showToast';
 
-export function CodeEntryScreen(): ReactNode {
+export function CodeEntryScreen({ route, navigation }: ScreenProps<'CodeEntry'>): ReactNode {
+  const { phone, resendAfterSeconds } = route.params;
+  const inputRef = useRef<OtpInputRef>(null);
+  const [code, setCode] = useState('');
+  const [actionsHeight, setActionsHeight] = useState(0);
+  const { status, errorMessage, submitCode, resetVerification } = useCodeVerification(phone);
+  const { sendCode, isSending, error: resendError, waitSeconds } = useCodeRequest(resendAfterSeconds);
+
+  function changeCode(nextCode: string): void {
+    setCode(nextCode);
+    resetVerification();
+  }
+
+  async function resendCode(): Promise<void> {
+    if (await sendCode(phone)) {
+      inputRef.current?.setValue('');
+      inputRef.current?.focus();
+      showToast("We've sent you a new code.");
+    }
+  }
+
   return (
     <Screen>
-      <ScreenHeader title="CodeEntry" />
+      <ScreenHeader />
+      <KeyboardAwareScrollView
+        bottomOffset={actionsHeight + sizes.control}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[layoutStyles.scrollContent, styles.content]}
+      >
+        <View>
+          <Text role="heading" variant="headline">
+            Enter your code
+          </Text>
+          <View style={styles.recipient}>
+            <Text color="onSurfaceVariant">{`Sent to ${formatPhoneNumber(phone)}.`}</Text>
+            <TextButton
+              label="Change"
+              accessibilityLabel="Change number"
+              onPress={() => navigation.goBack()}
+            />
+          </View>
+        </View>
+        <CodeField
+          inputRef={inputRef}
+          code={code}
+          isInvalid={status === 'wrong' || status === 'unusable'}
+          isReadOnly={status === 'verifying' || status === 'unusable'}
+          onChange={changeCode}
+          onFilled={(filledCode) => void submitCode(filledCode)}
+        />
+        <View
+          onLayout={({ nativeEvent }) => setActionsHeight(nativeEvent.layout.height)}
+          style={styles.actions}
+        >
+          <FieldError message={errorMessage} />
+          {status === 'verifying' || status === 'failed' ? (
+            <Button
+              label={status === 'failed' ? 'Retry' : 'Checking your code'}
+              isLoading={status === 'verifying'}
+              onPress={() => void submitCode(code)}
+            />
+          ) : (
+            <Button
+              label={waitSeconds > 0 ? `Resend code in ${formatWaitTime(waitSeconds)}` : 'Resend code'}
+              variant={status === 'unusable' ? 'primary' : 'outlined'}
+              isDisabled={waitSeconds > 0}
+              isLoading={isSending}
+              onPress={() => void resendCode()}
+            />
+          )}
+          <FieldError message={resendError ? describeError(resendError) : undefined} />
+        </View>
+        <OfflineBanner message="Signing in needs a connection." />
+      </KeyboardAwareScrollView>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { paddingTop: spacing.md, paddingHorizontal: spacing.xl },
+  recipient: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.xs },
+  actions: { gap: spacing.lg, paddingTop: spacing.xs },
+});

@@ -1,12 +1,73 @@
-import type { ReactNode } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Screen } from '@/components/ui/Screen';
-import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { PhoneForm } from '@/components/auth/PhoneForm';
+import { SignInArtwork } from '@/components/auth/SignInArtwork';
+import { Banner } from '@/components/ui/Banner';
+import { layoutStyles } from '@/components/ui/layoutStyles';
+import { OfflineBanner } from '@/components/ui/OfflineBanner';
+import { Text } from '@/components/ui/Text';
+import { radii, spacing } from '@/config/theme';
+import { useSession } from '@/contexts/SessionContext';
+import { createThemedStyles } from '@/hooks/createThemedStyles';
+
+// `bottomOffset` is measured from the caret. This covers the rest of the field and a margin below the button.
+const CARET_CLEARANCE_POINTS = 44;
 
 export function SignInScreen(): ReactNode {
+  const styles = useStyles();
+  const { bottom } = useSafeAreaInsets();
+  const { session } = useSession();
+  const isFocused = useIsFocused();
+  const [actionsHeight, setActionsHeight] = useState(0);
+
   return (
-    <Screen>
-      <ScreenHeader title="SignIn" />
-    </Screen>
+    <View role="main" style={styles.screen}>
+      {isFocused && <StatusBar style="light" />}
+      <KeyboardAwareScrollView
+        bottomOffset={actionsHeight + CARET_CLEARANCE_POINTS}
+        bounces={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      >
+        <SignInArtwork />
+        <View style={[styles.sheet, { paddingBottom: bottom + spacing.lg }]}>
+          <View style={[layoutStyles.column, styles.sheetContent]}>
+            <View>
+              <Text role="heading" variant="headline">
+                Sign in
+              </Text>
+              <Text color="onSurfaceVariant">{"We'll text you a six-digit code."}</Text>
+            </View>
+            {session.status === 'signedOut' && session.isExpired && (
+              <Banner
+                tone="primary"
+                icon="time-outline"
+                title="Your session has expired."
+                message="Sign in again to carry on. Your changes are safe on this phone."
+              />
+            )}
+            <OfflineBanner message="Signing in needs a connection." />
+            <PhoneForm onActionsLayout={setActionsHeight} />
+          </View>
+        </View>
+      </KeyboardAwareScrollView>
+    </View>
   );
 }
+
+const useStyles = createThemedStyles((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.surface },
+  content: { flexGrow: 1 },
+  sheet: {
+    paddingTop: spacing.xxl,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.surface,
+  },
+  sheetContent: { gap: spacing.lg, paddingHorizontal: spacing.xl },
+}));

@@ -1,0 +1,95 @@
+import type { CountryCode } from 'libphonenumber-js';
+import { type ReactNode, useRef, useState } from 'react';
+import { Keyboard, StyleSheet, TextInput, View } from 'react-native';
+
+import { Field } from '@/components/ui/Field';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { useInputStyles } from '@/components/ui/useInputStyles';
+import { spacing } from '@/config/theme';
+import { useTheme } from '@/contexts/ThemeContext';
+import { getCountry } from '@/domain/countries';
+import { changePhoneCountry, editPhoneInput, type PhoneInput } from '@/domain/phoneNumbers';
+
+import { CountrySheet } from './CountrySheet';
+
+interface PhoneFieldProps {
+  value: PhoneInput;
+  isInvalid: boolean;
+  onChange: (value: PhoneInput) => void;
+  onSubmit: () => void;
+}
+
+export function PhoneField({ value, isInvalid, onChange, onSubmit }: PhoneFieldProps): ReactNode {
+  const { colors, isDark } = useTheme();
+  const inputStyles = useInputStyles();
+  const inputRef = useRef<TextInput>(null);
+  const [isFocused, setIsFocused] = useState(false);
+  const [isChoosingCountry, setIsChoosingCountry] = useState(false);
+  const country = getCountry(value.country);
+
+  function openCountrySheet(): void {
+    Keyboard.dismiss();
+    setIsChoosingCountry(true);
+  }
+
+  function selectCountry(code: CountryCode): void {
+    onChange(changePhoneCountry(value, code));
+    setIsChoosingCountry(false);
+  }
+
+  return (
+    <Field label="Phone number">
+      <View style={styles.row}>
+        <Touchable
+          aria-label={`Country: ${country.name}, ${country.callingCode}`}
+          onPress={openCountrySheet}
+          style={[inputStyles.box, styles.countryButton]}
+        >
+          <Text variant="subtitle">{`${country.flag} ${country.callingCode}`}</Text>
+          <Icon name="chevron-down" size={16} color="onSurfaceMuted" />
+        </Touchable>
+        <View
+          style={[
+            inputStyles.box,
+            styles.numberBox,
+            isFocused && inputStyles.focusedBox,
+            isInvalid && inputStyles.invalidBox,
+          ]}
+        >
+          <TextInput
+            ref={inputRef}
+            aria-label="Phone number"
+            placeholder="Mobile number"
+            placeholderTextColor={colors.onSurfaceMuted}
+            inputMode="tel"
+            autoComplete="tel"
+            keyboardAppearance={isDark ? 'dark' : 'light'}
+            maxFontSizeMultiplier={2}
+            value={value.text}
+            onChangeText={(text) => onChange(editPhoneInput(value, text))}
+            onSubmitEditing={onSubmit}
+            onFocus={() => setIsFocused(true)}
+            onBlur={() => setIsFocused(false)}
+            style={inputStyles.input}
+          />
+        </View>
+      </View>
+      <CountrySheet
+        isVisible={isChoosingCountry}
+        selectedCode={value.country}
+        onSelect={selectCountry}
+        onClose={() => setIsChoosingCountry(false)}
+        onDismissed={() => inputRef.current?.focus()}
+      />
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  // With large text, the number moves below the country.
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  countryButton: { gap: spacing.xs, paddingHorizontal: spacing.md },
+  numberBox: { flexGrow: 1, flexBasis: 140 },
+});
