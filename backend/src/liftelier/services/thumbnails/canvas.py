@@ -91,10 +91,12 @@ def tile_texture(texture: Image.Image, repeat_count: float) -> Image.Image:
     scale = CANVAS_SIZE_PX / visible_px
     tile = tile.resize((max(1, round(tile.width * scale)), max(1, round(tile.height * scale))))
 
-    canvas = Image.new("RGB", CANVAS_BOX.size)
+    row = Image.new("RGB", (CANVAS_SIZE_PX, tile.height))
     for left in range(0, CANVAS_SIZE_PX, tile.width):
-        for top in range(0, CANVAS_SIZE_PX, tile.height):
-            canvas.paste(tile, (left, top))
+        row.paste(tile, (left, 0))
+    canvas = Image.new("RGB", CANVAS_BOX.size)
+    for top in range(0, CANVAS_SIZE_PX, row.height):
+        canvas.paste(row, (0, top))
     return canvas
 
 

@@ -33,10 +33,10 @@ COVE_ISLAND_EXPOSURE = 0.89
 # Texels of a backlit texture start to emit at this level.
 EMISSION_THRESHOLD_LEVEL = 215
 BEZEL_WIDTH_PX = 7
-FRAME_WIDTH_PX = 26
 STRIP_WIDTH_PX = 16
 HALO_RADIUS_PX = 146
 HALO_WIDTH_PX = 20
+FRAME_OPENING = CANVAS_BOX.inset_edges(26, 26)
 DOWNLIGHT_AREA = CANVAS_BOX.inset_edges(0, 76)
 LIGHT_PANEL = SAFE_BOX.inset_edges(128, 44)
 COVE_ISLAND = SAFE_BOX.inset_edges(104, 26)
@@ -123,6 +123,17 @@ def _render_backlit_texture(finish: Finish, *, repeat_count: float, glow_gain: f
     return canvas
 
 
+def _render_backlit_screen(finish: Finish) -> Image.Image:
+    return _frame_panel(_render_backlit_texture(finish, repeat_count=1, glow_gain=0.1))
+
+
+def _render_starlight(finish: Finish) -> Image.Image:
+    canvas = _render_backlit_texture(finish, repeat_count=0.6, glow_gain=2)
+    edge_light = ImageOps.invert(create_mask([FRAME_OPENING]))
+    canvas.paste(GLOW_COLOR, mask=blur_mask(edge_light, radius_px=20, gain=0.4))
+    return canvas
+
+
 def _render_full_light_panel(finish: Finish) -> Image.Image:
     diffuser = render_close_up(finish)
     diffuser.paste(GLOW_COLOR, mask=Image.new("L", diffuser.size, 150))
@@ -136,9 +147,8 @@ def _render_backlit_print(finish: Finish) -> Image.Image:
 
 def _frame_panel(panel: Image.Image) -> Image.Image:
     canvas = apply_reflection(create_canvas(TRIM_COLOR), BRUSHED)
-    opening = CANVAS_BOX.inset_edges(FRAME_WIDTH_PX, FRAME_WIDTH_PX)
-    draw_bevel(canvas, opening.inset_edges(-4, -4), 4, is_raised=False)
-    canvas.paste(ImageOps.fit(panel, opening.size), opening)
+    draw_bevel(canvas, FRAME_OPENING.inset_edges(-4, -4), 4, is_raised=False)
+    canvas.paste(ImageOps.fit(panel, FRAME_OPENING.size), FRAME_OPENING)
     return canvas
 
 
@@ -151,7 +161,7 @@ CEILING_RENDERERS: dict[str, Callable[[Finish], Image.Image]] = {
     "cove": _render_cove,
     "linearStrips": _render_linear_strips,
     "haloRing": _render_halo_ring,
-    "backlitScreen": partial(_render_backlit_texture, repeat_count=1, glow_gain=0.1),
-    "starlight": partial(_render_backlit_texture, repeat_count=0.6, glow_gain=2),
+    "backlitScreen": _render_backlit_screen,
+    "starlight": _render_starlight,
     "backlitPrint": _render_backlit_print,
 }

@@ -5,6 +5,7 @@ from functools import cache
 
 from PIL import Image, ImageChops
 
+from liftelier.models.catalog import Material
 from liftelier.services.thumbnails.canvas import (
     CANVAS_BOX,
     CANVAS_SIZE_PX,
@@ -21,7 +22,7 @@ FULL_FROST_LEVEL_COUNT = 16
 
 @dataclass(frozen=True)
 class Finish:
-    material: str
+    material: Material
     base_color: str
     texture: Image.Image
     texture_width_mm: int
@@ -53,23 +54,23 @@ MIRROR = Reflection(
 ETCHED_MIRROR = Reflection((62, 92, 112, 72, 48, 60, 96, 70), slant=0.35)
 FROST = Reflection((116, 146, 128, 110), slant=0.35)
 
-MATERIAL_REFLECTIONS: dict[str, Reflection] = {
-    "brushedMetal": BRUSHED,
-    "polishedMetal": MIRROR,
-    "satinMetal": SATIN,
-    "etchedMetal": ETCHED_MIRROR,
-    "paint": MATTE,
-    "laminate": MATTE,
-    "wood": LACQUER,
-    "glass": GLASS,
-    "mirror": MIRROR,
-    "polishedStone": POLISH,
-    "honedStone": MATTE,
-    "leather": LACQUER,
-    "textile": MATTE,
-    "vinyl": MATTE,
-    "rubber": LACQUER,
-    "diffuser": MATTE,
+MATERIAL_REFLECTIONS: dict[Material, Reflection] = {
+    Material.BRUSHED_METAL: BRUSHED,
+    Material.POLISHED_METAL: MIRROR,
+    Material.SATIN_METAL: SATIN,
+    Material.ETCHED_METAL: ETCHED_MIRROR,
+    Material.PAINT: MATTE,
+    Material.LAMINATE: MATTE,
+    Material.WOOD: LACQUER,
+    Material.GLASS: GLASS,
+    Material.MIRROR: MIRROR,
+    Material.POLISHED_STONE: POLISH,
+    Material.HONED_STONE: MATTE,
+    Material.LEATHER: LACQUER,
+    Material.TEXTILE: MATTE,
+    Material.VINYL: MATTE,
+    Material.RUBBER: LACQUER,
+    Material.DIFFUSER: MATTE,
 }
 
 
@@ -80,10 +81,10 @@ def render_close_up(finish: Finish) -> Image.Image:
     return shade_material(albedo, finish.material, finish.base_color)
 
 
-def shade_material(albedo: Image.Image, material: str, base_color: str) -> Image.Image:
+def shade_material(albedo: Image.Image, material: Material, base_color: str) -> Image.Image:
     """Return `albedo`, of any size, with the reflection of `material`."""
     shaded = apply_reflection(albedo, MATERIAL_REFLECTIONS[material])
-    if material == "etchedMetal":
+    if material == Material.ETCHED_METAL:
         shaded.paste(apply_reflection(albedo, FROST), mask=_compute_frost_mask(albedo, base_color))
     return shaded
 

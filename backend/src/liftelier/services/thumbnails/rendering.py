@@ -4,6 +4,7 @@ from collections.abc import Callable
 
 from PIL import Image
 
+from liftelier.models.catalog import Material, Surface
 from liftelier.services.thumbnails.canvas import SUPERSAMPLING_FACTOR, create_canvas, tile_texture
 from liftelier.services.thumbnails.ceilings import render_ceiling
 from liftelier.services.thumbnails.doors import render_door
@@ -11,11 +12,11 @@ from liftelier.services.thumbnails.floors import render_floor
 from liftelier.services.thumbnails.materials import Finish, shade_material
 from liftelier.services.thumbnails.walls import render_wall
 
-SURFACE_RENDERERS: dict[str, Callable[[str, Finish], Image.Image]] = {
-    "door": render_door,
-    "wall": render_wall,
-    "ceiling": render_ceiling,
-    "floor": render_floor,
+SURFACE_RENDERERS: dict[Surface, Callable[[str, Finish], Image.Image]] = {
+    Surface.DOOR: render_door,
+    Surface.WALL: render_wall,
+    Surface.CEILING: render_ceiling,
+    Surface.FLOOR: render_floor,
 }
 # A finish is displayed as a small disc, where only a magnified grain is visible.
 FINISH_REPEAT_COUNT = 0.5
@@ -23,9 +24,9 @@ FINISH_REPEAT_COUNT = 0.5
 
 def render_option_thumbnail(
     *,
-    surface: str,
+    surface: Surface,
     layout: str,
-    material: str,
+    material: Material,
     base_color: str,
     texture: Image.Image,
     texture_width_mm: int,
@@ -35,7 +36,9 @@ def render_option_thumbnail(
     return SURFACE_RENDERERS[surface](layout, finish).reduce(SUPERSAMPLING_FACTOR)
 
 
-def render_finish_thumbnail(*, material: str, base_color: str, texture: Image.Image | None) -> Image.Image:
+def render_finish_thumbnail(
+    *, material: Material, base_color: str, texture: Image.Image | None
+) -> Image.Image:
     """Return a square RGB thumbnail of a door finish, in `base_color` if `texture` is None."""
     albedo = (
         create_canvas(base_color)

@@ -9,6 +9,7 @@ from liftelier.services.thumbnails.canvas import (
     CANVAS_BOX,
     Box,
     create_horizontal_gradient,
+    create_vertical_gradient,
     draw_bevel,
 )
 from liftelier.services.thumbnails.materials import Finish, render_close_up
@@ -17,8 +18,8 @@ JOINT_WIDTH_PX = 4
 JOINT_COLOR = (0, 0, 0, 140)
 JOINT_HIGHLIGHT_COLOR = (255, 255, 255, 56)
 SIDE_PANEL_WIDTH_PX = 96
-INLAY_WIDTH_PX = 10
-INLAY_LEVELS = (90, 250, 205, 160, 60)
+INLAY_WIDTH_PX = 8
+INLAY_LEVELS = (110, 240, 200, 130, 20)
 FLUTE_COUNT = 12
 FLUTE_SHADOW_LEVELS = (120, 14, 0, 0, 10, 36, 84, 190)
 FLUTE_HIGHLIGHT_LEVELS = (0, 18, 40, 24, 4, 0, 0, 0)
@@ -46,11 +47,17 @@ def _draw_joints(canvas: Image.Image, *, column_count: int, row_count: int) -> N
             draw.line((row.left, y, row.right, y), color, JOINT_WIDTH_PX)
 
 
-def _draw_inlays(canvas: Image.Image) -> None:
+def _draw_feature_inlays(canvas: Image.Image) -> None:
     center_panel = CANVAS_BOX.inset_edges(SIDE_PANEL_WIDTH_PX, 0)
     inlay = create_horizontal_gradient(INLAY_LEVELS, (INLAY_WIDTH_PX, canvas.height))
     for left in (center_panel.left - INLAY_WIDTH_PX, center_panel.right):
         canvas.paste(inlay, (left, 0))
+
+
+def _draw_band_inlays(canvas: Image.Image) -> None:
+    inlay = create_vertical_gradient(INLAY_LEVELS, (canvas.width, INLAY_WIDTH_PX))
+    for band in CANVAS_BOX.split_grid(1, 3)[1:]:
+        canvas.paste(inlay, (0, band.top - INLAY_WIDTH_PX // 2))
 
 
 def _draw_flutes(canvas: Image.Image) -> None:
@@ -75,8 +82,8 @@ def _draw_raised_panel(canvas: Image.Image, frame: Box) -> None:
 PANELING_PAINTERS: dict[str, Callable[[Image.Image], None]] = {
     "threePanels": partial(_draw_joints, column_count=3, row_count=1),
     "twoPanels": partial(_draw_joints, column_count=2, row_count=1),
-    "centerFeature": _draw_inlays,
-    "horizontalBands": partial(_draw_joints, column_count=1, row_count=4),
+    "centerFeature": _draw_feature_inlays,
+    "horizontalBands": _draw_band_inlays,
     "fluted": _draw_flutes,
     "wainscot": _draw_wainscot,
     "grid": partial(_draw_joints, column_count=2, row_count=4),
