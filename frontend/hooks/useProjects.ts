@@ -1,31 +1,27 @@
-import { useCallback, useState } from 'react';
+import { useCallback } from 'react';
 import { useStore } from 'zustand';
 
 import { useAccount } from '@/contexts/AccountContext';
 import type { Project } from '@/types/api';
 
+import { type ManualRefresh, useManualRefresh } from './useManualRefresh';
 import { useProjectsQuery } from './useProjectsQuery';
 
-interface ProjectsResult {
+interface ProjectsResult extends ManualRefresh {
   /** The displayed projects, newest first. */
   projects: Project[] | undefined;
   error: Error | null;
-  /** True during `refresh` only, so a background refetch shows no pull-to-refresh indicator. */
-  isRefreshing: boolean;
-  refresh: () => void;
 }
 
 export function useProjects(): ProjectsResult {
   const { sync } = useAccount();
   const projects = useStore(sync.displayedProjects, (state) => state.projects);
   const { error, refetch } = useProjectsQuery();
-  const [isRefreshing, setIsRefreshing] = useState(false);
 
-  const refresh = useCallback(() => {
-    setIsRefreshing(true);
+  const syncProjects = useCallback(() => {
     sync.replay.retryRejectedCreates();
-    void refetch().finally(() => setIsRefreshing(false));
+    return refetch();
   }, [refetch, sync]);
 
-  return { projects, error, isRefreshing, refresh };
+  return { projects, error, ...useManualRefresh(syncProjects) };
 }

@@ -51,10 +51,11 @@ export function describeError(error: unknown): string {
   if (apiError) {
     return ERROR_MESSAGES[apiError.code] ?? FALLBACK_MESSAGE;
   }
+  if (!onlineManager.isOnline()) {
+    return OFFLINE_MESSAGE;
+  }
   if (!isAxiosError(error)) {
     return FALLBACK_MESSAGE;
   }
-  return error.code === AxiosError.ERR_NETWORK || !onlineManager.isOnline()
-    ? OFFLINE_MESSAGE
-    : UNREACHABLE_MESSAGE;
+  return error.code === AxiosError.ERR_NETWORK ? OFFLINE_MESSAGE : UNREACHABLE_MESSAGE;
 }

@@ -2,14 +2,14 @@ import { randomUUID } from 'expo-crypto';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { EditStorage } from './editStorage';
-import type { EditOperation, QueuedEdit } from './queuedEdit';
+import type { QueuedEdit } from './queuedEdit';
 import { type ReportProblem, STORAGE_FAILURE_MESSAGE, UNREADABLE_EDITS_MESSAGE } from './syncMessages';
 
 export interface EditQueue {
   store: StoreApi<{ edits: QueuedEdit[] }>;
   load(): Promise<void>;
-  /** Appends an edit whose timestamp is at least `minTimestampMs` and follows every earlier edit's. */
-  enqueue(projectId: string, operation: EditOperation, minTimestampMs: number): void;
+  /** Appends `newEdit`, advancing its timestamp if necessary so that it follows every earlier edit's. */
+  enqueue(newEdit: Omit<QueuedEdit, 'id'>): void;
   remove(shouldRemove: (edit: QueuedEdit) => boolean): void;
   /** Resolves once the current edits are stored, or the failure has been reported. */
   save(): Promise<void>;
@@ -54,9 +54,9 @@ export function createEditQueue(storage: EditStorage, reportProblem: ReportProbl
       store.setState({ edits });
     },
 
-    enqueue(projectId: string, operation: EditOperation, minTimestampMs: number): void {
-      lastTimestampMs = Math.max(minTimestampMs, lastTimestampMs + 1);
-      const edit = { id: randomUUID(), projectId, timestampMs: lastTimestampMs, operation };
+    enqueue(newEdit: Omit<QueuedEdit, 'id'>): void {
+      lastTimestampMs = Math.max(newEdit.timestampMs, lastTimestampMs + 1);
+      const edit = { ...newEdit, id: randomUUID(), timestampMs: lastTimestampMs };
       store.setState(({ edits }) => ({ edits: [...edits, edit] }));
       void save();
     },

@@ -5,14 +5,13 @@ import {
   createCopyName,
   hasAllSurfaces,
   normalizeProjectChanges,
-  pickDesignValues,
   resolveDoorFinish,
 } from '@/domain/projectRules';
 import type { Catalog, Project } from '@/types/api';
 import type { ProjectChanges } from '@/types/design';
 
 import type { EditQueue } from './editQueue';
-import type { EditOperation, InitialProjectValues } from './queuedEdit';
+import { type EditOperation, type InitialProjectValues, pickInitialValues } from './queuedEdit';
 import type { ServerClock } from './serverClock';
 
 /** Each action queues an edit and takes effect on the displayed projects before it returns. */
@@ -38,13 +37,19 @@ export function createProjectActions(dependencies: ProjectActionDependencies): P
 
   function enqueueOperation(project: Project, operation: EditOperation): void {
     // The server ignores an edit that is not newer than the value it replaces.
-    queue.enqueue(project.id, operation, Math.max(clock.getTimeMs(), Date.parse(project.updatedAt) + 1));
+    const timestampMs = Math.max(clock.getTimeMs(), Date.parse(project.updatedAt) + 1);
+    queue.enqueue({ projectId: project.id, projectName: project.name, timestampMs, operation });
   }
 
   function createProject(values: InitialProjectValues): string {
     const projectId = randomUUID();
     const door = values.doorOptionId ? { doorFinish: resolveDoorFinish(values, getCatalog()) } : {};
-    queue.enqueue(projectId, { type: 'create', values: { ...values, ...door } }, clock.getTimeMs());
+    queue.enqueue({
+      projectId,
+      projectName: values.name,
+      timestampMs: clock.getTimeMs(),
+      operation: { type: 'create', values: { ...values, ...door } },
+    });
     return projectId;
   }
 
@@ -79,8 +84,7 @@ export function createProjectActions(dependencies: ProjectActionDependencies): P
     if (!project) {
       throw new Error(`Cannot duplicate project ${projectId}: it does not exist.`);
     }
-    const { name, notes, currentStep } = project;
-    return createProject({ ...pickDesignValues(project), name: createCopyName(name), notes, currentStep });
+    return createProject({ ...pickInitialValues(project), name: createCopyName(project.name) });
   }
 
   return { createProject, editProject, finishProject, deleteProject, duplicateProject };

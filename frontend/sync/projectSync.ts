@@ -4,9 +4,11 @@ import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { catalogSchema, projectSchema } from '@/services/schemas';
+import type { Project } from '@/types/api';
 
 import { createDisplayedProjectsSelector, type DisplayedProjects } from './displayedProjects';
 import { createEditQueue, type EditQueue } from './editQueue';
+import { createEditSender } from './editSender';
 import { createEditStorage } from './editStorage';
 import { createPersistedQuery } from './persistedQuery';
 import { createProjectActions, type ProjectActions } from './projectActions';
@@ -49,10 +51,15 @@ export function createProjectSync(dependencies: ProjectSyncDependencies): Projec
   const catalog = createPersistedQuery(queryClient, CATALOG_QUERY_KEY, catalogSchema, userId);
   const clock = createServerClock(apiClient);
   const queue = createEditQueue(createEditStorage(userId), reportProblem);
-  const replay = createReplay({ apiClient, queue, confirmedProjects, reportProblem });
+  const sendEdit = createEditSender(apiClient, getProject);
+  const replay = createReplay({ sendEdit, queue, confirmedProjects, reportProblem });
   const selectDisplayedProjects = createDisplayedProjectsSelector(userId);
   const displayedProjects = createStore(() => selectDisplayedProjects(undefined, []));
   let unsubscribeFunctions: (() => void)[] = [];
+
+  function getProject(projectId: string): Project | undefined {
+    return displayedProjects.getState().projectsById.get(projectId);
+  }
 
   function updateDisplayedProjects(): void {
     const { edits } = queue.store.getState();
@@ -76,12 +83,7 @@ export function createProjectSync(dependencies: ProjectSyncDependencies): Projec
     displayedProjects,
     queue,
     replay,
-    actions: createProjectActions({
-      queue,
-      clock,
-      getProject: (projectId) => displayedProjects.getState().projectsById.get(projectId),
-      getCatalog: () => catalog.getData(),
-    }),
+    actions: createProjectActions({ queue, clock, getProject, getCatalog: () => catalog.getData() }),
 
     async load(): Promise<void> {
       await Promise.all([confirmedProjects.restore(), catalog.restore(), queue.load(), clock.load()]);

@@ -1,7 +1,12 @@
 import isPlainObject from 'lodash/isPlainObject';
 import { z } from 'zod';
 
-import { applyProjectChanges, DEFAULT_DESIGN_VALUES, isContentChange } from '@/domain/projectRules';
+import {
+  applyProjectChanges,
+  DEFAULT_DESIGN_VALUES,
+  isContentChange,
+  pickDesignValues,
+} from '@/domain/projectRules';
 import type { Project } from '@/types/api';
 import type { DesignValues, ProjectChanges } from '@/types/design';
 
@@ -17,12 +22,19 @@ const operationSchema = z.discriminatedUnion('type', [
 export const queuedEditSchema = z.object({
   id: z.string(),
   projectId: z.string(),
+  /** Names the project in a message after a refetch has removed it. */
+  projectName: z.string(),
   timestampMs: z.number(),
   operation: operationSchema,
 });
 
 export type EditOperation = z.infer<typeof operationSchema>;
 export type QueuedEdit = z.infer<typeof queuedEditSchema>;
+
+export function pickInitialValues(project: Project): InitialProjectValues {
+  const { name, notes, currentStep } = project;
+  return { ...pickDesignValues(project), name, notes, currentStep };
+}
 
 export function formatEditTimestamp(edit: QueuedEdit): string {
   return new Date(edit.timestampMs).toISOString();

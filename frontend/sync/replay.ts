@@ -1,14 +1,13 @@
 import { onlineManager } from '@tanstack/react-query';
-import type { AxiosInstance } from 'axios';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { describeError } from '@/services/errors';
-import { createProject, deleteProject, updateProject } from '@/services/projects';
 import type { Project } from '@/types/api';
 
 import type { EditQueue } from './editQueue';
+import type { EditSender } from './editSender';
 import type { PersistedQuery } from './persistedQuery';
-import { formatEditTimestamp, isContentEdit, type QueuedEdit } from './queuedEdit';
+import { isContentEdit, type QueuedEdit } from './queuedEdit';
 import { classifyFailure, computeRetryDelayMs } from './retryPolicy';
 import {
   describeRejectedCreate,
@@ -36,25 +35,10 @@ export interface Replay {
 }
 
 interface ReplayDependencies {
-  apiClient: AxiosInstance;
+  sendEdit: EditSender;
   queue: EditQueue;
   confirmedProjects: PersistedQuery<Project[]>;
   reportProblem: ReportProblem;
-}
-
-/** Returns the server's project after `edit`, or undefined after a delete. */
-async function sendEdit(apiClient: AxiosInstance, edit: QueuedEdit): Promise<Project | undefined> {
-  const { projectId, operation } = edit;
-  const timestamp = formatEditTimestamp(edit);
-  switch (operation.type) {
-    case 'create':
-      return createProject(apiClient, { ...operation.values, id: projectId, createdAt: timestamp });
-    case 'update':
-      return updateProject(apiClient, projectId, { ...operation.changes, updatedAt: timestamp });
-    case 'delete':
-      await deleteProject(apiClient, projectId);
-      return undefined;
-  }
 }
 
 /** Keeps the order of `projects`, because the query cache shares unchanged items by index. */
@@ -65,7 +49,7 @@ function upsertProject(projects: Project[], project: Project): Project[] {
 }
 
 export function createReplay(dependencies: ReplayDependencies): Replay {
-  const { apiClient, queue, confirmedProjects, reportProblem } = dependencies;
+  const { sendEdit, queue, confirmedProjects, reportProblem } = dependencies;
   const store = createStore<ReplayState>(() => ({ transientError: null, createErrors: {} }));
   let isStarted = false;
   let isSending = false;
@@ -96,15 +80,14 @@ export function createReplay(dependencies: ReplayDependencies): Replay {
   }
 
   async function handleRejection(edit: QueuedEdit, error: unknown): Promise<void> {
-    const { projectId, operation } = edit;
-    const projectName = confirmedProjects.getData()?.find(({ id }) => id === projectId)?.name;
+    const { projectId, projectName, operation } = edit;
     const projectEdits = queue.store.getState().edits.filter((other) => other.projectId === projectId);
     const isDeletedLocally = projectEdits.some((other) => other.operation.type === 'delete');
 
     if (operation.type === 'create') {
       store.setState(({ createErrors }) => ({ createErrors: { ...createErrors, [projectId]: error } }));
       if (!isDeletedLocally) {
-        reportProblem(describeRejectedCreate(operation.values.name, describeError(error)));
+        reportProblem(describeRejectedCreate(projectName, describeError(error)));
       }
     } else if (classifyFailure(error) === 'notFound') {
       await confirmDeletion(projectId);
@@ -126,7 +109,7 @@ export function createReplay(dependencies: ReplayDependencies): Replay {
   }
 
   async function replayEdit(edit: QueuedEdit): Promise<void> {
-    const [result] = await Promise.allSettled([sendEdit(apiClient, edit)]);
+    const [result] = await Promise.allSettled([sendEdit(edit)]);
     if (!isStarted) {
       return;
     }

@@ -6,18 +6,14 @@ export const UNREADABLE_EDITS_MESSAGE =
 export const STORAGE_FAILURE_MESSAGE =
   "Your changes couldn't be saved on this phone. Free up some storage, and keep Liftelier open until they sync.";
 
-function quoteProjectName(projectName: string | undefined): string {
-  return projectName === undefined ? 'a project' : `“${projectName}”`;
+export function describeRemoteDeletion(projectName: string): string {
+  return `Your changes to “${projectName}” weren't saved, because it was deleted on another device.`;
 }
 
-export function describeRemoteDeletion(projectName: string | undefined): string {
-  return `Your changes to ${quoteProjectName(projectName)} weren't saved, because it was deleted on another device.`;
+export function describeRejectedEdit(projectName: string): string {
+  return `A change to “${projectName}” wasn't accepted and has been undone.`;
 }
 
-export function describeRejectedEdit(projectName: string | undefined): string {
-  return `A change to ${quoteProjectName(projectName)} wasn't accepted and has been undone.`;
-}
-
-export function describeRejectedCreate(projectName: string | undefined, reason: string): string {
-  return `We couldn't sync ${quoteProjectName(projectName)}, so it is only on this phone. ${reason}`;
+export function describeRejectedCreate(projectName: string, reason: string): string {
+  return `We couldn't sync “${projectName}”, so it is only on this phone. ${reason}`;
 }

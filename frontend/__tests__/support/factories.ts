@@ -148,6 +148,7 @@ export function buildQueuedEdit(overrides: Partial<QueuedEdit> = {}): QueuedEdit
   return {
     id: randomUUID(),
     projectId: 'project-1',
+    projectName: 'Lobby A',
     timestampMs: Date.parse(CREATED_AT) + 1,
     operation: { type: 'update', changes: { name: 'Tower B' } },
     ...overrides,

@@ -15,6 +15,15 @@ function deleteIfPresent(entry: File | Directory): void {
   }
 }
 
+async function measureImage({ uri }: File): Promise<LocalImage> {
+  const { width, height } = await Image.getSize(uri);
+  // For content that is not an image, Android rejects and iOS reports a size of zero.
+  if (width === 0) {
+    throw new Error(`${uri} is not an image.`);
+  }
+  return { uri, width, height };
+}
+
 export function openDeviceFileCache(userId: string): FileCache {
   // The system evicts Paths.cache, and these files must stay available offline.
   const directory = new Directory(Paths.document, 'images', 'v1', userId);
@@ -26,7 +35,7 @@ export function openDeviceFileCache(userId: string): FileCache {
     const temporaryFile = new File(Paths.cache, randomUUID() + FILE_EXTENSION);
     try {
       await writeFile(temporaryFile);
-      const { width, height } = await Image.getSize(temporaryFile.uri);
+      const { width, height } = await measureImage(temporaryFile);
       const file = getFile(key);
       await temporaryFile.move(file, { overwrite: true });
       return { uri: file.uri, width, height };
@@ -39,7 +48,7 @@ export function openDeviceFileCache(userId: string): FileCache {
   return {
     async find(key: string): Promise<LocalImage | undefined> {
       const file = getFile(key);
-      return file.exists ? { uri: file.uri, ...(await Image.getSize(file.uri)) } : undefined;
+      return file.exists ? measureImage(file) : undefined;
     },
 
     download(key: string, url: string, accessToken: string): Promise<LocalImage> {
