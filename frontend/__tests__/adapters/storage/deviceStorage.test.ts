@@ -1,0 +1,84 @@
+import { File, Paths } from 'expo-file-system';
+import { Image } from 'react-native';
+
+import { deviceStorage } from '@/adapters/storage/deviceStorage';
+
+const FILE_URL = 'https://api.liftelier.test/files/file-1';
+const JPEG_DATA_URI = 'data:image/jpeg;base64,/9j/4AAQ';
+const PNG_DATA_URI = 'data:image/png;base64,iVBORw0KGgoA';
+
+const fileCache = deviceStorage.openFileCache('user-1');
+const downloadFile = jest.spyOn(File, 'downloadFileAsync');
+const getImageSize = jest.spyOn(Image, 'getSize');
+
+beforeEach(async () => {
+  await fileCache.clear();
+  downloadFile.mockImplementation(async (_url, file) => file.write('image'));
+  getImageSize.mockResolvedValue({ width: 1024, height: 512 });
+});
+
+test('downloads with the bearer token into the document directory', async () => {
+  const image = await fileCache.download('file-1', FILE_URL, 'token');
+
+  expect(image).toEqual({
+    uri: `${Paths.document.uri}images/v1/user-1/file-1.jpg`,
+    width: 1024,
+    height: 512,
+  });
+  expect(downloadFile.mock.lastCall?.[2]).toEqual({ headers: { Authorization: 'Bearer token' } });
+});
+
+test('finds a file by its key after a restart', async () => {
+  const image = await fileCache.download('file-1', FILE_URL, 'token');
+
+  expect(await deviceStorage.openFileCache('user-1').find('file-1')).toEqual(image);
+});
+
+test("does not find another user's file", async () => {
+  await fileCache.download('file-1', FILE_URL, 'token');
+
+  expect(await deviceStorage.openFileCache('user-2').find('file-1')).toBeUndefined();
+});
+
+test('leaves no partial file after an interrupted download', async () => {
+  downloadFile.mockImplementation(async (_url, file) => {
+    file.write('ima');
+    throw new Error('unexpected end of stream');
+  });
+
+  await expect(fileCache.download('file-1', FILE_URL, 'token')).rejects.toThrow('end of stream');
+
+  expect(await fileCache.listKeys()).toEqual([]);
+  expect(Paths.cache.list()).toEqual([]);
+});
+
+test("does not store a captive portal's page", async () => {
+  getImageSize.mockResolvedValue({ width: 0, height: 0 });
+
+  await expect(fileCache.download('file-1', FILE_URL, 'token')).rejects.toThrow('is not an image');
+
+  expect(await fileCache.listKeys()).toEqual([]);
+});
+
+test.each([JPEG_DATA_URI, PNG_DATA_URI])('reads back the saved image %s', async (dataUri) => {
+  const { uri } = await fileCache.save('thumbnail-1', dataUri);
+
+  expect(await deviceStorage.readDataUri(uri)).toBe(dataUri);
+});
+
+test('a saved copy outlives its source file', async () => {
+  const source = await fileCache.save('source', JPEG_DATA_URI);
+  await fileCache.save('copy', source.uri);
+
+  await fileCache.remove('source');
+
+  expect(await fileCache.listKeys()).toEqual(['copy']);
+});
+
+test('clear removes every file', async () => {
+  await fileCache.save('thumbnail-1', JPEG_DATA_URI);
+
+  await fileCache.clear();
+
+  expect(await fileCache.listKeys()).toEqual([]);
+});

@@ -1,0 +1,12 @@
+import { getInitials } from '@/domain/displayName';
+
+test.each([
+  ['Studio North', 'SN'],
+  ['asha', 'A'],
+  ['Foster + Partners Ltd', 'FP'],
+  ['E\u0301lise (Paris)', 'ÉP'],
+  ['आशा मेहता', 'आम'],
+  ['🛗', ''],
+])('the initials of "%s" are "%s"', (displayName, expected) => {
+  expect(getInitials(displayName)).toBe(expected);
+});

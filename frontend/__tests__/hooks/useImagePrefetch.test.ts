@@ -1,0 +1,98 @@
+import { randomUUID } from 'node:crypto';
+
+import { act } from '@testing-library/react-native';
+
+import { buildCatalog, buildCatalogOption, buildProject } from '@/__tests__/support/factories';
+import { createMemoryStorage } from '@/__tests__/support/memoryAdapters';
+import { setOffline } from '@/__tests__/support/network';
+import { renderSignedInHook } from '@/__tests__/support/renderSignedIn';
+import { useImageLoader } from '@/hooks/useImageLoader';
+import { useImagePrefetch } from '@/hooks/useImagePrefetch';
+import { useStoredImage } from '@/hooks/useStoredImage';
+
+const catalog = buildCatalog({
+  doorFinishes: [],
+  options: [
+    buildCatalogOption({ id: 'unused' }),
+    buildCatalogOption({ id: 'retired', active: false }),
+    buildCatalogOption({ id: 'used', active: false }),
+  ],
+});
+const projects = [buildProject({ wallOptionId: 'used', ceilingUploadId: 'print', thumbnailFileId: 'cabin' })];
+
+function prepareAccount() {
+  const storage = createMemoryStorage();
+  const fileCache = jest.mocked(storage.openFileCache('user-1'));
+  return {
+    fileCache,
+    options: { catalog, projects, adapters: { storage } },
+    listDownloads: () => fileCache.download.mock.calls.map(([key]) => key),
+  };
+}
+
+test('downloads the files in use first, then thumbnails, then the other active textures', async () => {
+  const { options, listDownloads } = prepareAccount();
+
+  await renderSignedInHook(useImagePrefetch, options);
+
+  expect(listDownloads()).toEqual([
+    'used-texture',
+    'print',
+    'used-thumbnail',
+    'unused-thumbnail',
+    'cabin',
+    'unused-texture',
+  ]);
+});
+
+test('skips a cached file', async () => {
+  const { fileCache, options, listDownloads } = prepareAccount();
+  await fileCache.save('print', 'file:///print.jpg');
+
+  await renderSignedInHook(useImagePrefetch, options);
+
+  expect(listDownloads()).not.toContain('print');
+});
+
+test('starts no download while a screen is loading an image', async () => {
+  const { fileCache, options, listDownloads } = prepareAccount();
+  fileCache.download.mockReturnValueOnce(new Promise(() => {}));
+
+  await renderSignedInHook(() => [useStoredImage('tapped'), useImagePrefetch()], options);
+
+  expect(listDownloads()).toEqual(['tapped']);
+});
+
+test('a stalled background download does not delay an image that a screen loads', async () => {
+  const { fileCache, options } = prepareAccount();
+  fileCache.download.mockReturnValueOnce(new Promise(() => {}));
+  const { result } = await renderSignedInHook(() => [useImageLoader(), useImagePrefetch()], options);
+  const [loadImage] = result.current;
+
+  const image = await act(() => loadImage('unused-texture'));
+
+  expect(image.uri).toContain('unused-texture');
+});
+
+test('downloads a failed file after a reconnect', async () => {
+  const { fileCache, options } = prepareAccount();
+  fileCache.download.mockRejectedValueOnce(new Error('timeout')).mockRejectedValueOnce(new Error('timeout'));
+  await renderSignedInHook(useImagePrefetch, options);
+
+  await setOffline(true);
+  await setOffline(false);
+
+  expect((await fileCache.listKeys()).at(-1)).toBe('used-texture');
+});
+
+test("removes a deleted project's file and keeps locally rendered images", async () => {
+  const { fileCache, options } = prepareAccount();
+  const deletedPrintId = randomUUID();
+  await fileCache.save(deletedPrintId, 'file:///print.jpg');
+  await fileCache.save('thumbnail-1', 'file:///thumbnail.jpg');
+
+  await renderSignedInHook(useImagePrefetch, options);
+
+  expect(await fileCache.find(deletedPrintId)).toBeUndefined();
+  expect(await fileCache.find('thumbnail-1')).toBeDefined();
+});

@@ -1,0 +1,73 @@
+import { createHttpClient } from '@/services/httpClient';
+import { fetchProjects } from '@/services/projects';
+import { closeAccountServices, createAccountServices } from '@/sync/accountServices';
+import { PROJECTS_QUERY_KEY } from '@/sync/queryClient';
+import { createSessionManager } from '@/sync/sessionManager';
+
+import { buildAuthSession } from './factories';
+import { API_URL } from './fakeApi';
+import type { FakeServer } from './fakeServer';
+import { createMemoryStorage } from './memoryAdapters';
+
+const closeFunctions: (() => Promise<void>)[] = [];
+
+afterEach(() => Promise.all(closeFunctions.splice(0).map((close) => close())));
+
+/** Runs every pending promise callback without advancing the fake clock. */
+export function flushPromises() {
+  return jest.advanceTimersByTimeAsync(0);
+}
+
+/** Lets the server process the next matching request, and withholds its response until the result is called. */
+export function holdNextResponse(server: FakeServer, pattern: string) {
+  let releaseResponse = () => {};
+  const release = new Promise<void>((resolve) => (releaseResponse = resolve));
+  server.once(pattern, async (_request, forward) => (await Promise.all([forward(), release]))[0]);
+  return releaseResponse;
+}
+
+/** Starts the data layer of `server.user` without React, as a launch of the app does. Needs fake timers. */
+export async function launchApp(server: FakeServer) {
+  const userId = server.user.id;
+  const storage = createMemoryStorage();
+  const session = createSessionManager(createHttpClient(API_URL), storage.session);
+  await storage.session.write(JSON.stringify(buildAuthSession({ user: server.user })));
+  await session.restore();
+
+  const messages: string[] = [];
+  const services = createAccountServices({
+    userId,
+    apiUrl: API_URL,
+    tokens: session.createTokenSource(userId),
+    fileCache: storage.openFileCache(userId),
+    reportProblem: (message) => messages.push(message),
+  });
+  const { apiClient, queryClient, sync } = services;
+  const close = () => closeAccountServices(services);
+  closeFunctions.push(close);
+
+  async function refetchProjects() {
+    await queryClient.prefetchQuery({
+      queryKey: PROJECTS_QUERY_KEY,
+      queryFn: () => fetchProjects(apiClient),
+      staleTime: 0,
+    });
+  }
+
+  await sync.load();
+  sync.start();
+  await flushPromises();
+  await refetchProjects();
+
+  return {
+    ...sync.actions,
+    services,
+    session,
+    messages,
+    close,
+    refetchProjects,
+    getProjects: () => sync.displayedProjects.getState().projects,
+    getProject: (projectId: string) => sync.displayedProjects.getState().projectsById.get(projectId),
+    getQueuedEdits: () => sync.queue.store.getState().edits,
+  };
+}
