@@ -1,6 +1,6 @@
 import { computePrintPanel } from '@/domain/cabinLayout/ceiling';
 import { buildFinishSchedule } from '@/domain/finishSchedule';
-import { computePrintCrop, rotateSize, type Size } from '@/domain/printFraming';
+import { computePrintCrop, type PrintCrop, type Size } from '@/domain/printFraming';
 import type { PrintTransform } from '@/types/api';
 import type { CabinDesign, CabinSize, CameraPreset } from '@/types/design';
 import type { ImageRegion, PageSetup } from '@/types/documents';
@@ -32,6 +32,15 @@ export function listDocumentViews(pageSetup: PageSetup): DocumentView[] {
   ];
 }
 
+/** Converts a crop of the rotated image to fractions of the image as it is stored. */
+function unrotateCrop(crop: PrintCrop): Omit<PrintCrop, 'rotationDegrees'> {
+  let { x, y, width, height } = crop;
+  for (let degrees = crop.rotationDegrees; degrees > 0; degrees -= 90) {
+    [x, y, width, height] = [y, Math.max(0, 1 - x - width), height, width];
+  }
+  return { x, y, width, height };
+}
+
 /** Returns the whole pixels of `imageSize` that fill the ceiling panel. They never exceed the image. */
 export function computePrintRegion(
   imageSize: Size,
@@ -39,12 +48,12 @@ export function computePrintRegion(
   transform: PrintTransform | null,
 ): ImageRegion {
   const crop = computePrintCrop(imageSize, computePrintPanel(size), transform);
-  const rotatedSize = rotateSize(imageSize, crop.rotationDegrees);
+  const { x, y, width, height } = unrotateCrop(crop);
   return {
-    originX: Math.floor(crop.x * rotatedSize.width),
-    originY: Math.floor(crop.y * rotatedSize.height),
-    width: Math.round(crop.width * rotatedSize.width),
-    height: Math.round(crop.height * rotatedSize.height),
+    originX: Math.floor(x * imageSize.width),
+    originY: Math.floor(y * imageSize.height),
+    width: Math.round(width * imageSize.width),
+    height: Math.round(height * imageSize.height),
     rotationDegrees: crop.rotationDegrees,
   };
 }

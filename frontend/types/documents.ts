@@ -11,7 +11,7 @@ export interface PrintableDocument {
   pageSetup: PageSetup;
 }
 
-/** A rectangle in pixels of an image that has been rotated clockwise by `rotationDegrees`. */
+/** A rectangle of an image in pixels, which is cut out and then rotated clockwise by `rotationDegrees`. */
 export interface ImageRegion {
   originX: number;
   originY: number;

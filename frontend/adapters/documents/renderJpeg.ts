@@ -12,13 +12,16 @@ export async function renderJpeg(
   { maxSidePx, region }: JpegOptions,
 ): Promise<{ dataUri: string; temporaryUri: string }> {
   const context = ImageManipulator.manipulate(image.uri);
-  if (region) {
-    const { rotationDegrees, ...rectangle } = region;
-    context.rotate(rotationDegrees).crop(rectangle);
-  }
   const { width, height } = region ?? image;
+  if (region) {
+    context.crop({ originX: region.originX, originY: region.originY, width, height });
+  }
   if (Math.max(width, height) > maxSidePx) {
     context.resize(width > height ? { width: maxSidePx } : { height: maxSidePx });
+  }
+  // iOS rounds a rotated size down, after which a crop that reaches the edge would be rejected.
+  if (region?.rotationDegrees) {
+    context.rotate(region.rotationDegrees);
   }
 
   // Decoded bitmaps are native memory, which would otherwise be held until a garbage collection.

@@ -1,7 +1,7 @@
 import { computePrintPanel } from '@/domain/cabinLayout/ceiling';
 import type { FinishSchedule } from '@/domain/finishSchedule';
 import { formatDimensions, MM_PER_INCH } from '@/domain/lengths';
-import type { PanelSize } from '@/domain/printFraming';
+import { type PanelSize, rotateSize } from '@/domain/printFraming';
 
 import { html, type Markup } from '../markup';
 import type { DocumentInput, FramedPrintImage } from '../types';
@@ -10,9 +10,10 @@ import { renderDefinition } from './elements';
 const MAX_IMAGE_SIDE_PX = 640;
 
 function renderResolution({ region }: FramedPrintImage, panel: PanelSize): Markup[] {
-  const pixelsPerInch = Math.round(region.width / (panel.widthMm / MM_PER_INCH));
+  const { width, height } = rotateSize(region, region.rotationDegrees);
+  const pixelsPerInch = Math.round(width / (panel.widthMm / MM_PER_INCH));
   return [
-    renderDefinition('Image as framed', `${region.width} × ${region.height} px`),
+    renderDefinition('Image as framed', `${width} × ${height} px`),
     renderDefinition('Resolution at full size', `${pixelsPerInch} ppi`),
   ];
 }
