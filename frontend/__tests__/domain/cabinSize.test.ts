@@ -1,3 +1,4 @@
+import { buildCabinSize } from '@/__tests__/support/buildCabinSize';
 import {
   createCabinSizeSchema,
   findSizePreset,
@@ -5,27 +6,9 @@ import {
   SIZE_PRESETS,
 } from '@/domain/cabinSize';
 
-const DEFAULT_SIZE = {
-  cabinWidthMm: 1100,
-  cabinDepthMm: 1400,
-  cabinHeightMm: 2300,
-  doorWidthMm: 900,
-  doorHeightMm: 2000,
-};
-const MIN_SIZE = {
-  cabinWidthMm: 800,
-  cabinDepthMm: 700,
-  cabinHeightMm: 2100,
-  doorWidthMm: 600,
-  doorHeightMm: 1900,
-};
-const MAX_SIZE = {
-  cabinWidthMm: 2400,
-  cabinDepthMm: 2700,
-  cabinHeightMm: 3000,
-  doorWidthMm: 2300,
-  doorHeightMm: 2900,
-};
+const DEFAULT_SIZE = buildCabinSize();
+const MIN_SIZE = buildCabinSize(800, 700, { cabinHeightMm: 2100, doorWidthMm: 600, doorHeightMm: 1900 });
+const MAX_SIZE = buildCabinSize(2400, 2700, { cabinHeightMm: 3000, doorWidthMm: 2300, doorHeightMm: 2900 });
 
 function getFieldErrors(changes, units = 'millimeters') {
   const result = createCabinSizeSchema(units).safeParse({
