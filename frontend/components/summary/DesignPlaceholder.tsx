@@ -1,0 +1,41 @@
+import range from 'lodash/range';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { ErrorState } from '@/components/ui/ErrorState';
+import { layoutStyles } from '@/components/ui/layoutStyles';
+import { Skeleton } from '@/components/ui/Skeleton';
+import { radii } from '@/config/theme';
+import { useCatalog } from '@/hooks/useCatalog';
+
+const SKELETON_ROW_COUNT = 4;
+
+/** Stands for a design's picture and rows until the catalog has loaded, or offers Retry if it fails to. */
+export function DesignPlaceholder(): ReactNode {
+  const { error, refresh } = useCatalog();
+
+  if (error) {
+    return <ErrorState title="We couldn't load the catalogue" error={error} onRetry={refresh} />;
+  }
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label="Loading"
+      style={[layoutStyles.scrollContent, styles.page]}
+    >
+      <Skeleton style={styles.picture} />
+      <Skeleton style={styles.title} />
+      {range(SKELETON_ROW_COUNT).map((index) => (
+        <Skeleton key={index} style={styles.row} />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flexShrink: 1, overflow: 'hidden' },
+  picture: { aspectRatio: 5 / 4, borderRadius: radii.card },
+  title: { width: '55%', height: 28 },
+  row: { height: 56, borderRadius: radii.control },
+});

@@ -1,0 +1,64 @@
+import compact from 'lodash/compact';
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { Badge } from '@/components/ui/Badge';
+import { ListGroup } from '@/components/ui/ListGroup';
+import { Text } from '@/components/ui/Text';
+import { TextButton } from '@/components/ui/TextButton';
+import { spacing } from '@/config/theme';
+import type { SurfaceRow } from '@/domain/finishSchedule';
+import type { CabinDesign } from '@/types/design';
+
+import { SurfaceSwatch } from './SurfaceSwatch';
+
+// Scaled by the text size, so that with large text the button wraps below instead of squeezing the name.
+const MIN_TEXT_WIDTH = 110;
+
+interface SurfaceListProps {
+  surfaces: SurfaceRow[];
+  design: CabinDesign;
+  onEditStep: (step: number) => void;
+}
+
+export function SurfaceList({ surfaces, design, onEditStep }: SurfaceListProps): ReactNode {
+  const { fontScale } = useWindowDimensions();
+
+  return (
+    <ListGroup>
+      {surfaces.map((row) => (
+        <View key={row.part} style={styles.row}>
+          <SurfaceSwatch row={row} design={design} style={styles.swatch} />
+          <View accessible style={[styles.texts, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
+            <Text variant="caption" color="onSurfaceMuted">
+              {compact([row.label, row.code, row.finish]).join(' · ')}
+            </Text>
+            <View style={styles.nameRow}>
+              <Text
+                variant="subtitle"
+                color={row.isSelected ? 'onSurface' : 'onSurfaceMuted'}
+                style={styles.name}
+              >
+                {row.name}
+              </Text>
+              {row.isDiscontinued && <Badge label="Discontinued" tone="warning" />}
+            </View>
+          </View>
+          <TextButton
+            label="Edit step"
+            accessibilityLabel={`Edit step: ${row.label}`}
+            onPress={() => onEditStep(row.step)}
+          />
+        </View>
+      ))}
+    </ListGroup>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', paddingVertical: spacing.sm },
+  swatch: { width: 48, height: 48, marginEnd: spacing.md, borderRadius: 12 },
+  texts: { flexGrow: 1, flexShrink: 1 },
+  nameRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+  name: { flexShrink: 1, fontSize: 16, lineHeight: 22 },
+});
