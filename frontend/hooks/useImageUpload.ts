@@ -18,6 +18,7 @@ interface ImageUploadOptions {
 export interface ImageUpload {
   /** Aborts an upload that is still running. */
   startUpload: (image: PreparedImage) => void;
+  retryUpload: () => void;
   isUploading: boolean;
   /** From 0 to 1. */
   progress: number;
@@ -29,7 +30,7 @@ export function useImageUpload({ purpose, projectId, onUploaded }: ImageUploadOp
   const uploadFile = useFileUploader();
   const abortControllerRef = useRef<AbortController>(null);
   const [progress, setProgress] = useState(0);
-  const { mutate, isPending, error } = useMutation({
+  const { mutate, variables, isPending, error } = useMutation({
     mutationKey: UPLOAD_MUTATION_KEY,
     mutationFn: ({ image, signal }: { image: PreparedImage; signal: AbortSignal }) =>
       uploadFile(image, { purpose, projectId, signal, onProgress: setProgress }),
@@ -44,7 +45,9 @@ export function useImageUpload({ purpose, projectId, onUploaded }: ImageUploadOp
     mutate({ image, signal: abortControllerRef.current.signal }, { onSuccess: (file) => onUploaded(file) });
   }
 
-  return { startUpload, isUploading: isPending, progress, error };
+  const retryUpload = (): void => variables && startUpload(variables.image);
+
+  return { startUpload, retryUpload, isUploading: isPending, progress, error };
 }
 
 export function useIsUploadingImage(): boolean {

@@ -1,0 +1,58 @@
+import { useNavigation } from '@react-navigation/native';
+import isEmpty from 'lodash/isEmpty';
+import { type ReactNode, useEffect, useState } from 'react';
+import { FormProvider } from 'react-hook-form';
+
+import { CabinFormLayout } from '@/components/cabin/CabinFormLayout';
+import { Button } from '@/components/ui/Button';
+import { DiscardGuard } from '@/components/ui/DiscardGuard';
+import { FieldError } from '@/components/ui/FieldError';
+import { OfflineBanner } from '@/components/ui/OfflineBanner';
+import type { OptionTarget } from '@/domain/catalogForms';
+import { SURFACE_STEPS } from '@/domain/designLabels';
+import { findStep } from '@/domain/wizardSteps';
+import { useIsUploadingImage } from '@/hooks/useImageUpload';
+import { useOptionForm } from '@/hooks/useOptionForm';
+import { useOptionPreview } from '@/hooks/useOptionPreview';
+
+import { OptionFields } from './OptionFields';
+
+/** The form of a new or existing catalog option, below a cabin that shows it as entered. */
+export function OptionEditor(target: OptionTarget): ReactNode {
+  const navigation = useNavigation();
+  const isUploading = useIsUploadingImage();
+  const { form, saveValues, isSaving, isSaved, errorMessage } = useOptionForm(target);
+  const [previewFinishName, setPreviewFinishName] = useState<string>();
+  const design = useOptionPreview(target, form.control, previewFinishName);
+  const { errors, isDirty } = form.formState;
+
+  useEffect(() => {
+    if (isSaved) {
+      navigation.goBack();
+    }
+  }, [isSaved, navigation]);
+
+  return (
+    <FormProvider {...form}>
+      <CabinFormLayout
+        design={design}
+        preset={findStep(SURFACE_STEPS[target.surface])?.cameraPreset ?? 'corner'}
+        footer={
+          <>
+            <FieldError message={isEmpty(errors) ? errorMessage : 'Check the highlighted fields.'} />
+            <Button
+              label={target.option ? 'Save changes' : 'Add to catalogue'}
+              isLoading={isSaving}
+              isDisabled={isUploading}
+              onPress={form.handleSubmit(saveValues)}
+            />
+          </>
+        }
+      >
+        <OfflineBanner message="Saving needs a connection." />
+        <OptionFields {...target} onFinishToggled={setPreviewFinishName} />
+      </CabinFormLayout>
+      <DiscardGuard hasUnsavedChanges={(isDirty || isUploading) && !isSaved} />
+    </FormProvider>
+  );
+}
