@@ -1,6 +1,6 @@
 """Wood veneer, modelled as a plane that slices conical growth rings."""
 
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 
 import numpy as np
 
@@ -37,16 +37,8 @@ OAK = Veneer(
     pore_contrast=0.26,
     band_contrast=0.08,
 )
-RIFT_OAK = Veneer(
-    dark_color=(142, 108, 72),
-    light_color=(220, 192, 152),
-    leaf_count=6,
-    rings_per_leaf=13,
-    arch_count=0,
-    ring_contrast=0.22,
-    pore_contrast=0.26,
-    band_contrast=0.07,
-    pith_offset=1,
+RIFT_OAK = replace(
+    OAK, leaf_count=6, rings_per_leaf=13, arch_count=0, ring_contrast=0.22, band_contrast=0.07, pith_offset=1
 )
 WALNUT = Veneer(
     dark_color=(52, 35, 26),
