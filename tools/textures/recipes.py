@@ -56,7 +56,7 @@ RECIPES: dict[str, Recipe] = {
     "antique-bronze": Recipe(metal.generate_antique_metal, LARGE_PX),
     "bead-blasted-stainless": Recipe(metal.generate_bead_blasted, SMALL_PX),
     "vibration-stainless": Recipe(metal.generate_vibration, MEDIUM_PX),
-    "linen-stainless": Recipe(metal.generate_linen_emboss, SMALL_PX),
+    "linen-stainless": Recipe(metal.generate_linen_emboss, MEDIUM_PX),
     "tread-plate": Recipe(metal.generate_tread_plate, MEDIUM_PX),
     "etched-lattice": Recipe(etching.generate_lattice, MEDIUM_PX),
     "etched-fans": Recipe(etching.generate_fans, MEDIUM_PX),

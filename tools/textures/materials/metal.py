@@ -17,7 +17,7 @@ SCRATCH_COUNT = 9000
 SCRATCH_POINT_COUNT = 110
 SCRATCH_RADIUS_RANGE = (0.018, 0.06)
 SCRATCH_ARC_RADIANS = 2.6
-LINEN_THREAD_COUNT = 40
+LINEN_THREAD_COUNT = 72
 TREAD_CELL_COUNT = 3
 TREAD_BAR_COUNT = 5
 
@@ -51,7 +51,7 @@ def generate_vibration(tile: Tile, base_color: Color) -> Pixels:
 
     histogram, _, _ = np.histogram2d(y.ravel(), x.ravel(), bins=tile.x.shape, weights=depth.ravel())
     scratches = gaussian_filter(histogram, sigma=0.6, mode="wrap")
-    pearl_sheen = 0.008 * tile.generate_noise(14, rolloff=3)
+    pearl_sheen = 0.013 * tile.generate_noise(20, rolloff=3)
     return modulate_brightness(base_color, 0.04 * scratches / scratches.std() + pearl_sheen)
 
 
@@ -60,7 +60,9 @@ def generate_linen_emboss(tile: Tile, base_color: Color) -> Pixels:
     warp_height = abs(np.sin(np.pi * u)) * (1 + 0.25 * tile.generate_noise(60, 6))
     weft_height = abs(np.sin(np.pi * v)) * (1 + 0.25 * tile.generate_noise(6, 60))
     height = select_by_checkerboard(u, v, warp_height, weft_height)
-    embossed = modulate_brightness(base_color, 0.14 * height + 0.1 * compute_relief(height))
+    # Single threads vanish at the cabin's viewing distance; slubs several threads wide remain.
+    slubs = tile.generate_noise(44, 4, rolloff=3) + tile.generate_noise(4, 44, rolloff=3)
+    embossed = modulate_brightness(base_color, 0.14 * height + 0.1 * compute_relief(height) + 0.024 * slubs)
     return match_mean_color(embossed, base_color)
 
 

@@ -20,10 +20,10 @@ SLATE_LAYERS_PER_DEVIATION = 2.2
 
 
 def generate_travertine(tile: Tile, base_color: Color) -> Pixels:
-    strata = tile.generate_noise(0.35, 14, rolloff=1.7)
-    tone = 0.58 + 0.17 * strata + 0.08 * tile.generate_noise(16, 90, rolloff=1.6)
+    strata = tile.generate_noise(0.4, 9, rolloff=1.7)
+    tone = 0.58 + 0.15 * strata + 0.11 * tile.generate_noise(12, 36, rolloff=1.3)
     # Pores concentrate in the darker strata.
-    pores = apply_smoothstep(1.9, 2.9, tile.generate_noise(60, 240, rolloff=3) - 0.55 * strata)
+    pores = apply_smoothstep(1.8, 2.6, tile.generate_noise(50, 170, rolloff=3) - 0.55 * strata)
     stone = mix_colors(TRAVERTINE_DARK_COLOR, TRAVERTINE_LIGHT_COLOR, tone)
     porous_stone = mix_colors(stone, TRAVERTINE_PORE_COLOR, 0.75 * pores)
 

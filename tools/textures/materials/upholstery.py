@@ -53,10 +53,10 @@ def generate_basket_weave(tile: Tile, base_color: Color) -> Pixels:
     v = tile.y * WEAVE_BLOCK_COUNT + 0.05 * tile.generate_noise(14, rolloff=3)
     along, across = select_by_checkerboard(u, v, u, v), select_by_checkerboard(u, v, v, u)
     height = abs(np.sin(np.pi * along)) ** 0.4 * (0.4 + 0.6 * abs(np.sin(np.pi * across * THREADS_PER_BLOCK)))
-    yarn_tone = select_by_checkerboard(u, v, tile.generate_noise(4, 70), tile.generate_noise(70, 4))
+    yarn_tone = select_by_checkerboard(u, v, tile.generate_noise(2, 50), tile.generate_noise(50, 2))
 
     variation = (
-        0.3 * height + 0.16 * compute_relief(height) + 0.045 * yarn_tone + 0.03 * tile.generate_noise(240)
+        0.3 * height + 0.16 * compute_relief(height) + 0.07 * yarn_tone + 0.03 * tile.generate_noise(240)
     )
     return match_mean_color(modulate_brightness(base_color, variation), base_color)
 

@@ -63,14 +63,14 @@ TEAK = Veneer(
     pith_offset=0.6,
 )
 MAHOGANY = Veneer(
-    dark_color=(56, 22, 18),
+    dark_color=(58, 27, 21),
     light_color=(136, 68, 46),
     leaf_count=3,
     rings_per_leaf=22,
     arch_count=4,
     ring_contrast=0.17,
     pore_contrast=0.2,
-    band_contrast=0.14,
+    band_contrast=0.1,
 )
 
 
