@@ -3,10 +3,13 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { notifyManager } from '@tanstack/react-query';
 import { act, renderAsync, renderHookAsync } from '@testing-library/react-native';
 import type { ComponentType, PropsWithChildren, ReactElement } from 'react';
+import { Animated } from 'react-native';
+import AnimatedMock from 'react-native/Libraries/Animated/AnimatedMock';
 
 import { AppProviders } from '@/components/AppProviders';
 import { AccountProvider } from '@/contexts/AccountContext';
 import { SessionProvider, useSession } from '@/contexts/SessionContext';
+import { useProjectsQuery } from '@/hooks/useProjectsQuery';
 import type { ScreenProps, StackParamList } from '@/types/navigation';
 
 import { buildAuthSession } from './factories';
@@ -36,10 +39,15 @@ const ROUTE_NAMES: RouteName[] = [
 ];
 const Stack = createNativeStackNavigator();
 
+// On Android the toast animates with JavaScript timers, which would render outside `act`.
+jest.spyOn(Animated, 'spring').mockImplementation(AnimatedMock.spring);
+
 // By default a timer delivers query results, which would render after `act` has returned.
 notifyManager.setScheduler((notify) => void Promise.resolve().then(notify));
 
+/** Fetches the projects, as My Projects does beneath every other screen. */
 function EmptyScreen() {
+  useProjectsQuery();
   return null;
 }
 

@@ -1,9 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildProject, buildQueuedEdit, buildUser } from '@/__tests__/support/factories';
 import { buildErrorResponse, failWithNetworkError } from '@/__tests__/support/fakeApi';
 import { startFakeServer } from '@/__tests__/support/fakeServer';
+import { chooseOption, fillField, pressButton } from '@/__tests__/support/interactions';
 import { setOffline } from '@/__tests__/support/network';
 import { renderScreen } from '@/__tests__/support/renderSignedIn';
 import { ProfileScreen } from '@/app/profile/ProfileScreen';
@@ -13,14 +14,9 @@ jest.mock('expo-constants', () => ({ expoConfig: { version: '1.2.3' } }));
 
 const user = buildUser({ displayName: 'Studio North' });
 
-/** Presses the last match, which is the dialog's button when a row has the same name. */
-async function pressButton(name: string | RegExp) {
-  await fireEventAsync.press(screen.getAllByRole('button', { name }).at(-1));
-}
-
 async function submitDisplayName(displayName: string) {
   await pressButton('Edit name');
-  await fireEventAsync.changeText(screen.getByLabelText('Display name'), displayName);
+  await fillField('Display name', displayName);
   await pressButton('Save');
 }
 
@@ -51,7 +47,7 @@ test.each([
   await renderScreen('Tabs', ProfileScreen);
 
   await pressButton(new RegExp(preference));
-  await fireEventAsync.press(screen.getByRole('radio', { name: choice }));
+  await chooseOption(choice);
 
   expect(screen.getByRole('button', { name: new RegExp(preference) })).toHaveTextContent(new RegExp(choice));
 });
@@ -97,7 +93,7 @@ describe('display name', () => {
     await renderScreen('Tabs', ProfileScreen, { user });
     await submitDisplayName('Atelier Sud');
     await pressButton('Edit name');
-    await fireEventAsync.changeText(screen.getByLabelText('Display name'), 'Draft name');
+    await fillField('Display name', 'Draft name');
 
     await pressButton('Cancel');
     await pressButton('Edit name');
