@@ -63,4 +63,6 @@ export function preparePass(
   // Downlights are reflected as analytic highlights; in a capture they would smear into blotches.
   materials.downlight.visible = !passValues.isCapturePass;
   materials.glow.visible = !passValues.isCapturePass;
+  // The mirror writes depth only, which preserves the mirror pass's pixels inside its outline.
+  materials.mirror.colorWrite = passValues.isCapturePass;
 }

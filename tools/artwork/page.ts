@@ -1,26 +1,26 @@
 /** Runs in Chromium, bundled by cabinRenderer.ts. */
-import { WebGLRenderer } from 'three';
+import memoize from 'lodash/memoize';
+import { WebGLRenderer, type Texture } from 'three';
 
 import { interpolatePose, orbitPose } from '@/scene/camera/motion';
 import { computePresetPose } from '@/scene/camera/presets';
 import type { CameraPose } from '@/scene/camera/types';
 import { createCabinScene } from '@/scene/createCabinScene';
 import { listTextureFileIds } from '@/scene/listTextureFileIds';
-import { createTextureCache } from '@/scene/runtime/textureCache';
+import { createTexture } from '@/scene/runtime/createTexture';
 import type { CameraPreset } from '@/types/design';
 
 import type { RenderRequest } from './types';
 
 const renderer = new WebGLRenderer();
 const scene = createCabinScene(renderer);
-const textureCache = createTextureCache();
 
-async function loadImage(path: string): Promise<HTMLImageElement> {
+const loadTextureEntry = memoize(async (path: string): Promise<[string, Texture]> => {
   const image = new Image();
   image.src = await window.readImage(path);
   await image.decode();
-  return image;
-}
+  return [path, createTexture(image)];
+});
 
 function computePose({ design, preset, width, height, drag, transition }: RenderRequest): CameraPose {
   const computeForPreset = (name: CameraPreset): CameraPose =>
@@ -30,10 +30,9 @@ function computePose({ design, preset, width, height, drag, transition }: Render
 }
 
 window.renderCabin = async (request): Promise<string> => {
-  const fileIds = listTextureFileIds(request.design);
-  await Promise.all(fileIds.map((fileId) => textureCache.load(fileId, loadImage)));
+  const textures = new Map(await Promise.all(listTextureFileIds(request.design).map(loadTextureEntry)));
   renderer.setSize(request.width, request.height);
-  scene.setDesign(request.design, textureCache.acquire(fileIds));
+  scene.setDesign(request.design, textures);
   scene.setDoorOpenFraction(request.doorOpenFraction ?? 0);
   scene.captureReflections();
   scene.render(computePose(request));

@@ -26,15 +26,23 @@ const CORNER = {
   eyeHeightFraction: 0.56,
   maxEyeHeightFraction: 1.3,
   widthMarginFactor: 1.07,
-  /** The cabin's height fills the view at this fraction of its radius in front of its axis. */
-  fittedRadiusFraction: 0.86,
+  /**
+   * The cabin's height fills the view at this fraction of its radius in front of its axis. A portrait view
+   * shows the whole cabin; a wider one crops the empty near corner, so that the walls are larger.
+   */
+  fittedRadiusFraction: { portrait: 1.3, landscape: 0.62 },
+  maxPortraitAspect: 0.8,
 };
 const INSIDE = { halfFovTangent: 0.8, eyeHeightFraction: 0.58, rearWallMarginFactor: 1.3 };
-const CEILING_UP = { eyeDropMeters: 1.55, marginFactor: 1.12, rearWallMeters: 0.35 };
+const CEILING_UP = { eyeDropMeters: 1.55, marginFactor: 1.02, rearWallMeters: 0.45 };
 const FLOOR = {
-  yawRadians: MathUtils.degToRad(20),
-  clearanceMeters: 0.7,
-  eyeHeightMeters: 1.65,
+  /** The eye is this far behind the side wall, which is therefore hidden. */
+  sideClearanceMeters: 0.3,
+  frontClearanceMeters: 1,
+  eyeHeightMeters: 1.5,
+  /** Fractions of the radius: a rectangle that needs the same view as the diagonally seen floor. */
+  widthFraction: 0.74,
+  depthFraction: 0.92,
   marginFactor: 1.04,
   rearWallMeters: 0.35,
 };
@@ -79,14 +87,22 @@ function computeCornerPose(size: CabinSize, aspect: number): CameraPose {
   const { height } = computeCabinExtent(size);
   const radius = computeBoundingRadius(size);
   const distanceMeters = radius + CORNER.clearanceMeters;
-  const verticalTangent = height / 2 / (distanceMeters - radius * CORNER.fittedRadiusFraction);
+  const { portrait, landscape } = CORNER.fittedRadiusFraction;
+  const radiusFraction = MathUtils.lerp(
+    portrait,
+    landscape,
+    MathUtils.smoothstep(aspect, CORNER.maxPortraitAspect, 1),
+  );
+  const fittedDistance = distanceMeters - radius * radiusFraction;
+  const eyeHeightMeters = height * CORNER.eyeHeightFraction;
+  const verticalTangent = height / 2 / fittedDistance;
   const horizontalTangent = Math.tan(Math.asin(radius / distanceMeters)) * CORNER.widthMarginFactor;
   return {
     ...CUTAWAY_POSE,
-    focusHeightMeters: height / 2,
+    focusHeightMeters: MathUtils.lerp(eyeHeightMeters, height / 2, distanceMeters / fittedDistance),
     yawRadians: CORNER.yawRadians,
     distanceMeters,
-    eyeHeightMeters: height * CORNER.eyeHeightFraction,
+    eyeHeightMeters,
     halfFovTangent: Math.max(verticalTangent, horizontalTangent / aspect),
     eyeHeightLimitsMeters: { min: MIN_EYE_HEIGHT_METERS, max: height * CORNER.maxEyeHeightFraction },
   };
@@ -156,15 +172,17 @@ function computeCeilingUpPose(size: CabinSize, aspect: number): CameraPose {
 
 function computeFloorPose(size: CabinSize, aspect: number): CameraPose {
   const radius = computeBoundingRadius(size);
-  const distanceMeters = radius + FLOOR.clearanceMeters;
-  const { halfWidth, height } = computeCabinExtent(size);
+  const { halfWidth, halfDepth, height } = computeCabinExtent(size);
+  const eyeX = halfWidth + FLOOR.sideClearanceMeters;
+  const eyeZ = halfDepth + FLOOR.frontClearanceMeters;
+  const distanceMeters = Math.hypot(eyeX, eyeZ);
   const view = { distanceMeters, eyeOffset: FLOOR.eyeHeightMeters, aspect };
-  const rotatedExtent = { halfWidth: (halfWidth + radius) / 2, halfDepth: radius };
+  const rotatedExtent = { halfWidth: radius * FLOOR.widthFraction, halfDepth: radius * FLOOR.depthFraction };
   const { focusOffset, halfFovTangent } = fitHorizontalSurface(rotatedExtent, view, FLOOR);
   return {
     ...CUTAWAY_POSE,
     focusHeightMeters: FLOOR.eyeHeightMeters - focusOffset,
-    yawRadians: FLOOR.yawRadians,
+    yawRadians: Math.atan2(eyeX, eyeZ),
     distanceMeters,
     eyeHeightMeters: FLOOR.eyeHeightMeters,
     tiltFraction: 1,

@@ -10,7 +10,7 @@ const LAMP_COLORS: Record<CabinDesign['colorTemperatureKelvin'], Vector3Tuple> =
 };
 
 /** The dim light that remains with the lamps off. */
-export const UNLIT_AMBIENT_COLOR: Vector3Tuple = [0.15, 0.168, 0.2];
+export const UNLIT_AMBIENT_COLOR: Vector3Tuple = [0.16, 0.178, 0.21];
 
 /** `neutrality` from 0 to 1 blends the color toward white. */
 export function getLampColor({ colorTemperatureKelvin }: CabinDesign, neutrality = 0): Color {

@@ -19,14 +19,15 @@ const SATIN_STEEL: FinishSource = {
   textureFileId: null,
   textureWidthMm: 0,
 };
-const METAL_TRIM = { metalness: 0.84, roughness: 0.2, colorGain: 1.25 };
+const METAL_TRIM = { metalness: 0.84, roughness: 0.2, bandStrength: 0.25, colorGain: 1.25 };
 const INLAY_STONE = { albedo: 0.016, veinContrast: 0.14 };
+const CAPTURED_MIRROR_RADIANCE = { on: 0.6, off: 0.15 };
 const SHELL_COLOR = '#1B1B1D';
 const BACKDROP_COLOR = '#42434A';
 const LIGHTS_OFF_SURROUND_FACTOR = 0.35;
 const GROUND_SHADOW_OPACITY = 0.5;
-const LANDING_STONE = { widthMm: 1900, heightMm: 1100, wallColor: '#D0CBC3', floorColor: '#4C4B4B' };
-const LANDING_FLOOR = { roughness: 0.14, reflectance: 0.12 };
+const LANDING_STONE = { widthMm: 1900, heightMm: 1100, wallColor: '#CFCDC9', floorColor: '#4E4D4C' };
+const LANDING_FLOOR = { roughness: 0.14, reflectance: 0.16 };
 
 /** Fittings take the door's color without its grain; metal ones are buffed brighter than sheet. */
 function createTrimFinish({ doorFinish }: CabinDesign): Partial<Finish> {
@@ -51,6 +52,19 @@ function createInlayFinish({ floor }: CabinDesign, floorFinish: Partial<Finish>)
     ...floorFinish,
     colorScale: new Color().fromArray(channelScales),
     colorOffset: createGray(albedo + veinContrast),
+  };
+}
+
+/** A capture has no mirror pass, so it shows the mirror in the mean color of what faces it. */
+function createMirrorFinish({ wall, doorFinish, lightsOn }: CabinDesign): Partial<Finish> {
+  const meanColor = new Color(wall?.baseColor ?? 'silver').lerp(
+    new Color(doorFinish?.baseColor ?? 'silver'),
+    0.5,
+  );
+  return {
+    colorScale: meanColor.multiplyScalar(
+      lightsOn ? CAPTURED_MIRROR_RADIANCE.on : CAPTURED_MIRROR_RADIANCE.off,
+    ),
   };
 }
 
@@ -87,7 +101,7 @@ function createFinishes(
     trim,
     sill: createCatalogFinish(SATIN_STEEL, textures),
     glass: doorLeaf,
-    mirror: {},
+    mirror: createMirrorFinish(design),
     signage: {},
     shell: { colorScale: new Color(SHELL_COLOR).multiplyScalar(surroundFactor) },
     backdrop: { colorScale: new Color(BACKDROP_COLOR).multiplyScalar(surroundFactor) },

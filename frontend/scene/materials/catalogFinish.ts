@@ -4,7 +4,7 @@ import type { CatalogOption, DoorFinish } from '@/types/api';
 import type { PixelSize } from '@/types/graphics';
 
 import { METERS_PER_MM } from '../units';
-import type { Finish, TextureMap } from './finish';
+import { createGray, type Finish, type TextureMap } from './finish';
 import { MATERIAL_PRESETS } from './materialPresets';
 
 /** A catalog option or a door finish. */
@@ -13,6 +13,10 @@ export type FinishSource = Pick<DoorFinish, 'baseColor' | 'material' | 'textureF
 const UNSELECTED_COLOR = '#B4B5B7';
 /** Above the base color's darkest sRGB channel; the lower level ignores JPEG noise. */
 const FROST_LEVEL_OFFSETS: Vector2Tuple = [0.015, 0.11];
+/** A physical reflection is invisible on a pale surface, which then looks matt. */
+const PALE_REFLECTANCE_GAIN = 2.6;
+/** Keeps a black metal from looking like black paint. */
+const METAL_SHEEN_ALBEDO = 0.028;
 const DOOR_MASK_LEVELS: Vector2Tuple = [0.97, 0.1];
 const DOOR_FROST_LIGHTENING = 0.55;
 
@@ -56,9 +60,15 @@ export function createCatalogFinish(source: FinishSource | null, textures: Textu
   if (!source) {
     return { colorScale: new Color(UNSELECTED_COLOR) };
   }
-  const { colorGain = 1, ...preset } = MATERIAL_PRESETS[source.material];
+  const { colorGain = 1, reflectance = 0, ...properties } = MATERIAL_PRESETS[source.material];
   const baseColor = new Color(source.baseColor);
-  const gain = Math.min(colorGain, 1 / Math.max(baseColor.r, baseColor.g, baseColor.b));
+  const peakAlbedo = Math.max(baseColor.r, baseColor.g, baseColor.b);
+  const gain = Math.min(colorGain, 1 / peakAlbedo);
+  const preset = {
+    ...properties,
+    colorOffset: createGray(METAL_SHEEN_ALBEDO * (properties.metalness ?? 0)),
+    reflectance: reflectance * (1 + PALE_REFLECTANCE_GAIN * peakAlbedo),
+  };
   const texture = findTexture(source, textures);
   if (!texture) {
     return { ...preset, colorScale: baseColor.multiplyScalar(gain) };

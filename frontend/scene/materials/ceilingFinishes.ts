@@ -11,7 +11,7 @@ import { getLampColor, UNLIT_AMBIENT_COLOR } from '../lighting/lampColors';
 
 type CeilingSlot = 'ceiling' | 'diffuser' | 'print' | 'downlight' | 'lightStrip' | 'glow';
 
-const RADIANCES = { downlight: 12, lightStrip: 3.5, diffuser: 1.9, print: 1.1 };
+const RADIANCES = { downlight: 12, lightStrip: 3.5, diffuser: 1.4, print: 1.1 };
 /** The radiance of near-white texels, for the layouts whose texture is partly luminous. */
 const PATTERN_RADIANCES: Partial<Record<Layout, number>> = { backlitScreen: 1.5, starlight: 5 };
 const LUMINOUS_LEVEL = { minOffset: 0.1, max: 0.92, minRange: 0.1 };

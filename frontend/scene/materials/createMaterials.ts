@@ -20,7 +20,7 @@ function setBlending(material: ShaderMaterial, isBlended: boolean): void {
 }
 
 export function createMaterials(passUniforms: Uniforms, rooms: Rooms): Materials {
-  const materials = mapValues(MATERIAL_SLOTS, (slot) => {
+  return mapValues(MATERIAL_SLOTS, (slot) => {
     const material = new ShaderMaterial({
       ...PROGRAMS[slot.program],
       uniforms: { ...passUniforms, ...rooms[slot.room].uniforms, ...createUniforms(createFinish({})) },
@@ -32,9 +32,6 @@ export function createMaterials(passUniforms: Uniforms, rooms: Rooms): Materials
     setBlending(material, isTranslucent(slot));
     return material;
   });
-  // The mirror writes depth only, which preserves the mirror pass's pixels inside its outline.
-  materials.mirror.colorWrite = false;
-  return materials;
 }
 
 /** Below 1, the landing is blended over the cut-away cabin. */

@@ -11,6 +11,7 @@ export interface Finish {
   roughness: number;
   reflectance: number;
   grainStretch: number;
+  bandStrength: number;
   waviness: number;
   patternMap: Texture | null;
   patternScale: Vector2Tuple;
@@ -42,6 +43,7 @@ export function createFinish(values: Partial<Finish>): Finish {
     roughness: 1,
     reflectance: 0,
     grainStretch: 0,
+    bandStrength: 0,
     waviness: 0,
     patternMap: null,
     patternScale: [0, 0],

@@ -7,20 +7,32 @@ export interface MaterialPreset extends Partial<Finish> {
   colorGain?: number;
 }
 
-const POLISHED_METAL: MaterialPreset = { metalness: 0.94, roughness: 0.04, waviness: 0.007, colorGain: 1.15 };
+const POLISHED_METAL: MaterialPreset = {
+  metalness: 0.94,
+  roughness: 0.04,
+  bandStrength: 0.24,
+  waviness: 0.0018,
+  colorGain: 1.15,
+};
 
-// Glossy non-metals reflect more than the physical 4%, which a tone-mapped picture would not show.
 export const MATERIAL_PRESETS: Record<Material, MaterialPreset> = {
-  brushedMetal: { metalness: 0.86, roughness: 0.25, grainStretch: 0.42, colorGain: 1.35, seedWeight: 1 },
+  brushedMetal: {
+    metalness: 0.86,
+    roughness: 0.25,
+    grainStretch: 0.42,
+    bandStrength: 0.5,
+    colorGain: 1.35,
+    seedWeight: 1,
+  },
   polishedMetal: POLISHED_METAL,
-  satinMetal: { metalness: 0.72, roughness: 0.42, colorGain: 1.25 },
+  satinMetal: { metalness: 0.72, roughness: 0.42, bandStrength: 0.22, colorGain: 1.25 },
   etchedMetal: POLISHED_METAL,
-  mirror: { metalness: 1, roughness: 0, colorGain: 1.7 },
+  mirror: { metalness: 1, roughness: 0, bandStrength: 0.08, colorGain: 1.7 },
   paint: { roughness: 0.55, reflectance: 0.03 },
   laminate: { roughness: 0.62, reflectance: 0.025, seedWeight: 1 },
-  wood: { roughness: 0.42, reflectance: 0.03, seedWeight: 1, colorGain: 1.15 },
-  glass: { roughness: 0.02, reflectance: 0.13 },
-  polishedStone: { roughness: 0.08, reflectance: 0.08, seedWeight: 1 },
+  wood: { roughness: 0.42, reflectance: 0.035, seedWeight: 1 },
+  glass: { roughness: 0.02, reflectance: 0.075 },
+  polishedStone: { roughness: 0.08, reflectance: 0.05, seedWeight: 1 },
   honedStone: { roughness: 0.45, reflectance: 0.03, seedWeight: 1 },
   leather: { roughness: 0.46, reflectance: 0.045, seedWeight: 1 },
   textile: { roughness: 1 },

@@ -32,8 +32,8 @@ const DOWNLIGHT = { bezelFraction: 0.28, bezelHeightMm: 4, glowFraction: 1.7 };
 const MIN_FRAMED_PANEL_MM = 100;
 // A diffuser darkens toward its frame.
 const DIFFUSER_PROFILE: Profile = [
-  { insetMm: 0, depthMm: 0, shade: 0.5 },
-  { insetMm: 30, depthMm: 0, shade: 0.68 },
+  { insetMm: 0, depthMm: 0, shade: 0.42 },
+  { insetMm: 30, depthMm: 0, shade: 0.54 },
   { insetMm: 150, depthMm: 0 },
 ];
 const LIGHT_RING_HEIGHT_MM = 16;

@@ -21,7 +21,7 @@ import type { MaterialSlot } from '../materials/slots';
 
 const LEAF_THICKNESS_MM = 40;
 const TRACK_CLEARANCE_MM = 6;
-const LEAF_BOW_RADIANS = 0.022;
+const LEAF_BOW_RADIANS = 0.012;
 /** The part of an open sliding leaf that stays in the opening. */
 const OPEN_LEAF_PROJECTION_MM = 8;
 const HINGED_TRACK_INDEX = 1;

@@ -31,9 +31,9 @@ import { computeRoomPlacements } from './placements';
 import { LAYER_SPACING_MM, SIGN_BLACK } from './signage';
 
 const WALL_TILE_PROFILE = createJointProfile(0, 2.5, 0.42);
-const FLOOR_TILE_PROFILE = createJointProfile(0, 3, 2.2);
+const FLOOR_TILE_PROFILE = createJointProfile(0, 4, 2.6);
 const WALL_TILES = { columnCount: 3, rowCount: 3 };
-const FLOOR_TILES = { columnCount: 5, rowCount: 4 };
+const FLOOR_TILES = { columnCount: 11, rowCount: 6 };
 const SHADOW_GAP_MM = 9;
 const SKIRTING_HEIGHT_MM = 70;
 const SKIRTING_COLOR: Vector3Tuple = [0.035, 0.034, 0.034];
@@ -44,14 +44,14 @@ const SEAM_OVERLAP_MM = 10;
 // The wall behind the camera appears only in reflections. Tall bands of contrast make a polished door read
 // as metal, where a window's grid would make it read as glazing.
 const OPPOSITE_WALL = {
-  bayCount: 7,
-  pilasterWidthMm: 300,
-  lightWidthMm: 50,
-  bottomShade: 0.4,
+  bayCount: 5,
+  pilasterWidthMm: 440,
+  lightWidthMm: 36,
+  bottomShade: 0.14,
   layerSpacingMm: 30,
 };
-const BAY_COLOR: Vector3Tuple = [0.95, 0.92, 0.86];
-const PILASTER_COLOR: Vector3Tuple = [0.2, 0.18, 0.16];
+const BAY_COLOR: Vector3Tuple = [1.2, 1.18, 1.14];
+const PILASTER_COLOR: Vector3Tuple = [0.4, 0.37, 0.34];
 const PILASTER_LIGHT_COLOR: Vector3Tuple = [1.7, 1.6, 1.45];
 
 function addTiles(builder: PartBuilder, slot: MaterialSlot, tiles: Rectangle[], profile: Profile): void {

@@ -5,12 +5,17 @@ import { getShortSide, getWidth, type Rectangle } from '@/domain/cabinLayout/sha
 import type { PanelProfile } from '@/domain/cabinLayout/types';
 
 import type { ShapeWriter } from '../geometry/partBuilder';
-import { createSlabProfile, type Profile } from '../geometry/profiles';
+import type { Profile } from '../geometry/profiles';
 import { addPanel, addVerticalExtrusion } from '../geometry/shapes';
 
 export const SHEET_BOW_RADIANS = 0.014;
 
-const FLAT_PROFILE = createSlabProfile(0, 3, 2);
+// The dark edge keeps a joint visible at a grazing angle, where the panel hides the shell behind it.
+const FLAT_PROFILE: Profile = [
+  { insetMm: 0, depthMm: -4, tiltDegrees: 90, shade: 0.05 },
+  { insetMm: 0, depthMm: -1, tiltDegrees: 90, shade: 0.3 },
+  { insetMm: 2, depthMm: 0 },
+];
 
 // A stile, a bolection moulding, a groove and a bevelled field.
 const RAISED_PROFILE: Profile = [
@@ -40,7 +45,7 @@ const PADDED_PROFILE: Profile = [
 ];
 const PADDED_FULL_SIZE_MM = 280;
 
-const FLUTE = { pitchMm: 28, heightMm: 7, segmentCount: 4, maxTiltDegrees: 48, creaseShade: 0.42 };
+const FLUTE = { pitchMm: 32, heightMm: 7, segmentCount: 4, maxTiltDegrees: 48, creaseShade: 0.16 };
 
 function fitProfile(profile: Profile, outline: Rectangle, fullSizeMm: number): Profile {
   const scale = Math.min(1, getShortSide(outline) / fullSizeMm);

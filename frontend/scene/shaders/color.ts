@@ -1,3 +1,5 @@
+export const luminanceWeights = /* glsl */ `const vec3 LUMINANCE_WEIGHTS = vec3(0.2126, 0.7152, 0.0722);`;
+
 export const ditherFunctions = /* glsl */ `
 // Interleaved gradient noise of one 8-bit step, against banding.
 float computeDither() {
@@ -7,6 +9,7 @@ float computeDither() {
 
 /** The shaders encode their own output, so that render targets and the screen receive the same values. */
 export const colorFunctions = /* glsl */ `
+${luminanceWeights}
 ${ditherFunctions}
 uniform bool isCapturePass;
 uniform vec3 passTint;
@@ -15,7 +18,7 @@ uniform vec3 ambientColor;
 // A capture stores radiance relative to the ambient light, so that it stays usable when the lights change.
 const float CAPTURE_RANGE = 10.0;
 // Khronos PBR Neutral. Its full toe offset turns walnut orange.
-const float TOE_WEIGHT = 0.25;
+const float TOE_WEIGHT = 0.06;
 const float COMPRESSION_START = 0.76;
 const float DESATURATION = 0.15;
 

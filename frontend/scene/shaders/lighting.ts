@@ -20,6 +20,7 @@ const vec3 COVE_RANGES = vec3(0.16, 1.1, 0.22); // Bright band and long wash dow
 const vec2 COVE_WEIGHTS = vec2(0.8, 0.5);
 // Ambient light that favors one direction separates adjoining walls of the same finish.
 const float AMBIENT_DIRECTIONALITY = 0.18;
+const float FLOOR_AMBIENT_GAIN = 0.3;
 
 struct Lighting {
   vec3 irradiance;
@@ -76,7 +77,8 @@ Lighting computeLighting(Surface surface) {
   float occlusion = computeCornerOcclusion(normal);
   vec2 downlights = computeDownlights(surface);
   float direct = dot(lampIntensities, vec3(downlights.x, computeAreaFormFactor(normal), computeCoveWash(normal)));
-  vec3 ambient = ambientColor * (1.0 + AMBIENT_DIRECTIONALITY * normal.z) + floorBounceColor * max(-normal.y, 0.0);
+  vec3 ambient = ambientColor * (1.0 + AMBIENT_DIRECTIONALITY * normal.z + FLOOR_AMBIENT_GAIN * max(normal.y, 0.0))
+    + floorBounceColor * max(-normal.y, 0.0);
   vec3 irradiance = lampColor * direct * mix(1.0, occlusion, 0.5) + ambient * occlusion;
   return Lighting(irradiance * lightTint * computeHandrailShadow(), lampColor * lampIntensities.x * downlights.y, occlusion);
 }

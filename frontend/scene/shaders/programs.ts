@@ -25,6 +25,9 @@ ${shadowFunctions}
 ${lightingFunctions}
 ${reflectionFunctions}
 
+// Below the physical 1, at which a dark polished floor disappears under the walls' reflection.
+const float GRAZING_REFLECTANCE = 0.3;
+
 void main() {
   Surface surface = sampleSurface();
   Lighting lighting = computeLighting(surface);
@@ -33,7 +36,7 @@ void main() {
   float grazing = 1.0 - clamp(dot(surface.normal, surface.toEye), 0.0, 1.0);
   float grazingSquared = grazing * grazing;
   float gloss = 1.0 - surface.roughness;
-  vec3 fresnel = mix(normalReflectance, max(normalReflectance, gloss * gloss), grazingSquared * grazingSquared * grazing);
+  vec3 fresnel = mix(normalReflectance, max(normalReflectance, GRAZING_REFLECTANCE * gloss * gloss), grazingSquared * grazingSquared * grazing);
 
   vec3 diffuse = surface.albedo * (1.0 - surface.metalness) * lighting.irradiance;
   // A highlight belongs to one viewpoint, so a capture must not contain it.

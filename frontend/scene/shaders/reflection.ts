@@ -2,17 +2,20 @@
 export const reflectionFunctions = /* glsl */ `
 uniform samplerCube captureMap;
 uniform vec3 captureOrigin;
+uniform float bandStrength;
 uniform float captureSize; // Pixels; 0 while no capture is available.
 
 const float WALL_CLEARANCE = 0.002; // Metres.
 const float ROUGHNESS_BLUR_TEXELS = 12.0;
 const float GRAIN_BLUR_TEXELS = 24.0;
-const int GRAIN_SAMPLE_COUNT = 4;
-const float UNCAPTURED_ROOM_ALBEDO = 0.62;
-const float ROUGH_METAL_NEUTRALITY = 0.5;
-const vec2 BAND_FREQUENCIES = vec2(19.0, 47.0); // Integers keep the bands continuous around a full turn.
-const vec2 BAND_AMPLITUDES = vec2(-0.95, 0.32);
-const float SATIN_BAND_STRENGTH = 0.16;
+const int GRAIN_SAMPLE_COUNT = 3;
+const float UNCAPTURED_ROOM_ALBEDO = 0.8;
+const float METAL_DESATURATION = 0.55;
+const float METAL_FILL_LIGHT = 0.38;
+const vec2 BAND_FREQUENCIES = vec2(23.0, 57.0); // Integers keep the bands continuous around a full turn.
+const vec2 BAND_AMPLITUDES = vec2(-1.25, 0.95); // The fine bands scale with grainStretch.
+const float HORIZONTAL_BAND_SCALE = 0.55;
+const float BAND_WHITENING = 0.34;
 const float TUBE_BAND_STRENGTH = 0.7;
 const float SHEEN_FREQUENCY = 11.0;
 const float SHEEN_SLANT = 6.0;
@@ -41,7 +44,7 @@ vec3 sampleCapture(Surface surface, vec3 direction) {
 
 // Not physical. A uniform cabin has no contrast to reflect, so without these bands metal looks painted.
 float computeMetalContrast(Surface surface, float azimuth) {
-  float sheetBands = max(surface.grainStretch, SATIN_BAND_STRENGTH) * dot(BAND_AMPLITUDES, cos(BAND_FREQUENCIES * azimuth));
+  float sheetBands = bandStrength * surface.metalness * dot(BAND_AMPLITUDES * vec2(1.0, surface.grainStretch), cos(BAND_FREQUENCIES * azimuth));
   // Zero on faces that are aligned with the room.
   float tubeBands = -TUBE_BAND_STRENGTH * sin(FULL_TURN * surface.normal.y) * (1.0 - smoothstep(0.2, 0.5, surface.coneAngle));
   return (1.0 + tubeBands) * exp(isCapturePass ? 0.5 * sheetBands : sheetBands);
@@ -57,12 +60,20 @@ float computeGlossSheen(Surface surface, vec3 direction, float azimuth) {
 vec3 computeReflection(Surface surface, Lighting lighting) {
   vec3 direction = reflect(-surface.toEye, surface.normal);
   vec3 neutralRoom = UNCAPTURED_ROOM_ALBEDO * lighting.irradiance;
-  vec3 room = captureSize == 0.0 ? neutralRoom : sampleCapture(surface, direction);
-  // Rough metal keeps its own color in a dark or strongly colored cabin.
-  room = mix(room, neutralRoom, ROUGH_METAL_NEUTRALITY * surface.metalness * smoothstep(-0.1, 0.25, surface.roughness));
-  float azimuth = atan(direction.x, direction.z + 1e-6);
+  bool shouldSampleCapture = captureSize > 0.0 && reflectance + metalness > 0.0;
+  vec3 room = shouldSampleCapture ? sampleCapture(surface, direction) : neutralRoom;
+  // Metal keeps its own color in a dark or strongly colored cabin; the rougher it is, the more.
+  float neutrality = surface.metalness * smoothstep(-0.03, 0.25, surface.roughness);
+  room = mix(room, vec3(dot(room, LUMINANCE_WEIGHTS)), METAL_DESATURATION * neutrality);
+  room = mix(room, neutralRoom, METAL_FILL_LIGHT * neutrality);
+  // On the floor and ceiling, the true azimuth would fan out from the point nearest to the eye.
+  float azimuth = abs(surface.normal.y) > 0.99 ? HORIZONTAL_BAND_SCALE * direction.x : atan(direction.x, direction.z + 1e-6);
   vec3 nonMetalReflection = room + ambientColor * computeGlossSheen(surface, direction, azimuth);
-  vec3 reflection = mix(nonMetalReflection, room * computeMetalContrast(surface, azimuth), min(2.0 * surface.metalness, 1.0));
+  float contrast = computeMetalContrast(surface, azimuth);
+  // The bright bands of a colored metal tend toward white.
+  float peakAlbedo = max(surface.albedo.r, max(surface.albedo.g, surface.albedo.b));
+  vec3 whitening = mix(vec3(1.0), peakAlbedo / surface.albedo, BAND_WHITENING * smoothstep(0.3, 2.0, contrast));
+  vec3 reflection = mix(nonMetalReflection, room * contrast * whitening, min(2.0 * surface.metalness, 1.0));
   return reflection * mix(1.0, lighting.occlusion, surface.roughness);
 }
 `;

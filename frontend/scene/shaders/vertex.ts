@@ -1,8 +1,10 @@
 import { METERS_PER_MM } from '../units';
+import { luminanceWeights } from './color';
 import { varyings } from './varyings';
 
 export const vertexShader = /* glsl */ `
 ${varyings}
+${luminanceWeights}
 attribute vec3 mapping; // Millimetres from the texture origin, and the texture seed.
 attribute vec3 tint;
 
@@ -14,7 +16,6 @@ uniform sampler2D lightTintMap;
 
 const float LAST_MIP_LEVEL = 16.0;
 const vec2 SEED_DIRECTION = vec2(1.0, 3.7);
-const vec3 LUMINANCE_WEIGHTS = vec3(0.2126, 0.7152, 0.0722);
 const float LIGHT_TINT_STRENGTH = 0.42;
 const float LIGHT_TINT_BLACK_LEVEL = 0.12;
 const float DARKEST_PRINT_TRANSMISSION = 0.6;
