@@ -9,7 +9,7 @@ import { createUnexpectedResponseError } from './httpClient';
  * Returns a schema for a generated API type that checks only `identifyingFields`: enough to distinguish the
  * resource from corrupt storage or another host's response, without restating the contract.
  */
-function createResourceSchema<Resource>(
+export function createResourceSchema<Resource>(
   identifyingFields: { [Field in keyof Resource]?: z.ZodType } & z.ZodRawShape,
 ): z.ZodType<Resource> {
   const fieldsSchema = z.object(identifyingFields);
