@@ -75,5 +75,7 @@ def generate_tread_plate(tile: Tile, base_color: Color) -> Pixels:
     cast_shadow = np.roll(gaussian_filter(bars, sigma=2, mode="wrap"), 3, axis=0) * (1 - bars)
     wear = 0.014 * tile.generate_noise(8, rolloff=1.4)
 
-    variation = 0.55 * compute_relief(bars) + 0.1 * bars - 0.36 * cast_shadow + wear
+    # The two bar directions reflect differently, which keeps the pattern visible from a distance.
+    highlight = select_by_checkerboard(u, v, 0.08 * bars, 0.3 * bars)
+    variation = 0.6 * compute_relief(bars) + highlight - 0.5 * cast_shadow + wear
     return match_mean_color(modulate_brightness(generate_hairline(tile, base_color), variation), base_color)
