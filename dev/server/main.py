@@ -49,7 +49,8 @@ def run_server(
             is_temporary=is_temporary,
         )
 
-        click.echo(f"Liftelier API listening on http://{host}:{listener.getsockname()[1]}")
+        database_name = "in memory" if is_in_memory else app.config["SQLALCHEMY_DATABASE_URI"].database
+        click.echo(f"Liftelier API: http://{host}:{listener.getsockname()[1]} (database {database_name})")
         click.echo(f"Test logins: designer {TEST_LOGINS['designer']}, staff {TEST_LOGINS['staff']}")
         click.echo("Sign-in codes are printed here.")
         WSGIServer(listener, app, log=None, handler_class=WebSocketAwareHandler).serve_forever()

@@ -7,7 +7,7 @@ from contextlib import contextmanager
 
 import psycopg
 from psycopg import sql
-from sqlalchemy import URL
+from sqlalchemy import URL, Connection, NullPool, create_engine
 from sqlalchemy.exc import ArgumentError
 
 from liftelier.config import parse_database_url
@@ -36,6 +36,14 @@ def create_temporary_database() -> Iterator[URL]:
         yield database_url
     finally:
         _execute_for_database("DROP DATABASE IF EXISTS {} WITH (FORCE)", database_url)
+
+
+@contextmanager
+def connect_to_temporary_database() -> Iterator[Connection]:
+    with create_temporary_database() as database_url:
+        engine = create_engine(database_url, poolclass=NullPool)
+        with engine.begin() as connection:
+            yield connection
 
 
 def _read_database_url() -> URL:

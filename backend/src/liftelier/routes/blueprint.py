@@ -7,6 +7,7 @@ from marshmallow import Schema, ValidationError
 from webargs.flaskparser import FlaskParser
 
 from liftelier.errors import ApiError, ErrorCode
+from liftelier.routes.multipart import read_upload_form
 
 
 class RequestParser(FlaskParser):
@@ -22,7 +23,7 @@ class RequestParser(FlaskParser):
 
     def load_files(self, req: Request, schema: Schema) -> Any:
         """Load text parts too, so that one schema describes the whole multipart body."""
-        return {**req.form.to_dict(), **req.files.to_dict()}
+        return read_upload_form(req)
 
     def handle_error(self, error: ValidationError, *args: Any, **kwargs: Any) -> NoReturn:
         raise error

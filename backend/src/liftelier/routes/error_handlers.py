@@ -4,19 +4,13 @@ import logging
 from http import HTTPStatus
 from typing import Any
 
-from flask import Flask, Response, jsonify
+from flask import Flask, Response, jsonify, request
 from marshmallow import ValidationError
 from sqlalchemy import exc
-from werkzeug.exceptions import HTTPException, MethodNotAllowed
+from werkzeug.exceptions import HTTPException, MethodNotAllowed, RequestEntityTooLarge
 
 from liftelier.errors import ApiError, ErrorCode
 from liftelier.schemas.errors import ApiErrorSchema
-
-# An unknown route is `bad_request`: `not_found` tells the app that a resource was deleted.
-ERROR_CODES_BY_STATUS = {
-    HTTPStatus.REQUEST_ENTITY_TOO_LARGE: ErrorCode.PAYLOAD_TOO_LARGE,
-    HTTPStatus.INTERNAL_SERVER_ERROR: ErrorCode.INTERNAL_ERROR,
-}
 
 logger = logging.getLogger(__name__)
 error_schema = ApiErrorSchema()
@@ -25,6 +19,7 @@ error_schema = ApiErrorSchema()
 def register_error_handlers(app: Flask) -> None:
     app.register_error_handler(ApiError, format_api_error)
     app.register_error_handler(HTTPException, format_http_exception)
+    app.register_error_handler(RequestEntityTooLarge, format_oversized_body)
     app.register_error_handler(ValidationError, format_validation_error)
     app.register_error_handler(exc.IntegrityError, format_integrity_error)
     app.register_error_handler(exc.OperationalError, format_database_outage)
@@ -43,11 +38,19 @@ def format_api_error(error: ApiError) -> Response:
 
 def format_http_exception(error: HTTPException) -> Response:
     status = HTTPStatus(error.code or HTTPStatus.INTERNAL_SERVER_ERROR)
-    code = ERROR_CODES_BY_STATUS.get(status, ErrorCode.BAD_REQUEST)
+    # An unknown route is `bad_request` too: `not_found` tells the app that a resource was deleted.
+    code = ErrorCode.INTERNAL_ERROR if status is HTTPStatus.INTERNAL_SERVER_ERROR else ErrorCode.BAD_REQUEST
     response = format_api_error(ApiError(status, code, error.description or status.phrase))
     if isinstance(error, MethodNotAllowed):
         response.allow.update(error.valid_methods or [])
     return response
+
+
+def format_oversized_body(_error: RequestEntityTooLarge) -> Response:
+    message = f"The request body exceeds the limit of {request.max_content_length} bytes."
+    return format_api_error(
+        ApiError(HTTPStatus.REQUEST_ENTITY_TOO_LARGE, ErrorCode.PAYLOAD_TOO_LARGE, message)
+    )
 
 
 def format_validation_error(error: ValidationError) -> Response:

@@ -1,8 +1,7 @@
 from typing import Any
 
 from flask_smorest.fields import Upload
-from marshmallow import ValidationError, fields, post_load, validates, validates_schema
-from werkzeug.datastructures import FileStorage
+from marshmallow import ValidationError, fields, post_load, validates_schema
 
 from liftelier.models.files import FilePurpose
 from liftelier.schemas.base import CamelCaseSchema, ResponseSchema
@@ -18,13 +17,6 @@ class NewFileSchema(CamelCaseSchema):
     project_id = fields.UUID(
         metadata={"description": "For ceilingPrint and projectThumbnail; otherwise ignored."}
     )
-
-    @validates("file")
-    def validate_file(self, value: object, **_kwargs: Any) -> None:
-        if not isinstance(value, FileStorage):
-            raise ValidationError(
-                "Must be a file part: Content-Disposition needs a filename parameter, which may be empty."
-            )
 
     @validates_schema
     def validate_project_id(self, values: dict[str, Any], **_kwargs: Any) -> None:

@@ -39,7 +39,7 @@ def authenticate_token(access_token: str) -> Identity:
     try:
         claims = jwt.decode(
             access_token,
-            get_config().secret_key,
+            _load_signing_key(),
             algorithms=[JWT_ALGORITHM],
             options={"require": ["exp", "sub", "sid", "isStaff"]},
         )
@@ -108,6 +108,10 @@ def disconnect_socket(socket_id: str) -> None:
     db.session.execute(delete(SocketConnection).where(SocketConnection.socket_id == socket_id))
 
 
+def _load_signing_key() -> jwt.Key:
+    return jwt.Key.load(get_config().secret_key, JWT_ALGORITHM)
+
+
 def _issue_tokens(auth_session: AuthSession) -> IssuedTokens:
     now = get_current_time()
     refresh_token = secrets.token_urlsafe(32)
@@ -126,4 +130,4 @@ def _issue_tokens(auth_session: AuthSession) -> IssuedTokens:
         "isStaff": user.is_staff,
         "exp": now + ACCESS_TOKEN_LIFETIME,
     }
-    return IssuedTokens(jwt.encode(claims, get_config().secret_key, JWT_ALGORITHM), refresh_token, user)
+    return IssuedTokens(jwt.encode(claims, _load_signing_key(), JWT_ALGORITHM), refresh_token, user)

@@ -49,7 +49,8 @@ def request_code(phone: str, client_address: str) -> CodeDelivery:
             HTTPStatus.SERVICE_UNAVAILABLE, ErrorCode.SMS_UNAVAILABLE, "The SMS gateway is unavailable."
         ) from error
     with transaction():
-        db.session.merge(
+        db.session.execute(delete(SignInCode).where(SignInCode.phone == phone))
+        db.session.add(
             SignInCode(
                 phone=phone,
                 code_hash=_hash_code(phone, code),
