@@ -1,0 +1,86 @@
+from collections import Counter
+
+import pytest
+
+from tests.support.projects import create_project
+
+TEMPLATE_FIELDS = [
+    "doorOptionId",
+    "doorFinish",
+    "wallOptionId",
+    "rearWallOptionId",
+    "ceilingOptionId",
+    "floorOptionId",
+]
+
+
+@pytest.fixture
+def load_catalog(run_command, client):
+    def load():
+        assert run_command("catalog", "load").exit_code == 0
+        return client.get("/catalog").json
+
+    return load
+
+
+def test_load_serves_the_whole_starter_catalog(client, load_catalog):
+    catalog = load_catalog()
+
+    entries = catalog["options"] + catalog["doorFinishes"] + catalog["templates"]
+    file_ids = {entry.get(field) for entry in entries for field in ("textureFileId", "thumbnailFileId")} - {
+        None
+    }
+    assert Counter(option["surface"] for option in catalog["options"]) == {
+        "door": 7,
+        "wall": 29,
+        "ceiling": 11,
+        "floor": 18,
+    }
+    assert (len(catalog["doorFinishes"]), len(catalog["templates"])) == (11, 6)
+    assert {client.download_file(file_id).status_code for file_id in file_ids} == {200}
+
+
+def test_every_template_is_a_valid_project(client, load_catalog):
+    templates = load_catalog()["templates"]
+
+    responses = [
+        create_project(client, **{field: template[field] for field in TEMPLATE_FIELDS})
+        for template in templates
+    ]
+
+    assert {response.status_code for response in responses} == {201}
+
+
+def test_second_load_keeps_staff_edits_and_adds_nothing(client, load_catalog, update_option, media_directory):
+    update_option(load_catalog()["options"][0], code="OWN-1", name="Our door", active=False)
+    expected_options = client.get("/catalog").json["options"]
+    expected_paths = set(media_directory.iterdir())
+
+    options = load_catalog()["options"]
+
+    assert options == expected_options
+    assert set(media_directory.iterdir()) == expected_paths
+
+
+def test_load_skips_a_code_that_staff_already_use(load_catalog, create_option):
+    own_option = create_option(code="WL-01").json
+
+    catalog = load_catalog()
+
+    assert [option for option in catalog["options"] if option["code"] == "WL-01"] == [own_option]
+
+
+@pytest.mark.parametrize(
+    ("field", "changes"),
+    [("floorOptionId", {"active": False}), ("doorOptionId", {"finishes": ["Gold mirror"]})],
+)
+def test_template_with_retired_option_or_finish_is_hidden(
+    client, load_catalog, update_option, field, changes
+):
+    template = load_catalog()["templates"][0]
+
+    update_option({"id": template[field]}, **changes)
+
+    remaining_templates = client.get("/catalog").json["templates"]
+    assert template not in remaining_templates
+    assert remaining_templates != []

@@ -1,0 +1,63 @@
+from collections import Counter
+from functools import partial
+from uuid import uuid4
+
+import pytest
+
+from liftelier.models.tickets import TicketStatus
+from tests.support.concurrency import run_in_parallel
+from tests.support.factories import MessageFactory, TicketFactory
+from tests.support.responses import get_error, get_invalid_fields
+
+
+@pytest.fixture
+def ticket(user):
+    return TicketFactory(owner=user)
+
+
+def test_thread_lists_messages_oldest_first(client, staff_client, ticket):
+    staff_client.post_message(ticket.id, body="Which phone?")
+    client.post_message(ticket.id, body="An older one.")
+
+    messages = client.get(f"/tickets/{ticket.id}").json["messages"]
+
+    assert [(message["body"], message["isStaff"]) for message in messages] == [
+        ("Which phone?", True),
+        ("An older one.", False),
+    ]
+
+
+@pytest.mark.parametrize("body", ["", " \n ", pytest.param("a" * 2001, id="too long")])
+def test_invalid_body_is_refused(client, ticket, body):
+    assert get_invalid_fields(client.post_message(ticket.id, body=body)) == {"body"}
+
+
+def test_retries_create_one_message(client, ticket):
+    responses = run_in_parallel([partial(client.post_message, ticket.id, id=uuid4())] * 5)
+
+    assert Counter(response.status_code for response in responses) == {201: 1, 200: 4}
+    assert len(client.get(f"/tickets/{ticket.id}").json["messages"]) == 1
+
+
+def test_retry_of_delivered_reply_succeeds_after_close(client, staff_client, ticket):
+    message = client.post_message(ticket.id).json
+    staff_client.set_ticket_status(ticket.id, "Closed")
+
+    response = client.post_message(ticket.id, id=message["id"])
+
+    assert (response.status_code, response.json) == (200, message)
+
+
+def test_id_of_another_users_message_reveals_nothing(client, ticket):
+    other_message = MessageFactory(ticket=TicketFactory())
+
+    assert get_error(client.post_message(ticket.id, id=other_message.id)) == (422, "duplicate_value")
+
+
+def test_staff_member_replies_to_own_ticket_as_user(staff_client):
+    own_ticket = TicketFactory(owner=staff_client.user, status=TicketStatus.AWAITING_USER)
+
+    message = staff_client.post_message(own_ticket.id).json
+
+    assert message["isStaff"] is False
+    assert staff_client.get(f"/tickets/{own_ticket.id}").json["status"] == "Open"
