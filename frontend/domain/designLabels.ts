@@ -21,7 +21,7 @@ export const FINISH_LABELS: Record<Material, string> = {
   etchedMetal: 'Etched',
   paint: 'Painted',
   laminate: 'Matt',
-  wood: 'Satin lacquer',
+  wood: 'Satin',
   glass: 'Gloss',
   mirror: 'Mirrored',
   polishedStone: 'Polished',

@@ -115,7 +115,7 @@ export function getWheelchairGuidance(design: CabinDesign, units: LengthUnits): 
       doorNote,
       design.mirrorStyle === 'none' &&
         !reachedType.hasTurningSpace &&
-        'There is no mirror. A wheelchair user needs one, or a similar aid, to reverse out.',
+        'There is no mirror. Reversing a wheelchair out needs one, or a similar aid.',
       design.handrailStyle === 'none' && 'There is no handrail. An accessible cabin should have one.',
     ]),
   };

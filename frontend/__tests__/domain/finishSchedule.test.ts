@@ -18,7 +18,7 @@ test('each surface has its step, option name, code and finish', () => {
 
   expect(rows).toEqual([
     [1, 'Doors', 'Centre opening', 'DR-01', 'Hairline steel'],
-    [2, 'Walls', 'Walnut', 'WL-01', 'Satin lacquer'],
+    [2, 'Walls', 'Walnut', 'WL-01', 'Satin'],
     [3, 'Ceiling', 'Four downlights', 'CL-01', 'Painted'],
     [4, 'Floors', 'Black marble', 'FL-01', 'Polished'],
   ]);

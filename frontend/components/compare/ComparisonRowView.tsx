@@ -69,5 +69,5 @@ const useStyles = createThemedStyles((colors) => ({
   cells: { flexDirection: 'row', gap: spacing.md },
   cell: { flex: 1 },
   divider: { width: 1, backgroundColor: colors.divider },
-  swatch: { height: 48, marginBottom: 6, borderRadius: radii.small },
+  swatch: { width: '100%', aspectRatio: 2, marginBottom: 6, borderRadius: radii.small },
 }));

@@ -65,9 +65,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'space-between',
     gap: spacing.sm,
     paddingHorizontal: spacing.xs,
   },
-  titles: { flexShrink: 1 },
+  titles: { flexBasis: '55%', flexGrow: 1 },
 });

@@ -31,7 +31,7 @@ export function SurfaceList({ surfaces, design, onEditStep }: SurfaceListProps):
           <SurfaceSwatch row={row} design={design} style={styles.swatch} />
           <View accessible style={[styles.texts, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
             <Text variant="caption" color="onSurfaceMuted">
-              {compact([row.label, row.code, row.finish]).join(' · ')}
+              {compact([row.label, row.code]).join(' · ')}
             </Text>
             <View style={styles.nameRow}>
               <Text
@@ -41,6 +41,11 @@ export function SurfaceList({ surfaces, design, onEditStep }: SurfaceListProps):
               >
                 {row.name}
               </Text>
+              {row.finish !== null && (
+                <Text variant="caption" color="onSurfaceMuted" style={styles.finish}>
+                  {row.finish}
+                </Text>
+              )}
               {row.isDiscontinued && <Badge label="Discontinued" tone="warning" />}
             </View>
           </View>
@@ -59,6 +64,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', paddingVertical: spacing.sm },
   swatch: { width: 48, height: 48, marginEnd: spacing.md, borderRadius: 12 },
   texts: { flexGrow: 1, flexShrink: 1 },
-  nameRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+  nameRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 6 },
   name: { flexShrink: 1, fontSize: 16, lineHeight: 22 },
+  finish: { flexShrink: 1 },
 });

@@ -1,0 +1,105 @@
+import { expect, type Page, type Route } from '@playwright/test';
+
+import type { AuthSession, Catalog } from '@/types/api';
+
+import { callApi, getOptionIdsByCode, seedCompleteProject, seedProject } from '../support/api';
+import { disableWebGl, waitForCabin } from '../support/cabin';
+import { API_URL } from '../support/environment';
+import { signIn } from '../support/signIn';
+import { openNewSummary, openSeededSummary, seedPrint } from '../support/summary';
+import { runProjectAction, tapButton } from '../support/wizard';
+import type { ScreenTours } from './types';
+
+const HOTEL_SIZE = {
+  cabinWidthMm: 1600,
+  cabinDepthMm: 1400,
+  cabinHeightMm: 2400,
+  doorWidthMm: 900,
+  doorHeightMm: 2100,
+};
+
+async function downloadSkyArtwork(session: AuthSession): Promise<Buffer> {
+  const { options } = await callApi<Catalog>(session, 'GET', '/catalog');
+  const fileId = options.find((option) => option.layout === 'backlitPrint')?.textureFileId;
+  const headers = { Authorization: `Bearer ${session.accessToken}` };
+  return Buffer.from(await (await fetch(`${API_URL}/files/${fileId}`, { headers })).arrayBuffer());
+}
+
+async function scrollToHeading(page: Page, name: string): Promise<void> {
+  await page
+    .getByRole('heading', { name })
+    .evaluate((heading) => heading.scrollIntoView({ block: 'center' }));
+}
+
+export const summaryTours: ScreenTours = {
+  async 'summary and compare'(page, captureState) {
+    const session = await signIn(page);
+    const optionIds = await getOptionIdsByCode(session);
+    await seedCompleteProject(session, { name: 'Lobby A', ...HOTEL_SIZE });
+    await seedCompleteProject(session, {
+      name: 'Lobby A, oak',
+      ...HOTEL_SIZE,
+      wallOptionId: optionIds['WL-13'],
+      floorOptionId: optionIds['FL-11'],
+    });
+    await openSeededSummary(page, 'Lobby A');
+    await waitForCabin(page);
+    await captureState('summary');
+
+    await tapButton(page, 'Project actions');
+    await tapButton(page, 'Compare');
+    await page.getByRole('dialog').getByRole('button', { name: 'Lobby A, oak' }).click();
+    await expect(page.getByRole('heading', { name: '3 differences' })).toBeVisible();
+    await waitForCabin(page);
+    await captureState('compare');
+    await scrollToHeading(page, 'The same in both');
+    await captureState('compare-rows');
+  },
+
+  async 'summary with a print'(page, captureState) {
+    const session = await signIn(page);
+    const project = await seedCompleteProject(session, {
+      name: 'Riverside Medical Centre, east wing, visitor lift (revised)',
+      rearWallOptionId: (await getOptionIdsByCode(session))['WL-22'],
+      mirrorStyle: 'none',
+      notes: 'Match the veneer to the reception desk.\nSend samples before ordering.',
+    });
+    await seedPrint(session, project, await downloadSkyArtwork(session));
+    await openSeededSummary(page, project.name);
+    await waitForCabin(page);
+    await captureState('summary-long-name');
+    await scrollToHeading(page, 'Cabin details');
+    await captureState('summary-print');
+    await scrollToHeading(page, 'Wheelchair access');
+    await captureState('summary-guidance');
+  },
+
+  async 'summary of a draft'(page, captureState) {
+    await seedProject(await signIn(page), { name: 'Tower B' });
+    await page.reload();
+    await runProjectAction(page, 'Tower B', 'View summary');
+    await waitForCabin(page);
+    await captureState('summary-draft');
+
+    await page.context().setOffline(true);
+    await expect(page.getByText('You can still edit and export.')).toBeVisible();
+    await captureState('summary-offline');
+  },
+
+  async 'summary fallbacks'(page, captureState) {
+    const pendingRoutes: Route[] = [];
+    await disableWebGl(page);
+    await page.route(`${API_URL}/catalog*`, (route) => pendingRoutes.push(route));
+    await openNewSummary(page, { name: 'Lobby A' });
+    await captureState('summary-loading');
+
+    await pendingRoutes.at(-1)?.fulfill({ status: 503 });
+    await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
+    await captureState('summary-error');
+
+    await page.unrouteAll();
+    await tapButton(page, 'Retry');
+    await waitForCabin(page);
+    await captureState('summary-without-gpu');
+  },
+};

@@ -1,0 +1,39 @@
+import { expect, type Page } from '@playwright/test';
+
+import type { AuthSession, NewProject, Project, StoredFile } from '@/types/api';
+
+import { callApi, seedCompleteProject } from './api';
+import { API_URL } from './environment';
+import { signIn } from './signIn';
+import { openProject } from './wizard';
+
+/** Uploads `image` and makes it the ceiling of `project`, which stays Complete. */
+export async function seedPrint(session: AuthSession, project: Project, image: Buffer): Promise<void> {
+  const body = new FormData();
+  body.set('file', new Blob([new Uint8Array(image)]));
+  body.set('purpose', 'ceilingPrint');
+  body.set('projectId', project.id);
+  const headers = { Authorization: `Bearer ${session.accessToken}` };
+  const response = await fetch(`${API_URL}/files`, { method: 'POST', headers, body });
+  expect(response.status).toBe(201);
+  const file: StoredFile = await response.json();
+
+  await callApi(session, 'PATCH', `/projects/${project.id}`, {
+    ceilingUploadId: file.id,
+    status: 'Complete',
+    updatedAt: new Date().toISOString(),
+  });
+}
+
+/** Opens the Summary of a Complete project that was seeded after the app had loaded. */
+export async function openSeededSummary(page: Page, projectName: string): Promise<void> {
+  await page.reload();
+  await openProject(page, projectName);
+  await expect(page.getByRole('heading', { name: 'Summary' })).toBeVisible();
+}
+
+/** Signs in as a new user and opens the Summary of a Complete project with `values`. */
+export async function openNewSummary(page: Page, values: NewProject): Promise<void> {
+  await seedCompleteProject(await signIn(page), values);
+  await openSeededSummary(page, values.name);
+}
