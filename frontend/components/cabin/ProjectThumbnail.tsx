@@ -2,10 +2,7 @@ import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
-import { SurfaceSwatch } from '@/components/summary/SurfaceSwatch';
 import { Icon } from '@/components/ui/Icon';
-import { layoutStyles } from '@/components/ui/layoutStyles';
-import { listSurfaces } from '@/domain/describeDesign';
 import { createThemedStyles } from '@/hooks/createThemedStyles';
 import { useCabinDesign } from '@/hooks/useCabinDesign';
 import { useSnapshot } from '@/hooks/useSnapshot';
@@ -13,6 +10,8 @@ import { useStoredImage } from '@/hooks/useStoredImage';
 import { useThumbnailSync } from '@/hooks/useThumbnailSync';
 import type { Project } from '@/types/api';
 import type { SnapshotView } from '@/types/graphics';
+
+import { SwatchGrid } from './SwatchGrid';
 
 const THUMBNAIL_VIEW: SnapshotView = { preset: 'corner', width: 300, height: 360 };
 
@@ -37,7 +36,6 @@ export function ProjectThumbnail({ project, style }: ProjectThumbnailProps): Rea
     <View aria-hidden testID="project-thumbnail" style={[styles.frame, style]}>
       {image && (
         <Image
-          testID="project-thumbnail-image"
           source={{ uri: image.uri }}
           recyclingKey={project.id}
           accessibilityLabel=""
@@ -45,12 +43,7 @@ export function ProjectThumbnail({ project, style }: ProjectThumbnailProps): Rea
           style={StyleSheet.absoluteFill}
         />
       )}
-      {!image &&
-        isError &&
-        design &&
-        listSurfaces(design).map((row) => (
-          <SurfaceSwatch key={row.part} row={row} design={design} style={layoutStyles.fill} />
-        ))}
+      {!image && isError && design && <SwatchGrid design={design} />}
       {!image && !isError && (
         <View style={styles.placeholder}>
           <Icon name="cube-outline" size={28} color="onOverlay" />
@@ -61,6 +54,6 @@ export function ProjectThumbnail({ project, style }: ProjectThumbnailProps): Rea
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  frame: { overflow: 'hidden', gap: 1, backgroundColor: colors.sceneBackground },
+  frame: { overflow: 'hidden', backgroundColor: colors.sceneBackground },
   placeholder: { flex: 1, alignItems: 'center', justifyContent: 'center', opacity: 0.35 },
 }));

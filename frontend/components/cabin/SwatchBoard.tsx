@@ -1,72 +1,78 @@
-import type { ReactNode } from 'react';
-import { PixelRatio, StyleSheet, View } from 'react-native';
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
 
-import { SurfaceSwatch } from '@/components/summary/SurfaceSwatch';
 import { layoutStyles } from '@/components/ui/layoutStyles';
 import { Text } from '@/components/ui/Text';
 import { radii, sizes, spacing } from '@/config/theme';
-import { describeDesign, listSurfaces } from '@/domain/describeDesign';
-import { usePixelSize } from '@/hooks/usePixelSize';
+import { describeDesign } from '@/domain/describeDesign';
+import type { SurfaceRow } from '@/domain/finishSchedule';
+import { createThemedStyles } from '@/hooks/createThemedStyles';
 import type { CabinDesign } from '@/types/design';
 
+import { SwatchGrid } from './SwatchGrid';
+
 const NOTICE = "3D view isn't available on this device.";
-const MIN_HEIGHT_FOR_NAMES_POINTS = 260;
-// Screens put buttons in the corners of the view.
-const BUTTON_CLEARANCE_POINTS = sizes.touchTarget + spacing.lg;
+const MIN_WIDE_LAYOUT_WIDTH_POINTS = 260;
+const MIN_TWO_ROW_HEIGHT_POINTS = 320;
 // The view has a fixed size; its accessibility label has the same text in full.
 const TEXT_PROPS = { color: 'onOverlay', align: 'center', maxFontSizeMultiplier: 1.2 } as const;
 
 /** Replaces the 3D view on a device without GPU support. */
 export function SwatchBoard({ design }: { design: CabinDesign }): ReactNode {
-  const surfaces = listSurfaces(design);
-  const [size, handleLayout] = usePixelSize();
-  const hasRoomForNames = (size?.height ?? 0) / PixelRatio.get() >= MIN_HEIGHT_FOR_NAMES_POINTS;
+  const styles = useStyles();
+  const [{ width, height }, setLayout] = useState({ width: 0, height: 0 });
+  const isWide = width >= MIN_WIDE_LAYOUT_WIDTH_POINTS;
+  const isTall = height >= MIN_TWO_ROW_HEIGHT_POINTS;
+
+  function renderCaption({ part, label, name, finish }: SurfaceRow): ReactNode {
+    return (
+      <View style={styles.caption}>
+        <Text {...TEXT_PROPS} variant="captionStrong" numberOfLines={1}>
+          {label}
+        </Text>
+        {isTall && (
+          <Text {...TEXT_PROPS} variant="caption" numberOfLines={1}>
+            {part === 'door' && finish ? finish : name}
+          </Text>
+        )}
+      </View>
+    );
+  }
 
   return (
     <View
       accessible
       role="img"
       aria-label={`${NOTICE} ${describeDesign(design)}`}
-      onLayout={handleLayout}
-      style={[layoutStyles.column, styles.board]}
+      onLayout={(event) => setLayout(event.nativeEvent.layout)}
+      style={[layoutStyles.column, styles.board, isWide && styles.wideBoard]}
     >
-      <Text {...TEXT_PROPS} variant="caption" style={styles.notice}>
-        {NOTICE} Here are your finishes.
-      </Text>
-      <View style={styles.swatches}>
-        {surfaces.map((row) => (
-          <SurfaceSwatch key={row.part} row={row} design={design} style={styles.image} />
-        ))}
+      <View style={isWide && styles.wideNotice}>
+        <Text {...TEXT_PROPS} variant="caption">
+          {NOTICE}
+        </Text>
       </View>
-      <View style={styles.captions}>
-        {surfaces.map(({ label, name }) => (
-          <View key={label} style={layoutStyles.fill}>
-            <Text {...TEXT_PROPS} variant="captionStrong" numberOfLines={1}>
-              {label}
-            </Text>
-            {hasRoomForNames && (
-              <Text {...TEXT_PROPS} variant="caption" numberOfLines={2} style={styles.name}>
-                {name}
-              </Text>
-            )}
-          </View>
-        ))}
+      <View style={{ flex: 1, maxHeight: width }}>
+        {isWide ? (
+          <SwatchGrid
+            design={design}
+            rowCount={isTall ? 2 : 1}
+            gap={spacing.sm}
+            borderRadius={radii.control}
+            renderCaption={renderCaption}
+          />
+        ) : (
+          <SwatchGrid design={design} gap={spacing.xs} borderRadius={radii.small} />
+        )}
       </View>
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  board: {
-    flex: 1,
-    justifyContent: 'center',
-    gap: spacing.sm,
-    padding: spacing.lg,
-    paddingBottom: BUTTON_CLEARANCE_POINTS,
-  },
-  notice: { marginHorizontal: sizes.touchTarget, marginBottom: spacing.xs },
-  swatches: { flex: 1, maxHeight: 280, flexDirection: 'row', gap: spacing.sm },
-  image: { flex: 1, borderRadius: radii.control },
-  captions: { flexDirection: 'row', gap: spacing.sm },
-  name: { opacity: 0.8 },
-});
+const useStyles = createThemedStyles((colors) => ({
+  board: { flex: 1, justifyContent: 'center', gap: spacing.sm, padding: spacing.md },
+  // Screens put buttons in the corners of a wide view.
+  wideBoard: { paddingBottom: sizes.touchTarget + spacing.xxl },
+  wideNotice: { minHeight: sizes.touchTarget, justifyContent: 'center', marginHorizontal: sizes.control },
+  caption: { padding: spacing.xs, backgroundColor: colors.overlay },
+}));

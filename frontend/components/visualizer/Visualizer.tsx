@@ -85,7 +85,8 @@ export function Visualizer({ project, design, initialPreset }: VisualizerProps):
             />
             <OverlayButton
               isIconOnly
-              icon={isDoorOpen ? 'contract-outline' : 'code-outline'}
+              icon="code-outline"
+              iconColor={isDoorOpen ? 'lamp' : 'onOverlay'}
               label={isDoorOpen ? 'Close doors' : 'Open doors'}
               onPress={toggleDoors}
             />

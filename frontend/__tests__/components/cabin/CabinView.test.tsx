@@ -98,7 +98,7 @@ describe('drawing', () => {
     const frameCount = gl.countCalls('endFrameEXP');
 
     fireGestureHandler(getByGestureTestId('camera-drag'), [{ translationX: 0 }, { translationX: 40 }]);
-    await advanceTime(SETTLE_MS);
+    await advanceTime(1);
 
     expect(gl.countCalls('endFrameEXP')).toBeGreaterThan(frameCount);
   });

@@ -3,7 +3,7 @@ import { Image } from 'expo-image';
 
 import { ProjectThumbnail } from '@/components/cabin/ProjectThumbnail';
 import { Button } from '@/components/ui/Button';
-import { useProject } from '@/hooks/useProject';
+import { useProjects } from '@/hooks/useProjects';
 import { useProjectActions } from '@/hooks/useProjectActions';
 
 import { ALL_SURFACES, buildProject } from '../../support/factories';
@@ -16,7 +16,7 @@ import { renderScreen } from '../../support/renderSignedIn';
 const PROJECT_ID = 'project-1';
 
 function ListScreen() {
-  const project = useProject(PROJECT_ID);
+  const project = useProjects().projects?.[0];
   const { editProject } = useProjectActions();
   return (
     <>

@@ -1,0 +1,41 @@
+import { disableWebGl, waitForCabin } from '../support/cabin';
+import { openSeededSummary, openVisualizer } from '../support/visualizer';
+import { chooseOption, runProjectAction, tapButton } from '../support/wizard';
+import type { ScreenTours } from './types';
+
+export const visualizerTours: ScreenTours = {
+  async 'visualizer presets'(page, captureState) {
+    await openSeededSummary(page);
+    await openVisualizer(page);
+
+    for (const preset of ['Inside', 'Corner', 'Ceiling-up', 'Entrance']) {
+      await chooseOption(page, preset);
+      await waitForCabin(page);
+      await captureState(`visualizer-${preset.toLowerCase()}`);
+    }
+
+    await tapButton(page, 'Open doors');
+    await page.getByRole('switch', { name: 'Lights' }).click();
+    await waitForCabin(page);
+    await captureState('visualizer-doors-open-lights-off');
+  },
+
+  async 'swatch fallback'(page, captureState) {
+    const projectName = 'Harbour View Hotel, east tower guest lifts 1 to 4';
+    await disableWebGl(page);
+    await openSeededSummary(page, projectName);
+    await waitForCabin(page);
+    await captureState('swatches-summary');
+
+    await openVisualizer(page);
+    await captureState('swatches-visualizer');
+
+    await page.reload();
+    await page.getByTestId('project-thumbnail').locator('img').nth(3).waitFor();
+    await captureState('swatches-projects');
+
+    await runProjectAction(page, projectName, 'Edit design');
+    await waitForCabin(page);
+    await captureState('swatches-wizard');
+  },
+};

@@ -1,0 +1,65 @@
+import type { Page } from '@playwright/test';
+
+import type { AuthSession } from '../../frontend/types/api';
+import { seedCompleteProject } from './api';
+import { locateCabin, waitForCabin } from './cabin';
+import { signIn } from './signIn';
+import { openProject, tapButton } from './wizard';
+
+const GESTURE_STEP_COUNT = 6;
+
+interface Point {
+  x: number;
+  y: number;
+}
+
+/** Signs in and opens the Summary of a Complete project. */
+export async function openSeededSummary(page: Page, name = 'Lobby A'): Promise<AuthSession> {
+  const session = await signIn(page);
+  await seedCompleteProject(session, { name });
+  await page.reload();
+  await openProject(page, name);
+  return session;
+}
+
+export async function openVisualizer(page: Page): Promise<void> {
+  await tapButton(page, 'View in 3D');
+  await page.getByRole('button', { name: 'Upload ceiling print' }).waitFor();
+  await waitForCabin(page);
+}
+
+/** `listOffsets` gives each finger's offset from the centre of the view, for a progress from 0 to 1. */
+async function performTouchGesture(page: Page, listOffsets: (progress: number) => Point[]): Promise<void> {
+  const center = await locateCabin(page).evaluate((element) => {
+    const { x, y, width, height } = element.getBoundingClientRect();
+    return { x: x + width / 2, y: y + height / 2 };
+  });
+  const devTools = await page.context().newCDPSession(page);
+  for (let step = 0; step <= GESTURE_STEP_COUNT; step++) {
+    await devTools.send('Input.dispatchTouchEvent', {
+      type: step === 0 ? 'touchStart' : 'touchMove',
+      touchPoints: listOffsets(step / GESTURE_STEP_COUNT).map(({ x, y }, id) => ({
+        id,
+        x: center.x + x,
+        y: center.y + y,
+      })),
+    });
+  }
+  await devTools.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+  await devTools.detach();
+}
+
+export function dragCabin(page: Page, { x, y }: Point): Promise<void> {
+  return performTouchGesture(page, (progress) => [{ x: x * progress, y: y * progress }]);
+}
+
+/** Moves two fingers from `startDistance` to `endDistance` points apart. */
+export function pinchCabin(page: Page, startDistance: number, endDistance: number): Promise<void> {
+  return performTouchGesture(page, (progress) => {
+    const x = (startDistance + (endDistance - startDistance) * progress) / 2;
+    return [
+      { x: -x, y: 0 },
+      { x, y: 0 },
+    ];
+  });
+}
