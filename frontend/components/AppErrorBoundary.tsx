@@ -1,13 +1,25 @@
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
-import { ScrollView } from 'react-native';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { clearPersistedQueries } from '@/sync/persistedQuery';
 
 import { layoutStyles } from './ui/layoutStyles';
 import { Screen } from './ui/Screen';
 import { StateMessage } from './ui/StateMessage';
+import { Text } from './ui/Text';
+import { TextButton } from './ui/TextButton';
 
 function RecoveryScreen({ resetErrorBoundary }: FallbackProps): ReactNode {
+  const { bottom } = useSafeAreaInsets();
+
+  // If cached data causes the error, a plain restart fails again before a refetch can replace that data.
+  function restartWithoutCache(): void {
+    clearPersistedQueries().then(resetErrorBoundary, resetErrorBoundary);
+  }
+
   return (
     <Screen>
       <ScrollView contentContainerStyle={layoutStyles.scrollContent}>
@@ -18,6 +30,12 @@ function RecoveryScreen({ resetErrorBoundary }: FallbackProps): ReactNode {
           message="Liftelier ran into a problem. Your projects and saved changes are safe. Restart to carry on."
           action={{ label: 'Restart Liftelier', icon: 'refresh', onPress: () => resetErrorBoundary() }}
         />
+        <View style={{ paddingBottom: bottom }}>
+          <Text variant="caption" color="onSurfaceMuted" align="center">
+            Keeps happening? Try this while you have a connection.
+          </Text>
+          <TextButton label="Download my projects again" onPress={restartWithoutCache} />
+        </View>
       </ScrollView>
     </Screen>
   );

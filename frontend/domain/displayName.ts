@@ -14,13 +14,9 @@ export const displayNameSchema = z
   )
   .transform((name) => name || null);
 
-/** Returns the first letter or digit of each of the first two words that have one. */
+/** Returns the initials of the first and last words, ignoring words without a letter or digit. */
 export function getInitials(displayName: string): string {
-  return displayName
-    .normalize()
-    .split(/\s+/)
-    .flatMap((word) => word.match(/[\p{L}\p{N}]/u) ?? [])
-    .slice(0, 2)
-    .join('')
-    .toUpperCase();
+  const words = displayName.normalize().split(/\s+/);
+  const [firstInitial, ...otherInitials] = words.flatMap((word) => word.match(/[\p{L}\p{N}]/u) ?? []);
+  return [firstInitial, otherInitials.at(-1)].join('').toUpperCase();
 }

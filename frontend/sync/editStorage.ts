@@ -5,6 +5,7 @@ import sortBy from 'lodash/sortBy';
 import { parseJson } from '@/utils/parseJson';
 
 import { type QueuedEdit, queuedEditSchema } from './queuedEdit';
+import { listStorageKeys, removeStorageKeys } from './storageKeys';
 
 interface LoadedEdits {
   edits: QueuedEdit[];
@@ -18,10 +19,6 @@ export interface EditStorage {
   save(edits: QueuedEdit[]): Promise<void>;
   /** Removes the edits and their backups. */
   clear(): Promise<void>;
-}
-
-async function listKeys(prefix: string): Promise<string[]> {
-  return (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix));
 }
 
 /**
@@ -43,7 +40,7 @@ export function createEditStorage(userId: string): EditStorage {
     async load(): Promise<LoadedEdits> {
       const edits: QueuedEdit[] = [];
       const backups: Promise<void>[] = [];
-      for (const [key, value] of await AsyncStorage.multiGet(await listKeys(editPrefix))) {
+      for (const [key, value] of await AsyncStorage.multiGet(await listStorageKeys(editPrefix))) {
         const edit = parseJson(value, queuedEditSchema);
         if (edit) {
           edits.push(edit);
@@ -71,7 +68,7 @@ export function createEditStorage(userId: string): EditStorage {
     },
 
     async clear(): Promise<void> {
-      await AsyncStorage.multiRemove(await listKeys(userPrefix));
+      await removeStorageKeys(userPrefix);
     },
   };
 }

@@ -5,6 +5,10 @@ import type { z } from 'zod';
 
 import { parseJson } from '@/utils/parseJson';
 
+import { removeStorageKeys } from './storageKeys';
+
+const STORAGE_KEY_PREFIX = 'cache/';
+
 /** A query whose data, always confirmed by the server, is mirrored in AsyncStorage. */
 export interface PersistedQuery<Data> {
   getData(): Data | undefined;
@@ -16,7 +20,10 @@ export interface PersistedQuery<Data> {
   restore(): Promise<void>;
   /** Stores the data and calls `onChange` after each change, until the returned function is called. */
   subscribe(onChange?: () => void): () => void;
-  clear(): Promise<void>;
+}
+
+export async function clearPersistedQueries(): Promise<void> {
+  await removeStorageKeys(STORAGE_KEY_PREFIX);
 }
 
 export function createPersistedQuery<Data>(
@@ -25,7 +32,7 @@ export function createPersistedQuery<Data>(
   schema: z.ZodType<Data>,
   userId: string,
 ): PersistedQuery<Data> {
-  const storageKey = `cache/${userId}/v1/${queryKey[0]}`;
+  const storageKey = `${STORAGE_KEY_PREFIX}${userId}/v1/${queryKey[0]}`;
   const filters = { queryKey, exact: true };
   const getData = (): Data | undefined => queryClient.getQueryData<Data>(queryKey);
   let lastSave = Promise.resolve();
@@ -63,10 +70,6 @@ export function createPersistedQuery<Data>(
           onChange?.();
         }
       });
-    },
-
-    clear(): Promise<void> {
-      return AsyncStorage.removeItem(storageKey);
     },
   };
 }

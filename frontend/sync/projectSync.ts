@@ -29,8 +29,6 @@ export interface ProjectSync {
   stop(): void;
   /** Resolves once the server has the project, and rejects with the error that prevents it. */
   waitForCreate(projectId: string): Promise<void>;
-  /** Removes the cached server data and keeps the queue. */
-  clearCache(): Promise<void>;
 }
 
 interface ProjectSyncDependencies {
@@ -118,10 +116,6 @@ export function createProjectSync(dependencies: ProjectSyncDependencies): Projec
           new AxiosError(`Project ${projectId} cannot be created while offline.`, AxiosError.ERR_NETWORK)
         );
       }
-    },
-
-    async clearCache(): Promise<void> {
-      await Promise.all([confirmedProjects.clear(), catalog.clear()]);
     },
   };
 }

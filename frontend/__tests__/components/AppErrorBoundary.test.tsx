@@ -1,6 +1,8 @@
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { screen } from '@testing-library/react-native';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 
+import { pressButton } from '@/__tests__/support/interactions';
 import { renderSignedIn } from '@/__tests__/support/renderSignedIn';
 import { AppErrorBoundary } from '@/components/AppErrorBoundary';
 import { Text } from '@/components/ui/Text';
@@ -30,7 +32,18 @@ test('a rendering error shows the recovery screen instead of the splash screen',
 test('Restart mounts the app again', async () => {
   Content.mockReturnValue(<Text>My Projects</Text>);
 
-  await fireEventAsync.press(screen.getByRole('button', { name: 'Restart Liftelier' }));
+  await pressButton('Restart Liftelier');
 
+  expect(screen.getByText('My Projects')).toBeVisible();
+});
+
+test('downloading the projects again removes the cache, keeps the queue and restarts', async () => {
+  await AsyncStorage.setItem('cache/user-1/v1/projects', '[]');
+  await AsyncStorage.setItem('queue/user-1/v1/edit-1', '{}');
+  Content.mockReturnValue(<Text>My Projects</Text>);
+
+  await pressButton('Download my projects again');
+
+  expect(await AsyncStorage.getAllKeys()).toEqual(['queue/user-1/v1/edit-1']);
   expect(screen.getByText('My Projects')).toBeVisible();
 });

@@ -3,7 +3,7 @@ import { getInitials } from '@/domain/displayName';
 test.each([
   ['Studio North', 'SN'],
   ['asha', 'A'],
-  ['Foster + Partners Ltd', 'FP'],
+  ['Fraser and Patel', 'FP'],
   ['E\u0301lise (Paris)', 'ÉP'],
   ['आशा मेहता', 'आम'],
   ['🛗', ''],
