@@ -18,7 +18,8 @@ export default defineConfig({
   outputDir: path.join(OUTPUT_DIRECTORY, 'test-results'),
   reporter: 'list',
   forbidOnly: true,
-  fullyParallel: true,
+  // Tests share the staff login and the catalog, and software WebGL already uses every core.
+  workers: 1,
   // Software WebGL takes seconds per snapshot on a small machine.
   timeout: 180_000,
   expect: { timeout: 30_000 },

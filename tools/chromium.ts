@@ -2,9 +2,10 @@ import { execSync } from 'node:child_process';
 
 import type { LaunchOptions } from '@playwright/test';
 
-/** Launch options for the installed Chromium: `CHROMIUM_PATH`, or else `chromium` on `PATH`. */
+// The headless shell draws no browser interface, which saves seconds of CPU time per test.
+const FIND_CHROMIUM_COMMAND = 'command -v chromium-headless-shell || command -v chromium';
+
+/** Launch options for the installed Chromium: `CHROMIUM_PATH`, or else the one on `PATH`. */
 export function getChromiumLaunchOptions(): LaunchOptions {
-  return {
-    executablePath: process.env.CHROMIUM_PATH ?? execSync('command -v chromium', { encoding: 'utf8' }).trim(),
-  };
+  return { executablePath: process.env.CHROMIUM_PATH ?? execSync(FIND_CHROMIUM_COMMAND).toString().trim() };
 }
