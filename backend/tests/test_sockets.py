@@ -1,4 +1,7 @@
+from unittest.mock import Mock
+
 import pytest
+from sqlalchemy import exc
 
 from liftelier.models.accounts import SocketConnection
 from liftelier.models.tickets import TicketStatus
@@ -46,6 +49,14 @@ def test_connection_needs_valid_token(open_socket, auth):
 
 def test_revoked_token_cannot_connect(client, open_socket):
     client.post("/auth/logout")
+
+    assert not open_socket({"token": client.tokens.access_token}).is_connected()
+
+
+def test_database_error_refuses_connection(client, open_socket, monkeypatch):
+    monkeypatch.setattr(
+        "liftelier.services.auth_sessions.authenticate_token", Mock(side_effect=exc.TimeoutError)
+    )
 
     assert not open_socket({"token": client.tokens.access_token}).is_connected()
 

@@ -92,6 +92,9 @@ def configure_logging() -> None:
     logging.basicConfig(level=logging.INFO, format=LOG_FORMAT, handlers=[handler])
     # urllib3 logs request URLs, and the gateway's URL holds its password and the sign-in code.
     logging.getLogger("urllib3").setLevel(logging.CRITICAL)
+    # Without a level, these add a handler of their own and every record appears twice.
+    for name in ("socketio.server", "engineio.server"):
+        logging.getLogger(name).setLevel(logging.ERROR)
 
 
 def create_production_app() -> Flask:

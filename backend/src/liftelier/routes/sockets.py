@@ -2,8 +2,9 @@ from typing import Protocol, cast
 
 from flask import request
 from flask_socketio import ConnectionRefusedError, SocketIO
+from sqlalchemy.exc import SQLAlchemyError
 
-from liftelier.errors import UnauthorizedError
+from liftelier.errors import ErrorCode, UnauthorizedError
 from liftelier.services import auth_sessions
 
 
@@ -24,6 +25,9 @@ def handle_connect(auth: object = None) -> None:
         auth_sessions.connect_socket(get_socket_id(), str(access_token))
     except UnauthorizedError as error:
         raise ConnectionRefusedError(error.code.value) from error
+    except SQLAlchemyError as error:
+        # Unhandled, this would leave the client waiting for an answer instead of retrying.
+        raise ConnectionRefusedError(ErrorCode.DATABASE_UNAVAILABLE.value) from error
 
 
 def handle_disconnect(_reason: str) -> None:
