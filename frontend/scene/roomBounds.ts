@@ -8,6 +8,8 @@ import { computeCabinExtent, METERS_PER_MM } from './units';
 export const LANDING_OFFSET_MM = 200;
 export const LANDING_WIDTH_MM = 6400;
 export const LANDING_DEPTH_MM = 3600;
+/** Offsets from the door's centre line, and the distance from its wall. */
+export const LANDING_DOWNLIGHTS = { offsetsMm: [-1150, 0, 1150], wallDistanceMm: 360 };
 const LANDING_HEADROOM_MM = 720;
 
 export function computeLandingHeightMm(size: CabinSize): number {

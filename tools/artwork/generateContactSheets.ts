@@ -121,8 +121,9 @@ mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
 void withCabinRenderer(async (renderCabin) => {
   for (const name of sheetNames) {
     const sheet = SHEETS[name];
-    if (!sheet)
+    if (!sheet) {
       throw new Error(`Unknown sheet "${name}"; expected one of: ${Object.keys(SHEETS).join(', ')}.`);
+    }
     const outputPath = path.join(OUTPUT_DIRECTORY, `${name}.png`);
     await (await renderContactSheet(sheet, renderCabin)).toFile(outputPath);
     console.log(path.relative(REPOSITORY_DIRECTORY, outputPath));

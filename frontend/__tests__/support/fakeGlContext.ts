@@ -49,6 +49,7 @@ const GLSL_TYPE_CONSTANTS: Record<string, number> = {
 const CONSTANT_SPACING = 0x10000;
 const PARAMETERS: Record<string, unknown> = {
   VERSION: 'OpenGL ES 3.0',
+  MAX_VERTEX_ATTRIBS: 16,
   VIEWPORT: [0, 0, 0, 0],
   SCISSOR_BOX: [0, 0, 0, 0],
 };
@@ -60,6 +61,8 @@ interface Shader {
 
 interface Program {
   shaders: Shader[];
+  uniforms: ActiveVariable[];
+  attributes: ActiveVariable[];
 }
 
 interface ActiveVariable {
@@ -108,19 +111,23 @@ export function createFakeGlContext(overrides: object = {}): FakeGlContext {
     getProgramInfoLog: () => '',
     getShaderParameter: () => true,
     getError: () => 0,
-    createProgram: (): Program => ({ shaders: [] }),
+    createProgram: (): Program => ({ shaders: [], uniforms: [], attributes: [] }),
     shaderSource: (shader: Shader, source: string) => Object.assign(shader, { source }),
     attachShader: (program: Program, shader: Shader) => program.shaders.push(shader),
+    linkProgram: (program: Program) => {
+      program.uniforms = listVariables(program, 'uniform');
+      program.attributes = listVariables(program, 'attribute');
+    },
     getProgramParameter: (program: Program, parameter: number) =>
       ({
-        ACTIVE_UNIFORMS: listVariables(program, 'uniform').length,
-        ACTIVE_ATTRIBUTES: listVariables(program, 'attribute').length,
+        ACTIVE_UNIFORMS: program.uniforms.length,
+        ACTIVE_ATTRIBUTES: program.attributes.length,
       })[getConstantName(parameter)] ?? true,
-    getActiveUniform: (program: Program, index: number) => listVariables(program, 'uniform')[index],
-    getActiveAttrib: (program: Program, index: number) => listVariables(program, 'attribute')[index],
+    getActiveUniform: (program: Program, index: number) => program.uniforms[index],
+    getActiveAttrib: (program: Program, index: number) => program.attributes[index],
     getUniformLocation: (_program: Program, name: string) => ({ name }),
     getAttribLocation: (program: Program, name: string) =>
-      listVariables(program, 'attribute').findIndex((attribute) => attribute.name === name),
+      program.attributes.findIndex((attribute) => attribute.name === name),
   };
 
   function findViolation(name: string, args: unknown[]): string | undefined {

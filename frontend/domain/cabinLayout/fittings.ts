@@ -1,6 +1,6 @@
 import type { CabinDesign } from '@/types/design';
 
-import { createRectangle, type Rectangle } from './shapes';
+import { createRectangle, type Circle, type Rectangle } from './shapes';
 import type { WallSide } from './types';
 
 export const SKIRTING_HEIGHT_MM = 90;
@@ -17,6 +17,7 @@ export const HANDRAIL_SECTIONS = {
 const HANDRAIL_CORNER_CLEARANCE_MM = 110;
 const HANDRAIL_PANEL_CLEARANCE_MM = 70;
 const MIN_HANDRAIL_LENGTH_MM = 300;
+const HANDRAIL_BRACKET = { endDistanceMm: 44, radiusMm: 23 };
 const MIRROR_MARGIN_FRACTION = 0.23;
 // Keeps every button at least 400 mm from the front wall.
 const CONTROL_PANEL = { frontDistanceMm: 352, widthMm: 230, bottomMm: 800, topMm: 1860 };
@@ -37,6 +38,16 @@ export function computeControlPanel(design: CabinDesign, side: WallSide): Rectan
   const { frontDistanceMm, widthMm, bottomMm, topMm } = CONTROL_PANEL;
   const leftMm = side === 'left' ? frontDistanceMm : design.size.cabinDepthMm - frontDistanceMm - widthMm;
   return createRectangle(leftMm, bottomMm, leftMm + widthMm, topMm);
+}
+
+/** The wall plates. The rear handrail spans a full mirror, and its brackets stay on the panels beside it. */
+export function listHandrailBrackets({ left, right }: Rectangle): Circle[] {
+  const { endDistanceMm, radiusMm } = HANDRAIL_BRACKET;
+  return [left + endDistanceMm, right - endDistanceMm].map((x) => ({
+    x,
+    y: HANDRAIL_HEIGHT_MM,
+    radius: radiusMm,
+  }));
 }
 
 /** On the control panel's wall the handrail runs from the panel to the rear, or is omitted if too short. */

@@ -4,6 +4,7 @@ import type { CabinDesign, CabinSize, CameraPreset } from '@/types/design';
 
 import { computeLandingBounds } from '../roomBounds';
 import { computeCabinExtent, METERS_PER_MM } from '../units';
+import { fitHorizontalSurface } from './fitHorizontalSurface';
 import type { CameraPose } from './types';
 
 /** From the cabin's bounding cylinder to the eye; with it no orbit can enter a wall. */
@@ -25,26 +26,20 @@ const CORNER = {
   clearanceMeters: 2.7,
   eyeHeightFraction: 0.56,
   maxEyeHeightFraction: 1.3,
-  widthMarginFactor: 1.07,
-  /**
-   * The cabin's height fills the view at this fraction of its radius in front of its axis. A portrait view
-   * shows the whole cabin; a wider one crops the empty near corner, so that the walls are larger.
-   */
-  fittedRadiusFraction: { portrait: 1.3, landscape: 0.62 },
+  widthMarginFactor: 1.13,
+  heightMarginMeters: 0.1,
+  /** A wider than portrait view crops most of the empty near corner, so that the walls are larger. */
+  nearCornerCropFraction: 0.85,
   maxPortraitAspect: 0.8,
 };
 const INSIDE = { halfFovTangent: 0.8, eyeHeightFraction: 0.58, rearWallMarginFactor: 1.3 };
-const CEILING_UP = { eyeDropMeters: 1.55, marginFactor: 1.02, rearWallMeters: 0.45 };
+const CEILING_UP = { eyeDropMeters: 1.55, marginFactor: 1.02 };
 const FLOOR = {
   /** The eye is this far behind the side wall, which is therefore hidden. */
   sideClearanceMeters: 0.3,
   frontClearanceMeters: 1,
   eyeHeightMeters: 1.5,
-  /** Fractions of the radius: a rectangle that needs the same view as the diagonally seen floor. */
-  widthFraction: 0.74,
-  depthFraction: 0.92,
-  marginFactor: 1.04,
-  rearWallMeters: 0.35,
+  marginFactor: 1.06,
 };
 const MIN_EYE_HEIGHT_METERS = 0.35;
 /** Keeps a view of the floor or ceiling from becoming edge-on. */
@@ -84,18 +79,19 @@ function computeEntrancePose(size: CabinSize, aspect: number): CameraPose {
 }
 
 function computeCornerPose(size: CabinSize, aspect: number): CameraPose {
-  const { height } = computeCabinExtent(size);
+  const { halfWidth, halfDepth, height } = computeCabinExtent(size);
   const radius = computeBoundingRadius(size);
   const distanceMeters = radius + CORNER.clearanceMeters;
-  const { portrait, landscape } = CORNER.fittedRadiusFraction;
-  const radiusFraction = MathUtils.lerp(
-    portrait,
-    landscape,
-    MathUtils.smoothstep(aspect, CORNER.maxPortraitAspect, 1),
-  );
-  const fittedDistance = distanceMeters - radius * radiusFraction;
+  // Offsets from the cabin's axis toward the eye.
+  const widthOffset = halfWidth * Math.sin(CORNER.yawRadians);
+  const depthOffset = halfDepth * Math.cos(CORNER.yawRadians);
+  const nearCornerOffset = widthOffset + depthOffset;
+  const wallEndOffset = Math.abs(widthOffset - depthOffset);
+  const cropFraction =
+    CORNER.nearCornerCropFraction * MathUtils.smoothstep(aspect, CORNER.maxPortraitAspect, 1);
+  const fittedDistance = distanceMeters - MathUtils.lerp(nearCornerOffset, wallEndOffset, cropFraction);
   const eyeHeightMeters = height * CORNER.eyeHeightFraction;
-  const verticalTangent = height / 2 / fittedDistance;
+  const verticalTangent = (height / 2 + CORNER.heightMarginMeters) / fittedDistance;
   const horizontalTangent = Math.tan(Math.asin(radius / distanceMeters)) * CORNER.widthMarginFactor;
   return {
     ...CUTAWAY_POSE,
@@ -116,7 +112,8 @@ function computeInsidePose(size: CabinSize, aspect: number): CameraPose {
     computeBoundingRadius(size) + MIN_CLEARANCE_METERS,
   );
   const eyeHeightMeters = height * INSIDE.eyeHeightFraction;
-  const rearWallTangent = ((height / 2) * INSIDE.rearWallMarginFactor) / (distanceMeters + halfDepth);
+  const rearWallHalfHeight = Math.max(height / 2, halfWidth / aspect);
+  const rearWallTangent = (rearWallHalfHeight * INSIDE.rearWallMarginFactor) / (distanceMeters + halfDepth);
   // The centre ray passes through the middle of the front wall.
   const centerSlope = (height / 2 - eyeHeightMeters) / Math.max(distanceMeters - halfDepth, height / 2);
   return {
@@ -129,65 +126,43 @@ function computeInsidePose(size: CabinSize, aspect: number): CameraPose {
   };
 }
 
-/**
- * Fits the floor or ceiling, `eyeOffset` metres below or above the eye, and `rearWallMeters` of the adjoining
- * wall. Returns the field of view and the vertical distance from the eye to the focus.
- */
-function fitHorizontalSurface(
-  { halfWidth, halfDepth }: { halfWidth: number; halfDepth: number },
-  view: { distanceMeters: number; eyeOffset: number; aspect: number },
-  { marginFactor, rearWallMeters }: { marginFactor: number; rearWallMeters: number },
-): { focusOffset: number; halfFovTangent: number } {
-  const { distanceMeters, eyeOffset, aspect } = view;
-  const nearEdgeAngle = Math.atan2(eyeOffset, distanceMeters - halfDepth);
-  const farEdgeAngle = Math.atan2(eyeOffset - rearWallMeters, distanceMeters + halfDepth);
-  const halfAngle = (nearEdgeAngle - farEdgeAngle) / 2;
-  const nearEdgeDepth = Math.hypot(eyeOffset, distanceMeters - halfDepth) * Math.cos(halfAngle);
-  const fittedTangent = Math.max(Math.tan(halfAngle), halfWidth / nearEdgeDepth / aspect);
-  // Spare height shows more wall instead of the backdrop beyond the near edge.
-  const pitch = nearEdgeAngle - Math.atan(fittedTangent);
-  const minPitch = farEdgeAngle / 2;
-  return {
-    focusOffset: distanceMeters * Math.tan(Math.max(pitch, minPitch)),
-    halfFovTangent: fittedTangent * marginFactor,
-  };
-}
-
 function computeCeilingUpPose(size: CabinSize, aspect: number): CameraPose {
   const extent = computeCabinExtent(size);
   const distanceMeters = computeBoundingRadius(size) + MIN_CLEARANCE_METERS;
   const eyeHeightMeters = extent.height - CEILING_UP.eyeDropMeters;
-  const view = { distanceMeters, eyeOffset: CEILING_UP.eyeDropMeters, aspect };
-  const { focusOffset, halfFovTangent } = fitHorizontalSurface(extent, view, CEILING_UP);
+  const view = { distanceMeters, yawRadians: 0, surfaceOffset: CEILING_UP.eyeDropMeters, aspect };
+  const { focusOffset, halfFovTangent } = fitHorizontalSurface(extent, view);
   return {
     ...CUTAWAY_POSE,
     focusHeightMeters: eyeHeightMeters + focusOffset,
     distanceMeters,
     eyeHeightMeters,
     tiltFraction: 1,
-    halfFovTangent,
+    halfFovTangent: halfFovTangent * CEILING_UP.marginFactor,
     eyeHeightLimitsMeters: { min: MIN_EYE_HEIGHT_METERS, max: extent.height - MIN_SUBJECT_OFFSET_METERS },
   };
 }
 
 function computeFloorPose(size: CabinSize, aspect: number): CameraPose {
-  const radius = computeBoundingRadius(size);
-  const { halfWidth, halfDepth, height } = computeCabinExtent(size);
-  const eyeX = halfWidth + FLOOR.sideClearanceMeters;
-  const eyeZ = halfDepth + FLOOR.frontClearanceMeters;
+  const extent = computeCabinExtent(size);
+  const eyeX = extent.halfWidth + FLOOR.sideClearanceMeters;
+  const eyeZ = extent.halfDepth + FLOOR.frontClearanceMeters;
   const distanceMeters = Math.hypot(eyeX, eyeZ);
-  const view = { distanceMeters, eyeOffset: FLOOR.eyeHeightMeters, aspect };
-  const rotatedExtent = { halfWidth: radius * FLOOR.widthFraction, halfDepth: radius * FLOOR.depthFraction };
-  const { focusOffset, halfFovTangent } = fitHorizontalSurface(rotatedExtent, view, FLOOR);
+  const yawRadians = Math.atan2(eyeX, eyeZ);
+  const view = { distanceMeters, yawRadians, surfaceOffset: FLOOR.eyeHeightMeters, aspect };
+  const { focusOffset, halfFovTangent } = fitHorizontalSurface(extent, view);
   return {
     ...CUTAWAY_POSE,
     focusHeightMeters: FLOOR.eyeHeightMeters - focusOffset,
-    yawRadians: Math.atan2(eyeX, eyeZ),
+    yawRadians,
     distanceMeters,
     eyeHeightMeters: FLOOR.eyeHeightMeters,
     tiltFraction: 1,
-    halfFovTangent,
-    eyeHeightLimitsMeters: { min: MIN_SUBJECT_OFFSET_METERS, max: height * CORNER.maxEyeHeightFraction },
+    halfFovTangent: halfFovTangent * FLOOR.marginFactor,
+    eyeHeightLimitsMeters: {
+      min: MIN_SUBJECT_OFFSET_METERS,
+      max: extent.height * CORNER.maxEyeHeightFraction,
+    },
   };
 }
 

@@ -1,4 +1,4 @@
-import { BufferGeometry, Float32BufferAttribute, type Vector3Tuple } from 'three';
+import { Box3, BufferGeometry, Float32BufferAttribute, Sphere, type Vector3Tuple } from 'three';
 
 import type { Point } from '@/domain/cabinLayout/shapes';
 
@@ -48,8 +48,27 @@ function createWriter(data: VertexData, style: ShapeStyle): ShapeWriter {
   };
 }
 
+/** Without a JIT, three's own computation takes longer than building the geometry. */
+function computeBoundingSphere(positions: number[]): Sphere {
+  const bounds = new Box3();
+  for (let axis = 0; axis < 3; axis++) {
+    let min = Infinity;
+    let max = -Infinity;
+    for (let index = axis; index < positions.length; index += 3) {
+      const value = positions[index] ?? 0;
+      min = value < min ? value : min;
+      max = value > max ? value : max;
+    }
+    bounds.min.setComponent(axis, min);
+    bounds.max.setComponent(axis, max);
+  }
+  return bounds.getBoundingSphere(new Sphere());
+}
+
 function createGeometry(data: VertexData): BufferGeometry {
-  return new BufferGeometry()
+  const geometry = new BufferGeometry();
+  geometry.boundingSphere = computeBoundingSphere(data.positions);
+  return geometry
     .setIndex(data.indices)
     .setAttribute('position', new Float32BufferAttribute(data.positions, 3))
     .setAttribute('normal', new Float32BufferAttribute(data.normals, 3))

@@ -29,9 +29,9 @@ const GROUND_SHADOW_OPACITY = 0.5;
 const LANDING_STONE = { widthMm: 1900, heightMm: 1100, wallColor: '#CFCDC9', floorColor: '#4E4D4C' };
 const LANDING_FLOOR = { roughness: 0.14, reflectance: 0.16 };
 
-/** Fittings take the door's color without its grain; metal ones are buffed brighter than sheet. */
-function createTrimFinish({ doorFinish }: CabinDesign): Partial<Finish> {
-  const finish = createCatalogFinish(doorFinish ?? SATIN_STEEL, new Map());
+/** A fitting takes the color of `source` without its grain; metal ones are buffed brighter than sheet. */
+function createTrimFinish(source: FinishSource): Partial<Finish> {
+  const finish = createCatalogFinish(source, new Map());
   if (!finish.metalness) {
     return finish;
   }
@@ -87,7 +87,7 @@ function createFinishes(
       slideLimit: (design.size.doorWidthMm / 2 + POCKET_MARGIN_MM) * METERS_PER_MM,
     }),
   };
-  const trim = createTrimFinish(design);
+  const steel = createTrimFinish(SATIN_STEEL);
   const floor = createCatalogFinish(design.floor, textures);
   const surroundFactor = design.lightsOn ? 1 : LIGHTS_OFF_SURROUND_FACTOR;
   return {
@@ -98,8 +98,8 @@ function createFinishes(
     floorInlay: createInlayFinish(design, floor),
     doorFinish,
     doorLeaf,
-    trim,
-    sill: createCatalogFinish(SATIN_STEEL, textures),
+    trim: createTrimFinish(design.doorFinish ?? SATIN_STEEL),
+    steel,
     glass: doorLeaf,
     mirror: createMirrorFinish(design),
     signage: {},
@@ -108,7 +108,7 @@ function createFinishes(
     groundShadow: { colorScale: createGray(0), overlayOpacity: GROUND_SHADOW_OPACITY },
     landingDoorFinish: doorFinish,
     landingDoorLeaf: doorLeaf,
-    landingTrim: trim,
+    landingSteel: steel,
     landingGlass: doorLeaf,
     landingUnlit: {},
     landingWall: createStoneFinish(stoneTexture, LANDING_STONE.wallColor),

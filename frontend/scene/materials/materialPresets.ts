@@ -8,7 +8,7 @@ export interface MaterialPreset extends Partial<Finish> {
 }
 
 const POLISHED_METAL: MaterialPreset = {
-  metalness: 0.94,
+  metalness: 0.97,
   roughness: 0.04,
   bandStrength: 0.24,
   waviness: 0.0018,

@@ -9,7 +9,7 @@ export interface SlotDefinition {
 
 /** In drawing order: surfaces come before those they cover, whose fragments the depth test then rejects. */
 export const MATERIAL_SLOTS = {
-  landingTrim: { program: 'lit', room: 'landing' },
+  landingSteel: { program: 'lit', room: 'landing' },
   landingDoorFinish: { program: 'lit', room: 'landing' },
   landingUnlit: { program: 'unlit', room: 'landing' },
   landingWall: { program: 'lit', room: 'landing' },
@@ -21,7 +21,7 @@ export const MATERIAL_SLOTS = {
   trim: { program: 'lit', room: 'cabin' },
   doorFinish: { program: 'lit', room: 'cabin' },
   doorLeaf: { program: 'lit', room: 'cabin' },
-  sill: { program: 'lit', room: 'cabin' },
+  steel: { program: 'lit', room: 'cabin' },
   ceiling: { program: 'lit', room: 'cabin' },
   diffuser: { program: 'unlit', room: 'cabin' },
   print: { program: 'unlit', room: 'cabin' },

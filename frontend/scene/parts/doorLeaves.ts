@@ -1,4 +1,4 @@
-import { MathUtils, Matrix4, Vector3 } from 'three';
+import { MathUtils, Matrix4, Vector3, type Vector3Tuple } from 'three';
 
 import {
   createCenteredRectangle,
@@ -27,7 +27,11 @@ const OPEN_LEAF_PROJECTION_MM = 8;
 const HINGED_TRACK_INDEX = 1;
 const HINGED_OPEN_RADIANS = MathUtils.degToRad(90);
 const HANDLE = { edgeDistanceMm: 85, centerHeightMm: 1080, lengthMm: 520, radiusMm: 14, depthMm: 52 };
+const HANDLE_TINT: Vector3Tuple = [0.55, 0.55, 0.55];
+/** Stands in for the front leaf's shadow, which tells a telescoping door from a flush one. */
+const RECESSED_TINT: Vector3Tuple = [0.58, 0.58, 0.58];
 const HANDLE_BRACKET_OFFSET_MM = 190;
+const HANDLE_BRACKET_RADIUS_MM = 20;
 
 // The dark margin is the seal between two leaves.
 const EDGE_WIDTH_MM = 5;
@@ -48,9 +52,9 @@ const GLAZING_PROFILE: Profile = [
   { insetMm: 8, depthMm: -LEAF_THICKNESS_MM / 2, tiltDegrees: -90, shade: 0.03 },
 ];
 
-const FACE_SLOTS: Record<RoomName, Record<'leaf' | 'glass' | 'trim', MaterialSlot>> = {
-  cabin: { leaf: 'doorLeaf', glass: 'glass', trim: 'trim' },
-  landing: { leaf: 'landingDoorLeaf', glass: 'landingGlass', trim: 'landingTrim' },
+const FACE_SLOTS: Record<RoomName, Record<'leaf' | 'glass' | 'handle', MaterialSlot>> = {
+  cabin: { leaf: 'doorLeaf', glass: 'glass', handle: 'steel' },
+  landing: { leaf: 'landingDoorLeaf', glass: 'landingGlass', handle: 'landingSteel' },
 };
 
 /** One side of a leaf, lit by the room that it faces. */
@@ -58,6 +62,8 @@ interface LeafFace extends Pick<DoorLeaf, 'outline' | 'window'> {
   room: RoomName;
   doorCenterXMm: number;
   hasHandle: boolean;
+  /** Another leaf stands in front of this one. */
+  isRecessed: boolean;
 }
 
 function addHandle(writer: ShapeWriter, leaf: Rectangle): void {
@@ -65,16 +71,20 @@ function addHandle(writer: ShapeWriter, leaf: Rectangle): void {
   const bar = createCenteredRectangle(center, 2 * HANDLE.radiusMm, HANDLE.lengthMm);
   addFrame(writer, bar, createRodProfile(HANDLE.radiusMm, HANDLE.depthMm));
   for (const offsetMm of [-HANDLE_BRACKET_OFFSET_MM, HANDLE_BRACKET_OFFSET_MM]) {
-    addBracket(writer, { x: center.x, y: center.y + offsetMm }, HANDLE.depthMm);
+    addBracket(
+      writer,
+      { x: center.x, y: center.y + offsetMm, radius: HANDLE_BRACKET_RADIUS_MM },
+      HANDLE.depthMm,
+    );
   }
 }
 
 function buildLeafFace(
   builder: PartBuilder,
-  { outline, window, room, doorCenterXMm, hasHandle }: LeafFace,
+  { outline, window, room, doorCenterXMm, hasHandle, isRecessed }: LeafFace,
 ): void {
   const slots = FACE_SLOTS[room];
-  const style = { textureOrigin: { x: doorCenterXMm, y: 0 } };
+  const style = { textureOrigin: { x: doorCenterXMm, y: 0 }, tint: isRecessed ? RECESSED_TINT : undefined };
   const writer = builder.getWriter(slots.leaf, style);
   if (window) {
     addFrame(writer, outline, EDGE_PROFILE);
@@ -87,7 +97,7 @@ function buildLeafFace(
     addPanel(writer, outline, EDGE_PROFILE, LEAF_BOW_RADIANS);
   }
   if (hasHandle) {
-    addHandle(builder.getWriter(slots.trim), outline);
+    addHandle(builder.getWriter(slots.handle, { tint: HANDLE_TINT }), outline);
   }
 }
 
@@ -111,6 +121,7 @@ export function listDoorLeafParts(
   wallPlacement: Matrix4,
   openFraction: number,
 ): Part[] {
+  const lastTrackIndex = Math.max(...front.leaves.map((leaf) => leaf.trackIndex));
   return front.leaves.flatMap((leaf, index): Part[] => {
     const { outline, window } = leaf;
     const face = { outline, window, doorCenterXMm: getCenter(front.opening).x, hasHandle: front.isHinged };
@@ -120,13 +131,17 @@ export function listDoorLeafParts(
         name: `cabinLeaf${index}`,
         group: 'front',
         placement,
-        shape: defineShape(buildLeafFace, { ...face, room: 'cabin' }),
+        shape: defineShape(buildLeafFace, { ...face, room: 'cabin', isRecessed: leaf.trackIndex > 0 }),
       },
       {
         name: `landingLeaf${index}`,
         group: 'landing',
         placement: translatePlacement(placement, 0, 0, -LEAF_THICKNESS_MM).scale(new Vector3(1, 1, -1)),
-        shape: defineShape(buildLeafFace, { ...face, room: 'landing' }),
+        shape: defineShape(buildLeafFace, {
+          ...face,
+          room: 'landing',
+          isRecessed: leaf.trackIndex < lastTrackIndex,
+        }),
       },
     ];
   });

@@ -45,7 +45,7 @@ function buildFrontWall(
 
 function buildSill(builder: PartBuilder, outline: Rectangle): void {
   for (const strip of divideRectangle(outline, 1, SILL_STRIP_COUNT)) {
-    addPanel(builder.getWriter('sill'), strip, SILL_PROFILE);
+    addPanel(builder.getWriter('steel'), strip, SILL_PROFILE);
   }
 }
 

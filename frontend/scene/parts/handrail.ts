@@ -1,7 +1,7 @@
 import type { Matrix4 } from 'three';
 
-import { HANDRAIL_OFFSET_MM, HANDRAIL_SECTIONS } from '@/domain/cabinLayout/fittings';
-import { getCenter, type Point, type Rectangle } from '@/domain/cabinLayout/shapes';
+import { HANDRAIL_OFFSET_MM, HANDRAIL_SECTIONS, listHandrailBrackets } from '@/domain/cabinLayout/fittings';
+import type { Circle, Rectangle } from '@/domain/cabinLayout/shapes';
 import type { WallSide } from '@/domain/cabinLayout/types';
 
 import { defineShape, type Part } from './part';
@@ -16,7 +16,7 @@ interface Handrail {
   section: HandrailSection;
 }
 
-const BRACKET = { endDistanceMm: 80, plateRadiusMm: 23, plateDepthMm: 12, stemRadiusMm: 8 };
+const BRACKET = { plateDepthMm: 12, stemRadiusMm: 8 };
 const FLAT_BEVEL_MM = 5;
 
 function createFlatBarProfile(): Profile {
@@ -36,9 +36,9 @@ const BAR_PROFILES: Record<HandrailSection, Profile> = {
 };
 
 /** A round plate with a stem that ends at `stemDepthMm`. */
-export function addBracket(writer: ShapeWriter, center: Point, stemDepthMm: number): void {
-  const stemInsetMm = BRACKET.plateRadiusMm - BRACKET.stemRadiusMm;
-  addRing(writer, { ...center, radius: BRACKET.plateRadiusMm }, [
+export function addBracket(writer: ShapeWriter, plate: Circle, stemDepthMm: number): void {
+  const stemInsetMm = plate.radius - BRACKET.stemRadiusMm;
+  addRing(writer, plate, [
     ...createSlabProfile(BRACKET.plateDepthMm, BRACKET.plateDepthMm, 2),
     { insetMm: stemInsetMm, depthMm: BRACKET.plateDepthMm, tiltDegrees: 45, shade: 0.6 },
     { insetMm: stemInsetMm, depthMm: stemDepthMm, tiltDegrees: 90 },
@@ -48,8 +48,8 @@ export function addBracket(writer: ShapeWriter, center: Point, stemDepthMm: numb
 function buildHandrail(builder: PartBuilder, { outline, section }: Handrail): void {
   const writer = builder.getWriter('trim');
   addPanel(writer, outline, BAR_PROFILES[section]);
-  for (const x of [outline.left + BRACKET.endDistanceMm, outline.right - BRACKET.endDistanceMm]) {
-    addBracket(writer, { x, y: getCenter(outline).y }, HANDRAIL_OFFSET_MM);
+  for (const plate of listHandrailBrackets(outline)) {
+    addBracket(writer, plate, HANDRAIL_OFFSET_MM);
   }
 }
 

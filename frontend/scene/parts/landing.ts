@@ -17,12 +17,13 @@ import type { CabinSize } from '@/types/design';
 
 import { computeTextureSeed, type PartBuilder } from '../geometry/partBuilder';
 import { createJointProfile, type Profile } from '../geometry/profiles';
-import { addPanel, addPlane } from '../geometry/shapes';
+import { addDisc, addPanel, addPlane } from '../geometry/shapes';
 import type { MaterialSlot } from '../materials/slots';
 import {
   computeLandingBounds,
   computeLandingHeightMm,
   LANDING_DEPTH_MM,
+  LANDING_DOWNLIGHTS,
   LANDING_WIDTH_MM,
 } from '../roomBounds';
 import { buildLandingPortal, computePortalOutline } from './landingPortal';
@@ -32,6 +33,14 @@ import { LAYER_SPACING_MM, SIGN_BLACK } from './signage';
 
 const WALL_TILE_PROFILE = createJointProfile(0, 2.5, 0.42);
 const FLOOR_TILE_PROFILE = createJointProfile(0, 4, 2.6);
+// A shadow gap, then the occlusion along the walls.
+const CEILING_PROFILE: Profile = [
+  { insetMm: 0, depthMm: 0, shade: 0.08 },
+  { insetMm: 36, depthMm: 0, shade: 0.08 },
+  { insetMm: 36, depthMm: 0, shade: 0.55 },
+  { insetMm: 900, depthMm: 0 },
+];
+const DOWNLIGHT_RADIUS_MM = 42;
 const WALL_TILES = { columnCount: 3, rowCount: 3 };
 const FLOOR_TILES = { columnCount: 11, rowCount: 6 };
 const SHADOW_GAP_MM = 9;
@@ -52,7 +61,7 @@ const OPPOSITE_WALL = {
 };
 const BAY_COLOR: Vector3Tuple = [1.2, 1.18, 1.14];
 const PILASTER_COLOR: Vector3Tuple = [0.4, 0.37, 0.34];
-const PILASTER_LIGHT_COLOR: Vector3Tuple = [1.7, 1.6, 1.45];
+const LAMP_COLOR: Vector3Tuple = [1.7, 1.6, 1.45];
 
 function addTiles(builder: PartBuilder, slot: MaterialSlot, tiles: Rectangle[], profile: Profile): void {
   tiles.forEach((tile, index) => {
@@ -96,7 +105,7 @@ function buildOppositeWall(builder: PartBuilder, outline: Rectangle): void {
   for (const x of divideEvenly(0, outline.right, bayCount)) {
     const center = { x, y: getCenter(outline).y };
     addLayer(createCenteredRectangle(center, pilasterWidthMm, getHeight(outline)), PILASTER_COLOR, 1);
-    addLayer(createCenteredRectangle(center, lightWidthMm, getHeight(outline)), PILASTER_LIGHT_COLOR, 2);
+    addLayer(createCenteredRectangle(center, lightWidthMm, getHeight(outline)), LAMP_COLOR, 2);
   }
 }
 
@@ -106,11 +115,16 @@ function buildFloor(builder: PartBuilder, outline: Rectangle): void {
 }
 
 function buildCeiling(builder: PartBuilder, outline: Rectangle): void {
-  addPlane(
-    builder.getWriter('landingUnlit', { tint: CEILING_COLOR }),
-    insetRectangle(outline, -SEAM_OVERLAP_MM),
-    0,
-  );
+  const ceilingWriter = builder.getWriter('landingUnlit', { tint: CEILING_COLOR });
+  addPanel(ceilingWriter, insetRectangle(outline, -SEAM_OVERLAP_MM), CEILING_PROFILE);
+  for (const offsetMm of LANDING_DOWNLIGHTS.offsetsMm) {
+    const center = { x: getCenter(outline).x + offsetMm, y: outline.top - LANDING_DOWNLIGHTS.wallDistanceMm };
+    addDisc(
+      builder.getWriter('landingUnlit', { tint: LAMP_COLOR }),
+      { ...center, radius: DOWNLIGHT_RADIUS_MM },
+      LAYER_SPACING_MM,
+    );
+  }
 }
 
 function createLandingPart(name: string, placement: Matrix4, shape: PartShape): Part {

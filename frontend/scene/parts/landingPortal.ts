@@ -23,7 +23,7 @@ export function computePortalOutline({ left, right, top }: Rectangle): Rectangle
 }
 
 function createFaceplate(builder: PartBuilder, depthMm: number): Faceplate {
-  return { builder, unlitSlot: 'landingUnlit', trimSlot: 'landingTrim', depthMm };
+  return { builder, unlitSlot: 'landingUnlit', trimSlot: 'landingSteel', depthMm };
 }
 
 function addCallPlate(builder: PartBuilder, portal: Rectangle): void {

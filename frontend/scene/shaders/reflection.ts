@@ -7,7 +7,7 @@ uniform float captureSize; // Pixels; 0 while no capture is available.
 
 const float WALL_CLEARANCE = 0.002; // Metres.
 const float ROUGHNESS_BLUR_TEXELS = 12.0;
-const float GRAIN_BLUR_TEXELS = 24.0;
+const float GRAIN_BLUR_TEXELS = 60.0;
 const int GRAIN_SAMPLE_COUNT = 3;
 const float UNCAPTURED_ROOM_ALBEDO = 0.8;
 const float METAL_DESATURATION = 0.55;
@@ -63,7 +63,7 @@ vec3 computeReflection(Surface surface, Lighting lighting) {
   bool shouldSampleCapture = captureSize > 0.0 && reflectance + metalness > 0.0;
   vec3 room = shouldSampleCapture ? sampleCapture(surface, direction) : neutralRoom;
   // Metal keeps its own color in a dark or strongly colored cabin; the rougher it is, the more.
-  float neutrality = surface.metalness * smoothstep(-0.03, 0.25, surface.roughness);
+  float neutrality = surface.metalness * smoothstep(0.0, 0.25, surface.roughness);
   room = mix(room, vec3(dot(room, LUMINANCE_WEIGHTS)), METAL_DESATURATION * neutrality);
   room = mix(room, neutralRoom, METAL_FILL_LIGHT * neutrality);
   // On the floor and ceiling, the true azimuth would fan out from the point nearest to the eye.

@@ -1,0 +1,195 @@
+import fc from 'fast-check';
+import { WebGLRenderTarget } from 'three';
+
+import { buildCabinSize } from '@/__tests__/support/buildCabinSize';
+import { presetArbitrary } from '@/__tests__/support/cameraArbitraries';
+import { designArbitrary } from '@/__tests__/support/designArbitraries';
+import { buildCatalogOption, buildDesign } from '@/__tests__/support/factories';
+import { createFakeGlContext } from '@/__tests__/support/fakeGlContext';
+import { createFakeRenderer } from '@/__tests__/support/fakeRenderer';
+import { LAYOUT_CHOICES, MATERIAL_CHOICES, SURFACE_CHOICES } from '@/domain/catalogChoices';
+import { interpolatePose, orbitPose } from '@/scene/camera/motion';
+import { computePresetPose } from '@/scene/camera/presets';
+import { createCabinScene } from '@/scene/createCabinScene';
+import { listTextureFileIds } from '@/scene/listTextureFileIds';
+import { createTexture } from '@/scene/runtime/createTexture';
+import type { CabinDesign } from '@/types/design';
+
+const CORNER_POSE = computePresetPose('corner', buildCabinSize(), 1);
+const ENTRANCE_POSE = computePresetPose('entrance', buildCabinSize(), 1);
+/** Draws both the cabin and the landing. */
+const CROSS_FADE_POSE = interpolatePose(ENTRANCE_POSE, CORNER_POSE, 0.3);
+
+function setUpScene() {
+  const gl = createFakeGlContext();
+  const renderer = createFakeRenderer(gl);
+  const scene = createCabinScene(renderer);
+  const texture = createTexture({ width: 512, height: 1024 });
+
+  function setDesign(design: CabinDesign) {
+    scene.setDesign(design, new Map(listTextureFileIds(design).map((fileId) => [fileId, texture])));
+  }
+
+  function renderDesign(design: CabinDesign, pose = CROSS_FADE_POSE) {
+    setDesign(design);
+    scene.captureReflections();
+    scene.render(pose);
+  }
+
+  function countCallsDuring(name: string, action: () => void) {
+    gl.calls.length = 0;
+    action();
+    return gl.countCalls(name);
+  }
+
+  return { gl, renderer, scene, setDesign, renderDesign, countCallsDuring };
+}
+
+describe('catalog options', () => {
+  const layouts = SURFACE_CHOICES.flatMap(({ value: surface }) =>
+    LAYOUT_CHOICES[surface].map(({ value: layout }) => ({ surface, layout })),
+  );
+
+  test.each(layouts)(
+    'the $surface layout $layout draws finite geometry with calls that expo-gl supports',
+    (option) => {
+      const { gl, renderDesign } = setUpScene();
+
+      renderDesign(buildDesign({ [option.surface]: buildCatalogOption(option) }));
+
+      const buffers = gl.calls
+        .filter(({ name }) => name === 'bufferData')
+        .map(({ args }) => args[1] as Float32Array);
+      expect(gl.countCalls('drawElements')).toBeGreaterThan(0);
+      expect(buffers.filter((buffer) => !buffer.every(Number.isFinite))).toHaveLength(0);
+    },
+  );
+
+  test.each(MATERIAL_CHOICES)('pure black $value gives finite uniforms', ({ value: material }) => {
+    const { renderDesign } = setUpScene();
+    const floor = buildCatalogOption({
+      surface: 'floor',
+      layout: 'bordered',
+      material,
+      baseColor: '#000000',
+    });
+
+    expect(() => renderDesign(buildDesign({ floor }), CORNER_POSE)).not.toThrow();
+  });
+});
+
+describe('budgets', () => {
+  test('no design, view or render target links a program after the first frame', () => {
+    const { scene, renderDesign, countCallsDuring } = setUpScene();
+    renderDesign(buildDesign({ door: null, wall: null, ceiling: null, floor: null }), ENTRANCE_POSE);
+
+    const linkCount = countCallsDuring('linkProgram', () => {
+      fc.sample(designArbitrary, { seed: 1, numRuns: 15 }).forEach((design) => renderDesign(design));
+      renderDesign(buildDesign({ ceiling: null, print: { fileId: 'print-1', transform: null } }));
+      scene.render(CORNER_POSE, new WebGLRenderTarget(64, 64));
+    });
+
+    expect(linkCount).toBe(0);
+  });
+
+  test('an orbit frame takes at most 100 draw calls', () => {
+    const { scene, setDesign, countCallsDuring } = setUpScene();
+    const dragArbitrary = fc.integer({ min: -400, max: 400 });
+
+    const property = fc.property(
+      designArbitrary,
+      presetArbitrary,
+      dragArbitrary,
+      (design, preset, deltaX) => {
+        setDesign(design);
+        scene.setDoorOpenFraction(0.5);
+        const pose = orbitPose(computePresetPose(preset, design.size, 1), deltaX, 0);
+
+        expect(countCallsDuring('drawElements', () => scene.render(pose))).toBeLessThanOrEqual(100);
+      },
+    );
+
+    fc.assert(property, { seed: 1, numRuns: 60, examples: [[buildMostDetailedDesign(), 'entrance', 0]] });
+  });
+
+  test('returning to a design returns to its number of geometries and textures', () => {
+    const { renderer, renderDesign } = setUpScene();
+    renderDesign(buildMostDetailedDesign());
+    const expectedMemory = { ...renderer.info.memory };
+
+    fc.sample(designArbitrary, { seed: 2, numRuns: 15 }).forEach((design) => renderDesign(design));
+    renderDesign(buildMostDetailedDesign());
+
+    expect(renderer.info.memory).toEqual(expectedMemory);
+  });
+
+  test('changing a finish or the lights uploads no geometry', () => {
+    const { renderDesign, countCallsDuring } = setUpScene();
+    renderDesign(buildDesign());
+    const design = buildDesign({ wall: buildCatalogOption({ material: 'glass' }), lightsOn: false });
+
+    expect(countCallsDuring('bufferData', () => renderDesign(design))).toBe(0);
+  });
+
+  test('moving the door uploads no geometry', () => {
+    const { scene, renderDesign, countCallsDuring } = setUpScene();
+    renderDesign(buildDesign());
+
+    scene.setDoorOpenFraction(0.4);
+
+    expect(countCallsDuring('bufferData', () => scene.render(CROSS_FADE_POSE))).toBe(0);
+  });
+});
+
+// A capture ends by generating the mipmaps of its cube map.
+describe('reflections', () => {
+  test('a change is drawn without waiting for a capture', () => {
+    const { scene, setDesign, renderDesign, countCallsDuring } = setUpScene();
+    renderDesign(buildDesign());
+
+    setDesign(buildDesign({ lightsOn: false }));
+
+    expect(countCallsDuring('generateMipmap', () => scene.render(CORNER_POSE))).toBe(0);
+  });
+
+  test('only the room in view is captured', () => {
+    const { renderDesign, countCallsDuring } = setUpScene();
+    renderDesign(buildDesign());
+
+    const captureCount = countCallsDuring('generateMipmap', () =>
+      renderDesign(buildDesign({ lightsOn: false }), CORNER_POSE),
+    );
+
+    expect(captureCount).toBe(1);
+  });
+
+  test('an unchanged scene is not captured again', () => {
+    const { scene, renderDesign, countCallsDuring } = setUpScene();
+    renderDesign(buildDesign());
+
+    scene.captureReflections();
+
+    expect(countCallsDuring('generateMipmap', () => scene.render(CORNER_POSE))).toBe(0);
+  });
+});
+
+test("dispose releases everything except the caller's texture", () => {
+  const { renderer, scene, renderDesign } = setUpScene();
+  renderDesign(buildMostDetailedDesign());
+
+  scene.dispose();
+
+  expect(renderer.info.memory).toEqual({ geometries: 0, textures: 1 });
+  expect(renderer.info.programs).toHaveLength(0);
+});
+
+function buildMostDetailedDesign() {
+  const wall = buildCatalogOption({ layout: 'centerFeature', material: 'etchedMetal' });
+  return buildDesign({
+    door: buildCatalogOption({ surface: 'door', layout: 'fourPanel' }),
+    wall,
+    rearWall: wall,
+    ceiling: buildCatalogOption({ surface: 'ceiling', layout: 'sixDownlights' }),
+    floor: buildCatalogOption({ surface: 'floor', layout: 'medallion' }),
+  });
+}

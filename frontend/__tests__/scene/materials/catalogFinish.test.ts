@@ -1,0 +1,34 @@
+import { Vector3 } from 'three';
+
+import { buildCatalogOption } from '@/__tests__/support/factories';
+import { createCatalogFinish } from '@/scene/materials/catalogFinish';
+import { createFinish } from '@/scene/materials/finish';
+import { createTexture } from '@/scene/runtime/createTexture';
+
+const OPTION = buildCatalogOption({ material: 'paint', baseColor: '#336699', textureWidthMm: 500 });
+const TEXTURES = new Map([[OPTION.textureFileId, createTexture({ width: 512, height: 1024 })]]);
+
+test('an unselected surface is matt gray', () => {
+  const finish = createFinish(createCatalogFinish(null, TEXTURES));
+
+  expect(finish).toMatchObject({ metalness: 0, reflectance: 0, colorMap: null });
+  expect(finish.colorScale.getHexString()).toBe('b4b5b7');
+});
+
+test('an option whose texture is not loaded shows its base color', () => {
+  const finish = createCatalogFinish(OPTION, new Map());
+
+  expect(finish.colorScale?.getHexString()).toBe('336699');
+});
+
+test('a loaded texture is not multiplied by the base color', () => {
+  const finish = createCatalogFinish(OPTION, TEXTURES);
+
+  expect(finish.colorScale?.getHexString()).toBe('ffffff');
+});
+
+test('one repeat covers textureWidthMm, and the height that the aspect ratio gives', () => {
+  const { mapTransform } = createFinish(createCatalogFinish(OPTION, TEXTURES));
+
+  expect(new Vector3(500, 1000, 0).applyMatrix3(mapTransform)).toEqual(new Vector3(1, 1, 0));
+});
