@@ -26,4 +26,8 @@ function createProject(platform) {
   };
 }
 
-module.exports = { projects: ['ios', 'android'].map(createProject), testTimeout: 30_000 };
+module.exports = {
+  projects: ['ios', 'android'].map(createProject),
+  // React Native loads its components lazily, so with an empty cache a file's first test also transpiles them.
+  testTimeout: 90_000,
+};
