@@ -51,7 +51,7 @@ export function ProjectsScreen(): ReactNode {
     <Screen>
       <TabHeader title="My Projects" />
       <View style={[layoutStyles.column, layoutStyles.fill]}>
-        <OfflineBanner message="Changes are saved on this phone." style={styles.banner} />
+        <OfflineBanner message="Changes will sync later." style={styles.banner} />
         {isListOutdated && (
           <Banner
             tone="error"

@@ -5,9 +5,9 @@ import { type LayoutRectangle, ScrollView, StyleSheet, useWindowDimensions, View
 import { TILE_INSET, TILE_LABEL_LINE_COUNT, TILE_LABEL_LINE_HEIGHT } from '@/components/ui/SelectableTile';
 import { spacing } from '@/config/theme';
 
-const MIN_TILE_WIDTH = 108;
+const TILE_WIDTH = 108;
 const MIN_TILE_HEIGHT = 56;
-const MAX_TILE_HEIGHT = 136;
+const MAX_TILE_HEIGHT = 132;
 const MAX_FONT_SCALE = 2;
 
 export interface TileSize {
@@ -41,7 +41,7 @@ export function OptionGrid({
   const gridHeight = layout?.height ?? minHeight;
   const rowCount = Math.max(Math.floor(gridHeight / (preferredTileHeight + labelHeight)), 1);
   const height = Math.min(Math.floor(gridHeight / rowCount - labelHeight), MAX_TILE_HEIGHT);
-  const width = Math.max(MIN_TILE_WIDTH * fontScale, MIN_TILE_WIDTH, height);
+  const width = TILE_WIDTH * Math.max(fontScale, 1);
 
   function scrollToSelection(): void {
     const columnCenter = (Math.floor(selectedIndex / rowCount) + 0.5) * (width + spacing.xs);
