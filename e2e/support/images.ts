@@ -10,7 +10,7 @@ export interface TestFile {
   buffer: Buffer;
 }
 
-// Muted, so that CMYK can reproduce them.
+// Muted, so that they lie near the CMYK gamut.
 const QUADRANT_COLORS = { red: '#C83C32', green: '#3C9646', blue: '#325AAA', yellow: '#EBC83C' };
 
 /** The colors of the test image's top left, top right, bottom left and bottom right quarters. */

@@ -8,9 +8,10 @@ import { Footer } from '@/components/ui/Footer';
 import { layoutStyles } from '@/components/ui/layoutStyles';
 import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { Text } from '@/components/ui/Text';
-import { spacing } from '@/config/theme';
+import { radii, spacing } from '@/config/theme';
 import { describeImage } from '@/domain/imageMessages';
 import type { ImageUpload } from '@/hooks/useImageUpload';
+import { useIsOffline } from '@/hooks/useIsOffline';
 import { describeError } from '@/services/errors';
 import type { PreparedImage } from '@/types/images';
 
@@ -23,40 +24,48 @@ interface PrintFooterProps {
 }
 
 function UploadStatus({ upload }: { upload: ImageUpload }): ReactNode {
+  const isOffline = useIsOffline();
+
   if (upload.isUploading) {
     return <UploadProgress label="Uploading print" fraction={upload.progress} />;
   }
   if (upload.error) {
     return <FieldError message={`Your print wasn't uploaded. ${describeError(upload.error)}`} />;
   }
-  return <OfflineBanner message="Uploads need a connection." />;
+  if (isOffline) {
+    return <OfflineBanner message="Uploads need a connection." />;
+  }
+  return <Text variant="label">Ready to upload</Text>;
 }
 
 export function PrintFooter({ newImage, upload, onUse, onCancel }: PrintFooterProps): ReactNode {
   return (
-    <Footer>
-      {newImage && (
-        <View style={styles.status}>
-          <UploadStatus upload={upload} />
-          <Text variant="caption" color="onSurfaceMuted">
-            {describeImage(newImage)}
-          </Text>
+    <View style={styles.sheet}>
+      <Footer>
+        {newImage && (
+          <View style={styles.status}>
+            <UploadStatus upload={upload} />
+            <Text variant="caption" color="onSurfaceMuted">
+              {describeImage(newImage)}
+            </Text>
+          </View>
+        )}
+        <View style={styles.buttons}>
+          <Button label="Cancel" variant="outlined" onPress={onCancel} />
+          <Button
+            label={upload.error ? 'Retry' : 'Use'}
+            isDisabled={upload.isUploading}
+            onPress={onUse}
+            style={layoutStyles.fill}
+          />
         </View>
-      )}
-      <View style={styles.buttons}>
-        <Button label="Cancel" variant="outlined" onPress={onCancel} />
-        <Button
-          label={upload.error ? 'Retry' : 'Use'}
-          isDisabled={upload.isUploading}
-          onPress={onUse}
-          style={layoutStyles.fill}
-        />
-      </View>
-    </Footer>
+      </Footer>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  sheet: { overflow: 'hidden', borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
   status: { gap: spacing.sm, padding: spacing.xs },
   buttons: { flexDirection: 'row', gap: spacing.md },
 });

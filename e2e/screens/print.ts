@@ -1,0 +1,49 @@
+import path from 'node:path';
+
+import { expect, type Route } from '@playwright/test';
+import sharp from 'sharp';
+
+import { waitForCabin } from '../support/cabin';
+import { REPOSITORY_DIRECTORY } from '../support/environment';
+import { createTestFile, pickImage } from '../support/images';
+import { confirmPrint, openCeilingStep, UPLOAD_URL, waitForPreview } from '../support/prints';
+import { tapButton } from '../support/wizard';
+import type { ScreenTours } from './types';
+
+const SKY_IMAGE_PATH = path.join(
+  REPOSITORY_DIRECTORY,
+  'backend/src/liftelier/starter_catalog/textures/sky-print.jpg',
+);
+
+export const printTours: ScreenTours = {
+  async 'ceiling print'(page, captureState) {
+    await openCeilingStep(page);
+    await waitForCabin(page);
+    await tapButton(page, 'Upload print');
+    await expect(page.getByRole('button', { name: 'Take a photo' })).toBeVisible();
+    await captureState('print-source');
+
+    await pickImage(page, await createTestFile('sky.jpg', sharp(SKY_IMAGE_PATH).resize(640, 480)));
+    await expect(page.getByText('This image is too small.')).toBeVisible();
+    await captureState('print-refused');
+
+    await pickImage(page, await createTestFile('sky.jpg', sharp(SKY_IMAGE_PATH)));
+    await tapButton(page, 'Zoom in');
+    await waitForPreview(page);
+    await captureState('print-framing');
+
+    const pendingUpload = new Promise<Route>((resolve) => page.route(UPLOAD_URL, resolve));
+    await tapButton(page, 'Use');
+    await expect(page.getByRole('progressbar', { name: 'Uploading print' })).toBeVisible();
+    await captureState('print-uploading');
+
+    await (await pendingUpload).abort();
+    await page.unroute(UPLOAD_URL);
+    await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
+    await captureState('print-upload-failed');
+
+    await confirmPrint(page, 'Retry');
+    await waitForCabin(page);
+    await captureState('print-applied');
+  },
+};

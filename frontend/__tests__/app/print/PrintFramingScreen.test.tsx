@@ -1,0 +1,197 @@
+import { act, fireEventAsync, screen } from '@testing-library/react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+
+import { PrintFramingScreen } from '@/app/print/PrintFramingScreen';
+import { computePrintPanel } from '@/domain/cabinLayout/ceiling';
+import { DEFAULT_PRINT_TRANSFORM } from '@/domain/printFraming';
+
+import { buildProject } from '../../support/factories';
+import { buildErrorResponse } from '../../support/fakeApi';
+import { buildPreparedImage } from '../../support/imageFixtures';
+import { pressButton } from '../../support/interactions';
+import { createMemoryStorage } from '../../support/memoryAdapters';
+import { setOffline } from '../../support/network';
+import { flushUpdates, renderScreen } from '../../support/renderSignedIn';
+
+async function renderFraming({ image, storage, ...projectValues }) {
+  const project = buildProject(projectValues);
+  const environment = await renderScreen('PrintFraming', PrintFramingScreen, {
+    params: { projectId: project.id, image },
+    projects: [project],
+    adapters: { storage },
+  });
+  return { ...environment, project, getSavedProject: () => environment.server.projectsById.get(project.id) };
+}
+
+async function renderNewPrint() {
+  const environment = await renderFraming({ image: buildPreparedImage(), ceilingOptionId: 'ceiling-1' });
+  await fireEventAsync(screen.getByTestId('framing-stage'), 'layout', {
+    nativeEvent: { layout: { width: 358, height: 460 } },
+  });
+  return environment;
+}
+
+/** Holds the upload's response until `finishUpload` is called. */
+function holdUpload(server) {
+  let finishUpload;
+  const isFinished = new Promise((resolve) => (finishUpload = resolve));
+  server.on('POST /files', (_request, forward) => isFinished.then(forward));
+  return { finishUpload, getUploadConfig: () => server.findRequests('POST /files')[0].config };
+}
+
+describe('a new print', () => {
+  test("is framed in the ceiling panel's proportions", async () => {
+    const { project } = await renderNewPrint();
+    const { widthMm, depthMm } = computePrintPanel(project);
+
+    const [, { width, height }] = screen.getByTestId('print-frame').props.style;
+
+    expect(width / height).toBeCloseTo(widthMm / depthMm);
+  });
+
+  test('replaces the catalog ceiling once it is uploaded', async () => {
+    const { getSavedProject, navigation } = await renderNewPrint();
+
+    await pressButton('Use');
+
+    expect(getSavedProject()).toMatchObject({ ceilingOptionId: null, ceilingUploadId: 'file-1' });
+    expect(navigation.getCurrentRoute().name).toBe('Tabs');
+  });
+
+  test('is not uploaded after Cancel', async () => {
+    const { server, navigation } = await renderNewPrint();
+
+    await pressButton('Cancel');
+
+    expect(server.findRequests('POST /files')).toEqual([]);
+    expect(navigation.getCurrentRoute().name).toBe('Tabs');
+  });
+});
+
+describe('framing', () => {
+  test('with the buttons is saved with the print', async () => {
+    const { getSavedProject } = await renderNewPrint();
+
+    await pressButton('Rotate a quarter turn');
+    await pressButton('Zoom in');
+    await pressButton('Move up');
+    await pressButton('Use');
+
+    expect(getSavedProject().printTransform).toMatchObject({ zoom: 1.25, rotationDegrees: 90 });
+    expect(getSavedProject().printTransform.centerY).toBeGreaterThan(0.5);
+  });
+
+  test('with a pinch is saved with the print', async () => {
+    const { getSavedProject } = await renderNewPrint();
+
+    await act(async () =>
+      fireGestureHandler(getByGestureTestId('print-pinch'), [{ scale: 1 }, { scale: 3 }]),
+    );
+    await pressButton('Use');
+
+    expect(getSavedProject().printTransform.zoom).toBe(3);
+  });
+
+  test('with a drag to the edge of the image disables only that direction', async () => {
+    await renderNewPrint();
+
+    await act(async () =>
+      fireGestureHandler(getByGestureTestId('print-drag'), [{ translationX: 0 }, { translationX: 900 }]),
+    );
+
+    expect(screen.getByRole('button', { name: 'Move right' })).toBeDisabled();
+    expect(screen.getByRole('button', { name: 'Move left' })).toBeEnabled();
+  });
+});
+
+describe('the upload', () => {
+  test('shows its progress and cannot be started twice', async () => {
+    const { getUploadConfig } = holdUpload((await renderNewPrint()).server);
+    await pressButton('Use');
+
+    await act(async () => getUploadConfig().onUploadProgress({ progress: 0.64 }));
+
+    expect(screen.getByRole('progressbar', { name: 'Uploading print' })).toHaveAccessibilityValue({
+      now: 64,
+    });
+    expect(screen.getByRole('button', { name: 'Use' })).toBeDisabled();
+  });
+
+  test('is aborted by Cancel, leaving the design as it was', async () => {
+    const { server, project, getSavedProject } = await renderNewPrint();
+    const { finishUpload, getUploadConfig } = holdUpload(server);
+    await pressButton('Use');
+
+    await pressButton('Cancel');
+    finishUpload();
+    await flushUpdates();
+
+    expect(getUploadConfig().signal.aborted).toBe(true);
+    expect(getSavedProject()).toEqual(project);
+  });
+
+  test('leaves the design as it was when it fails', async () => {
+    const { server, project, getSavedProject } = await renderNewPrint();
+    server.on('POST /files', () => buildErrorResponse(500, 'internal_error'));
+
+    await pressButton('Use');
+
+    expect(screen.getByText(/Your print wasn't uploaded/)).toBeOnTheScreen();
+    expect(getSavedProject()).toEqual(project);
+  });
+
+  test('keeps the framing for Retry', async () => {
+    const { server, getSavedProject } = await renderNewPrint();
+    server.once('POST /files', () => buildErrorResponse(500, 'internal_error'));
+    await pressButton('Rotate a quarter turn');
+    await pressButton('Use');
+
+    await pressButton('Retry');
+
+    expect(getSavedProject().printTransform.rotationDegrees).toBe(90);
+  });
+
+  test('fails with "You\'re offline" without a connection', async () => {
+    await renderNewPrint();
+    await setOffline(true);
+
+    await pressButton('Use');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/You're offline/);
+  });
+});
+
+describe('the current print', () => {
+  const currentPrint = {
+    ceilingUploadId: 'print-1',
+    printTransform: { ...DEFAULT_PRINT_TRANSFORM, zoom: 2 },
+  };
+
+  test('is reframed from its saved framing without an upload', async () => {
+    const { server, getSavedProject } = await renderFraming(currentPrint);
+
+    await pressButton('Zoom in');
+    await pressButton('Use');
+
+    expect(getSavedProject()).toMatchObject({ ceilingUploadId: 'print-1', printTransform: { zoom: 2.5 } });
+    expect(server.findRequests('POST /files')).toEqual([]);
+  });
+
+  test('can be loaded again after a failed download', async () => {
+    const storage = createMemoryStorage();
+    const { download } = storage.openFileCache('user-1');
+    download.mockRejectedValue(new Error('Download failed.'));
+    await renderFraming({ ...currentPrint, storage });
+
+    download.mockResolvedValue(buildPreparedImage());
+    await pressButton('Retry');
+
+    expect(screen.getByRole('button', { name: 'Use' })).toBeEnabled();
+  });
+
+  test('is reported as missing when another device has replaced it', async () => {
+    await renderFraming({ ceilingOptionId: 'ceiling-1' });
+
+    expect(screen.getByRole('heading', { name: 'No print to frame' })).toBeOnTheScreen();
+  });
+});
