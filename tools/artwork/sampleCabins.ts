@@ -16,7 +16,7 @@ export const WALNUT_CABIN: Partial<DesignValues> = {
   doorFinish: 'Champagne hairline',
   wallOptionId: 'WL-14',
   ceilingOptionId: 'CL-09',
-  floorOptionId: 'FL-04',
+  floorOptionId: 'FL-07',
 };
 
 export const MARBLE_CABIN: Partial<DesignValues> = {

@@ -6,10 +6,6 @@ export interface RenderRequest extends PixelSize {
   design: CabinDesign;
   preset: CameraPreset;
   doorOpenFraction?: number;
-  /** A drag from the preset, in screen points. */
-  drag?: { x: number; y: number };
-  /** A point on the way to another preset. */
-  transition?: { preset: CameraPreset; fraction: number };
 }
 
 declare global {

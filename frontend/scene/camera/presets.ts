@@ -31,9 +31,10 @@ const CORNER = {
   /** A wider than portrait view crops most of the empty near corner, so that the walls are larger. */
   nearCornerCropFraction: 0.85,
   maxPortraitAspect: 0.8,
+  snapshotZoom: 0.95,
 };
 const INSIDE = { halfFovTangent: 0.8, eyeHeightFraction: 0.58, rearWallMarginFactor: 1.3 };
-const CEILING_UP = { eyeDropMeters: 1.55, marginFactor: 1.02 };
+const CEILING_UP = { eyeDropMeters: 1.65, marginFactor: 1.02 };
 const FLOOR = {
   /** The eye is this far behind the side wall, which is therefore hidden. */
   sideClearanceMeters: 0.3,
@@ -78,7 +79,11 @@ function computeEntrancePose(size: CabinSize, aspect: number): CameraPose {
   };
 }
 
-function computeCornerPose(size: CabinSize, aspect: number): CameraPose {
+function computeCornerCropFraction(aspect: number): number {
+  return CORNER.nearCornerCropFraction * MathUtils.smoothstep(aspect, CORNER.maxPortraitAspect, 1);
+}
+
+function computeCornerPose(size: CabinSize, aspect: number, cropFraction: number): CameraPose {
   const { halfWidth, halfDepth, height } = computeCabinExtent(size);
   const radius = computeBoundingRadius(size);
   const distanceMeters = radius + CORNER.clearanceMeters;
@@ -87,8 +92,6 @@ function computeCornerPose(size: CabinSize, aspect: number): CameraPose {
   const depthOffset = halfDepth * Math.cos(CORNER.yawRadians);
   const nearCornerOffset = widthOffset + depthOffset;
   const wallEndOffset = Math.abs(widthOffset - depthOffset);
-  const cropFraction =
-    CORNER.nearCornerCropFraction * MathUtils.smoothstep(aspect, CORNER.maxPortraitAspect, 1);
   const fittedDistance = distanceMeters - MathUtils.lerp(nearCornerOffset, wallEndOffset, cropFraction);
   const eyeHeightMeters = height * CORNER.eyeHeightFraction;
   const verticalTangent = (height / 2 + CORNER.heightMarginMeters) / fittedDistance;
@@ -168,7 +171,7 @@ function computeFloorPose(size: CabinSize, aspect: number): CameraPose {
 
 const POSE_FUNCTIONS: Record<CameraPreset, (size: CabinSize, aspect: number) => CameraPose> = {
   entrance: computeEntrancePose,
-  corner: computeCornerPose,
+  corner: (size, aspect) => computeCornerPose(size, aspect, computeCornerCropFraction(aspect)),
   inside: computeInsidePose,
   ceilingUp: computeCeilingUpPose,
   floor: computeFloorPose,
@@ -183,4 +186,16 @@ export function computePresetPose(
 ): CameraPose {
   const pose = POSE_FUNCTIONS[preset](size, aspect);
   return controlPanelSide === 'left' ? pose : { ...pose, yawRadians: -pose.yawRadians };
+}
+
+/** For a still picture, in which the Corner view shows the whole cabin with a margin at any `aspect`. */
+export function computeSnapshotPose(
+  preset: CameraPreset,
+  { size, controlPanelSide }: CabinDesign,
+  aspect: number,
+): CameraPose {
+  const pose = computePresetPose(preset, size, aspect, controlPanelSide);
+  return preset === 'corner'
+    ? { ...computeCornerPose(size, aspect, 0), yawRadians: pose.yawRadians, zoom: CORNER.snapshotZoom }
+    : pose;
 }

@@ -1,7 +1,13 @@
 import range from 'lodash/range';
 import { MathUtils, type Vector3Tuple } from 'three';
 
-import { insetRectangle, type Circle, type Point, type Rectangle } from '@/domain/cabinLayout/shapes';
+import {
+  getCenter,
+  insetRectangle,
+  type Circle,
+  type Point,
+  type Rectangle,
+} from '@/domain/cabinLayout/shapes';
 
 import type { ShapeWriter } from './partBuilder';
 import type { Profile, ProfilePoint } from './profiles';
@@ -9,6 +15,7 @@ import type { Profile, ProfilePoint } from './profiles';
 const FRONT_NORMAL: Vector3Tuple = [0, 0, 1];
 /** Keeps a circle's polygon within about 0.3 mm of the true curve. */
 const SEGMENTS_PER_ROOT_MM = 4;
+const LINE_CAP_FRACTION = 0.35;
 
 /** A position on an outline, with the outward normal and the displacement per millimetre of inset. */
 interface OutlinePoint extends Point {
@@ -97,11 +104,19 @@ export function addPanel(writer: ShapeWriter, outline: Rectangle, profile: Profi
   addFrame(writer, outline, profile);
   const { insetMm = 0, depthMm = 0, shade = 1 } = profile.at(-1) ?? {};
   const face = insetRectangle(outline, insetMm);
-  writer.addFace(
-    listCorners(face).map(({ x, y }) =>
-      writer.addVertex([x, y, depthMm], [x === face.left ? -bowRadians : bowRadians, 0, 1], shade),
-    ),
-  );
+  // In a tilted view, the far end of a full-height triangle can lie in the eye's plane, where rasterizers
+  // lose interpolation precision. With two halves, the affected one is outside the view.
+  const middleY = getCenter(face).y;
+  for (const half of [
+    { ...face, top: middleY },
+    { ...face, bottom: middleY },
+  ]) {
+    writer.addFace(
+      listCorners(half).map(({ x, y }) =>
+        writer.addVertex([x, y, depthMm], [x === face.left ? -bowRadians : bowRadians, 0, 1], shade),
+      ),
+    );
+  }
 }
 
 /** Sweeps `profile` around `circle`, leaving the middle open. */
@@ -121,7 +136,7 @@ export function addVerticalExtrusion(writer: ShapeWriter, outline: Rectangle, pr
   addSweep(writer, path, profile);
 }
 
-/** A straight line with square caps. */
+/** A straight line, slightly extended so that consecutive lines join without a notch. */
 export function addLine(
   writer: ShapeWriter,
   start: Point,
@@ -132,11 +147,13 @@ export function addLine(
   const scale = widthMm / 2 / Math.hypot(end.x - start.x, end.y - start.y);
   const alongX = (end.x - start.x) * scale;
   const alongY = (end.y - start.y) * scale;
+  const capX = alongX * LINE_CAP_FRACTION;
+  const capY = alongY * LINE_CAP_FRACTION;
   const corners = [
-    { x: start.x - alongX + alongY, y: start.y - alongY - alongX },
-    { x: end.x + alongX + alongY, y: end.y + alongY - alongX },
-    { x: end.x + alongX - alongY, y: end.y + alongY + alongX },
-    { x: start.x - alongX - alongY, y: start.y - alongY + alongX },
+    { x: start.x - capX + alongY, y: start.y - capY - alongX },
+    { x: end.x + capX + alongY, y: end.y + capY - alongX },
+    { x: end.x + capX - alongY, y: end.y + capY + alongX },
+    { x: start.x - capX - alongY, y: start.y - capY + alongX },
   ];
   addPolygon(writer, corners, depthMm);
 }

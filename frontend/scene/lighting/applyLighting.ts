@@ -1,10 +1,16 @@
 import type { Texture, Vector2Tuple } from 'three';
 
+import type { CatalogOption } from '@/types/api';
+
 import type { SceneState } from '../sceneState';
 import { METERS_PER_MM } from '../units';
 import { computeCabinLighting } from './cabinLighting';
 import { computeLandingLighting } from './landingLighting';
 import type { RoomName, Rooms } from './room';
+
+function isMirror(wall: CatalogOption | null): boolean {
+  return wall?.material === 'mirror' || wall?.material === 'polishedMetal';
+}
 
 /** The mean color of each texture in `lightTintMaps` tints that room's light. */
 export function applyLighting(
@@ -18,6 +24,9 @@ export function applyLighting(
     const { min, max } = bounds[name];
     rooms[name].set({ roomMin: min, roomMax: max, doorOpening, lightTintMap: lightTintMaps[name] });
   }
-  rooms.cabin.set(computeCabinLighting(design, layout));
+  rooms.cabin.set({
+    ...computeCabinLighting(design, layout),
+    mirrorWalls: [Number(isMirror(design.wall)), Number(isMirror(design.rearWall))],
+  });
   rooms.landing.set(computeLandingLighting(bounds.landing));
 }

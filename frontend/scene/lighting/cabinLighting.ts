@@ -25,17 +25,17 @@ interface LightingScheme {
 }
 
 const LIGHTING_SCHEMES: Record<CeilingStyle, LightingScheme> = {
-  fourDownlights: { ambient: 0.52, downlight: 0.85, area: 0.4 },
+  fourDownlights: { ambient: 0.56, downlight: 0.85, area: 0.4 },
   sixDownlights: { ambient: 0.56, downlight: 0.62, area: 0.4 },
   pinSpots: { ambient: 0.36, downlight: 0.85, beamCosines: [0.8, 0.9] },
-  fullLightPanel: { ambient: 0.76, area: 1.9 },
-  framedLightPanel: { ambient: 0.56, area: 6.5 },
-  cove: { ambient: 0.6, area: 0.25, cove: 1.6 },
-  linearStrips: { ambient: 0.54, area: 3.4 },
-  haloRing: { ambient: 0.54, area: 4.8 },
-  backlitScreen: { ambient: 0.56, area: 2 },
-  starlight: { ambient: 0.36, area: 0.2, cove: 1.1 },
-  backlitPrint: { ambient: 0.66, area: 2.6 },
+  fullLightPanel: { ambient: 0.86, area: 1.7 },
+  framedLightPanel: { ambient: 0.68, area: 7 },
+  cove: { ambient: 0.66, area: 0.25, cove: 1.6 },
+  linearStrips: { ambient: 0.66, area: 3.6 },
+  haloRing: { ambient: 0.7, area: 5.4 },
+  backlitScreen: { ambient: 0.68, area: 2.2 },
+  starlight: { ambient: 0.44, area: 0.2, cove: 1.3 },
+  backlitPrint: { ambient: 0.8, area: 2.6 },
 };
 
 const REFERENCE_AREA_MM2 = 1100 * 1400;
@@ -43,7 +43,7 @@ const AMBIENT_NEUTRALITY = 0.3;
 const FLOOR_BOUNCE = { intensity: 0.5, floorColorWeight: 0.4 };
 /** A ceiling without a luminous surface scatters light from its body, inset by this distance. */
 const SCATTER_INSET_MM = 120;
-const HANDRAIL_SHADOW_STRENGTH = 0.6;
+const HANDRAIL_SHADOW_STRENGTHS = { downlights: 0.6, diffuse: 0.36 };
 
 function convertPlanToWorld({ x, y }: Point, plan: Rectangle): Vector2Tuple {
   return [(x - plan.right / 2) * METERS_PER_MM, (plan.top / 2 - y) * METERS_PER_MM];
@@ -69,14 +69,15 @@ function computeAreaLightBounds(ceiling: CeilingLayout): Vector4Tuple {
   ];
 }
 
-function computeHandrailShadow({ walls, floor }: CabinLayout): Partial<RoomValues> {
+function computeHandrailShadow({ walls, floor, ceiling }: CabinLayout): Partial<RoomValues> {
   const { right, top: rearY } = insetRectangle(floor.outline, HANDRAIL_OFFSET_MM);
   const leftEndY = walls.left.handrail?.left ?? rearY;
   const rightEndY = walls.right.handrail ? floor.outline.top - walls.right.handrail.right : rearY;
+  const strength = HANDRAIL_SHADOW_STRENGTHS[ceiling.downlights.length > 0 ? 'downlights' : 'diffuse'];
   const toWorld = (y: number): Vector2Tuple => convertPlanToWorld({ x: right, y }, floor.outline);
   return {
     handrailPlan: [...toWorld(rearY), toWorld(leftEndY)[1], toWorld(rightEndY)[1]],
-    handrailSection: [HANDRAIL_HEIGHT_MM * METERS_PER_MM, walls.rear.handrail ? HANDRAIL_SHADOW_STRENGTH : 0],
+    handrailSection: [HANDRAIL_HEIGHT_MM * METERS_PER_MM, walls.rear.handrail ? strength : 0],
   };
 }
 

@@ -22,6 +22,7 @@ export interface RoomValues {
   areaLightBounds: Vector4Tuple;
   handrailPlan: Vector4Tuple;
   handrailSection: Vector2Tuple;
+  mirrorWalls: Vector2Tuple;
   captureMap: Texture | null;
   captureOrigin: Vector3;
   captureSize: number;
@@ -57,6 +58,7 @@ export function createRoom(): Room {
     areaLightBounds: [0, 0, 0, 0],
     handrailPlan: [0, 0, 0, 0],
     handrailSection: [0, 0],
+    mirrorWalls: [0, 0],
     captureMap: null,
     captureOrigin: new Vector3(),
     captureSize: 0,

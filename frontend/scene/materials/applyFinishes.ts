@@ -19,8 +19,8 @@ const SATIN_STEEL: FinishSource = {
   textureFileId: null,
   textureWidthMm: 0,
 };
-const METAL_TRIM = { metalness: 0.84, roughness: 0.2, bandStrength: 0.25, colorGain: 1.25 };
-const INLAY_STONE = { albedo: 0.016, veinContrast: 0.14 };
+const METAL_TRIM = { metalness: 0.84, roughness: 0.2, bandStrength: 0.25, colorGain: 1.4 };
+const INLAY_STONE = { albedo: 0.012, veinContrast: 0.1, reflectance: 0.015, roughness: 0.25 };
 const CAPTURED_MIRROR_RADIANCE = { on: 0.6, off: 0.15 };
 const SHELL_COLOR = '#1B1B1D';
 const BACKDROP_COLOR = '#42434A';
@@ -41,15 +41,16 @@ function createTrimFinish(source: FinishSource): Partial<Finish> {
 
 /** The negative of the floor's texture: its dark veins become pale veins in black stone. */
 function createInlayFinish({ floor }: CabinDesign, floorFinish: Partial<Finish>): Partial<Finish> {
-  const { albedo, veinContrast } = INLAY_STONE;
+  const { albedo, veinContrast, ...polish } = INLAY_STONE;
   if (!floor || !floorFinish.colorMap) {
-    return { ...floorFinish, colorScale: createGray(albedo) };
+    return { ...polish, colorScale: createGray(albedo) };
   }
   const channelScales = new Color(floor.baseColor)
     .toArray()
     .map((mean) => -veinContrast / Math.max(mean, albedo));
   return {
     ...floorFinish,
+    ...polish,
     colorScale: new Color().fromArray(channelScales),
     colorOffset: createGray(albedo + veinContrast),
   };

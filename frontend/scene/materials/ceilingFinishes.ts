@@ -15,7 +15,7 @@ const RADIANCES = { downlight: 12, lightStrip: 3.5, diffuser: 1.4, print: 1.1 };
 /** The radiance of near-white texels, for the layouts whose texture is partly luminous. */
 const PATTERN_RADIANCES: Partial<Record<Layout, number>> = { backlitScreen: 1.5, starlight: 5 };
 const LUMINOUS_LEVEL = { minOffset: 0.1, max: 0.92, minRange: 0.1 };
-const UNLIT_DIFFUSER_ALBEDO = 0.6;
+const UNLIT_DIFFUSER_ALBEDO = 0.48;
 /** A print keeps most of its own colors under warm or cool lamps. */
 const PRINT_NEUTRALITY = 0.6;
 const GLOW_OPACITY = 0.5;

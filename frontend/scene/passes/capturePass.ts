@@ -1,7 +1,6 @@
 import { CubeCamera, LinearMipmapLinearFilter, Vector3, WebGLCubeRenderTarget } from 'three';
 
 import { HANDRAIL_HEIGHT_MM } from '@/domain/cabinLayout/fittings';
-import type { Material } from '@/types/api';
 
 import type { RoomName } from '../lighting/room';
 import { preparePass, type SceneGraph } from '../sceneGraph';
@@ -10,10 +9,8 @@ import { METERS_PER_MM } from '../units';
 import { computeRoomVisibility } from './visibility';
 
 const CAPTURE_SIZE_PIXELS = 256;
-const FIRST_BOUNCE_SIZE_PIXELS = 128;
 const NEAR_PLANE_METERS = 0.2;
 const FAR_PLANE_METERS = 10;
-const MIRROR_MATERIALS: Material[] = ['polishedMetal', 'etchedMetal', 'mirror'];
 
 export interface CapturePass {
   /** Renders the cube map that the materials of `room` reflect. Leaves the render target unchanged. */
@@ -22,24 +19,16 @@ export interface CapturePass {
 }
 
 // RGBA8, because expo-gl has no float targets.
-function createCubeCamera(sizePixels: number): CubeCamera {
-  const target = new WebGLCubeRenderTarget(sizePixels, {
+function createCubeCamera(): CubeCamera {
+  const target = new WebGLCubeRenderTarget(CAPTURE_SIZE_PIXELS, {
     generateMipmaps: true,
     minFilter: LinearMipmapLinearFilter,
   });
   return new CubeCamera(NEAR_PLANE_METERS, FAR_PLANE_METERS, target);
 }
 
-function hasMirrorWalls({ design }: SceneState): boolean {
-  return [design.wall, design.rearWall].some((wall) => wall && MIRROR_MATERIALS.includes(wall.material));
-}
-
 export function createCapturePass(graph: SceneGraph): CapturePass {
-  const cameras = {
-    cabin: createCubeCamera(CAPTURE_SIZE_PIXELS),
-    landing: createCubeCamera(CAPTURE_SIZE_PIXELS),
-    firstBounce: createCubeCamera(FIRST_BOUNCE_SIZE_PIXELS),
-  };
+  const cameras = { cabin: createCubeCamera(), landing: createCubeCamera() };
 
   return {
     render(room, state, isOtherRoomVisible): void {
@@ -52,17 +41,10 @@ export function createCapturePass(graph: SceneGraph): CapturePass {
       preparePass(graph, visibility, { eyePosition: captureOrigin, isCapturePass: true });
       graph.rooms[room].set({ captureOrigin, captureMap: null, captureSize: 0 });
 
-      // Facing mirrors need a second bounce; with one, each shows the other as flat paint.
-      const bounces =
-        isCabin && hasMirrorWalls(state) ? [cameras.firstBounce, cameras.cabin] : [cameras[room]];
-      for (const camera of bounces) {
-        camera.position.copy(captureOrigin);
-        camera.update(graph.renderer, graph.root);
-        graph.rooms[room].set({
-          captureMap: camera.renderTarget.texture,
-          captureSize: camera.renderTarget.width,
-        });
-      }
+      const camera = cameras[room];
+      camera.position.copy(captureOrigin);
+      camera.update(graph.renderer, graph.root);
+      graph.rooms[room].set({ captureMap: camera.renderTarget.texture, captureSize: CAPTURE_SIZE_PIXELS });
     },
     dispose(): void {
       for (const camera of Object.values(cameras)) {

@@ -4,7 +4,7 @@ import type { CabinDesign, LocalImage } from '@/types/design';
 import type { OffscreenContext, SnapshotView, TextureSource } from '@/types/graphics';
 import { applyTimeout } from '@/utils/promises';
 
-import { computePresetPose } from '../camera/presets';
+import { computeSnapshotPose } from '../camera/presets';
 import { createCabinScene } from '../createCabinScene';
 import { createResampler } from './resampler';
 import { computeSupersampledSize } from './resolution';
@@ -32,7 +32,7 @@ export function createSnapshotRenderer(context: OffscreenContext, renderer: WebG
   const output = new WebGLRenderTarget(1, 1, { depthBuffer: false });
 
   async function captureView(design: CabinDesign, { preset, ...size }: SnapshotView): Promise<LocalImage> {
-    const pose = computePresetPose(preset, design.size, size.width / size.height, design.controlPanelSide);
+    const pose = computeSnapshotPose(preset, design, size.width / size.height);
     output.setSize(size.width, size.height);
     resampler.render(computeSupersampledSize(size), (target) => scene.render(pose, target), output);
     // expo-gl throws on getParameter(FRAMEBUFFER_BINDING), and three.js has no other accessor.

@@ -32,7 +32,7 @@ void main() {
   Surface surface = sampleSurface();
   Lighting lighting = computeLighting(surface);
 
-  vec3 normalReflectance = mix(vec3(reflectance), surface.albedo, surface.metalness);
+  vec3 normalReflectance = mix(vec3(reflectance * computeContactGain(surface)), surface.albedo, surface.metalness);
   float grazing = 1.0 - clamp(dot(surface.normal, surface.toEye), 0.0, 1.0);
   float grazingSquared = grazing * grazing;
   float gloss = 1.0 - surface.roughness;

@@ -2,10 +2,13 @@
 export const reflectionFunctions = /* glsl */ `
 uniform samplerCube captureMap;
 uniform vec3 captureOrigin;
+uniform vec2 mirrorWalls; // 1 if the side walls (x) or the rear wall (y) are mirrors, else 0.
 uniform float bandStrength;
 uniform float captureSize; // Pixels; 0 while no capture is available.
 
 const float WALL_CLEARANCE = 0.002; // Metres.
+const float MAX_MIRROR_ROUGHNESS = 0.05;
+const int MAX_BOUNCE_COUNT = 3;
 const float ROUGHNESS_BLUR_TEXELS = 12.0;
 const float GRAIN_BLUR_TEXELS = 60.0;
 const int GRAIN_SAMPLE_COUNT = 3;
@@ -17,14 +20,39 @@ const vec2 BAND_AMPLITUDES = vec2(-1.25, 0.95); // The fine bands scale with gra
 const float HORIZONTAL_BAND_SCALE = 0.55;
 const float BAND_WHITENING = 0.34;
 const float TUBE_BAND_STRENGTH = 0.7;
+const float MAX_POLISHED_ROUGHNESS = 0.3;
+const float CONTACT_GAIN = 2.0;
+const float CONTACT_RANGE = 0.8; // Metres.
 const float SHEEN_FREQUENCY = 11.0;
 const float SHEEN_SLANT = 6.0;
 const float SHEEN_STRENGTH = 1.1;
 
-vec3 sampleCapture(Surface surface, vec3 direction) {
-  vec3 origin = clamp(worldPosition, roomMin + WALL_CLEARANCE, roomMax - WALL_CLEARANCE);
+// Returns the distance to the room's boundary in w, and 1 in the component of the axis that it crosses.
+vec4 intersectRoom(vec3 origin, vec3 direction) {
   vec3 exitDistances = mix(origin - roomMin, roomMax - origin, step(0.0, direction)) / max(abs(direction), 1e-5);
   float hitDistance = min(exitDistances.x, min(exitDistances.y, exitDistances.z));
+  return vec4(step(exitDistances, vec3(hitDistance)), hitDistance);
+}
+
+// A capture shows a mirror wall as flat color. Continues the ray beyond such walls and returns their tint.
+vec3 traceMirrorWalls(inout vec3 origin, inout vec3 direction) {
+  vec3 transmission = vec3(1.0);
+  int bounceCount = roughness < MAX_MIRROR_ROUGHNESS && mirrorWalls != vec2(0.0) ? MAX_BOUNCE_COUNT : 0;
+  for (int bounce = 0; bounce < bounceCount; bounce++) {
+    vec4 hit = intersectRoom(origin, direction);
+    if (dot(hit.xz, mirrorWalls * vec2(1.0, step(direction.z, 0.0))) == 0.0) break;
+    origin += direction * hit.w;
+    direction *= 1.0 - 2.0 * hit.xyz;
+    vec3 wallColor = decodeCapture(textureLod(captureMap, origin - captureOrigin, 0.0).rgb) / ambientColor;
+    transmission *= min(sqrt(wallColor), 1.0);
+  }
+  return transmission;
+}
+
+vec3 sampleCapture(Surface surface, vec3 direction) {
+  vec3 origin = clamp(worldPosition, roomMin + WALL_CLEARANCE, roomMax - WALL_CLEARANCE);
+  vec3 transmission = traceMirrorWalls(origin, direction);
+  float hitDistance = intersectRoom(origin, direction).w;
   vec3 hitOffset = origin + direction * hitDistance - captureOrigin;
   // The mip level is the footprint of the reflection lobe as seen from captureOrigin.
   float footprintTexels = surface.coneAngle * hitDistance * inversesqrt(dot(hitOffset, hitOffset)) * captureSize;
@@ -39,7 +67,7 @@ vec3 sampleCapture(Surface surface, vec3 direction) {
     total += textureLod(captureMap, sampleOffset, level).rgb;
     sampleOffset += sampleStep;
   }
-  return decodeCapture(total / float(sampleCount));
+  return transmission * decodeCapture(total / float(sampleCount));
 }
 
 // Not physical. A uniform cabin has no contrast to reflect, so without these bands metal looks painted.
@@ -50,11 +78,20 @@ float computeMetalContrast(Surface surface, float azimuth) {
   return (1.0 + tubeBands) * exp(isCapturePass ? 0.5 * sheetBands : sheetBands);
 }
 
+float computePolish(Surface surface) {
+  return 1.0 - smoothstep(0.0, MAX_POLISHED_ROUGHNESS, surface.roughness);
+}
+
+// Strengthens the reflection of whatever stands on a polished surface, which a white floor would not show.
+float computeContactGain(Surface surface) {
+  float hitDistance = max(intersectRoom(worldPosition, reflect(-surface.toEye, surface.normal)).w, 0.0);
+  return 1.0 + CONTACT_GAIN * computePolish(surface) * (1.0 - smoothstep(0.0, CONTACT_RANGE, hitDistance));
+}
+
 // Not physical either: the slanted reflection of a studio light, by which the eye recognizes gloss.
 float computeGlossSheen(Surface surface, vec3 direction, float azimuth) {
   float wave = sin(SHEEN_FREQUENCY * azimuth + SHEEN_SLANT * direction.y);
-  float gloss = 1.0 - smoothstep(0.0, 0.3, surface.roughness);
-  return isCapturePass ? 0.0 : SHEEN_STRENGTH * gloss * smoothstep(0.45 - 6.0 * surface.roughness, 0.6 + 3.0 * surface.roughness, wave);
+  return isCapturePass ? 0.0 : SHEEN_STRENGTH * computePolish(surface) * smoothstep(0.45 - 6.0 * surface.roughness, 0.6 + 3.0 * surface.roughness, wave);
 }
 
 vec3 computeReflection(Surface surface, Lighting lighting) {

@@ -16,7 +16,7 @@ uniform sampler2D lightTintMap;
 
 const float LAST_MIP_LEVEL = 16.0;
 const vec2 SEED_DIRECTION = vec2(1.0, 3.7);
-const float LIGHT_TINT_STRENGTH = 0.42;
+const float LIGHT_TINT_STRENGTH = 0.32;
 const float LIGHT_TINT_BLACK_LEVEL = 0.12;
 const float DARKEST_PRINT_TRANSMISSION = 0.6;
 

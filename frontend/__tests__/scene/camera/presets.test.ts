@@ -3,8 +3,9 @@ import { Vector3 } from 'three';
 
 import { buildCabinSize } from '@/__tests__/support/buildCabinSize';
 import { listPointsOutsideView, viewArbitrary } from '@/__tests__/support/cameraArbitraries';
+import { buildDesign } from '@/__tests__/support/factories';
 import { computeEyePosition } from '@/scene/camera/applyPose';
-import { computePresetPose } from '@/scene/camera/presets';
+import { computePresetPose, computeSnapshotPose } from '@/scene/camera/presets';
 import { computeLandingBounds } from '@/scene/roomBounds';
 import { computeCabinExtent } from '@/scene/units';
 import type { CabinSize, CameraPreset } from '@/types/design';
@@ -49,6 +50,18 @@ test('Corner shows the whole cabin in a portrait view', () => {
   const portraitViews = viewArbitrary.filter(({ aspect }) => aspect < 1);
 
   assertPresetShows('corner', (size) => listCabinPoints(size, [-1, 1], [0, 1], [-1, 1]), portraitViews);
+});
+
+test('a Corner snapshot shows the whole cabin at every aspect', () => {
+  const property = fc.property(viewArbitrary, (view) => {
+    const pose = computeSnapshotPose('corner', buildDesign({ size: view.size }), view.aspect);
+
+    expect(listPointsOutsideView(listCabinPoints(view.size, [-1, 1], [0, 1], [-1, 1]), pose, view)).toEqual(
+      [],
+    );
+  });
+
+  fc.assert(property, { seed: 1 });
 });
 
 test('Inside shows the whole rear wall', () => {
