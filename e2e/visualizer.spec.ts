@@ -48,10 +48,13 @@ test.describe('visualizer', () => {
     }
   });
 
-  test('a pinch zooms', async ({ page }) => {
+  test('"Reset view" undoes a pinch', async ({ page }) => {
     await pinchCabin(page, 60, 240);
-
     await pollDifference(page, initialPixels).toBeGreaterThan(MIN_VISIBLE_DIFFERENCE);
+
+    await tapButton(page, 'Reset view');
+
+    await pollDifference(page, initialPixels).toBeLessThan(MAX_NOISE_DIFFERENCE);
   });
 
   test('switching the lights off darkens the cabin', async ({ page }) => {
@@ -91,7 +94,7 @@ test("the wizard's view is released under the visualizer and restored after it",
   const wizardPixels = await captureCabinPixels(page);
 
   await tapButton(page, 'View full screen');
-  await expect(page.getByRole('radio', { name: 'Entrance' })).toBeChecked();
+  await expect(page.getByRole('button', { name: 'Reset view' })).toBeVisible();
   await expect(page.locator('canvas')).toHaveCount(1);
   await tapButton(page, 'Close');
 

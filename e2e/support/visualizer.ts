@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import type { AuthSession } from '../../frontend/types/api';
+import type { AuthSession } from '@/types/api';
 import { seedCompleteProject } from './api';
 import { locateCabin, waitForCabin } from './cabin';
 import { signIn } from './signIn';

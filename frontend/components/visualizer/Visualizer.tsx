@@ -53,6 +53,7 @@ export function Visualizer({ project, design, initialPreset }: VisualizerProps):
           {...camera}
           design={design}
           isDoorOpen={isDoorOpen}
+          isInteractive
           onUnavailable={() => setHasRenderer(false)}
           style={StyleSheet.absoluteFill}
         />
