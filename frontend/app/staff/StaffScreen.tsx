@@ -1,12 +1,62 @@
-import type { ReactNode } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
+import { CatalogPanel } from '@/components/staff/CatalogPanel';
+import { TicketQueue } from '@/components/staff/TicketQueue';
+import { IconButton } from '@/components/ui/IconButton';
+import { layoutStyles } from '@/components/ui/layoutStyles';
+import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { Screen } from '@/components/ui/Screen';
-import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { TabHeader } from '@/components/ui/TabHeader';
+import { spacing } from '@/config/theme';
+import type { TicketStatus } from '@/domain/tickets';
+import type { Surface } from '@/types/api';
+import type { Choice } from '@/types/choice';
+
+type Section = 'tickets' | 'catalog';
+
+const SECTION_CHOICES: Choice<Section>[] = [
+  { value: 'tickets', label: 'Tickets' },
+  { value: 'catalog', label: 'Catalogue' },
+];
 
 export function StaffScreen(): ReactNode {
+  const navigation = useNavigation();
+  const [section, setSection] = useState<Section>('tickets');
+  const [status, setStatus] = useState<TicketStatus>();
+  const [surface, setSurface] = useState<Surface>('door');
+  const isCatalog = section === 'catalog';
+
   return (
     <Screen>
-      <ScreenHeader title="Staff" />
+      <TabHeader
+        title="Staff"
+        action={
+          isCatalog && (
+            <IconButton
+              icon="add"
+              label="New option"
+              variant="primary"
+              onPress={() => navigation.navigate('CatalogOption', { surface })}
+            />
+          )
+        }
+      />
+      <View style={[layoutStyles.column, styles.sections]}>
+        <SegmentedControl label="Section" choices={SECTION_CHOICES} value={section} onChange={setSection} />
+        {isCatalog && <OfflineBanner message="Editing needs a connection." />}
+      </View>
+      {isCatalog ? (
+        <CatalogPanel surface={surface} onSurfaceChange={setSurface} />
+      ) : (
+        <TicketQueue status={status} onStatusChange={setStatus} />
+      )}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  sections: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+});

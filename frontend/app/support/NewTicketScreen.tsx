@@ -1,12 +1,115 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
+import { Controller } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 
+import { AttachmentsField } from '@/components/support/AttachmentsField';
+import { LinkedProjectField } from '@/components/support/LinkedProjectField';
+import { Button } from '@/components/ui/Button';
+import { DiscardGuard } from '@/components/ui/DiscardGuard';
+import { Field } from '@/components/ui/Field';
+import { FieldError } from '@/components/ui/FieldError';
+import { Footer } from '@/components/ui/Footer';
+import { FormTextField } from '@/components/ui/FormTextField';
+import { layoutStyles } from '@/components/ui/layoutStyles';
+import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { spacing } from '@/config/theme';
+import {
+  MAX_MESSAGE_LENGTH,
+  MAX_SUBJECT_LENGTH,
+  TICKET_TYPE_LABELS,
+  type TicketType,
+} from '@/domain/tickets';
+import { useTicketForm } from '@/hooks/useTicketForm';
+import type { Choice } from '@/types/choice';
+import type { ScreenProps } from '@/types/navigation';
 
-export function NewTicketScreen(): ReactNode {
+const TYPE_CHOICES: Choice<TicketType>[] = [
+  { value: 'Support', label: TICKET_TYPE_LABELS.Support },
+  { value: 'FeatureRequest', label: TICKET_TYPE_LABELS.FeatureRequest },
+];
+
+export function NewTicketScreen({ route, navigation }: ScreenProps<'NewTicket'>): ReactNode {
+  const {
+    control,
+    attachmentDraft,
+    submitTicket,
+    isSending,
+    hasUnsavedChanges,
+    errorMessage,
+    createdTicketId,
+  } = useTicketForm(route.params?.projectId ?? null);
+  const [footerHeight, setFooterHeight] = useState(0);
+
+  useEffect(() => {
+    if (createdTicketId) {
+      navigation.replace('Ticket', { ticketId: createdTicketId });
+    }
+  }, [createdTicketId, navigation]);
+
   return (
     <Screen>
-      <ScreenHeader title="NewTicket" />
+      <ScreenHeader title="New ticket" exit="close" />
+      <KeyboardAwareScrollView
+        bottomOffset={footerHeight + spacing.xxxl}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[layoutStyles.scrollContent, styles.fields]}
+      >
+        <OfflineBanner message="Tickets need a connection." />
+        <Field label="Type">
+          <Controller
+            control={control}
+            name="type"
+            render={({ field }) => (
+              <SegmentedControl
+                label="Type"
+                choices={TYPE_CHOICES}
+                value={field.value}
+                onChange={field.onChange}
+              />
+            )}
+          />
+        </Field>
+        <FormTextField
+          control={control}
+          name="subject"
+          label="Subject"
+          placeholder="A short summary"
+          characterLimit={MAX_SUBJECT_LENGTH}
+          readOnly={isSending}
+        />
+        <FormTextField
+          control={control}
+          name="description"
+          label="Description"
+          placeholder="Tell us what happened, or what you'd like to see"
+          characterLimit={MAX_MESSAGE_LENGTH}
+          readOnly={isSending}
+          multiline
+        />
+        <Controller
+          control={control}
+          name="projectId"
+          render={({ field }) => <LinkedProjectField projectId={field.value} onChange={field.onChange} />}
+        />
+        <AttachmentsField draft={attachmentDraft} isSending={isSending} />
+      </KeyboardAwareScrollView>
+      <KeyboardStickyView onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}>
+        <Footer>
+          <FieldError message={errorMessage} />
+          <Button
+            label={errorMessage ? 'Retry' : 'Send ticket'}
+            isLoading={isSending}
+            onPress={submitTicket}
+          />
+        </Footer>
+      </KeyboardStickyView>
+      <DiscardGuard hasUnsavedChanges={hasUnsavedChanges} />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ fields: { gap: spacing.lg, paddingTop: spacing.xs } });

@@ -1,12 +1,33 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
+import { TicketList } from '@/components/support/TicketList';
+import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
-import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { StateMessage } from '@/components/ui/StateMessage';
+import { TabHeader } from '@/components/ui/TabHeader';
 
 export function SupportScreen(): ReactNode {
+  const navigation = useNavigation();
+  const openNewTicket = (): void => navigation.navigate('NewTicket');
+
   return (
     <Screen>
-      <ScreenHeader title="Support" />
+      <TabHeader
+        title="Support"
+        action={<IconButton icon="add" label="New ticket" variant="primary" onPress={openNewTicket} />}
+      />
+      <TicketList
+        scope={{ viewerRole: 'requester' }}
+        emptyState={
+          <StateMessage
+            icon="chatbubbles-outline"
+            title="No tickets yet"
+            message="Ask a question, report a problem or suggest a feature. Our replies appear here."
+            action={{ label: 'Open a ticket', icon: 'add', onPress: openNewTicket }}
+          />
+        }
+      />
     </Screen>
   );
 }

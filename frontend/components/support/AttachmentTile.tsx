@@ -1,0 +1,89 @@
+import { Image } from 'expo-image';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon } from '@/components/ui/Icon';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { Touchable } from '@/components/ui/Touchable';
+import { radii, sizes, spacing } from '@/config/theme';
+import { createThemedStyles } from '@/hooks/createThemedStyles';
+import type { Attachment } from '@/hooks/useAttachments';
+
+// Leaves room for the remove and retry targets in opposite corners.
+export const ATTACHMENT_TILE_SIZE = 2 * sizes.touchTarget;
+
+interface AttachmentTileProps {
+  attachment: Attachment;
+  /** Completes the controls' labels, for example "image 2". */
+  name: string;
+  isRemovable: boolean;
+  onRemove: () => void;
+  onRetry: () => void;
+}
+
+export function AttachmentTile({
+  attachment,
+  name,
+  isRemovable,
+  onRemove,
+  onRetry,
+}: AttachmentTileProps): ReactNode {
+  const styles = useStyles();
+  const { image, status, progress } = attachment;
+
+  return (
+    <View style={styles.tile}>
+      <Image
+        source={{ uri: image.uri }}
+        accessibilityLabel=""
+        cachePolicy="none"
+        style={[StyleSheet.absoluteFill, status !== 'uploaded' && styles.pendingImage]}
+      />
+      {status === 'uploading' && (
+        <View style={styles.progress}>
+          <ProgressBar label={`Uploading ${name}`} fraction={progress} />
+        </View>
+      )}
+      {status === 'failed' && (
+        <Touchable
+          aria-label={`Upload ${name} again`}
+          onPress={onRetry}
+          style={[styles.target, styles.retryTarget]}
+        >
+          <View style={[styles.badge, styles.retryBadge]}>
+            <Icon name="refresh" size={20} color="onPrimary" />
+          </View>
+        </Touchable>
+      )}
+      {isRemovable && (
+        <Touchable
+          aria-label={`Remove ${name}`}
+          onPress={onRemove}
+          style={[styles.target, styles.removeTarget]}
+        >
+          <View style={styles.badge}>
+            <Icon name="close" size={16} color="onOverlay" />
+          </View>
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  tile: {
+    width: ATTACHMENT_TILE_SIZE,
+    height: ATTACHMENT_TILE_SIZE,
+    justifyContent: 'flex-end',
+    overflow: 'hidden',
+    borderRadius: radii.control,
+    backgroundColor: colors.sceneBackground,
+  },
+  pendingImage: { opacity: 0.5 },
+  progress: { padding: spacing.md },
+  target: { position: 'absolute', width: sizes.touchTarget, height: sizes.touchTarget, padding: 6 },
+  removeTarget: { top: 0, right: 0, alignItems: 'flex-end' },
+  retryTarget: { bottom: 0, left: 0, alignItems: 'flex-start', justifyContent: 'flex-end' },
+  badge: { padding: spacing.xs, borderRadius: radii.full, backgroundColor: colors.overlay },
+  retryBadge: { padding: 6, backgroundColor: colors.error },
+}));

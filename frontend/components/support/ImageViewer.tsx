@@ -1,0 +1,90 @@
+import { StatusBar } from 'expo-status-bar';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { StoredImage } from '@/components/media/StoredImage';
+import { ZoomableView } from '@/components/media/ZoomableView';
+import { layoutStyles } from '@/components/ui/layoutStyles';
+import { ModalLayer, type ModalProps } from '@/components/ui/ModalLayer';
+import { OverlayButton } from '@/components/ui/OverlayButton';
+import { Spinner } from '@/components/ui/Spinner';
+import { Text } from '@/components/ui/Text';
+import { spacing } from '@/config/theme';
+import { useStoredImage } from '@/hooks/useStoredImage';
+
+interface ImageViewerProps extends ModalProps {
+  fileIds: string[];
+  index: number;
+  onIndexChange: (index: number) => void;
+}
+
+/** Shows the images of one message full screen. */
+export function ImageViewer({ fileIds, index, onIndexChange, ...modalProps }: ImageViewerProps): ReactNode {
+  const { top, bottom } = useSafeAreaInsets();
+  const fileId = fileIds[index] ?? null;
+  const { isLoading, isError } = useStoredImage(fileId);
+  const positionLabel = `${index + 1} of ${fileIds.length}`;
+
+  return (
+    <ModalLayer
+      {...modalProps}
+      label="Attached images"
+      style={[styles.viewer, { paddingTop: top, paddingBottom: bottom }]}
+    >
+      <StatusBar style="light" />
+      <ZoomableView key={fileId}>
+        <StoredImage
+          fileId={fileId}
+          contentFit="contain"
+          accessibilityLabel={`Image ${positionLabel}`}
+          style={layoutStyles.fill}
+        />
+      </ZoomableView>
+      <View style={styles.bar}>
+        <OverlayButton label="Close image" icon="close" isIconOnly onPress={modalProps.onClose} />
+      </View>
+      {isLoading && <Spinner label="Loading the image" color="onOverlay" />}
+      {isError && (
+        <Text color="onOverlay" align="center" style={styles.message}>
+          {"We couldn't load this image. Check your connection and open it again."}
+        </Text>
+      )}
+      <View style={styles.bar}>
+        {fileIds.length > 1 && (
+          <>
+            <OverlayButton
+              label="Previous image"
+              icon="chevron-back"
+              isIconOnly
+              isDisabled={index === 0}
+              onPress={() => onIndexChange(index - 1)}
+            />
+            <Text variant="label" color="onOverlay">
+              {positionLabel}
+            </Text>
+            <OverlayButton
+              label="Next image"
+              icon="chevron-forward"
+              isIconOnly
+              isDisabled={index === fileIds.length - 1}
+              onPress={() => onIndexChange(index + 1)}
+            />
+          </>
+        )}
+      </View>
+    </ModalLayer>
+  );
+}
+
+const styles = StyleSheet.create({
+  viewer: { justifyContent: 'space-between', backgroundColor: 'black' },
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    padding: spacing.lg,
+    pointerEvents: 'box-none',
+  },
+  message: { padding: spacing.xl },
+});

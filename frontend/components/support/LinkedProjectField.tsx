@@ -1,0 +1,82 @@
+import { type ReactNode, useState } from 'react';
+import { Keyboard } from 'react-native';
+
+import { Field } from '@/components/ui/Field';
+import { Icon } from '@/components/ui/Icon';
+import { layoutStyles } from '@/components/ui/layoutStyles';
+import { ListRow } from '@/components/ui/ListRow';
+import { SearchSheet } from '@/components/ui/SearchSheet';
+import { StateMessage } from '@/components/ui/StateMessage';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { useInputStyles } from '@/components/ui/useInputStyles';
+import { useProjects } from '@/hooks/useProjects';
+import { formatRecentTime } from '@/utils/dates';
+import { matchesSearchQuery } from '@/utils/text';
+
+import { LinkedProjectThumbnail } from './LinkedProjectThumbnail';
+
+const NO_PROJECT = { id: null, name: 'No project', thumbnailFileId: null, updatedAt: undefined };
+
+interface LinkedProjectFieldProps {
+  projectId: string | null;
+  onChange: (projectId: string | null) => void;
+}
+
+export function LinkedProjectField({ projectId, onChange }: LinkedProjectFieldProps): ReactNode {
+  const inputStyles = useInputStyles();
+  const { projects = [] } = useProjects();
+  const [isChoosing, setIsChoosing] = useState(false);
+  const choices = [NO_PROJECT, ...projects];
+  const selectedProject = choices.find(({ id }) => id === projectId);
+  const selectedName = selectedProject?.name ?? 'Project deleted';
+
+  function openProjectSheet(): void {
+    Keyboard.dismiss();
+    setIsChoosing(true);
+  }
+
+  function selectProject(selectedId: string | null): void {
+    onChange(selectedId);
+    setIsChoosing(false);
+  }
+
+  return (
+    <Field
+      label="Linked project"
+      annotation="Optional"
+      hint="Support staff can view a linked project's design and notes."
+    >
+      <Touchable
+        aria-label={`Linked project: ${selectedName}`}
+        onPress={openProjectSheet}
+        style={inputStyles.box}
+      >
+        {projectId !== null && <LinkedProjectThumbnail fileId={selectedProject?.thumbnailFileId} />}
+        <Text color={projectId ? 'onSurface' : 'onSurfaceMuted'} numberOfLines={1} style={layoutStyles.fill}>
+          {selectedName}
+        </Text>
+        <Icon name="chevron-forward" size={18} color="onSurfaceMuted" />
+      </Touchable>
+      <SearchSheet
+        title="Linked project"
+        isVisible={isChoosing}
+        onClose={() => setIsChoosing(false)}
+        searchLabel="Search projects"
+        findItems={(query) => choices.filter(({ name }) => matchesSearchQuery(name, query))}
+        renderItem={({ id, name, thumbnailFileId, updatedAt }) => (
+          <ListRow
+            leading={<LinkedProjectThumbnail fileId={thumbnailFileId} />}
+            title={name}
+            subtitle={updatedAt && `Updated ${formatRecentTime(updatedAt)}`}
+            isSelected={id === projectId}
+            onPress={() => selectProject(id)}
+          />
+        )}
+        noResults={
+          <StateMessage title="No projects found" message="Check the spelling, or try fewer words." />
+        }
+      />
+    </Field>
+  );
+}

@@ -1,0 +1,80 @@
+import compact from 'lodash/compact';
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { CabinSnapshot } from '@/components/cabin/CabinSnapshot';
+import { DesignPlaceholder } from '@/components/summary/DesignPlaceholder';
+import { SurfaceSwatch } from '@/components/summary/SurfaceSwatch';
+import { ValueRow } from '@/components/summary/ValueRow';
+import { Field } from '@/components/ui/Field';
+import { ListRow } from '@/components/ui/ListRow';
+import type { ModalProps } from '@/components/ui/ModalLayer';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
+import { radii } from '@/config/theme';
+import { usePreferences } from '@/contexts/PreferencesContext';
+import { listCabinDetails } from '@/domain/cabinDetails';
+import { buildFinishSchedule } from '@/domain/finishSchedule';
+import { useCabinDesign } from '@/hooks/useCabinDesign';
+import type { Project } from '@/types/api';
+import type { Choice } from '@/types/choice';
+import type { CameraPreset } from '@/types/design';
+
+const VIEW_CHOICES: Choice<CameraPreset>[] = [
+  { value: 'entrance', label: 'Entrance' },
+  { value: 'corner', label: 'Corner' },
+  { value: 'ceilingUp', label: 'Ceiling-up' },
+];
+
+function ProjectDesign({ project }: { project: Project }): ReactNode {
+  const { units } = usePreferences();
+  const design = useCabinDesign(project);
+  const [preset, setPreset] = useState<CameraPreset>('corner');
+
+  if (!design) {
+    return <DesignPlaceholder />;
+  }
+  return (
+    <>
+      <CabinSnapshot design={design} preset={preset} style={styles.snapshot} />
+      <SegmentedControl label="View" choices={VIEW_CHOICES} value={preset} onChange={setPreset} />
+      <View>
+        {buildFinishSchedule(design, units).surfaces.map((row) => (
+          <ListRow
+            key={row.part}
+            leading={<SurfaceSwatch row={row} design={design} style={styles.swatch} />}
+            title={row.name}
+            subtitle={compact([row.label, row.code, row.finish, row.isDiscontinued && 'Discontinued']).join(
+              ' · ',
+            )}
+          />
+        ))}
+      </View>
+      <Field label="Cabin details">
+        {listCabinDetails(design, units).map((detail) => (
+          <ValueRow key={detail.label} {...detail} />
+        ))}
+      </Field>
+      {project.notes !== '' && (
+        <Field label="Notes">
+          <Text selectable>{project.notes}</Text>
+        </Field>
+      )}
+    </>
+  );
+}
+
+/** An agent's read-only view of the project that a ticket links. */
+export function LinkedProjectSheet({ project, ...modalProps }: ModalProps & { project: Project }): ReactNode {
+  return (
+    <Sheet {...modalProps} title={project.name}>
+      <ProjectDesign project={project} />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  snapshot: { aspectRatio: 5 / 4, borderRadius: radii.card },
+  swatch: { width: 44, height: 44, borderRadius: radii.small },
+});

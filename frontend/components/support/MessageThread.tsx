@@ -1,0 +1,82 @@
+import { isSameDay } from 'date-fns/isSameDay';
+import upperFirst from 'lodash/upperFirst';
+import { Fragment, type ReactNode, useLayoutEffect, useRef } from 'react';
+import { type NativeScrollEvent, ScrollView } from 'react-native';
+
+import { layoutStyles } from '@/components/ui/layoutStyles';
+import { Text } from '@/components/ui/Text';
+import { useAccount } from '@/contexts/AccountContext';
+import { getRequesterName } from '@/domain/tickets';
+import type { TicketDetail, TicketMessage } from '@/types/api';
+import { formatRecentDay } from '@/utils/dates';
+
+import { MessageBubble } from './MessageBubble';
+
+// A reader further than this from the end is left in position when a message arrives.
+const AUTO_SCROLL_DISTANCE_POINTS = 120;
+
+interface MessageThreadProps {
+  ticket: TicketDetail;
+  /** Scrolls with the messages, which leaves them room above the keyboard on a small phone. */
+  header: ReactNode;
+  onScroll: (offsetY: number) => void;
+}
+
+export function MessageThread({ ticket, header, onScroll }: MessageThreadProps): ReactNode {
+  const { user } = useAccount();
+  const scrollViewRef = useRef<ScrollView>(null);
+  const shouldAutoScroll = useRef(true);
+  const { messages } = ticket;
+  const ownMessageCount = messages.filter(({ authorId }) => authorId === user.id).length;
+
+  useLayoutEffect(() => {
+    shouldAutoScroll.current = true;
+  }, [ownMessageCount]);
+
+  function handleScroll({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent): void {
+    const distanceFromEnd = contentSize.height - layoutMeasurement.height - contentOffset.y;
+    shouldAutoScroll.current = distanceFromEnd < AUTO_SCROLL_DISTANCE_POINTS;
+    onScroll(contentOffset.y);
+  }
+
+  function handleResize(): void {
+    if (shouldAutoScroll.current) {
+      scrollViewRef.current?.scrollToEnd({ animated: false });
+    }
+  }
+
+  function getAuthorName({ authorId, isStaff }: TicketMessage): string | null {
+    if (authorId === user.id) {
+      return null;
+    }
+    return isStaff ? 'Support' : getRequesterName(ticket.requester);
+  }
+
+  return (
+    <ScrollView
+      ref={scrollViewRef}
+      onScroll={({ nativeEvent }) => handleScroll(nativeEvent)}
+      scrollEventThrottle={16}
+      onLayout={handleResize}
+      onContentSizeChange={handleResize}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={layoutStyles.scrollContent}
+    >
+      {header}
+      {messages.map((message, index) => {
+        const previousMessage = messages[index - 1];
+        const isFirstOfDay = !previousMessage || !isSameDay(previousMessage.createdAt, message.createdAt);
+        return (
+          <Fragment key={message.id}>
+            {isFirstOfDay && (
+              <Text variant="caption" color="onSurfaceMuted" align="center">
+                {upperFirst(formatRecentDay(message.createdAt))}
+              </Text>
+            )}
+            <MessageBubble message={message} authorName={getAuthorName(message)} />
+          </Fragment>
+        );
+      })}
+    </ScrollView>
+  );
+}

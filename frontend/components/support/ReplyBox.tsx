@@ -1,0 +1,64 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+
+import { Banner } from '@/components/ui/Banner';
+import { DiscardGuard } from '@/components/ui/DiscardGuard';
+import { FieldError } from '@/components/ui/FieldError';
+import { Footer } from '@/components/ui/Footer';
+import type { TicketRole } from '@/domain/tickets';
+import { useReplyDraft } from '@/hooks/useReplyDraft';
+import { describeError } from '@/services/errors';
+import type { TicketDetail } from '@/types/api';
+
+import { AttachmentTiles } from './AttachmentTiles';
+import { ReplyInput } from './ReplyInput';
+
+export function ReplyBox({
+  ticket,
+  viewerRole,
+}: {
+  ticket: TicketDetail;
+  viewerRole: TicketRole;
+}): ReactNode {
+  const navigation = useNavigation();
+  const draft = useReplyDraft(ticket.id);
+  const { attachmentDraft, sendError } = draft;
+  const isClosed = ticket.status === 'Closed';
+
+  function renderNotice(): ReactNode {
+    if (isClosed) {
+      const openNewTicket = (): void => navigation.navigate('NewTicket', { projectId: ticket.project?.id });
+      return (
+        <Banner
+          tone="neutral"
+          icon="lock-closed-outline"
+          message="This ticket is closed."
+          action={viewerRole === 'requester' ? { label: 'New ticket', onPress: openNewTicket } : undefined}
+        />
+      );
+    }
+    if (sendError) {
+      return (
+        <Banner
+          tone="error"
+          icon="alert-circle"
+          title="Not sent."
+          message={describeError(sendError)}
+          action={draft.isValid ? { label: 'Retry', onPress: draft.sendReply } : undefined}
+        />
+      );
+    }
+    return <FieldError message={draft.lengthErrorMessage ?? attachmentDraft.uploadErrorMessage} />;
+  }
+
+  return (
+    <Footer>
+      {renderNotice()}
+      {attachmentDraft.attachments.length > 0 && (
+        <AttachmentTiles draft={attachmentDraft} isSending={draft.isSending} />
+      )}
+      <ReplyInput draft={draft} isDisabled={isClosed} />
+      <DiscardGuard hasUnsavedChanges={!draft.isEmpty} />
+    </Footer>
+  );
+}

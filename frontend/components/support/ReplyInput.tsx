@@ -1,0 +1,84 @@
+import { type ReactNode, useState } from 'react';
+import { Keyboard, TextInput, View } from 'react-native';
+
+import { ImagePickerSheet } from '@/components/media/ImagePickerSheet';
+import { IconButton } from '@/components/ui/IconButton';
+import { useInputStyles } from '@/components/ui/useInputStyles';
+import { sizes, spacing, typography } from '@/config/theme';
+import { useTheme } from '@/contexts/ThemeContext';
+import { createThemedStyles } from '@/hooks/createThemedStyles';
+import type { ReplyDraft } from '@/hooks/useReplyDraft';
+
+// Longer text scrolls inside the input.
+const MAX_INPUT_HEIGHT_POINTS = 116;
+
+/** The attach button, the text input and the send button. */
+export function ReplyInput({ draft, isDisabled }: { draft: ReplyDraft; isDisabled: boolean }): ReactNode {
+  const { colors, isDark } = useTheme();
+  const styles = useStyles();
+  const inputStyles = useInputStyles();
+  const [isPicking, setIsPicking] = useState(false);
+  const { attachments, isFull, addAttachment } = draft.attachmentDraft;
+
+  function openPicker(): void {
+    Keyboard.dismiss();
+    setIsPicking(true);
+  }
+
+  return (
+    <View style={styles.row}>
+      <IconButton
+        icon="image-outline"
+        label="Add image"
+        variant="muted"
+        isDisabled={isDisabled || isFull || draft.isSending}
+        onPress={openPicker}
+      />
+      <TextInput
+        aria-label="Reply"
+        aria-disabled={isDisabled}
+        readOnly={isDisabled}
+        multiline
+        numberOfLines={draft.text === '' ? 1 : undefined}
+        // The server accepts no message without text.
+        placeholder={attachments.length > 0 ? 'Add a message' : 'Write a reply'}
+        placeholderTextColor={colors.onSurfaceMuted}
+        keyboardAppearance={isDark ? 'dark' : 'light'}
+        maxFontSizeMultiplier={2}
+        value={draft.text}
+        onChangeText={draft.changeText}
+        style={[inputStyles.input, styles.input, isDisabled && styles.disabledInput]}
+      />
+      <IconButton
+        icon="arrow-up"
+        label="Send reply"
+        variant="primary"
+        isDisabled={isDisabled || !draft.isValid}
+        isLoading={draft.isSending}
+        onPress={draft.sendReply}
+      />
+      <ImagePickerSheet
+        isVisible={isPicking}
+        purpose="ticketAttachment"
+        onClose={() => setIsPicking(false)}
+        onPicked={addAttachment}
+      />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  row: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
+  input: {
+    minHeight: sizes.touchTarget,
+    maxHeight: MAX_INPUT_HEIGHT_POINTS,
+    paddingHorizontal: spacing.lg,
+    paddingTop: 9,
+    paddingBottom: 9,
+    lineHeight: typography.body.lineHeight,
+    borderRadius: sizes.touchTarget / 2,
+    borderWidth: 1,
+    borderColor: colors.outline,
+  },
+  disabledInput: { borderColor: colors.divider, backgroundColor: colors.surfaceVariant },
+}));

@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
+
+import { Banner } from '@/components/ui/Banner';
+import { OfflineBanner } from '@/components/ui/OfflineBanner';
+import { useIsOffline } from '@/hooks/useIsOffline';
+
+interface TicketConnectionBannerProps {
+  hasRefreshFailed: boolean;
+  onRetry: () => void;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** Explains why displayed tickets may be stale. Renders nothing while they are current. */
+export function TicketConnectionBanner({
+  hasRefreshFailed,
+  onRetry,
+  style,
+}: TicketConnectionBannerProps): ReactNode {
+  const isOffline = useIsOffline();
+
+  return hasRefreshFailed && !isOffline ? (
+    <Banner
+      tone="warning"
+      icon="alert-circle-outline"
+      message="We couldn't check for updates."
+      action={{ label: 'Refresh', onPress: onRetry }}
+      style={style}
+    />
+  ) : (
+    <OfflineBanner message="Tickets need a connection." style={style} />
+  );
+}

@@ -1,0 +1,84 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Card } from '@/components/ui/Card';
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { IconTile } from '@/components/ui/IconTile';
+import { Skeleton } from '@/components/ui/Skeleton';
+import { Text } from '@/components/ui/Text';
+import { spacing } from '@/config/theme';
+import { getRequesterName, TICKET_TYPE_LABELS, type TicketRole } from '@/domain/tickets';
+import type { Ticket } from '@/types/api';
+import { formatRecentDay } from '@/utils/dates';
+
+import { TicketStatusBadge } from './TicketStatusBadge';
+
+const TYPE_TILES = {
+  Support: { icon: 'help-buoy-outline', tone: 'primary' },
+  FeatureRequest: { icon: 'bulb-outline', tone: 'tertiary' },
+} as const;
+
+function QueueDetail({ icon, text }: { icon: IconName; text: string }): ReactNode {
+  return (
+    <View style={styles.detail}>
+      <Icon name={icon} size={14} color="onSurfaceMuted" />
+      <Text variant="caption" color="onSurfaceVariant" numberOfLines={1} style={styles.detailText}>
+        {text}
+      </Text>
+    </View>
+  );
+}
+
+export function TicketRow({ ticket, viewerRole }: { ticket: Ticket; viewerRole: TicketRole }): ReactNode {
+  const navigation = useNavigation();
+  const projectName = ticket.isProjectDeleted ? 'Project deleted' : ticket.project?.name;
+
+  return (
+    <Card onPress={() => navigation.navigate('Ticket', { ticketId: ticket.id })} style={styles.card}>
+      <IconTile {...TYPE_TILES[ticket.type]} />
+      <View style={styles.texts}>
+        <View>
+          <Text variant="subtitle" numberOfLines={2}>
+            {ticket.subject}
+          </Text>
+          <Text variant="caption" color="onSurfaceMuted">
+            {`${TICKET_TYPE_LABELS[ticket.type]} · Updated ${formatRecentDay(ticket.updatedAt)}`}
+          </Text>
+        </View>
+        {viewerRole === 'agent' && (
+          <View style={styles.details}>
+            <QueueDetail icon="person-outline" text={getRequesterName(ticket.requester)} />
+            {projectName !== undefined && <QueueDetail icon="cube-outline" text={projectName} />}
+          </View>
+        )}
+        <TicketStatusBadge status={ticket.status} viewerRole={viewerRole} />
+      </View>
+    </Card>
+  );
+}
+
+export function TicketRowSkeleton(): ReactNode {
+  return (
+    <Card style={styles.card}>
+      <Skeleton style={styles.tileSkeleton} />
+      <View style={styles.texts}>
+        <Skeleton style={styles.subjectSkeleton} />
+        <Skeleton style={styles.captionSkeleton} />
+        <Skeleton style={styles.badgeSkeleton} />
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', gap: spacing.md, marginBottom: spacing.md },
+  texts: { flex: 1, gap: spacing.sm },
+  details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md },
+  detail: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  detailText: { flexShrink: 1 },
+  tileSkeleton: { width: 44, height: 44 },
+  subjectSkeleton: { width: '80%', height: 20 },
+  captionSkeleton: { width: '55%', height: 14 },
+  badgeSkeleton: { width: 72, height: 24 },
+});

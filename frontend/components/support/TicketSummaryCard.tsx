@@ -1,0 +1,81 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { SheetAction } from '@/components/ui/ActionSheet';
+import { Card } from '@/components/ui/Card';
+import { Divider } from '@/components/ui/Divider';
+import { ListRow } from '@/components/ui/ListRow';
+import { Spinner } from '@/components/ui/Spinner';
+import { Text } from '@/components/ui/Text';
+import { TextButton } from '@/components/ui/TextButton';
+import { spacing } from '@/config/theme';
+import { formatPhoneNumber } from '@/domain/phoneNumbers';
+import { getRequesterName, TICKET_TYPE_LABELS, type TicketRole } from '@/domain/tickets';
+import type { TicketDetail } from '@/types/api';
+
+import { LinkedProjectRow } from './LinkedProjectRow';
+import { TicketStatusBadge } from './TicketStatusBadge';
+
+interface TicketSummaryCardProps {
+  ticket: TicketDetail;
+  viewerRole: TicketRole;
+  actions: SheetAction[];
+  isUpdatingStatus: boolean;
+}
+
+export function TicketSummaryCard({
+  ticket,
+  viewerRole,
+  actions,
+  isUpdatingStatus,
+}: TicketSummaryCardProps): ReactNode {
+  const { requester, project } = ticket;
+  const isAgent = viewerRole === 'agent';
+  const hasProjectRow = project !== null || ticket.isProjectDeleted;
+
+  return (
+    <Card testID="ticket-summary" style={styles.card}>
+      <View style={styles.titles}>
+        <Text role="heading" aria-level={2} variant="subtitle" selectable>
+          {ticket.subject}
+        </Text>
+        <View style={styles.row}>
+          <TicketStatusBadge status={ticket.status} viewerRole={viewerRole} />
+          <Text variant="caption" color="onSurfaceMuted">
+            {TICKET_TYPE_LABELS[ticket.type]}
+          </Text>
+          {isUpdatingStatus && <Spinner label="Updating the status" />}
+        </View>
+      </View>
+      {(isAgent || hasProjectRow || actions.length > 0) && <Divider />}
+      {isAgent && (
+        <ListRow
+          icon="person-outline"
+          title={getRequesterName(requester)}
+          subtitle={requester.displayName ? formatPhoneNumber(requester.phone) : undefined}
+        />
+      )}
+      <View style={styles.row}>
+        {hasProjectRow && (
+          <View style={styles.project}>
+            <LinkedProjectRow project={project} viewerRole={viewerRole} />
+          </View>
+        )}
+        <View style={[styles.row, styles.actions]}>
+          {actions.map(({ label, onPress }) => (
+            <TextButton key={label} label={label} onPress={onPress} />
+          ))}
+        </View>
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingBottom: spacing.xs },
+  titles: { gap: spacing.sm, paddingBottom: spacing.md },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+  // Shares its line with one action; two actions, or one with large text, wrap below it.
+  project: { flexGrow: 1, flexBasis: '60%' },
+  actions: { flexShrink: 1, justifyContent: 'flex-end', marginLeft: 'auto' },
+});

@@ -1,0 +1,134 @@
+import { type ReactNode, useState } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+
+import { ActionSheet, type SheetAction } from '@/components/ui/ActionSheet';
+import { ChoiceSheet } from '@/components/ui/ChoiceSheet';
+import { IconButton } from '@/components/ui/IconButton';
+import { layoutStyles } from '@/components/ui/layoutStyles';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { Text } from '@/components/ui/Text';
+import { spacing } from '@/config/theme';
+import { useAccount } from '@/contexts/AccountContext';
+import { AGENT_STATUS_CHOICES, getStatusLabel, type TicketStatus } from '@/domain/tickets';
+import { useUpdateTicketStatus } from '@/hooks/useTicket';
+import { describeError } from '@/services/errors';
+import type { TicketDetail } from '@/types/api';
+import { showToast } from '@/utils/showToast';
+
+import { CloseTicketDialog } from './CloseTicketDialog';
+import { MessageThread } from './MessageThread';
+import { ReplyBox } from './ReplyBox';
+import { TicketConnectionBanner } from './TicketConnectionBanner';
+import { TicketSummaryCard } from './TicketSummaryCard';
+
+// Past this scroll offset the card's subject and status are out of view, so the header shows them.
+const SUBJECT_HIDDEN_OFFSET_POINTS = 56;
+
+type ModalName = 'menu' | 'status' | 'close';
+
+interface TicketViewProps {
+  ticket: TicketDetail;
+  hasRefreshFailed: boolean;
+  onRefresh: () => void;
+}
+
+export function TicketView({ ticket, hasRefreshFailed, onRefresh }: TicketViewProps): ReactNode {
+  const { user } = useAccount();
+  const statusUpdate = useUpdateTicketStatus(ticket.id);
+  const [requestedModal, setRequestedModal] = useState<ModalName | null>(null);
+  const [isSubjectHidden, setIsSubjectHidden] = useState(false);
+  const viewerRole = ticket.ownerId === user.id ? 'requester' : 'agent';
+  const isClosed = ticket.status === 'Closed';
+  // The other party can close the ticket while a modal is open.
+  const visibleModal = isClosed ? null : requestedModal;
+  const closeModal = (): void => setRequestedModal(null);
+
+  function openModal(name: ModalName): void {
+    Keyboard.dismiss();
+    setRequestedModal(name);
+  }
+
+  function listActions(): SheetAction[] {
+    if (isClosed) {
+      return [];
+    }
+    const setStatus: SheetAction = {
+      label: 'Set status',
+      icon: 'flag-outline',
+      onPress: () => openModal('status'),
+    };
+    const closeTicket: SheetAction = {
+      label: 'Close ticket',
+      icon: 'lock-closed-outline',
+      isDestructive: true,
+      onPress: () => openModal('close'),
+    };
+    return user.isStaff ? [setStatus, closeTicket] : [closeTicket];
+  }
+
+  function updateStatus(status: TicketStatus): void {
+    statusUpdate.mutate(status, { onError: (error) => showToast(describeError(error), 'error') });
+  }
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.container}>
+      <ScreenHeader
+        title={isSubjectHidden ? ticket.subject : 'Ticket'}
+        subtitle={
+          isSubjectHidden && (
+            <Text variant="caption" color="onSurfaceMuted" align="center" numberOfLines={1}>
+              {getStatusLabel(ticket.status, viewerRole)}
+            </Text>
+          )
+        }
+        action={
+          !isClosed && (
+            <IconButton icon="ellipsis-horizontal" label="Ticket actions" onPress={() => openModal('menu')} />
+          )
+        }
+      />
+      <View style={layoutStyles.column}>
+        <TicketConnectionBanner
+          hasRefreshFailed={hasRefreshFailed}
+          onRetry={onRefresh}
+          style={styles.banner}
+        />
+      </View>
+      <MessageThread
+        ticket={ticket}
+        header={
+          <TicketSummaryCard
+            ticket={ticket}
+            viewerRole={viewerRole}
+            actions={listActions()}
+            isUpdatingStatus={statusUpdate.isPending}
+          />
+        }
+        onScroll={(offsetY) => setIsSubjectHidden(offsetY > SUBJECT_HIDDEN_OFFSET_POINTS)}
+      />
+      <ReplyBox ticket={ticket} viewerRole={viewerRole} />
+      <ActionSheet
+        title={ticket.subject}
+        actions={listActions()}
+        isVisible={visibleModal === 'menu'}
+        onClose={closeModal}
+      />
+      <ChoiceSheet
+        label="Set status"
+        choices={AGENT_STATUS_CHOICES}
+        value={ticket.status}
+        onChange={updateStatus}
+        isVisible={visibleModal === 'status'}
+        onClose={closeModal}
+      />
+      <CloseTicketDialog ticketId={ticket.id} isVisible={visibleModal === 'close'} onClose={closeModal} />
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  // If the keyboard leaves too little room, the header overflows at the top and the reply box stays visible.
+  container: { flex: 1, justifyContent: 'flex-end', overflow: 'hidden' },
+  banner: { marginHorizontal: spacing.lg, marginBottom: spacing.sm },
+});

@@ -1,0 +1,72 @@
+import { useMutation } from '@tanstack/react-query';
+import unionBy from 'lodash/unionBy';
+import { useState } from 'react';
+
+import { useAccount } from '@/contexts/AccountContext';
+import { MAX_MESSAGE_LENGTH } from '@/domain/tickets';
+import { createTicketMessage } from '@/services/tickets';
+import { getTicketQueryKey, invalidateTickets } from '@/sync/ticketQueries';
+import type { NewTicketMessage, TicketDetail } from '@/types/api';
+import { countCodePoints } from '@/utils/text';
+
+import { type AttachmentDraft, useAttachments } from './useAttachments';
+import { useIdempotentRequest } from './useIdempotentRequest';
+
+export interface ReplyDraft {
+  text: string;
+  changeText: (text: string) => void;
+  attachmentDraft: AttachmentDraft;
+  sendReply: () => void;
+  isEmpty: boolean;
+  isValid: boolean;
+  isSending: boolean;
+  lengthErrorMessage: string | null;
+  sendError: Error | null;
+}
+
+export function useReplyDraft(ticketId: string): ReplyDraft {
+  const { apiClient, queryClient } = useAccount();
+  const attachmentDraft = useAttachments();
+  const [text, setText] = useState('');
+  const sendMessage = useIdempotentRequest((newMessage: NewTicketMessage) =>
+    createTicketMessage(apiClient, ticketId, newMessage),
+  );
+  const { mutate, reset, error, isPending } = useMutation({
+    mutationFn: async (sentText: string) =>
+      sendMessage({ body: sentText.trim(), attachmentFileIds: await attachmentDraft.resolveFileIds() }),
+    onSuccess(message, sentText) {
+      // A live update may have delivered the message before this response.
+      queryClient.setQueryData<TicketDetail>(
+        getTicketQueryKey(ticketId),
+        (ticket) => ticket && { ...ticket, messages: unionBy(ticket.messages, [message], 'id') },
+      );
+      // Keeps what was typed while the request was in flight.
+      setText((currentText) => currentText.replace(sentText, '').trimStart());
+      attachmentDraft.clearAttachments();
+    },
+    onSettled: () => invalidateTickets(queryClient, ticketId),
+  });
+  const length = countCodePoints(text.trim());
+  const isTooLong = length > MAX_MESSAGE_LENGTH;
+
+  function changeText(nextText: string): void {
+    setText(nextText);
+    if (error) {
+      reset();
+    }
+  }
+
+  return {
+    text,
+    changeText,
+    attachmentDraft,
+    sendReply: () => mutate(text),
+    isEmpty: length === 0 && attachmentDraft.attachments.length === 0,
+    isValid: length > 0 && !isTooLong,
+    isSending: isPending,
+    lengthErrorMessage: isTooLong
+      ? `Use ${MAX_MESSAGE_LENGTH} characters or fewer. This reply has ${length}.`
+      : null,
+    sendError: error,
+  };
+}

@@ -1,0 +1,47 @@
+import { useInfiniteQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
+
+import { useAccount } from '@/contexts/AccountContext';
+import { fetchTicketPage, type TicketListScope } from '@/services/tickets';
+import { TICKET_LIST_QUERY_KEY } from '@/sync/ticketQueries';
+import type { Ticket, TicketPage } from '@/types/api';
+
+import { type ManualRefresh, useManualRefresh } from './useManualRefresh';
+
+interface TicketListResult extends ManualRefresh {
+  tickets: Ticket[] | undefined;
+  error: Error | null;
+  hasNextPage: boolean;
+  isNextPageLoading: boolean;
+  isNextPageError: boolean;
+  loadNextPage: () => void;
+}
+
+export function useTicketList(scope: TicketListScope): TicketListResult {
+  const { apiClient } = useAccount();
+  const { data, error, hasNextPage, isFetchingNextPage, isFetchNextPageError, fetchNextPage, refetch } =
+    useInfiniteQuery({
+      queryKey: [...TICKET_LIST_QUERY_KEY, scope],
+      queryFn: ({ pageParam }) => fetchTicketPage(apiClient, scope, pageParam),
+      initialPageParam: null as TicketPage['nextCursor'],
+      getNextPageParam: (page) => page.nextCursor,
+    });
+  const tickets = useMemo(() => data?.pages.flatMap((page) => page.items), [data]);
+
+  function loadNextPage(): void {
+    if (hasNextPage) {
+      // By default this cancels a running refetch, and with it a live update.
+      void fetchNextPage({ cancelRefetch: false });
+    }
+  }
+
+  return {
+    ...useManualRefresh(refetch),
+    tickets,
+    error,
+    hasNextPage,
+    isNextPageLoading: isFetchingNextPage,
+    isNextPageError: isFetchNextPageError,
+    loadNextPage,
+  };
+}
