@@ -2,13 +2,13 @@ import { useMutation } from '@tanstack/react-query';
 
 import { prepareImage } from '@/adapters/images/prepareImage';
 import { useAdapters } from '@/contexts/AdaptersContext';
-import { getImageProblem, ImagePickError } from '@/domain/imageRules';
+import { getImageProblem } from '@/domain/imageRules';
 import type { ImageProblem, ImagePurpose, ImageSource, PreparedImage } from '@/types/images';
 
 import { useIsOffline } from './useIsOffline';
 
 interface ImagePicker {
-  /** `onPicked` is not called when the user cancels, the pick fails or `resetPicker` is called first. */
+  /** Does nothing while offline or during another pick. `resetPicker` discards a pick in progress. */
   pickImage: (source: ImageSource, onPicked: (image: PreparedImage) => void) => void;
   resetPicker: () => void;
   /** The source whose picker is open or whose image is being prepared. */
@@ -22,18 +22,21 @@ export function useImagePicker(purpose: ImagePurpose): ImagePicker {
   const isOffline = useIsOffline();
   const pick = useMutation({
     async mutationFn(source: ImageSource): Promise<PreparedImage | null> {
-      if (isOffline) {
-        throw new ImagePickError({ code: 'offline' });
-      }
       const file = await images.pickFile(source);
       return file && prepareImage(images, file, { source, purpose });
     },
   });
 
+  const pickProblem = pick.isError ? getImageProblem(pick.error, pick.variables) : undefined;
+
   return {
-    pickImage: (source, onPicked) => pick.mutate(source, { onSuccess: (image) => image && onPicked(image) }),
+    pickImage(source, onPicked) {
+      if (!isOffline && !pick.isPending) {
+        pick.mutate(source, { onSuccess: (image) => image && onPicked(image) });
+      }
+    },
     resetPicker: pick.reset,
     activeSource: pick.isPending ? pick.variables : undefined,
-    problem: pick.isError ? getImageProblem(pick.error, pick.variables) : undefined,
+    problem: isOffline ? { code: 'offline' } : pickProblem,
   };
 }

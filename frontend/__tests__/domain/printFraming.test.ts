@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { isWorkletFunction } from 'react-native-worklets';
 
 import {
   adjustPrint,
@@ -25,6 +26,10 @@ const framingArbitrary = fc.record({
     centerY: fraction,
     rotationDegrees: fc.constantFrom(0, 90, 180, 270),
   }),
+});
+
+test('the functions that gestures call can run on the UI thread', () => {
+  expect([adjustPrint, computePrintCrop, computePrintPlacement].every(isWorkletFunction)).toBe(true);
 });
 
 describe('computePrintCrop', () => {

@@ -36,9 +36,6 @@ export function ImagePickerSheet({
   const { deferAction, runDeferredAction } = useDeferredAction();
 
   function chooseSource(source: ImageSource): void {
-    if (activeSource) {
-      return;
-    }
     pickImage(source, (image) => {
       deferAction(() => onPicked(image));
       onClose();

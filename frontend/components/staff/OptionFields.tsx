@@ -9,15 +9,11 @@ import { SelectField } from '@/components/ui/SelectField';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/config/theme';
-import { LAYOUT_CHOICES, listSurfaceCategories } from '@/domain/catalogChoices';
+import { getTextureHint, LAYOUT_CHOICES, listSurfaceCategories } from '@/domain/catalogChoices';
 import type { OptionInput, OptionTarget } from '@/domain/catalogForms';
 
 import { AppearanceFields } from './AppearanceFields';
 import { FinishesField } from './FinishesField';
-
-const TILED_TEXTURE_HINT = 'An evenly lit image that repeats without a seam.';
-const DOOR_TEXTURE_HINT =
-  'The etched pattern: black is frosted and white stays plain. A finish gives the door its colour and material.';
 
 function SectionHeading({ title }: { title: string }): ReactNode {
   return (
@@ -83,7 +79,7 @@ export function OptionFields({ catalog, surface, onFinishToggled }: OptionFields
         value={layout.value}
         onChange={layout.onChange}
       />
-      <AppearanceFields textureHint={surface === 'door' ? DOOR_TEXTURE_HINT : TILED_TEXTURE_HINT} />
+      <AppearanceFields textureHint={getTextureHint(surface, layout.value)} />
 
       {surface === 'door' && (
         <>
