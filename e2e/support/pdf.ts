@@ -4,6 +4,11 @@ import { extractImages, extractText, getDocumentProxy } from 'unpdf';
 
 import { tapButton } from './wizard';
 
+// pdf.js needs this method of Node 21 to list the images of a page that has text.
+ArrayBuffer.prototype.transferToFixedLength ??= function (this: ArrayBuffer, byteLength) {
+  return this.slice(0, byteLength);
+};
+
 /** Decoded pixels, as sharp's `raw` input takes them. */
 export type PdfImage = Awaited<ReturnType<typeof extractImages>>[number] & { pageNumber: number };
 
