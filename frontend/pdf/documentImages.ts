@@ -18,7 +18,7 @@ export const SWATCH_MAX_SIDE_PX = 128;
 // Image pixels per CSS pixel, which gives about 200 pixels per inch.
 const VIEW_PIXEL_RATIO = 2.1;
 // What the title, schedule, header and footer of the first page typically leave to the views.
-const TEXT_HEIGHT_PX = 590;
+const TEXT_HEIGHT_PX = 555;
 
 /** Returns one large and two small views, with the proportions that the first page has room for. */
 export function listDocumentViews(pageSetup: PageSetup): DocumentView[] {

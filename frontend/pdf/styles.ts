@@ -22,12 +22,12 @@ const BASE_CSS = `
   html { -webkit-print-color-adjust: exact; print-color-adjust: exact; -webkit-text-size-adjust: 100%; }
   body { color: ${ink}; font: 11px/1.35 Inter, -apple-system, Roboto, sans-serif; overflow-wrap: anywhere;
     text-rendering: geometricPrecision; }
-  .page { display: flex; flex-direction: column; position: relative; }
+  .page { display: flex; flex-direction: column; }
   .page + .page { break-before: page; }
   header { display: flex; align-items: center; justify-content: space-between; margin-bottom: 18px; color: ${muted}; }
   header b { display: flex; align-items: center; gap: 8px; color: ${ink}; font-size: 14px; }
   header svg { width: 24px; height: 24px; }
-  footer { display: flex; gap: 4px; margin-top: auto; padding-top: 8px; border-top: 1px solid ${divider}; }
+  footer { display: flex; gap: 3px; margin-top: auto; padding-top: 8px; border-top: 1px solid ${divider}; }
   footer > * { flex: none; color: ${muted}; font-size: 9px; }
   footer bdi { flex: 1; padding-left: 12px; text-align: right; }
   h1 { font-size: 32px; font-weight: 800; line-height: 1.25; letter-spacing: -0.02em; text-align: left; }
@@ -46,7 +46,7 @@ const BASE_CSS = `
   .unbroken { white-space: nowrap; }
   .number { text-align: right; white-space: nowrap; }
   .key { display: inline-block; flex: none; width: 18px; border-radius: 9px; background: ${ink}; color: #fff;
-    font-size: 9.5px; font-weight: 700; line-height: 18px; text-align: center; }
+    font-size: 10px; font-weight: 700; line-height: 18px; text-align: center; }
   .callout { padding: 12px 16px; border-radius: 10px; background: ${surfaceVariant}; }
   .callout > * + * { margin-top: 2px; }
   .warning { color: ${warning}; font-weight: 600; }`;
@@ -58,7 +58,8 @@ const OVERVIEW_CSS = `
     border-radius: 10px; object-fit: cover; }
   .views > img:first-child { left: 0; width: calc(66.7% - 4px); height: 100%; }
   .views > img:last-child { bottom: 0; }
-  .sample-board { display: flex; flex-direction: column; align-items: center; justify-content: center; gap: 20px; }
+  .sample-board { position: static; display: flex; flex-direction: column; align-items: center; justify-content: center;
+    gap: 20px; }
   .samples { display: flex; gap: 12px; font-weight: 600; text-align: center; }
   .samples .swatch { width: 116px; height: 116px; margin-bottom: 6px; border-radius: 10px; }
   .swatch { display: block; width: 34px; height: 34px; border-radius: 6px; object-fit: cover; }
