@@ -25,7 +25,12 @@ export function ChipRow<Value>({
 
   return (
     <View role="radiogroup" aria-label={label}>
-      <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.row}>
+      <ScrollView
+        horizontal
+        keyboardShouldPersistTaps="handled"
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.row}
+      >
         {choices.map((choice) => {
           const isSelected = choice.value === value;
           return (
