@@ -20,7 +20,7 @@ const MIN_HANDRAIL_LENGTH_MM = 300;
 const HANDRAIL_BRACKET = { endDistanceMm: 44, radiusMm: 23 };
 const MIRROR_MARGIN_FRACTION = 0.23;
 // Keeps every button at least 400 mm from the front wall.
-const CONTROL_PANEL = { frontDistanceMm: 352, widthMm: 230, bottomMm: 800, topMm: 1740 };
+const CONTROL_PANEL = { frontDistanceMm: 352, widthMm: 230, bottomMm: 800, topMm: 1680 };
 
 export function computeMirror({ size, mirrorStyle }: CabinDesign, side: WallSide): Rectangle | null {
   if (side !== 'rear' || mirrorStyle === 'none') {

@@ -82,18 +82,20 @@ export function addPlane(writer: ShapeWriter, outline: Rectangle, depthMm: numbe
 
 /** Sweeps `profile` around `outline` with mitred corners, leaving the middle open. */
 export function addFrame(writer: ShapeWriter, outline: Rectangle, profile: Profile): void {
-  const addSide = (start: Point, end: Point, normal: Point): void => {
-    const path = [start, end].map(({ x, y }) => {
-      const insetDirection = { x: x === outline.left ? 1 : -1, y: y === outline.bottom ? 1 : -1 };
+  const center = getCenter(outline);
+  const addSide = (points: Point[], normal: Point): void => {
+    const path = points.map(({ x, y }) => {
+      const insetDirection = { x: Math.sign(center.x - x), y: Math.sign(center.y - y) };
       return { x, y, normal, insetDirection };
     });
     addSweep(writer, path, profile);
   };
   const [bottomLeft, bottomRight, topRight, topLeft] = listCorners(outline);
-  addSide(bottomLeft, bottomRight, { x: 0, y: -1 });
-  addSide(bottomRight, topRight, { x: 1, y: 0 });
-  addSide(topRight, topLeft, { x: 0, y: 1 });
-  addSide(topLeft, bottomLeft, { x: -1, y: 0 });
+  addSide([bottomLeft, bottomRight], { x: 0, y: -1 });
+  addSide([topRight, topLeft], { x: 0, y: 1 });
+  // The middle points match those of addPanel's face; a T-junction would leave pinholes.
+  addSide([bottomRight, { x: outline.right, y: center.y }, topRight], { x: 1, y: 0 });
+  addSide([topLeft, { x: outline.left, y: center.y }, bottomLeft], { x: -1, y: 0 });
 }
 
 /**

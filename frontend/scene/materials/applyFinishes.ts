@@ -20,7 +20,7 @@ const SATIN_STEEL: FinishSource = {
   textureWidthMm: 0,
 };
 const METAL_TRIM = { metalness: 0.84, roughness: 0.2, bandStrength: 0.25, colorGain: 1.4 };
-const INLAY_STONE = { albedo: 0.012, veinContrast: 0.1, reflectance: 0.015, roughness: 0.25 };
+const INLAY_STONE = { albedo: 0.016, veinContrast: 0.16, reflectance: 0.022, roughness: 0.25 };
 const CAPTURED_MIRROR_RADIANCE = { on: 0.6, off: 0.15 };
 const SHELL_COLOR = '#1B1B1D';
 const BACKDROP_COLOR = '#42434A';

@@ -20,8 +20,8 @@ import { addPanel, addPlane } from '../geometry/shapes';
 // The backing stands in front of the deepest panel profile.
 const BACKING = { depthMm: 10, marginMm: 4 };
 const PLATE = { depthMm: 15, bevelMm: 3, bowRadians: 0.03 };
-const DISPLAY = { marginMm: 26, heightMm: 250, digitHeightMm: 76 };
-const GRILLE = { bottomMm: 1305, slotCount: 5, pitchMm: 14, slotWidthMm: 84, slotHeightMm: 5 };
+const DISPLAY = { marginMm: 26, heightMm: 220, digitHeightMm: 76 };
+const GRILLE = { bottomMm: 1285, slotCount: 5, pitchMm: 14, slotWidthMm: 84, slotHeightMm: 5 };
 // Every button lies between 900 and 1200 mm above the floor.
 const BUTTON_GRID = { bottomMm: 924, rowPitchMm: 63, columnOffsetMm: 40 };
 const BUTTON_ROWS: [Glyph, Glyph][] = [
