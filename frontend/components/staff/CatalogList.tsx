@@ -111,8 +111,9 @@ export function CatalogList({ surface }: { surface: Surface }): ReactNode {
 const useStyles = createThemedStyles((colors) => ({
   content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
   cell: { paddingHorizontal: spacing.md, backgroundColor: colors.surface },
-  firstCell: { paddingTop: 2, borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
-  lastCell: { paddingBottom: 2, borderBottomLeftRadius: radii.card, borderBottomRightRadius: radii.card },
+  // The padding replaces the divider. FlashList ignores a height difference of one pixel, which leaves gaps.
+  firstCell: { paddingTop: 1, borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
+  lastCell: { borderBottomLeftRadius: radii.card, borderBottomRightRadius: radii.card },
   thumbnail: { width: 52, height: 52, borderRadius: 12 },
   skeletonRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: 10 },
   skeletonText: { width: '55%', height: 16 },
