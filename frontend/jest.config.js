@@ -12,22 +12,35 @@ const TRANSFORMED_PACKAGE_PREFIXES = [
   'three/examples',
 ];
 
-function createProject(platform) {
+// These directories import neither React Native nor Expo, so their tests need no platform preset.
+const PLATFORM_FREE_TESTS = '/__tests__/(domain|pdf|utils|scene/(camera|materials))/.*\\.test\\.ts$';
+
+const COMMON_OPTIONS = {
+  rootDir: __dirname,
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+  clearMocks: true,
+};
+
+function createPlatformProject(platform) {
   return {
+    ...COMMON_OPTIONS,
     displayName: platform,
     preset: `jest-expo/${platform}`,
-    rootDir: __dirname,
     testMatch: ['<rootDir>/__tests__/**/*.test.ts?(x)'],
+    testPathIgnorePatterns: [PLATFORM_FREE_TESTS],
     resolver: 'react-native-worklets/jest/resolver.js',
-    moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
     transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGE_PREFIXES.join('|')})`],
     setupFilesAfterEnv: ['<rootDir>/__tests__/support/setup.ts'],
-    clearMocks: true,
   };
 }
 
 module.exports = {
-  projects: ['ios', 'android'].map(createProject),
+  projects: [
+    { ...COMMON_OPTIONS, displayName: 'core', testRegex: PLATFORM_FREE_TESTS },
+    createPlatformProject('ios'),
+    createPlatformProject('android'),
+  ],
+  maxWorkers: '100%',
   // React Native loads its components lazily, so with an empty cache a file's first test also transpiles them.
   testTimeout: 90_000,
 };
