@@ -29,14 +29,14 @@ import { computeCutawayVisibility, computeRoomVisibility } from './passes/visibi
 import { createSceneGraph, preparePass, type SceneGraph } from './sceneGraph';
 import { createSceneState, type SceneState } from './sceneState';
 
-export interface CabinScene {
+interface CabinScene {
   /** A file missing from `textures` shows its base color. The caller owns the textures. */
   setDesign(design: CabinDesign, textures: TextureMap): void;
   /** 0 is closed and 1 open. */
   setDoorOpenFraction(fraction: number): void;
   /**
    * Brings the reflections up to date with the design and the door. Until it is called, frames reuse the
-   * previous reflections and cost about a third. Each room is captured by the first frame that shows it.
+   * previous reflections, which is much faster. Each room is captured by the first frame that shows it.
    */
   captureReflections(): void;
   /** Draws to `target`, or to the screen. Draws nothing before the first `setDesign`. */

@@ -4,7 +4,7 @@ import { DADO_HEIGHT_MM, SKIRTING_HEIGHT_MM } from './fittings';
 import { divideEvenly } from './shapes';
 import type { PanelProfile } from './types';
 
-export interface WallPattern {
+interface WallPattern {
   /** Ascending, from 0 to `widthMm`. */
   computeColumnEdges: (widthMm: number) => number[];
   /** Ascending, from SKIRTING_HEIGHT_MM to `heightMm`. */

@@ -2,7 +2,7 @@ import type { Material } from '@/types/api';
 
 import type { Finish } from './finish';
 
-export interface MaterialPreset extends Partial<Finish> {
+interface MaterialPreset extends Partial<Finish> {
   /** A catalog color is how a sample looks; a metal's reflectance is this much higher. */
   colorGain?: number;
 }

@@ -5,7 +5,7 @@ import { buildGeometries } from '../geometry/partBuilder';
 import type { Materials } from '../materials/createMaterials';
 import { getRenderOrder } from '../materials/slots';
 
-export interface PartSet {
+interface PartSet {
   /** Makes the meshes match `parts`, rebuilding only those whose shape has changed. */
   update(parts: Part[]): void;
 }

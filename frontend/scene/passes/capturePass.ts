@@ -12,7 +12,7 @@ const CAPTURE_SIZE_PIXELS = 256;
 const NEAR_PLANE_METERS = 0.2;
 const FAR_PLANE_METERS = 10;
 
-export interface CapturePass {
+interface CapturePass {
   /** Renders the cube map that the materials of `room` reflect. Leaves the render target unchanged. */
   render(room: RoomName, state: SceneState, isOtherRoomVisible: boolean): void;
   dispose(): void;
