@@ -46,7 +46,8 @@ export function DisplayNameDialog({ isVisible, onClose }: ModalProps): ReactNode
         autoFocus
         autoCapitalize="words"
         autoComplete="name"
-        returnKeyType="done"
+        isClearable
+        enterKeyHint="done"
         onSubmitEditing={submitName}
       />
     </Dialog>

@@ -1,0 +1,123 @@
+import { expect, type Page, test } from '@playwright/test';
+import sharp from 'sharp';
+
+import type { AuthSession } from '../frontend/types/api';
+import {
+  confirmProfileAction,
+  openProfile,
+  renameOffline,
+  signInWithProject,
+  submitDisplayName,
+} from './support/account';
+import { callApi, listProjects } from './support/api';
+import { disableWebGl } from './support/cabin';
+import { API_URL } from './support/environment';
+import { dropNextResponse } from './support/network';
+import { signIn } from './support/signIn';
+import { tapButton } from './support/wizard';
+
+test.beforeEach(({ page }) => disableWebGl(page));
+
+test('a display name is saved on the server and shown after a restart', async ({ page }) => {
+  const session = await signIn(page);
+  await openProfile(page);
+  await tapButton(page, 'Add your name');
+
+  await submitDisplayName(page, 'Studio North');
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await page.reload();
+  await openProfile(page);
+
+  await expect(page.getByText('Studio North')).toBeVisible();
+  expect(await callApi(session, 'GET', '/me')).toMatchObject({ displayName: 'Studio North' });
+});
+
+test('signing out revokes the tokens', async ({ page }) => {
+  const session = await signIn(page);
+
+  await Promise.all([page.waitForResponse(`${API_URL}/auth/logout`), confirmProfileAction(page, 'Sign out')]);
+
+  await expect(listProjects(session)).rejects.toThrow('returned 401');
+});
+
+test('a refresh whose response is lost is repeated and signs nobody out', async ({ page }) => {
+  const { session } = await signInWithProject(page, 'Lobby A');
+  await renameOffline(page, 'Lobby A', 'Tower B');
+  await page.route(`${API_URL}/**`, (route) => {
+    const hasExpiredToken = route.request().headers().authorization === `Bearer ${session.accessToken}`;
+    return hasExpiredToken ? route.fulfill({ status: 401 }) : route.fallback();
+  });
+  await dropNextResponse(page, 'POST', '/auth/refresh');
+
+  await page.context().setOffline(false);
+
+  await expect.poll(() => listProjects(session)).toMatchObject([{ name: 'Tower B' }]);
+  await expect(page.getByRole('heading', { name: 'My Projects' })).toBeVisible();
+});
+
+test.describe('after a session expires with a queued edit', () => {
+  async function expireSession(page: Page): Promise<AuthSession> {
+    const { session } = await signInWithProject(page, 'Lobby A');
+    await renameOffline(page, 'Lobby A', 'Tower B');
+    await callApi(session, 'POST', '/auth/logout');
+    await page.context().setOffline(false);
+    await expect(page.getByText('Your session has expired.')).toBeVisible();
+    return session;
+  }
+
+  test("the same user's next sign-in sends it", async ({ page }) => {
+    const { user } = await expireSession(page);
+
+    const session = await signIn(page, user.phone);
+
+    await expect.poll(() => listProjects(session)).toMatchObject([{ name: 'Tower B' }]);
+  });
+
+  test('another user neither sees nor sends it', async ({ page }) => {
+    await expireSession(page);
+    const sentMethods: string[] = [];
+    page.on('request', (request) => sentMethods.push(request.method()));
+
+    await signIn(page);
+
+    await expect(page.getByText('No projects yet')).toBeVisible();
+    expect(sentMethods).not.toContain('PATCH');
+  });
+});
+
+test.describe('after account deletion', () => {
+  test('its tokens no longer work', async ({ page }) => {
+    const session = await signIn(page);
+    // Logging out would revoke the tokens by itself.
+    await page.route(`${API_URL}/auth/logout`, (route) => route.abort());
+
+    await confirmProfileAction(page, 'Delete account');
+
+    const { refreshToken } = session;
+    await expect(listProjects(session)).rejects.toThrow('returned 401');
+    await expect(callApi(session, 'POST', '/auth/refresh', { refreshToken })).rejects.toThrow('returned 401');
+  });
+
+  test('the same number starts empty and cannot read the old files', async ({ page, request }) => {
+    const { session, project } = await signInWithProject(page, 'Lobby A');
+    const buffer = await sharp({ create: { width: 512, height: 512, channels: 3, background: 'teal' } })
+      .jpeg()
+      .toBuffer();
+    const upload = await request.post(`${API_URL}/files`, {
+      headers: { Authorization: `Bearer ${session.accessToken}` },
+      multipart: {
+        purpose: 'ceilingPrint',
+        projectId: project.id,
+        file: { name: 'print.jpg', mimeType: 'image/jpeg', buffer },
+      },
+      failOnStatusCode: true,
+    });
+    const { id: fileId } = await upload.json();
+
+    await confirmProfileAction(page, 'Delete account');
+    const newSession = await signIn(page, session.user.phone);
+
+    await expect(page.getByText('No projects yet')).toBeVisible();
+    await expect(callApi(newSession, 'GET', `/files/${fileId}`)).rejects.toThrow('returned 404');
+  });
+});

@@ -1,0 +1,69 @@
+import { expect, type Route } from '@playwright/test';
+
+import { openProfile, renameOffline, signInWithProject, submitDisplayName } from '../support/account';
+import { disableWebGl } from '../support/cabin';
+import { API_URL } from '../support/environment';
+import { signIn } from '../support/signIn';
+import { tapButton } from '../support/wizard';
+import type { ScreenTours } from './types';
+
+const LONGEST_NAME = 'Wolverhampton and Featherstonehaugh Interior Architects Ltd.';
+
+export const profileTours: ScreenTours = {
+  async profile(page, captureState) {
+    await signIn(page);
+    await openProfile(page);
+    await captureState('profile-without-name');
+
+    await tapButton(page, 'Add your name');
+    await submitDisplayName(page, `${LONGEST_NAME}.`);
+    await expect(page.getByText('Use 60 characters or fewer.')).toBeVisible();
+    await captureState('profile-name-too-long');
+
+    await submitDisplayName(page, LONGEST_NAME);
+    await expect(page.getByRole('dialog')).toHaveCount(0);
+    await captureState('profile-long-name');
+
+    const pendingRoute = new Promise<Route>((resolve) => page.route(`${API_URL}/me`, resolve));
+    await tapButton(page, 'Edit name');
+    await submitDisplayName(page, 'Studio North');
+    await expect(page.getByRole('button', { name: 'Save' })).toBeDisabled();
+    await captureState('profile-name-saving');
+    await (await pendingRoute).continue();
+    await expect(page.getByRole('dialog')).toHaveCount(0);
+    await captureState('profile');
+
+    await page.getByRole('button', { name: 'Appearance' }).click();
+    await expect(page.getByRole('dialog', { name: 'Appearance' })).toBeVisible();
+    await captureState('profile-appearance');
+  },
+
+  async 'profile offline'(page, captureState) {
+    await disableWebGl(page);
+    await signInWithProject(page, 'Lobby A');
+    await renameOffline(page, 'Lobby A', 'Tower B');
+    await openProfile(page);
+    await captureState('profile-offline');
+
+    await tapButton(page, 'Sign out');
+    await expect(page.getByRole('dialog')).toContainText("1 change hasn't synced yet.");
+    await captureState('profile-sign-out-warning');
+    await tapButton(page, 'Cancel');
+
+    await tapButton(page, 'Delete account');
+    await page.getByRole('dialog').getByRole('button', { name: 'Delete account' }).click();
+    await expect(page.getByRole('alert')).toContainText("You're offline.");
+    await captureState('profile-delete-account-offline');
+  },
+
+  async recovery(page, captureState) {
+    const { user } = await signIn(page);
+    // A display name that is not a string makes the Profile screen throw while rendering.
+    await page.route(`${API_URL}/me`, (route) => route.fulfill({ json: { ...user, displayName: {} } }));
+    await openProfile(page);
+    await tapButton(page, 'Add your name');
+    await submitDisplayName(page, 'Studio North');
+    await expect(page.getByRole('button', { name: 'Restart Liftelier' })).toBeVisible();
+    await captureState('recovery');
+  },
+};
