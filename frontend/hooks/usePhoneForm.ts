@@ -7,7 +7,7 @@ import { describeError, getApiError } from '@/services/errors';
 
 import { useCodeRequest } from './useCodeRequest';
 
-const INVALID_PHONE_MESSAGE = 'Enter a valid mobile number, and check the country.';
+const INVALID_PHONE_MESSAGE = 'Enter a valid mobile number for this country.';
 
 interface PhoneForm {
   input: PhoneInput;

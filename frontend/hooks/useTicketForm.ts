@@ -60,7 +60,7 @@ export function useTicketForm(initialProjectId: string | null): TicketForm {
     submitTicket: () => void handleSubmit((values) => mutate(values))(),
     isSending: isPending,
     hasUnsavedChanges: (formState.isDirty || attachmentDraft.attachments.length > 0) && !createdTicket,
-    errorMessage: error && describeSendError(error),
+    errorMessage: error && `Not sent. ${describeSendError(error)}`,
     createdTicketId: createdTicket?.id,
   };
 }

@@ -93,7 +93,7 @@ export function CodeEntryScreen({ route, navigation }: ScreenProps<'CodeEntry'>)
           )}
           <FieldError message={resendError ? describeError(resendError) : undefined} />
         </View>
-        <OfflineBanner message="Signing in needs a connection." />
+        <OfflineBanner message="Connect to sign in." />
       </KeyboardAwareScrollView>
     </Screen>
   );

@@ -48,10 +48,10 @@ export function SignInScreen(): ReactNode {
                 tone="primary"
                 icon="time-outline"
                 title="Your session has expired."
-                message="Sign in again to carry on. Your changes are safe on this phone."
+                message="Sign in again. Your changes are safe on this phone."
               />
             )}
-            <OfflineBanner message="Signing in needs a connection." />
+            <OfflineBanner message="Connect to sign in." />
             <PhoneForm onActionsLayout={setActionsHeight} />
           </View>
         </View>

@@ -23,6 +23,7 @@ import {
   TICKET_TYPE_LABELS,
   type TicketType,
 } from '@/domain/tickets';
+import { useFooterInset } from '@/hooks/useFooterInset';
 import { useTicketForm } from '@/hooks/useTicketForm';
 import type { Choice } from '@/types/choice';
 import type { ScreenProps } from '@/types/navigation';
@@ -42,6 +43,7 @@ export function NewTicketScreen({ route, navigation }: ScreenProps<'NewTicket'>)
     errorMessage,
     createdTicketId,
   } = useTicketForm(route.params?.projectId ?? null);
+  const footerInset = useFooterInset();
   const [footerHeight, setFooterHeight] = useState(0);
 
   useEffect(() => {
@@ -54,7 +56,7 @@ export function NewTicketScreen({ route, navigation }: ScreenProps<'NewTicket'>)
     <Screen>
       <ScreenHeader title="New ticket" exit="close" />
       <KeyboardAwareScrollView
-        bottomOffset={footerHeight + spacing.xxxl}
+        bottomOffset={footerHeight - footerInset + spacing.xxxl}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[layoutStyles.scrollContent, styles.fields]}
       >
@@ -97,7 +99,10 @@ export function NewTicketScreen({ route, navigation }: ScreenProps<'NewTicket'>)
         />
         <AttachmentsField draft={attachmentDraft} isSending={isSending} />
       </KeyboardAwareScrollView>
-      <KeyboardStickyView onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}>
+      <KeyboardStickyView
+        offset={{ opened: footerInset }}
+        onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+      >
         <Footer>
           <FieldError message={errorMessage} />
           <Button

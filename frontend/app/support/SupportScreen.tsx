@@ -23,7 +23,7 @@ export function SupportScreen(): ReactNode {
           <StateMessage
             icon="chatbubbles-outline"
             title="No tickets yet"
-            message="Ask a question, report a problem or suggest a feature. Our replies appear here."
+            message="Ask a question or suggest a feature, and follow our replies here."
             action={{ label: 'Open a ticket', icon: 'add', onPress: openNewTicket }}
           />
         }

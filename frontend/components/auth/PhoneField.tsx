@@ -1,6 +1,6 @@
 import type { CountryCode } from 'libphonenumber-js';
 import { type ReactNode, useRef, useState } from 'react';
-import { Keyboard, StyleSheet, TextInput, View } from 'react-native';
+import { Keyboard, StyleSheet, TextInput, useWindowDimensions, View } from 'react-native';
 
 import { Field } from '@/components/ui/Field';
 import { Icon } from '@/components/ui/Icon';
@@ -14,6 +14,9 @@ import { changePhoneCountry, editPhoneInput, type PhoneInput } from '@/domain/ph
 
 import { CountrySheet } from './CountrySheet';
 
+// Scaled by the text size, so that with large text the number moves below the country.
+const MIN_NUMBER_WIDTH_POINTS = 150;
+
 interface PhoneFieldProps {
   value: PhoneInput;
   isInvalid: boolean;
@@ -24,6 +27,7 @@ interface PhoneFieldProps {
 export function PhoneField({ value, isInvalid, onChange, onSubmit }: PhoneFieldProps): ReactNode {
   const { colors, isDark } = useTheme();
   const inputStyles = useInputStyles();
+  const { fontScale } = useWindowDimensions();
   const inputRef = useRef<TextInput>(null);
   const [isFocused, setIsFocused] = useState(false);
   const [isChoosingCountry, setIsChoosingCountry] = useState(false);
@@ -53,7 +57,7 @@ export function PhoneField({ value, isInvalid, onChange, onSubmit }: PhoneFieldP
         <View
           style={[
             inputStyles.box,
-            styles.numberBox,
+            { flexGrow: 1, flexShrink: 1, flexBasis: MIN_NUMBER_WIDTH_POINTS * fontScale },
             isFocused && inputStyles.focusedBox,
             isInvalid && inputStyles.invalidBox,
           ]}
@@ -88,8 +92,6 @@ export function PhoneField({ value, isInvalid, onChange, onSubmit }: PhoneFieldP
 }
 
 const styles = StyleSheet.create({
-  // With large text, the number moves below the country.
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   countryButton: { gap: spacing.xs, paddingHorizontal: spacing.md },
-  numberBox: { flexGrow: 1, flexBasis: 140 },
 });

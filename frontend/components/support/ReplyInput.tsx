@@ -19,6 +19,8 @@ export function ReplyInput({ draft, isDisabled }: { draft: ReplyDraft; isDisable
   const inputStyles = useInputStyles();
   const [isPicking, setIsPicking] = useState(false);
   const { attachments, isFull, addAttachment } = draft.attachmentDraft;
+  // The server accepts no message without text.
+  const prompt = attachments.length > 0 ? 'Add a message' : 'Write a reply';
 
   function openPicker(): void {
     Keyboard.dismiss();
@@ -40,8 +42,7 @@ export function ReplyInput({ draft, isDisabled }: { draft: ReplyDraft; isDisable
         readOnly={isDisabled}
         multiline
         numberOfLines={draft.text === '' ? 1 : undefined}
-        // The server accepts no message without text.
-        placeholder={attachments.length > 0 ? 'Add a message' : 'Write a reply'}
+        placeholder={isDisabled ? 'Replies are closed' : prompt}
         placeholderTextColor={colors.onSurfaceMuted}
         keyboardAppearance={isDark ? 'dark' : 'light'}
         maxFontSizeMultiplier={2}

@@ -11,6 +11,7 @@ import { Text } from '@/components/ui/Text';
 import { spacing } from '@/config/theme';
 import { useAccount } from '@/contexts/AccountContext';
 import { AGENT_STATUS_CHOICES, getStatusLabel, type TicketStatus } from '@/domain/tickets';
+import { useFooterInset } from '@/hooks/useFooterInset';
 import { useUpdateTicketStatus } from '@/hooks/useTicket';
 import { describeError } from '@/services/errors';
 import type { TicketDetail } from '@/types/api';
@@ -35,6 +36,7 @@ interface TicketViewProps {
 
 export function TicketView({ ticket, hasRefreshFailed, onRefresh }: TicketViewProps): ReactNode {
   const { user } = useAccount();
+  const footerInset = useFooterInset();
   const statusUpdate = useUpdateTicketStatus(ticket.id);
   const [requestedModal, setRequestedModal] = useState<ModalName | null>(null);
   const [isSubjectHidden, setIsSubjectHidden] = useState(false);
@@ -72,7 +74,7 @@ export function TicketView({ ticket, hasRefreshFailed, onRefresh }: TicketViewPr
   }
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.container}>
+    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-footerInset} style={styles.container}>
       <ScreenHeader
         title={isSubjectHidden ? ticket.subject : 'Ticket'}
         subtitle={

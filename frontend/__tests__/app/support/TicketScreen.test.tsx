@@ -1,0 +1,230 @@
+import { screen } from '@testing-library/react-native';
+
+import { TicketScreen } from '@/app/support/TicketScreen';
+
+import { ALL_SURFACES, buildProject } from '../../support/factories';
+import { buildErrorResponse, failWithNetworkError } from '../../support/fakeApi';
+import { createFakeImages } from '../../support/imageFixtures';
+import { chooseOption, fillField, pressButton } from '../../support/interactions';
+import { renderScreen } from '../../support/renderSignedIn';
+import { attachImage, holdNextRequest } from '../../support/ticketInteractions';
+import { buildMessage, buildTicket, STAFF_USER, startTicketServer } from '../../support/ticketServer';
+
+jest.useFakeTimers();
+
+const REPLY_ROUTE = 'POST /tickets/:id/messages';
+
+function renderTicket(ticket = buildTicket(), server = startTicketServer([ticket])) {
+  const adapters = { images: createFakeImages() };
+  return renderScreen('Ticket', TicketScreen, { params: { ticketId: ticket.id }, server, adapters });
+}
+
+function renderTicketAsStaff(ticket) {
+  return renderTicket(ticket, startTicketServer([ticket], { user: STAFF_USER }));
+}
+
+async function sendReply(text) {
+  await fillField('Reply', text);
+  await pressButton('Send reply');
+}
+
+describe('the thread', () => {
+  test('names each day once', async () => {
+    const times = ['2026-03-04T11:00:00Z', '2026-03-04T11:30:00Z', '2026-03-06T11:00:00Z'];
+
+    await renderTicket(buildTicket({ messages: times.map((createdAt) => buildMessage({ createdAt })) }));
+
+    expect(screen.getAllByText(/Mar 2026/)).toHaveLength(2);
+  });
+
+  test("attributes a deleted staff account's reply to Support", async () => {
+    await renderTicket(buildTicket({ messages: [buildMessage({ authorId: null, isStaff: true })] }));
+
+    expect(screen.getByText(/^Support · \d+:\d\d$/)).toBeOnTheScreen();
+  });
+
+  test("pages through a message's images full screen", async () => {
+    await renderTicket(buildTicket({ messages: [buildMessage({ attachmentFileIds: ['a', 'b'] })] }));
+
+    await pressButton('View image 1 of 2');
+    await pressButton('Next image');
+
+    expect(screen.getByRole('img', { name: 'Image 2 of 2' })).toBeOnTheScreen();
+  });
+
+  test("opens the owner's linked project", async () => {
+    const { navigation } = await renderTicket(buildTicket({ project: buildProject({ id: 'project-1' }) }));
+
+    await pressButton(/Lobby A/);
+
+    expect(navigation.getCurrentRoute().params).toEqual({ projectId: 'project-1' });
+  });
+
+  test('marks a deleted project', async () => {
+    await renderTicket(buildTicket({ isProjectDeleted: true }));
+
+    expect(screen.getByText('Project deleted')).toBeOnTheScreen();
+  });
+
+  test('of a deleted account says so', async () => {
+    await renderTicket(buildTicket(), startTicketServer([]));
+
+    expect(screen.getByText('Ticket deleted')).toBeOnTheScreen();
+  });
+
+  test('loads on Retry after a failure', async () => {
+    const ticket = buildTicket();
+    const server = startTicketServer([ticket]);
+    server.once('GET /tickets/:id', failWithNetworkError);
+    await renderTicket(ticket, server);
+
+    await pressButton('Retry');
+
+    expect(screen.getByText(ticket.messages[0].body)).toBeOnTheScreen();
+  });
+});
+
+describe('a reply', () => {
+  test('moves from the reply box to the thread with its image', async () => {
+    await renderTicket();
+    await attachImage();
+
+    await sendReply('Here is a photo.');
+
+    expect(screen.getByText('Here is a photo.')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'View image 1 of 1' })).toBeOnTheScreen();
+    expect(screen.getByLabelText('Reply')).toHaveDisplayValue('');
+    expect(screen.queryByRole('button', { name: 'Remove image 1' })).toBeNull();
+  });
+
+  test('cannot be blank', async () => {
+    await renderTicket();
+
+    await fillField('Reply', ' \n ');
+
+    expect(screen.getByRole('button', { name: 'Send reply' })).toBeDisabled();
+  });
+
+  test('of 2001 characters is refused with its length', async () => {
+    await renderTicket();
+
+    await fillField('Reply', 'a'.repeat(2001));
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/2000 characters or fewer. This reply has 2001/);
+    expect(screen.getByRole('button', { name: 'Send reply' })).toBeDisabled();
+  });
+
+  test('in flight does not erase text typed after it', async () => {
+    const { server } = await renderTicket();
+    const releaseReply = holdNextRequest(server, REPLY_ROUTE);
+    await sendReply('Thanks.');
+
+    await fillField('Reply', 'Thanks. One more thing');
+    await releaseReply();
+
+    expect(screen.getByLabelText('Reply')).toHaveDisplayValue('One more thing');
+  });
+
+  test('is retried with the same id, text and image', async () => {
+    const { server } = await renderTicket();
+    server.once(REPLY_ROUTE, failWithNetworkError);
+    await attachImage();
+    await sendReply('Thanks.');
+
+    await pressButton('Retry');
+
+    const [failedRequest, retriedRequest] = server.findRequests(REPLY_ROUTE);
+    expect(retriedRequest.body).toEqual(failedRequest.body);
+  });
+
+  test('edited after a failure gets a new id', async () => {
+    const { server } = await renderTicket();
+    server.once(REPLY_ROUTE, failWithNetworkError);
+    await sendReply('25 mm.');
+
+    await sendReply('30 mm.');
+
+    const [failedRequest, editedRequest] = server.findRequests(REPLY_ROUTE);
+    expect(editedRequest.body.id).not.toBe(failedRequest.body.id);
+  });
+
+  test('that repeats a delivered one gets a new id', async () => {
+    const { server } = await renderTicket();
+    await sendReply('Yes.');
+
+    await sendReply('Yes.');
+
+    const [firstRequest, secondRequest] = server.findRequests(REPLY_ROUTE);
+    expect(secondRequest.body.id).not.toBe(firstRequest.body.id);
+  });
+
+  test('to a ticket closed meanwhile stays in the disabled reply box', async () => {
+    const ticket = buildTicket();
+    const { server } = await renderTicket(ticket);
+    ticket.status = 'Closed';
+    server.on(REPLY_ROUTE, () => buildErrorResponse(409, 'ticket_closed'));
+
+    await sendReply('One more thing');
+
+    expect(screen.getByLabelText('Reply')).toBeDisabled();
+    expect(screen.getByLabelText('Reply')).toHaveDisplayValue('One more thing');
+  });
+
+  test('that is unsent asks before leaving', async () => {
+    await renderTicket();
+    await fillField('Reply', 'One more thing');
+
+    await pressButton('Go back');
+
+    expect(screen.getByText('Discard changes?')).toBeOnTheScreen();
+  });
+});
+
+describe('closing', () => {
+  test('disables the reply box and removes the actions', async () => {
+    await renderTicket();
+
+    await pressButton('Close ticket');
+    await pressButton('Close ticket');
+
+    expect(screen.getByLabelText('Reply')).toBeDisabled();
+    expect(screen.queryByRole('button', { name: 'Close ticket' })).toBeNull();
+  });
+
+  test('reports a failure inside the dialog', async () => {
+    const { server } = await renderTicket();
+    server.on('PATCH /tickets/:id/status', () => buildErrorResponse(500, 'internal_error'));
+
+    await pressButton('Close ticket');
+    await pressButton('Close ticket');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/having trouble/);
+  });
+});
+
+describe('staff', () => {
+  test('set the status', async () => {
+    await renderTicketAsStaff(buildTicket());
+
+    await pressButton('Set status');
+    await chooseOption(/Awaiting user/);
+
+    expect(screen.getByTestId('ticket-summary')).toHaveTextContent(/Awaiting user/);
+  });
+
+  test("read the linked project's design without leaving the ticket", async () => {
+    const project = buildProject(ALL_SURFACES);
+    const { navigation } = await renderTicketAsStaff(buildTicket({ project }));
+
+    await pressButton(/Lobby A/);
+
+    expect(screen.getByText('Black marble')).toBeOnTheScreen();
+    expect(navigation.getCurrentRoute().name).toBe('Ticket');
+  });
+});
+
+test('a designer is not offered Set status', async () => {
+  await renderTicket();
+
+  expect(screen.queryByRole('button', { name: 'Set status' })).toBeNull();
+});
