@@ -1,0 +1,173 @@
+import { randomUUID } from 'node:crypto';
+
+import { expect, test } from '@playwright/test';
+
+import { callApi, seedProject } from './support/api';
+import { API_URL } from './support/environment';
+import { createTestFile, createTestImage } from './support/images';
+import { signIn } from './support/signIn';
+import { createStaffSession, signInAsStaff } from './support/staff';
+import {
+  attachImage,
+  fillTicketForm,
+  getTicketRow,
+  openTab,
+  openTicket,
+  seedTicket,
+  sendReply,
+} from './support/tickets';
+import { chooseOption, runProjectAction, tapButton } from './support/wizard';
+
+/** Lets the next request to `url` reach the server, and drops its response. */
+async function dropNextResponse(page, url) {
+  await page.route(url, (route) => route.fetch().then(() => route.abort()), { times: 1 });
+}
+
+async function openSeededTicket(page) {
+  const session = await signIn(page);
+  const ticket = await seedTicket(session);
+  await openTab(page, 'Support');
+  await openTicket(page, ticket.subject);
+  return { session, ticket };
+}
+
+test('check 11: a reply to a ticket that awaits the user reopens it, live in both browsers', async ({
+  page,
+  browser,
+}) => {
+  // The staff queue also lists the tickets of other tests.
+  const subject = `Fluted walnut ${randomUUID()}`;
+  const staffPage = await browser.newPage();
+  await signInAsStaff(staffPage);
+  await openTab(staffPage, 'Staff');
+  await signIn(page);
+  await openTab(page, 'Support');
+
+  await tapButton(page, 'New ticket');
+  await chooseOption(page, 'Feature request');
+  await fillTicketForm(page, subject);
+  await tapButton(page, 'Send ticket');
+  await openTicket(staffPage, subject);
+  await expect(staffPage.getByTestId('ticket-summary')).toContainText('Feature request');
+
+  await sendReply(staffPage, 'Should the ribs be 25 mm?');
+  await tapButton(staffPage, 'Set status');
+  await staffPage.getByRole('dialog').getByRole('radio', { name: 'Awaiting user' }).click();
+  await expect(page.getByText('Should the ribs be 25 mm?')).toBeVisible();
+  await expect(page.getByTestId('ticket-summary')).toContainText('Awaiting your reply');
+
+  await sendReply(page, 'Yes, 25 mm.');
+  await expect(staffPage.getByText('Yes, 25 mm.')).toBeVisible();
+  await expect(staffPage.getByTestId('ticket-summary')).toContainText('Open');
+  await expect(page.getByTestId('ticket-summary')).toContainText('Open');
+  await staffPage.close();
+});
+
+test('Retry after a lost response creates one ticket, with its image', async ({ page }) => {
+  const session = await signIn(page);
+  await openTab(page, 'Support');
+  await tapButton(page, 'Open a ticket');
+  await fillTicketForm(page, 'Print looks stretched');
+  await attachImage(page, await createTestFile('print.png', createTestImage().png()));
+  await dropNextResponse(page, `${API_URL}/tickets`);
+  await tapButton(page, 'Send ticket');
+
+  await tapButton(page, 'Retry');
+
+  await expect(page.getByRole('button', { name: 'View image 1 of 1' }).locator('img')).toBeVisible();
+  expect((await callApi(session, 'GET', '/tickets')).items).toHaveLength(1);
+});
+
+test('Retry after a lost response creates one reply', async ({ page }) => {
+  const { session, ticket } = await openSeededTicket(page);
+  await dropNextResponse(page, `${API_URL}/tickets/*/messages`);
+  await sendReply(page, 'Any news?');
+
+  await tapButton(page, 'Retry');
+
+  await expect(page.getByRole('textbox', { name: 'Reply' })).toHaveValue('');
+  await expect(page.getByText('Any news?')).toHaveCount(1);
+  expect((await callApi(session, 'GET', `/tickets/${ticket.id}`)).messages).toHaveLength(2);
+});
+
+test('a ticket keeps its text and shows "Project deleted" after its project is deleted', async ({ page }) => {
+  const session = await signIn(page);
+  const project = await seedProject(session, { name: 'Lobby A' });
+  const ticket = await seedTicket(session, { projectId: project.id });
+  await page.reload();
+
+  await runProjectAction(page, 'Lobby A', 'Delete');
+  await tapButton(page, 'Delete project');
+  await openTab(page, 'Support');
+  await openTicket(page, ticket.subject);
+
+  await expect(page.getByTestId('ticket-summary')).toContainText('Project deleted');
+  await expect(page.getByText(ticket.messages[0].body)).toBeVisible();
+});
+
+test('closing a ticket disables its reply box and updates its row', async ({ page }) => {
+  const { ticket } = await openSeededTicket(page);
+
+  await tapButton(page, 'Close ticket');
+  await page.getByRole('dialog').getByRole('button', { name: 'Close ticket' }).click();
+
+  await expect(page.getByRole('textbox', { name: 'Reply' })).not.toBeEditable();
+  await tapButton(page, 'Go back');
+  await expect(getTicketRow(page, ticket.subject)).toContainText('Closed');
+});
+
+test('a reply sent while the user was offline appears on reconnection', async ({ page, context }) => {
+  const staffSession = await createStaffSession(page);
+  const { ticket } = await openSeededTicket(page);
+  await context.setOffline(true);
+  await expect(page.getByText('Tickets need a connection.').filter({ visible: true })).toBeVisible();
+  await callApi(staffSession, 'POST', `/tickets/${ticket.id}/messages`, { body: 'We can add that.' });
+
+  await context.setOffline(false);
+
+  await expect(page.getByText('We can add that.')).toBeVisible();
+});
+
+test('a double tap magnifies a full-screen image', async ({ page, viewport }) => {
+  const image = page.getByRole('dialog').getByRole('img', { name: 'Image 1 of 1' });
+  await openSeededTicket(page);
+  await attachImage(page, await createTestFile('photo.jpg', createTestImage().jpeg()));
+  await sendReply(page, 'Here is a photo.');
+  await tapButton(page, 'View image 1 of 1');
+
+  await image.dblclick();
+
+  await expect.poll(async () => (await image.boundingBox()).width).toBeGreaterThan(2 * viewport.width);
+});
+
+test('a long thread follows new replies', async ({ page }) => {
+  const staffSession = await createStaffSession(page);
+  const { ticket } = await openSeededTicket(page);
+
+  for (let index = 1; index <= 20; index++) {
+    await callApi(staffSession, 'POST', `/tickets/${ticket.id}/messages`, { body: `Update ${index}` });
+  }
+
+  await expect(page.getByText('Update 20')).toBeInViewport();
+});
+
+test('scrolling loads the tickets beyond the first page', async ({ page }) => {
+  const session = await signIn(page);
+  await seedTicket(session, { subject: 'Oldest ticket' });
+  for (let index = 1; index <= 30; index++) {
+    await seedTicket(session, { subject: `Ticket ${index}` });
+  }
+  await openTab(page, 'Support');
+  await getTicketRow(page, 'Ticket 30').hover();
+
+  await expect(async () => {
+    await page.mouse.wheel(0, 5000);
+    expect(await getTicketRow(page, 'Oldest ticket').isVisible()).toBe(true);
+  }).toPass();
+});
+
+test('a designer has no Staff tab', async ({ page }) => {
+  await signIn(page);
+
+  await expect(page.getByRole('tab')).toHaveText([/My Projects/, /Support/, /Profile/]);
+});
