@@ -2,6 +2,7 @@ import { expect, type Page, test } from '@playwright/test';
 import sharp, { type Sharp } from 'sharp';
 
 import { computePixelDifference, disableWebGl } from './support/cabin';
+import { holdRequests } from './support/heldRequests';
 import { createTestFile, createTestImage, pickImage } from './support/images';
 import { createOrdinaryImages } from './support/ordinaryImages';
 import {
@@ -151,8 +152,7 @@ test('an upload with a rejected access token succeeds after a silent refresh', a
 test('Cancel aborts a running upload and keeps the catalog ceiling', async ({ page }) => {
   await openCeilingStep(page);
   await pickPrint(page);
-  // A route that is never continued keeps the request pending.
-  await page.route(UPLOAD_URL, () => {});
+  await holdRequests(page, '/files');
   const [upload] = await Promise.all([page.waitForRequest(UPLOAD_URL), tapButton(page, 'Use')]);
 
   await tapButton(page, 'Cancel');

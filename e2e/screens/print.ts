@@ -1,12 +1,13 @@
 import path from 'node:path';
 
-import { expect, type Route } from '@playwright/test';
+import { expect } from '@playwright/test';
 import sharp from 'sharp';
 
 import { waitForCabin } from '../support/cabin';
 import { REPOSITORY_DIRECTORY } from '../support/environment';
+import { holdRequests } from '../support/heldRequests';
 import { createTestFile, pickImage } from '../support/images';
-import { confirmPrint, openCeilingStep, UPLOAD_URL, waitForPreview } from '../support/prints';
+import { confirmPrint, openCeilingStep, waitForPreview } from '../support/prints';
 import { tapButton } from '../support/wizard';
 import type { ScreenTours } from './types';
 
@@ -32,13 +33,12 @@ export const printTours: ScreenTours = {
     await waitForPreview(page);
     await captureState('print-framing');
 
-    const pendingUpload = new Promise<Route>((resolve) => page.route(UPLOAD_URL, resolve));
+    const failUpload = await holdRequests(page, '/files');
     await tapButton(page, 'Use');
     await expect(page.getByRole('progressbar', { name: 'Uploading print' })).toBeVisible();
     await captureState('print-uploading');
 
-    await (await pendingUpload).abort();
-    await page.unroute(UPLOAD_URL);
+    await failUpload();
     await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
     await captureState('print-upload-failed');
 
