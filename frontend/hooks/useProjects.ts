@@ -1,5 +1,6 @@
-import { useCallback } from 'react';
-import { useStore } from 'zustand';
+import { useIsFocused } from '@react-navigation/native';
+import noop from 'lodash/noop';
+import { useCallback, useSyncExternalStore } from 'react';
 
 import { useAccount } from '@/contexts/AccountContext';
 import type { Project } from '@/types/api';
@@ -13,9 +14,16 @@ interface ProjectsResult extends ManualRefresh {
   error: Error | null;
 }
 
+function skipSubscription(): () => void {
+  return noop;
+}
+
+/** Follows changes only while the screen is focused, so a tap in the wizard does not render the list beneath. */
 export function useProjects(): ProjectsResult {
   const { sync } = useAccount();
-  const projects = useStore(sync.displayedProjects, (state) => state.projects);
+  const { subscribe, getState } = sync.displayedProjects;
+  const isFocused = useIsFocused();
+  const projects = useSyncExternalStore(isFocused ? subscribe : skipSubscription, () => getState().projects);
   const { error, refetch } = useProjectsQuery();
 
   const syncProjects = useCallback(() => {

@@ -1,18 +1,15 @@
 import { useStore } from 'zustand';
 
 import { useAccount } from '@/contexts/AccountContext';
-import { isContentEdit } from '@/sync/queuedEdit';
 
 import { useIsOffline } from './useIsOffline';
 
 export type SyncStatus = 'saved' | 'saving' | 'savedLocally' | 'rejected';
 
 export function useSyncStatus(projectId: string): SyncStatus {
-  const { queue, replay } = useAccount().sync;
+  const { displayedProjects, replay } = useAccount().sync;
   const isOffline = useIsOffline();
-  const hasQueuedEdits = useStore(queue.store, ({ edits }) =>
-    edits.some((edit) => edit.projectId === projectId && isContentEdit(edit)),
-  );
+  const hasQueuedEdits = useStore(displayedProjects, (state) => state.unsyncedProjectIds.has(projectId));
   const isRejected = useStore(replay.store, ({ createErrors }) => projectId in createErrors);
   const isAwaitingRetry = useStore(replay.store, ({ transientError }) => transientError !== null);
 

@@ -3,13 +3,15 @@ import orderBy from 'lodash/orderBy';
 
 import type { Project } from '@/types/api';
 
-import { applyQueuedEdit, type QueuedEdit } from './queuedEdit';
+import { applyQueuedEdit, isContentEdit, type QueuedEdit } from './queuedEdit';
 
 /** The server's projects with the queued edits applied in order. */
 export interface DisplayedProjects {
   /** Newest first; undefined until a project list has been fetched or a project has been created. */
   projects: Project[] | undefined;
   projectsById: ReadonlyMap<string, Project>;
+  /** The projects with a queued edit other than a wizard step or a thumbnail. */
+  unsyncedProjectIds: ReadonlySet<string>;
 }
 
 type ProjectsSelector = (confirmedProjects: Project[] | undefined, edits: QueuedEdit[]) => DisplayedProjects;
@@ -26,7 +28,9 @@ export function createDisplayedProjectsSelector(ownerId: string): ProjectsSelect
   function applyEdit(input: Project | undefined, edit: QueuedEdit): Project | undefined {
     let result = editResults.get(edit);
     if (!result || result.input !== input) {
-      result = { input, output: applyQueuedEdit(input, edit, ownerId) };
+      const output = applyQueuedEdit(input, edit, ownerId);
+      // Confirming an edit gives the next one a new input but an equal output, so later edits need no work.
+      result = { input, output: isEqual(output, result?.output) ? result?.output : output };
       editResults.set(edit, result);
     }
     return result.output;
@@ -58,6 +62,10 @@ export function createDisplayedProjectsSelector(ownerId: string): ProjectsSelect
     previousProjectsById = projectsById;
 
     const projects = orderBy([...projectsById.values()], ({ updatedAt }) => Date.parse(updatedAt), 'desc');
-    return { projects: confirmedProjects || projects.length > 0 ? projects : undefined, projectsById };
+    return {
+      projects: confirmedProjects || projects.length > 0 ? projects : undefined,
+      projectsById,
+      unsyncedProjectIds: new Set(edits.filter(isContentEdit).map(({ projectId }) => projectId)),
+    };
   };
 }

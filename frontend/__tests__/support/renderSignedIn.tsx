@@ -92,7 +92,12 @@ export async function renderSignedIn(element: ReactElement, options: SignedInOpt
 }
 
 export async function renderSignedInHook<Result>(useHook: () => Result, options: SignedInOptions = {}) {
-  const { wrapper, ...environment } = await createSignedInEnvironment(options);
+  const { wrapper: Providers, ...environment } = await createSignedInEnvironment(options);
+  const wrapper = ({ children }: PropsWithChildren) => (
+    <Providers>
+      <NavigationContainer>{children}</NavigationContainer>
+    </Providers>
+  );
   return { ...environment, ...(await renderHookAsync(useHook, { wrapper })) };
 }
 
