@@ -15,7 +15,7 @@ import { createThemedStyles } from '@/hooks/createThemedStyles';
 const SCRIM_COLORS = [
   'rgba(0, 0, 0, 0.4)',
   'rgba(0, 0, 0, 0)',
-  'rgba(0, 0, 0, 0.1)',
+  'rgba(0, 0, 0, 0.25)',
   'rgba(0, 0, 0, 0.8)',
 ] as const;
 const SCRIM_LOCATIONS = [0, 0.2, 0.5, 1] as const;
@@ -35,7 +35,9 @@ export function SignInArtwork(): ReactNode {
           <Text variant="headline" color="onOverlay">
             Liftelier
           </Text>
-          <Text color="onOverlay">Design your lift cabin in 3D</Text>
+          <Text color="onOverlay" style={styles.tagline}>
+            Design your lift cabin in 3D
+          </Text>
         </View>
       </View>
     </View>
@@ -50,5 +52,6 @@ const useStyles = createThemedStyles((colors) => ({
     paddingBottom: radii.sheet + spacing.xl,
     backgroundColor: colors.sceneBackground,
   },
-  brand: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg, paddingHorizontal: spacing.xl },
+  brand: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingHorizontal: spacing.xl },
+  tagline: { fontSize: 15 },
 }));
