@@ -12,8 +12,10 @@ from liftelier.models.accounts import SignInCode, SmsRequest, User
 from liftelier.models.base import db
 from liftelier.models.catalog import CatalogOption, DoorFinish, ProjectTemplate
 from liftelier.models.files import StoredFile
+from liftelier.services import catalog_thumbnails
 from tests.support.clients import ApiClient, RecordingSmsSender
 from tests.support.factories import ProjectFactory, UserFactory, factory_session
+from tests.support.images import create_image
 from tests.support.projects import NOW
 
 # Deleting from these, in this order, cascades to every other table but the counters.
@@ -122,6 +124,13 @@ def sent_mail(app):
     messages = []
     with email_dispatched.connected_to(lambda _app, message: messages.append(message), app):
         yield messages
+
+
+@pytest.fixture
+def blank_thumbnails(monkeypatch):
+    """Skips thumbnail rendering, which takes most of the time of a catalog load."""
+    for name in ("render_option_thumbnail", "render_finish_thumbnail"):
+        monkeypatch.setattr(catalog_thumbnails, name, lambda **_arguments: create_image((2, 2)))
 
 
 @pytest.fixture

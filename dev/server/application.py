@@ -33,7 +33,6 @@ def build_dev_config(
         support_email="support@liftelier.example",
         mail_settings={"MAIL_DEFAULT_SENDER": "server@liftelier.example", "MAIL_SUPPRESS_SEND": True},
         celery_settings={"task_always_eager": True, "broker_url": "memory://"},
-        socket_allowed_origins="*",
         sms_limits=SmsLimits(**{field.name: UNLIMITED_SMS_COUNT for field in fields(SmsLimits)}),
     )
 

@@ -39,7 +39,5 @@ def create_app(config: Config, sms_sender: SmsSender) -> Flask:
     register_commands(app)
     register_tasks(task_queue.init_app(app, config))
     register_socket_handlers(events.init_app(app, config))
-    app.wsgi_app = ProxyFix(
-        app.wsgi_app, x_for=config.trusted_proxy_count, x_proto=config.trusted_proxy_count
-    )
+    app.wsgi_app = ProxyFix(app.wsgi_app, x_for=config.trusted_proxy_count, x_proto=0)
     return app

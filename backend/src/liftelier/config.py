@@ -7,6 +7,8 @@ from flask import current_app
 from sqlalchemy import URL, make_url
 
 BYTES_PER_MEGABYTE = 1024 * 1024
+# Requests publish events and tasks, so an unresponsive Redis must fail well within the app's timeout.
+REDIS_TIMEOUTS_SECONDS = {"socket_connect_timeout": 2, "socket_timeout": 2}
 
 
 @dataclass(frozen=True)
@@ -31,8 +33,6 @@ class Config:
     celery_settings: Mapping[str, object] = field(default_factory=dict)
     engine_options: Mapping[str, object] = field(default_factory=dict)
     async_mode: Literal["gevent", "threading"] = "gevent"
-    # None allows the server's own origin, which is the one that phones send.
-    socket_allowed_origins: str | None = None
     trusted_proxy_count: int = 0
     storage_quota_bytes: int = 500 * BYTES_PER_MEGABYTE
     sms_limits: SmsLimits = SmsLimits()

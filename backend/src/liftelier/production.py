@@ -15,6 +15,7 @@ from liftelier.config import BYTES_PER_MEGABYTE, Config, SmsLimits, parse_databa
 from liftelier.routes.request_logging import add_request_id
 
 LOG_FORMAT = "%(asctime)s %(levelname)s [%(request_id)s] %(name)s: %(message)s"
+DATABASE_CONNECT_TIMEOUT_SECONDS = 5
 
 
 def build_positive_integer(default: int) -> fields.Integer:
@@ -68,7 +69,11 @@ def load_settings(environment: Mapping[str, str]) -> dict[str, Any]:
 def build_config(settings: Mapping[str, Any]) -> Config:
     return Config(
         database_url=parse_database_url(settings["DATABASE_URL"]),
-        engine_options={"pool_size": settings["DATABASE_POOL_SIZE"], "max_overflow": 0},
+        engine_options={
+            "pool_size": settings["DATABASE_POOL_SIZE"],
+            "max_overflow": 0,
+            "connect_args": {"connect_timeout": DATABASE_CONNECT_TIMEOUT_SECONDS},
+        },
         secret_key=settings["SECRET_KEY"],
         media_directory=Path(settings["MEDIA_DIRECTORY"]).resolve(),
         redis_url=settings["REDIS_URL"],

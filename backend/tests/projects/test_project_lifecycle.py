@@ -140,3 +140,13 @@ def test_edit_of_deleted_project_is_not_found(client, project):
     client.delete(f"/projects/{project.id}")
 
     assert get_error(edit_project(client, project.id, name="Tower B")) == (404, "not_found")
+
+
+def test_repeated_create_does_not_restore_deleted_project(client):
+    project_id = create_project(client).json["id"]
+    client.delete(f"/projects/{project_id}")
+
+    response = create_project(client, id=project_id)
+
+    assert get_error(response) == (404, "not_found")
+    assert list_projects(client) == []

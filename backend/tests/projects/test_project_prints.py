@@ -46,6 +46,12 @@ def test_file_with_another_purpose_is_refused(client, project):
     }
 
 
+def test_print_without_bytes_is_refused(client, print_id, media_directory):
+    (media_directory / f"{print_id}.jpg").unlink()
+
+    assert get_invalid_fields(create_project(client, ceilingUploadId=print_id)) == {"ceilingUploadId"}
+
+
 def test_duplicate_gets_its_own_copy(client, print_id, duplicate):
     assert duplicate["ceilingUploadId"] != print_id
     assert duplicate["printTransform"] == TRANSFORM

@@ -1,9 +1,15 @@
+from datetime import timedelta
 from email import message_from_bytes, policy
+from functools import partial
 from smtplib import SMTPServerDisconnected
-from unittest.mock import DEFAULT, Mock
+from unittest.mock import patch
 from uuid import uuid4
 
+import pytest
+import time_machine
+
 from liftelier.clients.mail import mail
+from tests.support.concurrency import run_in_parallel
 from tests.support.factories import TicketFactory
 
 
@@ -46,22 +52,43 @@ def test_line_breaks_and_html_stay_text(app, client, sent_mail):
     assert "<h1>Heading</h1>" in message.get_content()
 
 
-def test_failed_delivery_is_retried(client, sent_mail, monkeypatch):
-    failures_then_success = [SMTPServerDisconnected(), ConnectionRefusedError(), DEFAULT]
-    monkeypatch.setattr(mail, "send", Mock(wraps=mail.send, side_effect=failures_then_success))
+@pytest.fixture
+def ticket_from_broker_outage(app, client):
+    task = app.extensions["celery"].tasks["send_support_mail"]
+    with patch.object(task, "apply_async", side_effect=ConnectionError):
+        return client.create_ticket().json
 
-    client.create_ticket()
+
+def test_broker_failure_does_not_fail_the_request(client, ticket_from_broker_outage):
+    assert client.get(f"/tickets/{ticket_from_broker_outage['id']}").status_code == 200
+
+
+@pytest.mark.usefixtures("ticket_from_broker_outage")
+@pytest.mark.parametrize(("age_days", "expected_mail_count"), [(4.9, 1), (5.1, 0)])
+def test_mail_that_missed_the_broker_is_sent_within_five_days(
+    run_task, sent_mail, age_days, expected_mail_count
+):
+    with time_machine.travel(timedelta(days=age_days)):
+        run_task("enqueue_pending_mail")
+
+    assert len(sent_mail) == expected_mail_count
+
+
+def test_failed_delivery_is_retried(client, run_task, sent_mail):
+    with patch.object(mail, "send", side_effect=SMTPServerDisconnected):
+        client.create_ticket()
+
+    run_task("enqueue_pending_mail")
 
     assert len(sent_mail) == 1
 
 
-def test_broker_failure_does_not_fail_the_request(app, client, monkeypatch):
-    task = app.extensions["celery"].tasks["send_support_mail"]
-    monkeypatch.setattr(task, "apply_async", Mock(side_effect=ConnectionError))
+def test_duplicate_tasks_send_one_mail(ticket_from_broker_outage, run_task, sent_mail):
+    message_id = ticket_from_broker_outage["messages"][0]["id"]
 
-    response = client.create_ticket()
+    run_in_parallel([partial(run_task, "send_support_mail", message_id)] * 5)
 
-    assert client.get(f"/tickets/{response.json['id']}").status_code == 200
+    assert len(sent_mail) == 1
 
 
 def test_deleted_message_sends_no_mail(run_task, sent_mail):

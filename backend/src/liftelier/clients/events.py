@@ -4,8 +4,9 @@ from uuid import UUID
 
 from flask import Flask, current_app
 from flask_socketio import SocketIO, disconnect, join_room
+from socketio import RedisManager
 
-from liftelier.config import Config
+from liftelier.config import REDIS_TIMEOUTS_SECONDS, Config
 
 STAFF_ROOM = "staff"
 # Clients send nothing but their access token.
@@ -13,13 +14,18 @@ MAX_PACKET_BYTES = 8 * 1024
 
 
 def init_app(app: Flask, config: Config) -> SocketIO:
+    manager = (
+        RedisManager(config.redis_url, redis_options=REDIS_TIMEOUTS_SECONDS) if config.redis_url else None
+    )
     return SocketIO(
         app,
         async_mode=config.async_mode,
-        message_queue=config.redis_url,
+        client_manager=manager,
         # Long polling would need sticky routing between workers.
         transports=["websocket"],
-        cors_allowed_origins=config.socket_allowed_origins,
+        # Disables the Origin check, which refuses phones whenever a proxy rewrites the scheme, host or port.
+        # It protects cookies, whereas these sockets authenticate with a token.
+        cors_allowed_origins=[],
         max_http_buffer_size=MAX_PACKET_BYTES,
     )
 

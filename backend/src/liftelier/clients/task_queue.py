@@ -4,13 +4,12 @@ from typing import Any
 from celery import Celery, Task
 from flask import Flask, current_app
 
-from liftelier.config import Config
-
-BROKER_CONNECT_TIMEOUT_SECONDS = 2
+from liftelier.config import REDIS_TIMEOUTS_SECONDS, Config
 
 
 class TaskName(StrEnum):
     SEND_SUPPORT_MAIL = auto()
+    ENQUEUE_PENDING_MAIL = auto()
     DELETE_EXPIRED_CODES = auto()
     DELETE_EXPIRED_TOKENS = auto()
     DELETE_ORPHANED_FILES = auto()
@@ -25,10 +24,15 @@ def init_app(app: Flask, config: Config) -> Celery:
     celery: Celery = Celery(app.name, task_cls=AppContextTask, broker=config.redis_url)
     celery.conf.update(
         task_ignore_result=True,
-        task_acks_late=True,
         # Tasks are published during a request, which must not wait for an unreachable broker.
         task_publish_retry=False,
-        broker_transport_options={"max_retries": 0, "socket_connect_timeout": BROKER_CONNECT_TIMEOUT_SECONDS},
+        broker_transport_options={
+            "max_retries": 0,
+            # With it, kombu 5.7 crashes a worker that loses Redis while holding a task.
+            # A lost task does no harm, since the schedule repeats its work.
+            "ack_emulation": False,
+            **REDIS_TIMEOUTS_SECONDS,
+        },
         **config.celery_settings,
     )
     app.extensions["celery"] = celery

@@ -74,3 +74,12 @@ class Project(Base):
     clamped_edit_hashes: Mapped[list[str]] = mapped_column(default=list, deferred_group="merge_state")
 
     owner: Mapped[User] = relationship()
+
+
+class DeletedProject(Base):
+    """A tombstone. Without it, a phone retrying its create would restore a project deleted elsewhere."""
+
+    __tablename__ = "deleted_projects"
+
+    id: Mapped[UUID] = mapped_column(primary_key=True)
+    owner_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), index=True)

@@ -1,7 +1,7 @@
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index
+from sqlalchemy import ForeignKey, Index, false
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from liftelier.models.accounts import User
@@ -63,6 +63,8 @@ class TicketMessage(Base):
     is_staff: Mapped[bool]
     body: Mapped[str]
     attachment_file_ids: Mapped[list[str]] = mapped_column(default=list)
+    # Committed with the message, so that its support mail outlives an outage of Redis or SMTP.
+    is_mail_pending: Mapped[bool] = mapped_column(server_default=false(), index=True)
     created_at: Mapped[DefaultNow]
 
     ticket: Mapped[Ticket] = relationship(back_populates="messages")

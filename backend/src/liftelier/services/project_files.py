@@ -57,7 +57,8 @@ def resolve_print(project: Project, print_id: UUID) -> UUID:
         # Keeps a concurrent deletion of the source from unlinking the bytes during the copy.
         .with_for_update(read=True)
     )
-    if print_file is None:
+    # A restored backup can lack the bytes. A 500 would block the phone's queue, which retries it forever.
+    if print_file is None or not media_store.get_path(print_file.id).is_file():
         raise InvalidFieldError("ceiling_upload_id", f"{print_id} is not one of the caller's prints.")
     if print_file.project_id == project.id:
         return print_file.id

@@ -9,7 +9,7 @@ from liftelier.clock import get_current_time
 from liftelier.errors import ApiError, ErrorCode, NotFoundError
 from liftelier.models.base import db
 from liftelier.models.files import StoredFile
-from liftelier.models.projects import Project
+from liftelier.models.projects import DeletedProject, Project
 from liftelier.models.tickets import Ticket
 from liftelier.services import files, project_files, project_merge, tickets
 from liftelier.services.database import transaction
@@ -34,6 +34,8 @@ def create_project(identity: Identity, values: Changes) -> tuple[Project, bool]:
         if project.owner_id != identity.user_id:
             raise NotFoundError("Project", project_id)
         return project, False
+    if db.session.get(DeletedProject, project_id):
+        raise NotFoundError("Project", project_id)
     _check_project_limit(identity)
 
     now = get_current_time()
@@ -69,10 +71,12 @@ def edit_project(identity: Identity, project_id: UUID, updated_at: datetime, cha
 
 @transaction()
 def delete_project(identity: Identity, project_id: UUID) -> None:
+    lock_user(identity)
     project = lock_project(identity, project_id)
     tickets.emit_changes_after_commit(Ticket.project_id == project.id)
     files.delete_files(StoredFile.project_id == project.id)
     db.session.delete(project)
+    db.session.add(DeletedProject(id=project.id, owner_id=project.owner_id))
 
 
 def lock_project(identity: Identity, project_id: UUID) -> Project:

@@ -1,18 +1,41 @@
+from datetime import timedelta
 from uuid import UUID
 
+from sqlalchemy import select
+
 from liftelier.clients.mail import send_mail
+from liftelier.clients.task_queue import TaskName, enqueue_task
+from liftelier.clock import get_current_time
 from liftelier.config import get_config
 from liftelier.models.base import db
 from liftelier.models.tickets import TicketMessage, TicketType
+from liftelier.services.database import transaction
 
 TYPE_LABELS = {TicketType.SUPPORT: "Support", TicketType.FEATURE_REQUEST: "Feature request"}
+# Ends the retries of a mail that the SMTP server will never accept.
+RETRY_PERIOD = timedelta(days=5)
 
 
+@transaction()
 def send_notification(message_id: UUID) -> None:
-    """Tell the support mailbox about a user's message, unless the account has since been deleted."""
-    message = db.session.get(TicketMessage, message_id)
-    if message is None:
-        return
+    """Mail a user's message to support, unless it is deleted, mailed, or being mailed by another worker."""
+    message = db.session.get(TicketMessage, message_id, with_for_update={"skip_locked": True})
+    if message and message.is_mail_pending:
+        _send_message(message)
+        message.is_mail_pending = False
+
+
+def enqueue_pending_notifications() -> None:
+    statement = (
+        select(TicketMessage.id)
+        .where(TicketMessage.is_mail_pending, TicketMessage.created_at > get_current_time() - RETRY_PERIOD)
+        .order_by(TicketMessage.created_at)
+    )
+    for message_id in db.session.scalars(statement):
+        enqueue_task(TaskName.SEND_SUPPORT_MAIL, str(message_id))
+
+
+def _send_message(message: TicketMessage) -> None:
     ticket = message.ticket
     event_label = "New ticket" if message is ticket.messages[0] else "New reply"
     body_lines = [

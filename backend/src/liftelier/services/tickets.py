@@ -129,6 +129,7 @@ def _append_message(identity: Identity, ticket: Ticket, new_message: NewMessage)
         is_staff=not is_from_owner,
         body=new_message.body,
         attachment_file_ids=[str(file_id) for file_id in file_ids],
+        is_mail_pending=is_from_owner,
     )
     db.session.add(message)
     _record_change(ticket)
