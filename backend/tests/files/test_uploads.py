@@ -1,6 +1,7 @@
 from collections import Counter
 
 import pytest
+from PIL import Image
 
 from liftelier.models.files import StoredFile
 from tests.support.concurrency import run_in_parallel
@@ -71,15 +72,32 @@ def test_truncated_image_is_refused(client, media_directory, image_format, lengt
 @pytest.mark.parametrize(
     ("size", "expected_code"),
     [
-        ((8000, 8000), "image_corrupt"),
-        ((8000, 8001), "image_too_many_pixels"),
+        ((4096, 4096), "image_corrupt"),
+        ((4096, 4097), "image_too_many_pixels"),
+        ((1, 65_535), "image_corrupt"),
+        ((1, 65_536), "image_too_many_pixels"),
         ((60_000, 60_000), "image_too_many_pixels"),
     ],
 )
-def test_pixel_count_is_checked_before_decoding(client, size, expected_code):
+def test_png_dimensions_are_checked_before_decoding(client, size, expected_code):
     header_only_png = build_rgb_png(size, scanlines=[])
 
     assert get_error(client.upload_file(content=header_only_png)) == (422, expected_code)
+
+
+@pytest.mark.parametrize(
+    ("is_progressive", "size", "expected_code"),
+    [
+        (False, (8000, 8000), None),
+        (False, (8000, 8001), "image_too_many_pixels"),
+        (True, (4096, 4096), None),
+        (True, (4096, 4097), "image_too_many_pixels"),
+    ],
+)
+def test_jpeg_pixel_limit_depends_on_its_encoding(client, is_progressive, size, expected_code):
+    content = encode_image(Image.new("L", size), progressive=is_progressive)
+
+    assert client.upload_file(content=content).json.get("code") == expected_code
 
 
 @pytest.mark.parametrize("size", [(512, 512), (4096, 1024)])

@@ -1,4 +1,4 @@
-"""Runs Pillow on native threads, so that it does not block gevent's event loop."""
+"""Runs Pillow on a native thread, so that it does not block gevent's event loop."""
 
 import concurrent.futures
 from collections.abc import Callable
@@ -9,8 +9,8 @@ from flask import Flask, current_app
 
 from liftelier.config import Config
 
-# Also bounds the memory held by decoded images.
-THREAD_COUNT = 2
+# Decoding the largest upload takes about 150 MB, so a worker decodes one image at a time.
+THREAD_COUNT = 1
 
 Parameters = ParamSpec("Parameters")
 Result = TypeVar("Result")

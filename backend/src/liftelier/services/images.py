@@ -15,6 +15,10 @@ from PIL import ExifTags, Image, ImageCms
 from liftelier.errors import ApiError, ErrorCode, InvalidFieldError
 
 MAX_PIXEL_COUNT = 64_000_000
+# Only a baseline JPEG can be downscaled while it is decoded. Other images take up to 8 bytes a pixel.
+MAX_DECODED_PIXEL_COUNT = 4096 * 4096
+# JPEG's own limit. Resampling needs memory in proportion to a side's length, however thin the image.
+MAX_SOURCE_SIDE_PIXELS = 65_535
 JPEG_QUALITY = 88
 JPEG_SIGNATURE = b"\xff\xd8\xff"
 PNG_SIGNATURE = b"\x89PNG\r\n\x1a\n"
@@ -47,9 +51,7 @@ def normalize_image(stream: IO[bytes], max_side_pixels: int) -> EncodedImage:
         raise ApiError(HTTPStatus.UNSUPPORTED_MEDIA_TYPE, ErrorCode.IMAGE_TYPE_UNSUPPORTED, message)
     stream.seek(0)
     try:
-        # The JPEG plugin also opens multi-picture (MPO) files, at their first picture.
-        with Image.open(stream, formats=["JPEG", "PNG"]) as source:
-            return encode_jpeg(_decode_image(source, max_side_pixels))
+        return encode_jpeg(_decode_image(stream, max_side_pixels))
     except DECODING_ERRORS as error:
         raise InvalidFieldError(
             "file", "The image is truncated or corrupt.", ErrorCode.IMAGE_CORRUPT
@@ -63,28 +65,39 @@ def encode_jpeg(image: Image.Image) -> EncodedImage:
     return EncodedImage(buffer.getvalue(), image.width, image.height)
 
 
-def _decode_image(source: Image.Image, max_side_pixels: int) -> Image.Image:
-    if source.width * source.height > MAX_PIXEL_COUNT:
-        message = f"{source.width} x {source.height} exceeds the limit of {MAX_PIXEL_COUNT} pixels."
-        raise InvalidFieldError("file", message, ErrorCode.IMAGE_TOO_MANY_PIXELS)
-    scale = min(1, max_side_pixels / max(source.size))
-    target_size = (max(1, round(source.width * scale)), max(1, round(source.height * scale)))
+def _decode_image(stream: IO[bytes], max_side_pixels: int) -> Image.Image:
+    # The JPEG plugin also opens multi-picture (MPO) files, at their first picture.
+    image: Image.Image = Image.open(stream, formats=["JPEG", "PNG"])
+    _check_dimensions(image)
+    scale = min(1, max_side_pixels / max(image.size))
+    target_size = (max(1, round(image.width * scale)), max(1, round(image.height * scale)))
     # Lets libjpeg decode a large photo at a half, a quarter or an eighth of its size.
-    source.draft(None, target_size)
-    source.load()
+    image.draft(None, target_size)
+    image.load()
+    icc_profile = image.info.get("icc_profile")
+    transposition = _read_transposition(image)
 
-    image = _convert_to_eight_bits(source).resize(target_size, Image.Resampling.LANCZOS)
-    opaque_image = Image.new("RGB", target_size, "white")
-    opaque_image.paste(
-        _convert_to_srgb(image, source.info.get("icc_profile")),
-        mask=image.getchannel("A") if "A" in image.getbands() else None,
-    )
-    transposition = _read_transposition(source)
-    return opaque_image if transposition is None else opaque_image.transpose(transposition)
+    # Rebinding `image` frees each step's input, so at most two full-size copies exist at a time.
+    image = _convert_to_eight_bits(image)
+    image = _flatten_on_white(image)
+    image = image.resize(target_size, Image.Resampling.LANCZOS)
+    image = _convert_to_srgb(image, icc_profile)
+    return image if transposition is None else image.transpose(transposition)
+
+
+def _check_dimensions(image: Image.Image) -> None:
+    is_baseline_jpeg = image.format != "PNG" and "progressive" not in image.info
+    max_pixel_count = MAX_PIXEL_COUNT if is_baseline_jpeg else MAX_DECODED_PIXEL_COUNT
+    if image.width * image.height > max_pixel_count or max(image.size) > MAX_SOURCE_SIDE_PIXELS:
+        message = (
+            f"{image.width} x {image.height} exceeds this format's limit of {max_pixel_count} pixels"
+            f" and {MAX_SOURCE_SIDE_PIXELS} on a side."
+        )
+        raise InvalidFieldError("file", message, ErrorCode.IMAGE_TOO_MANY_PIXELS)
 
 
 def _convert_to_eight_bits(image: Image.Image) -> Image.Image:
-    """Return `image` in mode L, LA, RGB, RGBA or CMYK, which Pillow can resample."""
+    """Return `image` in mode L, LA, RGB, RGBA or CMYK."""
     if image.mode == "I;16":
         # `convert` alone would clip the samples at 255 instead of scaling them.
         gray_image = image.point(lambda sample: sample / 257 + 0.5).convert("L")
@@ -96,16 +109,23 @@ def _convert_to_eight_bits(image: Image.Image) -> Image.Image:
     return image
 
 
+def _flatten_on_white(image: Image.Image) -> Image.Image:
+    if not image.mode.endswith("A"):
+        return image
+    opaque_image = Image.new(image.mode.removesuffix("A"), image.size, "white")
+    opaque_image.paste(image, mask=image)
+    return opaque_image
+
+
 def _convert_to_srgb(image: Image.Image, icc_profile: bytes | None) -> Image.Image:
-    color_image = image.convert(image.mode.removesuffix("A"))
     if icc_profile:
         # Like photo viewers, ignore a profile that is malformed or made for another color space.
         with suppress(ImageCms.PyCMSError):
             transform = ImageCms.buildTransform(
-                BytesIO(icc_profile), ImageCms.createProfile("sRGB"), color_image.mode, "RGB"
+                BytesIO(icc_profile), ImageCms.createProfile("sRGB"), image.mode, "RGB"
             )
-            return transform.apply(color_image)
-    return color_image.convert("RGB")
+            return transform.apply(image)
+    return image.convert("RGB")
 
 
 def _read_transposition(image: Image.Image) -> Image.Transpose | None:
