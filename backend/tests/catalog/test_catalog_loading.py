@@ -40,6 +40,7 @@ def test_load_serves_the_whole_starter_catalog(client, load_catalog):
     assert {client.download_file(file_id).status_code for file_id in file_ids} == {200}
 
 
+@pytest.mark.usefixtures("blank_thumbnails")
 def test_every_template_is_a_valid_project(client, load_catalog):
     templates = load_catalog()["templates"]
 
@@ -51,6 +52,7 @@ def test_every_template_is_a_valid_project(client, load_catalog):
     assert {response.status_code for response in responses} == {201}
 
 
+@pytest.mark.usefixtures("blank_thumbnails")
 def test_second_load_keeps_staff_edits_and_adds_nothing(client, load_catalog, update_option, media_directory):
     update_option(load_catalog()["options"][0], code="OWN-1", name="Our door", active=False)
     expected_options = client.get("/catalog").json["options"]
@@ -62,6 +64,7 @@ def test_second_load_keeps_staff_edits_and_adds_nothing(client, load_catalog, up
     assert set(media_directory.iterdir()) == expected_paths
 
 
+@pytest.mark.usefixtures("blank_thumbnails")
 def test_load_skips_a_code_that_staff_already_use(load_catalog, create_option):
     own_option = create_option(code="WL-01").json
 
@@ -70,6 +73,7 @@ def test_load_skips_a_code_that_staff_already_use(load_catalog, create_option):
     assert [option for option in catalog["options"] if option["code"] == "WL-01"] == [own_option]
 
 
+@pytest.mark.usefixtures("blank_thumbnails")
 @pytest.mark.parametrize(
     ("field", "changes"),
     [("floorOptionId", {"active": False}), ("doorOptionId", {"finishes": ["Gold mirror"]})],
