@@ -46,6 +46,11 @@ def connect_to_temporary_database() -> Iterator[Connection]:
             yield connection
 
 
+def format_connection_string(database_url: URL) -> str:
+    """Return `database_url` as libpq reads it."""
+    return database_url.set(drivername="postgresql").render_as_string(hide_password=False)
+
+
 def _read_database_url() -> URL:
     try:
         return parse_database_url(os.environ.get("DATABASE_URL") or DEFAULT_DATABASE_URL)
@@ -56,7 +61,7 @@ def _read_database_url() -> URL:
 
 
 def _connect(database_url: URL) -> psycopg.Connection:
-    connection_string = database_url.set(drivername="postgresql").render_as_string(hide_password=False)
+    connection_string = format_connection_string(database_url)
     return psycopg.connect(connection_string, autocommit=True, connect_timeout=CONNECT_TIMEOUT_SECONDS)
 
 

@@ -1,13 +1,31 @@
+from typing import Any
+
 import click
 from flask import Flask
 from flask.cli import AppGroup
+from sqlalchemy.exc import OperationalError, ProgrammingError
 
 from liftelier.errors import ApiError
 from liftelier.services import accounts, catalog_loading, database
 
-database_commands = AppGroup("db", help="Manage the database schema.")
-catalog_commands = AppGroup("catalog", help="Manage the catalog.")
-staff_commands = AppGroup("staff", help="Manage staff accounts.")
+
+class CommandGroup(AppGroup):
+    """Reports the failures that an operator can correct in one line instead of a traceback."""
+
+    def invoke(self, ctx: click.Context) -> Any:
+        try:
+            return super().invoke(ctx)
+        except ApiError as error:
+            raise click.ClickException(error.message) from error
+        except (OperationalError, ProgrammingError) as error:
+            reason = str(error.orig).splitlines()[0]
+            message = f"Cannot use the database; check DATABASE_URL and run `flask db upgrade` ({reason})."
+            raise click.ClickException(message) from error
+
+
+database_commands = CommandGroup("db", help="Manage the database schema.")
+catalog_commands = CommandGroup("catalog", help="Manage the catalog.")
+staff_commands = CommandGroup("staff", help="Manage staff accounts.")
 
 
 def register_commands(app: Flask) -> None:
@@ -43,8 +61,5 @@ def revoke_staff_role(phone: str) -> None:
 
 
 def set_staff_role(phone: str, *, is_staff: bool) -> None:
-    try:
-        user = accounts.set_staff_role(phone, is_staff=is_staff)
-    except ApiError as error:
-        raise click.ClickException(error.message) from error
+    user = accounts.set_staff_role(phone, is_staff=is_staff)
     click.echo(f"{user.phone} is {'staff' if is_staff else 'not staff'}.")

@@ -1,4 +1,4 @@
-"""Entry point of `gunicorn --worker-class gevent liftelier.wsgi:app` and `flask --app liftelier.wsgi`."""
+"""Entry point of gunicorn and of `flask --app liftelier.wsgi`."""
 
 from liftelier.production import create_production_app
 

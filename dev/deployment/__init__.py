@@ -1,0 +1,1 @@
+"""Runs the production server on loopback, for the deployment test and the benchmarks."""
