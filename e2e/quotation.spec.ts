@@ -1,0 +1,68 @@
+import { expect, test } from '@playwright/test';
+
+import { exportPdf } from './support/pdf';
+import { confirmPrint, pickPrint } from './support/prints';
+import { signIn } from './support/signIn';
+import { chooseOption, finishFromCeilingStep, openProject, tapButton } from './support/wizard';
+
+const PROJECT_NAME = 'Grand Hotel';
+const DUPLICATE_NAME = 'Grand Hotel copy';
+
+async function designHotelLift(page) {
+  await tapButton(page, 'New project');
+  await page.getByRole('textbox', { name: 'Name' }).fill(PROJECT_NAME);
+  await page.getByRole('button', { name: 'Cabin size' }).click();
+  await page.getByRole('radio', { name: '1600 × 1400' }).click();
+  await tapButton(page, 'Create project');
+
+  await chooseOption(page, 'Centre opening, two panel');
+  await tapButton(page, 'Next');
+  await chooseOption(page, 'Walnut veneer');
+  await tapButton(page, 'All walls');
+  await page.getByRole('radio', { name: /^Rear wall/ }).click();
+  await chooseOption(page, 'White marble');
+  await tapButton(page, 'Next');
+  await pickPrint(page);
+  await confirmPrint(page);
+
+  await tapButton(page, 'Cabin details');
+  await chooseOption(page, 'Flat');
+  await tapButton(page, 'Save details');
+  await finishFromCeilingStep(page);
+}
+
+async function duplicateWithAnotherFloor(page) {
+  await tapButton(page, 'Project actions');
+  await tapButton(page, 'Duplicate');
+  await openProject(page, DUPLICATE_NAME);
+  await chooseOption(page, 'Herringbone oak');
+  await tapButton(page, 'Finish');
+}
+
+test('a new user designs a hotel lift, compares it with a duplicate and exports both', async ({ page }) => {
+  await signIn(page);
+  await designHotelLift(page);
+  await duplicateWithAnotherFloor(page);
+  const duplicatePdf = await exportPdf(page);
+
+  await tapButton(page, 'Project actions');
+  await tapButton(page, 'Compare');
+  await page.getByRole('dialog').getByRole('button', { name: PROJECT_NAME }).click();
+  const differentRows = page.getByRole('group').filter({ hasText: 'Different' });
+  await expect(differentRows).toHaveText([
+    /^Floors.*Herringbone oak.*White marble/,
+    /^Estimated finish mass/,
+  ]);
+
+  await tapButton(page, `Summary of ${PROJECT_NAME}`);
+  const originalPdf = await exportPdf(page);
+
+  expect(originalPdf.text).toContain('White marble FL-04 Polished No 2.24 m² 121 kg');
+  expect(duplicatePdf.text).toContain('Herringbone oak FL-12 Satin No 2.24 m² 25 kg');
+  for (const { text, images } of [originalPdf, duplicatePdf]) {
+    expect(text).toMatch(
+      /1600 × 1400 .* Side walls Walnut veneer .* Rear wall White marble .* Handrail Flat/,
+    );
+    expect(images.filter((image) => image.pageNumber === 3)).toHaveLength(1);
+  }
+});

@@ -1,0 +1,72 @@
+import { screen, within } from '@testing-library/react-native';
+
+import { ALL_SURFACES, buildProject } from '@/__tests__/support/factories';
+import { pressButton } from '@/__tests__/support/interactions';
+import { renderScreen } from '@/__tests__/support/renderSignedIn';
+import { CompareScreen } from '@/app/compare/CompareScreen';
+
+// An unused snapshot is kept by a timer, which would outlive the test.
+jest.useFakeTimers();
+
+function renderComparison(firstValues, secondValues, adapters = {}) {
+  const projects = [
+    buildProject({ ...ALL_SURFACES, id: 'first', name: 'Lobby A', ...firstValues }),
+    buildProject({ ...ALL_SURFACES, id: 'second', name: 'Lobby B', ...secondValues }),
+  ];
+  return renderScreen('Compare', CompareScreen, {
+    params: { projectIds: ['first', 'second'] },
+    projects,
+    adapters,
+  });
+}
+
+function isRowMarked(label) {
+  return within(screen.getByLabelText(label)).queryByText('Different') !== null;
+}
+
+test('shows both values of a row side by side', async () => {
+  await renderComparison({}, { floorOptionId: 'floor-2' });
+
+  expect(screen.getByLabelText('Floors')).toHaveTextContent(/Black marble.*Terrazzo/);
+});
+
+test('marks and counts the rows that differ', async () => {
+  await renderComparison({}, { floorOptionId: 'floor-2', handrailStyle: 'flat' });
+
+  expect(['Doors', 'Walls', 'Floors', 'Handrail'].filter(isRowMarked)).toEqual(['Floors', 'Handrail']);
+  expect(screen.getByRole('heading', { name: '2 differences' })).toBeVisible();
+});
+
+test('says so when the designs are equal', async () => {
+  await renderComparison({}, {});
+
+  expect(screen.getByRole('heading', { name: 'No differences' })).toBeVisible();
+});
+
+test.each([
+  ['have the same pixels', false, async () => 'data:image/jpeg;base64,c2t5'],
+  ['have different pixels', true, async ({ uri }) => uri],
+  ['cannot be read', true, () => Promise.reject(new Error('Unreadable.'))],
+])('two print files that %s are marked as different: %s', async (_name, expected, encodeJpeg) => {
+  await renderComparison(
+    { ceilingOptionId: null, ceilingUploadId: 'print-1' },
+    { ceilingOptionId: null, ceilingUploadId: 'print-2' },
+    { documents: { encodeJpeg } },
+  );
+
+  expect(isRowMarked('Ceiling')).toBe(expected);
+});
+
+test("a column's name opens that project's Summary", async () => {
+  const { navigation } = await renderComparison({}, {});
+
+  await pressButton('Summary of Lobby B');
+
+  expect(navigation.getCurrentRoute()).toMatchObject({ name: 'Summary', params: { projectId: 'second' } });
+});
+
+test('says so when one project no longer exists', async () => {
+  await renderComparison({}, { id: 'another-project' });
+
+  expect(screen.getByText('Project deleted')).toBeVisible();
+});

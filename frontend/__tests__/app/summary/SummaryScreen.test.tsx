@@ -1,0 +1,118 @@
+import { screen } from '@testing-library/react-native';
+
+import { ALL_SURFACES, buildCatalog, buildCatalogOption, buildProject } from '@/__tests__/support/factories';
+import { failWithNetworkError } from '@/__tests__/support/fakeApi';
+import { startFakeServer } from '@/__tests__/support/fakeServer';
+import { pressButton } from '@/__tests__/support/interactions';
+import { setOffline } from '@/__tests__/support/network';
+import { renderScreen } from '@/__tests__/support/renderSignedIn';
+import { SummaryScreen } from '@/app/summary/SummaryScreen';
+
+jest.mock('expo-localization', () => ({
+  getLocales: () => [{ regionCode: 'DE', measurementSystem: 'metric' }],
+}));
+
+jest.mock('@/hooks/useSnapshotRenderer', () => ({
+  useSnapshotRenderer: () => async () => [{ uri: 'data:image/jpeg;base64,dmlldw==' }],
+}));
+// An unused snapshot is kept by a timer, which would outlive the test.
+jest.useFakeTimers();
+
+const projectId = 'project-1';
+const PRINT_VALUES = { ceilingOptionId: null, ceilingUploadId: 'print-1' };
+
+function renderSummary(values = {}, handleCatalogRequest = () => ({ data: buildCatalog() })) {
+  const server = startFakeServer({ projects: [buildProject({ id: projectId, ...ALL_SURFACES, ...values })] });
+  server.on('GET /catalog', handleCatalogRequest);
+  return renderScreen('Summary', SummaryScreen, { params: { projectId }, server });
+}
+
+test.each([
+  ["an option's name", {}, 'Centre opening'],
+  ["an option's code", {}, 'Doors · DR-01'],
+  ["an option's finish", {}, 'Hairline steel'],
+  ['the status', { status: 'Complete' }, 'Complete'],
+  ['a separate rear wall', { rearWallOptionId: 'wall-2' }, 'Rear wall · WL-02'],
+  ["a print's panel size", PRINT_VALUES, '900 × 1200 mm'],
+  ['the cabin details', { colorTemperatureKelvin: 3000 }, 'Warm, 3000 K'],
+  ['the total mass', {}, '126 kg'],
+  ['a surface that the total leaves out', { floorOptionId: null }, /^Not included: floors/],
+  ['the wheelchair size type', {}, 'EN 81-70 type 2 size'],
+  ['a note about a missing mirror', { mirrorStyle: 'none' }, /^There is no mirror/],
+  ['the notes', { notes: 'Send samples first.' }, 'Send samples first.'],
+])('shows %s', async (_name, values, expectedText) => {
+  await renderSummary(values);
+
+  expect(screen.getByText(expectedText)).toBeVisible();
+});
+
+test('marks a retired option as discontinued', async () => {
+  const options = [buildCatalogOption({ id: 'floor-1', surface: 'floor', active: false })];
+
+  await renderSummary({}, () => ({ data: buildCatalog({ options }) }));
+
+  expect(screen.getByText('Discontinued')).toBeVisible();
+});
+
+test.each([
+  ['View in 3D', 'Visualizer', {}],
+  ['Edit step: Doors', 'Wizard', { step: 1 }],
+  ['Edit step: Rear wall', 'Wizard', { step: 2 }],
+  ['Edit step: Floors', 'Wizard', { step: 4 }],
+  ['Edit ceiling print', 'PrintFraming', {}],
+  ['Edit cabin details', 'CabinDetails', {}],
+  ['Edit notes', 'CabinDetails', {}],
+])('"%s" opens %s', async (buttonName, routeName, params) => {
+  const { navigation } = await renderSummary({ ...PRINT_VALUES, rearWallOptionId: 'wall-2' });
+
+  await pressButton(buttonName);
+
+  expect(navigation.getCurrentRoute()).toMatchObject({ name: routeName, params: { projectId, ...params } });
+});
+
+test('"Export PDF" is busy while the share sheet is open', async () => {
+  const { adapters } = await renderSummary();
+  adapters.documents.sharePdf.mockReturnValue(new Promise(() => {}));
+
+  await pressButton('Export PDF');
+
+  expect(screen.getByRole('button', { name: 'Export PDF' })).toBeBusy();
+});
+
+test('"Share image" shares a snapshot named after the project', async () => {
+  const { adapters } = await renderSummary();
+
+  await pressButton('Share image');
+
+  expect(adapters.documents.shareJpeg).toHaveBeenCalledWith('data:image/jpeg;base64,dmlldw==', 'Lobby A.jpg');
+});
+
+test('offline, a banner appears and export stays available', async () => {
+  await renderSummary();
+
+  await setOffline(true);
+
+  expect(screen.getByText(/You can still edit and export/)).toBeVisible();
+  expect(screen.getByRole('button', { name: 'Export PDF' })).toBeEnabled();
+});
+
+test('shows a skeleton until the catalog has loaded', async () => {
+  await renderSummary({}, () => new Promise(() => {}));
+
+  expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
+});
+
+test('Retry shows the summary after the catalog failed to load', async () => {
+  const { server } = await renderSummary({}, failWithNetworkError);
+  server.on('GET /catalog', () => ({ data: buildCatalog() }));
+
+  await pressButton('Retry');
+
+  expect(screen.getByRole('heading', { name: 'Lobby A' })).toBeVisible();
+});
+
+test('says so when the project no longer exists', async () => {
+  await renderSummary({ id: 'another-project' });
+
+  expect(screen.getByText('Project deleted')).toBeVisible();
+});
