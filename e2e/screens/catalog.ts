@@ -1,9 +1,9 @@
 import { expect } from '@playwright/test';
 
+import type { ScreenTours } from './types';
 import { waitForCabin } from '../support/cabin';
 import { openStaffCatalog } from '../support/catalog';
 import { chooseOption, tapButton } from '../support/wizard';
-import type { ScreenTours } from './types';
 
 export const catalogTours: ScreenTours = {
   async 'staff catalog'(page, captureState) {

@@ -3,13 +3,13 @@ import path from 'node:path';
 import { expect } from '@playwright/test';
 import sharp from 'sharp';
 
+import type { ScreenTours } from './types';
 import { waitForCabin } from '../support/cabin';
 import { REPOSITORY_DIRECTORY } from '../support/environment';
 import { holdRequests } from '../support/heldRequests';
 import { createTestFile, pickImage } from '../support/images';
 import { confirmPrint, openCeilingStep, waitForPreview } from '../support/prints';
 import { tapButton } from '../support/wizard';
-import type { ScreenTours } from './types';
 
 const SKY_IMAGE_PATH = path.join(
   REPOSITORY_DIRECTORY,

@@ -33,7 +33,7 @@ export async function createTestFile(name: string, image: Sharp): Promise<TestFi
   return { name, buffer: await image.toBuffer() };
 }
 
-function classifyPixel([red, green, blue]: Uint8Array): string | undefined {
+function classifyPixel([red = 0, green = 0, blue = 0]: Uint8Array): string | undefined {
   const margins = {
     yellow: green - blue > red - green ? Math.min(red, green) - blue : 0,
     red: red - Math.max(green, blue),
@@ -64,9 +64,9 @@ export async function readQuadrants(picture: Sharp): Promise<string[]> {
   return chunk(sortBy(centers, 'y'), 2).flatMap((row) => sortBy(row, 'x').map(({ color }) => color));
 }
 
-/** In the open image sheet, taps a source and gives `file` to the browser's file chooser. */
-export async function pickImage(page: Page, file: TestFile, source = 'Choose from gallery'): Promise<void> {
+/** In the open image sheet, opens the gallery and gives `file` to the browser's file chooser. */
+export async function pickImage(page: Page, file: TestFile): Promise<void> {
   const fileChooser = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: source }).click();
+  await page.getByRole('button', { name: 'Choose from gallery' }).click();
   await (await fileChooser).setFiles({ mimeType: '', ...file });
 }

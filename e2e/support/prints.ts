@@ -34,9 +34,9 @@ export async function openCeilingStep(
 }
 
 /** From the ceiling step or the visualiser, picks `file` or the test image and waits for the framing screen. */
-export async function pickPrint(page: Page, file?: TestFile, source?: string): Promise<void> {
+export async function pickPrint(page: Page, file?: TestFile): Promise<void> {
   await page.getByRole('button', { name: /^Upload (ceiling )?print$/ }).click();
-  await pickImage(page, file ?? (await createTestFile('print.jpg', createTestImage().jpeg())), source);
+  await pickImage(page, file ?? (await createTestFile('print.jpg', createTestImage().jpeg())));
   await expect(page.getByRole('heading', { name: 'Ceiling print' })).toBeVisible();
 }
 

@@ -1,5 +1,4 @@
 import fc from 'fast-check';
-import { isWorkletFunction } from 'react-native-worklets';
 
 import {
   adjustPrint,
@@ -26,10 +25,6 @@ const framingArbitrary = fc.record({
     centerY: fraction,
     rotationDegrees: fc.constantFrom(0, 90, 180, 270),
   }),
-});
-
-test('the functions that gestures call can run on the UI thread', () => {
-  expect([adjustPrint, computePrintCrop, computePrintPlacement].every(isWorkletFunction)).toBe(true);
 });
 
 describe('computePrintCrop', () => {

@@ -1,9 +1,15 @@
 import { act, fireEventAsync, screen } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { isWorkletFunction } from 'react-native-worklets';
 
 import { PrintFramingScreen } from '@/app/print/PrintFramingScreen';
 import { computePrintPanel } from '@/domain/cabinLayout/ceiling';
-import { DEFAULT_PRINT_TRANSFORM } from '@/domain/printFraming';
+import {
+  adjustPrint,
+  computePrintCrop,
+  computePrintPlacement,
+  DEFAULT_PRINT_TRANSFORM,
+} from '@/domain/printFraming';
 
 import { buildProject } from '../../support/factories';
 import { buildErrorResponse } from '../../support/fakeApi';
@@ -102,6 +108,10 @@ describe('framing', () => {
     expect(screen.getByRole('button', { name: 'Move right' })).toBeDisabled();
     expect(screen.getByRole('button', { name: 'Move left' })).toBeEnabled();
   });
+});
+
+test('the functions that gestures call can run on the UI thread', () => {
+  expect([adjustPrint, computePrintCrop, computePrintPlacement].every(isWorkletFunction)).toBe(true);
 });
 
 describe('the upload', () => {

@@ -1,4 +1,4 @@
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { openSettings } from 'expo-linking';
 import { useState } from 'react';
 
