@@ -1,7 +1,7 @@
-import { expect, type Page, type Route } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
 import { getOptionIdsByCode, listProjects, seedCompleteProject, seedProject } from '../support/api';
-import { API_URL } from '../support/environment';
+import { holdRequests } from '../support/heldRequests';
 import { signIn } from '../support/signIn';
 import { chooseOption, runProjectAction, tapButton } from '../support/wizard';
 import type { ScreenTours } from './types';
@@ -101,12 +101,12 @@ export const projectTours: ScreenTours = {
   },
 
   async 'project list loading'(page, captureState) {
-    const pendingRoute = new Promise<Route>((resolve) => page.route(`${API_URL}/projects`, resolve));
+    const failRequests = await holdRequests(page, '/projects');
     await signIn(page);
     await expect(page.getByRole('progressbar', { name: 'Loading projects' })).toBeVisible();
     await captureState('projects-loading');
 
-    await (await pendingRoute).fulfill({ status: 503 });
+    await failRequests();
     await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
     await captureState('projects-error');
   },

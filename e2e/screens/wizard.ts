@@ -1,10 +1,11 @@
-import { expect, type Route } from '@playwright/test';
+import { expect } from '@playwright/test';
 
 import type { Catalog } from '@/types/api';
 
 import { seedCompleteProject } from '../support/api';
 import { waitForCabin } from '../support/cabin';
 import { API_URL } from '../support/environment';
+import { holdRequests } from '../support/heldRequests';
 import { signIn } from '../support/signIn';
 import { chooseOption, createProject, runProjectAction, tapButton } from '../support/wizard';
 import type { ScreenTours } from './types';
@@ -68,13 +69,12 @@ export const wizardTours: ScreenTours = {
   },
 
   async 'wizard loading'(page, captureState) {
-    const pendingRoutes: Route[] = [];
-    await page.route(`${API_URL}/catalog`, (route) => pendingRoutes.push(route));
+    const failRequests = await holdRequests(page, '/catalog');
     await signIn(page);
     await createProject(page, 'Lobby A');
     await captureState('wizard-loading');
 
-    await Promise.all(pendingRoutes.map((route) => route.fulfill({ status: 503 })));
+    await failRequests();
     await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
     await captureState('wizard-error');
   },
