@@ -15,6 +15,7 @@ export function SegmentedControl<Value>({ label, choices, value, onChange }: Cho
     <View role="radiogroup" aria-label={label} style={styles.track}>
       {choices.map((choice) => {
         const isSelected = choice.value === value;
+        const color = isSelected ? 'onSurface' : 'onSurfaceVariant';
         return (
           <Touchable
             key={choice.label}
@@ -23,11 +24,11 @@ export function SegmentedControl<Value>({ label, choices, value, onChange }: Cho
             onPress={() => onChange(choice.value)}
             style={[styles.segment, isSelected && styles.selectedSegment]}
           >
-            <Text variant="label" color={isSelected ? 'onSurface' : 'onSurfaceVariant'} align="center">
+            <Text variant="label" color={color} align="center">
               {choice.label}
             </Text>
             {choice.description !== undefined && (
-              <Text variant="caption" color="onSurfaceVariant" align="center">
+              <Text variant="caption" color={color} align="center">
                 {choice.description}
               </Text>
             )}
@@ -49,5 +50,5 @@ const useStyles = createThemedStyles((colors) => ({
     borderWidth: 3,
     borderColor: colors.divider,
   },
-  selectedSegment: { backgroundColor: colors.surface },
+  selectedSegment: { backgroundColor: colors.surfaceRaised },
 }));
