@@ -4,7 +4,7 @@ import { useEffect } from 'react';
 import { useTheme } from '@/contexts/ThemeContext';
 
 /** Colors the native root view, which shows during screen transitions and behind the keyboard. */
-export function useSystemAppearance(): void {
+export function useRootBackgroundColor(): void {
   const { colors } = useTheme();
 
   useEffect(() => {
