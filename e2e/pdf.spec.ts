@@ -1,5 +1,4 @@
 import { expect, test } from '@playwright/test';
-import range from 'lodash/range';
 import sharp from 'sharp';
 
 import { seedProject } from './support/api';
@@ -92,25 +91,22 @@ test.describe('without a GPU', () => {
   });
 
   const layoutCases = {
-    'the smallest cabin': {
+    'the smallest cabin and the longest name and notes': {
+      name: 'W'.repeat(60),
+      notes: 'W'.repeat(1000),
       cabinWidthMm: 800,
       cabinDepthMm: 700,
       cabinHeightMm: 2100,
       doorWidthMm: 600,
       doorHeightMm: 1900,
     },
-    'the largest cabin': {
+    'the largest cabin and notes of 100 lines': {
+      notes: 'List item\n'.repeat(100),
       cabinWidthMm: 2400,
       cabinDepthMm: 2700,
       cabinHeightMm: 3000,
       doorWidthMm: 2300,
       doorHeightMm: 2900,
-    },
-    'the longest name and notes': { name: 'W'.repeat(60), notes: 'W'.repeat(1000) },
-    'notes of 100 lines': {
-      notes: range(100)
-        .map((index) => `Item ${index}`)
-        .join('\n'),
     },
   };
   for (const [caseName, values] of Object.entries(layoutCases)) {

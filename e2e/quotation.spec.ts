@@ -1,5 +1,7 @@
 import { expect, test } from '@playwright/test';
 
+import { waitForCabin } from './support/cabin';
+import { createTestFile, createTestImage } from './support/images';
 import { exportPdf } from './support/pdf';
 import { confirmPrint, pickPrint } from './support/prints';
 import { signIn } from './support/signIn';
@@ -22,7 +24,8 @@ async function designHotelLift(page) {
   await page.getByRole('radio', { name: /^Rear wall/ }).click();
   await chooseOption(page, 'White marble');
   await tapButton(page, 'Next');
-  await pickPrint(page);
+  // Unlike flat colors, gradients change when the server re-encodes them, as a photograph does.
+  await pickPrint(page, await createTestFile('print.jpg', createTestImage().rotate(20).blur(30).jpeg()));
   await confirmPrint(page);
 
   await tapButton(page, 'Cabin details');
@@ -48,6 +51,7 @@ test('a new user designs a hotel lift, compares it with a duplicate and exports 
   await tapButton(page, 'Project actions');
   await tapButton(page, 'Compare');
   await page.getByRole('dialog').getByRole('button', { name: PROJECT_NAME }).click();
+  await waitForCabin(page);
   const differentRows = page.getByRole('group').filter({ hasText: 'Different' });
   await expect(differentRows).toHaveText([
     /^Floors.*Herringbone oak.*White marble/,

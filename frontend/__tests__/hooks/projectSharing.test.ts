@@ -7,6 +7,7 @@ import { startFakeServer } from '@/__tests__/support/fakeServer';
 import { setOffline } from '@/__tests__/support/network';
 import { renderSignedInHook } from '@/__tests__/support/renderSignedIn';
 import { usePdfExport } from '@/hooks/usePdfExport';
+import { useSharedFileCleanup } from '@/hooks/useSharedFileCleanup';
 import { useSnapshotShare } from '@/hooks/useSnapshotShare';
 import { showToast } from '@/utils/showToast';
 
@@ -160,4 +161,21 @@ test('sharing an image without a GPU is reported', async () => {
   await act(async () => result.current.shareSnapshot(project));
 
   expect(showToast).toHaveBeenCalledWith(expect.stringContaining("couldn't make a 3D image"), 'error');
+});
+
+test('earlier exports are deleted at start, and not again on a render', async () => {
+  const { adapters, rerenderAsync } = await renderSignedInHook(useSharedFileCleanup);
+
+  await rerenderAsync(undefined);
+
+  expect(adapters.documents.deleteSharedFiles).toHaveBeenCalledTimes(1);
+});
+
+test('exports are deleted when the signed-in screens unmount', async () => {
+  const { adapters, unmountAsync } = await renderSignedInHook(useSharedFileCleanup);
+  adapters.documents.deleteSharedFiles.mockClear();
+
+  await unmountAsync();
+
+  expect(adapters.documents.deleteSharedFiles).toHaveBeenCalledTimes(1);
 });
