@@ -60,13 +60,18 @@ export function useLiveView(
     if (!gl || !initialState) {
       return;
     }
+    let lastSettledState: ViewState | null = null;
     const view = createLiveView({
       context: createViewContext(gl),
       initialState,
       loadSource,
-      onFrame(frameState): void {
+      onFrame(frameState, isSettled): void {
         setDrawnContext(gl);
-        setSettledState(frameState);
+        // A new state already counts as drawing, so its drafts need no React render.
+        if (isSettled || frameState === lastSettledState) {
+          lastSettledState = isSettled ? frameState : null;
+          setSettledState(lastSettledState);
+        }
       },
       onError(error): void {
         if (!isContextDestroyed(gl)) {

@@ -2,11 +2,14 @@ import type { GraphicsAdapter } from '@/adapters/graphics/types';
 import type { LocalImage } from '@/types/design';
 import type { OffscreenContext, PixelSize } from '@/types/graphics';
 
-async function loadTextureSource({ uri }: LocalImage): Promise<HTMLImageElement> {
-  const image = new Image();
-  image.src = uri;
-  await image.decode();
-  return image;
+/** Leaves decoding to the upload, which blocks JavaScript as it does on a phone. */
+function loadTextureSource({ uri }: LocalImage): Promise<HTMLImageElement> {
+  return new Promise((resolve, reject) => {
+    const image = new Image();
+    image.onload = () => resolve(image);
+    image.onerror = () => reject(new Error(`Loading the image "${uri}" failed.`));
+    image.src = uri;
+  });
 }
 
 function encodeBoundFramebuffer(gl: WebGL2RenderingContext, size: PixelSize, quality: number): string {

@@ -1,5 +1,3 @@
-import { act } from '@testing-library/react-native';
-
 import { createFakeGlContext, type FakeGlContext } from './fakeGlContext';
 
 /** A graphics adapter with a working GPU. Its snapshots are numbered from 1; see `getSnapshotUri`. */
@@ -23,9 +21,4 @@ export function countTextureUploads(gl: FakeGlContext, fileId: string) {
   return gl.calls.filter(
     ({ name, args }) => name === 'texSubImage2D' && args.at(-1).localUri?.includes(fileId),
   ).length;
-}
-
-/** Advances the fake timers, and renders the updates that they cause. */
-export async function advanceTime(durationMs: number) {
-  await act(() => jest.advanceTimersByTimeAsync(durationMs));
 }

@@ -21,6 +21,8 @@ export function createViewContext(gl: ExpoWebGLRenderingContext): ViewContext {
       if (Platform.OS === 'android') {
         gl.flushEXP();
       }
+      // iOS replaces the view's framebuffer on a resize, and three.js would keep the previous binding.
+      gl.bindFramebuffer(gl.FRAMEBUFFER, null);
       draw();
       gl.endFrameEXP();
     },

@@ -15,8 +15,8 @@ interface LiveViewOptions {
   context: ViewContext;
   initialState: ViewState;
   loadSource: TextureSourceLoader;
-  /** Called after every frame. `settledState` is null unless the frame is the last one for that state. */
-  onFrame(settledState: ViewState | null): void;
+  /** Called after every frame. `isSettled` is true for the last frame of `state`. */
+  onFrame(state: ViewState, isSettled: boolean): void;
   /** Called once when drawing throws; the view is then disposed of. */
   onError(error: unknown): void;
 }
@@ -76,7 +76,7 @@ export function createLiveView({
         }
         frameRenderer.renderFrame(motion.getFrame(), quality);
       });
-      onFrame(quality === 'final' && !isLoadingTextures ? state : null);
+      onFrame(state, quality === 'final' && !isLoadingTextures);
     } catch (error) {
       dispose();
       onError(error);

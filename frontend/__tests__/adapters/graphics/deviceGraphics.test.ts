@@ -95,3 +95,12 @@ test('destroy frees the native context', async () => {
 
   expect(GLView.destroyContextAsync.mock.lastCall[0].contextId).toBe(context.gl.contextId);
 });
+
+test('importing the renderer leaves console.warn and the missing DOM unchanged', () => {
+  const originalWarn = console.warn;
+
+  jest.requireActual('@/adapters/graphics/createRenderer');
+
+  expect(console.warn).toBe(originalWarn);
+  expect(globalThis.document).toBeUndefined();
+});

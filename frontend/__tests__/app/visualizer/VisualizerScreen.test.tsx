@@ -4,10 +4,10 @@ import { VisualizerScreen } from '@/app/visualizer/VisualizerScreen';
 
 import { ALL_SURFACES, buildProject } from '../../support/factories';
 import { failWithNetworkError } from '../../support/fakeApi';
-import { advanceTime } from '../../support/fakeGraphics';
 import { startFakeServer } from '../../support/fakeServer';
 import { pressButton } from '../../support/interactions';
 import { renderScreen } from '../../support/renderSignedIn';
+import { advanceTime } from '../../support/timers';
 
 const PROJECT = buildProject(ALL_SURFACES);
 

@@ -9,8 +9,9 @@ import { CabinView } from '@/components/cabin/CabinView';
 import { setAppState } from '../../support/appState';
 import { buildCatalogOption, buildDesign } from '../../support/factories';
 import { createFakeGlContext } from '../../support/fakeGlContext';
-import { advanceTime, countTextureUploads, createFakeGraphics } from '../../support/fakeGraphics';
+import { countTextureUploads, createFakeGraphics } from '../../support/fakeGraphics';
 import { renderScreen } from '../../support/renderSignedIn';
+import { advanceTime } from '../../support/timers';
 
 const SETTLE_MS = 500;
 const CONTEXT_TIMEOUT_MS = 8_000;

@@ -6,12 +6,14 @@ import { Button } from '@/components/ui/Button';
 import { useProjects } from '@/hooks/useProjects';
 import { useProjectActions } from '@/hooks/useProjectActions';
 
+import { setAppState } from '../../support/appState';
 import { ALL_SURFACES, buildProject } from '../../support/factories';
 import { buildErrorResponse } from '../../support/fakeApi';
-import { advanceTime, createFakeGraphics, getSnapshotUri } from '../../support/fakeGraphics';
+import { createFakeGraphics, getSnapshotUri } from '../../support/fakeGraphics';
 import { pressButton } from '../../support/interactions';
 import { setOffline } from '../../support/network';
 import { renderScreen } from '../../support/renderSignedIn';
+import { advanceTime } from '../../support/timers';
 
 const PROJECT_ID = 'project-1';
 
@@ -103,6 +105,18 @@ test('an interrupted thumbnail is rendered on return to the list', async () => {
   await act(async () => navigation.navigate('Wizard'));
 
   await act(async () => navigation.goBack());
+  await waitForRenderAndUpload();
+
+  expect(listImageUris()).toHaveLength(1);
+});
+
+test('rendering waits while the app is inactive', async () => {
+  const { graphics } = await renderThumbnail(null);
+  await setAppState('inactive');
+
+  await waitForRenderAndUpload();
+  expect(graphics.createOffscreenContext).not.toHaveBeenCalled();
+  await setAppState('active');
   await waitForRenderAndUpload();
 
   expect(listImageUris()).toHaveLength(1);

@@ -1,9 +1,9 @@
-import { createRenderer } from '@/adapters/graphics/createRenderer';
 import { computePresetPose } from '@/scene/camera/presets';
 import { createFrameRenderer } from '@/scene/runtime/frameRenderer';
 
 import { buildDesign } from '../../support/factories';
 import { createFakeGlContext } from '../../support/fakeGlContext';
+import { createFakeRenderer } from '../../support/fakeRenderer';
 
 const FRAME = {
   pose: computePresetPose('corner', buildDesign().size, 1),
@@ -16,7 +16,7 @@ function createStartedRenderer(sampleCount = 0) {
   const gl = createFakeGlContext();
   const { getParameter } = gl;
   gl.getParameter = (parameter) => (parameter === gl.SAMPLES ? sampleCount : getParameter(parameter));
-  const renderer = createFrameRenderer(createRenderer(gl));
+  const renderer = createFrameRenderer(createFakeRenderer(gl));
   renderer.setDesign(buildDesign(), new Map());
   renderer.renderFrame(FRAME, 'draft');
   gl.calls.length = 0;

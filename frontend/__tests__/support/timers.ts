@@ -1,0 +1,6 @@
+import { act } from '@testing-library/react-native';
+
+/** Advances the fake timers, and renders the updates that they cause. */
+export async function advanceTime(durationMs: number) {
+  await act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
