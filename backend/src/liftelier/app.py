@@ -2,6 +2,7 @@ from collections.abc import Callable
 from typing import Any
 
 from flask import Flask
+from flask.json.provider import DefaultJSONProvider
 from werkzeug.middleware.proxy_fix import ProxyFix
 
 from liftelier.cli import register_commands
@@ -14,7 +15,12 @@ from liftelier.routes.sockets import register_socket_handlers
 from liftelier.tasks import register_tasks
 
 
+class UnsortedJsonProvider(DefaultJSONProvider):
+    sort_keys = False
+
+
 class Application(Flask):
+    json_provider_class = UnsortedJsonProvider
     # Flask declares a method here, but documents wrapping it as the way to add middleware.
     wsgi_app: Callable[..., Any]
 

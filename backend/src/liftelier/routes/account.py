@@ -15,7 +15,7 @@ def get_user() -> User:
 
 
 @blueprint.patch("/me")
-@blueprint.arguments(UserChangesSchema, as_kwargs=True)
+@blueprint.arguments(UserChangesSchema(), as_kwargs=True)
 @blueprint.response(200, UserSchema)
 def update_user(display_name: str | None) -> User:
     """Set the caller's display name."""

@@ -1,14 +1,16 @@
 import flask_smorest
 from apispec import APISpec
-from flask import Flask, Response
+from flask import Flask, Response, request
 
 from liftelier.routes import account, auth, catalog, files, health, projects, staff, tickets
 from liftelier.routes.authentication import authenticate_request
 from liftelier.routes.error_handlers import register_error_handlers
 from liftelier.routes.request_logging import register_request_logging
 from liftelier.schemas.errors import ApiErrorSchema
+from liftelier.services import database
 
 MAX_JSON_BODY_BYTES = 64 * 1024
+DISCARDED_CHUNK_BYTES = 1024 * 1024
 
 
 class Api(flask_smorest.Api):
@@ -31,13 +33,33 @@ def register_api(app: Flask) -> APISpec:
 
     register_request_logging(app)
     register_error_handlers(app)
+    app.before_request(select_isolation_level)
     app.before_request(authenticate_request)
     app.after_request(add_default_headers)
+    app.after_request(discard_unread_body)
     return api.spec
+
+
+def select_isolation_level() -> None:
+    if request.method == "GET" and request.endpoint:
+        database.enable_autocommit()
 
 
 def add_default_headers(response: Response) -> Response:
     # Phones' HTTP stacks would otherwise keep tokens and private data in their disk caches.
     response.headers.setdefault("Cache-Control", "no-store")
     response.headers["X-Content-Type-Options"] = "nosniff"
+    return response
+
+
+def discard_unread_body(response: Response) -> Response:
+    """Read a refused upload after responding. gunicorn would do it 1 KiB at a time, stalling the worker."""
+    input_stream = request.input_stream
+
+    def read_to_end() -> None:
+        while input_stream.read(DISCARDED_CHUNK_BYTES):
+            pass
+
+    if (request.content_length or 0) > MAX_JSON_BODY_BYTES:
+        response.call_on_close(read_to_end)
     return response

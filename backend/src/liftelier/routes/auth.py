@@ -18,7 +18,7 @@ blueprint = Blueprint("auth", __name__)
 
 @blueprint.post("/auth/request-code")
 @allow_anonymous
-@blueprint.arguments(CodeRequestSchema, as_kwargs=True)
+@blueprint.arguments(CodeRequestSchema(), as_kwargs=True)
 @blueprint.response(202, CodeDeliverySchema)
 def request_code(phone: str) -> CodeDelivery:
     """Send a sign-in code by SMS."""
@@ -27,7 +27,7 @@ def request_code(phone: str) -> CodeDelivery:
 
 @blueprint.post("/auth/verify")
 @allow_anonymous
-@blueprint.arguments(CodeVerificationSchema, as_kwargs=True)
+@blueprint.arguments(CodeVerificationSchema(), as_kwargs=True)
 @blueprint.response(200, AuthSessionSchema)
 def verify_code(phone: str, code: str) -> IssuedTokens:
     """Sign in with a code, creating the account on first use."""
@@ -36,7 +36,7 @@ def verify_code(phone: str, code: str) -> IssuedTokens:
 
 @blueprint.post("/auth/refresh")
 @allow_anonymous
-@blueprint.arguments(RefreshRequestSchema, as_kwargs=True)
+@blueprint.arguments(RefreshRequestSchema(), as_kwargs=True)
 @blueprint.response(200, AuthSessionSchema)
 def refresh_tokens(refresh_token: str) -> IssuedTokens:
     """Exchange a refresh token for new tokens."""

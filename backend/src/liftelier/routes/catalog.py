@@ -11,7 +11,7 @@ blueprint = Blueprint("catalog", __name__)
 
 
 @blueprint.get("/catalog")
-@blueprint.arguments(CatalogQuerySchema, location="query", as_kwargs=True)
+@blueprint.arguments(CatalogQuerySchema(), location="query", as_kwargs=True)
 @blueprint.response(200, CatalogSchema)
 @blueprint.alt_response(204, description="`since` is the current revision.", success=True)
 def get_catalog(since: int | None) -> Catalog | Response:

@@ -25,7 +25,7 @@ def prepare_upload() -> None:
 
 
 @blueprint.post("/files")
-@blueprint.arguments(NewFileSchema, location="files")
+@blueprint.arguments(NewFileSchema(), location="files")
 @blueprint.response(201, StoredFileSchema)
 def upload_file(new_file: NewFile) -> StoredFile:
     """Upload a JPEG or PNG image, which is stored as a normalized JPEG."""

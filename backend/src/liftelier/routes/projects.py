@@ -8,19 +8,20 @@ from liftelier.routes.authentication import get_current_identity
 from liftelier.routes.blueprint import Blueprint, get_creation_status
 from liftelier.schemas.projects import NewProjectSchema, ProjectEditSchema, ProjectListSchema, ProjectSchema
 from liftelier.services import projects
+from liftelier.services.projects import ProjectList
 
 blueprint = Blueprint("projects", __name__)
 
 
 @blueprint.get("/projects")
 @blueprint.response(200, ProjectListSchema)
-def list_projects() -> dict[str, list[Project]]:
+def list_projects() -> ProjectList:
     """List the caller's projects, most recently updated first."""
-    return {"items": projects.list_projects(get_current_identity())}
+    return projects.list_projects(get_current_identity())
 
 
 @blueprint.post("/projects")
-@blueprint.arguments(NewProjectSchema)
+@blueprint.arguments(NewProjectSchema())
 @blueprint.response(201, ProjectSchema)
 @blueprint.alt_response(200, schema=ProjectSchema, description="The project already exists.", success=True)
 def create_project(values: dict[str, Any]) -> tuple[Project, HTTPStatus]:
@@ -30,7 +31,7 @@ def create_project(values: dict[str, Any]) -> tuple[Project, HTTPStatus]:
 
 
 @blueprint.patch("/projects/<uuid:project_id>")
-@blueprint.arguments(ProjectEditSchema, as_kwargs=True)
+@blueprint.arguments(ProjectEditSchema(), as_kwargs=True)
 @blueprint.response(200, ProjectSchema)
 def edit_project(project_id: UUID, updated_at: datetime, **changes: Any) -> Project:
     """Merge an edit into a project. The newest timestamp wins in each field group."""

@@ -28,7 +28,7 @@ def require_staff() -> None:
 
 
 @blueprint.get("/staff/tickets")
-@blueprint.arguments(TicketQueueQuerySchema, location="query", as_kwargs=True)
+@blueprint.arguments(TicketQueueQuerySchema(), location="query", as_kwargs=True)
 @blueprint.response(200, TicketPageSchema)
 def list_tickets(status: TicketStatus | None, cursor: Cursor | None) -> TicketPage:
     """List every user's tickets, most recently updated first."""
@@ -36,7 +36,7 @@ def list_tickets(status: TicketStatus | None, cursor: Cursor | None) -> TicketPa
 
 
 @blueprint.post("/staff/catalog")
-@blueprint.arguments(NewCatalogOptionSchema)
+@blueprint.arguments(NewCatalogOptionSchema())
 @blueprint.response(201, CatalogOptionSchema)
 def create_option(values: dict[str, Any]) -> CatalogOption:
     """Create a catalog option and render its thumbnail."""
@@ -52,7 +52,7 @@ def update_option(changes: dict[str, Any], option_id: UUID) -> CatalogOption:
 
 
 @blueprint.post("/staff/door-finishes")
-@blueprint.arguments(NewDoorFinishSchema)
+@blueprint.arguments(NewDoorFinishSchema())
 @blueprint.response(201, DoorFinishSchema)
 def create_door_finish(values: dict[str, Any]) -> DoorFinish:
     """Create a door finish and render its thumbnail."""

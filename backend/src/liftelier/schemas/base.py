@@ -1,8 +1,13 @@
+from functools import cached_property
+from types import NoneType
 from typing import Any
+from uuid import UUID
 
 from marshmallow import Schema, fields
 
 from liftelier.naming import to_camel_case
+
+JSON_SCALAR_TYPES = (str, int, float, NoneType)
 
 
 class CamelCaseSchema(Schema):
@@ -16,3 +21,23 @@ class ResponseSchema(CamelCaseSchema):
     def on_bind_field(self, field_name: str, field_obj: fields.Field[Any]) -> None:
         super().on_bind_field(field_name, field_obj)
         field_obj.required = True
+
+    def dump(self, obj: Any, *, many: bool | None = None) -> Any:
+        """Serialize the attributes of `obj`. Scalars and ids bypass their fields, which slow lists down."""
+        if many or self.many:
+            return super().dump(obj, many=many)
+        body = {}
+        for name, key, field in self._field_mappings:
+            value = getattr(obj, name)
+            if isinstance(value, JSON_SCALAR_TYPES):
+                body[key] = value
+            elif isinstance(value, UUID):
+                body[key] = str(value)
+            else:
+                body[key] = field.serialize(name, obj, getattr)
+        return body
+
+    @cached_property
+    def _field_mappings(self) -> list[tuple[str, str | None, fields.Field[Any]]]:
+        """The attribute name, JSON key and field of each value."""
+        return [(field.attribute or name, field.data_key, field) for name, field in self.dump_fields.items()]

@@ -4,7 +4,7 @@ from datetime import timedelta
 from uuid import UUID
 
 import jwt
-from sqlalchemy import ColumnElement, delete, exists, select
+from sqlalchemy import ColumnElement, bindparam, delete, exists, select
 
 from liftelier.clients import events
 from liftelier.clock import get_current_time
@@ -19,6 +19,8 @@ from liftelier.services.identity import Identity
 ACCESS_TOKEN_LIFETIME = timedelta(minutes=15)
 REFRESH_TOKEN_LIFETIME = timedelta(days=90)
 JWT_ALGORITHM = "HS256"
+# Built once, since every request runs it.
+SESSION_ID_STATEMENT = select(AuthSession.id).where(AuthSession.id == bindparam("id"))
 
 
 @dataclass(frozen=True, repr=False)
@@ -46,7 +48,7 @@ def authenticate_token(access_token: str) -> Identity:
     except (jwt.InvalidTokenError, UnicodeError) as error:
         raise UnauthorizedError("The access token is invalid or expired.") from error
     identity = Identity(UUID(claims["sub"]), claims["isStaff"], UUID(claims["sid"]))
-    if db.session.scalar(select(AuthSession.id).where(AuthSession.id == identity.auth_session_id)) is None:
+    if db.session.connection().scalar(SESSION_ID_STATEMENT, {"id": identity.auth_session_id}) is None:
         raise UnauthorizedError("The auth session was revoked.")
     return identity
 

@@ -65,6 +65,11 @@ def check_connection() -> None:
     db.session.execute(select(1))
 
 
+def enable_autocommit() -> None:
+    """Spare a session that only reads its BEGIN and ROLLBACK. Under READ COMMITTED it sees the same rows."""
+    db.session.connection(execution_options={"isolation_level": "AUTOCOMMIT"})
+
+
 def release_connection() -> None:
     """Return the session's connection to the pool before slow work. Call it outside `transaction`."""
     db.session.close()

@@ -15,8 +15,8 @@ from PIL import ExifTags, Image, ImageCms
 from liftelier.errors import ApiError, ErrorCode, InvalidFieldError
 
 MAX_PIXEL_COUNT = 64_000_000
-# Only a baseline JPEG can be downscaled while it is decoded. Other images take up to 8 bytes a pixel.
-MAX_DECODED_PIXEL_COUNT = 4096 * 4096
+# Only a baseline JPEG can be downscaled while it is decoded. Other images take up to 12 bytes a pixel.
+MAX_DECODED_PIXEL_COUNT = 4096 * 3072
 # JPEG's own limit. Resampling needs memory in proportion to a side's length, however thin the image.
 MAX_SOURCE_SIDE_PIXELS = 65_535
 JPEG_QUALITY = 88

@@ -1,8 +1,9 @@
+from dataclasses import dataclass
 from datetime import UTC, datetime
 from http import HTTPStatus
 from uuid import UUID, uuid4
 
-from sqlalchemy import func, select
+from sqlalchemy import bindparam, func, select
 from sqlalchemy.orm import undefer_group
 
 from liftelier.clock import get_current_time
@@ -18,11 +19,23 @@ from liftelier.services.project_merge import Changes
 from liftelier.services.project_options import resolve_options
 
 MAX_PROJECT_COUNT = 1000
+# Built once, since every edit runs it.
+LOCK_STATEMENT = (
+    select(Project)
+    .where(Project.id == bindparam("project_id"), Project.owner_id == bindparam("owner_id"))
+    .options(undefer_group("merge_state"))
+    .with_for_update()
+)
 
 
-def list_projects(identity: Identity) -> list[Project]:
+@dataclass(frozen=True)
+class ProjectList:
+    items: list[Project]
+
+
+def list_projects(identity: Identity) -> ProjectList:
     statement = select(Project).where(Project.owner_id == identity.user_id)
-    return list(db.session.scalars(statement.order_by(Project.updated_at.desc(), Project.id)))
+    return ProjectList(list(db.session.scalars(statement.order_by(Project.updated_at.desc(), Project.id))))
 
 
 @transaction()
@@ -80,12 +93,7 @@ def delete_project(identity: Identity, project_id: UUID) -> None:
 
 
 def lock_project(identity: Identity, project_id: UUID) -> Project:
-    project = db.session.scalar(
-        select(Project)
-        .where(Project.id == project_id, Project.owner_id == identity.user_id)
-        .options(undefer_group("merge_state"))
-        .with_for_update()
-    )
+    project = db.session.scalar(LOCK_STATEMENT, {"project_id": project_id, "owner_id": identity.user_id})
     if project is None:
         raise NotFoundError("Project", project_id)
     return project
