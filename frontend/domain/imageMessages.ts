@@ -23,7 +23,7 @@ function formatMegapixels(pixelCount: number): string {
   return `${ceil(pixelCount / PIXELS_PER_MEGAPIXEL)} megapixels`;
 }
 
-export function formatPixelSize({ width, height }: Size): string {
+function formatPixelSize({ width, height }: Size): string {
   return `${width} × ${height} px`;
 }
 

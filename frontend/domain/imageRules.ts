@@ -9,7 +9,7 @@ export const PIXELS_PER_MEGAPIXEL = 1_000_000;
 export const MAX_FILE_BYTES = 10 * BYTES_PER_MEGABYTE;
 // Decoding takes 4 bytes a pixel, so a larger image can exhaust a phone's memory.
 export const MAX_PIXEL_COUNT = 64 * PIXELS_PER_MEGAPIXEL;
-export const MAX_LONG_SIDE_PIXELS = 2048;
+const MAX_LONG_SIDE_PIXELS = 2048;
 export const MIN_PRINT_SHORT_SIDE_PIXELS = 512;
 export const UPLOAD_JPEG_QUALITY = 0.92;
 

@@ -33,8 +33,8 @@ export interface PrintPlacement extends Size {
 }
 
 /** At this zoom the image just covers the panel. */
-export const MIN_PRINT_ZOOM = 1;
-export const MAX_PRINT_ZOOM = 4;
+const MIN_PRINT_ZOOM = 1;
+const MAX_PRINT_ZOOM = 4;
 
 export const DEFAULT_PRINT_TRANSFORM: PrintTransform = {
   zoom: MIN_PRINT_ZOOM,
