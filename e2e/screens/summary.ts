@@ -2,13 +2,14 @@ import { expect, type Page, type Route } from '@playwright/test';
 
 import type { AuthSession, Catalog } from '@/types/api';
 
+import type { ScreenTours } from './types';
 import { callApi, getOptionIdsByCode, seedCompleteProject, seedProject } from '../support/api';
 import { disableWebGl, waitForCabin } from '../support/cabin';
 import { API_URL } from '../support/environment';
+import { fetchStoredFile } from '../support/prints';
 import { signIn } from '../support/signIn';
 import { openNewSummary, openSeededSummary, seedPrint } from '../support/summary';
 import { runProjectAction, tapButton } from '../support/wizard';
-import type { ScreenTours } from './types';
 
 const HOTEL_SIZE = {
   cabinWidthMm: 1600,
@@ -20,9 +21,9 @@ const HOTEL_SIZE = {
 
 async function downloadSkyArtwork(session: AuthSession): Promise<Buffer> {
   const { options } = await callApi<Catalog>(session, 'GET', '/catalog');
-  const fileId = options.find((option) => option.layout === 'backlitPrint')?.textureFileId;
-  const headers = { Authorization: `Bearer ${session.accessToken}` };
-  return Buffer.from(await (await fetch(`${API_URL}/files/${fileId}`, { headers })).arrayBuffer());
+  const id = options.find((option) => option.layout === 'backlitPrint')?.textureFileId;
+  const response = await fetchStoredFile(session, { id });
+  return Buffer.from(await response.arrayBuffer());
 }
 
 async function scrollToHeading(page: Page, name: string): Promise<void> {
