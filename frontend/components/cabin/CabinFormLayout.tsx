@@ -1,8 +1,9 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
 import { Footer } from '@/components/ui/Footer';
+import { FormScrollView } from '@/components/ui/FormScrollView';
 import { layoutStyles } from '@/components/ui/layoutStyles';
 import { radii, spacing } from '@/config/theme';
 import { createThemedStyles } from '@/hooks/createThemedStyles';
@@ -34,16 +35,15 @@ export function CabinFormLayout({
       {/* The keyboard shrinks this frame and not the view inside it, so the GL surface keeps its size. */}
       <View style={[styles.cabinFrame, { flexBasis: cabinHeight }]}>
         <View style={[styles.cabin, { height: cabinHeight + radii.sheet }]}>
-          {design && <CabinView design={design} preset={preset} style={{ height: cabinHeight }} />}
+          {design && (
+            <CabinView design={design} preset={preset} isInteractive style={{ height: cabinHeight }} />
+          )}
         </View>
       </View>
       <View style={[styles.sheet, { flexBasis: cabinHeight }]}>
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[layoutStyles.scrollContent, styles.fields]}
-        >
+        <FormScrollView contentContainerStyle={[layoutStyles.scrollContent, styles.fields]}>
           {children}
-        </ScrollView>
+        </FormScrollView>
       </View>
       <Footer>{footer}</Footer>
     </KeyboardAvoidingView>

@@ -14,7 +14,7 @@ interface RenameDialogProps {
 
 export function RenameDialog({ project, isVisible, onClose }: RenameDialogProps): ReactNode {
   const { editProject } = useProjectActions();
-  const { control, handleSubmit, reset } = useProjectNameForm(project.name);
+  const { control, handleSubmit, reset, setFocus } = useProjectNameForm(project.name);
 
   const submitName = handleSubmit(({ name }) => {
     editProject(project.id, { name });
@@ -28,13 +28,13 @@ export function RenameDialog({ project, isVisible, onClose }: RenameDialogProps)
       isVisible={isVisible}
       onConfirm={submitName}
       onClose={onClose}
+      onPresented={() => setFocus('name')}
       onDismissed={() => reset()}
     >
       <FormTextField
         control={control}
         name="name"
         label="Name"
-        autoFocus
         isClearable
         enterKeyHint="done"
         onSubmitEditing={submitName}

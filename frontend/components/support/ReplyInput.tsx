@@ -1,5 +1,5 @@
 import { type ReactNode, useState } from 'react';
-import { Keyboard, TextInput, View } from 'react-native';
+import { Keyboard, TextInput, useWindowDimensions, View } from 'react-native';
 
 import { ImagePickerSheet } from '@/components/media/ImagePickerSheet';
 import { IconButton } from '@/components/ui/IconButton';
@@ -10,7 +10,8 @@ import { createThemedStyles } from '@/hooks/createThemedStyles';
 import type { ReplyDraft } from '@/hooks/useReplyDraft';
 
 // Longer text scrolls inside the input.
-const MAX_INPUT_HEIGHT_POINTS = 116;
+const MAX_LINE_COUNT = 4;
+const VERTICAL_INSETS_POINTS = sizes.touchTarget - typography.body.lineHeight;
 
 /** The attach button, the text input and the send button. */
 export function ReplyInput({ draft, isDisabled }: { draft: ReplyDraft; isDisabled: boolean }): ReactNode {
@@ -21,6 +22,10 @@ export function ReplyInput({ draft, isDisabled }: { draft: ReplyDraft; isDisable
   const { attachments, isFull, addAttachment } = draft.attachmentDraft;
   // The server accepts no message without text.
   const prompt = attachments.length > 0 ? 'Add a message' : 'Write a reply';
+  // A height and not `numberOfLines`, which Android does not apply correctly when it changes.
+  const { fontScale } = useWindowDimensions();
+  const lineCount = draft.text === '' ? 1 : MAX_LINE_COUNT;
+  const maxHeight = lineCount * typography.body.lineHeight * fontScale + VERTICAL_INSETS_POINTS;
 
   function openPicker(): void {
     Keyboard.dismiss();
@@ -41,14 +46,13 @@ export function ReplyInput({ draft, isDisabled }: { draft: ReplyDraft; isDisable
         aria-disabled={isDisabled}
         readOnly={isDisabled}
         multiline
-        numberOfLines={draft.text === '' ? 1 : undefined}
         placeholder={isDisabled ? 'Replies are closed' : prompt}
         placeholderTextColor={colors.onSurfaceMuted}
         keyboardAppearance={isDark ? 'dark' : 'light'}
         maxFontSizeMultiplier={2}
         value={draft.text}
         onChangeText={draft.changeText}
-        style={[inputStyles.input, styles.input, isDisabled && styles.disabledInput]}
+        style={[inputStyles.input, styles.input, isDisabled && styles.disabledInput, { maxHeight }]}
       />
       <IconButton
         icon="arrow-up"
@@ -72,7 +76,6 @@ const useStyles = createThemedStyles((colors) => ({
   row: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
   input: {
     minHeight: sizes.touchTarget,
-    maxHeight: MAX_INPUT_HEIGHT_POINTS,
     paddingHorizontal: spacing.lg,
     paddingTop: 9,
     paddingBottom: 9,

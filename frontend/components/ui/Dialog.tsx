@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { radii, spacing } from '@/config/theme';
@@ -7,6 +7,7 @@ import { createThemedStyles } from '@/hooks/createThemedStyles';
 
 import { Button } from './Button';
 import { FieldError } from './FieldError';
+import { FormScrollView } from './FormScrollView';
 import { ModalLayer, type ModalProps } from './ModalLayer';
 import { Text } from './Text';
 
@@ -38,20 +39,21 @@ export function Dialog({
   const { top } = useSafeAreaInsets();
 
   return (
-    <ModalLayer {...modalProps} label={title} style={[styles.layer, { marginTop: top }]}>
+    <ModalLayer
+      {...modalProps}
+      label={title}
+      isBusy={isConfirming}
+      style={[styles.layer, { marginTop: top }]}
+    >
       <View style={styles.dialog}>
-        <ScrollView
-          bounces={false}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.content}
-        >
+        <FormScrollView bounces={false} contentContainerStyle={styles.content}>
           <Text role="heading" variant="title">
             {title}
           </Text>
           {message !== undefined && <Text color="onSurfaceVariant">{message}</Text>}
           {children}
           <FieldError message={error} />
-        </ScrollView>
+        </FormScrollView>
         <View style={styles.buttons}>
           <Button
             label={cancelLabel}

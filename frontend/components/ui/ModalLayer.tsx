@@ -1,3 +1,4 @@
+import noop from 'lodash/noop';
 import { type PropsWithChildren, type ReactNode, useEffect, useEffectEvent } from 'react';
 import { Modal, Pressable, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -5,16 +6,23 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
 import { createThemedStyles } from '@/hooks/createThemedStyles';
 
+// Android shows the keyboard only once the modal's window has focus, which is shortly after `onShow`.
+const WINDOW_FOCUS_DELAY_MS = 100;
+
 export interface ModalProps {
   isVisible: boolean;
   /** Called for a tap outside and for Android's back button. */
   onClose: () => void;
+  /** Called once an input in the modal can be focused. */
+  onPresented?: () => void;
   /** Called once the modal has left the screen, when another modal or a picker may be presented. */
   onDismissed?: () => void;
 }
 
 interface ModalLayerProps extends ModalProps {
   label: string;
+  /** Ignores input. iOS freezes if a modal closes while one that was opened from it is still shown. */
+  isBusy?: boolean;
   /** Positions the children in the area above the keyboard. */
   style: StyleProp<ViewStyle>;
 }
@@ -30,8 +38,10 @@ function DismissalObserver({ onDismissed }: Pick<ModalProps, 'onDismissed'>): nu
 export function ModalLayer({
   isVisible,
   onClose,
+  onPresented,
   onDismissed,
   label,
+  isBusy = false,
   style,
   children,
 }: PropsWithChildren<ModalLayerProps>): ReactNode {
@@ -41,14 +51,15 @@ export function ModalLayer({
     <Modal
       aria-label={label}
       visible={isVisible}
-      onRequestClose={onClose}
+      onRequestClose={isBusy ? noop : onClose}
+      onShow={onPresented && (() => setTimeout(onPresented, WINDOW_FOCUS_DELAY_MS))}
       animationType="fade"
       transparent
       statusBarTranslucent
       navigationBarTranslucent
     >
       <DismissalObserver onDismissed={onDismissed} />
-      <GestureHandlerRootView style={styles.scrim}>
+      <GestureHandlerRootView style={[styles.scrim, isBusy && styles.inert]}>
         <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
         <KeyboardAvoidingView behavior="padding" style={styles.container}>
           <View onAccessibilityEscape={onClose} style={[styles.container, style]}>
@@ -62,5 +73,6 @@ export function ModalLayer({
 
 const useStyles = createThemedStyles((colors) => ({
   scrim: { flex: 1, backgroundColor: colors.scrim },
+  inert: { pointerEvents: 'box-only' },
   container: { flex: 1, pointerEvents: 'box-none' },
 }));

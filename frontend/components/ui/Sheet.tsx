@@ -1,10 +1,11 @@
 import { type PropsWithChildren, type ReactNode, useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing } from '@/config/theme';
 
 import { DiscardDialog } from './DiscardDialog';
+import { FormScrollView } from './FormScrollView';
 import { ModalLayer, type ModalProps } from './ModalLayer';
 import { SheetPanel } from './SheetPanel';
 
@@ -14,6 +15,8 @@ interface SheetProps extends ModalProps {
   footer?: ReactNode;
   /** Fills the screen's height and leaves scrolling and margins to the children, such as a FlashList. */
   isFullHeight?: boolean;
+  /** Ignores input while a request that will close the sheet is in flight. */
+  isBusy?: boolean;
   /** Asks before closing. */
   hasUnsavedChanges?: boolean;
 }
@@ -42,9 +45,7 @@ export function Sheet({
         {isFullHeight ? (
           children
         ) : (
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            {children}
-          </ScrollView>
+          <FormScrollView contentContainerStyle={styles.content}>{children}</FormScrollView>
         )}
         {footer && <View style={styles.footer}>{footer}</View>}
       </SheetPanel>

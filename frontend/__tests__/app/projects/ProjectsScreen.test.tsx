@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 
 import { ALL_SURFACES, buildProject } from '@/__tests__/support/factories';
 import { buildErrorResponse } from '@/__tests__/support/fakeApi';
@@ -130,4 +131,10 @@ test('Retry loads a list that failed to load', async () => {
   await pressButton('Retry');
 
   expect(screen.getByText('Lobby A')).toBeOnTheScreen();
+});
+
+test('the list does not anchor visible rows, which would hide one that moves to the top', async () => {
+  await renderProjects();
+
+  expect(screen.UNSAFE_getByType(ScrollView).props.maintainVisibleContentPosition).toBeUndefined();
 });

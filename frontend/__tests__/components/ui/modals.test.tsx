@@ -1,0 +1,79 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { useState } from 'react';
+import { DeviceEventEmitter, Modal, ScrollView, TextInput } from 'react-native';
+
+import { pressButton } from '@/__tests__/support/interactions';
+import { renderSignedIn } from '@/__tests__/support/renderSignedIn';
+import { ActionSheet } from '@/components/ui/ActionSheet';
+import { Sheet } from '@/components/ui/Sheet';
+
+afterEach(() => jest.restoreAllMocks());
+
+function renderSheet(props = {}) {
+  return renderSignedIn(<Sheet title="Form" isVisible onClose={jest.fn()} {...props} />);
+}
+
+function ShareMenu({ onShare, shouldClose }) {
+  const [isVisible, setIsVisible] = useState(true);
+  const actions = [{ label: 'Share', icon: 'share', onPress: onShare }];
+  return (
+    <ActionSheet
+      title="Menu"
+      actions={actions}
+      isVisible={isVisible}
+      onClose={() => setIsVisible(!shouldClose)}
+    />
+  );
+}
+
+test('an action does not run while its sheet is on screen', async () => {
+  const onShare = jest.fn();
+  await renderSignedIn(<ShareMenu onShare={onShare} shouldClose={false} />);
+
+  await pressButton('Share');
+
+  expect(onShare).not.toHaveBeenCalled();
+});
+
+test('an action runs once its sheet has been dismissed', async () => {
+  const onShare = jest.fn();
+  await renderSignedIn(<ShareMenu onShare={onShare} shouldClose />);
+
+  await pressButton('Share');
+
+  expect(onShare).toHaveBeenCalledTimes(1);
+});
+
+test('a sheet pads itself for the keyboard', async () => {
+  await renderSheet();
+
+  expect(screen.UNSAFE_queryByProps({ behavior: 'padding' })).not.toBeNull();
+});
+
+test('a sheet scrolls to the label of the focused input when the keyboard appears', async () => {
+  const input = { measureLayout: (_container, reportPosition) => reportPosition(0, 348) };
+  jest.spyOn(TextInput.State, 'currentlyFocusedInput').mockReturnValue(input);
+  await renderSheet();
+
+  act(() => DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: { height: 300 } }));
+
+  expect(screen.UNSAFE_getByType(ScrollView).instance.scrollTo).toHaveBeenCalledWith({ y: 300 });
+});
+
+test('a sheet reports its presentation after the modal is shown', async () => {
+  const onPresented = jest.fn();
+  await renderSheet({ onPresented });
+
+  screen.UNSAFE_getAllByType(Modal)[0].props.onShow();
+
+  await waitFor(() => expect(onPresented).toHaveBeenCalled());
+});
+
+test("a busy sheet ignores Android's back button", async () => {
+  const onClose = jest.fn();
+  await renderSheet({ isBusy: true, onClose });
+
+  act(() => screen.UNSAFE_getAllByType(Modal)[0].props.onRequestClose());
+
+  expect(onClose).not.toHaveBeenCalled();
+});

@@ -1,0 +1,30 @@
+import { type ReactNode, type RefObject, useEffect, useRef } from 'react';
+import { Keyboard, ScrollView, type ScrollViewProps, TextInput, type View } from 'react-native';
+
+// Keeps the field's label in view.
+const MARGIN_ABOVE_INPUT_POINTS = 48;
+
+/** For a form whose container shrinks above the keyboard: iOS does not scroll the focused input back into view. */
+export function FormScrollView(props: ScrollViewProps): ReactNode {
+  const scrollViewRef = useRef<ScrollView>(null);
+  const contentRef = useRef<View>(null) as RefObject<View>;
+
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardDidShow', () => {
+      // measureLayout reports nothing for an input outside this form.
+      TextInput.State.currentlyFocusedInput()?.measureLayout(contentRef.current, (_left, top) =>
+        scrollViewRef.current?.scrollTo({ y: Math.max(top - MARGIN_ABOVE_INPUT_POINTS, 0) }),
+      );
+    });
+    return () => subscription.remove();
+  }, []);
+
+  return (
+    <ScrollView
+      ref={scrollViewRef}
+      innerViewRef={contentRef}
+      keyboardShouldPersistTaps="handled"
+      {...props}
+    />
+  );
+}
