@@ -27,6 +27,7 @@ export function DoorFinishSheet({ isVisible, onClose, onCreated }: DoorFinishShe
     <Sheet
       title="New finish"
       isVisible={isVisible}
+      isBusy={isSaving}
       hasUnsavedChanges={form.formState.isDirty}
       onClose={onClose}
       onDismissed={() => form.reset()}
