@@ -1,7 +1,6 @@
 import { expect, type Page, test } from '@playwright/test';
 import sharp from 'sharp';
 
-import type { AuthSession } from '../frontend/types/api';
 import {
   confirmProfileAction,
   openProfile,
@@ -15,6 +14,7 @@ import { API_URL } from './support/environment';
 import { dropNextResponse } from './support/network';
 import { signIn } from './support/signIn';
 import { tapButton } from './support/wizard';
+import type { AuthSession } from '../frontend/types/api';
 
 test.beforeEach(({ page }) => disableWebGl(page));
 

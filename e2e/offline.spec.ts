@@ -1,9 +1,8 @@
 import { expect, type Page, test as baseTest } from '@playwright/test';
 import { addDays } from 'date-fns/addDays';
 
-import type { AuthSession } from '../frontend/types/api';
 import { renameOffline, signInWithProject } from './support/account';
-import { callApi, getOptionIdsByCode, listProjects, seedCompleteProject, seedProject } from './support/api';
+import { callApi, getOptionIdsByCode, listProjects, seedCompleteProject } from './support/api';
 import { captureCabinPixels, computePixelDifference, disableWebGl } from './support/cabin';
 import { API_URL } from './support/environment';
 import { disconnectApi, dropNextResponse, reconnectApi, waitForPrefetch } from './support/network';
@@ -17,6 +16,7 @@ import {
   runProjectAction,
   tapButton,
 } from './support/wizard';
+import type { AuthSession } from '../frontend/types/api';
 
 const DOOR_NAME = 'Centre opening, two panel';
 

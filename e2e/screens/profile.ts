@@ -1,11 +1,11 @@
 import { expect, type Route } from '@playwright/test';
 
+import type { ScreenTours } from './types';
 import { openProfile, renameOffline, signInWithProject, submitDisplayName } from '../support/account';
 import { disableWebGl } from '../support/cabin';
 import { API_URL } from '../support/environment';
 import { signIn } from '../support/signIn';
 import { tapButton } from '../support/wizard';
-import type { ScreenTours } from './types';
 
 const LONGEST_NAME = 'Wolverhampton and Featherstonehaugh Interior Architects Ltd.';
 
@@ -16,7 +16,7 @@ export const profileTours: ScreenTours = {
     await captureState('profile-without-name');
 
     await tapButton(page, 'Add your name');
-    await submitDisplayName(page, `${LONGEST_NAME}.`);
+    await submitDisplayName(page, `${LONGEST_NAME} UK`);
     await expect(page.getByText('Use 60 characters or fewer.')).toBeVisible();
     await captureState('profile-name-too-long');
 

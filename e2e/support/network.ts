@@ -1,9 +1,9 @@
 import { expect, type Page } from '@playwright/test';
 
-import { listOfflineFileIds } from '../../frontend/domain/offlineFiles';
-import type { AuthSession, Catalog } from '../../frontend/types/api';
 import { callApi, listProjects } from './api';
 import { API_URL } from './environment';
+import { listOfflineFileIds } from '../../frontend/domain/offlineFiles';
+import type { AuthSession, Catalog } from '../../frontend/types/api';
 
 const API_URL_PATTERN = `${API_URL}/**`;
 

@@ -32,7 +32,7 @@ function RecoveryScreen({ resetErrorBoundary }: FallbackProps): ReactNode {
         />
         <View style={{ paddingBottom: bottom }}>
           <Text variant="caption" color="onSurfaceMuted" align="center">
-            Keeps happening? Try this while you have a connection.
+            Keeps happening? Try this while online.
           </Text>
           <TextButton label="Download my projects again" onPress={restartWithoutCache} />
         </View>
