@@ -49,12 +49,17 @@ test("waits for the project's queued create", async () => {
   expect(await uploadToNewProject()).toMatchObject({ id: 'file-1' });
 });
 
-test('leaves the file in the cache', async () => {
+test.each([
+  ['ceilingPrint', 'download'],
+  ['projectThumbnail', 'save'],
+])('caches a %s with fileCache.%s', async (purpose, method) => {
   const { server, adapters, uploadToNewProject } = await renderUploader();
+  const fileCache = adapters.storage.openFileCache(server.user.id);
 
-  await uploadToNewProject();
+  await uploadToNewProject({ purpose });
 
-  expect(await adapters.storage.openFileCache(server.user.id).listKeys()).toEqual(['file-1']);
+  expect(fileCache[method]).toHaveBeenCalledTimes(1);
+  expect(await fileCache.listKeys()).toEqual(['file-1']);
 });
 
 test('reports zero progress while the total size is unknown', async () => {
