@@ -16,7 +16,7 @@ const formSchema = z.object({ displayName: displayNameSchema });
 export function DisplayNameDialog({ isVisible, onClose }: ModalProps): ReactNode {
   const { user } = useAccount();
   const update = useUpdateDisplayName();
-  const { control, handleSubmit, reset } = useForm({
+  const { control, handleSubmit, reset, setFocus } = useForm({
     resolver: zodResolver(formSchema),
     values: { displayName: user.displayName ?? '' },
   });
@@ -31,6 +31,7 @@ export function DisplayNameDialog({ isVisible, onClose }: ModalProps): ReactNode
     <Dialog
       isVisible={isVisible}
       onClose={onClose}
+      onPresented={() => setFocus('displayName')}
       onDismissed={resetDialog}
       title="Your name"
       message="Your name or your studio's. It appears on your PDFs and support tickets."
@@ -43,7 +44,6 @@ export function DisplayNameDialog({ isVisible, onClose }: ModalProps): ReactNode
         control={control}
         name="displayName"
         label="Display name"
-        autoFocus
         autoCapitalize="words"
         autoComplete="name"
         isClearable
