@@ -8,7 +8,7 @@ import type { Catalog, Project } from '@/types/api';
 import type { DesignValues, ProjectChanges } from '@/types/design';
 import { countCodePoints } from '@/utils/text';
 
-export const MAX_PROJECT_NAME_LENGTH = 60;
+const MAX_PROJECT_NAME_LENGTH = 60;
 const COPY_NAME_SUFFIX = ' copy';
 
 export const projectNameSchema = z

@@ -4,16 +4,6 @@ import { fetchBlob, openBrowserFileCache } from './browserFileCache';
 
 const SESSION_KEY = 'session.v1';
 
-async function readDataUri(uri: string): Promise<string> {
-  const blob = await fetchBlob(uri);
-  return new Promise((resolve, reject) => {
-    const reader = new FileReader();
-    reader.addEventListener('load', () => resolve(String(reader.result)));
-    reader.addEventListener('error', () => reject(reader.error));
-    reader.readAsDataURL(blob);
-  });
-}
-
 export const browserStorage: StorageAdapter = {
   session: {
     read: async () => localStorage.getItem(SESSION_KEY),
@@ -21,6 +11,5 @@ export const browserStorage: StorageAdapter = {
     clear: async () => localStorage.removeItem(SESSION_KEY),
   },
   openFileCache: openBrowserFileCache,
-  readDataUri,
   createUploadPart: ({ uri }) => fetchBlob(uri),
 };

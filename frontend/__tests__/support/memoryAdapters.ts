@@ -42,7 +42,6 @@ export function createMemoryStorage(): StorageAdapter {
       },
     },
     openFileCache: memoize(createMemoryFileCache),
-    readDataUri: async (uri) => `data:image/jpeg;base64,${btoa(uri)}`,
     createUploadPart: async ({ uri, mimeType }) => ({ uri, name: 'image', type: mimeType }),
   };
 }

@@ -104,6 +104,14 @@ test("one user's client sends nothing after another user has signed in", async (
   expect(server.findRequests('GET /projects')).toEqual([]);
 });
 
+test('a JSON request and its repeat time out after 15 s', async () => {
+  const { server, apiClient } = await restoreWithExpiredAccessToken();
+
+  await apiClient.get('/projects');
+
+  expect(server.findRequests('GET /projects').map(({ config }) => config.timeout)).toEqual([15_000, 15_000]);
+});
+
 test('signing out works offline', async () => {
   const { storage, manager } = await restoreWithExpiredAccessToken();
   onlineManager.setOnline(false);

@@ -23,7 +23,5 @@ export interface FileCache {
 export interface StorageAdapter {
   session: SessionStorage;
   openFileCache(userId: string): FileCache;
-  /** Returns the local JPEG or PNG at `uri` as a base64 `data:` URI. */
-  readDataUri(uri: string): Promise<string>;
   createUploadPart(source: UploadSource): Promise<UploadPart>;
 }
