@@ -1,4 +1,5 @@
 import logging
+from io import BytesIO
 from unittest.mock import Mock
 
 import pytest
@@ -39,6 +40,15 @@ def test_oversized_body_is_refused_naming_the_limit(client):
 
     assert get_error(response) == (413, "payload_too_large")
     assert "65536 bytes" in response.json["message"]
+
+
+def test_body_of_refused_upload_is_consumed(anonymous_client):
+    body = Mock(wraps=BytesIO(bytes(100_000)))
+    body.close = Mock()
+
+    response = anonymous_client.post("/files", input_stream=body)
+
+    assert (response.status_code, body.tell()) == (401, 100_000)
 
 
 def test_unknown_route_is_not_reported_as_deleted_resource(client):

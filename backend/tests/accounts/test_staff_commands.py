@@ -1,3 +1,8 @@
+from unittest.mock import Mock
+
+from sqlalchemy.exc import OperationalError
+
+
 def test_grant_creates_staff_account(run_command, anonymous_client):
     run_command("staff", "grant", "+44 7400 123456")
 
@@ -34,3 +39,14 @@ def test_grant_reports_invalid_number(run_command):
 
     assert result.exit_code == 1
     assert "country code" in result.output
+
+
+def test_database_outage_is_reported_in_one_line(run_command, monkeypatch):
+    outage = OperationalError(None, None, ConnectionError("connection refused\nIs the server running?"))
+    monkeypatch.setattr("liftelier.services.accounts.set_staff_role", Mock(side_effect=outage))
+
+    result = run_command("staff", "grant", "+447400123456")
+
+    (line,) = result.output.splitlines()
+    assert "check DATABASE_URL" in line
+    assert result.exit_code == 1

@@ -1,3 +1,5 @@
+from contextlib import suppress
+
 import flask_smorest
 from apispec import APISpec
 from flask import Flask, Response, request
@@ -57,8 +59,10 @@ def discard_unread_body(response: Response) -> Response:
     input_stream = request.input_stream
 
     def read_to_end() -> None:
-        while input_stream.read(DISCARDED_CHUNK_BYTES):
-            pass
+        # A cancelled upload ends with a connection error.
+        with suppress(OSError):
+            while input_stream.read(DISCARDED_CHUNK_BYTES):
+                pass
 
     if (request.content_length or 0) > MAX_JSON_BODY_BYTES:
         response.call_on_close(read_to_end)

@@ -1,6 +1,5 @@
 """Accepts a file part without a filename, which RFC 7578 allows but Werkzeug decodes as UTF-8 text."""
 
-from io import BytesIO
 from typing import IO
 
 from flask import Request
@@ -27,15 +26,19 @@ class UploadFormParser(FormDataParser):
         parser = LosslessMultiPartParser(self.stream_factory, max_form_parts=self.max_form_parts)
         boundary = (options or {}).get("boundary", "")
         try:
-            return stream, *parser.parse(stream, boundary.encode(), content_length)
+            form, files = parser.parse(stream, boundary.encode(), content_length)
         except ValueError:
             # As in Werkzeug, a malformed body is an empty form, whose missing fields the schema reports.
             return stream, MultiDict(), MultiDict()
+        if "file" in form:
+            # Spooled to disk like a named file, so that uploads waiting to be decoded hold no memory.
+            file_stream = self.stream_factory(content_length, None, None)
+            file_stream.write(form.pop("file").encode(LOSSLESS_CHARSET))
+            file_stream.seek(0)
+            files.add("file", FileStorage(file_stream, filename=""))
+        return stream, form, files
 
 
 def read_upload_form(request: Request) -> dict[str, str | FileStorage]:
     request.form_data_parser_class = UploadFormParser
-    parts: dict[str, str | FileStorage] = {**request.form.to_dict(), **request.files.to_dict()}
-    if isinstance(content := parts.get("file"), str):
-        parts["file"] = FileStorage(BytesIO(content.encode(LOSSLESS_CHARSET)))
-    return parts
+    return {**request.form.to_dict(), **request.files.to_dict()}
