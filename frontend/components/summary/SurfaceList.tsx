@@ -63,8 +63,8 @@ export function SurfaceList({ surfaces, design, onEditStep }: SurfaceListProps):
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', paddingVertical: spacing.sm },
   swatch: { width: 48, height: 48, marginEnd: spacing.md, borderRadius: 12 },
-  texts: { flexGrow: 1, flexShrink: 1 },
+  texts: { flexGrow: 1, flexShrink: 1, marginEnd: spacing.xs },
   nameRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 6 },
-  name: { flexShrink: 1, fontSize: 16, lineHeight: 22 },
+  name: { flexShrink: 1, fontSize: 15, lineHeight: 22 },
   finish: { flexShrink: 1 },
 });
