@@ -15,7 +15,7 @@ const NOTICE = "3D view isn't available on this device.";
 const MIN_WIDE_LAYOUT_WIDTH_POINTS = 260;
 const MIN_TWO_ROW_HEIGHT_POINTS = 320;
 // The view has a fixed size; its accessibility label has the same text in full.
-const TEXT_PROPS = { color: 'onOverlay', align: 'center', maxFontSizeMultiplier: 1.2 } as const;
+const TEXT_PROPS = { align: 'center', maxFontSizeMultiplier: 1.2 } as const;
 
 /** Replaces the 3D view on a device without GPU support. */
 export function SwatchBoard({ design }: { design: CabinDesign }): ReactNode {
@@ -31,7 +31,7 @@ export function SwatchBoard({ design }: { design: CabinDesign }): ReactNode {
           {label}
         </Text>
         {isTall && (
-          <Text {...TEXT_PROPS} variant="caption" numberOfLines={1}>
+          <Text {...TEXT_PROPS} variant="caption" color="onSurfaceVariant" numberOfLines={1}>
             {part === 'door' && finish ? finish : name}
           </Text>
         )}
@@ -48,7 +48,7 @@ export function SwatchBoard({ design }: { design: CabinDesign }): ReactNode {
       style={[layoutStyles.column, styles.board, isWide && styles.wideBoard]}
     >
       <View style={isWide && styles.wideNotice}>
-        <Text {...TEXT_PROPS} variant="caption">
+        <Text {...TEXT_PROPS} variant="caption" color="onOverlay">
           {NOTICE}
         </Text>
       </View>
@@ -74,5 +74,5 @@ const useStyles = createThemedStyles((colors) => ({
   // Screens put buttons in the corners of a wide view.
   wideBoard: { paddingBottom: sizes.touchTarget + spacing.xxl },
   wideNotice: { minHeight: sizes.touchTarget, justifyContent: 'center', marginHorizontal: sizes.control },
-  caption: { padding: spacing.xs, backgroundColor: colors.overlay },
+  caption: { padding: spacing.xs, backgroundColor: colors.surface },
 }));

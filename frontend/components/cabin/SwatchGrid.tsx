@@ -32,7 +32,7 @@ export function SwatchGrid({
         <View key={rowIndex} style={[styles.row, { gap }]}>
           {rowSurfaces.map((surface) => (
             <View key={surface.part} style={[styles.tile, { borderRadius }]}>
-              <SurfaceSwatch row={surface} design={design} style={[StyleSheet.absoluteFill, styles.swatch]} />
+              <SurfaceSwatch row={surface} design={design} style={styles.swatch} />
               {renderCaption?.(surface)}
             </View>
           ))}
@@ -44,6 +44,6 @@ export function SwatchGrid({
 
 const styles = StyleSheet.create({
   row: { flex: 1, flexDirection: 'row' },
-  tile: { flex: 1, justifyContent: 'flex-end', overflow: 'hidden' },
-  swatch: { borderWidth: 0 },
+  tile: { flex: 1, overflow: 'hidden' },
+  swatch: { flex: 1, borderWidth: 0 },
 });
