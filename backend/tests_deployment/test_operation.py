@@ -1,5 +1,7 @@
 import re
 
+import pytest
+
 from dev.deployment.processes import wait_until
 from dev.deployment.stand_ins import KANNEL_PASSWORD
 from tests.support.images import create_image, decode_image
@@ -62,8 +64,10 @@ def test_designer_reply_reaches_staff_on_another_worker(client, staff_client, co
     assert wait_for_ticket_ids(socket) == [ticket["id"]]
 
 
-def test_socket_works_behind_a_proxy_that_rewrites_scheme_and_host(client, connect_socket):
-    socket = connect_socket(client, origin="https://api.liftelier.example:8443")
+# A phone sends the address that it connects to, which the server does not see behind a proxy.
+@pytest.mark.parametrize("is_proxied", [False, True])
+def test_socket_accepts_the_origin_that_a_phone_sends(client, connect_socket, is_proxied):
+    socket = connect_socket(client, origin="https://api.liftelier.example:8443" if is_proxied else client.url)
 
     ticket = create_ticket(client)
 
