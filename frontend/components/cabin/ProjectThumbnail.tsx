@@ -9,7 +9,7 @@ import { useSnapshot } from '@/hooks/useSnapshot';
 import { useStoredImage } from '@/hooks/useStoredImage';
 import { useThumbnailSync } from '@/hooks/useThumbnailSync';
 import type { Project } from '@/types/api';
-import type { SnapshotView } from '@/types/graphics';
+import type { Snapshot, SnapshotView } from '@/types/graphics';
 
 import { SwatchGrid } from './SwatchGrid';
 
@@ -18,6 +18,12 @@ const THUMBNAIL_VIEW: SnapshotView = { preset: 'corner', width: 300, height: 360
 interface ProjectThumbnailProps {
   project: Project;
   style?: StyleProp<ViewStyle>;
+}
+
+/** A component of its own, so that each save in the wizard does not render the thumbnail beneath it. */
+function ThumbnailSync({ project, snapshot }: { project: Project; snapshot: Snapshot }): null {
+  useThumbnailSync(project, snapshot);
+  return null;
 }
 
 /** Shows the stored thumbnail. A design change clears it, and the phone then renders a new one, offline too. */
@@ -29,11 +35,11 @@ export function ProjectThumbnail({ project, style }: ProjectThumbnailProps): Rea
     isEnabled: project.thumbnailFileId === null || stored.isError,
     isDebounced: true,
   });
-  useThumbnailSync(project, snapshot);
   const image = stored.image ?? snapshot;
 
   return (
     <View aria-hidden testID="project-thumbnail" style={[styles.frame, style]}>
+      {snapshot && <ThumbnailSync project={project} snapshot={snapshot} />}
       {image && (
         <Image
           source={{ uri: image.uri }}

@@ -51,25 +51,14 @@ export function createSnapshotQueue({
   let renderJob: SnapshotRenderer | null = null;
   let lastJob: Promise<unknown> = Promise.resolve();
   let jobCount = 0;
-  let debounce = Promise.resolve();
-
-  async function waitForDebounce(signal?: AbortSignal): Promise<void> {
-    let awaitedDebounce;
-    while (awaitedDebounce !== debounce && !signal?.aborted) {
-      awaitedDebounce = debounce;
-      await awaitedDebounce;
-    }
-  }
+  let debounceEndTimeMs = 0;
 
   async function waitBeforeStep({ signal, isDebounced }: SnapshotOptions): Promise<void> {
-    await delay(0);
-    if (isDebounced) {
-      await waitForDebounce(signal);
+    await delay(0, signal);
+    while (isDebounced && performance.now() < debounceEndTimeMs) {
+      await delay(debounceEndTimeMs - performance.now(), signal);
     }
     await waitUntilActive();
-    if (signal?.aborted) {
-      throw new Error('The snapshot request was aborted.');
-    }
   }
 
   async function runJob(job: SnapshotJob): Promise<LocalImage[]> {
@@ -97,7 +86,7 @@ export function createSnapshotQueue({
     ...options
   }: SnapshotRequest): Promise<Snapshot[]> {
     if (options.isDebounced) {
-      debounce = delay(DEBOUNCE_MS);
+      debounceEndTimeMs = performance.now() + DEBOUNCE_MS;
       await waitBeforeStep(options);
     }
     // Textures load outside the queue, so that a slow download delays no other request.

@@ -32,6 +32,7 @@ async function runUntilSettled(promise) {
 }
 
 beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.clearAllTimers());
 
 test('each view gives a snapshot of its size', async () => {
   const { requestSnapshots } = createQueue();
@@ -106,4 +107,16 @@ test('an aborted request is not rendered', async () => {
   await runUntilSettled(request);
 
   expect(graphics.captureJpeg).not.toHaveBeenCalled();
+});
+
+test('an aborted request ends at once and leaves no timer', async () => {
+  const { requestSnapshots } = createQueue();
+  const abortController = new AbortController();
+  const request = requestSnapshots({ signal: abortController.signal, isDebounced: true });
+  await jest.advanceTimersByTimeAsync(100);
+
+  abortController.abort();
+
+  expect((await request).message).toMatch('aborted');
+  expect(jest.getTimerCount()).toBe(0);
 });
