@@ -90,6 +90,8 @@ export default defineConfig([
       'import/no-named-as-default-member': 'off',
     },
   },
+  // This file supplies a method that pdf.js needs and Node 20 lacks.
+  { files: ['e2e/support/pdf.ts'], rules: { 'no-extend-native': 'off' } },
   { files: ['**/*.config.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   {
     files: ['**/*.{ts,tsx}'],
