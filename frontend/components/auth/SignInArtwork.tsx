@@ -27,7 +27,7 @@ export function SignInArtwork(): ReactNode {
 
   return (
     <View style={[styles.artwork, { paddingTop: top + spacing.xxxl }]}>
-      <Image source={artwork} alt="" contentFit="cover" style={StyleSheet.absoluteFill} />
+      <Image source={artwork} accessibilityLabel="" contentFit="cover" style={StyleSheet.absoluteFill} />
       <LinearGradient colors={SCRIM_COLORS} locations={SCRIM_LOCATIONS} style={StyleSheet.absoluteFill} />
       <View style={[layoutStyles.column, styles.brand]}>
         <Logo size={56} />

@@ -75,7 +75,7 @@ export function MovablePrint({ framing, frame }: MovablePrintProps): ReactNode {
         <Animated.View style={[styles.print, { width, height }, placementStyle]}>
           <Image
             source={{ uri: image.uri }}
-            alt=""
+            accessibilityLabel=""
             contentFit="fill"
             allowDownscaling={false}
             cachePolicy="none"

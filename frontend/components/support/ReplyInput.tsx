@@ -76,6 +76,7 @@ const useStyles = createThemedStyles((colors) => ({
   row: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
   input: {
     minHeight: sizes.touchTarget,
+    marginHorizontal: 0,
     paddingHorizontal: spacing.lg,
     paddingTop: 9,
     paddingBottom: 9,

@@ -21,7 +21,10 @@ export const useInputStyles = createThemedStyles((colors) => ({
     flex: 1,
     minWidth: 0,
     alignSelf: 'stretch',
-    padding: 0,
+    // Extends the touch target into the box's padding.
+    marginHorizontal: -spacing.sm,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: 0,
     fontFamily: typography.body.fontFamily,
     fontSize: typography.body.fontSize,
     color: colors.onSurface,
