@@ -90,7 +90,7 @@ export function createCopyName(name: string): string {
   return codePoints.join('').trimEnd() + COPY_NAME_SUFFIX;
 }
 
-/** Returns `doorFinish` if the door offers it, otherwise the door's first finish. */
+/** Defaults an absent `doorFinish` to the door's first. A given one is kept, even if staff have removed it. */
 export function resolveDoorFinish(
   { doorOptionId, doorFinish }: Pick<ProjectChanges, 'doorOptionId' | 'doorFinish'>,
   catalog: Catalog | undefined,
@@ -98,8 +98,7 @@ export function resolveDoorFinish(
   if (!doorOptionId) {
     return null;
   }
-  const finishes = catalog?.options.find(({ id }) => id === doorOptionId)?.finishes ?? [doorFinish];
-  return finishes.find((finish) => finish === doorFinish) ?? finishes[0] ?? null;
+  return doorFinish ?? catalog?.options.find(({ id }) => id === doorOptionId)?.finishes[0] ?? null;
 }
 
 function resolveCeiling(

@@ -31,10 +31,10 @@ describe('normalizeProjectChanges', () => {
     expect(changes).toEqual({ doorOptionId: 'door-1', doorFinish: 'Brass' });
   });
 
-  test('replaces a finish that the door does not offer', () => {
+  test('keeps a given finish that staff have removed from the door', () => {
     const changes = normalizeProjectChanges(project, { doorOptionId: 'door-2', doorFinish: 'Gold' }, catalog);
 
-    expect(changes.doorFinish).toBe('Brass');
+    expect(changes.doorFinish).toBe('Gold');
   });
 
   test('sends one dimension with the other four', () => {
