@@ -1,5 +1,5 @@
 import type { Catalog, CatalogOption, Surface } from '@/types/api';
-import type { CameraPreset, DesignValues, ProjectChanges } from '@/types/design';
+import type { CameraPreset, DesignValues, ProjectChanges, WallTarget } from '@/types/design';
 
 import { listSurfaceOptions } from './catalogChoices';
 import { SURFACE_STEPS } from './designLabels';
@@ -9,9 +9,6 @@ export interface WizardStep {
   surface: Surface;
   cameraPreset: CameraPreset;
 }
-
-/** The walls that a selection in the Walls step applies to. */
-export type WallTarget = 'all' | 'sides' | 'rear';
 
 export const WIZARD_STEPS = [
   { number: SURFACE_STEPS.door, surface: 'door', cameraPreset: 'entrance' },

@@ -2,7 +2,7 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { Surface } from './api';
-import type { CameraPreset } from './design';
+import type { CameraPreset, WallTarget } from './design';
 import type { PreparedImage } from './images';
 
 export type TabParamList = {
@@ -17,7 +17,7 @@ export type StackParamList = {
   CodeEntry: { phone: string; resendAfterSeconds: number };
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   /** `step` is from 1 to 4 and defaults to the project's current step. */
-  Wizard: { projectId: string; step?: number };
+  Wizard: { projectId: string; step?: number; wallTarget?: WallTarget };
   Visualizer: { projectId: string; preset?: CameraPreset };
   Summary: { projectId: string };
   CabinDetails: { projectId: string };

@@ -12,5 +12,6 @@ export function WizardScreen({ route }: ScreenProps<'Wizard'>): ReactNode {
     return <MissingProject />;
   }
   const initialStep = findStep(route.params.step ?? project.currentStep) ?? WIZARD_STEPS[0];
-  return <Wizard project={project} initialStep={initialStep} />;
+  const initialWallTarget = route.params.wallTarget ?? (project.rearWallOptionId ? 'sides' : 'all');
+  return <Wizard project={project} initialStep={initialStep} initialWallTarget={initialWallTarget} />;
 }

@@ -34,7 +34,13 @@ export function SummaryContent({ project, design }: { project: Project; design: 
       <SurfaceList
         surfaces={surfaces}
         design={design}
-        onEditStep={(step) => navigation.navigate('Wizard', { projectId, step })}
+        onEditStep={({ step, part }) =>
+          navigation.navigate('Wizard', {
+            projectId,
+            step,
+            wallTarget: part === 'rearWall' ? 'rear' : undefined,
+          })
+        }
       />
       {design.print && (
         <PrintCard

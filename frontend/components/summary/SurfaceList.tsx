@@ -18,7 +18,7 @@ const MIN_TEXT_WIDTH = 110;
 interface SurfaceListProps {
   surfaces: SurfaceRow[];
   design: CabinDesign;
-  onEditStep: (step: number) => void;
+  onEditStep: (row: SurfaceRow) => void;
 }
 
 export function SurfaceList({ surfaces, design, onEditStep }: SurfaceListProps): ReactNode {
@@ -52,7 +52,7 @@ export function SurfaceList({ surfaces, design, onEditStep }: SurfaceListProps):
           <TextButton
             label="Edit step"
             accessibilityLabel={`Edit step: ${row.label}`}
-            onPress={() => onEditStep(row.step)}
+            onPress={() => onEditStep(row)}
           />
         </View>
       ))}

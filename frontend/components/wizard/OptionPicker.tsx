@@ -8,15 +8,10 @@ import { Banner } from '@/components/ui/Banner';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/config/theme';
 import { SURFACE_LABELS } from '@/domain/designLabels';
-import {
-  buildSelectionChanges,
-  getSelectedOptionId,
-  listActiveOptions,
-  type WallTarget,
-} from '@/domain/wizardSteps';
+import { buildSelectionChanges, getSelectedOptionId, listActiveOptions } from '@/domain/wizardSteps';
 import { useProjectActions } from '@/hooks/useProjectActions';
 import type { Catalog, CatalogOption, Project, Surface } from '@/types/api';
-import type { CabinDesign } from '@/types/design';
+import type { CabinDesign, WallTarget } from '@/types/design';
 
 import { CategoryChips } from './CategoryChips';
 import { FinishPicker } from './FinishPicker';

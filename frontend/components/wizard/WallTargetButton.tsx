@@ -3,8 +3,8 @@ import { type ReactNode, useState } from 'react';
 import { ChoiceSheet } from '@/components/ui/ChoiceSheet';
 import { Icon } from '@/components/ui/Icon';
 import { OverlayButton } from '@/components/ui/OverlayButton';
-import type { WallTarget } from '@/domain/wizardSteps';
 import type { Choice } from '@/types/choice';
+import type { WallTarget } from '@/types/design';
 
 const CHOICES: Record<WallTarget, Choice<WallTarget>> = {
   all: { value: 'all', label: 'All walls', description: 'One finish all round' },

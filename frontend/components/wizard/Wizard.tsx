@@ -5,20 +5,14 @@ import { View } from 'react-native';
 import { Screen } from '@/components/ui/Screen';
 import { radii, spacing } from '@/config/theme';
 import { SURFACE_LABELS } from '@/domain/designLabels';
-import {
-  findFirstIncompleteStep,
-  findStep,
-  getWallOptionId,
-  hasSelection,
-  type WallTarget,
-  type WizardStep,
-} from '@/domain/wizardSteps';
+import { findFirstIncompleteStep, findStep, hasSelection, type WizardStep } from '@/domain/wizardSteps';
 import { createThemedStyles } from '@/hooks/createThemedStyles';
 import { useAndroidBackButton } from '@/hooks/useAndroidBackButton';
 import { useCabinDesign } from '@/hooks/useCabinDesign';
 import { useCatalog } from '@/hooks/useCatalog';
 import { useProjectActions } from '@/hooks/useProjectActions';
 import type { Project } from '@/types/api';
+import type { WallTarget } from '@/types/design';
 import { showToast } from '@/utils/showToast';
 
 import { OptionPicker } from './OptionPicker';
@@ -31,17 +25,17 @@ import { WizardPlaceholder } from './WizardPlaceholder';
 interface WizardProps {
   project: Project;
   initialStep: WizardStep;
+  initialWallTarget: WallTarget;
 }
 
-export function Wizard({ project, initialStep }: WizardProps): ReactNode {
+export function Wizard({ project, initialStep, initialWallTarget }: WizardProps): ReactNode {
   const styles = useStyles();
   const navigation = useNavigation();
   const { editProject, finishProject } = useProjectActions();
   const { catalog, error, refresh } = useCatalog();
   const design = useCabinDesign(project);
   const [step, setStep] = useState(initialStep);
-  const hasSeparateRearWall = getWallOptionId(project, 'rear') !== getWallOptionId(project, 'sides');
-  const [wallTarget, setWallTarget] = useState<WallTarget>(hasSeparateRearWall ? 'sides' : 'all');
+  const [wallTarget, setWallTarget] = useState(initialWallTarget);
   const previousStep = findStep(step.number - 1);
   const nextStep = findStep(step.number + 1);
 

@@ -5,9 +5,9 @@ import { StyleSheet, View } from 'react-native';
 import { CabinView } from '@/components/cabin/CabinView';
 import { OverlayButton } from '@/components/ui/OverlayButton';
 import { spacing } from '@/config/theme';
-import type { WallTarget, WizardStep } from '@/domain/wizardSteps';
+import type { WizardStep } from '@/domain/wizardSteps';
 import type { Project } from '@/types/api';
-import type { CabinDesign } from '@/types/design';
+import type { CabinDesign, WallTarget } from '@/types/design';
 
 import { CeilingControls } from './CeilingControls';
 import { UndoButtons } from './UndoButtons';

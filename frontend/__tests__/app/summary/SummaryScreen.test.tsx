@@ -57,7 +57,7 @@ test('marks a retired option as discontinued', async () => {
 test.each([
   ['View in 3D', 'Visualizer', {}],
   ['Edit step: Doors', 'Wizard', { step: 1 }],
-  ['Edit step: Rear wall', 'Wizard', { step: 2 }],
+  ['Edit step: Rear wall', 'Wizard', { step: 2, wallTarget: 'rear' }],
   ['Edit step: Floors', 'Wizard', { step: 4 }],
   ['Edit ceiling print', 'PrintFraming', {}],
   ['Edit cabin details', 'CabinDetails', {}],

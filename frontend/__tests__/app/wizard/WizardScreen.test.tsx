@@ -107,6 +107,15 @@ test('the rear wall takes an option of its own', async () => {
   expect(getSavedProject()).toMatchObject({ wallOptionId: 'wall-1', rearWallOptionId: 'wall-2' });
 });
 
+test("the route's wall target is selected", async () => {
+  const project = buildProject({ ...ALL_SURFACES, rearWallOptionId: 'wall-2' });
+  const params = { projectId: project.id, step: 2, wallTarget: 'rear' };
+
+  await renderScreen('Wizard', WizardScreen, { params, projects: [project] });
+
+  expect(screen.getByRole('radio', { name: 'Oak' })).toBeChecked();
+});
+
 test('a retired selection is marked Discontinued and is absent from the grid', async () => {
   const teak = buildCatalogOption({ name: 'Teak', active: false });
 
