@@ -83,7 +83,7 @@ function buildSurfaceRow(surface: Surface, option: CatalogOption | null, areaM2:
 }
 
 function listSurfaceRows(design: CabinDesign, layout: CabinLayout, hasRearWallRow: boolean): SurfaceRow[] {
-  const areas = computeAreasM2(layout);
+  const areas = computeAreasM2(layout, { hasCustomPrint: design.print !== null });
   const ceilingRow = buildSurfaceRow('ceiling', design.ceiling, areas.ceiling);
   const wallRows: SurfaceRow[] = hasRearWallRow
     ? [
@@ -103,7 +103,7 @@ function listSurfaceRows(design: CabinDesign, layout: CabinLayout, hasRearWallRo
 }
 
 function listFittingRows(design: CabinDesign, layout: CabinLayout, units: LengthUnits): ScheduleRow[] {
-  const areas = computeAreasM2(layout);
+  const areas = computeAreasM2(layout, { hasCustomPrint: design.print !== null });
   const metalFields = { ...getDoorFinishFields(design), areaM2: null };
   const handrailLengths = listHandrailLengthsMm(layout).map((lengthMm) => formatLengthValue(lengthMm, units));
   const handrailFields = design.handrailStyle !== 'none' && {
@@ -118,12 +118,13 @@ function listFittingRows(design: CabinDesign, layout: CabinLayout, units: Length
     areaM2: areas.mirror,
   };
   const controlPanelName = `${CONTROL_PANEL_SIDE_LABELS[design.controlPanelSide]} wall`;
+  const trimName = design.print ? 'Front wall, skirting, print surround' : 'Front wall and skirting';
 
   return [
     { part: 'handrail', label: 'Handrail', ...(handrailFields || OMITTED_FITTING) },
     { part: 'mirror', label: 'Mirror', ...(mirrorFields ?? OMITTED_FITTING) },
     { part: 'controlPanel', label: 'Control panel', ...metalFields, name: controlPanelName },
-    { part: 'trim', label: 'Trim', ...metalFields, name: 'Front wall and skirting', areaM2: areas.trim },
+    { part: 'trim', label: 'Trim', ...metalFields, name: trimName, areaM2: areas.trim },
   ];
 }
 

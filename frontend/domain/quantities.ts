@@ -14,7 +14,7 @@ export interface CabinAreas {
   ceiling: number;
   floor: number;
   mirror: number;
-  /** The front wall around the door, and the skirting. */
+  /** The front wall around the door, the skirting, and the ceiling around a custom print. */
   trim: number;
 }
 
@@ -26,15 +26,21 @@ function sumAreasM2(rectangles: (Rectangle | null)[]): number {
   return sumBy(compact(rectangles), getArea) / MM2_PER_M2;
 }
 
-export function computeAreasM2({ walls, front, ceiling, floor }: CabinLayout): CabinAreas {
+export function computeAreasM2(
+  { walls, front, ceiling, floor }: CabinLayout,
+  { hasCustomPrint = false } = {},
+): CabinAreas {
+  const ceilingM2 = sumAreasM2(hasCustomPrint ? ceiling.lightPanels : [ceiling.outline]);
+  const printSurroundM2 = sumAreasM2([ceiling.outline]) - ceilingM2;
+  const skirtings = Object.values(walls).map((wall) => wall.skirting);
   return {
     door: sumAreasM2([front.opening]),
     sideWalls: sumAreasM2([...walls.left.panels, ...walls.right.panels]),
     rearWall: sumAreasM2(walls.rear.panels),
-    ceiling: sumAreasM2([ceiling.outline]),
+    ceiling: ceilingM2,
     floor: sumAreasM2([floor.outline]),
     mirror: sumAreasM2([walls.rear.mirror]),
-    trim: sumAreasM2([...front.panels, ...Object.values(walls).map((wall) => wall.skirting)]),
+    trim: sumAreasM2([...front.panels, ...skirtings]) + printSurroundM2,
   };
 }
 

@@ -3,6 +3,7 @@ import { buildFinishSchedule } from '@/domain/finishSchedule';
 import { resolveDesign } from '@/domain/resolveDesign';
 
 const MARBLE_WALL = buildCatalogOption({ name: 'White marble', material: 'polishedStone' });
+const PRINT_CEILING = { ceiling: null, print: { fileId: 'print-1', transform: null } };
 
 function buildSchedule(overrides = {}) {
   return buildFinishSchedule(buildDesign(overrides), 'millimeters');
@@ -53,9 +54,19 @@ test('a retired option keeps its name and is marked as discontinued', () => {
 });
 
 test('a print is flagged as custom and has no code or mass', () => {
-  const row = findRow('ceiling', { ceiling: null, print: { fileId: 'print-1', transform: null } });
+  const row = findRow('ceiling', PRINT_CEILING);
 
   expect(row).toMatchObject({ name: 'Custom print', isCustomPrint: true, code: null, massKg: null });
+});
+
+test("a print has its panel's area", () => {
+  expect(findRow('ceiling', PRINT_CEILING).areaM2).toBeCloseTo(0.9 * 1.2);
+});
+
+test('the ceiling around a print counts as trim', () => {
+  const addedAreaM2 = findRow('trim', PRINT_CEILING).areaM2 - findRow('trim').areaM2;
+
+  expect(addedAreaM2).toBeCloseTo(1.1 * 1.4 - 0.9 * 1.2);
 });
 
 test.each([
