@@ -1,6 +1,7 @@
 import zipObject from 'lodash/zipObject';
 
 import { useAdapters } from '@/contexts/AdaptersContext';
+import { assertAllTexturesLoaded, MissingImageError } from '@/domain/missingImageError';
 import {
   computePrintRegion,
   listDocumentViews,
@@ -15,7 +16,10 @@ import type { PageSetup } from '@/types/documents';
 import { useImageLoader } from './useImageLoader';
 import { useSnapshotRenderer } from './useSnapshotRenderer';
 
-/** Returns a function that gathers a PDF's images. It omits each one that is unavailable, and never rejects. */
+/**
+ * Returns a function that gathers a PDF's images. It omits an unavailable swatch, and the views when there is
+ * no GPU. It rejects with MissingImageError when the print or a view's texture cannot be loaded.
+ */
 export function useDocumentImageLoader(): (
   design: CabinDesign,
   pageSetup: PageSetup,
@@ -32,7 +36,9 @@ export function useDocumentImageLoader(): (
     if (!print) {
       return undefined;
     }
-    const image = await loadImage(print.fileId);
+    const image = await loadImage(print.fileId).catch((error: unknown) => {
+      throw new MissingImageError(`Loading the print ${print.fileId} failed.`, { cause: error });
+    });
     const region = computePrintRegion(image, size, print.transform);
     return { region, uri: await documents.encodeJpeg(image, { maxSidePx: PRINT_MAX_SIDE_PX, region }) };
   }
@@ -41,9 +47,10 @@ export function useDocumentImageLoader(): (
     const swatchFileIds = listSwatchFileIds(design);
     const [views, print, swatchUris] = await Promise.all([
       renderSnapshots(design, listDocumentViews(pageSetup)).catch(() => []),
-      loadPrint(design).catch(() => undefined),
+      loadPrint(design),
       Promise.all(swatchFileIds.map((fileId) => loadSwatch(fileId).catch(() => undefined))),
     ]);
+    views.forEach(assertAllTexturesLoaded);
     return {
       viewUris: views.map((view) => view.uri),
       print,

@@ -7,7 +7,6 @@ import { buildProjectDocument } from '@/pdf/buildProjectDocument';
 import { getPageSetup } from '@/pdf/pageSetup';
 import type { Project } from '@/types/api';
 import { buildFileName } from '@/utils/buildFileName';
-import { showToast } from '@/utils/showToast';
 
 import { useDocumentImageLoader } from './useDocumentImageLoader';
 import { useProjectShare } from './useProjectShare';
@@ -30,9 +29,6 @@ export function usePdfExport(): PdfExport {
     async shareFile(project, design) {
       const pageSetup = getPageSetup(getLocales()[0].regionCode);
       const images = await loadDocumentImages(design, pageSetup);
-      if (design.print && !images.print) {
-        showToast('Your ceiling print is missing from this PDF. Export again when you are online.', 'error');
-      }
       const input = { project, design, designer, date: new Date(), units, pageSetup, images };
       await documents.sharePdf(buildProjectDocument(input), buildFileName(project.name, 'pdf'));
     },

@@ -2,6 +2,7 @@ import { useMutation, useMutationState } from '@tanstack/react-query';
 import { isAxiosError } from 'axios';
 
 import { useAccount } from '@/contexts/AccountContext';
+import { MissingImageError } from '@/domain/missingImageError';
 import { resolveDesign } from '@/domain/resolveDesign';
 import { fetchCatalog } from '@/services/catalog';
 import { describeError } from '@/services/errors';
@@ -11,6 +12,8 @@ import type { CabinDesign } from '@/types/design';
 import { showToast } from '@/utils/showToast';
 
 const SHARE_MUTATION_KEY = ['share'];
+const MISSING_IMAGE_MESSAGE =
+  "Some of this design's images aren't on your phone yet. Connect to the internet and try again.";
 
 interface ProjectShareOptions {
   format: 'pdf' | 'jpeg';
@@ -25,6 +28,13 @@ interface ProjectShare {
   sharingProjectId: string | null;
 }
 
+function describeShareError(error: unknown, fallbackMessage: string): string {
+  if (error instanceof MissingImageError) {
+    return MISSING_IMAGE_MESSAGE;
+  }
+  return isAxiosError(error) ? describeError(error) : fallbackMessage;
+}
+
 export function useProjectShare({ format, shareFile, failureMessage }: ProjectShareOptions): ProjectShare {
   const { apiClient, queryClient } = useAccount();
   const mutationKey = [...SHARE_MUTATION_KEY, format];
@@ -37,7 +47,7 @@ export function useProjectShare({ format, shareFile, failureMessage }: ProjectSh
       });
       await shareFile(project, resolveDesign(project, catalog));
     },
-    onError: (error) => showToast(isAxiosError(error) ? describeError(error) : failureMessage, 'error'),
+    onError: (error) => showToast(describeShareError(error, failureMessage), 'error'),
   });
   const [sharingProjectId = null] = useMutationState({
     filters: { mutationKey, status: 'pending' },

@@ -1,4 +1,5 @@
 import { useAdapters } from '@/contexts/AdaptersContext';
+import { assertAllTexturesLoaded } from '@/domain/missingImageError';
 import type { Project } from '@/types/api';
 import { buildFileName } from '@/utils/buildFileName';
 
@@ -25,6 +26,7 @@ export function useSnapshotShare(): SnapshotShare {
       if (!snapshot) {
         throw new Error(`renderSnapshots returned no image for project ${project.id}.`);
       }
+      assertAllTexturesLoaded(snapshot);
       await documents.shareJpeg(snapshot.uri, buildFileName(project.name, 'jpg'));
     },
   });

@@ -24,12 +24,12 @@ function renderPage(content: Markup, projectName: string, pageLabel: string): Ma
 }
 
 export function buildProjectDocument(input: DocumentInput): PrintableDocument {
-  const { project, design, units, pageSetup } = input;
+  const { project, design, units, pageSetup, images } = input;
   const schedule = buildFinishSchedule(design, units);
   const pages = [
     renderOverviewPage(input, schedule),
     renderDrawingsPage(input, schedule),
-    ...(design.print ? [renderPrintPage(input, schedule)] : []),
+    ...(images.print ? [renderPrintPage(input, schedule, images.print)] : []),
     ...renderClosingPages(input),
   ];
 

@@ -8,11 +8,12 @@ export interface FramedPrintImage {
   region: ImageRegion;
 }
 
-/** JPEG `data:` URIs. The document is complete without any of them, as when offline or without a GPU. */
+/** JPEG `data:` URIs. The document is complete without views or swatches. */
 export interface DocumentImages {
   /** In the order of `listDocumentViews`, or empty. */
   viewUris: string[];
   swatchUrisByFileId: Record<string, string | undefined>;
+  /** Present exactly when the design has a print. */
   print: FramedPrintImage | undefined;
 }
 

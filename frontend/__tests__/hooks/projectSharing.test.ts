@@ -41,7 +41,7 @@ async function renderWithOpenShareSheet() {
 beforeEach(() => {
   getLocales.mockReturnValue([{ regionCode: 'GB', measurementSystem: 'metric' }]);
   mockRenderSnapshots.mockImplementation(async (_design, views) =>
-    views.map(({ preset }) => ({ uri: `data:image/jpeg;base64,${preset}` })),
+    views.map(({ preset }) => ({ uri: `data:image/jpeg;base64,${preset}`, hasAllTextures: true })),
   );
 });
 
@@ -84,15 +84,29 @@ test('offline, cached files give the same document as online', async () => {
   expect(offlineCall).toEqual(onlineCall);
 });
 
-test('a print that cannot be loaded is reported, and the PDF is still shared', async () => {
-  const { exportProject, getSharedDocument } = await renderExport();
+test('a PDF whose print is not on the phone is refused', async () => {
+  const { exportProject, documents } = await renderExport();
   await exportProject();
+  documents.sharePdf.mockClear();
   await setOffline(true);
 
   await exportProject(buildProject({ ceilingUploadId: 'print-1' }));
 
-  expect(showToast).toHaveBeenCalledWith(expect.stringContaining('ceiling print is missing'), 'error');
-  expect(getSharedDocument().html).toContain('The image was not available');
+  expect(showToast).toHaveBeenCalledWith(expect.stringContaining('Connect to the internet'), 'error');
+  expect(documents.sharePdf).not.toHaveBeenCalled();
+});
+
+test.each([
+  ['exportPdf', 'sharePdf'],
+  ['shareSnapshot', 'shareJpeg'],
+])('%s refuses a view that lacks a texture', async (actionName, shareMethod) => {
+  mockRenderSnapshots.mockResolvedValue([{ uri: 'data:image/jpeg;base64,corner', hasAllTextures: false }]);
+  const { result, documents } = await renderExport();
+
+  await act(async () => result.current[actionName](project));
+
+  expect(showToast).toHaveBeenCalledWith(expect.stringContaining('Connect to the internet'), 'error');
+  expect(documents[shareMethod]).not.toHaveBeenCalled();
 });
 
 test('without a catalog or a connection, the message says that the phone is offline', async () => {

@@ -30,18 +30,19 @@ function renderImage({ uri }: FramedPrintImage, { widthMm, depthMm }: PanelSize)
     </p>`;
 }
 
-export function renderPrintPage({ design, units, images }: DocumentInput, { keys }: FinishSchedule): Markup {
+export function renderPrintPage(
+  { design, units }: DocumentInput,
+  { keys }: FinishSchedule,
+  image: FramedPrintImage,
+): Markup {
   const panel = computePrintPanel(design.size);
-  const missingImageNotice = html`<p class="callout warning">
-    The image was not available when this document was made. Ask the designer for it.
-  </p>`;
 
   return html`<h2>Ceiling print</h2>
     <p class="muted">As seen from below, looking up from the entrance. Print it this way round.</p>
     <dl>
       ${renderDefinition('Key', keys.ceiling)}
       ${renderDefinition('Panel (W × D)', formatDimensions([panel.widthMm, panel.depthMm], units))}
-      ${images.print && renderResolution(images.print, panel)}
+      ${renderResolution(image, panel)}
     </dl>
-    ${images.print ? renderImage(images.print, panel) : missingImageNotice}`;
+    ${renderImage(image, panel)}`;
 }

@@ -13,7 +13,7 @@ jest.mock('expo-localization', () => ({
 }));
 
 jest.mock('@/hooks/useSnapshotRenderer', () => ({
-  useSnapshotRenderer: () => async () => [{ uri: 'data:image/jpeg;base64,dmlldw==' }],
+  useSnapshotRenderer: () => async () => [{ uri: 'data:image/jpeg;base64,dmlldw==', hasAllTextures: true }],
 }));
 // An unused snapshot is kept by a timer, which would outlive the test.
 jest.useFakeTimers();
