@@ -1,7 +1,10 @@
 import { onlineManager } from '@tanstack/react-query';
 import { AxiosError, isAxiosError } from 'axios';
+import { z } from 'zod';
 
 import type { ApiError } from '@/types/api';
+
+import { createResourceSchema } from './schemas';
 
 const OFFLINE_MESSAGE = "You're offline. Check your connection and try again.";
 const UNREACHABLE_MESSAGE = "We couldn't reach Liftelier. Check your connection and try again.";
@@ -35,10 +38,15 @@ const ERROR_MESSAGES: Record<ApiError['code'], string> = {
   validation_failed: "Some details weren't accepted. Check them and try again.",
 };
 
+// A newer server can send a code that this release does not know, so only the format of `code` is checked.
+const apiErrorSchema = createResourceSchema<ApiError>({
+  code: z.string().regex(/^[a-z][a-z\d_]*$/),
+  message: z.string(),
+});
+
 /** Returns the API's own error body. A proxy's or captive portal's response has none. */
 export function getApiError(error: unknown): ApiError | undefined {
-  const body = isAxiosError<ApiError | null>(error) ? error.response?.data : undefined;
-  return body && Object.hasOwn(ERROR_MESSAGES, body.code) ? body : undefined;
+  return isAxiosError(error) ? apiErrorSchema.safeParse(error.response?.data).data : undefined;
 }
 
 export function getResponseStatus(error: unknown): number | undefined {

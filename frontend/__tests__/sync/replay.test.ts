@@ -193,6 +193,16 @@ describe('rejections', () => {
     expect(app.messages).toEqual(["A change to “Lobby A” wasn't accepted and has been undone."]);
   });
 
+  test('an error code from a newer server does not block the queue', async () => {
+    const { server, app } = await launchWithProject();
+    server.on(EDIT_ROUTE, () => buildErrorResponse(409, 'project_locked'));
+
+    app.editProject(project.id, { name: 'Tower B' });
+    await flushPromises();
+
+    expect(app.getQueuedEdits()).toEqual([]);
+  });
+
   test('a deletion on another phone drops all edits of the project with one message', async () => {
     const { server, app } = await launchWithProject();
     server.projectsById.clear();
