@@ -10,6 +10,8 @@ const OFFLINE_MESSAGE = "You're offline. Check your connection and try again.";
 const UNREACHABLE_MESSAGE = "We couldn't reach Liftelier. Check your connection and try again.";
 const FALLBACK_MESSAGE = 'Something went wrong. Please try again.';
 const UNAVAILABLE_MESSAGE = 'Liftelier is having trouble right now. Please try again in a moment.';
+const DELETED_PRINT_MESSAGE =
+  "This project's ceiling print has been deleted. Choose a ceiling from the catalogue first.";
 
 const ERROR_MESSAGES: Record<ApiError['code'], string> = {
   bad_request: FALLBACK_MESSAGE,
@@ -49,12 +51,19 @@ export function getApiError(error: unknown): ApiError | undefined {
   return isAxiosError(error) ? apiErrorSchema.safeParse(error.response?.data).data : undefined;
 }
 
+export function hasFieldError(error: unknown, fieldName: string): boolean {
+  return getApiError(error)?.fieldErrors?.[fieldName] !== undefined;
+}
+
 export function getResponseStatus(error: unknown): number | undefined {
   return isAxiosError(error) ? error.response?.status : undefined;
 }
 
 /** Returns the message that the user sees for a failed request. */
 export function describeError(error: unknown): string {
+  if (hasFieldError(error, 'ceilingUploadId')) {
+    return DELETED_PRINT_MESSAGE;
+  }
   const apiError = getApiError(error);
   if (apiError) {
     return ERROR_MESSAGES[apiError.code] ?? FALLBACK_MESSAGE;

@@ -1,4 +1,5 @@
 import { onlineManager } from '@tanstack/react-query';
+import omit from 'lodash/omit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { describeError } from '@/services/errors';
@@ -150,7 +151,14 @@ export function createReplay(dependencies: ReplayDependencies): Replay {
     return replayEdits();
   }
 
-  queue.store.subscribe(() => void replayEdits());
+  queue.store.subscribe(({ edits }, { edits: previousEdits }) => {
+    const addedEdit = edits[previousEdits.length];
+    // A duplicate is refused once its source's print has been deleted. Another ceiling makes it valid.
+    if (addedEdit?.operation.type === 'update' && 'ceilingUploadId' in addedEdit.operation.changes) {
+      store.setState(({ createErrors }) => ({ createErrors: omit(createErrors, addedEdit.projectId) }));
+    }
+    void replayEdits();
+  });
 
   return {
     store,

@@ -284,17 +284,30 @@ describe('a rejected create', () => {
     expect(app.getQueuedEdits()).toEqual([]);
     expect(app.getProject(rejectedId)).toBeUndefined();
   });
+});
 
-  test('succeeds once the user has replaced the refused value', async () => {
+describe('a duplicate whose print has been deleted', () => {
+  async function launchWithDuplicate() {
     const { server, app } = await launchWithProject();
+    const fieldErrors = { ceilingUploadId: ['Unknown print.'] };
     server.on('POST /projects', ({ body }, forward) =>
-      body.ceilingUploadId ? buildErrorResponse(422, 'validation_failed') : forward(),
+      body.ceilingUploadId ? buildErrorResponse(422, 'validation_failed', { fieldErrors }) : forward(),
     );
     const projectId = app.createProject({ name: 'Tower B', ceilingUploadId: 'deleted-upload' });
     await flushPromises();
+    return { server, app, projectId };
+  }
+
+  test('asks for another ceiling', async () => {
+    const { app } = await launchWithDuplicate();
+
+    expect(app.messages).toEqual([expect.stringMatching(/print has been deleted. Choose a ceiling/)]);
+  });
+
+  test('is created once another ceiling is chosen', async () => {
+    const { server, app, projectId } = await launchWithDuplicate();
 
     app.editProject(projectId, { ceilingOptionId: 'ceiling-1' });
-    app.services.sync.replay.retryRejectedCreates();
     await flushPromises();
 
     expect(server.projectsById.get(projectId)?.ceilingOptionId).toBe('ceiling-1');
