@@ -2,7 +2,7 @@ import uniqueId from 'lodash/uniqueId';
 import { useEffect, useState } from 'react';
 
 import { MAX_ATTACHMENT_COUNT } from '@/domain/tickets';
-import { describeError } from '@/services/errors';
+import { describeError, hasFieldError } from '@/services/errors';
 import type { StoredFile } from '@/types/api';
 import type { PreparedImage } from '@/types/images';
 
@@ -26,8 +26,8 @@ export interface AttachmentDraft {
   removeAttachment: (attachment: Attachment) => void;
   retryUpload: (attachment: Attachment) => void;
   clearAttachments: () => void;
-  /** Waits for running uploads and repeats failed ones. */
-  resolveFileIds: () => Promise<string[]>;
+  /** Waits for running uploads, repeats failed ones, and calls `sendRequest` with the file ids. */
+  sendWithAttachments: <Result>(sendRequest: (fileIds: string[]) => Promise<Result>) => Promise<Result>;
 }
 
 const UPLOAD_START = { status: 'uploading', progress: 0, errorMessage: undefined } as const;
@@ -86,6 +86,21 @@ export function useAttachments(): AttachmentDraft {
     return files.map((file) => file.id);
   }
 
+  async function sendWithAttachments<Result>(
+    sendRequest: (fileIds: string[]) => Promise<Result>,
+  ): Promise<Result> {
+    try {
+      return await sendRequest(await resolveFileIds());
+    } catch (error) {
+      if (!hasFieldError(error, 'attachmentFileIds')) {
+        throw error;
+      }
+      // The files belong to a ticket whose response was lost, or the server has removed them as unused.
+      uploads.clear();
+      return sendRequest(await resolveFileIds());
+    }
+  }
+
   return {
     attachments,
     isFull: attachments.length >= MAX_ATTACHMENT_COUNT,
@@ -94,6 +109,6 @@ export function useAttachments(): AttachmentDraft {
     removeAttachment,
     retryUpload: (attachment) => void startUpload(attachment),
     clearAttachments: () => attachments.forEach(removeAttachment),
-    resolveFileIds,
+    sendWithAttachments,
   };
 }

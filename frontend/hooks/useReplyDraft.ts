@@ -32,8 +32,10 @@ export function useReplyDraft(ticketId: string): ReplyDraft {
     createTicketMessage(apiClient, ticketId, newMessage),
   );
   const { mutate, reset, error, isPending } = useMutation({
-    mutationFn: async (sentText: string) =>
-      sendMessage({ body: sentText.trim(), attachmentFileIds: await attachmentDraft.resolveFileIds() }),
+    mutationFn: (sentText: string) =>
+      attachmentDraft.sendWithAttachments((attachmentFileIds) =>
+        sendMessage({ body: sentText.trim(), attachmentFileIds }),
+      ),
     onSuccess(message, sentText) {
       // A live update may have delivered the message before this response.
       queryClient.setQueryData<TicketDetail>(

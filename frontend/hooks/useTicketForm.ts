@@ -46,7 +46,9 @@ export function useTicketForm(initialProjectId: string | null): TicketForm {
       if (values.projectId) {
         await sync.waitForCreate(values.projectId);
       }
-      return sendTicket({ ...values, attachmentFileIds: await attachmentDraft.resolveFileIds() });
+      return attachmentDraft.sendWithAttachments((attachmentFileIds) =>
+        sendTicket({ ...values, attachmentFileIds }),
+      );
     },
     onSuccess(ticket) {
       queryClient.setQueryData(getTicketQueryKey(ticket.id), ticket);

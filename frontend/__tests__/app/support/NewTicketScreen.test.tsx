@@ -150,6 +150,17 @@ test('Retry repeats the request with the same ticket id and file ids', async () 
   expect(retriedTicket).toEqual(failedTicket);
 });
 
+test('an image that already belongs to another ticket is uploaded again', async () => {
+  const { server } = await renderFilledForm();
+  await attachImage();
+  const fieldErrors = { attachmentFileIds: ['Belongs to another ticket.'] };
+  server.once('POST /tickets', () => buildErrorResponse(422, 'validation_failed', { fieldErrors }));
+
+  await pressButton('Send ticket');
+
+  expect(listSentTickets(server).at(-1).attachmentFileIds).toEqual(['file-2']);
+});
+
 test('sending offline says so and keeps the text', async () => {
   await renderFilledForm();
   await setOffline(true);
