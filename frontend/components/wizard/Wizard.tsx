@@ -2,6 +2,7 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
+import { Banner } from '@/components/ui/Banner';
 import { Screen } from '@/components/ui/Screen';
 import { radii, spacing } from '@/config/theme';
 import { SURFACE_LABELS } from '@/domain/designLabels';
@@ -36,6 +37,7 @@ export function Wizard({ project, initialStep, initialWallTarget }: WizardProps)
   const design = useCabinDesign(project);
   const [step, setStep] = useState(initialStep);
   const [wallTarget, setWallTarget] = useState(initialWallTarget);
+  const canContinue = hasSelection(project, step.surface);
   const previousStep = findStep(step.number - 1);
   const nextStep = findStep(step.number + 1);
 
@@ -81,9 +83,18 @@ export function Wizard({ project, initialStep, initialWallTarget }: WizardProps)
               surface={step.surface}
               wallTarget={wallTarget}
             />
+            {step.surface === 'wall' && wallTarget === 'rear' && !canContinue && (
+              <Banner
+                tone="primary"
+                icon="information-circle-outline"
+                message="The side walls need a finish too."
+                action={{ label: 'Choose', onPress: () => setWallTarget('sides') }}
+                style={styles.notice}
+              />
+            )}
             <WizardFooter
               isLastStep={!nextStep}
-              canContinue={hasSelection(project, step.surface)}
+              canContinue={canContinue}
               onBack={openPreviousStep}
               onContinue={nextStep ? () => openStep(nextStep) : finishDesign}
             />
@@ -105,4 +116,5 @@ const useStyles = createThemedStyles((colors) => ({
     borderTopRightRadius: radii.card,
     backgroundColor: colors.surface,
   },
+  notice: { marginHorizontal: spacing.lg },
 }));

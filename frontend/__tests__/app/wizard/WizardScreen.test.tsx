@@ -116,6 +116,18 @@ test("the route's wall target is selected", async () => {
   expect(screen.getByRole('radio', { name: 'Oak' })).toBeChecked();
 });
 
+test('a rear wall chosen first leads on to the side walls', async () => {
+  const { getSavedProject } = await renderWizard({ currentStep: 2 });
+  await pressButton('All walls');
+  await chooseOption('Rear wall');
+  await chooseOption('Oak');
+
+  await pressButton('Choose');
+  await chooseOption('Walnut');
+
+  expect(getSavedProject()).toMatchObject({ wallOptionId: 'wall-1', rearWallOptionId: 'wall-2' });
+});
+
 test('a retired selection is marked Discontinued and is absent from the grid', async () => {
   const teak = buildCatalogOption({ name: 'Teak', active: false });
 
