@@ -6,7 +6,11 @@ import { PROJECTS_QUERY_KEY } from '@/sync/queryClient';
 import type { Project } from '@/types/api';
 
 /** Fetches the server's projects. They lack the queued edits; screens display `useProjects` instead. */
-export function useProjectsQuery(): UseQueryResult<Project[]> {
+export function useProjectsQuery({ shouldRefetchOnMount = false } = {}): UseQueryResult<Project[]> {
   const { apiClient } = useAccount();
-  return useQuery({ queryKey: PROJECTS_QUERY_KEY, queryFn: () => fetchProjects(apiClient) });
+  return useQuery({
+    queryKey: PROJECTS_QUERY_KEY,
+    queryFn: () => fetchProjects(apiClient),
+    refetchOnMount: shouldRefetchOnMount ? 'always' : true,
+  });
 }

@@ -1,13 +1,33 @@
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
+import { ErrorState } from '@/components/ui/ErrorState';
 import { Screen } from '@/components/ui/Screen';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { Spinner } from '@/components/ui/Spinner';
 import { StateMessage } from '@/components/ui/StateMessage';
 import { useProjectNavigation } from '@/hooks/useProjectNavigation';
+import { useProjectsQuery } from '@/hooks/useProjectsQuery';
 
-/** Replaces a screen whose project was deleted while it was open. */
+/** Replaces a screen whose project is not on this phone. A fetch decides whether it is new or deleted. */
 export function MissingProject(): ReactNode {
   const { showProjectList } = useProjectNavigation();
+  const { error, isFetching, refetch } = useProjectsQuery({ shouldRefetchOnMount: true });
 
+  if (isFetching || error) {
+    return (
+      <Screen>
+        <ScreenHeader />
+        <View style={styles.content}>
+          {isFetching ? (
+            <Spinner label="Loading the project" />
+          ) : (
+            <ErrorState title="We couldn't load this project" error={error} onRetry={() => void refetch()} />
+          )}
+        </View>
+      </Screen>
+    );
+  }
   return (
     <Screen>
       <StateMessage
@@ -20,3 +40,5 @@ export function MissingProject(): ReactNode {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ content: { flex: 1, justifyContent: 'center' } });

@@ -11,6 +11,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useInputStyles } from '@/components/ui/useInputStyles';
 import { useProjects } from '@/hooks/useProjects';
+import { useProjectsQuery } from '@/hooks/useProjectsQuery';
 import { formatRecentTime } from '@/utils/dates';
 import { matchesSearchQuery } from '@/utils/text';
 
@@ -29,7 +30,10 @@ export function LinkedProjectField({ projectId, onChange }: LinkedProjectFieldPr
   const [isChoosing, setIsChoosing] = useState(false);
   const choices = [NO_PROJECT, ...projects];
   const selectedProject = choices.find(({ id }) => id === projectId);
-  const selectedName = selectedProject?.name ?? 'Project deleted';
+  // An earlier ticket can link a project that was created on another phone.
+  const { isFetching, isError } = useProjectsQuery({ shouldRefetchOnMount: !selectedProject });
+  const selectedName =
+    selectedProject?.name ?? (isFetching || isError ? 'Project not loaded yet' : 'Project deleted');
 
   function openProjectSheet(): void {
     Keyboard.dismiss();

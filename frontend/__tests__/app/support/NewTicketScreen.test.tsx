@@ -180,6 +180,14 @@ test('a linked project that was deleted on another phone is named as the cause',
   expect(screen.getByRole('alert')).toHaveTextContent(/The linked project has been deleted/);
 });
 
+test('a linked project that cannot be fetched is not shown as deleted', async () => {
+  await setOffline(true);
+
+  await renderScreen('NewTicket', NewTicketScreen, { params: { projectId: 'project-1' } });
+
+  expect(screen.getByRole('button', { name: 'Linked project: Project not loaded yet' })).toBeOnTheScreen();
+});
+
 test('leaving a changed form asks first', async () => {
   await renderFilledForm();
 

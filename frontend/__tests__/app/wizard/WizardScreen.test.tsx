@@ -19,7 +19,7 @@ async function renderWizard(values = {}, extraOptions = []) {
     projects: [project],
     catalog,
   });
-  return { navigation, getSavedProject: () => server.projectsById.get(project.id) };
+  return { server, navigation, getSavedProject: () => server.projectsById.get(project.id) };
 }
 
 test('Next is disabled until the step has a selection', async () => {
@@ -180,6 +180,32 @@ test('a deleted project is reported', async () => {
   await renderScreen('Wizard', WizardScreen, { params: { projectId: 'deleted-project' } });
 
   expect(screen.getByText('Project deleted')).toBeVisible();
+});
+
+describe('a project that this phone has not fetched', () => {
+  async function renderWithUnfetchedProject() {
+    const { server, navigation } = await renderWizard();
+    const project = buildProject({ name: 'Tower B' });
+    server.projectsById.set(project.id, project);
+    return { openProject: () => act(async () => navigation.navigate('Wizard', { projectId: project.id })) };
+  }
+
+  test('is fetched and opened', async () => {
+    const { openProject } = await renderWithUnfetchedProject();
+
+    await openProject();
+
+    expect(screen.getByRole('heading', { name: 'Tower B' })).toBeVisible();
+  });
+
+  test('is not reported as deleted while offline', async () => {
+    const { openProject } = await renderWithUnfetchedProject();
+    await setOffline(true);
+
+    await openProject();
+
+    expect(screen.getByRole('heading')).toHaveTextContent("We couldn't load this project");
+  });
 });
 
 describe('history', () => {
