@@ -3,6 +3,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 
+import { deleteIfPresent, writeDataUri } from '../deviceFiles';
 import { renderJpeg } from './renderJpeg';
 import type { DocumentsAdapter } from './types';
 
@@ -42,14 +43,11 @@ export const deviceDocuments: DocumentsAdapter = {
 
   async shareJpeg(dataUri, fileName) {
     const file = allocateExportFile(fileName);
-    file.write(dataUri.slice(dataUri.indexOf(',') + 1), { encoding: 'base64' });
+    writeDataUri(file, dataUri);
     await shareAsync(file.uri, { mimeType: 'image/jpeg', dialogTitle: fileName });
   },
 
   deleteSharedFiles() {
-    const directory = getExportsDirectory();
-    if (directory.exists) {
-      directory.delete();
-    }
+    deleteIfPresent(getExportsDirectory());
   },
 };

@@ -4,16 +4,11 @@ import { Image } from 'react-native';
 
 import type { LocalImage } from '@/types/design';
 
+import { deleteIfPresent, writeDataUri } from '../deviceFiles';
 import type { FileCache } from './types';
 
 // iOS appends ".png" to an image path without an extension. Decoders detect the format from the content.
 const FILE_EXTENSION = '.jpg';
-
-function deleteIfPresent(entry: File | Directory): void {
-  if (entry.exists) {
-    entry.delete();
-  }
-}
 
 async function measureImage({ uri }: File): Promise<LocalImage> {
   const { width, height } = await Image.getSize(uri);
@@ -59,7 +54,7 @@ export function openDeviceFileCache(userId: string): FileCache {
     save(key: string, sourceUri: string): Promise<LocalImage> {
       return storeImage(key, async (file) => {
         if (sourceUri.startsWith('data:')) {
-          file.write(sourceUri.slice(sourceUri.indexOf(',') + 1), { encoding: 'base64' });
+          writeDataUri(file, sourceUri);
         } else {
           await new File(sourceUri).copy(file);
         }
