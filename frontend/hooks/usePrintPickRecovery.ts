@@ -30,7 +30,8 @@ export function usePrintPickRecord(projectId: string, isPicking: boolean): void 
 
 /**
  * Android can end the app's process while the camera is open. At the next start, this opens the photo on its
- * project's framing screen, above the ceiling step. Mount it once, in the first signed-in screen.
+ * project's framing screen, above the ceiling step. With nothing to recover, it deletes earlier picks.
+ * Mount it once, in the first signed-in screen.
  */
 export function usePrintPickRecovery(): void {
   const navigation = useNavigation();
@@ -39,16 +40,15 @@ export function usePrintPickRecovery(): void {
 
   const recoverPick = useEffectEvent(async (): Promise<void> => {
     const projectId = await loadPrintPickProjectId(user.id);
-    if (projectId === null) {
-      return;
-    }
     await clearPrintPickProjectId(user.id);
     const file = await images.getInterruptedPick();
-    if (file) {
-      const image = await prepareImage(images, file, { source: 'camera', purpose: 'ceilingPrint' });
-      navigation.navigate('Wizard', { projectId, step: SURFACE_STEPS.ceiling });
-      navigation.navigate('PrintFraming', { projectId, image });
+    if (projectId === null || file === null) {
+      images.deletePickedImages();
+      return;
     }
+    const image = await prepareImage(images, file, { source: 'camera', purpose: 'ceilingPrint' });
+    navigation.navigate('Wizard', { projectId, step: SURFACE_STEPS.ceiling });
+    navigation.navigate('PrintFraming', { projectId, image });
   });
 
   useEffect(() => {

@@ -57,4 +57,8 @@ export const browserImages: ImagesAdapter = {
     const blob = await canvas.convertToBlob({ type: mimeType, quality: UPLOAD_JPEG_QUALITY });
     return { uri: URL.createObjectURL(blob), width, height, mimeType, sizeBytes: blob.size };
   },
+
+  deletePickedImages() {
+    // The stand-in writes no files.
+  },
 };

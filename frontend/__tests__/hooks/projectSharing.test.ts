@@ -6,8 +6,9 @@ import { failWithNetworkError } from '@/__tests__/support/fakeApi';
 import { startFakeServer } from '@/__tests__/support/fakeServer';
 import { setOffline } from '@/__tests__/support/network';
 import { renderSignedInHook } from '@/__tests__/support/renderSignedIn';
+import { useSession } from '@/contexts/SessionContext';
 import { usePdfExport } from '@/hooks/usePdfExport';
-import { useSharedFileCleanup } from '@/hooks/useSharedFileCleanup';
+import { useTemporaryFileCleanup } from '@/hooks/useTemporaryFileCleanup';
 import { useSnapshotShare } from '@/hooks/useSnapshotShare';
 import { showToast } from '@/utils/showToast';
 
@@ -178,7 +179,7 @@ test('sharing an image without a GPU is reported', async () => {
 });
 
 test('earlier exports are deleted at start, and not again on a render', async () => {
-  const { adapters, rerenderAsync } = await renderSignedInHook(useSharedFileCleanup);
+  const { adapters, rerenderAsync } = await renderSignedInHook(useTemporaryFileCleanup);
 
   await rerenderAsync(undefined);
 
@@ -186,10 +187,21 @@ test('earlier exports are deleted at start, and not again on a render', async ()
 });
 
 test('exports are deleted when the signed-in screens unmount', async () => {
-  const { adapters, unmountAsync } = await renderSignedInHook(useSharedFileCleanup);
+  const { adapters, unmountAsync } = await renderSignedInHook(useTemporaryFileCleanup);
   adapters.documents.deleteSharedFiles.mockClear();
 
   await unmountAsync();
 
   expect(adapters.documents.deleteSharedFiles).toHaveBeenCalledTimes(1);
+});
+
+test('picked images are deleted at sign-out', async () => {
+  const { adapters, result } = await renderSignedInHook(() => {
+    useTemporaryFileCleanup();
+    return useSession();
+  });
+
+  await act(() => result.current.signOut());
+
+  expect(adapters.images.deletePickedImages).toHaveBeenCalledTimes(1);
 });

@@ -52,6 +52,20 @@ test('a record without a capture is discarded', async () => {
   expect(await loadPrintPickProjectId('user-1')).toBeNull();
 });
 
+test('earlier picks are deleted when there is nothing to recover', async () => {
+  await startApp();
+
+  expect(images.deletePickedImages).toHaveBeenCalledTimes(1);
+});
+
+test('a recovered capture is not deleted', async () => {
+  await savePrintPickProjectId('user-1', 'project-1');
+
+  await startApp();
+
+  expect(images.deletePickedImages).not.toHaveBeenCalled();
+});
+
 test('a capture that cannot be decoded is reported', async () => {
   await savePrintPickProjectId('user-1', 'project-1');
   images.convertImage.mockRejectedValue(new Error('Decoding failed.'));

@@ -40,5 +40,6 @@ export function createFakeImages() {
     pickFile: jest.fn().mockResolvedValue(buildPickedFile()),
     getInterruptedPick: jest.fn().mockResolvedValue(null),
     convertImage: jest.fn().mockResolvedValue(buildPreparedImage()),
+    deletePickedImages: jest.fn(),
   };
 }

@@ -65,6 +65,7 @@ export function createMemoryAdapters(overrides: AdapterOverrides = {}): Adapters
         height: 1365,
         sizeBytes: 500_000,
       })),
+      deletePickedImages: jest.fn(),
       ...overrides.images,
     },
     documents: {

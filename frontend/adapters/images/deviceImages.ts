@@ -1,5 +1,15 @@
+import { Directory, Paths } from 'expo-file-system';
+
+import { deleteIfPresent } from '../deviceFiles';
 import { convertImage } from './deviceImageConverter';
 import { getInterruptedPick, pickFile } from './deviceImagePicker';
 import type { ImagesAdapter } from './types';
 
-export const deviceImages: ImagesAdapter = { pickFile, getInterruptedPick, convertImage };
+// The directories that expo-image-picker and expo-image-manipulator write to. Neither deletes its files.
+const CACHE_DIRECTORY_NAMES = ['ImagePicker', 'ImageManipulator'];
+
+function deletePickedImages(): void {
+  CACHE_DIRECTORY_NAMES.forEach((name) => deleteIfPresent(new Directory(Paths.cache, name)));
+}
+
+export const deviceImages: ImagesAdapter = { pickFile, getInterruptedPick, convertImage, deletePickedImages };

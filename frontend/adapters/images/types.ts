@@ -7,4 +7,6 @@ export interface ImagesAdapter {
   getInterruptedPick(): Promise<PickedFile | null>;
   /** Decodes the image, turns it upright, downscales it for upload and encodes it as `mimeType`. */
   convertImage(uri: string, mimeType: PreparedImage['mimeType']): Promise<PreparedImage>;
+  /** Deletes every file that the methods above have returned, and the photo of an interrupted pick. */
+  deletePickedImages(): void;
 }

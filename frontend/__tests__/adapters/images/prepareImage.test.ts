@@ -1,3 +1,6 @@
+import { Directory, File, Paths } from 'expo-file-system';
+
+import { deviceImages } from '@/adapters/images/deviceImages';
 import { prepareImage } from '@/adapters/images/prepareImage';
 import { describeImageProblem } from '@/domain/imageMessages';
 import { MAX_FILE_BYTES } from '@/domain/imageRules';
@@ -96,4 +99,15 @@ describe('a converted image', () => {
 
     await expect(prepareFile({}, { purpose: 'ticketAttachment' })).resolves.toMatchObject({ width: 100 });
   });
+});
+
+test.each(['ImagePicker', 'ImageManipulator'])('deletePickedImages empties the %s cache', (directoryName) => {
+  const directory = new Directory(Paths.cache, directoryName);
+  directory.create();
+  const photo = new File(directory, 'photo.jpg');
+  photo.write('pixels');
+
+  deviceImages.deletePickedImages();
+
+  expect(photo.exists).toBe(false);
 });
