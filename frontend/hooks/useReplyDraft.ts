@@ -32,18 +32,15 @@ export function useReplyDraft(ticketId: string): ReplyDraft {
     createTicketMessage(apiClient, ticketId, newMessage),
   );
   const { mutate, reset, error, isPending } = useMutation({
-    mutationFn: (sentText: string) =>
-      attachmentDraft.sendWithAttachments((attachmentFileIds) =>
-        sendMessage({ body: sentText.trim(), attachmentFileIds }),
-      ),
-    onSuccess(message, sentText) {
+    mutationFn: (body: string) =>
+      attachmentDraft.sendWithAttachments((attachmentFileIds) => sendMessage({ body, attachmentFileIds })),
+    onSuccess(message) {
       // A live update may have delivered the message before this response.
       queryClient.setQueryData<TicketDetail>(
         getTicketQueryKey(ticketId),
         (ticket) => ticket && { ...ticket, messages: unionBy(ticket.messages, [message], 'id') },
       );
-      // Keeps what was typed while the request was in flight.
-      setText((currentText) => currentText.replace(sentText, '').trimStart());
+      setText('');
       attachmentDraft.clearAttachments();
     },
     onSettled: () => invalidateTickets(queryClient, ticketId),
@@ -62,7 +59,7 @@ export function useReplyDraft(ticketId: string): ReplyDraft {
     text,
     changeText,
     attachmentDraft,
-    sendReply: () => mutate(text),
+    sendReply: () => mutate(text.trim()),
     isEmpty: length === 0 && attachmentDraft.attachments.length === 0,
     isValid: length > 0 && !isTooLong,
     isSending: isPending,

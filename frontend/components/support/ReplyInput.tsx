@@ -44,7 +44,7 @@ export function ReplyInput({ draft, isDisabled }: { draft: ReplyDraft; isDisable
       <TextInput
         aria-label="Reply"
         aria-disabled={isDisabled}
-        readOnly={isDisabled}
+        readOnly={isDisabled || draft.isSending}
         multiline
         placeholder={isDisabled ? 'Replies are closed' : prompt}
         placeholderTextColor={colors.onSurfaceMuted}
