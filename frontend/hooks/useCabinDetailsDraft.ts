@@ -14,7 +14,7 @@ import { useProjectActions } from './useProjectActions';
 const notesResolver = zodResolver(z.object({ notes: projectNotesSchema }));
 
 interface CabinDetailsDraft {
-  /** The project with the draft's valid values applied, for the preview. */
+  /** The project with the draft's valid values applied, and with the lights on to show their color. */
   previewValues: DesignValues;
   sizeForm: CabinSizeForm;
   notesForm: UseFormReturn<{ notes: string }>;
@@ -51,7 +51,7 @@ export function useCabinDetailsDraft(project: Project): CabinDetailsDraft {
   }
 
   return {
-    previewValues: { ...project, ...changes },
+    previewValues: { ...project, ...changes, lightsOn: true },
     sizeForm,
     notesForm,
     hasUnsavedChanges: !isSaved && (!sizeForm.enteredSize || !isMatch(project, changes)),

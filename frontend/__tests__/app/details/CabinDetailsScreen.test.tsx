@@ -4,9 +4,10 @@ import { ALL_SURFACES, buildProject } from '@/__tests__/support/factories';
 import { chooseOption, fillField, pressButton } from '@/__tests__/support/interactions';
 import { renderScreen } from '@/__tests__/support/renderSignedIn';
 import { CabinDetailsScreen } from '@/app/details/CabinDetailsScreen';
+import { CabinFormLayout } from '@/components/cabin/CabinFormLayout';
 import { savePreference } from '@/services/preferences';
 
-const project = buildProject({ ...ALL_SURFACES, status: 'Complete' });
+const project = buildProject({ ...ALL_SURFACES, status: 'Complete', lightsOn: false });
 
 async function renderDetails(units = 'millimeters') {
   await savePreference('units', units);
@@ -45,6 +46,15 @@ test('notes saved while sizes show in inches leave the project Complete', async 
     notes: 'Match the lobby.',
     status: 'Complete',
   });
+});
+
+test("the light color is previewed although the project's lights are off", async () => {
+  await renderDetails();
+
+  await chooseOption('Warm');
+
+  const { design } = screen.UNSAFE_getByType(CabinFormLayout).props;
+  expect(design).toMatchObject({ lightsOn: true, colorTemperatureKelvin: 3000 });
 });
 
 test('saving closes the screen without a question', async () => {
