@@ -13,5 +13,12 @@ export function WizardScreen({ route }: ScreenProps<'Wizard'>): ReactNode {
   }
   const initialStep = findStep(route.params.step ?? project.currentStep) ?? WIZARD_STEPS[0];
   const initialWallTarget = route.params.wallTarget ?? (project.rearWallOptionId ? 'sides' : 'all');
-  return <Wizard project={project} initialStep={initialStep} initialWallTarget={initialWallTarget} />;
+  return (
+    <Wizard
+      key={project.id}
+      project={project}
+      initialStep={initialStep}
+      initialWallTarget={initialWallTarget}
+    />
+  );
 }

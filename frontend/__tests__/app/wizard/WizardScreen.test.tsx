@@ -176,6 +176,16 @@ test('Retry loads a catalog that failed to load', async () => {
   expect(screen.getByRole('radio', { name: 'Centre opening' })).toBeVisible();
 });
 
+test('another project in the same screen opens on its own step', async () => {
+  const projects = [buildProject(), buildProject({ ...ALL_SURFACES, currentStep: 4 })];
+  const params = { projectId: projects[0].id };
+  const { navigation } = await renderScreen('Wizard', WizardScreen, { params, projects });
+
+  await act(async () => navigation.navigate('Wizard', { projectId: projects[1].id }));
+
+  expect(screen.getByRole('tab', { name: /Floors/ })).toBeSelected();
+});
+
 test('a deleted project is reported', async () => {
   await renderScreen('Wizard', WizardScreen, { params: { projectId: 'deleted-project' } });
 
