@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
@@ -25,6 +26,8 @@ export function useTicketList(scope: TicketListScope): TicketListResult {
       queryFn: ({ pageParam }) => fetchTicketPage(apiClient, scope, pageParam),
       initialPageParam: null as TicketPage['nextCursor'],
       getNextPageParam: (page) => page.nextCursor,
+      // A refetch requests every loaded page, so a hidden list waits until it is shown again.
+      subscribed: useIsFocused(),
     });
   const tickets = useMemo(() => data?.pages.flatMap((page) => page.items), [data]);
 

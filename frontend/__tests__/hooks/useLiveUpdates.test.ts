@@ -10,7 +10,7 @@ import { useTicketList } from '@/hooks/useTicketList';
 import { buildCatalog } from '../support/factories';
 import { createFakeSocket } from '../support/fakeSocket';
 import { setOffline } from '../support/network';
-import { renderSignedInHook } from '../support/renderSignedIn';
+import { renderScreen, renderSignedInHook } from '../support/renderSignedIn';
 import { buildTicket, startTicketServer } from '../support/ticketServer';
 
 jest.mock('socket.io-client', () => ({ io: jest.fn() }));
@@ -75,6 +75,21 @@ test("a change during the thread's first request replaces that request", async (
   await receiveEvent('ticketChanged', { ticketId: 'ticket-1' });
 
   expect(result.current.threadStatus).toBe('Resolved');
+});
+
+test('a covered list is refetched once, when it is shown again', async () => {
+  function ListScreen() {
+    useDisplayedData();
+    return null;
+  }
+  const { server, navigation } = await renderScreen('Tabs', ListScreen, { server: startServer().server });
+  await act(async () => navigation.navigate('NewTicket'));
+  await receiveEvent('ticketChanged', { ticketId: 'ticket-1' });
+  await receiveEvent('ticketChanged', { ticketId: 'ticket-2' });
+
+  await act(async () => navigation.goBack());
+
+  expect(server.findRequests('GET /tickets')).toHaveLength(2);
 });
 
 test('catalogChanged updates the catalog', async () => {
