@@ -5,6 +5,9 @@ import type { Catalog, Project } from '@/types/api';
 
 import { resolveDesign } from './resolveDesign';
 
+// An account can hold a thousand prints, which would delay the catalog's images for a long time.
+const URGENT_PRINT_COUNT = 5;
+
 /** Lists the ids of the files that the app needs offline, most urgent first. `projects` is newest first. */
 export function listOfflineFileIds(projects: Project[], catalog: Catalog): string[] {
   const finishesInUse = projects.flatMap((project) => {
@@ -12,14 +15,17 @@ export function listOfflineFileIds(projects: Project[], catalog: Catalog): strin
     return compact([door, doorFinish, wall, rearWall, ceiling, floor]);
   });
   const availableFinishes = [...catalog.doorFinishes, ...catalog.options.filter(({ active }) => active)];
-  const thumbnailOwners = [...finishesInUse, ...catalog.templates, ...availableFinishes, ...projects];
+  const thumbnailOwners = [...finishesInUse, ...catalog.templates, ...availableFinishes];
+  const printFileIds = compact(projects.map(({ ceilingUploadId }) => ceilingUploadId));
 
   return uniq(
     compact([
       ...finishesInUse.map(({ textureFileId }) => textureFileId),
-      ...projects.map(({ ceilingUploadId }) => ceilingUploadId),
+      ...printFileIds.slice(0, URGENT_PRINT_COUNT),
       ...thumbnailOwners.map(({ thumbnailFileId }) => thumbnailFileId),
       ...availableFinishes.map(({ textureFileId }) => textureFileId),
+      ...projects.map(({ thumbnailFileId }) => thumbnailFileId),
+      ...printFileIds.slice(URGENT_PRINT_COUNT),
     ]),
   );
 }

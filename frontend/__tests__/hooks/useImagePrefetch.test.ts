@@ -1,3 +1,4 @@
+import times from 'lodash/times';
 import { randomUUID } from 'node:crypto';
 
 import { act } from '@testing-library/react-native';
@@ -30,7 +31,7 @@ function prepareAccount() {
   };
 }
 
-test('downloads the files in use first, then thumbnails, then the other active textures', async () => {
+test('downloads the files in use first, then the catalog, then project thumbnails', async () => {
   const { options, listDownloads } = prepareAccount();
 
   await renderSignedInHook(useImagePrefetch, options);
@@ -40,9 +41,18 @@ test('downloads the files in use first, then thumbnails, then the other active t
     'print',
     'used-thumbnail',
     'unused-thumbnail',
-    'cabin',
     'unused-texture',
+    'cabin',
   ]);
+});
+
+test('downloads all but five prints after the catalog', async () => {
+  const { options, listDownloads } = prepareAccount();
+  const printProjects = times(6, (index) => buildProject({ ceilingUploadId: `print-${index + 1}` }));
+
+  await renderSignedInHook(useImagePrefetch, { ...options, projects: printProjects });
+
+  expect(listDownloads().slice(-2)).toEqual(['unused-texture', 'print-6']);
 });
 
 test('skips a cached file', async () => {
