@@ -1,4 +1,4 @@
-import { QueryClient } from '@tanstack/react-query';
+import { MutationCache, QueryClient } from '@tanstack/react-query';
 
 const STALE_TIME_MS = 30_000;
 
@@ -7,9 +7,14 @@ export const CATALOG_QUERY_KEY = ['catalog'] as const;
 
 export function createQueryClient(): QueryClient {
   // A request fails while offline instead of pausing, so that its screen can say so. The client is discarded
-  // with its account, so entries need no expiry.
+  // with its account, so queries need no expiry.
   const sharedOptions = { networkMode: 'always', gcTime: Infinity } as const;
+  // A component keeps its own reference to a settled mutation, so the cache needs only the pending ones.
+  const mutationCache: MutationCache = new MutationCache({
+    onSettled: (_data, _error, _variables, _onMutateResult, mutation) => mutationCache.remove(mutation),
+  });
   const queryClient = new QueryClient({
+    mutationCache,
     defaultOptions: {
       queries: { ...sharedOptions, retry: false, refetchOnReconnect: true },
       mutations: sharedOptions,

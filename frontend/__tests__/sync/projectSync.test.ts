@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { focusManager, onlineManager } from '@tanstack/react-query';
+import { focusManager, MutationObserver, onlineManager } from '@tanstack/react-query';
 
 import { buildProject, buildUser } from '@/__tests__/support/factories';
 import { buildErrorResponse } from '@/__tests__/support/fakeApi';
@@ -78,6 +78,14 @@ describe('cache', () => {
 
     expect(app.getQueuedEdits()).toEqual([]);
   });
+});
+
+test('a settled mutation leaves the cache', async () => {
+  const { queryClient } = (await launchApp(startServer())).services;
+
+  await new MutationObserver(queryClient, { mutationFn: async () => 'result' }).mutate();
+
+  expect(queryClient.getMutationCache().getAll()).toEqual([]);
 });
 
 describe('queue storage', () => {
