@@ -4,7 +4,7 @@ import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { clearPersistedQueries } from '@/sync/persistedQuery';
+import { clearCacheStorage } from '@/sync/cacheStorage';
 
 import { layoutStyles } from './ui/layoutStyles';
 import { Screen } from './ui/Screen';
@@ -17,7 +17,7 @@ function RecoveryScreen({ resetErrorBoundary }: FallbackProps): ReactNode {
 
   // If cached data causes the error, a plain restart fails again before a refetch can replace that data.
   function restartWithoutCache(): void {
-    clearPersistedQueries().then(resetErrorBoundary, resetErrorBoundary);
+    clearCacheStorage().then(resetErrorBoundary, resetErrorBoundary);
   }
 
   return (

@@ -4,7 +4,7 @@ import type { AxiosInstance } from 'axios';
 import type { FileCache } from '@/adapters/storage/types';
 import { createApiClient, type TokenSource } from '@/services/apiClient';
 
-import { clearPersistedQueries } from './persistedQuery';
+import { clearCacheStorage } from './cacheStorage';
 import { createProjectSync, type ProjectSync } from './projectSync';
 import { createQueryClient } from './queryClient';
 import type { ReportProblem } from './syncMessages';
@@ -38,6 +38,6 @@ export function createAccountServices(dependencies: AccountDependencies): Accoun
 export async function closeAccountServices(services: AccountServices): Promise<void> {
   services.sync.stop();
   if (services.getAccessToken() === null) {
-    await Promise.allSettled([clearPersistedQueries(), services.fileCache.clear()]);
+    await Promise.allSettled([clearCacheStorage(), services.fileCache.clear()]);
   }
 }

@@ -1,15 +1,9 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
-import { matchQuery, type QueryClient } from '@tanstack/react-query';
+import { matchQuery, type QueryClient, type QueryKey } from '@tanstack/react-query';
 import noop from 'lodash/noop';
-import type { z } from 'zod';
 
-import { parseJson } from '@/utils/parseJson';
+import type { CacheStorage } from './cacheStorage';
 
-import { removeStorageKeys } from './storageKeys';
-
-const STORAGE_KEY_PREFIX = 'cache/';
-
-/** A query whose data, always confirmed by the server, is mirrored in AsyncStorage. */
+/** A query whose data, always confirmed by the server, is mirrored in a CacheStorage. */
 export interface PersistedQuery<Data> {
   getData(): Data | undefined;
   /** Cancels a fetch in flight, whose response would be older, and resolves once the data is stored. */
@@ -22,17 +16,11 @@ export interface PersistedQuery<Data> {
   subscribe(onChange?: () => void): () => void;
 }
 
-export async function clearPersistedQueries(): Promise<void> {
-  await removeStorageKeys(STORAGE_KEY_PREFIX);
-}
-
 export function createPersistedQuery<Data>(
   queryClient: QueryClient,
-  queryKey: readonly [string],
-  schema: z.ZodType<Data>,
-  userId: string,
+  queryKey: QueryKey,
+  storage: CacheStorage<Data>,
 ): PersistedQuery<Data> {
-  const storageKey = `${STORAGE_KEY_PREFIX}${userId}/v1/${queryKey[0]}`;
   const filters = { queryKey, exact: true };
   const getData = (): Data | undefined => queryClient.getQueryData<Data>(queryKey);
   let lastSave = Promise.resolve();
@@ -56,17 +44,18 @@ export function createPersistedQuery<Data>(
     },
 
     async restore(): Promise<void> {
-      const data = parseJson(await AsyncStorage.getItem(storageKey).catch(() => null), schema);
+      const data = await storage.load().catch(() => undefined);
       queryClient.setQueryData<Data>(queryKey, () => data, { updatedAt: 0 });
     },
 
     subscribe(onChange?: () => void): () => void {
       let previousData = getData();
       return queryClient.getQueryCache().subscribe(({ type, query }) => {
-        if (type === 'updated' && matchQuery(filters, query) && getData() !== previousData) {
-          previousData = getData();
+        const data = type === 'updated' && matchQuery(filters, query) ? getData() : undefined;
+        if (data !== undefined && data !== previousData) {
+          previousData = data;
           // A failed write loses nothing, since the server holds this data.
-          lastSave = AsyncStorage.setItem(storageKey, JSON.stringify(previousData)).catch(noop);
+          lastSave = storage.save(data).catch(noop);
           onChange?.();
         }
       });

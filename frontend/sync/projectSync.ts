@@ -1,11 +1,10 @@
 import { focusManager, onlineManager, type QueryClient } from '@tanstack/react-query';
 import { AxiosError, type AxiosInstance } from 'axios';
-import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { catalogSchema, projectSchema } from '@/services/schemas';
 import type { Project } from '@/types/api';
 
+import { createCatalogStorage, createProjectStorage } from './cacheStorage';
 import { createDisplayedProjectsSelector, type DisplayedProjects } from './displayedProjects';
 import { createEditQueue, type EditQueue } from './editQueue';
 import { createEditSender } from './editSender';
@@ -43,10 +42,9 @@ export function createProjectSync(dependencies: ProjectSyncDependencies): Projec
   const confirmedProjects = createPersistedQuery(
     queryClient,
     PROJECTS_QUERY_KEY,
-    z.array(projectSchema),
-    userId,
+    createProjectStorage(userId),
   );
-  const catalog = createPersistedQuery(queryClient, CATALOG_QUERY_KEY, catalogSchema, userId);
+  const catalog = createPersistedQuery(queryClient, CATALOG_QUERY_KEY, createCatalogStorage(userId));
   const clock = createServerClock(apiClient);
   const queue = createEditQueue(createEditStorage(userId), reportProblem);
   const sendEdit = createEditSender(apiClient, getProject);

@@ -38,7 +38,7 @@ test('Restart mounts the app again', async () => {
 });
 
 test('downloading the projects again removes the cache, keeps the queue and restarts', async () => {
-  await AsyncStorage.setItem('cache/user-1/v1/projects', '[]');
+  await AsyncStorage.setItem('cache/user-1/v1/projectIds', '[]');
   await AsyncStorage.setItem('queue/user-1/v1/edit-1', '{}');
   Content.mockReturnValue(<Text>My Projects</Text>);
 

@@ -7,7 +7,7 @@ import { startFakeServer } from '@/__tests__/support/fakeServer';
 import { flushPromises, launchApp } from '@/__tests__/support/syncApp';
 import { STORAGE_FAILURE_MESSAGE, UNREADABLE_EDITS_MESSAGE } from '@/sync/syncMessages';
 
-const CACHE_KEY = 'cache/user-1/v1/projects';
+const CACHE_KEY = 'cache/user-1/v1/projects/project-1';
 const project = buildProject({ id: 'project-1', name: 'Lobby A' });
 
 jest.useFakeTimers();
@@ -22,7 +22,7 @@ async function launchAndDisconnect() {
   return app;
 }
 
-function failNextQueueWrite() {
+function failNextWrite() {
   jest.mocked(AsyncStorage.multiSet).mockRejectedValueOnce(new Error('database or disk is full'));
 }
 
@@ -49,19 +49,18 @@ describe('cache', () => {
     expect(restartedApp.getProjects()).toMatchObject([{ name: 'Tower B' }]);
   });
 
-  test.each(['[{"id":"proj', '[{"id":7}]', 'null'])('the corrupt cache %s is refetched', async (value) => {
+  test.each(['{"id":"proj', '{"id":7}', 'null'])('the corrupt cache %s is refetched', async (value) => {
+    await (await launchApp(startServer())).close();
     await AsyncStorage.setItem(CACHE_KEY, value);
 
     const app = await launchApp(startServer());
 
     expect(app.getProjects()).toEqual([project]);
-    expect(await AsyncStorage.getItem(CACHE_KEY)).toBe(JSON.stringify([project]));
+    expect(await AsyncStorage.getItem(CACHE_KEY)).toBe(JSON.stringify(project));
   });
 
-  test('a cache value too large for Android to read is refetched', async () => {
-    jest
-      .mocked(AsyncStorage.getItem)
-      .mockRejectedValueOnce(new Error('Row too big to fit into CursorWindow'));
+  test('a cache that cannot be read is refetched', async () => {
+    jest.mocked(AsyncStorage.getItem).mockRejectedValueOnce(new Error('database is locked'));
 
     const app = await launchApp(startServer());
 
@@ -69,14 +68,53 @@ describe('cache', () => {
   });
 
   test('a failed cache write does not stop the replay', async () => {
-    const app = await launchApp(startServer());
-    jest.mocked(AsyncStorage.setItem).mockRejectedValueOnce(new Error('database or disk is full'));
-
+    const app = await launchAndDisconnect();
     app.editProject(project.id, { name: 'Tower B' });
     app.editProject(project.id, { name: 'Tower C' });
     await flushPromises();
+    failNextWrite();
+
+    onlineManager.setOnline(true);
+    await flushPromises();
 
     expect(app.getQueuedEdits()).toEqual([]);
+  });
+
+  test('a failed cache write is repeated with the next change', async () => {
+    failNextWrite();
+    const app = await launchApp(startServer());
+
+    app.createProject({ name: 'Tower B' });
+    await flushPromises();
+
+    expect(await AsyncStorage.getItem(CACHE_KEY)).toBe(JSON.stringify(project));
+  });
+
+  test('a confirmed edit writes only its own project', async () => {
+    const app = await launchApp(startFakeServer({ projects: [project, buildProject()] }));
+
+    app.editProject(project.id, { name: 'Tower B' });
+    await flushPromises();
+
+    expect(AsyncStorage.multiSet).toHaveBeenLastCalledWith([[CACHE_KEY, expect.stringContaining('Tower B')]]);
+  });
+
+  test('a deleted project leaves the storage', async () => {
+    const app = await launchApp(startServer());
+
+    app.deleteProject(project.id);
+    await flushPromises();
+
+    expect(await AsyncStorage.getItem(CACHE_KEY)).toBeNull();
+  });
+
+  test('an offline start knows that an account has no projects', async () => {
+    await (await launchApp(startFakeServer())).close();
+    onlineManager.setOnline(false);
+
+    const app = await launchApp(startFakeServer());
+
+    expect(app.getProjects()).toEqual([]);
   });
 });
 
@@ -127,8 +165,8 @@ describe('queue storage', () => {
 
   test('consecutive failed writes are reported once', async () => {
     const app = await launchAndDisconnect();
-    failNextQueueWrite();
-    failNextQueueWrite();
+    failNextWrite();
+    failNextWrite();
 
     app.editProject(project.id, { name: 'Tower B' });
     app.editProject(project.id, { name: 'Tower C' });
@@ -139,7 +177,7 @@ describe('queue storage', () => {
 
   test('a failed write is repeated when the app leaves the foreground', async () => {
     const app = await launchAndDisconnect();
-    failNextQueueWrite();
+    failNextWrite();
     app.editProject(project.id, { name: 'Tower B' });
     await flushPromises();
 
