@@ -6,10 +6,12 @@ export function countCodePoints(text: string): number {
 }
 
 function normalizeForSearch(text: string): string {
-  return deburr(text.normalize('NFKD')).toLowerCase();
+  return deburr(text.normalize('NFKD'))
+    .replace(/['‘’ʼ"“”]/g, '')
+    .toLowerCase();
 }
 
-/** Tests whether `text` contains every word of `query`, ignoring case and accents. */
+/** Tests whether `text` contains every word of `query`, ignoring case, accents and quotation marks. */
 export function matchesSearchQuery(text: string, query: string): boolean {
   const normalizedText = normalizeForSearch(text);
   return normalizeForSearch(query)

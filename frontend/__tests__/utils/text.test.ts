@@ -7,6 +7,8 @@ test('an emoji counts as one code point', () => {
 test.each([
   ['Hôtel Élysée', 'hotel elysee'],
   ['Hotel Elysee', 'ÉLYSÉE'],
+  ['King’s Cross', "king's"],
+  ["King's Cross", 'king’s'],
   ['Łódź tower', 'lodz'],
   ['Clinic, east wing', ' wing  clinic '],
   ['लॉबी ए', 'लॉबी'],
