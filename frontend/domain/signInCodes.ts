@@ -1,10 +1,18 @@
 import { normalizeDigits } from '@/utils/normalizeDigits';
 
 export const CODE_LENGTH = 6;
+const WHOLE_CODE_PATTERN = new RegExp(`\\b\\d{${CODE_LENGTH}}\\b`);
 
 /** Returns the code after a keystroke, paste or autofill. Digits appended to a full code replace it. */
 export function editCode(previousCode: string, editedText: string): string {
-  const digits = normalizeDigits(editedText).replace(/\D/g, '');
+  const text = normalizeDigits(editedText);
+  const insertedText = text.startsWith(previousCode) ? text.slice(previousCode.length) : text;
+  // A pasted message can hold other numbers, such as the time at which it arrived.
+  const pastedCode = WHOLE_CODE_PATTERN.exec(insertedText)?.[0];
+  if (pastedCode) {
+    return pastedCode;
+  }
+  const digits = text.replace(/\D/g, '');
   const isAppended = digits.length > CODE_LENGTH && digits.startsWith(previousCode);
   return (isAppended ? digits.slice(previousCode.length) : digits).slice(0, CODE_LENGTH);
 }

@@ -5,6 +5,7 @@ test.each([
   ['a deletion', '482917', '48291', '48291'],
   ['a pasted code with a space', '', '482 917', '482917'],
   ['a pasted SMS', '', '482917 is your Liftelier code. It expires in 10 minutes.', '482917'],
+  ['a pasted SMS with digits before the code', '', '[09:41] 482917 is your Liftelier code.', '482917'],
   ['a code pasted after typed digits', '11', '11482917', '482917'],
   ['a digit typed after a full code', '482917', '4829175', '5'],
   ['Devanagari digits', '', '४८२९१७', '482917'],
