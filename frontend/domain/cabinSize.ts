@@ -3,7 +3,14 @@ import { z } from 'zod';
 
 import type { CabinSize, LengthUnits } from '@/types/design';
 
-import { formatDimensions, formatLength, formatLengthValue, parseLength } from './lengths';
+import {
+  formatDimensions,
+  formatLength,
+  formatLengthValue,
+  type ParsedLength,
+  parseLength,
+  UNIT_NAMES,
+} from './lengths';
 import { pickCabinSize } from './resolveDesign';
 
 /** The five size fields as typed. */
@@ -98,25 +105,40 @@ export function formatCabinSizeInput(size: CabinSize, units: LengthUnits): Cabin
   return mapValues(pickCabinSize(size), (lengthMm) => formatLengthValue(lengthMm, units));
 }
 
+/** `maxMm` is below `range.maxMm` for a door that the cabin's size limits. */
+function parseSizeField(text: string, units: LengthUnits, range: LengthRange, maxMm: number): ParsedLength {
+  const isInRange = (lengthMm: number): boolean => lengthMm >= range.minMm && lengthMm <= maxMm;
+  const parsed = parseLength(text, units);
+  if (!parsed.isValid || isInRange(parsed.lengthMm)) {
+    return parsed;
+  }
+
+  const otherUnits = units === 'inches' ? 'millimeters' : 'inches';
+  const alternative = parseLength(text, otherUnits);
+  if (alternative.isValid && isInRange(alternative.lengthMm)) {
+    const suggestion = formatLength(alternative.lengthMm, units);
+    return {
+      isValid: false,
+      message: `That looks like ${UNIT_NAMES[otherUnits]}. Did you mean ${suggestion}?`,
+    };
+  }
+
+  const limits = `${formatLengthValue(range.minMm, units)} to ${formatLength(maxMm, units)}`;
+  const message = maxMm < range.maxMm ? `Enter ${limits} to fit this cabin.` : `Enter ${limits}.`;
+  return { isValid: false, message };
+}
+
 const cabinSizeInputSchema = z.object(mapValues(SIZE_RANGES, () => z.string()));
 
 export function createCabinSizeSchema(units: LengthUnits): z.ZodType<CabinSize, CabinSizeInput> {
   return cabinSizeInputSchema.transform((input, context) => {
     /** An invalid field yields its maximum, so that it causes no second error on the door. */
     function parseField(field: keyof CabinSize, maxMm = SIZE_RANGES[field].maxMm): number {
-      const { minMm } = SIZE_RANGES[field];
-      const parsed = parseLength(input[field], units);
-      if (parsed.isValid && parsed.lengthMm >= minMm && parsed.lengthMm <= maxMm) {
+      const parsed = parseSizeField(input[field], units, SIZE_RANGES[field], maxMm);
+      if (parsed.isValid) {
         return parsed.lengthMm;
       }
-      const range = `${formatLengthValue(minMm, units)} to ${formatLength(maxMm, units)}`;
-      const rangeMessage =
-        maxMm < SIZE_RANGES[field].maxMm ? `Enter ${range} to fit this cabin.` : `Enter ${range}.`;
-      context.addIssue({
-        code: 'custom',
-        path: [field],
-        message: parsed.isValid ? rangeMessage : parsed.message,
-      });
+      context.addIssue({ code: 'custom', path: [field], message: parsed.message });
       return maxMm;
     }
 

@@ -45,9 +45,16 @@ test.each([
 });
 
 test('a range is named in inches for a user who works in inches', () => {
-  expect(getFieldErrors({ cabinWidthMm: '1100' }, 'inches')).toEqual({
+  expect(getFieldErrors({ cabinWidthMm: '100' }, 'inches')).toEqual({
     cabinWidthMm: 'Enter 31.5 to 94.5 in.',
   });
+});
+
+test.each([
+  ['1100', 'inches', 'That looks like millimetres. Did you mean 43.3 in?'],
+  ['43.5', 'millimeters', 'That looks like inches. Did you mean 1105 mm?'],
+])('a width of %s in %s is recognized as the other unit', (text, units, expected) => {
+  expect(getFieldErrors({ cabinWidthMm: text }, units)).toEqual({ cabinWidthMm: expected });
 });
 
 test('all invalid fields are reported together', () => {
