@@ -1,4 +1,6 @@
+import compact from 'lodash/compact';
 import uniq from 'lodash/uniq';
+import uniqBy from 'lodash/uniqBy';
 import { type ReactNode, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
@@ -47,7 +49,8 @@ export function OptionPicker({
   const visibleOptions = options.filter((option) => category === undefined || option.category === category);
 
   const selectedId = getSelectedOptionId(project, surface, wallTarget);
-  const retiredSelection = catalog.options.find((option) => option.id === selectedId && !option.active);
+  const selections = surface === 'wall' ? [design.wall, design.rearWall] : [design[surface]];
+  const retiredSelections = uniqBy(compact(selections), 'id').filter((option) => !option.active);
   const print = surface === 'ceiling' ? design.print : null;
 
   const selectOption = useLatestCallback((option: CatalogOption) =>
@@ -82,12 +85,12 @@ export function OptionPicker({
           style={styles.notice}
         />
       )}
-      {retiredSelection && (
-        <View style={[styles.notice, styles.retiredSelection]}>
-          <Text variant="captionStrong">{retiredSelection.name}</Text>
+      {retiredSelections.map(({ id, name }) => (
+        <View key={id} style={[styles.notice, styles.retiredSelection]}>
+          <Text variant="captionStrong">{name}</Text>
           <Badge label="Discontinued" tone="warning" />
         </View>
-      )}
+      ))}
       <OptionGrid
         label={SURFACE_LABELS[surface]}
         preferredTileHeight={surface === 'door' ? DOOR_TILE_HEIGHT : undefined}

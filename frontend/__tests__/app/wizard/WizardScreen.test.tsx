@@ -138,6 +138,14 @@ test('a retired selection is marked Discontinued and is absent from the grid', a
   expect(screen.queryByRole('radio', { name: 'Teak' })).toBeNull();
 });
 
+test('a retired rear wall is marked Discontinued while the side walls are being chosen', async () => {
+  const teak = buildCatalogOption({ name: 'Teak', active: false });
+
+  await renderWizard({ wallOptionId: 'wall-1', rearWallOptionId: teak.id, currentStep: 2 }, [teak]);
+
+  expect(screen.getByText('Discontinued')).toBeVisible();
+});
+
 test('Finish completes the project and opens its Summary', async () => {
   const { getSavedProject, navigation } = await renderWizard({ ...ALL_SURFACES, currentStep: 4 });
 
