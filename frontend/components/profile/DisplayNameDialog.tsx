@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
-import { Dialog } from '@/components/ui/Dialog';
+import { FormDialog } from '@/components/ui/FormDialog';
 import { FormTextField } from '@/components/ui/FormTextField';
 import type { ModalProps } from '@/components/ui/ModalLayer';
 import { useAccount } from '@/contexts/AccountContext';
@@ -16,7 +16,7 @@ const formSchema = z.object({ displayName: displayNameSchema });
 export function DisplayNameDialog({ isVisible, onClose }: ModalProps): ReactNode {
   const { user } = useAccount();
   const update = useUpdateDisplayName();
-  const { control, handleSubmit, reset, setFocus } = useForm({
+  const { control, formState, handleSubmit, reset, setFocus } = useForm({
     resolver: zodResolver(formSchema),
     values: { displayName: user.displayName ?? '' },
   });
@@ -28,8 +28,9 @@ export function DisplayNameDialog({ isVisible, onClose }: ModalProps): ReactNode
   }
 
   return (
-    <Dialog
+    <FormDialog
       isVisible={isVisible}
+      hasUnsavedChanges={formState.isDirty}
       onClose={onClose}
       onPresented={() => setFocus('displayName')}
       onDismissed={resetDialog}
@@ -50,6 +51,6 @@ export function DisplayNameDialog({ isVisible, onClose }: ModalProps): ReactNode
         enterKeyHint="done"
         onSubmitEditing={submitName}
       />
-    </Dialog>
+    </FormDialog>
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { Dialog } from '@/components/ui/Dialog';
+import { FormDialog } from '@/components/ui/FormDialog';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { useProjectActions } from '@/hooks/useProjectActions';
 import { useProjectNameForm } from '@/hooks/useProjectNameForm';
@@ -14,7 +14,7 @@ interface RenameDialogProps {
 
 export function RenameDialog({ project, isVisible, onClose }: RenameDialogProps): ReactNode {
   const { editProject } = useProjectActions();
-  const { control, handleSubmit, reset, setFocus } = useProjectNameForm(project.name);
+  const { control, formState, handleSubmit, reset, setFocus } = useProjectNameForm(project.name);
 
   const submitName = handleSubmit(({ name }) => {
     editProject(project.id, { name });
@@ -22,10 +22,11 @@ export function RenameDialog({ project, isVisible, onClose }: RenameDialogProps)
   });
 
   return (
-    <Dialog
+    <FormDialog
       title="Rename project"
       confirmLabel="Save"
       isVisible={isVisible}
+      hasUnsavedChanges={formState.isDirty}
       onConfirm={submitName}
       onClose={onClose}
       onPresented={() => setFocus('name')}
@@ -39,6 +40,6 @@ export function RenameDialog({ project, isVisible, onClose }: RenameDialogProps)
         enterKeyHint="done"
         onSubmitEditing={submitName}
       />
-    </Dialog>
+    </FormDialog>
   );
 }

@@ -11,7 +11,7 @@ import { FormScrollView } from './FormScrollView';
 import { ModalLayer, type ModalProps } from './ModalLayer';
 import { Text } from './Text';
 
-interface DialogProps extends ModalProps {
+export interface DialogProps extends ModalProps {
   title: string;
   message?: string;
   /** A failure of the confirmed action. It is shown inline because toasts render beneath modals. */
@@ -21,6 +21,8 @@ interface DialogProps extends ModalProps {
   isDestructive?: boolean;
   isConfirming?: boolean;
   onConfirm: () => void;
+  /** Called by the cancel button. Defaults to `onClose`. */
+  onCancel?: () => void;
 }
 
 export function Dialog({
@@ -32,6 +34,7 @@ export function Dialog({
   isDestructive = false,
   isConfirming = false,
   onConfirm,
+  onCancel,
   children,
   ...modalProps
 }: PropsWithChildren<DialogProps>): ReactNode {
@@ -59,7 +62,7 @@ export function Dialog({
             label={cancelLabel}
             variant="outlined"
             isDisabled={isConfirming}
-            onPress={modalProps.onClose}
+            onPress={onCancel ?? modalProps.onClose}
             style={styles.button}
           />
           <Button

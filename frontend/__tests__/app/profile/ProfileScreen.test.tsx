@@ -4,7 +4,7 @@ import { screen } from '@testing-library/react-native';
 import { buildProject, buildQueuedEdit, buildUser } from '@/__tests__/support/factories';
 import { buildErrorResponse, failWithNetworkError } from '@/__tests__/support/fakeApi';
 import { startFakeServer } from '@/__tests__/support/fakeServer';
-import { chooseOption, fillField, pressButton } from '@/__tests__/support/interactions';
+import { chooseOption, fillField, pressButton, requestModalClose } from '@/__tests__/support/interactions';
 import { setOffline } from '@/__tests__/support/network';
 import { renderScreen } from '@/__tests__/support/renderSignedIn';
 import { ProfileScreen } from '@/app/profile/ProfileScreen';
@@ -87,6 +87,16 @@ describe('display name', () => {
 
     expect(screen.getByText("You're offline. Check your connection and try again.")).toBeVisible();
     expect(screen.getByLabelText('Display name')).toHaveDisplayValue('Atelier Sud');
+  });
+
+  test("is not discarded by Android's back button without a question", async () => {
+    await renderScreen('Tabs', ProfileScreen, { user });
+    await pressButton('Edit name');
+    await fillField('Display name', 'Draft name');
+
+    await requestModalClose();
+
+    expect(screen.getByText('Discard changes?')).toBeVisible();
   });
 
   test('returns to the saved name after Cancel', async () => {

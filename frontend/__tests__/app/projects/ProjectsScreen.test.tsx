@@ -4,7 +4,7 @@ import { ScrollView } from 'react-native';
 import { ALL_SURFACES, buildProject } from '@/__tests__/support/factories';
 import { buildErrorResponse } from '@/__tests__/support/fakeApi';
 import { startFakeServer } from '@/__tests__/support/fakeServer';
-import { fillField, pressButton } from '@/__tests__/support/interactions';
+import { fillField, pressButton, requestModalClose } from '@/__tests__/support/interactions';
 import { setOffline } from '@/__tests__/support/network';
 import { renderScreen } from '@/__tests__/support/renderSignedIn';
 import { ProjectsScreen } from '@/app/projects/ProjectsScreen';
@@ -92,6 +92,17 @@ test.each([
   await pressButton('Save');
 
   expect(screen.getByText(expected)).toBeVisible();
+});
+
+test("Android's back button asks before discarding a typed name", async () => {
+  await renderProjects();
+  await runLobbyAction('Rename');
+  await fillField('Name', 'Tower B');
+
+  await requestModalClose();
+  await pressButton('Keep editing');
+
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Tower B');
 });
 
 test('a project is deleted only after confirmation', async () => {

@@ -2,7 +2,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { useState } from 'react';
 import { DeviceEventEmitter, Modal, ScrollView, TextInput } from 'react-native';
 
-import { pressButton } from '@/__tests__/support/interactions';
+import { pressButton, requestModalClose } from '@/__tests__/support/interactions';
 import { renderSignedIn } from '@/__tests__/support/renderSignedIn';
 import { ActionSheet } from '@/components/ui/ActionSheet';
 import { Sheet } from '@/components/ui/Sheet';
@@ -73,7 +73,7 @@ test("a busy sheet ignores Android's back button", async () => {
   const onClose = jest.fn();
   await renderSheet({ isBusy: true, onClose });
 
-  act(() => screen.UNSAFE_getAllByType(Modal)[0].props.onRequestClose());
+  await requestModalClose();
 
   expect(onClose).not.toHaveBeenCalled();
 });
