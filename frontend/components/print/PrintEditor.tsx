@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { DiscardGuard } from '@/components/ui/DiscardGuard';
 import { IconButton } from '@/components/ui/IconButton';
 import { layoutStyles } from '@/components/ui/layoutStyles';
 import { Screen } from '@/components/ui/Screen';
@@ -34,10 +35,17 @@ export function PrintEditor({ project, image, currentPrint }: PrintEditorProps):
   const { width: windowWidth } = useWindowDimensions();
   const { editProject } = useProjectActions();
   const framing = usePrintFraming(image, computePrintPanel(project), currentPrint?.transform ?? null);
+  const [isClosing, setIsClosing] = useState(false);
+
+  useEffect(() => {
+    if (isClosing) {
+      navigation.goBack();
+    }
+  }, [isClosing, navigation]);
 
   function applyPrint(fileId: string): void {
     editProject(project.id, { ceilingUploadId: fileId, printTransform: framing.liveTransform.get() });
-    navigation.goBack();
+    setIsClosing(true);
   }
 
   const upload = useImageUpload({
@@ -72,8 +80,9 @@ export function PrintEditor({ project, image, currentPrint }: PrintEditorProps):
         newImage={currentPrint ? undefined : image}
         upload={upload}
         onUse={() => (currentPrint ? applyPrint(currentPrint.fileId) : upload.startUpload(image))}
-        onCancel={() => navigation.goBack()}
+        onCancel={() => setIsClosing(true)}
       />
+      <DiscardGuard hasUnsavedChanges={!currentPrint && !isClosing} />
     </Screen>
   );
 }

@@ -64,6 +64,14 @@ describe('a new print', () => {
     expect(navigation.getCurrentRoute().name).toBe('Tabs');
   });
 
+  test('is not discarded by going back without a question', async () => {
+    const { navigation } = await renderNewPrint();
+
+    await act(async () => navigation.goBack());
+
+    expect(screen.getByText('Discard changes?')).toBeOnTheScreen();
+  });
+
   test('is not uploaded after Cancel', async () => {
     const { server, navigation } = await renderNewPrint();
 
