@@ -23,7 +23,7 @@ interface ImageViewerProps extends ModalProps {
 export function ImageViewer({ fileIds, index, onIndexChange, ...modalProps }: ImageViewerProps): ReactNode {
   const { top, bottom } = useSafeAreaInsets();
   const fileId = fileIds[index] ?? null;
-  const { isLoading, isError } = useStoredImage(fileId);
+  const { isLoading, isError, retry } = useStoredImage(fileId);
   const positionLabel = `${index + 1} of ${fileIds.length}`;
 
   return (
@@ -46,9 +46,12 @@ export function ImageViewer({ fileIds, index, onIndexChange, ...modalProps }: Im
       </View>
       {isLoading && <Spinner label="Loading the image" color="onOverlay" />}
       {isError && (
-        <Text color="onOverlay" align="center" style={styles.message}>
-          {"We couldn't load this image. Check your connection and open it again."}
-        </Text>
+        <View style={styles.error}>
+          <Text color="onOverlay" align="center">
+            {"We couldn't load this image. Check your connection and try again."}
+          </Text>
+          <OverlayButton label="Retry" icon="refresh" onPress={retry} />
+        </View>
       )}
       <View style={styles.bar}>
         {fileIds.length > 1 && (
@@ -86,5 +89,5 @@ const styles = StyleSheet.create({
     padding: spacing.lg,
     pointerEvents: 'box-none',
   },
-  message: { padding: spacing.xl },
+  error: { alignItems: 'center', gap: spacing.lg, padding: spacing.xl },
 });

@@ -4,8 +4,9 @@ import { TicketScreen } from '@/app/support/TicketScreen';
 
 import { ALL_SURFACES, buildProject } from '../../support/factories';
 import { buildErrorResponse, failWithNetworkError } from '../../support/fakeApi';
-import { createFakeImages } from '../../support/imageFixtures';
+import { buildPreparedImage, createFakeImages } from '../../support/imageFixtures';
 import { chooseOption, fillField, pressButton } from '../../support/interactions';
+import { createMemoryStorage } from '../../support/memoryAdapters';
 import { renderScreen } from '../../support/renderSignedIn';
 import { attachImage, holdNextRequest } from '../../support/ticketInteractions';
 import { buildMessage, buildTicket, STAFF_USER, startTicketServer } from '../../support/ticketServer';
@@ -14,8 +15,8 @@ jest.useFakeTimers();
 
 const REPLY_ROUTE = 'POST /tickets/:id/messages';
 
-function renderTicket(ticket = buildTicket(), server = startTicketServer([ticket])) {
-  const adapters = { images: createFakeImages() };
+function renderTicket(ticket = buildTicket(), server = startTicketServer([ticket]), storage = {}) {
+  const adapters = { images: createFakeImages(), storage };
   return renderScreen('Ticket', TicketScreen, { params: { ticketId: ticket.id }, server, adapters });
 }
 
@@ -50,6 +51,20 @@ describe('the thread', () => {
     await pressButton('Next image');
 
     expect(screen.getByRole('img', { name: 'Image 2 of 2' })).toBeOnTheScreen();
+  });
+
+  test('loads a full-screen image on Retry after a failed download', async () => {
+    const storage = createMemoryStorage();
+    const { download } = storage.openFileCache('user-1');
+    download.mockRejectedValue(new Error('Download failed.'));
+    const ticket = buildTicket({ messages: [buildMessage({ attachmentFileIds: ['a'] })] });
+    await renderTicket(ticket, startTicketServer([ticket]), storage);
+    await pressButton('View image 1 of 1');
+    download.mockResolvedValue(buildPreparedImage());
+
+    await pressButton('Retry');
+
+    expect(screen.getByRole('img', { name: 'Image 1 of 1' })).not.toBeEmptyElement();
   });
 
   test("opens the owner's linked project", async () => {
