@@ -2,10 +2,13 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 
 import { StoredImage } from '@/components/media/StoredImage';
+import { Banner } from '@/components/ui/Banner';
 import { Field } from '@/components/ui/Field';
 import { Icon } from '@/components/ui/Icon';
 import { SelectableTile, TILE_INSET } from '@/components/ui/SelectableTile';
+import { Spinner } from '@/components/ui/Spinner';
 import { spacing } from '@/config/theme';
+import { useCatalog } from '@/hooks/useCatalog';
 import type { ProjectTemplate } from '@/types/api';
 
 const TILE_WIDTH = 104;
@@ -20,6 +23,7 @@ interface TemplatePickerProps {
 
 export function TemplatePicker({ templates, selectedId, onSelect }: TemplatePickerProps): ReactNode {
   const { fontScale } = useWindowDimensions();
+  const { catalog, error, refresh } = useCatalog();
   const tileSize = { width: TILE_WIDTH * Math.max(fontScale, 1), height: TILE_HEIGHT };
 
   return (
@@ -53,6 +57,15 @@ export function TemplatePicker({ templates, selectedId, onSelect }: TemplatePick
           </SelectableTile>
         ))}
       </ScrollView>
+      {!catalog && !error && <Spinner label="Loading templates" />}
+      {!catalog && error && (
+        <Banner
+          tone="error"
+          icon="alert-circle-outline"
+          message="We couldn't load the templates."
+          action={{ label: 'Retry', onPress: refresh }}
+        />
+      )}
     </Field>
   );
 }

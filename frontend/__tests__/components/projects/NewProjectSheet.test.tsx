@@ -2,16 +2,19 @@ import { screen } from '@testing-library/react-native';
 
 import { buildTemplate } from '@/__tests__/support/buildTemplate';
 import { ALL_SURFACES, buildCatalog } from '@/__tests__/support/factories';
+import { failWithNetworkError } from '@/__tests__/support/fakeApi';
+import { startFakeServer } from '@/__tests__/support/fakeServer';
 import { chooseOption, fillField, pressButton } from '@/__tests__/support/interactions';
 import { renderScreen } from '@/__tests__/support/renderSignedIn';
 import { ProjectsScreen } from '@/app/projects/ProjectsScreen';
 import { DEFAULT_DESIGN_VALUES } from '@/domain/projectRules';
 import { savePreference } from '@/services/preferences';
 
-async function openSheet(units = 'millimeters') {
+const catalog = buildCatalog({ templates: [buildTemplate()] });
+
+async function openSheet(units = 'millimeters', server = startFakeServer({ catalog })) {
   await savePreference('units', units);
-  const catalog = buildCatalog({ templates: [buildTemplate()] });
-  const { server, navigation } = await renderScreen('Tabs', ProjectsScreen, { catalog });
+  const { navigation } = await renderScreen('Tabs', ProjectsScreen, { server });
   await pressButton('New project');
   return { navigation, listSavedProjects: () => [...server.projectsById.values()] };
 }
@@ -49,6 +52,26 @@ test('a template sets every surface', async () => {
   await pressButton('Create project');
 
   expect(listSavedProjects()).toMatchObject([{ ...ALL_SURFACES, rearWallOptionId: 'wall-2' }]);
+});
+
+test('templates show progress until the catalog has loaded', async () => {
+  const server = startFakeServer();
+  server.on('GET /catalog', () => new Promise(() => {}));
+
+  await openSheet('millimeters', server);
+
+  expect(screen.getByLabelText('Loading templates')).toBeVisible();
+});
+
+test('Retry loads templates that failed to load', async () => {
+  const server = startFakeServer({ catalog });
+  const restoreNetwork = server.on('GET /catalog', failWithNetworkError);
+  await openSheet('millimeters', server);
+  restoreNetwork();
+
+  await pressButton('Retry');
+
+  expect(screen.getByRole('radio', { name: 'Boardroom' })).toBeVisible();
 });
 
 test.each(['millimeters', 'inches'])('a preset shown in %s is saved exactly', async (units) => {
