@@ -2,10 +2,12 @@ import { memo, type ReactNode, useRef } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { StoredImage } from '@/components/media/StoredImage';
+import { Spinner } from '@/components/ui/Spinner';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { radii, spacing } from '@/config/theme';
 import { createThemedStyles } from '@/hooks/createThemedStyles';
+import { useStoredImage } from '@/hooks/useStoredImage';
 import type { CatalogOption, DoorFinish } from '@/types/api';
 
 const SWATCH_SIZE = 48;
@@ -22,12 +24,14 @@ const FinishSwatch = memo(function FinishSwatch({
   onSelect,
 }: FinishSwatchProps): ReactNode {
   const styles = useStyles();
+  const texture = useStoredImage(isSelected ? finish.textureFileId : null);
 
   return (
     <Touchable
       role="radio"
       aria-label={finish.name}
       aria-checked={isSelected}
+      aria-busy={texture.isLoading}
       onPress={() => onSelect(finish.name)}
       style={[styles.ring, isSelected && styles.selectedRing]}
     >
@@ -36,6 +40,11 @@ const FinishSwatch = memo(function FinishSwatch({
         placeholderColor={finish.baseColor}
         style={styles.swatch}
       />
+      {texture.isLoading && (
+        <View style={styles.progress}>
+          <Spinner color="onOverlay" />
+        </View>
+      )}
     </Touchable>
   );
 });
@@ -112,6 +121,13 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.surface,
   },
   selectedRing: { borderColor: colors.primary },
+  progress: {
+    position: 'absolute',
+    inset: 2,
+    justifyContent: 'center',
+    borderRadius: radii.full,
+    backgroundColor: colors.overlay,
+  },
   swatch: {
     flex: 1,
     overflow: 'hidden',

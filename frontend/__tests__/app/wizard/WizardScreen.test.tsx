@@ -47,6 +47,21 @@ test('a tap on the selected door keeps its finish', async () => {
   expect(screen.getByRole('radio', { name: 'Brass' })).toBeChecked();
 });
 
+test('a finish is busy while its texture downloads', async () => {
+  const project = buildProject(ALL_SURFACES);
+  const doorFinishes = [buildDoorFinish(), buildDoorFinish({ name: 'Brass', textureFileId: 'brass' })];
+  const { adapters } = await renderScreen('Wizard', WizardScreen, {
+    params: { projectId: project.id },
+    projects: [project],
+    catalog: buildCatalog({ doorFinishes }),
+  });
+  adapters.storage.openFileCache('user-1').download.mockReturnValue(new Promise(() => {}));
+
+  await chooseOption('Brass');
+
+  expect(screen.getByRole('radio', { name: 'Brass' })).toBeBusy();
+});
+
 test('Next saves the step', async () => {
   const { getSavedProject } = await renderWizard(ALL_SURFACES);
 
