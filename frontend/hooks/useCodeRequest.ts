@@ -33,9 +33,8 @@ export function useCodeRequest(initialWaitSeconds = 0): CodeRequest {
       const retryAfterSeconds = getApiError(requestError)?.retryAfterSeconds;
       if (retryAfterSeconds) {
         startCountdown(retryAfterSeconds);
-      } else {
-        setError(requestError);
       }
+      setError(requestError);
       return undefined;
     } finally {
       setIsSending(false);
@@ -47,5 +46,12 @@ export function useCodeRequest(initialWaitSeconds = 0): CodeRequest {
     startCountdown(0);
   }
 
-  return { sendCode, resetRequest, isSending, error, waitSeconds: remainingSeconds };
+  const hasRateLimitEnded = Boolean(getApiError(error)?.retryAfterSeconds) && remainingSeconds === 0;
+  return {
+    sendCode,
+    resetRequest,
+    isSending,
+    error: hasRateLimitEnded ? undefined : error,
+    waitSeconds: remainingSeconds,
+  };
 }

@@ -101,7 +101,7 @@ test('the resend timer counts the time during which timers were suspended', asyn
   expect(screen.getByRole('button', { name: 'Resend code in 0:15' })).toBeOnTheScreen();
 });
 
-test('a 429 response to a resend restarts the timer with its wait time', async () => {
+test('a 429 response to a resend is explained with its wait time', async () => {
   const { server } = await openCodeEntry();
   server.on('POST /auth/request-code', () =>
     buildErrorResponse(429, 'rate_limited', { retryAfterSeconds: 600 }),
@@ -110,6 +110,7 @@ test('a 429 response to a resend restarts the timer with its wait time', async (
 
   await pressButton('Resend code');
 
+  expect(screen.getByRole('alert')).toHaveTextContent(/Too many requests/);
   expect(screen.getByRole('button', { name: 'Resend code in 10:00' })).toBeDisabled();
 });
 
