@@ -54,7 +54,7 @@ export function WizardCabin({
             isIconOnly
             icon="expand-outline"
             label="View full screen"
-            onPress={() => navigation.navigate('Visualizer', { projectId: project.id })}
+            onPress={() => navigation.navigate('Visualizer', { projectId: project.id, preset: cameraPreset })}
           />
         )}
       </View>

@@ -62,6 +62,14 @@ test('a finish is busy while its texture downloads', async () => {
   expect(screen.getByRole('radio', { name: 'Brass' })).toBeBusy();
 });
 
+test("the full-screen view opens with the step's camera", async () => {
+  const { navigation } = await renderWizard({ currentStep: 3 });
+
+  await pressButton('View full screen');
+
+  expect(navigation.getCurrentRoute()).toMatchObject({ name: 'Visualizer', params: { preset: 'ceilingUp' } });
+});
+
 test('Next saves the step', async () => {
   const { getSavedProject } = await renderWizard(ALL_SURFACES);
 
