@@ -8,8 +8,8 @@ import { setOffline } from '@/__tests__/support/network';
 import { renderSignedInHook } from '@/__tests__/support/renderSignedIn';
 import { useSession } from '@/contexts/SessionContext';
 import { usePdfExport } from '@/hooks/usePdfExport';
-import { useTemporaryFileCleanup } from '@/hooks/useTemporaryFileCleanup';
 import { useSnapshotShare } from '@/hooks/useSnapshotShare';
+import { useTemporaryFileCleanup } from '@/hooks/useTemporaryFileCleanup';
 import { showToast } from '@/utils/showToast';
 
 const mockRenderSnapshots = jest.fn();

@@ -1,7 +1,7 @@
-import times from 'lodash/times';
 import { randomUUID } from 'node:crypto';
 
 import { act } from '@testing-library/react-native';
+import times from 'lodash/times';
 
 import { buildCatalog, buildCatalogOption, buildProject } from '@/__tests__/support/factories';
 import { createMemoryStorage } from '@/__tests__/support/memoryAdapters';

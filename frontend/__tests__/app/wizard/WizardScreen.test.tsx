@@ -1,7 +1,13 @@
 import { act, fireEventAsync, screen } from '@testing-library/react-native';
 import { BackHandler, Platform } from 'react-native';
 
-import { ALL_SURFACES, buildCatalog, buildCatalogOption, buildProject } from '@/__tests__/support/factories';
+import {
+  ALL_SURFACES,
+  buildCatalog,
+  buildCatalogOption,
+  buildDoorFinish,
+  buildProject,
+} from '@/__tests__/support/factories';
 import { buildErrorResponse } from '@/__tests__/support/fakeApi';
 import { startFakeServer } from '@/__tests__/support/fakeServer';
 import { chooseOption, pressButton } from '@/__tests__/support/interactions';
