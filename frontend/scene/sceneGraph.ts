@@ -43,6 +43,8 @@ export function createSceneGraph(renderer: WebGLRenderer): SceneGraph {
     backdrop: new Group(),
   };
   const root = new Scene().add(...Object.values(groups));
+  // A change takes about ten passes, and three.js would otherwise recompute every world matrix in each.
+  root.traverse((object) => (object.matrixAutoUpdate = false));
   const rooms = { cabin: createRoom(), landing: createRoom() };
   const pass = createUniformGroup<PassValues>({ ...MAIN_PASS_VALUES, eyePosition: new Vector3() });
   return { renderer, root, groups, materials: createMaterials(pass.uniforms, rooms), rooms, pass };
@@ -56,7 +58,12 @@ export function preparePass(
 ): void {
   const passValues = { ...MAIN_PASS_VALUES, ...values };
   pass.set(passValues);
-  [root.scale.z, root.position.z] = passValues.mirrorTransform;
+  const [scaleZ, positionZ] = passValues.mirrorTransform;
+  if (root.scale.z !== scaleZ || root.position.z !== positionZ) {
+    root.scale.z = scaleZ;
+    root.position.z = positionZ;
+    root.updateMatrix();
+  }
   for (const group of PART_GROUPS) {
     groups[group].visible = visibility[group];
   }

@@ -36,6 +36,7 @@ export function createPartSet(groups: Record<PartGroup, Object3D>, materials: Ma
         meshesByKey.set(key, meshes);
         for (const mesh of meshes) {
           mesh.matrix.copy(part.placement);
+          mesh.matrixWorldNeedsUpdate = true;
           if (mesh.parent !== groups[part.group]) {
             groups[part.group].add(mesh);
           }
