@@ -2,9 +2,9 @@ import { z } from 'zod';
 
 import type { LengthUnits } from '@/types/design';
 import { normalizeDigits } from '@/utils/normalizeDigits';
-import { countCodePoints } from '@/utils/text';
 
 import { formatLength, formatLengthValue, parseLength } from './lengths';
+import { createTextSchema } from './textSchema';
 
 const MIN_TEXTURE_WIDTH_MM = 10;
 const MAX_TEXTURE_WIDTH_MM = 10_000;
@@ -12,11 +12,7 @@ const MAX_MASS_KG_PER_M2 = 500;
 export const MAX_SORT_ORDER = 1_000_000;
 
 export function createRequiredTextSchema(emptyMessage: string, maxLength: number): z.ZodString {
-  return z
-    .string()
-    .trim()
-    .min(1, emptyMessage)
-    .refine((text) => countCodePoints(text) <= maxLength, `Use ${maxLength} characters or fewer.`);
+  return createTextSchema(maxLength).min(1, emptyMessage);
 }
 
 /** Accepts three or six hex digits, with or without "#", and gives "#RRGGBB". */

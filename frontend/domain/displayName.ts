@@ -1,18 +1,9 @@
-import { z } from 'zod';
-
-import { countCodePoints } from '@/utils/text';
+import { createTextSchema } from './textSchema';
 
 const MAX_DISPLAY_NAME_LENGTH = 60;
 
 /** A blank name removes the display name. */
-export const displayNameSchema = z
-  .string()
-  .trim()
-  .refine(
-    (name) => countCodePoints(name) <= MAX_DISPLAY_NAME_LENGTH,
-    `Use ${MAX_DISPLAY_NAME_LENGTH} characters or fewer.`,
-  )
-  .transform((name) => name || null);
+export const displayNameSchema = createTextSchema(MAX_DISPLAY_NAME_LENGTH).transform((name) => name || null);
 
 /** Returns the initials of the first and last words, ignoring words without a letter or digit. */
 export function getInitials(displayName: string): string {

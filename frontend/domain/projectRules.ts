@@ -2,23 +2,19 @@ import isEqual from 'lodash/isEqual';
 import isUndefined from 'lodash/isUndefined';
 import omitBy from 'lodash/omitBy';
 import pick from 'lodash/pick';
-import { z } from 'zod';
 
 import type { Catalog, Project } from '@/types/api';
 import type { DesignValues, ProjectChanges } from '@/types/design';
-import { countCodePoints } from '@/utils/text';
+
+import { createTextSchema } from './textSchema';
 
 const MAX_PROJECT_NAME_LENGTH = 60;
 const COPY_NAME_SUFFIX = ' copy';
 
-export const projectNameSchema = z
-  .string()
-  .trim()
-  .min(1, 'Enter a name for the project.')
-  .refine(
-    (name) => countCodePoints(name) <= MAX_PROJECT_NAME_LENGTH,
-    `Use ${MAX_PROJECT_NAME_LENGTH} characters or fewer.`,
-  );
+export const projectNameSchema = createTextSchema(MAX_PROJECT_NAME_LENGTH).min(
+  1,
+  'Enter a name for the project.',
+);
 
 export const DEFAULT_DESIGN_VALUES: DesignValues = {
   cabinWidthMm: 1100,

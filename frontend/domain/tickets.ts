@@ -5,6 +5,7 @@ import type { Choice } from '@/types/choice';
 import { countCodePoints } from '@/utils/text';
 
 import { formatPhoneNumber } from './phoneNumbers';
+import { createTextSchema } from './textSchema';
 
 export type TicketStatus = Ticket['status'];
 export type TicketType = Ticket['type'];
@@ -57,18 +58,19 @@ export function getRequesterName({ displayName, phone }: Ticket['requester']): s
   return displayName ?? formatPhoneNumber(phone);
 }
 
-function createTextSchema(minLength: number, maxLength: number): z.ZodString {
-  return z
-    .string()
-    .trim()
-    .refine((text) => countCodePoints(text) >= minLength, `Use at least ${minLength} characters.`)
-    .refine((text) => countCodePoints(text) <= maxLength, `Use ${maxLength} characters or fewer.`);
+function createBoundedTextSchema(minLength: number, maxLength: number): z.ZodString {
+  return createTextSchema(maxLength).refine(
+    (text) => countCodePoints(text) >= minLength,
+    `Use at least ${minLength} characters.`,
+  );
 }
+
+export const replySchema = createTextSchema(MAX_MESSAGE_LENGTH);
 
 export const ticketFormSchema = z.object({
   type: z.custom<TicketType>(),
-  subject: createTextSchema(MIN_SUBJECT_LENGTH, MAX_SUBJECT_LENGTH),
-  description: createTextSchema(MIN_DESCRIPTION_LENGTH, MAX_MESSAGE_LENGTH),
+  subject: createBoundedTextSchema(MIN_SUBJECT_LENGTH, MAX_SUBJECT_LENGTH),
+  description: createBoundedTextSchema(MIN_DESCRIPTION_LENGTH, MAX_MESSAGE_LENGTH),
   projectId: z.string().nullable(),
 });
 

@@ -3,7 +3,7 @@ import unionBy from 'lodash/unionBy';
 import { useState } from 'react';
 
 import { useAccount } from '@/contexts/AccountContext';
-import { MAX_MESSAGE_LENGTH } from '@/domain/tickets';
+import { replySchema } from '@/domain/tickets';
 import { createTicketMessage } from '@/services/tickets';
 import { getTicketQueryKey, invalidateTickets } from '@/sync/ticketQueries';
 import type { NewTicketMessage, TicketDetail } from '@/types/api';
@@ -46,7 +46,7 @@ export function useReplyDraft(ticketId: string): ReplyDraft {
     onSettled: () => invalidateTickets(queryClient, ticketId),
   });
   const length = countCodePoints(text.trim());
-  const isTooLong = length > MAX_MESSAGE_LENGTH;
+  const lengthIssue = replySchema.safeParse(text).error?.issues[0];
 
   function changeText(nextText: string): void {
     setText(nextText);
@@ -61,11 +61,9 @@ export function useReplyDraft(ticketId: string): ReplyDraft {
     attachmentDraft,
     sendReply: () => mutate(text.trim()),
     isEmpty: length === 0 && attachmentDraft.attachments.length === 0,
-    isValid: length > 0 && !isTooLong,
+    isValid: length > 0 && !lengthIssue,
     isSending: isPending,
-    lengthErrorMessage: isTooLong
-      ? `Use ${MAX_MESSAGE_LENGTH} characters or fewer. This reply has ${length}.`
-      : null,
+    lengthErrorMessage: lengthIssue ? `${lengthIssue.message} This reply has ${length}.` : null,
     sendError: error,
   };
 }
