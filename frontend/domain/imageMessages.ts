@@ -1,6 +1,7 @@
 import ceil from 'lodash/ceil';
 
 import type { ImageProblem, ImagePurpose, PreparedImage } from '@/types/images';
+import type { Size } from '@/types/size';
 
 import {
   BYTES_PER_MEGABYTE,
@@ -9,7 +10,6 @@ import {
   MIN_PRINT_SHORT_SIDE_PIXELS,
   PIXELS_PER_MEGAPIXEL,
 } from './imageRules';
-import type { Size } from './printFraming';
 
 const SOURCE_NAMES = { gallery: 'your photos', camera: 'the camera' };
 const SHORT_SIDE_RULE = `A print needs at least ${MIN_PRINT_SHORT_SIDE_PIXELS} px on its short side.`;

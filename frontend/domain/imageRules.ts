@@ -1,7 +1,7 @@
 import type { ImageProblem, ImagePurpose, ImageSource, PickedFile, PreparedImage } from '@/types/images';
+import type { Size } from '@/types/size';
 
 import { detectImageFormat } from './imageFormats';
-import type { Size } from './printFraming';
 
 export const BYTES_PER_MEGABYTE = 1024 * 1024;
 export const PIXELS_PER_MEGAPIXEL = 1_000_000;

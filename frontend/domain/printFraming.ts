@@ -2,16 +2,12 @@
 'worklet';
 
 import type { PrintTransform } from '@/types/api';
+import type { Size } from '@/types/size';
 
 /*
  * A print is described as seen from the entrance, looking up: the door side is at the top.
  * `rotationDegrees` (clockwise) applies first; `centerX` and `centerY` are fractions of the rotated image.
  */
-
-export interface Size {
-  width: number;
-  height: number;
-}
 
 export interface PanelSize {
   widthMm: number;

@@ -1,15 +1,13 @@
 import { computePrintPanel } from '@/domain/cabinLayout/ceiling';
 import { buildFinishSchedule } from '@/domain/finishSchedule';
-import { computePrintCrop, type PrintCrop, type Size } from '@/domain/printFraming';
+import { computePrintCrop, type PrintCrop } from '@/domain/printFraming';
 import type { PrintTransform } from '@/types/api';
-import type { CabinDesign, CabinSize, CameraPreset } from '@/types/design';
+import type { CabinDesign, CabinSize } from '@/types/design';
 import type { ImageRegion, PageSetup } from '@/types/documents';
+import type { SnapshotView } from '@/types/graphics';
+import type { Size } from '@/types/size';
 
 import { computeContentSize } from './pageSetup';
-
-export interface DocumentView extends Size {
-  preset: CameraPreset;
-}
 
 // Even noise, which JPEG compresses worst, then leaves the PDF under 2 MB.
 export const PRINT_MAX_SIDE_PX = 1200;
@@ -21,7 +19,7 @@ const VIEW_PIXEL_RATIO = 2.1;
 const TEXT_HEIGHT_PX = 555;
 
 /** Returns one large and two small views, with the proportions that the first page has room for. */
-export function listDocumentViews(pageSetup: PageSetup): DocumentView[] {
+export function listDocumentViews(pageSetup: PageSetup): SnapshotView[] {
   const { widthPx, heightPx } = computeContentSize(pageSetup);
   const width = Math.round((widthPx / 3) * VIEW_PIXEL_RATIO);
   const height = Math.round(((heightPx - TEXT_HEIGHT_PX) / 2) * VIEW_PIXEL_RATIO);

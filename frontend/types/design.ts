@@ -1,4 +1,5 @@
 import type { CatalogOption, DoorFinish, PrintTransform, Project, ProjectEdit } from './api';
+import type { Size } from './size';
 
 export type CabinSize = Pick<
   Project,
@@ -53,8 +54,6 @@ export type WallTarget = 'all' | 'sides' | 'rear';
 export type LengthUnits = 'millimeters' | 'inches';
 
 /** An image readable without the network, with its exact size in pixels. */
-export interface LocalImage {
+export interface LocalImage extends Size {
   uri: string;
-  width: number;
-  height: number;
 }

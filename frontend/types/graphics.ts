@@ -1,11 +1,9 @@
 import type { WebGLRenderer } from 'three';
 
 import type { CameraPreset, LocalImage } from './design';
+import type { Size } from './size';
 
-export interface PixelSize {
-  width: number;
-  height: number;
-}
+export type PixelSize = Size;
 
 /** A value that the platform's `gl.texSubImage2D` decodes. JavaScript can read only its size. */
 export type TextureSource = PixelSize;

@@ -1,7 +1,7 @@
 import type { ImagesAdapter } from '@/adapters/images/types';
 import { IMAGE_HEADER_BYTES } from '@/domain/imageFormats';
 import { computeDownscaledSize, UPLOAD_JPEG_QUALITY } from '@/domain/imageRules';
-import type { Size } from '@/domain/printFraming';
+import type { Size } from '@/types/size';
 
 function openFileChooser(): Promise<File | undefined> {
   return new Promise((resolve) => {

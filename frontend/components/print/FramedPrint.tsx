@@ -4,10 +4,11 @@ import { type StyleProp, View, type ViewStyle } from 'react-native';
 import { StoredImage } from '@/components/media/StoredImage';
 import { Icon } from '@/components/ui/Icon';
 import { computePrintPanel } from '@/domain/cabinLayout/ceiling';
-import { computePrintCrop, computePrintPlacement, type Size } from '@/domain/printFraming';
+import { computePrintCrop, computePrintPlacement } from '@/domain/printFraming';
 import { createThemedStyles } from '@/hooks/createThemedStyles';
 import { useStoredImage } from '@/hooks/useStoredImage';
 import type { CabinSize, CeilingPrint } from '@/types/design';
+import type { Size } from '@/types/size';
 
 interface FramedPrintProps {
   print: CeilingPrint;

@@ -6,9 +6,10 @@ import { Text } from '@/components/ui/Text';
 import { radii, spacing } from '@/config/theme';
 import { usePreferences } from '@/contexts/PreferencesContext';
 import { formatDimensions } from '@/domain/lengths';
-import type { PanelSize, Size } from '@/domain/printFraming';
+import type { PanelSize } from '@/domain/printFraming';
 import { createThemedStyles } from '@/hooks/createThemedStyles';
 import type { PrintFraming } from '@/hooks/usePrintFraming';
+import type { Size } from '@/types/size';
 
 import { MovablePrint } from './MovablePrint';
 

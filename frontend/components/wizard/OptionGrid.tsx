@@ -4,16 +4,12 @@ import { type LayoutRectangle, ScrollView, StyleSheet, useWindowDimensions, View
 
 import { TILE_INSET, TILE_LABEL_LINE_COUNT, TILE_LABEL_LINE_HEIGHT } from '@/components/ui/SelectableTile';
 import { spacing } from '@/config/theme';
+import type { Size } from '@/types/size';
 
 const TILE_WIDTH = 108;
 const MIN_TILE_HEIGHT = 56;
 const MAX_TILE_HEIGHT = 132;
 const MAX_FONT_SCALE = 2;
-
-export interface TileSize {
-  width: number;
-  height: number;
-}
 
 interface OptionGridProps {
   label: string;
@@ -21,7 +17,7 @@ interface OptionGridProps {
   preferredTileHeight?: number;
   /** The tile that the grid opens on. */
   selectedIndex: number;
-  renderTiles: (size: TileSize) => ReactNode[];
+  renderTiles: (size: Size) => ReactNode[];
 }
 
 /** A horizontally scrolling grid with as many rows as fit its height. */

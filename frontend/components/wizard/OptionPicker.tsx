@@ -14,10 +14,11 @@ import { buildSelectionChanges, getSelectedOptionId, listActiveOptions } from '@
 import { useProjectActions } from '@/hooks/useProjectActions';
 import type { Catalog, CatalogOption, Project, Surface } from '@/types/api';
 import type { CabinDesign, WallTarget } from '@/types/design';
+import type { Size } from '@/types/size';
 
 import { CategoryChips } from './CategoryChips';
 import { FinishPicker } from './FinishPicker';
-import { OptionGrid, type TileSize } from './OptionGrid';
+import { OptionGrid } from './OptionGrid';
 import { OptionTile } from './OptionTile';
 import { PrintTile } from './PrintTile';
 
@@ -58,7 +59,7 @@ export function OptionPicker({
   );
   const selectFinish = useLatestCallback((doorFinish: string) => editProject(project.id, { doorFinish }));
 
-  function renderTiles(size: TileSize): ReactNode[] {
+  function renderTiles(size: Size): ReactNode[] {
     const optionTiles = visibleOptions.map((option) => (
       <OptionTile
         {...size}

@@ -5,10 +5,9 @@ import { StoredImage } from '@/components/media/StoredImage';
 import { SelectableTile } from '@/components/ui/SelectableTile';
 import { useStoredImage } from '@/hooks/useStoredImage';
 import type { CatalogOption } from '@/types/api';
+import type { Size } from '@/types/size';
 
-import type { TileSize } from './OptionGrid';
-
-interface OptionTileProps extends TileSize {
+interface OptionTileProps extends Size {
   option: CatalogOption;
   isSelected: boolean;
   onSelect: (option: CatalogOption) => void;

@@ -6,10 +6,9 @@ import { FramedPrint } from '@/components/print/FramedPrint';
 import { SelectableTile } from '@/components/ui/SelectableTile';
 import type { Project } from '@/types/api';
 import type { CeilingPrint } from '@/types/design';
+import type { Size } from '@/types/size';
 
-import type { TileSize } from './OptionGrid';
-
-interface PrintTileProps extends TileSize {
+interface PrintTileProps extends Size {
   project: Project;
   print: CeilingPrint;
 }
