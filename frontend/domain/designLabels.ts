@@ -1,4 +1,6 @@
 import type { Material, Project, Surface } from '@/types/api';
+import type { Choice } from '@/types/choice';
+import type { CameraPreset } from '@/types/design';
 
 export const SURFACE_LABELS: Record<Surface, string> = {
   door: 'Doors',
@@ -55,6 +57,13 @@ export const LIGHT_COLOR_LABELS: Record<Project['colorTemperatureKelvin'], strin
   4000: 'Neutral',
   6000: 'Cool',
 };
+
+export const CAMERA_PRESET_CHOICES: Choice<CameraPreset>[] = [
+  { value: 'entrance', label: 'Entrance' },
+  { value: 'inside', label: 'Inside' },
+  { value: 'corner', label: 'Corner' },
+  { value: 'ceilingUp', label: 'Ceiling-up' },
+];
 
 export function formatLightColor(kelvin: Project['colorTemperatureKelvin']): string {
   return `${LIGHT_COLOR_LABELS[kelvin]}, ${kelvin} K`;

@@ -7,6 +7,7 @@ import type { Catalog, Project } from '@/types/api';
 import type { DesignValues, ProjectChanges } from '@/types/design';
 
 import { createTextSchema } from './textSchema';
+import { findFirstIncompleteStep } from './wizardSteps';
 
 const MAX_PROJECT_NAME_LENGTH = 60;
 const COPY_NAME_SUFFIX = ' copy';
@@ -72,8 +73,7 @@ export function pickDesignValues(values: DesignValues): DesignValues {
 }
 
 export function hasAllSurfaces(values: DesignValues): boolean {
-  const { doorOptionId, wallOptionId, ceilingOptionId, ceilingUploadId, floorOptionId } = values;
-  return [doorOptionId, wallOptionId, ceilingOptionId ?? ceilingUploadId, floorOptionId].every(Boolean);
+  return findFirstIncompleteStep(values) === undefined;
 }
 
 /** False when `changes` holds only the wizard step or the thumbnail, which do not advance `updatedAt`. */

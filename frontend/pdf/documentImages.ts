@@ -1,5 +1,5 @@
 import { computePrintPanel } from '@/domain/cabinLayout/ceiling';
-import { buildFinishSchedule } from '@/domain/finishSchedule';
+import { listSurfaces } from '@/domain/describeDesign';
 import { computePrintCrop, type PrintCrop } from '@/domain/printFraming';
 import type { PrintTransform } from '@/types/api';
 import type { CabinDesign, CabinSize } from '@/types/design';
@@ -57,7 +57,6 @@ export function computePrintRegion(
 }
 
 export function listSwatchFileIds(design: CabinDesign): string[] {
-  // Fittings repeat the doors' swatch, and units do not affect swatches.
-  const { surfaces } = buildFinishSchedule(design, 'millimeters');
-  return surfaces.flatMap((row) => row.swatch?.fileId ?? []);
+  // Fittings repeat the doors' swatch.
+  return listSurfaces(design).flatMap((row) => row.swatch?.fileId ?? []);
 }

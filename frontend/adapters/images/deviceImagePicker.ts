@@ -5,6 +5,7 @@ import { Platform } from 'react-native';
 import { IMAGE_HEADER_BYTES } from '@/domain/imageFormats';
 import { ImagePickError } from '@/domain/imageRules';
 import type { ImageSource, PickedFile } from '@/types/images';
+import { delay } from '@/utils/promises';
 
 // These options return the original file on both platforms. iOS's `Compatible` representation would transcode
 // a HEIC photo and re-encode a PNG, which can push either above the file size limit.
@@ -55,7 +56,7 @@ export async function pickFile(source: ImageSource): Promise<PickedFile | null> 
     source === 'camera' ? ImagePicker.launchCameraAsync : ImagePicker.launchImageLibraryAsync;
   try {
     const result = await launchPicker(PICKER_OPTIONS);
-    await new Promise((resolve) => setTimeout(resolve, PICKER_DISMISSAL_MS));
+    await delay(PICKER_DISMISSAL_MS);
     return readPickedFile(result);
   } catch (error) {
     const isDenied = error instanceof Error && 'code' in error && error.code === PERMISSION_ERROR_CODE;

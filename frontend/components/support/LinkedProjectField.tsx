@@ -1,12 +1,12 @@
 import { type ReactNode, useState } from 'react';
 import { Keyboard } from 'react-native';
 
+import { NoMatchingProjects } from '@/components/projects/NoMatchingProjects';
 import { Field } from '@/components/ui/Field';
 import { Icon } from '@/components/ui/Icon';
 import { layoutStyles } from '@/components/ui/layoutStyles';
 import { ListRow } from '@/components/ui/ListRow';
 import { SearchSheet } from '@/components/ui/SearchSheet';
-import { StateMessage } from '@/components/ui/StateMessage';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useInputStyles } from '@/components/ui/useInputStyles';
@@ -77,9 +77,7 @@ export function LinkedProjectField({ projectId, onChange }: LinkedProjectFieldPr
             onPress={() => selectProject(id)}
           />
         )}
-        noResults={
-          <StateMessage title="No projects found" message="Check the spelling, or try fewer words." />
-        }
+        noResults={<NoMatchingProjects />}
       />
     </Field>
   );

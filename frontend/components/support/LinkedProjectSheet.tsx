@@ -15,17 +15,14 @@ import { Text } from '@/components/ui/Text';
 import { radii } from '@/config/theme';
 import { usePreferences } from '@/contexts/PreferencesContext';
 import { listCabinDetails } from '@/domain/cabinDetails';
+import { CAMERA_PRESET_CHOICES } from '@/domain/designLabels';
 import { buildFinishSchedule } from '@/domain/finishSchedule';
 import { useCabinDesign } from '@/hooks/useCabinDesign';
 import type { Project } from '@/types/api';
-import type { Choice } from '@/types/choice';
 import type { CameraPreset } from '@/types/design';
 
-const VIEW_CHOICES: Choice<CameraPreset>[] = [
-  { value: 'entrance', label: 'Entrance' },
-  { value: 'corner', label: 'Corner' },
-  { value: 'ceilingUp', label: 'Ceiling-up' },
-];
+// A small phone's sheet has room for three segments.
+const VIEW_CHOICES = CAMERA_PRESET_CHOICES.filter(({ value }) => value !== 'inside');
 
 function ProjectDesign({ project }: { project: Project }): ReactNode {
   const { units } = usePreferences();

@@ -5,7 +5,8 @@
  */
 import type { Circle, Rectangle } from './shapes';
 
-export type WallSide = 'left' | 'rear' | 'right';
+export const WALL_SIDES = ['left', 'rear', 'right'] as const;
+export type WallSide = (typeof WALL_SIDES)[number];
 
 export type PanelProfile = 'flat' | 'fluted' | 'raised' | 'padded';
 

@@ -1,11 +1,10 @@
 import { HANDRAIL_OFFSET_MM } from '@/domain/cabinLayout/fittings';
 import { createRectangle, getCenter, type Rectangle } from '@/domain/cabinLayout/shapes';
-import type { CabinLayout, WallSide } from '@/domain/cabinLayout/types';
+import { type CabinLayout, WALL_SIDES, type WallSide } from '@/domain/cabinLayout/types';
 
 import type { Content, Markup } from '../markup';
 import type { Canvas } from './canvas';
 
-const WALL_SIDES: WallSide[] = ['left', 'rear', 'right'];
 // Thin parts are drawn thicker than they are, so that they remain visible at the smallest scale.
 const SYMBOL_DEPTH_MM = 30;
 const DOOR_TRACK_PITCH_MM = 40;
