@@ -1,8 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 
 import { useAccount } from '@/contexts/AccountContext';
-import { fetchCatalog } from '@/services/catalog';
-import { CATALOG_QUERY_KEY } from '@/sync/queryClient';
+import { createCatalogQuery } from '@/sync/catalogQuery';
 import type { Catalog } from '@/types/api';
 
 import { type ManualRefresh, useManualRefresh } from './useManualRefresh';
@@ -14,9 +13,6 @@ interface CatalogResult extends ManualRefresh {
 
 export function useCatalog(): CatalogResult {
   const { apiClient } = useAccount();
-  const { data, error, refetch } = useQuery({
-    queryKey: CATALOG_QUERY_KEY,
-    queryFn: ({ client }) => fetchCatalog(apiClient, client.getQueryData<Catalog>(CATALOG_QUERY_KEY)),
-  });
+  const { data, error, refetch } = useQuery(createCatalogQuery(apiClient));
   return { catalog: data, error, ...useManualRefresh(refetch) };
 }

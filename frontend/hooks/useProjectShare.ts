@@ -4,9 +4,8 @@ import { isAxiosError } from 'axios';
 import { useAccount } from '@/contexts/AccountContext';
 import { MissingImageError } from '@/domain/missingImageError';
 import { resolveDesign } from '@/domain/resolveDesign';
-import { fetchCatalog } from '@/services/catalog';
 import { describeError } from '@/services/errors';
-import { CATALOG_QUERY_KEY } from '@/sync/queryClient';
+import { createCatalogQuery } from '@/sync/catalogQuery';
 import type { Project } from '@/types/api';
 import type { CabinDesign } from '@/types/design';
 import { showToast } from '@/utils/showToast';
@@ -41,10 +40,7 @@ export function useProjectShare({ format, shareFile, failureMessage }: ProjectSh
   const { mutate } = useMutation({
     mutationKey,
     async mutationFn(project: Project) {
-      const catalog = await queryClient.ensureQueryData({
-        queryKey: CATALOG_QUERY_KEY,
-        queryFn: () => fetchCatalog(apiClient, undefined),
-      });
+      const catalog = await queryClient.ensureQueryData(createCatalogQuery(apiClient));
       await shareFile(project, resolveDesign(project, catalog));
     },
     onError: (error) => showToast(describeShareError(error, failureMessage), 'error'),
