@@ -1,14 +1,14 @@
 import type { CountryCode } from 'libphonenumber-js';
 import { type ReactNode, useRef, useState } from 'react';
-import { Keyboard, StyleSheet, TextInput, useWindowDimensions, View } from 'react-native';
+import { Keyboard, StyleSheet, type TextInput, useWindowDimensions, View } from 'react-native';
 
 import { Field } from '@/components/ui/Field';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
+import { ThemedTextInput } from '@/components/ui/ThemedTextInput';
 import { Touchable } from '@/components/ui/Touchable';
 import { useInputStyles } from '@/components/ui/useInputStyles';
 import { spacing } from '@/config/theme';
-import { useTheme } from '@/contexts/ThemeContext';
 import { getCountry } from '@/domain/countries';
 import { changePhoneCountry, editPhoneInput, type PhoneInput } from '@/domain/phoneNumbers';
 
@@ -25,7 +25,6 @@ interface PhoneFieldProps {
 }
 
 export function PhoneField({ value, isInvalid, onChange, onSubmit }: PhoneFieldProps): ReactNode {
-  const { colors, isDark } = useTheme();
   const inputStyles = useInputStyles();
   const { fontScale } = useWindowDimensions();
   const inputRef = useRef<TextInput>(null);
@@ -62,21 +61,17 @@ export function PhoneField({ value, isInvalid, onChange, onSubmit }: PhoneFieldP
             isInvalid && inputStyles.invalidBox,
           ]}
         >
-          <TextInput
+          <ThemedTextInput
             ref={inputRef}
             aria-label="Phone number"
             placeholder="Mobile number"
-            placeholderTextColor={colors.onSurfaceMuted}
             inputMode="tel"
             autoComplete="tel"
-            keyboardAppearance={isDark ? 'dark' : 'light'}
-            maxFontSizeMultiplier={2}
             value={value.text}
             onChangeText={(text) => onChange(editPhoneInput(value, text))}
             onSubmitEditing={onSubmit}
             onFocus={() => setIsFocused(true)}
             onBlur={() => setIsFocused(false)}
-            style={inputStyles.input}
           />
         </View>
       </View>

@@ -1,11 +1,10 @@
 import { type ReactNode, useState } from 'react';
-import { Keyboard, TextInput, useWindowDimensions, View } from 'react-native';
+import { Keyboard, useWindowDimensions, View } from 'react-native';
 
 import { ImagePickerSheet } from '@/components/media/ImagePickerSheet';
 import { IconButton } from '@/components/ui/IconButton';
-import { useInputStyles } from '@/components/ui/useInputStyles';
+import { ThemedTextInput } from '@/components/ui/ThemedTextInput';
 import { sizes, spacing, typography } from '@/config/theme';
-import { useTheme } from '@/contexts/ThemeContext';
 import { createThemedStyles } from '@/hooks/createThemedStyles';
 import type { ReplyDraft } from '@/hooks/useReplyDraft';
 
@@ -15,9 +14,7 @@ const VERTICAL_INSETS_POINTS = sizes.touchTarget - typography.body.lineHeight;
 
 /** The attach button, the text input and the send button. */
 export function ReplyInput({ draft, isDisabled }: { draft: ReplyDraft; isDisabled: boolean }): ReactNode {
-  const { colors, isDark } = useTheme();
   const styles = useStyles();
-  const inputStyles = useInputStyles();
   const [isPicking, setIsPicking] = useState(false);
   const { attachments, isFull, addAttachment } = draft.attachmentDraft;
   // The server accepts no message without text.
@@ -41,18 +38,15 @@ export function ReplyInput({ draft, isDisabled }: { draft: ReplyDraft; isDisable
         isDisabled={isDisabled || isFull || draft.isSending}
         onPress={openPicker}
       />
-      <TextInput
+      <ThemedTextInput
         aria-label="Reply"
         aria-disabled={isDisabled}
         readOnly={isDisabled || draft.isSending}
         multiline
         placeholder={isDisabled ? 'Replies are closed' : prompt}
-        placeholderTextColor={colors.onSurfaceMuted}
-        keyboardAppearance={isDark ? 'dark' : 'light'}
-        maxFontSizeMultiplier={2}
         value={draft.text}
         onChangeText={draft.changeText}
-        style={[inputStyles.input, styles.input, isDisabled && styles.disabledInput, { maxHeight }]}
+        style={[styles.input, isDisabled && styles.disabledInput, { maxHeight }]}
       />
       <IconButton
         icon="arrow-up"

@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
-import { TextInput, View } from 'react-native';
+import { View } from 'react-native';
 
 import { sizes } from '@/config/theme';
 import { useTheme } from '@/contexts/ThemeContext';
 
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
+import { ThemedTextInput } from './ThemedTextInput';
 import { useInputStyles } from './useInputStyles';
 
 interface SearchFieldProps {
@@ -15,24 +16,21 @@ interface SearchFieldProps {
 }
 
 export function SearchField({ label, value, onChangeText }: SearchFieldProps): ReactNode {
-  const { colors, isDark } = useTheme();
+  const { colors } = useTheme();
   const styles = useInputStyles();
 
   return (
     <View style={[styles.box, { minHeight: sizes.touchTarget, borderColor: colors.divider }]}>
       <Icon name="search-outline" color="onSurfaceMuted" />
-      <TextInput
+      <ThemedTextInput
         role="searchbox"
         aria-label={label}
         placeholder={label}
-        placeholderTextColor={colors.onSurfaceMuted}
-        keyboardAppearance={isDark ? 'dark' : 'light'}
         autoCorrect={false}
         enterKeyHint="search"
-        maxFontSizeMultiplier={2}
         value={value}
         onChangeText={onChangeText}
-        style={[styles.input, { minHeight: sizes.touchTarget }]}
+        style={{ minHeight: sizes.touchTarget }}
       />
       {value !== '' && (
         <IconButton

@@ -1,12 +1,12 @@
 import { type ReactNode, type Ref, useState } from 'react';
-import { TextInput, type TextInputProps, View } from 'react-native';
+import { type TextInput, type TextInputProps, View } from 'react-native';
 
-import { useTheme } from '@/contexts/ThemeContext';
 import { countCodePoints } from '@/utils/text';
 
 import { Field, type FieldProps } from './Field';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
+import { ThemedTextInput } from './ThemedTextInput';
 import { useInputStyles } from './useInputStyles';
 
 export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> {
@@ -34,7 +34,6 @@ export function TextField({
   onBlur,
   ...inputProps
 }: TextFieldProps): ReactNode {
-  const { colors, isDark } = useTheme();
   const styles = useInputStyles();
   const [isFocused, setIsFocused] = useState(false);
   const { value, onChangeText, multiline } = inputProps;
@@ -50,14 +49,11 @@ export function TextField({
     <Field label={label} hint={hint} error={error} annotation={counter ?? annotation}>
       <View style={[styles.box, isFocused && styles.focusedBox, error !== undefined && styles.invalidBox]}>
         {leading}
-        <TextInput
+        <ThemedTextInput
           aria-label={label}
-          keyboardAppearance={isDark ? 'dark' : 'light'}
-          maxFontSizeMultiplier={2}
-          placeholderTextColor={colors.onSurfaceMuted}
           onFocus={() => setIsFocused(true)}
           onBlur={handleBlur}
-          style={[styles.input, multiline && styles.multilineInput]}
+          style={multiline && styles.multilineInput}
           {...inputProps}
         />
         {suffix !== undefined && (
