@@ -1,11 +1,8 @@
 import type { QueryClient } from '@tanstack/react-query';
 import difference from 'lodash/difference';
-import { z } from 'zod';
 
 import type { AccountServices } from './accountServices';
 import { createImageQuery, IMAGES_QUERY_KEY } from './imageQuery';
-
-const fileIdSchema = z.guid();
 
 function waitForImageLoads(queryClient: QueryClient): Promise<void> {
   return new Promise((resolve) => {
@@ -39,13 +36,12 @@ export async function prefetchImages(
   }
 }
 
-/** Removes cached server files outside `retainedFileIds`, except those that a screen may be displaying. */
+/** Removes cached files outside `retainedFileIds`, except those that a screen may be displaying. */
 export async function pruneImages(services: AccountServices, retainedFileIds: string[]): Promise<void> {
   const { fileCache, queryClient } = services;
-  for (const key of difference(await fileCache.listKeys(), retainedFileIds)) {
-    const isServerFile = fileIdSchema.safeParse(key).success;
-    if (isServerFile && !queryClient.getQueryState(createImageQuery(services, key).queryKey)) {
-      await fileCache.remove(key);
+  for (const fileId of difference(await fileCache.listKeys(), retainedFileIds)) {
+    if (!queryClient.getQueryState(createImageQuery(services, fileId).queryKey)) {
+      await fileCache.remove(fileId);
     }
   }
 }

@@ -8,7 +8,7 @@ export interface SessionStorage {
   clear(): Promise<void>;
 }
 
-/** One user's images. A key is a file id, or another string of letters, digits and hyphens. */
+/** One user's images. A key is a file id. */
 export interface FileCache {
   find(key: string): Promise<LocalImage | undefined>;
   /** Stores nothing and rejects unless the response is a complete image. */

@@ -9,7 +9,6 @@ import { Sheet } from './Sheet';
 
 export interface SheetAction {
   label: string;
-  description?: string;
   icon: IconName;
   isDestructive?: boolean;
   /** Runs after the sheet has been dismissed, so it may open a dialog, a picker or the share sheet. */
@@ -38,7 +37,6 @@ export function ActionSheet({ title, actions, isVisible, onClose }: ActionSheetP
           <ListRow
             key={action.label}
             title={action.label}
-            subtitle={action.description}
             icon={action.icon}
             isDestructive={action.isDestructive}
             onPress={() => chooseAction(action)}

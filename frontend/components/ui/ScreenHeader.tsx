@@ -17,25 +17,17 @@ interface ScreenHeaderProps {
   title?: string;
   subtitle?: ReactNode;
   exit?: keyof typeof EXIT_BUTTONS;
-  /** Replaces the default, which goes back one screen. */
-  onExit?: () => void;
   /** An IconButton at the end of the header. */
   action?: ReactNode;
 }
 
 /** The header of a stack screen. */
-export function ScreenHeader({
-  title,
-  subtitle,
-  exit = 'back',
-  onExit,
-  action,
-}: ScreenHeaderProps): ReactNode {
+export function ScreenHeader({ title, subtitle, exit = 'back', action }: ScreenHeaderProps): ReactNode {
   const navigation = useNavigation();
 
   return (
     <View style={[layoutStyles.column, styles.header]}>
-      <IconButton {...EXIT_BUTTONS[exit]} onPress={onExit ?? (() => navigation.goBack())} />
+      <IconButton {...EXIT_BUTTONS[exit]} onPress={() => navigation.goBack()} />
       <View style={styles.titles}>
         {title !== undefined && (
           <Text role="heading" variant="subtitle" align="center" numberOfLines={1}>

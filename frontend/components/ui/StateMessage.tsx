@@ -14,7 +14,7 @@ interface StateMessageProps {
   artwork?: ReactNode;
   title: string;
   message: string;
-  action?: { label: string; icon?: IconName; isLoading?: boolean; onPress: () => void };
+  action?: { label: string; icon?: IconName; onPress: () => void };
 }
 
 /** A centered empty, no-results or error state with its next action. */
