@@ -43,13 +43,19 @@ export function buildPreviewDesign(
   const [template] = catalog.templates;
   const values = { ...DEFAULT_DESIGN_VALUES, ...(template && pickTemplateValues(template)) };
   const draftOption = buildDraftOption(target, input, units);
+  const design = resolveDesign(
+    surface === 'door' ? { ...values, doorFinish: input.doorFinish } : values,
+    catalog,
+  );
 
-  if (surface === 'door') {
-    values.doorFinish = input.doorFinish;
+  switch (surface) {
+    case 'door':
+      return { ...design, door: draftOption };
+    case 'wall':
+      return { ...design, wall: draftOption, rearWall: draftOption };
+    case 'ceiling':
+      return { ...design, ceiling: draftOption };
+    case 'floor':
+      return { ...design, floor: draftOption };
   }
-  return {
-    ...resolveDesign(values, catalog),
-    [surface]: draftOption,
-    ...(surface === 'wall' && { rearWall: draftOption }),
-  };
 }

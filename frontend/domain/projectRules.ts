@@ -120,9 +120,11 @@ export function normalizeProjectChanges(
   catalog: Catalog | undefined,
 ): ProjectChanges {
   const definedChanges: ProjectChanges = omitBy(changes, isUndefined);
+  // An edit can request only Complete; Draft follows from a design change, so it must never be sent.
   const currentValues = { ...project, status: project.status === 'Complete' ? project.status : undefined };
   const nextValues = { ...currentValues, ...definedChanges, ...resolveCeiling(project, definedChanges) };
   if (nextValues.doorOptionId !== project.doorOptionId || nextValues.doorFinish !== project.doorFinish) {
+    // Passing only the requested finish makes a door change reset the finish.
     nextValues.doorFinish = resolveDoorFinish({ ...nextValues, doorFinish: changes.doorFinish }, catalog);
   }
   const changedGroups = FIELD_GROUPS.filter((group) =>

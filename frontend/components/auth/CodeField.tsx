@@ -27,6 +27,7 @@ export function CodeField({
   const { colors, isDark } = useTheme();
   const styles = useStyles();
 
+  // OtpInput has no `value` prop. `setValue` updates its state, and then calls `onTextChange` and `onFilled`.
   function handleTextChange(text: string): void {
     const editedCode = editCode(code, text);
     if (!isReadOnly && editedCode !== code) {
