@@ -7,12 +7,12 @@ import {
   BYTES_PER_MEGABYTE,
   MAX_FILE_BYTES,
   MAX_PIXEL_COUNT,
-  MIN_PRINT_SHORT_SIDE_PIXELS,
+  MIN_PRINT_SHORT_SIDE_PX,
   PIXELS_PER_MEGAPIXEL,
 } from './imageRules';
 
 const SOURCE_NAMES = { gallery: 'your photos', camera: 'the camera' };
-const SHORT_SIDE_RULE = `A print needs at least ${MIN_PRINT_SHORT_SIDE_PIXELS} px on its short side.`;
+const SHORT_SIDE_RULE = `A print needs at least ${MIN_PRINT_SHORT_SIDE_PX} px on its short side.`;
 
 // Quantities are rounded up, so that a value just above a limit never reads as the limit itself.
 function formatMegabytes(sizeBytes: number): string {
@@ -34,7 +34,7 @@ export function describeImage(image: PreparedImage): string {
 
 export function describeImageRequirements(purpose: ImagePurpose): string {
   const fileRule = `JPEG or PNG, up to ${formatMegabytes(MAX_FILE_BYTES)}`;
-  return purpose === 'ceilingPrint' ? `${fileRule}, at least ${MIN_PRINT_SHORT_SIDE_PIXELS} px` : fileRule;
+  return purpose === 'ceilingPrint' ? `${fileRule}, at least ${MIN_PRINT_SHORT_SIDE_PX} px` : fileRule;
 }
 
 export function describeImageProblem(problem: ImageProblem): { title: string; message: string } {

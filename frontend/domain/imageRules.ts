@@ -9,8 +9,8 @@ export const PIXELS_PER_MEGAPIXEL = 1_000_000;
 export const MAX_FILE_BYTES = 10 * BYTES_PER_MEGABYTE;
 // Decoding takes 4 bytes a pixel, so a larger image can exhaust a phone's memory.
 export const MAX_PIXEL_COUNT = 64 * PIXELS_PER_MEGAPIXEL;
-const MAX_LONG_SIDE_PIXELS = 2048;
-export const MIN_PRINT_SHORT_SIDE_PIXELS = 512;
+const MAX_LONG_SIDE_PX = 2048;
+export const MIN_PRINT_SHORT_SIDE_PX = 512;
 export const UPLOAD_JPEG_QUALITY = 0.92;
 
 export class ImagePickError extends Error {
@@ -51,8 +51,8 @@ export function validatePickedFile(file: PickedFile, source: ImageSource): void 
 /** Checks the image that would be uploaded. Throws ImagePickError. */
 export function validatePreparedImage(image: PreparedImage, purpose: ImagePurpose): void {
   const { width, height, sizeBytes } = image;
-  if (purpose === 'ceilingPrint' && Math.min(width, height) < MIN_PRINT_SHORT_SIDE_PIXELS) {
-    const isAtMaximumSize = Math.max(width, height) === MAX_LONG_SIDE_PIXELS;
+  if (purpose === 'ceilingPrint' && Math.min(width, height) < MIN_PRINT_SHORT_SIDE_PX) {
+    const isAtMaximumSize = Math.max(width, height) === MAX_LONG_SIDE_PX;
     throw new ImagePickError({ code: isAtMaximumSize ? 'tooNarrow' : 'tooSmall', width, height });
   }
   // Re-encoding can enlarge a PNG, for example one that had a palette.
@@ -68,7 +68,7 @@ export function selectUploadMimeType(file: PickedFile): PreparedImage['mimeType'
 
 /** Returns the size to resize to, or null when the image is already small enough. */
 export function computeDownscaledSize({ width, height }: Size): Size | null {
-  const scale = MAX_LONG_SIDE_PIXELS / Math.max(width, height);
+  const scale = MAX_LONG_SIDE_PX / Math.max(width, height);
   if (scale >= 1) {
     return null;
   }

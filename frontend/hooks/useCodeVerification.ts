@@ -13,7 +13,7 @@ type CodeVerification = Verification & {
   resetVerification: () => void;
 };
 
-function classifyFailure(error: unknown): Verification {
+function buildFailedVerification(error: unknown): Verification {
   const apiError = getApiError(error);
   if (apiError?.code === 'code_invalid') {
     const attempts =
@@ -40,7 +40,7 @@ export function useCodeVerification(phone: string): CodeVerification {
       await verifyCode(phone, code);
     } catch (error) {
       isRequestInFlight.current = false;
-      setVerification(classifyFailure(error));
+      setVerification(buildFailedVerification(error));
     }
   }
 

@@ -7,8 +7,9 @@ import { computeContentSize } from './pageSetup';
 export const NOTE_LINE_HEIGHT_PX = 17;
 
 const {
-  onSurface: ink,
-  onSurfaceMuted: muted,
+  onSurface,
+  onSurfaceMuted,
+  onSurfaceVariant,
   divider,
   outline,
   surfaceVariant,
@@ -20,15 +21,15 @@ const BASE_CSS = `
   * { box-sizing: border-box; margin: 0; }
   /* iOS drops backgrounds and enlarges paragraphs unless told otherwise. */
   html { -webkit-print-color-adjust: exact; print-color-adjust: exact; -webkit-text-size-adjust: 100%; }
-  body { color: ${ink}; font: 11px/1.35 Inter, -apple-system, Roboto, sans-serif; overflow-wrap: anywhere;
+  body { color: ${onSurface}; font: 11px/1.35 Inter, -apple-system, Roboto, sans-serif; overflow-wrap: anywhere;
     text-rendering: geometricPrecision; }
   .page { display: flex; flex-direction: column; }
   .page + .page { break-before: page; }
-  header { display: flex; align-items: center; justify-content: space-between; margin-bottom: 18px; color: ${muted}; }
-  header b { display: flex; align-items: center; gap: 8px; color: ${ink}; font-size: 14px; }
+  header { display: flex; align-items: center; justify-content: space-between; margin-bottom: 18px; color: ${onSurfaceMuted}; }
+  header b { display: flex; align-items: center; gap: 8px; color: ${onSurface}; font-size: 14px; }
   header svg { width: 24px; height: 24px; }
   footer { display: flex; gap: 3px; margin-top: auto; padding-top: 8px; border-top: 1px solid ${divider}; }
-  footer > * { flex: none; color: ${muted}; font-size: 9px; }
+  footer > * { flex: none; color: ${onSurfaceMuted}; font-size: 9px; }
   footer bdi { flex: 1; padding-left: 12px; text-align: right; }
   h1 { font-size: 32px; font-weight: 800; line-height: 1.25; letter-spacing: -0.02em; text-align: left; }
   h1.long { font-size: 20px; }
@@ -36,16 +37,16 @@ const BASE_CSS = `
   dl { display: flex; gap: 32px; margin: 10px 0 14px; }
   dl > div { flex: none; }
   .facts > :nth-child(2) { flex-shrink: 1; }
-  dt, thead th { color: ${muted}; font-size: 9px; font-weight: 600; letter-spacing: 0.05em; text-transform: uppercase; }
+  dt, thead th { color: ${onSurfaceMuted}; font-size: 9px; font-weight: 600; letter-spacing: 0.05em; text-transform: uppercase; }
   dd { margin-top: 2px; font-size: 12px; font-weight: 600; }
   table { width: 100%; border-collapse: collapse; }
   th, td { padding: 4px 12px 4px 0; border-bottom: 1px solid ${divider}; text-align: left; }
   tr > :last-child { padding-right: 0; }
-  thead th { padding-bottom: 6px; border-color: ${muted}; white-space: nowrap; }
-  .muted { color: ${muted}; }
+  thead th { padding-bottom: 6px; border-color: ${onSurfaceMuted}; white-space: nowrap; }
+  .muted { color: ${onSurfaceMuted}; }
   .unbroken { white-space: nowrap; }
   .number { text-align: right; white-space: nowrap; }
-  .key { display: inline-block; flex: none; width: 18px; border-radius: 9px; background: ${ink}; color: #fff;
+  .key { display: inline-block; flex: none; width: 18px; border-radius: 9px; background: ${onSurface}; color: #fff;
     font-size: 10px; font-weight: 700; line-height: 18px; text-align: center; }
   .callout { padding: 12px 16px; border-radius: 10px; background: ${surfaceVariant}; }
   .callout > * + * { margin-top: 2px; }
@@ -73,16 +74,16 @@ const OVERVIEW_CSS = `
 const DRAWINGS_CSS = `
   .drawings { display: flex; flex: 1; flex-wrap: wrap; align-content: space-evenly; align-items: flex-end; }
   .drawings figure { width: 33.33%; font-size: 12px; font-weight: 600; text-align: center; }
-  .drawings svg { display: block; margin: auto; fill: none; stroke: ${ink}; stroke-width: 0.6; }
-  .drawings text { fill: ${lightColors.onSurfaceVariant}; stroke: none; font-size: 9.5px; font-weight: 400; text-anchor: middle; }
+  .drawings svg { display: block; margin: auto; fill: none; stroke: ${onSurface}; stroke-width: 0.6; }
+  .drawings text { fill: ${onSurfaceVariant}; stroke: none; font-size: 9.5px; font-weight: 400; text-anchor: middle; }
   .drawings .section { stroke-width: 2; }
   .drawings .opening { stroke-width: 1.3; }
   .drawings .fitting { fill: #fff; }
   .drawings .glass { fill: #dff0fd; }
   .drawings .light { fill: #fff7d6; }
-  .drawings .dimension { stroke: ${muted}; }
+  .drawings .dimension { stroke: ${onSurfaceMuted}; }
   .drawings .movement { stroke-dasharray: 3 2; }
-  .drawings .marker circle { fill: ${ink}; stroke: #fff; stroke-width: 1; }
+  .drawings .marker circle { fill: ${onSurface}; stroke: #fff; stroke-width: 1; }
   .drawings .marker text { fill: #fff; font-weight: 700; }
   .legend { display: flex; flex-wrap: wrap; gap: 6px 14px; margin-bottom: 12px; font-size: 10px; }
   .legend > span { display: flex; align-items: center; gap: 5px; }`;

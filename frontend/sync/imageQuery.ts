@@ -7,7 +7,7 @@ import type { LocalImage } from '@/types/design';
 
 export const IMAGES_QUERY_KEY = ['images'] as const;
 
-interface ImageSource extends Pick<TokenSource, 'getAccessToken'> {
+interface ImageQueryDependencies extends Pick<TokenSource, 'getAccessToken'> {
   apiClient: AxiosInstance;
   fileCache: FileCache;
 }
@@ -18,25 +18,26 @@ interface ImageQuery {
   staleTime: number;
 }
 
-async function downloadImage(source: ImageSource, fileId: string): Promise<LocalImage> {
-  const { apiClient, fileCache } = source;
+async function downloadImage(dependencies: ImageQueryDependencies, fileId: string): Promise<LocalImage> {
+  const { apiClient, fileCache } = dependencies;
   const url = getFileUrl(apiClient, fileId);
   try {
-    return await fileCache.download(fileId, url, requireAccessToken(source));
+    return await fileCache.download(fileId, url, requireAccessToken(dependencies));
   } catch {
     // A native download bypasses axios and reports its status only as message text. This request refreshes
     // an expired token, or fails with an error that callers can classify.
     await checkFileAccess(apiClient, fileId);
-    return fileCache.download(fileId, url, requireAccessToken(source));
+    return fileCache.download(fileId, url, requireAccessToken(dependencies));
   }
 }
 
 /** Reads `fileId` from the file cache, and downloads it if it is absent or unreadable. */
-export function createImageQuery(source: ImageSource, fileId: string): ImageQuery {
+export function createImageQuery(dependencies: ImageQueryDependencies, fileId: string): ImageQuery {
   return {
     queryKey: [...IMAGES_QUERY_KEY, fileId],
     queryFn: async () =>
-      (await source.fileCache.find(fileId).catch(() => undefined)) ?? downloadImage(source, fileId),
+      (await dependencies.fileCache.find(fileId).catch(() => undefined)) ??
+      downloadImage(dependencies, fileId),
     // The content of a file id never changes.
     staleTime: Infinity,
   };

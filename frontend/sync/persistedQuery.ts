@@ -8,7 +8,7 @@ export interface PersistedQuery<Data> {
   getData(): Data | undefined;
   /** Cancels a fetch in flight, whose response would be older, and resolves once the data is stored. */
   update(updateData: (data: Data | undefined) => Data | undefined): Promise<void>;
-  /** Repeats the fetch that `update` cancelled, if any. */
+  /** Repeats the fetch that `update` canceled, if any. */
   resumeFetch(): void;
   /** Loads the stored data as stale. Unreadable data is ignored, so the next fetch replaces it. */
   restore(): Promise<void>;
@@ -24,21 +24,21 @@ export function createPersistedQuery<Data>(
   const filters = { queryKey, exact: true };
   const getData = (): Data | undefined => queryClient.getQueryData<Data>(queryKey);
   let lastSave = Promise.resolve();
-  let hasCancelledFetch = false;
+  let hasCanceledFetch = false;
 
   return {
     getData,
 
     async update(updateData: (data: Data | undefined) => Data | undefined): Promise<void> {
-      hasCancelledFetch ||= queryClient.isFetching(filters) > 0 || getData() === undefined;
+      hasCanceledFetch ||= queryClient.isFetching(filters) > 0 || getData() === undefined;
       await queryClient.cancelQueries(filters);
       queryClient.setQueryData<Data>(queryKey, updateData);
       await lastSave;
     },
 
     resumeFetch(): void {
-      if (hasCancelledFetch) {
-        hasCancelledFetch = false;
+      if (hasCanceledFetch) {
+        hasCanceledFetch = false;
         void queryClient.invalidateQueries(filters);
       }
     },

@@ -12,7 +12,7 @@ import type { CabinSizeForm } from '@/hooks/useCabinSizeForm';
 import type { Choice } from '@/types/choice';
 import type { CabinSize, LengthUnits } from '@/types/design';
 
-const MIN_FIELD_WIDTH = 104;
+const MIN_FIELD_WIDTH_POINTS = 104;
 
 const FIELD_ROWS: { name: keyof CabinSize; label: string }[][] = [
   [
@@ -76,7 +76,7 @@ export function CabinSizeFields({
       {fieldRows.map((fields, rowIndex) => (
         <View key={rowIndex} style={styles.row}>
           {fields.map(({ name, label }) => (
-            <View key={name} style={{ flexGrow: 1, flexBasis: MIN_FIELD_WIDTH * fontScale }}>
+            <View key={name} style={{ flexGrow: 1, flexBasis: MIN_FIELD_WIDTH_POINTS * fontScale }}>
               <FormTextField
                 control={form.control}
                 name={name}

@@ -9,9 +9,9 @@ import { StateMessage } from '@/components/ui/StateMessage';
 import { radii } from '@/config/theme';
 import { createThemedStyles } from '@/hooks/createThemedStyles';
 
-const MAX_ARTWORK_HEIGHT = 250;
+const MAX_ARTWORK_HEIGHT_POINTS = 250;
 const ARTWORK_WINDOW_FRACTION = 0.3;
-const FRAME_WIDTH = 4;
+const FRAME_WIDTH_POINTS = 4;
 
 // From back to front.
 const PICTURES = [
@@ -22,7 +22,7 @@ const PICTURES = [
 
 export function EmptyProjects({ onCreate }: { onCreate: () => void }): ReactNode {
   const styles = useStyles();
-  const height = Math.min(useWindowDimensions().height * ARTWORK_WINDOW_FRACTION, MAX_ARTWORK_HEIGHT);
+  const height = Math.min(useWindowDimensions().height * ARTWORK_WINDOW_FRACTION, MAX_ARTWORK_HEIGHT_POINTS);
 
   return (
     <StateMessage
@@ -47,10 +47,10 @@ const useStyles = createThemedStyles((colors) => ({
   frame: {
     position: 'absolute',
     inset: 0,
-    padding: FRAME_WIDTH,
+    padding: FRAME_WIDTH_POINTS,
     borderRadius: radii.card,
     backgroundColor: colors.surface,
     boxShadow: '0 8px 20px rgba(15, 23, 42, 0.18)',
   },
-  picture: { flex: 1, borderRadius: radii.card - FRAME_WIDTH },
+  picture: { flex: 1, borderRadius: radii.card - FRAME_WIDTH_POINTS },
 }));

@@ -5,14 +5,14 @@ import { StoredImage } from '@/components/media/StoredImage';
 import { Banner } from '@/components/ui/Banner';
 import { Field } from '@/components/ui/Field';
 import { Icon } from '@/components/ui/Icon';
-import { SelectableTile, TILE_INSET } from '@/components/ui/SelectableTile';
+import { SelectableTile, TILE_INSET_POINTS } from '@/components/ui/SelectableTile';
 import { Spinner } from '@/components/ui/Spinner';
 import { spacing } from '@/config/theme';
 import { useCatalog } from '@/hooks/useCatalog';
 import type { ProjectTemplate } from '@/types/api';
 
-const TILE_WIDTH = 104;
-const TILE_HEIGHT = 136;
+const TILE_WIDTH_POINTS = 104;
+const TILE_HEIGHT_POINTS = 136;
 
 interface TemplatePickerProps {
   templates: ProjectTemplate[];
@@ -24,7 +24,7 @@ interface TemplatePickerProps {
 export function TemplatePicker({ templates, selectedId, onSelect }: TemplatePickerProps): ReactNode {
   const { fontScale } = useWindowDimensions();
   const { catalog, error, refresh } = useCatalog();
-  const tileSize = { width: TILE_WIDTH * Math.max(fontScale, 1), height: TILE_HEIGHT };
+  const tileSize = { width: TILE_WIDTH_POINTS * Math.max(fontScale, 1), height: TILE_HEIGHT_POINTS };
 
   return (
     <Field label="Start from">
@@ -72,5 +72,5 @@ export function TemplatePicker({ templates, selectedId, onSelect }: TemplatePick
 
 const styles = StyleSheet.create({
   scroller: { marginHorizontal: -spacing.xl },
-  tiles: { gap: spacing.xs, paddingHorizontal: spacing.xl - TILE_INSET },
+  tiles: { gap: spacing.xs, paddingHorizontal: spacing.xl - TILE_INSET_POINTS },
 });

@@ -12,7 +12,7 @@ import { SummaryCard } from './SummaryCard';
 import { ValueRow } from './ValueRow';
 
 // Fits the card on a phone 320 points wide.
-const PRINT_LONG_SIDE = 250;
+const PRINT_LONG_SIDE_POINTS = 250;
 
 interface PrintCardProps {
   print: CeilingPrint;
@@ -23,7 +23,7 @@ interface PrintCardProps {
 
 export function PrintCard({ print, size, units, onEdit }: PrintCardProps): ReactNode {
   const { widthMm, depthMm } = computePrintPanel(size);
-  const pointsPerMm = PRINT_LONG_SIDE / Math.max(widthMm, depthMm);
+  const pointsPerMm = PRINT_LONG_SIDE_POINTS / Math.max(widthMm, depthMm);
   const printSize = { width: widthMm * pointsPerMm, height: depthMm * pointsPerMm };
 
   return (

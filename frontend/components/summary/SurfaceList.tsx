@@ -13,7 +13,7 @@ import type { CabinDesign } from '@/types/design';
 import { SurfaceSwatch } from './SurfaceSwatch';
 
 // Scaled by the text size, so that with large text the button wraps below instead of squeezing the name.
-const MIN_TEXT_WIDTH = 110;
+const MIN_TEXT_WIDTH_POINTS = 110;
 
 interface SurfaceListProps {
   surfaces: SurfaceRow[];
@@ -29,7 +29,7 @@ export function SurfaceList({ surfaces, design, onEditStep }: SurfaceListProps):
       {surfaces.map((row) => (
         <View key={row.part} style={styles.row}>
           <SurfaceSwatch row={row} design={design} style={styles.swatch} />
-          <View accessible style={[styles.texts, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
+          <View accessible style={[styles.texts, { flexBasis: MIN_TEXT_WIDTH_POINTS * fontScale }]}>
             <Text variant="caption" color="onSurfaceMuted">
               {compact([row.label, row.code]).join(' · ')}
             </Text>

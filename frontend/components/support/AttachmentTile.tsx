@@ -10,7 +10,7 @@ import { createThemedStyles } from '@/hooks/createThemedStyles';
 import type { Attachment } from '@/hooks/useAttachments';
 
 // Leaves room for the remove and retry targets in opposite corners.
-export const ATTACHMENT_TILE_SIZE = 2 * sizes.touchTarget;
+export const ATTACHMENT_TILE_SIZE_POINTS = 2 * sizes.touchTarget;
 
 interface AttachmentTileProps {
   attachment: Attachment;
@@ -72,8 +72,8 @@ export function AttachmentTile({
 
 const useStyles = createThemedStyles((colors) => ({
   tile: {
-    width: ATTACHMENT_TILE_SIZE,
-    height: ATTACHMENT_TILE_SIZE,
+    width: ATTACHMENT_TILE_SIZE_POINTS,
+    height: ATTACHMENT_TILE_SIZE_POINTS,
     justifyContent: 'flex-end',
     overflow: 'hidden',
     borderRadius: radii.control,

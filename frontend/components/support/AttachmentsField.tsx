@@ -10,7 +10,7 @@ import { radii, spacing } from '@/config/theme';
 import { MAX_ATTACHMENT_COUNT } from '@/domain/tickets';
 import { createThemedStyles } from '@/hooks/createThemedStyles';
 
-import { ATTACHMENT_TILE_SIZE } from './AttachmentTile';
+import { ATTACHMENT_TILE_SIZE_POINTS } from './AttachmentTile';
 import { AttachmentTiles, type AttachmentTilesProps } from './AttachmentTiles';
 
 export function AttachmentsField({ draft, isSending }: AttachmentTilesProps): ReactNode {
@@ -55,8 +55,8 @@ export function AttachmentsField({ draft, isSending }: AttachmentTilesProps): Re
 
 const useStyles = createThemedStyles((colors) => ({
   addButton: {
-    width: ATTACHMENT_TILE_SIZE,
-    minHeight: ATTACHMENT_TILE_SIZE,
+    width: ATTACHMENT_TILE_SIZE_POINTS,
+    minHeight: ATTACHMENT_TILE_SIZE_POINTS,
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,

@@ -9,10 +9,10 @@ import { Spinner } from './Spinner';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-const RING_WIDTH = 2;
+const RING_WIDTH_POINTS = 2;
 /** The space around a tile's picture that its selection ring occupies. */
-export const TILE_INSET = 2 * RING_WIDTH;
-export const TILE_LABEL_LINE_HEIGHT = 15;
+export const TILE_INSET_POINTS = 2 * RING_WIDTH_POINTS;
+export const TILE_LABEL_LINE_HEIGHT_POINTS = 15;
 export const TILE_LABEL_LINE_COUNT = 2;
 
 interface SelectableTileProps {
@@ -76,9 +76,9 @@ export function SelectableTile({
 
 const useStyles = createThemedStyles((colors) => ({
   ring: {
-    padding: TILE_INSET - RING_WIDTH,
-    borderWidth: RING_WIDTH,
-    borderRadius: radii.control + TILE_INSET,
+    padding: TILE_INSET_POINTS - RING_WIDTH_POINTS,
+    borderWidth: RING_WIDTH_POINTS,
+    borderRadius: radii.control + TILE_INSET_POINTS,
     borderColor: colors.surface,
   },
   selectedRing: { borderColor: colors.primary },
@@ -103,9 +103,9 @@ const useStyles = createThemedStyles((colors) => ({
   },
   label: {
     paddingTop: 2,
-    paddingLeft: TILE_INSET,
+    paddingLeft: TILE_INSET_POINTS,
     fontSize: 12,
-    lineHeight: TILE_LABEL_LINE_HEIGHT,
+    lineHeight: TILE_LABEL_LINE_HEIGHT_POINTS,
     letterSpacing: -0.1,
   },
 }));

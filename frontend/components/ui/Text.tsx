@@ -5,7 +5,7 @@ import { type ColorName, type TextVariant, typography } from '@/config/theme';
 import { useTheme } from '@/contexts/ThemeContext';
 
 // Body text reaches 200%. Headings stop at this size, beyond which one word exceeds a small phone's width.
-const MAX_SCALED_FONT_SIZE = 44;
+const MAX_SCALED_FONT_SIZE_POINTS = 44;
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -25,7 +25,7 @@ export function Text({
 
   return (
     <NativeText
-      maxFontSizeMultiplier={Math.min(2, MAX_SCALED_FONT_SIZE / font.fontSize)}
+      maxFontSizeMultiplier={Math.min(2, MAX_SCALED_FONT_SIZE_POINTS / font.fontSize)}
       style={[font, { color: colors[color], textAlign: align }, style]}
       {...props}
     />

@@ -10,7 +10,7 @@ import { createThemedStyles } from '@/hooks/createThemedStyles';
 import { useStoredImage } from '@/hooks/useStoredImage';
 import type { CatalogOption, DoorFinish } from '@/types/api';
 
-const SWATCH_SIZE = 48;
+const SWATCH_SIZE_POINTS = 48;
 
 interface FinishSwatchProps {
   finish: DoorFinish;
@@ -69,7 +69,10 @@ export function FinishPicker({
 
   function scrollToSelection(): void {
     const selectedIndex = finishes?.findIndex((finish) => finish.name === selectedName) ?? 0;
-    scrollViewRef.current?.scrollTo({ x: Math.max(selectedIndex - 1, 0) * SWATCH_SIZE, animated: false });
+    scrollViewRef.current?.scrollTo({
+      x: Math.max(selectedIndex - 1, 0) * SWATCH_SIZE_POINTS,
+      animated: false,
+    });
   }
 
   return (
@@ -107,14 +110,14 @@ export function FinishPicker({
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  row: { minHeight: SWATCH_SIZE, flexDirection: 'row', alignItems: 'center', paddingLeft: spacing.lg },
+  row: { minHeight: SWATCH_SIZE_POINTS, flexDirection: 'row', alignItems: 'center', paddingLeft: spacing.lg },
   title: { width: '28%', maxWidth: 180, paddingRight: spacing.xs },
   prompt: { flex: 1 },
   name: { lineHeight: 15 },
   swatches: { paddingRight: spacing.md },
   ring: {
-    width: SWATCH_SIZE,
-    height: SWATCH_SIZE,
+    width: SWATCH_SIZE_POINTS,
+    height: SWATCH_SIZE_POINTS,
     padding: 2,
     borderWidth: 2,
     borderRadius: radii.full,

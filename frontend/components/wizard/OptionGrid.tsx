@@ -2,13 +2,17 @@ import chunk from 'lodash/chunk';
 import { type ReactNode, useRef, useState } from 'react';
 import { type LayoutRectangle, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { TILE_INSET, TILE_LABEL_LINE_COUNT, TILE_LABEL_LINE_HEIGHT } from '@/components/ui/SelectableTile';
+import {
+  TILE_INSET_POINTS,
+  TILE_LABEL_LINE_COUNT,
+  TILE_LABEL_LINE_HEIGHT_POINTS,
+} from '@/components/ui/SelectableTile';
 import { spacing } from '@/config/theme';
 import type { Size } from '@/types/size';
 
-const TILE_WIDTH = 108;
-const MIN_TILE_HEIGHT = 56;
-const MAX_TILE_HEIGHT = 132;
+const TILE_WIDTH_POINTS = 108;
+const MIN_TILE_HEIGHT_POINTS = 56;
+const MAX_TILE_HEIGHT_POINTS = 132;
 const MAX_FONT_SCALE = 2;
 
 interface OptionGridProps {
@@ -23,7 +27,7 @@ interface OptionGridProps {
 /** A horizontally scrolling grid with as many rows as fit its height. */
 export function OptionGrid({
   label,
-  preferredTileHeight = MIN_TILE_HEIGHT,
+  preferredTileHeight = MIN_TILE_HEIGHT_POINTS,
   selectedIndex,
   renderTiles,
 }: OptionGridProps): ReactNode {
@@ -32,12 +36,12 @@ export function OptionGrid({
   const { width: windowWidth, fontScale: systemFontScale } = useWindowDimensions();
   const fontScale = Math.min(systemFontScale, MAX_FONT_SCALE);
 
-  const labelHeight = TILE_LABEL_LINE_COUNT * TILE_LABEL_LINE_HEIGHT * fontScale + spacing.xs;
-  const minHeight = MIN_TILE_HEIGHT + labelHeight;
+  const labelHeight = TILE_LABEL_LINE_COUNT * TILE_LABEL_LINE_HEIGHT_POINTS * fontScale + spacing.xs;
+  const minHeight = MIN_TILE_HEIGHT_POINTS + labelHeight;
   const gridHeight = layout?.height ?? minHeight;
   const rowCount = Math.max(Math.floor(gridHeight / (preferredTileHeight + labelHeight)), 1);
-  const height = Math.min(Math.floor(gridHeight / rowCount - labelHeight), MAX_TILE_HEIGHT);
-  const width = TILE_WIDTH * Math.max(fontScale, 1);
+  const height = Math.min(Math.floor(gridHeight / rowCount - labelHeight), MAX_TILE_HEIGHT_POINTS);
+  const width = TILE_WIDTH_POINTS * Math.max(fontScale, 1);
 
   function scrollToSelection(): void {
     const columnCenter = (Math.floor(selectedIndex / rowCount) + 0.5) * (width + spacing.xs);
@@ -74,5 +78,5 @@ export function OptionGrid({
 }
 
 const styles = StyleSheet.create({
-  columns: { gap: spacing.xs, paddingHorizontal: spacing.lg - TILE_INSET },
+  columns: { gap: spacing.xs, paddingHorizontal: spacing.lg - TILE_INSET_POINTS },
 });

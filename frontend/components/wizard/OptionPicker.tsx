@@ -23,7 +23,7 @@ import { OptionTile } from './OptionTile';
 import { PrintTile } from './PrintTile';
 
 // A door's thumbnail is upright, so it needs a taller tile than a texture does.
-const DOOR_TILE_HEIGHT = 96;
+const DOOR_TILE_HEIGHT_POINTS = 96;
 
 interface OptionPickerProps {
   project: Project;
@@ -94,7 +94,7 @@ export function OptionPicker({
       ))}
       <OptionGrid
         label={SURFACE_LABELS[surface]}
-        preferredTileHeight={surface === 'door' ? DOOR_TILE_HEIGHT : undefined}
+        preferredTileHeight={surface === 'door' ? DOOR_TILE_HEIGHT_POINTS : undefined}
         selectedIndex={visibleOptions.findIndex((option) => option.id === selectedId)}
         renderTiles={renderTiles}
       />

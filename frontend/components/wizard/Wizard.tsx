@@ -18,7 +18,7 @@ import { showToast } from '@/utils/showToast';
 
 import { OptionPicker } from './OptionPicker';
 import { StepBar } from './StepBar';
-import { PANEL_OVERLAP, WizardCabin } from './WizardCabin';
+import { PANEL_OVERLAP_POINTS, WizardCabin } from './WizardCabin';
 import { WizardFooter } from './WizardFooter';
 import { WizardHeader } from './WizardHeader';
 import { WizardPlaceholder } from './WizardPlaceholder';
@@ -110,7 +110,7 @@ export function Wizard({ project, initialStep, initialWallTarget }: WizardProps)
 const useStyles = createThemedStyles((colors) => ({
   panel: {
     minHeight: '44%',
-    marginTop: -PANEL_OVERLAP,
+    marginTop: -PANEL_OVERLAP_POINTS,
     paddingTop: spacing.sm,
     borderTopLeftRadius: radii.card,
     borderTopRightRadius: radii.card,

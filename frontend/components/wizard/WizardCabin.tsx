@@ -14,7 +14,7 @@ import { UndoButtons } from './UndoButtons';
 import { WallTargetButton } from './WallTargetButton';
 
 /** The height of the view that continues behind the option panel's rounded corners. */
-export const PANEL_OVERLAP = 16;
+export const PANEL_OVERLAP_POINTS = 16;
 
 interface WizardCabinProps {
   project: Project;
@@ -74,7 +74,7 @@ export function WizardCabin({
 }
 
 const styles = StyleSheet.create({
-  container: { flex: 1, justifyContent: 'space-between', paddingBottom: PANEL_OVERLAP },
+  container: { flex: 1, justifyContent: 'space-between', paddingBottom: PANEL_OVERLAP_POINTS },
   controls: {
     flexDirection: 'row',
     flexWrap: 'wrap',
