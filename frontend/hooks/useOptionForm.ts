@@ -40,7 +40,7 @@ export function useOptionForm(target: OptionTarget): OptionForm {
       option
         ? updateCatalogOption(client, option.id, pickChangedValues(values))
         : createCatalogOption(client, { ...values, surface }),
-    onSaved: ({ name }) => showToast(`“${name}” saved`),
+    onSaved: ({ name }) => showToast(`“${name}” saved.`),
     onDuplicate: () =>
       form.setError('code', { message: 'Another option already has this code.' }, { shouldFocus: true }),
   });

@@ -94,7 +94,7 @@ export function OptionFields({ catalog, surface, onFinishToggled }: OptionFields
         name="massKgPerM2"
         label="Mass"
         annotation="Optional"
-        hint="Used for the weight estimate in the PDF."
+        hint="Used for the mass estimate in the PDF."
         inputMode="decimal"
         suffix="kg/m²"
       />

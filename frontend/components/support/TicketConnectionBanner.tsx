@@ -21,10 +21,10 @@ export function TicketConnectionBanner({
 
   return hasRefreshFailed && !isOffline ? (
     <Banner
-      tone="warning"
+      tone="error"
       icon="alert-circle-outline"
       message="We couldn't check for updates."
-      action={{ label: 'Refresh', onPress: onRetry }}
+      action={{ label: 'Retry', onPress: onRetry }}
       style={style}
     />
   ) : (
