@@ -1,6 +1,5 @@
+import { IMAGE_HEADERS, TEXT_HEADER } from '@/__tests__/support/imageFixtures';
 import { detectImageFormat } from '@/domain/imageFormats';
-
-import { IMAGE_HEADERS, TEXT_HEADER } from '../support/imageFixtures';
 
 test.each(Object.keys(IMAGE_HEADERS))('a %s header is recognized', (format) => {
   expect(detectImageFormat(IMAGE_HEADERS[format])).toBe(format);

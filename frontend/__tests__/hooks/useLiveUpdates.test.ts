@@ -2,16 +2,15 @@ import { focusManager } from '@tanstack/react-query';
 import { act } from '@testing-library/react-native';
 import { io } from 'socket.io-client';
 
+import { buildCatalog } from '@/__tests__/support/factories';
+import { createFakeSocket } from '@/__tests__/support/fakeSocket';
+import { setOffline } from '@/__tests__/support/network';
+import { renderScreen, renderSignedInHook } from '@/__tests__/support/renderSignedIn';
+import { buildTicket, startTicketServer } from '@/__tests__/support/ticketServer';
 import { useCatalog } from '@/hooks/useCatalog';
 import { useLiveUpdates } from '@/hooks/useLiveUpdates';
 import { useTicket } from '@/hooks/useTicket';
 import { useTicketList } from '@/hooks/useTicketList';
-
-import { buildCatalog } from '../support/factories';
-import { createFakeSocket } from '../support/fakeSocket';
-import { setOffline } from '../support/network';
-import { renderScreen, renderSignedInHook } from '../support/renderSignedIn';
-import { buildTicket, startTicketServer } from '../support/ticketServer';
 
 jest.mock('socket.io-client', () => ({ io: jest.fn() }));
 

@@ -1,9 +1,8 @@
+import { buildPickedFile, buildPreparedImage, createFakeImages } from '@/__tests__/support/imageFixtures';
+import { renderScreen } from '@/__tests__/support/renderSignedIn';
 import { usePrintPickRecovery } from '@/hooks/usePrintPickRecovery';
 import { loadPrintPickProjectId, savePrintPickProjectId } from '@/services/printPickRecord';
 import { showToast } from '@/utils/showToast';
-
-import { buildPickedFile, buildPreparedImage, createFakeImages } from '../support/imageFixtures';
-import { renderScreen } from '../support/renderSignedIn';
 
 jest.mock('@/utils/showToast');
 

@@ -1,8 +1,7 @@
 import { io } from 'socket.io-client';
 
+import { createFakeSocket } from '@/__tests__/support/fakeSocket';
 import { subscribeToLiveUpdates } from '@/services/liveUpdates';
-
-import { createFakeSocket } from '../support/fakeSocket';
 
 jest.mock('socket.io-client', () => ({ io: jest.fn() }));
 jest.useFakeTimers();

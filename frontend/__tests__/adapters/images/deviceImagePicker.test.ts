@@ -2,9 +2,8 @@ import { File } from 'expo-file-system';
 import * as ImagePicker from 'expo-image-picker';
 import { Platform } from 'react-native';
 
+import { IMAGE_HEADERS } from '@/__tests__/support/imageFixtures';
 import { getInterruptedPick, pickFile } from '@/adapters/images/deviceImagePicker';
-
-import { IMAGE_HEADERS } from '../../support/imageFixtures';
 
 jest.mock('expo-file-system', () => ({ File: jest.fn(), FileMode: { ReadOnly: 'r' } }));
 jest.mock('expo-image-picker', () => ({

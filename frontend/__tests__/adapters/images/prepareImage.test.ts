@@ -1,17 +1,16 @@
 import { Directory, File, Paths } from 'expo-file-system';
 
-import { deviceImages } from '@/adapters/images/deviceImages';
-import { prepareImage } from '@/adapters/images/prepareImage';
-import { describeImageProblem } from '@/domain/imageMessages';
-import { MAX_FILE_BYTES } from '@/domain/imageRules';
-
 import {
   buildPickedFile,
   buildPreparedImage,
   createFakeImages,
   IMAGE_HEADERS,
   TEXT_HEADER,
-} from '../../support/imageFixtures';
+} from '@/__tests__/support/imageFixtures';
+import { deviceImages } from '@/adapters/images/deviceImages';
+import { prepareImage } from '@/adapters/images/prepareImage';
+import { describeImageProblem } from '@/domain/imageMessages';
+import { MAX_FILE_BYTES } from '@/domain/imageRules';
 
 let images;
 

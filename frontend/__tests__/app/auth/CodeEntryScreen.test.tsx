@@ -1,8 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { buildErrorResponse, failWithNetworkError } from '../../support/fakeApi';
-import { fillField, pressButton } from '../../support/interactions';
-import { renderSignedOut } from '../../support/renderSignedOut';
+import { buildErrorResponse, failWithNetworkError } from '@/__tests__/support/fakeApi';
+import { fillField, pressButton } from '@/__tests__/support/interactions';
+import { renderSignedOut } from '@/__tests__/support/renderSignedOut';
 
 jest.useFakeTimers();
 

@@ -1,9 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { buildErrorResponse } from '../../support/fakeApi';
-import { chooseOption, fillField, pressButton } from '../../support/interactions';
-import { setOffline } from '../../support/network';
-import { renderSignedOut } from '../../support/renderSignedOut';
+import { buildErrorResponse } from '@/__tests__/support/fakeApi';
+import { chooseOption, fillField, pressButton } from '@/__tests__/support/interactions';
+import { setOffline } from '@/__tests__/support/network';
+import { renderSignedOut } from '@/__tests__/support/renderSignedOut';
 
 jest.mock('expo-localization', () => ({ getLocales: () => [{ regionCode: 'GB' }] }));
 jest.useFakeTimers();

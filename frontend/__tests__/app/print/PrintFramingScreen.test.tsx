@@ -2,6 +2,13 @@ import { act, fireEventAsync, screen } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { isWorkletFunction } from 'react-native-worklets';
 
+import { buildProject } from '@/__tests__/support/factories';
+import { buildErrorResponse } from '@/__tests__/support/fakeApi';
+import { buildPreparedImage } from '@/__tests__/support/imageFixtures';
+import { pressButton } from '@/__tests__/support/interactions';
+import { createMemoryStorage } from '@/__tests__/support/memoryAdapters';
+import { setOffline } from '@/__tests__/support/network';
+import { flushUpdates, renderScreen } from '@/__tests__/support/renderSignedIn';
 import { PrintFramingScreen } from '@/app/print/PrintFramingScreen';
 import { computePrintPanel } from '@/domain/cabinLayout/ceiling';
 import {
@@ -10,14 +17,6 @@ import {
   computePrintPlacement,
   DEFAULT_PRINT_TRANSFORM,
 } from '@/domain/printFraming';
-
-import { buildProject } from '../../support/factories';
-import { buildErrorResponse } from '../../support/fakeApi';
-import { buildPreparedImage } from '../../support/imageFixtures';
-import { pressButton } from '../../support/interactions';
-import { createMemoryStorage } from '../../support/memoryAdapters';
-import { setOffline } from '../../support/network';
-import { flushUpdates, renderScreen } from '../../support/renderSignedIn';
 
 async function renderFraming({ image, storage, ...projectValues }) {
   const project = buildProject(projectValues);

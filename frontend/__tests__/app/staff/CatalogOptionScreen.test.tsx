@@ -1,15 +1,14 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
 
+import { buildCatalog, buildDoorFinish } from '@/__tests__/support/factories';
+import { buildErrorResponse } from '@/__tests__/support/fakeApi';
+import { startFakeServer } from '@/__tests__/support/fakeServer';
+import { createFakeImages } from '@/__tests__/support/imageFixtures';
+import { chooseOption, fillField, pressButton } from '@/__tests__/support/interactions';
+import { setOffline } from '@/__tests__/support/network';
+import { renderScreen } from '@/__tests__/support/renderSignedIn';
 import { CatalogOptionScreen } from '@/app/staff/CatalogOptionScreen';
 import { CabinView } from '@/components/cabin/CabinView';
-
-import { buildCatalog, buildDoorFinish } from '../../support/factories';
-import { buildErrorResponse } from '../../support/fakeApi';
-import { startFakeServer } from '../../support/fakeServer';
-import { createFakeImages } from '../../support/imageFixtures';
-import { chooseOption, fillField, pressButton } from '../../support/interactions';
-import { setOffline } from '../../support/network';
-import { renderScreen } from '../../support/renderSignedIn';
 
 jest.mock('@/components/cabin/CabinView', () => ({ CabinView: jest.fn(() => null) }));
 jest.mock('@/utils/showToast');

@@ -1,12 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
+import { buildProject } from '@/__tests__/support/factories';
+import { failWithNetworkError } from '@/__tests__/support/fakeApi';
+import { chooseOption, pressButton } from '@/__tests__/support/interactions';
+import { renderScreen } from '@/__tests__/support/renderSignedIn';
+import { buildTicket, STAFF_USER, startTicketServer } from '@/__tests__/support/ticketServer';
 import { StaffScreen } from '@/app/staff/StaffScreen';
-
-import { buildProject } from '../../support/factories';
-import { failWithNetworkError } from '../../support/fakeApi';
-import { chooseOption, pressButton } from '../../support/interactions';
-import { renderScreen } from '../../support/renderSignedIn';
-import { buildTicket, STAFF_USER, startTicketServer } from '../../support/ticketServer';
 
 function renderStaff(tickets = []) {
   return renderScreen('Tabs', StaffScreen, { server: startTicketServer(tickets, { user: STAFF_USER }) });

@@ -1,15 +1,14 @@
 import { act, screen } from '@testing-library/react-native';
 
+import { buildProject } from '@/__tests__/support/factories';
+import { buildErrorResponse, failWithNetworkError } from '@/__tests__/support/fakeApi';
+import { createFakeImages } from '@/__tests__/support/imageFixtures';
+import { chooseOption, fillField, pressButton } from '@/__tests__/support/interactions';
+import { setOffline } from '@/__tests__/support/network';
+import { renderScreen } from '@/__tests__/support/renderSignedIn';
+import { attachImage, holdNextRequest } from '@/__tests__/support/ticketInteractions';
+import { startTicketServer } from '@/__tests__/support/ticketServer';
 import { NewTicketScreen } from '@/app/support/NewTicketScreen';
-
-import { buildProject } from '../../support/factories';
-import { buildErrorResponse, failWithNetworkError } from '../../support/fakeApi';
-import { createFakeImages } from '../../support/imageFixtures';
-import { chooseOption, fillField, pressButton } from '../../support/interactions';
-import { setOffline } from '../../support/network';
-import { renderScreen } from '../../support/renderSignedIn';
-import { attachImage, holdNextRequest } from '../../support/ticketInteractions';
-import { startTicketServer } from '../../support/ticketServer';
 
 async function renderFilledForm() {
   const server = startTicketServer([], { projects: [buildProject({ id: 'project-1', name: 'Lobby A' })] });

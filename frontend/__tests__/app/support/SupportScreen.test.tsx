@@ -1,12 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
+import { buildErrorResponse } from '@/__tests__/support/fakeApi';
+import { pressButton } from '@/__tests__/support/interactions';
+import { setOffline } from '@/__tests__/support/network';
+import { renderScreen } from '@/__tests__/support/renderSignedIn';
+import { buildTicket, startTicketServer } from '@/__tests__/support/ticketServer';
 import { SupportScreen } from '@/app/support/SupportScreen';
-
-import { buildErrorResponse } from '../../support/fakeApi';
-import { pressButton } from '../../support/interactions';
-import { setOffline } from '../../support/network';
-import { renderScreen } from '../../support/renderSignedIn';
-import { buildTicket, startTicketServer } from '../../support/ticketServer';
 
 function renderSupport(server) {
   return renderScreen('Tabs', SupportScreen, { server });

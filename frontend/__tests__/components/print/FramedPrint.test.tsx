@@ -1,10 +1,9 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
 
+import { buildProject } from '@/__tests__/support/factories';
+import { renderSignedIn } from '@/__tests__/support/renderSignedIn';
 import { StoredImage } from '@/components/media/StoredImage';
 import { FramedPrint } from '@/components/print/FramedPrint';
-
-import { buildProject } from '../../support/factories';
-import { renderSignedIn } from '../../support/renderSignedIn';
 
 test('the framed region covers a view of other proportions without being stretched', async () => {
   const squareCabin = buildProject({ cabinWidthMm: 1400, cabinDepthMm: 1400 });

@@ -2,14 +2,13 @@ import { screen } from '@testing-library/react-native';
 import { openSettings } from 'expo-linking';
 import { useState } from 'react';
 
+import { buildPickedFile, buildPreparedImage, createFakeImages } from '@/__tests__/support/imageFixtures';
+import { pressButton } from '@/__tests__/support/interactions';
+import { setOffline } from '@/__tests__/support/network';
+import { flushUpdates, renderScreen } from '@/__tests__/support/renderSignedIn';
 import { PrintPickerSheet } from '@/components/print/PrintPickerSheet';
 import { ImagePickError } from '@/domain/imageRules';
 import { loadPrintPickProjectId } from '@/services/printPickRecord';
-
-import { buildPickedFile, buildPreparedImage, createFakeImages } from '../../support/imageFixtures';
-import { pressButton } from '../../support/interactions';
-import { setOffline } from '../../support/network';
-import { flushUpdates, renderScreen } from '../../support/renderSignedIn';
 
 jest.mock('expo-linking', () => ({ openSettings: jest.fn() }));
 

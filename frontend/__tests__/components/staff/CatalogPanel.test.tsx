@@ -1,13 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import { useState } from 'react';
 
+import { buildCatalog, buildCatalogOption } from '@/__tests__/support/factories';
+import { buildErrorResponse } from '@/__tests__/support/fakeApi';
+import { startFakeServer } from '@/__tests__/support/fakeServer';
+import { chooseOption, pressButton } from '@/__tests__/support/interactions';
+import { renderScreen } from '@/__tests__/support/renderSignedIn';
 import { CatalogPanel } from '@/components/staff/CatalogPanel';
-
-import { buildCatalog, buildCatalogOption } from '../../support/factories';
-import { buildErrorResponse } from '../../support/fakeApi';
-import { startFakeServer } from '../../support/fakeServer';
-import { chooseOption, pressButton } from '../../support/interactions';
-import { renderScreen } from '../../support/renderSignedIn';
 
 function PanelScreen() {
   const [surface, setSurface] = useState('wall');
