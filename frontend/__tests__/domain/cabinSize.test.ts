@@ -1,4 +1,4 @@
-import { buildCabinSize } from '@/__tests__/support/buildCabinSize';
+import { buildCabinSize } from '@/__tests__/support/factories';
 import {
   createCabinSizeSchema,
   findSizePreset,

@@ -1,5 +1,9 @@
-import { buildCabinSize } from '@/__tests__/support/buildCabinSize';
-import { buildCatalogOption, buildDesign, buildDoorFinish } from '@/__tests__/support/factories';
+import {
+  buildCabinSize,
+  buildCatalogOption,
+  buildDesign,
+  buildDoorFinish,
+} from '@/__tests__/support/factories';
 import { compareDesigns } from '@/domain/comparison';
 import { DEFAULT_PRINT_TRANSFORM } from '@/domain/printFraming';
 

@@ -1,5 +1,4 @@
-import { buildCabinSize } from '@/__tests__/support/buildCabinSize';
-import { buildDesign } from '@/__tests__/support/factories';
+import { buildCabinSize, buildDesign } from '@/__tests__/support/factories';
 import { computeCabinLayout } from '@/domain/cabinLayout/computeCabinLayout';
 import {
   computeAreasM2,

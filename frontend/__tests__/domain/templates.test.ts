@@ -1,5 +1,4 @@
-import { buildTemplate } from '@/__tests__/support/buildTemplate';
-import { buildCatalog } from '@/__tests__/support/factories';
+import { buildCatalog, buildTemplate } from '@/__tests__/support/factories';
 import { listAvailableTemplates } from '@/domain/templates';
 
 test('a template without a rear wall option is available', () => {

@@ -1,5 +1,4 @@
-import { buildCabinSize } from '@/__tests__/support/buildCabinSize';
-import { buildDesign } from '@/__tests__/support/factories';
+import { buildCabinSize, buildDesign } from '@/__tests__/support/factories';
 import { getWheelchairGuidance } from '@/domain/wheelchairGuidance';
 
 function getGuidance(overrides) {

@@ -4,6 +4,7 @@ import { getLocales } from 'expo-localization';
 import { ALL_SURFACES, buildProject } from '@/__tests__/support/factories';
 import { failWithNetworkError } from '@/__tests__/support/fakeApi';
 import { startFakeServer } from '@/__tests__/support/fakeServer';
+import { createDeferred } from '@/__tests__/support/heldRequests';
 import { setOffline } from '@/__tests__/support/network';
 import { renderSignedInHook } from '@/__tests__/support/renderSignedIn';
 import { useSession } from '@/contexts/SessionContext';
@@ -33,8 +34,8 @@ async function renderExport(options = {}) {
 
 async function renderWithOpenShareSheet() {
   const rendered = await renderExport();
-  let closeShareSheet;
-  rendered.documents.sharePdf.mockReturnValue(new Promise((resolve) => (closeShareSheet = resolve)));
+  const { promise, resolve: closeShareSheet } = createDeferred();
+  rendered.documents.sharePdf.mockReturnValue(promise);
   await rendered.exportProject();
   return { ...rendered, closeShareSheet };
 }

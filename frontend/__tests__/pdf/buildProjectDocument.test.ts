@@ -1,8 +1,13 @@
 import range from 'lodash/range';
 import unescape from 'lodash/unescape';
 
-import { buildCabinSize } from '@/__tests__/support/buildCabinSize';
-import { buildCatalogOption, buildDesign, buildProject, buildUser } from '@/__tests__/support/factories';
+import {
+  buildCabinSize,
+  buildCatalogOption,
+  buildDesign,
+  buildProject,
+  buildUser,
+} from '@/__tests__/support/factories';
 import { buildProjectDocument } from '@/pdf/buildProjectDocument';
 import { getPageSetup } from '@/pdf/pageSetup';
 

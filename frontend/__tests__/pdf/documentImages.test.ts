@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { buildCabinSize } from '@/__tests__/support/buildCabinSize';
+import { buildCabinSize } from '@/__tests__/support/factories';
 import { computePrintRegion } from '@/pdf/documentImages';
 
 const SQUARE_CABIN = buildCabinSize(1400, 1400);

@@ -1,6 +1,7 @@
 import { io } from 'socket.io-client';
 
 import { createFakeSocket } from '@/__tests__/support/fakeSocket';
+import { flushPromises } from '@/__tests__/support/timers';
 import { subscribeToLiveUpdates } from '@/services/liveUpdates';
 
 jest.mock('socket.io-client', () => ({ io: jest.fn() }));
@@ -18,7 +19,7 @@ function startSubscription() {
 async function refuseSocket(socket, event = 'connect_error') {
   socket.active = false;
   socket.receive(event);
-  await jest.advanceTimersByTimeAsync(0);
+  await flushPromises();
 }
 
 test('each connection attempt sends the current token', () => {

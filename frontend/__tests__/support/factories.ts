@@ -3,8 +3,16 @@ import { randomUUID } from 'node:crypto';
 import { DEFAULT_DESIGN_VALUES } from '@/domain/projectRules';
 import { resolveDesign } from '@/domain/resolveDesign';
 import type { QueuedEdit } from '@/sync/queuedEdit';
-import type { AuthSession, Catalog, CatalogOption, DoorFinish, Project, User } from '@/types/api';
-import type { CabinDesign } from '@/types/design';
+import type {
+  AuthSession,
+  Catalog,
+  CatalogOption,
+  DoorFinish,
+  Project,
+  ProjectTemplate,
+  User,
+} from '@/types/api';
+import type { CabinDesign, CabinSize } from '@/types/design';
 
 const CREATED_AT = '2026-03-02T09:00:00.000Z';
 
@@ -151,6 +159,26 @@ export function buildQueuedEdit(overrides: Partial<QueuedEdit> = {}): QueuedEdit
     projectName: 'Lobby A',
     timestampMs: Date.parse(CREATED_AT) + 1,
     operation: { type: 'update', changes: { name: 'Tower B' } },
+    ...overrides,
+  };
+}
+
+export function buildCabinSize(
+  cabinWidthMm = 1100,
+  cabinDepthMm = 1400,
+  { cabinHeightMm = 2300, doorWidthMm = 900, doorHeightMm = 2000 } = {},
+): CabinSize {
+  return { cabinWidthMm, cabinDepthMm, cabinHeightMm, doorWidthMm, doorHeightMm };
+}
+
+/** Builds a template from the options of `buildCatalog()`. */
+export function buildTemplate(overrides: Partial<ProjectTemplate> = {}): ProjectTemplate {
+  return {
+    ...ALL_SURFACES,
+    id: 'template-1',
+    name: 'Boardroom',
+    thumbnailFileId: 'template-thumbnail',
+    rearWallOptionId: 'wall-2',
     ...overrides,
   };
 }

@@ -6,8 +6,12 @@ export async function pressButton(name: string | RegExp) {
   await fireEventAsync.press(screen.getAllByRole('button', { name }).at(-1));
 }
 
+export async function pressControl(role: string, name: string | RegExp) {
+  await fireEventAsync.press(screen.getByRole(role, { name }));
+}
+
 export async function chooseOption(name: string | RegExp) {
-  await fireEventAsync.press(screen.getByRole('radio', { name }));
+  await pressControl('radio', name);
 }
 
 export async function fillField(label: string, text: string) {
@@ -18,4 +22,9 @@ export async function fillField(label: string, text: string) {
 export async function requestModalClose() {
   const modal = screen.UNSAFE_getAllByType(Modal).findLast(({ props }) => props.visible);
   await act(async () => modal.props.onRequestClose());
+}
+
+export async function attachImage() {
+  await pressButton('Add image');
+  await pressButton(/Choose from gallery/);
 }

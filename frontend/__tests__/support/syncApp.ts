@@ -8,23 +8,11 @@ import { buildAuthSession } from './factories';
 import { API_URL } from './fakeApi';
 import type { FakeServer } from './fakeServer';
 import { createMemoryStorage } from './memoryAdapters';
+import { flushPromises } from './timers';
 
 const closeFunctions: (() => Promise<void>)[] = [];
 
 afterEach(() => Promise.all(closeFunctions.splice(0).map((close) => close())));
-
-/** Runs every pending promise callback without advancing the fake clock. */
-export function flushPromises() {
-  return jest.advanceTimersByTimeAsync(0);
-}
-
-/** Lets the server process the next matching request, and withholds its response until the result is called. */
-export function holdNextResponse(server: FakeServer, pattern: string) {
-  let releaseResponse = () => {};
-  const release = new Promise<void>((resolve) => (releaseResponse = resolve));
-  server.once(pattern, async (_request, forward) => (await Promise.all([forward(), release]))[0]);
-  return releaseResponse;
-}
 
 /** Starts the data layer of `server.user` without React, as a launch of the app does. Needs fake timers. */
 export async function launchApp(server: FakeServer) {

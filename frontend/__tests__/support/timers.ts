@@ -4,3 +4,8 @@ import { act } from '@testing-library/react-native';
 export async function advanceTime(durationMs: number) {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
+
+/** Runs every pending promise callback without advancing the fake clock. */
+export function flushPromises() {
+  return jest.advanceTimersByTimeAsync(0);
+}

@@ -1,7 +1,7 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { AppState, DeviceEventEmitter, NativeModules } from 'react-native';
 
-import { flushPromises } from '@/__tests__/support/syncApp';
+import { flushPromises } from '@/__tests__/support/timers';
 import { monitorConnectivity } from '@/sync/connectivity';
 
 const HEALTH_URL = 'https://api.liftelier.test/health';
@@ -19,6 +19,7 @@ async function emitNetworkState(state: object) {
 }
 
 beforeEach(async () => {
+  onlineManager.setOnline(true);
   NativeModules.RNCNetInfo.getCurrentState.mockResolvedValue({ isConnected: true });
   globalThis.fetch = fetchMock.mockResolvedValue({ status: 204 });
   stopMonitoring = monitorConnectivity(HEALTH_URL);

@@ -4,7 +4,8 @@ import { focusManager, MutationObserver, onlineManager } from '@tanstack/react-q
 import { buildProject, buildUser } from '@/__tests__/support/factories';
 import { buildErrorResponse } from '@/__tests__/support/fakeApi';
 import { startFakeServer } from '@/__tests__/support/fakeServer';
-import { flushPromises, launchApp } from '@/__tests__/support/syncApp';
+import { launchApp } from '@/__tests__/support/syncApp';
+import { flushPromises } from '@/__tests__/support/timers';
 import { STORAGE_FAILURE_MESSAGE, UNREADABLE_EDITS_MESSAGE } from '@/sync/syncMessages';
 
 const CACHE_KEY = 'cache/user-1/v1/projects/project-1';

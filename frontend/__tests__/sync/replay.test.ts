@@ -4,7 +4,9 @@ import { AxiosError } from 'axios';
 import { ALL_SURFACES, buildProject } from '@/__tests__/support/factories';
 import { buildErrorResponse, failWithNetworkError } from '@/__tests__/support/fakeApi';
 import { startFakeServer } from '@/__tests__/support/fakeServer';
-import { flushPromises, holdNextResponse, launchApp } from '@/__tests__/support/syncApp';
+import { holdNextResponse } from '@/__tests__/support/heldRequests';
+import { launchApp } from '@/__tests__/support/syncApp';
+import { flushPromises } from '@/__tests__/support/timers';
 
 const EDIT_ROUTE = 'PATCH /projects/:id';
 const project = buildProject({ name: 'Lobby A' });

@@ -3,7 +3,8 @@ import { addDays } from 'date-fns/addDays';
 
 import { buildProject } from '@/__tests__/support/factories';
 import { startFakeServer } from '@/__tests__/support/fakeServer';
-import { flushPromises, launchApp } from '@/__tests__/support/syncApp';
+import { launchApp } from '@/__tests__/support/syncApp';
+import { flushPromises } from '@/__tests__/support/timers';
 
 const SERVER_TIME = new Date('2026-03-02T12:00:00Z');
 const project = buildProject({ updatedAt: '2026-03-02T11:00:00.000Z' });

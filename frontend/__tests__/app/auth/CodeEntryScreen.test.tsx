@@ -3,6 +3,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { buildErrorResponse, failWithNetworkError } from '@/__tests__/support/fakeApi';
 import { fillField, pressButton } from '@/__tests__/support/interactions';
 import { renderSignedOut } from '@/__tests__/support/renderSignedOut';
+import { advanceTime } from '@/__tests__/support/timers';
 
 jest.useFakeTimers();
 
@@ -11,10 +12,6 @@ async function openCodeEntry() {
   await fillField('Phone number', '+12025550123');
   await pressButton('Send code');
   return environment;
-}
-
-async function advanceTime(durationMs) {
-  await act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
 test('a pasted code is verified without a button press', async () => {

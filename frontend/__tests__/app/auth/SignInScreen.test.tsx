@@ -1,9 +1,10 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildErrorResponse } from '@/__tests__/support/fakeApi';
 import { chooseOption, fillField, pressButton } from '@/__tests__/support/interactions';
 import { setOffline } from '@/__tests__/support/network';
 import { renderSignedOut } from '@/__tests__/support/renderSignedOut';
+import { advanceTime } from '@/__tests__/support/timers';
 
 jest.mock('expo-localization', () => ({ getLocales: () => [{ regionCode: 'GB' }] }));
 jest.useFakeTimers();
@@ -86,7 +87,7 @@ test('a 429 response disables the button and shows the wait time', async () => {
 test('the button returns after the wait time', async () => {
   await reachRateLimit();
 
-  await act(() => jest.advanceTimersByTimeAsync(95_000));
+  await advanceTime(95_000);
 
   expect(screen.getByRole('button', { name: 'Send code' })).toBeEnabled();
   expect(screen.queryByRole('alert')).toBeNull();

@@ -4,6 +4,7 @@ import { isWorkletFunction } from 'react-native-worklets';
 
 import { buildProject } from '@/__tests__/support/factories';
 import { buildErrorResponse } from '@/__tests__/support/fakeApi';
+import { holdNextRequest } from '@/__tests__/support/heldRequests';
 import { buildPreparedImage } from '@/__tests__/support/imageFixtures';
 import { pressButton } from '@/__tests__/support/interactions';
 import { createMemoryStorage } from '@/__tests__/support/memoryAdapters';
@@ -36,12 +37,8 @@ async function renderNewPrint() {
   return environment;
 }
 
-/** Holds the upload's response until `finishUpload` is called. */
-function holdUpload(server) {
-  let finishUpload;
-  const isFinished = new Promise((resolve) => (finishUpload = resolve));
-  server.on('POST /files', (_request, forward) => isFinished.then(forward));
-  return { finishUpload, getUploadConfig: () => server.findRequests('POST /files')[0].config };
+function getUploadConfig(server) {
+  return server.findRequests('POST /files')[0].config;
 }
 
 describe('a new print', () => {
@@ -123,10 +120,11 @@ test('the functions that gestures call can run on the UI thread', () => {
 
 describe('the upload', () => {
   test('shows its progress and cannot be started twice', async () => {
-    const { getUploadConfig } = holdUpload((await renderNewPrint()).server);
+    const { server } = await renderNewPrint();
+    holdNextRequest(server, 'POST /files');
     await pressButton('Use');
 
-    await act(async () => getUploadConfig().onUploadProgress({ progress: 0.64 }));
+    await act(async () => getUploadConfig(server).onUploadProgress({ progress: 0.64 }));
 
     expect(screen.getByRole('progressbar', { name: 'Uploading print' })).toHaveAccessibilityValue({
       now: 64,
@@ -136,14 +134,14 @@ describe('the upload', () => {
 
   test('is aborted by Cancel, leaving the design as it was', async () => {
     const { server, project, getSavedProject } = await renderNewPrint();
-    const { finishUpload, getUploadConfig } = holdUpload(server);
+    const releaseUpload = holdNextRequest(server, 'POST /files');
     await pressButton('Use');
 
     await pressButton('Cancel');
-    finishUpload();
+    releaseUpload();
     await flushUpdates();
 
-    expect(getUploadConfig().signal.aborted).toBe(true);
+    expect(getUploadConfig(server).signal.aborted).toBe(true);
     expect(getSavedProject()).toEqual(project);
   });
 

@@ -1,10 +1,10 @@
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildCatalog, buildDoorFinish } from '@/__tests__/support/factories';
 import { buildErrorResponse } from '@/__tests__/support/fakeApi';
 import { startFakeServer } from '@/__tests__/support/fakeServer';
 import { createFakeImages } from '@/__tests__/support/imageFixtures';
-import { chooseOption, fillField, pressButton } from '@/__tests__/support/interactions';
+import { chooseOption, fillField, pressButton, pressControl } from '@/__tests__/support/interactions';
 import { setOffline } from '@/__tests__/support/network';
 import { renderScreen } from '@/__tests__/support/renderSignedIn';
 import { CatalogOptionScreen } from '@/app/staff/CatalogOptionScreen';
@@ -13,7 +13,6 @@ import { CabinView } from '@/components/cabin/CabinView';
 jest.mock('@/components/cabin/CabinView', () => ({ CabinView: jest.fn(() => null) }));
 jest.mock('@/utils/showToast');
 
-const toggleControl = (role, name) => fireEventAsync.press(screen.getByRole(role, { name }));
 const getPreviewDesign = () => CabinView.mock.lastCall[0].design;
 const getRequestBodies = (server, route) => server.findRequests(route).map(({ body }) => body);
 
@@ -102,7 +101,7 @@ describe('an existing option', () => {
   test('is retired by sending only the changed field', async () => {
     const { server } = await renderOak();
 
-    await toggleControl('switch', 'Active');
+    await pressControl('switch', 'Active');
     await pressButton('Save changes');
 
     expect(getRequestBodies(server, 'PATCH /staff/catalog/wall-2')).toEqual([{ active: false }]);
@@ -159,8 +158,8 @@ describe('a door', () => {
 
   test('needs at least one finish', async () => {
     await renderDoor();
-    await toggleControl('checkbox', 'Hairline steel');
-    await toggleControl('checkbox', 'Brass');
+    await pressControl('checkbox', 'Hairline steel');
+    await pressControl('checkbox', 'Brass');
 
     await pressButton('Save changes');
 
@@ -210,8 +209,8 @@ describe('the 3D preview', () => {
   test('shows a door in the finish that was checked last', async () => {
     await renderEditor({ surface: 'door' });
 
-    await toggleControl('checkbox', 'Hairline steel');
-    await toggleControl('checkbox', 'Brass');
+    await pressControl('checkbox', 'Hairline steel');
+    await pressControl('checkbox', 'Brass');
 
     expect(getPreviewDesign().doorFinish.name).toBe('Brass');
   });

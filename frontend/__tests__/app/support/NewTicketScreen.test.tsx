@@ -2,11 +2,11 @@ import { act, screen } from '@testing-library/react-native';
 
 import { buildProject } from '@/__tests__/support/factories';
 import { buildErrorResponse, failWithNetworkError } from '@/__tests__/support/fakeApi';
+import { holdNextRequest } from '@/__tests__/support/heldRequests';
 import { createFakeImages } from '@/__tests__/support/imageFixtures';
-import { chooseOption, fillField, pressButton } from '@/__tests__/support/interactions';
+import { attachImage, chooseOption, fillField, pressButton } from '@/__tests__/support/interactions';
 import { setOffline } from '@/__tests__/support/network';
 import { renderScreen } from '@/__tests__/support/renderSignedIn';
-import { attachImage, holdNextRequest } from '@/__tests__/support/ticketInteractions';
 import { startTicketServer } from '@/__tests__/support/ticketServer';
 import { NewTicketScreen } from '@/app/support/NewTicketScreen';
 
@@ -113,7 +113,7 @@ test('sending waits for a running upload', async () => {
   await attachImage();
 
   await pressButton('Send ticket');
-  await releaseUpload();
+  await act(async () => releaseUpload());
 
   expect(listSentTickets(server)).toMatchObject([{ attachmentFileIds: ['file-1'] }]);
 });

@@ -2,11 +2,11 @@ import { screen } from '@testing-library/react-native';
 
 import { ALL_SURFACES, buildProject } from '@/__tests__/support/factories';
 import { buildErrorResponse, failWithNetworkError } from '@/__tests__/support/fakeApi';
+import { holdNextRequest } from '@/__tests__/support/heldRequests';
 import { buildPreparedImage, createFakeImages } from '@/__tests__/support/imageFixtures';
-import { chooseOption, fillField, pressButton } from '@/__tests__/support/interactions';
+import { attachImage, chooseOption, fillField, pressButton } from '@/__tests__/support/interactions';
 import { createMemoryStorage } from '@/__tests__/support/memoryAdapters';
 import { renderScreen } from '@/__tests__/support/renderSignedIn';
-import { attachImage, holdNextRequest } from '@/__tests__/support/ticketInteractions';
 import { buildMessage, buildTicket, STAFF_USER, startTicketServer } from '@/__tests__/support/ticketServer';
 import { TicketScreen } from '@/app/support/TicketScreen';
 

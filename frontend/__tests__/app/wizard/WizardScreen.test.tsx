@@ -1,4 +1,4 @@
-import { act, fireEventAsync, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { BackHandler, Platform } from 'react-native';
 
 import {
@@ -10,7 +10,7 @@ import {
 } from '@/__tests__/support/factories';
 import { buildErrorResponse } from '@/__tests__/support/fakeApi';
 import { startFakeServer } from '@/__tests__/support/fakeServer';
-import { chooseOption, pressButton } from '@/__tests__/support/interactions';
+import { chooseOption, pressButton, pressControl } from '@/__tests__/support/interactions';
 import { setOffline } from '@/__tests__/support/network';
 import { renderScreen } from '@/__tests__/support/renderSignedIn';
 import { WizardScreen } from '@/app/wizard/WizardScreen';
@@ -106,7 +106,7 @@ test("Android's back button returns to the previous step", async () => {
 test('a completed step opens from the step bar', async () => {
   await renderWizard({ ...ALL_SURFACES, currentStep: 4 });
 
-  await fireEventAsync.press(screen.getByRole('tab', { name: /Walls/ }));
+  await pressControl('tab', /Walls/);
 
   expect(screen.getByRole('radio', { name: 'Walnut' })).toBeChecked();
 });
@@ -304,7 +304,7 @@ describe('history', () => {
   test('the lights switch is not a step to undo', async () => {
     await renderWizard({ currentStep: 3 });
 
-    await fireEventAsync.press(screen.getByRole('switch'));
+    await pressControl('switch', 'Lights on');
 
     expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
   });

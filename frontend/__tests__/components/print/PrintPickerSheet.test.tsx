@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { openSettings } from 'expo-linking';
 import { useState } from 'react';
 
+import { createDeferred } from '@/__tests__/support/heldRequests';
 import { buildPickedFile, buildPreparedImage, createFakeImages } from '@/__tests__/support/imageFixtures';
 import { pressButton } from '@/__tests__/support/interactions';
 import { setOffline } from '@/__tests__/support/network';
@@ -89,8 +90,8 @@ test('no picker opens while offline', async () => {
 describe('while an image is being prepared', () => {
   async function startSlowPick() {
     const environment = await renderPicker();
-    let finishConversion;
-    environment.images.convertImage.mockReturnValue(new Promise((resolve) => (finishConversion = resolve)));
+    const { promise, resolve: finishConversion } = createDeferred();
+    environment.images.convertImage.mockReturnValue(promise);
     await pressButton('Choose from gallery');
     return { ...environment, finishConversion };
   }

@@ -1,7 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildTemplate } from '@/__tests__/support/buildTemplate';
-import { ALL_SURFACES, buildCatalog } from '@/__tests__/support/factories';
+import { ALL_SURFACES, buildCatalog, buildTemplate } from '@/__tests__/support/factories';
 import { failWithNetworkError } from '@/__tests__/support/fakeApi';
 import { startFakeServer } from '@/__tests__/support/fakeServer';
 import { chooseOption, fillField, pressButton } from '@/__tests__/support/interactions';
