@@ -12,8 +12,9 @@ const TRANSFORMED_PACKAGE_PREFIXES = [
   'three/examples',
 ];
 
-// These directories import neither React Native nor Expo, so their tests need no platform preset.
-const PLATFORM_FREE_TESTS = '/__tests__/(domain|pdf|utils|scene/(camera|materials))/.*\\.test\\.ts$';
+// These tests import neither React Native nor Expo, so they need no platform preset.
+const PLATFORM_FREE_TESTS =
+  '/__tests__/(appConfig|(domain|pdf|utils|scene/(camera|materials))/.*)\\.test\\.ts$';
 
 const COMMON_OPTIONS = {
   rootDir: __dirname,

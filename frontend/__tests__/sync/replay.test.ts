@@ -7,6 +7,7 @@ import { startFakeServer } from '@/__tests__/support/fakeServer';
 import { holdNextResponse } from '@/__tests__/support/heldRequests';
 import { launchApp } from '@/__tests__/support/syncApp';
 import { flushPromises } from '@/__tests__/support/timers';
+import { computeRetryDelayMs } from '@/sync/retryPolicy';
 
 const EDIT_ROUTE = 'PATCH /projects/:id';
 const project = buildProject({ name: 'Lobby A' });
@@ -313,5 +314,19 @@ describe('a duplicate whose print has been deleted', () => {
     await flushPromises();
 
     expect(server.projectsById.get(projectId)?.ceilingOptionId).toBe('ceiling-1');
+  });
+});
+
+describe('backoff', () => {
+  test.each([
+    [1, 1000, 2000],
+    [3, 4000, 8000],
+    [6, 30_000, 60_000],
+    [5000, 30_000, 60_000],
+  ])('failure %i waits from %i to %i ms', (failureCount, minDelayMs, maxDelayMs) => {
+    const delayMs = computeRetryDelayMs(new Error('Network Error'), failureCount);
+
+    expect(delayMs).toBeGreaterThanOrEqual(minDelayMs);
+    expect(delayMs).toBeLessThanOrEqual(maxDelayMs);
   });
 });

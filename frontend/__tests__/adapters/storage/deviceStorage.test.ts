@@ -1,10 +1,20 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { File, Paths } from 'expo-file-system';
 import { Image } from 'react-native';
 
+import { deviceSessionStorage } from '@/adapters/storage/deviceSessionStorage';
 import { deviceStorage } from '@/adapters/storage/deviceStorage';
 
 const FILE_URL = 'https://api.liftelier.test/files/file-1';
 const JPEG_DATA_URI = 'data:image/jpeg;base64,/9j/4AAQ';
+
+const mockKeychain = new Map<string, string>();
+
+jest.mock('expo-secure-store', () => ({
+  getItemAsync: async (key: string) => mockKeychain.get(key) ?? null,
+  setItemAsync: async (key: string, value: string) => mockKeychain.set(key, value),
+  deleteItemAsync: async (key: string) => mockKeychain.delete(key),
+}));
 
 const fileCache = deviceStorage.openFileCache('user-1');
 const downloadFile = jest.spyOn(File, 'downloadFileAsync');
@@ -80,4 +90,26 @@ test('clear removes every file', async () => {
   await fileCache.clear();
 
   expect(await fileCache.listKeys()).toEqual([]);
+});
+
+describe('session storage', () => {
+  beforeEach(() => deviceSessionStorage.write('tokens'));
+
+  test('reads the session from SecureStore', async () => {
+    expect(await deviceSessionStorage.read()).toBe('tokens');
+    expect([...mockKeychain.values()]).toEqual(['tokens']);
+  });
+
+  test('discards a session that survived a reinstall', async () => {
+    await AsyncStorage.clear();
+
+    expect(await deviceSessionStorage.read()).toBeNull();
+    expect(mockKeychain.size).toBe(0);
+  });
+
+  test('clear removes the session', async () => {
+    await deviceSessionStorage.clear();
+
+    expect(await deviceSessionStorage.read()).toBeNull();
+  });
 });

@@ -9,8 +9,10 @@ import { buildPreparedImage } from '@/__tests__/support/imageFixtures';
 import { pressButton } from '@/__tests__/support/interactions';
 import { createMemoryStorage } from '@/__tests__/support/memoryAdapters';
 import { setOffline } from '@/__tests__/support/network';
-import { flushUpdates, renderScreen } from '@/__tests__/support/renderSignedIn';
+import { flushUpdates, renderScreen, renderSignedIn } from '@/__tests__/support/renderSignedIn';
 import { PrintFramingScreen } from '@/app/print/PrintFramingScreen';
+import { StoredImage } from '@/components/media/StoredImage';
+import { FramedPrint } from '@/components/print/FramedPrint';
 import { computePrintPanel } from '@/domain/cabinLayout/ceiling';
 import {
   adjustPrint,
@@ -208,5 +210,27 @@ describe('the current print', () => {
     await renderFraming({ ceilingOptionId: 'ceiling-1' });
 
     expect(screen.getByRole('heading', { name: 'No print to frame' })).toBeOnTheScreen();
+  });
+});
+
+describe('FramedPrint', () => {
+  test('the framed region covers a view of other proportions without being stretched', async () => {
+    const squareCabin = buildProject({ cabinWidthMm: 1400, cabinDepthMm: 1400 });
+    const leftEdge = { zoom: 1, centerX: 0, centerY: 0.5, rotationDegrees: 0 };
+    await renderSignedIn(
+      <FramedPrint print={{ fileId: 'print-1', transform: leftEdge }} size={squareCabin} />,
+    );
+
+    await fireEventAsync(screen.getByRole('img', { name: 'Your print' }), 'layout', {
+      nativeEvent: { layout: { width: 120, height: 60 } },
+    });
+
+    // The cached test image has an aspect ratio of 4:3.
+    expect(screen.UNSAFE_getByType(StoredImage).props.style).toMatchObject({
+      left: 0,
+      top: -30,
+      width: 160,
+      height: 120,
+    });
   });
 });

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
+import { getLocales } from 'expo-localization';
 
 import { buildProject, buildQueuedEdit, buildUser } from '@/__tests__/support/factories';
 import { buildErrorResponse, failWithNetworkError } from '@/__tests__/support/fakeApi';
@@ -8,9 +9,15 @@ import { chooseOption, fillField, pressButton, requestModalClose } from '@/__tes
 import { setOffline } from '@/__tests__/support/network';
 import { renderScreen } from '@/__tests__/support/renderSignedIn';
 import { ProfileScreen } from '@/app/profile/ProfileScreen';
+import { loadPreferences, savePreference } from '@/services/preferences';
 import { createEditStorage } from '@/sync/editStorage';
 
 jest.mock('expo-constants', () => ({ expoConfig: { version: '1.2.3' } }));
+jest.mock('expo-localization', () => ({ getLocales: jest.fn() }));
+
+beforeEach(() => {
+  getLocales.mockReturnValue([{ regionCode: 'GB' }]);
+});
 
 const user = buildUser({ displayName: 'Studio North' });
 
@@ -181,5 +188,25 @@ describe('delete account', () => {
 
     expect(screen.getByText(/having trouble right now/)).toBeVisible();
     expect((await createEditStorage(user.id).load()).edits).toHaveLength(1);
+  });
+});
+
+describe('stored preferences', () => {
+  test.each([
+    ['US', 'inches'],
+    ['IN', 'millimeters'],
+    [null, 'millimeters'],
+  ])('the region %s defaults to %s', async (regionCode, units) => {
+    getLocales.mockReturnValue([{ regionCode }]);
+
+    expect(await loadPreferences()).toEqual({ appearance: 'system', units });
+  });
+
+  test("saved units override the region's default", async () => {
+    getLocales.mockReturnValue([{ regionCode: 'US' }]);
+
+    await savePreference('units', 'millimeters');
+
+    expect(await loadPreferences()).toMatchObject({ units: 'millimeters' });
   });
 });
