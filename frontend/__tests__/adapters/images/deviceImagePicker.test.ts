@@ -13,6 +13,7 @@ jest.mock('expo-image-picker', () => ({
   launchImageLibraryAsync: jest.fn(),
   requestCameraPermissionsAsync: jest.fn(),
 }));
+jest.useFakeTimers();
 
 const ASSET_URI = 'file:///cache/ImagePicker/photo.jpeg';
 const fileHandle = { readBytes: (length) => IMAGE_HEADERS.HEIC.slice(0, length), close: jest.fn() };
@@ -27,14 +28,11 @@ async function pickUntilDismissed(source) {
 }
 
 beforeEach(() => {
-  jest.useFakeTimers();
   File.mockImplementation(() => ({ size: 2_500_000, open: () => fileHandle }));
   ImagePicker.launchImageLibraryAsync.mockResolvedValue(buildPickerResult());
   ImagePicker.launchCameraAsync.mockResolvedValue(buildPickerResult());
   ImagePicker.requestCameraPermissionsAsync.mockResolvedValue({ granted: true });
 });
-
-afterEach(() => jest.useRealTimers());
 
 describe('the gallery', () => {
   test('opens without a permission request', async () => {

@@ -5,9 +5,6 @@ import { pressButton } from '@/__tests__/support/interactions';
 import { renderScreen } from '@/__tests__/support/renderSignedIn';
 import { CompareScreen } from '@/app/compare/CompareScreen';
 
-// An unused snapshot is kept by a timer, which would outlive the test.
-jest.useFakeTimers();
-
 function renderComparison(firstValues, secondValues, adapters = {}) {
   const projects = [
     buildProject({ ...ALL_SURFACES, id: 'first', name: 'Lobby A', ...firstValues }),

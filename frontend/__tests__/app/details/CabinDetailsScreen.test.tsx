@@ -82,8 +82,17 @@ test.each([
 test('closing with a change asks before discarding it', async () => {
   const { navigation } = await renderDetails();
   await chooseOption('Flat');
+
   await pressButton('Close');
+
+  expect(screen.getByText('Discard changes?')).toBeVisible();
   expect(navigation.getCurrentRoute().name).toBe('CabinDetails');
+});
+
+test('Discard closes the screen', async () => {
+  const { navigation } = await renderDetails();
+  await chooseOption('Flat');
+  await pressButton('Close');
 
   await pressButton('Discard');
 

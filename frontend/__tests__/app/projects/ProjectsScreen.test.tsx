@@ -105,10 +105,17 @@ test("Android's back button asks before discarding a typed name", async () => {
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Tower B');
 });
 
-test('a project is deleted only after confirmation', async () => {
+test('a project is not deleted before confirmation', async () => {
+  const { server } = await renderProjects();
+
+  await runLobbyAction('Delete');
+
+  expect(server.projectsById.has(lobby.id)).toBe(true);
+});
+
+test('a project is deleted after confirmation', async () => {
   const { server } = await renderProjects();
   await runLobbyAction('Delete');
-  expect(server.projectsById.has(lobby.id)).toBe(true);
 
   await pressButton('Delete project');
 

@@ -15,8 +15,6 @@ jest.mock('expo-localization', () => ({
 jest.mock('@/hooks/useSnapshotRenderer', () => ({
   useSnapshotRenderer: () => async () => [{ uri: 'data:image/jpeg;base64,dmlldw==', hasAllTextures: true }],
 }));
-// An unused snapshot is kept by a timer, which would outlive the test.
-jest.useFakeTimers();
 
 const projectId = 'project-1';
 const PRINT_VALUES = { ceilingOptionId: null, ceilingUploadId: 'print-1' };

@@ -28,9 +28,14 @@ async function renderWizard(values = {}, extraOptions = []) {
   return { server, navigation, getSavedProject: () => server.projectsById.get(project.id) };
 }
 
-test('Next is disabled until the step has a selection', async () => {
+test('Next is disabled without a selection', async () => {
   await renderWizard();
+
   expect(screen.getByRole('button', { name: 'Next' })).toBeDisabled();
+});
+
+test('a selection enables Next', async () => {
+  await renderWizard();
 
   await chooseOption('Centre opening');
 
