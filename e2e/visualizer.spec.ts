@@ -124,7 +124,7 @@ test.describe('without WebGL', () => {
   test('the wizard shows swatches and can be finished', async ({ page }) => {
     await signIn(page);
     await createProject(page, 'Lobby A');
-    await expect(page.getByText("3D view isn't available on this device.")).toBeVisible();
+    await expect(page.getByText("3D view isn't available on this phone.")).toBeVisible();
 
     await advanceToCeilingStep(page);
     await chooseOption(page, 'Backlit sky print');

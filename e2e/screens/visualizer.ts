@@ -1,7 +1,7 @@
+import type { ScreenTours } from './types';
 import { disableWebGl, waitForCabin } from '../support/cabin';
 import { openSeededSummary, openVisualizer } from '../support/visualizer';
 import { chooseOption, runProjectAction, tapButton } from '../support/wizard';
-import type { ScreenTours } from './types';
 
 export const visualizerTours: ScreenTours = {
   async 'visualizer presets'(page, captureState) {

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import type { AuthSession } from '@/types/api';
+
 import { seedCompleteProject } from './api';
 import { locateCabin, waitForCabin } from './cabin';
 import { signIn } from './signIn';

@@ -4,13 +4,11 @@ import { useCallback, useEffect, useEffectEvent, useRef, useState } from 'react'
 
 import { isAppActive, subscribeToActivation } from '@/adapters/graphics/appState';
 import { createViewContext, isContextDestroyed } from '@/adapters/graphics/viewContext';
+import { CONTEXT_TIMEOUT_MS } from '@/config/graphics';
 import { createLiveView, type LiveView } from '@/scene/runtime/liveView';
 import type { CameraControls, ViewState } from '@/scene/runtime/types';
 
 import { useTextureSourceLoader } from './useTextureSourceLoader';
-
-// Without GPU support, onContextCreate may never fire.
-const CONTEXT_TIMEOUT_MS = 8_000;
 
 interface LiveViewBinding {
   /** `loading` until the first frame; `settled` once `state` is fully drawn and nothing moves. */

@@ -23,7 +23,7 @@ export function VisualizerScreen({ route }: ScreenProps<'Visualizer'>): ReactNod
     return (
       <Screen>
         <ScreenHeader title={project.name} exit="close" />
-        <ErrorState title="Couldn't load the catalogue" error={error} onRetry={refresh} />
+        <ErrorState title="We couldn't load the catalogue" error={error} onRetry={refresh} />
       </Screen>
     );
   }

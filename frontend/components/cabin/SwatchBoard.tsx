@@ -11,7 +11,7 @@ import type { CabinDesign } from '@/types/design';
 
 import { SwatchGrid } from './SwatchGrid';
 
-const NOTICE = "3D view isn't available on this device.";
+const NOTICE = "3D view isn't available on this phone.";
 const MIN_WIDE_LAYOUT_WIDTH_POINTS = 260;
 const MIN_TWO_ROW_HEIGHT_POINTS = 320;
 // The view has a fixed size; its accessibility label has the same text in full.

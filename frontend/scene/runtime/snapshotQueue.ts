@@ -1,6 +1,7 @@
 import noop from 'lodash/noop';
 import type { WebGLRenderer } from 'three';
 
+import { CONTEXT_TIMEOUT_MS } from '@/config/graphics';
 import type { CabinDesign, LocalImage } from '@/types/design';
 import type {
   OffscreenContext,
@@ -14,7 +15,6 @@ import { applyTimeout, delay } from '@/utils/promises';
 import { listTextureFileIds } from '../listTextureFileIds';
 import { createSnapshotRenderer, type SnapshotJob, type SnapshotRenderer } from './snapshotRenderer';
 
-const CONTEXT_TIMEOUT_MS = 8_000;
 // A scrolling list requests thumbnails more often than this, so none is rendered until it stops.
 const DEBOUNCE_MS = 400;
 

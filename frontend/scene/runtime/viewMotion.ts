@@ -1,11 +1,11 @@
 import isEqual from 'lodash/isEqual';
 import { MathUtils } from 'three';
 
+import { createAnimatedValue, easeInOut } from './animatedValue';
+import type { CameraControls, Frame, ViewState } from './types';
 import { interpolatePose, orbitPose, zoomPose } from '../camera/motion';
 import { computePresetPose } from '../camera/presets';
 import type { CameraPose } from '../camera/types';
-import { createAnimatedValue, easeInOut } from './animatedValue';
-import type { CameraControls, Frame, ViewState } from './types';
 
 const CAMERA_TRANSITION_MS = 650;
 const DOOR_TRAVEL_MS = 1200;

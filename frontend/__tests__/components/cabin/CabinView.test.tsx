@@ -5,6 +5,7 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 import { create } from 'zustand';
 
 import { CabinView } from '@/components/cabin/CabinView';
+import { CONTEXT_TIMEOUT_MS } from '@/config/graphics';
 
 import { setAppState } from '../../support/appState';
 import { buildCatalogOption, buildDesign } from '../../support/factories';
@@ -14,7 +15,6 @@ import { renderScreen } from '../../support/renderSignedIn';
 import { advanceTime } from '../../support/timers';
 
 const SETTLE_MS = 500;
-const CONTEXT_TIMEOUT_MS = 8_000;
 const NOTICE = /3D view isn't available/;
 
 async function renderCabinView() {
