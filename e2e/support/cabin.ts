@@ -2,7 +2,7 @@ import { expect, type Locator, type Page } from '@playwright/test';
 import sharp from 'sharp';
 
 // Averaging down to this size removes dithering noise.
-const SAMPLE_SIZE_PIXELS = 96;
+const SAMPLE_SIZE_PX = 96;
 // Hides the controls over the view, whose press animations and labels are not part of the picture.
 export const CABIN_ONLY_STYLE = '* { visibility: hidden; } [role=img], [role=img] * { visibility: visible; }';
 
@@ -22,7 +22,7 @@ export async function captureCabinPixels(page: Page): Promise<Buffer> {
   await waitForCabin(page);
   const screenshot = await locateCabin(page).screenshot({ style: CABIN_ONLY_STYLE });
   return sharp(screenshot)
-    .resize(SAMPLE_SIZE_PIXELS, SAMPLE_SIZE_PIXELS, { fit: 'fill' })
+    .resize(SAMPLE_SIZE_PX, SAMPLE_SIZE_PX, { fit: 'fill' })
     .removeAlpha()
     .raw()
     .toBuffer();

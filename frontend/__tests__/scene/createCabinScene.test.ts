@@ -1,10 +1,9 @@
 import fc from 'fast-check';
 import { WebGLRenderTarget } from 'three';
 
-import { buildCabinSize } from '@/__tests__/support/buildCabinSize';
 import { presetArbitrary } from '@/__tests__/support/cameraArbitraries';
 import { designArbitrary } from '@/__tests__/support/designArbitraries';
-import { buildCatalogOption, buildDesign } from '@/__tests__/support/factories';
+import { buildCabinSize, buildCatalogOption, buildDesign } from '@/__tests__/support/factories';
 import { createFakeGlContext } from '@/__tests__/support/fakeGlContext';
 import { createFakeRenderer } from '@/__tests__/support/fakeRenderer';
 import { LAYOUT_CHOICES, MATERIAL_CHOICES, SURFACE_CHOICES } from '@/domain/catalogChoices';

@@ -12,7 +12,7 @@ import type { CabinDesign, CameraPreset } from '@/types/design';
 import { CabinView } from './CabinView';
 
 const CABIN_WINDOW_FRACTION = 0.34;
-const MIN_SHEET_HEIGHT = 150;
+const MIN_SHEET_HEIGHT_POINTS = 150;
 
 interface CabinFormLayoutProps {
   design: CabinDesign | undefined;
@@ -56,7 +56,7 @@ const useStyles = createThemedStyles((colors) => ({
   sheet: {
     flexGrow: 1,
     flexShrink: 1,
-    minHeight: MIN_SHEET_HEIGHT,
+    minHeight: MIN_SHEET_HEIGHT_POINTS,
     overflow: 'hidden',
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,

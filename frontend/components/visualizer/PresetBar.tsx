@@ -4,16 +4,9 @@ import { View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { radii, sizes, spacing } from '@/config/theme';
+import { CAMERA_PRESET_CHOICES } from '@/domain/designLabels';
 import { createThemedStyles } from '@/hooks/createThemedStyles';
-import type { Choice } from '@/types/choice';
 import type { CameraPreset } from '@/types/design';
-
-const PRESET_CHOICES: Choice<CameraPreset>[] = [
-  { value: 'entrance', label: 'Entrance' },
-  { value: 'inside', label: 'Inside' },
-  { value: 'corner', label: 'Corner' },
-  { value: 'ceilingUp', label: 'Ceiling-up' },
-];
 
 interface PresetBarProps {
   value: CameraPreset;
@@ -26,7 +19,7 @@ export function PresetBar({ value, onSelect }: PresetBarProps): ReactNode {
 
   return (
     <View role="radiogroup" aria-label="Camera" style={styles.bar}>
-      {PRESET_CHOICES.map((choice) => {
+      {CAMERA_PRESET_CHOICES.map((choice) => {
         const isSelected = choice.value === value;
         return (
           <Touchable

@@ -1,6 +1,6 @@
 import type { Matrix4 } from 'three';
 
-import type { CabinLayout, WallLayout, WallSide } from '@/domain/cabinLayout/types';
+import { type CabinLayout, WALL_SIDES, type WallLayout, type WallSide } from '@/domain/cabinLayout/types';
 import type { CabinDesign } from '@/types/design';
 
 import { createBackdropPart } from './backdrop';
@@ -13,8 +13,6 @@ import { listLandingParts } from './landing';
 import type { Part } from './part';
 import type { RoomPlacements } from './placements';
 import { createWallPart } from './walls';
-
-const WALL_SIDES: WallSide[] = ['left', 'rear', 'right'];
 
 function listWallParts(
   { handrailStyle }: CabinDesign,

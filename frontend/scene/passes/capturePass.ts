@@ -8,7 +8,7 @@ import type { SceneState } from '../sceneState';
 import { METERS_PER_MM } from '../units';
 import { computeRoomVisibility } from './visibility';
 
-const CAPTURE_SIZE_PIXELS = 256;
+const CAPTURE_SIZE_PX = 256;
 const NEAR_PLANE_METERS = 0.2;
 const FAR_PLANE_METERS = 10;
 
@@ -20,7 +20,7 @@ interface CapturePass {
 
 // RGBA8, because expo-gl has no float targets.
 function createCubeCamera(): CubeCamera {
-  const target = new WebGLCubeRenderTarget(CAPTURE_SIZE_PIXELS, {
+  const target = new WebGLCubeRenderTarget(CAPTURE_SIZE_PX, {
     generateMipmaps: true,
     minFilter: LinearMipmapLinearFilter,
   });
@@ -44,7 +44,7 @@ export function createCapturePass(graph: SceneGraph): CapturePass {
       const camera = cameras[room];
       camera.position.copy(captureOrigin);
       camera.update(graph.renderer, graph.root);
-      graph.rooms[room].set({ captureMap: camera.renderTarget.texture, captureSize: CAPTURE_SIZE_PIXELS });
+      graph.rooms[room].set({ captureMap: camera.renderTarget.texture, captureSize: CAPTURE_SIZE_PX });
     },
     dispose(): void {
       for (const camera of Object.values(cameras)) {

@@ -8,7 +8,7 @@ const MAX_SUPERSAMPLING_FACTOR = 2;
 // Below this factor, resampling blurs textures more than it smooths edges.
 const MIN_SUPERSAMPLING_FACTOR = 1.4;
 
-export function scaleSize({ width, height }: PixelSize, factor: number): PixelSize {
+function scaleSize({ width, height }: PixelSize, factor: number): PixelSize {
   return { width: Math.round(width * factor), height: Math.round(height * factor) };
 }
 

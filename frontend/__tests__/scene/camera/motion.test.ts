@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import { Ray, Vector3 } from 'three';
 
-import { buildCabinSize } from '@/__tests__/support/buildCabinSize';
 import { listPointsOutsideView, presetArbitrary, viewArbitrary } from '@/__tests__/support/cameraArbitraries';
+import { buildCabinSize } from '@/__tests__/support/factories';
 import { computeEyePosition } from '@/scene/camera/applyPose';
 import { interpolatePose, orbitPose, zoomPose } from '@/scene/camera/motion';
 import { computePresetPose } from '@/scene/camera/presets';

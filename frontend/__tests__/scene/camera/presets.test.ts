@@ -1,9 +1,8 @@
 import fc from 'fast-check';
 import { Vector3 } from 'three';
 
-import { buildCabinSize } from '@/__tests__/support/buildCabinSize';
 import { listPointsOutsideView, viewArbitrary } from '@/__tests__/support/cameraArbitraries';
-import { buildDesign } from '@/__tests__/support/factories';
+import { buildCabinSize, buildDesign } from '@/__tests__/support/factories';
 import { computeEyePosition } from '@/scene/camera/applyPose';
 import { computePresetPose, computeSnapshotPose } from '@/scene/camera/presets';
 import { computeLandingBounds } from '@/scene/roomBounds';

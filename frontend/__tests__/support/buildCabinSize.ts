@@ -1,1 +1,0 @@
-export { buildCabinSize } from './factories';
