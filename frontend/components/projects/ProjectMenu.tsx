@@ -24,8 +24,7 @@ export function ProjectMenu({ project, isVisible, onClose, extraActions = [] }: 
   const [openModal, setOpenModal] = useState<'rename' | 'compare' | 'delete' | null>(null);
   const closeModal = (): void => setOpenModal(null);
 
-  function createDuplicate(): void {
-    duplicateProject(project.id);
+  function showDuplicate(): void {
     showProjectList();
     showToast('Project duplicated.');
   }
@@ -39,7 +38,12 @@ export function ProjectMenu({ project, isVisible, onClose, extraActions = [] }: 
   const actions: SheetAction[] = [
     ...extraActions,
     { label: 'Rename', icon: 'create-outline', onPress: () => setOpenModal('rename') },
-    { label: 'Duplicate', icon: 'copy-outline', onPress: createDuplicate },
+    {
+      label: 'Duplicate',
+      icon: 'copy-outline',
+      onBeforeDismiss: () => duplicateProject(project.id),
+      onPress: showDuplicate,
+    },
     { label: 'Compare', icon: 'swap-horizontal-outline', onPress: () => setOpenModal('compare') },
     { label: 'Delete', icon: 'trash-outline', isDestructive: true, onPress: () => setOpenModal('delete') },
   ];

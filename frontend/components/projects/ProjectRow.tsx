@@ -23,6 +23,11 @@ interface ProjectRowProps {
   onOpenMenu: (project: Project) => void;
 }
 
+function UnsavedLabel({ projectId }: { projectId: string }): ReactNode {
+  const syncStatus = useSyncStatus(projectId);
+  return syncStatus !== 'saved' && <SyncStatusLabel status={syncStatus} />;
+}
+
 export const ProjectRow = memo(function ProjectRow({
   project,
   isExporting,
@@ -30,7 +35,6 @@ export const ProjectRow = memo(function ProjectRow({
 }: ProjectRowProps): ReactNode {
   const { units } = usePreferences();
   const { openProject } = useProjectNavigation();
-  const syncStatus = useSyncStatus(project.id);
 
   return (
     <View>
@@ -47,7 +51,7 @@ export const ProjectRow = memo(function ProjectRow({
           </View>
           <View style={styles.statuses}>
             <ProjectStatusBadge status={project.status} />
-            {syncStatus !== 'saved' && <SyncStatusLabel status={syncStatus} />}
+            <UnsavedLabel projectId={project.id} />
           </View>
           <View>
             <Text

@@ -11,6 +11,8 @@ export interface SheetAction {
   label: string;
   icon: IconName;
   isDestructive?: boolean;
+  /** Runs at the tap, for work that presents nothing. */
+  onBeforeDismiss?: () => void;
   /** Runs after the sheet has been dismissed, so it may open a dialog, a picker or the share sheet. */
   onPress: () => void;
 }
@@ -26,6 +28,11 @@ export function ActionSheet({ title, actions, isVisible, onClose }: ActionSheetP
   const { deferAction, runDeferredAction } = useDeferredAction();
 
   function chooseAction(action: SheetAction): void {
+    // The rows stay on screen while the sheet closes, so a double tap would run the action twice.
+    if (!isVisible) {
+      return;
+    }
+    action.onBeforeDismiss?.();
     deferAction(action.onPress);
     onClose();
   }

@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { memo, type ReactNode, useState } from 'react';
 
 import { PrintPickerSheet } from '@/components/print/PrintPickerSheet';
 import { OverlayButton } from '@/components/ui/OverlayButton';
@@ -6,10 +6,12 @@ import { SwitchTrack } from '@/components/ui/SwitchTrack';
 import { useProjectActions } from '@/hooks/useProjectActions';
 import type { Project } from '@/types/api';
 
-export function CeilingControls({ project }: { project: Project }): ReactNode {
+export const CeilingControls = memo(function CeilingControls({
+  id,
+  lightsOn,
+}: Pick<Project, 'id' | 'lightsOn'>): ReactNode {
   const { editProject } = useProjectActions();
   const [isPickingPrint, setIsPickingPrint] = useState(false);
-  const { id, lightsOn } = project;
 
   return (
     <>
@@ -29,4 +31,4 @@ export function CeilingControls({ project }: { project: Project }): ReactNode {
       <PrintPickerSheet projectId={id} isVisible={isPickingPrint} onClose={() => setIsPickingPrint(false)} />
     </>
   );
-}
+});

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
@@ -20,41 +20,65 @@ interface StepBarProps {
   onOpenStep: (step: WizardStep) => void;
 }
 
+interface StepTabProps {
+  step: WizardStep;
+  isCurrent: boolean;
+  isComplete: boolean;
+  isFirstIncomplete: boolean;
+  onOpen: (step: WizardStep) => void;
+}
+
+const StepTab = memo(function StepTab({
+  step,
+  isCurrent,
+  isComplete,
+  isFirstIncomplete,
+  onOpen,
+}: StepTabProps): ReactNode {
+  const styles = useStyles();
+  const label = SURFACE_LABELS[step.surface];
+  const inactiveColor = isComplete ? 'onSurface' : 'onSurfaceMuted';
+
+  return (
+    <Touchable
+      role="tab"
+      aria-label={isComplete ? `${label}, complete` : label}
+      aria-selected={isCurrent}
+      disabled={!isComplete && !isCurrent && !isFirstIncomplete}
+      onPress={() => onOpen(step)}
+      style={styles.step}
+    >
+      <View style={[styles.track, (isComplete || isCurrent) && styles.filledTrack]} />
+      <View style={styles.labelRow}>
+        {isComplete && !isCurrent && <Icon name="checkmark-circle" size={15} color="success" />}
+        <Text
+          variant="captionStrong"
+          color={isCurrent ? 'onPrimaryContainer' : inactiveColor}
+          maxFontSizeMultiplier={MAX_LABEL_SCALE}
+        >
+          {label}
+        </Text>
+      </View>
+    </Touchable>
+  );
+});
+
 export function StepBar({ values, currentStep, onOpenStep }: StepBarProps): ReactNode {
   const styles = useStyles();
   const firstIncompleteStep = findFirstIncompleteStep(values);
 
   return (
     <View role="tablist" aria-label="Design steps" style={[layoutStyles.column, styles.bar]}>
-      {WIZARD_STEPS.map((step) => {
-        const label = SURFACE_LABELS[step.surface];
-        const isCurrent = step === currentStep;
-        const isComplete = hasSelection(values, step.surface);
-        const inactiveColor = isComplete ? 'onSurface' : 'onSurfaceMuted';
-        return (
-          <Touchable
-            key={step.surface}
-            role="tab"
-            aria-label={isComplete ? `${label}, complete` : label}
-            aria-selected={isCurrent}
-            disabled={!isComplete && !isCurrent && step !== firstIncompleteStep}
-            onPress={() => onOpenStep(step)}
-            style={styles.step}
-          >
-            <View style={[styles.track, (isComplete || isCurrent) && styles.filledTrack]} />
-            <View style={styles.labelRow}>
-              {isComplete && !isCurrent && <Icon name="checkmark-circle" size={15} color="success" />}
-              <Text
-                variant="captionStrong"
-                color={isCurrent ? 'onPrimaryContainer' : inactiveColor}
-                maxFontSizeMultiplier={MAX_LABEL_SCALE}
-              >
-                {label}
-              </Text>
-            </View>
-          </Touchable>
-        );
-      })}
+      {WIZARD_STEPS.map((step) => (
+        <StepTab
+          key={step.surface}
+          step={step}
+          isCurrent={step === currentStep}
+          isComplete={hasSelection(values, step.surface)}
+          isFirstIncomplete={step === firstIncompleteStep}
+          onOpen={onOpenStep}
+        />
+      ))}
     </View>
   );
 }

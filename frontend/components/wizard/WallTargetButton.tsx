@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { memo, type ReactNode, useState } from 'react';
 
 import { ChoiceSheet } from '@/components/ui/ChoiceSheet';
 import { Icon } from '@/components/ui/Icon';
@@ -17,7 +17,10 @@ interface WallTargetButtonProps {
   onChange: (wallTarget: WallTarget) => void;
 }
 
-export function WallTargetButton({ wallTarget, onChange }: WallTargetButtonProps): ReactNode {
+export const WallTargetButton = memo(function WallTargetButton({
+  wallTarget,
+  onChange,
+}: WallTargetButtonProps): ReactNode {
   const [isChoosing, setIsChoosing] = useState(false);
 
   return (
@@ -37,4 +40,4 @@ export function WallTargetButton({ wallTarget, onChange }: WallTargetButtonProps
       />
     </>
   );
-}
+});

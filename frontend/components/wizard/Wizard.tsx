@@ -1,6 +1,7 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 
 import { Banner } from '@/components/ui/Banner';
 import { Screen } from '@/components/ui/Screen';
@@ -41,10 +42,10 @@ export function Wizard({ project, initialStep, initialWallTarget }: WizardProps)
   const previousStep = findStep(step.number - 1);
   const nextStep = findStep(step.number + 1);
 
-  function openStep(targetStep: WizardStep): void {
+  const openStep = useLatestCallback((targetStep: WizardStep) => {
     setStep(targetStep);
     editProject(project.id, { currentStep: targetStep.number });
-  }
+  });
 
   function finishDesign(): void {
     // "Edit step" on a Draft's Summary can skip steps.
@@ -58,12 +59,14 @@ export function Wizard({ project, initialStep, initialWallTarget }: WizardProps)
     navigation.dispatch(StackActions.popTo('Summary', { projectId: project.id }));
   }
 
-  const openPreviousStep = previousStep && (() => openStep(previousStep));
+  const goForward = useLatestCallback(() => (nextStep ? openStep(nextStep) : finishDesign()));
+  const goBack = useLatestCallback(() => previousStep && openStep(previousStep));
+  const openPreviousStep = previousStep && goBack;
   useAndroidBackButton(openPreviousStep);
 
   return (
     <Screen>
-      <WizardHeader project={project} />
+      <WizardHeader projectId={project.id} name={project.name} />
       <StepBar values={project} currentStep={step} onOpenStep={openStep} />
       {catalog && design ? (
         <>
@@ -96,7 +99,7 @@ export function Wizard({ project, initialStep, initialWallTarget }: WizardProps)
               isLastStep={!nextStep}
               canContinue={canContinue}
               onBack={openPreviousStep}
-              onContinue={nextStep ? () => openStep(nextStep) : finishDesign}
+              onContinue={goForward}
             />
           </View>
         </>

@@ -67,7 +67,7 @@ export function WizardCabin({
           />
         )}
         {surface === 'wall' && <WallTargetButton wallTarget={wallTarget} onChange={onWallTargetChange} />}
-        {surface === 'ceiling' && <CeilingControls project={project} />}
+        {surface === 'ceiling' && <CeilingControls id={project.id} lightsOn={project.lightsOn} />}
       </View>
     </View>
   );

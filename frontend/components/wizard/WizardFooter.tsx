@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
@@ -14,7 +14,12 @@ interface WizardFooterProps {
   onContinue: () => void;
 }
 
-export function WizardFooter({ isLastStep, canContinue, onBack, onContinue }: WizardFooterProps): ReactNode {
+export const WizardFooter = memo(function WizardFooter({
+  isLastStep,
+  canContinue,
+  onBack,
+  onContinue,
+}: WizardFooterProps): ReactNode {
   return (
     <Footer>
       <View style={styles.buttons}>
@@ -29,6 +34,6 @@ export function WizardFooter({ isLastStep, canContinue, onBack, onContinue }: Wi
       </View>
     </Footer>
   );
-}
+});
 
 const styles = StyleSheet.create({ buttons: { flexDirection: 'row', gap: spacing.md } });
