@@ -31,7 +31,10 @@ export const authTours: ScreenTours = {
 
     // The dev server lifts the SMS limits.
     await page.route(`${API_URL}/auth/request-code`, (route) =>
-      route.fulfill({ status: 429, json: { code: 'rate_limited', retryAfterSeconds: 600 } }),
+      route.fulfill({
+        status: 429,
+        json: { code: 'rate_limited', message: 'SMS limit exceeded.', retryAfterSeconds: 600 },
+      }),
     );
     await phoneField.fill('+1 202 555 0123');
     await tapButton(page, 'Send code');

@@ -18,6 +18,12 @@ export const visualizerTours: ScreenTours = {
     await page.getByRole('switch', { name: 'Lights' }).click();
     await waitForCabin(page);
     await captureState('visualizer-doors-open-lights-off');
+
+    await tapButton(page, 'Close');
+    await waitForCabin(page);
+    await disableWebGl(page);
+    await openVisualizer(page);
+    await captureState('swatches-visualizer');
   },
 
   async 'swatch fallback'(page, captureState) {
@@ -26,9 +32,6 @@ export const visualizerTours: ScreenTours = {
     await openSeededSummary(page, projectName);
     await waitForCabin(page);
     await captureState('swatches-summary');
-
-    await openVisualizer(page);
-    await captureState('swatches-visualizer');
 
     await page.reload();
     await page.getByTestId('project-thumbnail').locator('img').nth(3).waitFor();

@@ -42,10 +42,12 @@ export function computePixelDifference(first: Buffer, second: Buffer): number {
 
 /** Makes the page behave as a device without GPU support. Call it before opening the app. */
 export async function disableWebGl(page: Page): Promise<void> {
-  await page.addInitScript(() => {
+  function refuseWebGlContexts(): void {
     HTMLCanvasElement.prototype.getContext = new Proxy(HTMLCanvasElement.prototype.getContext, {
       apply: (getContext, canvas, [type, options]) =>
         type.includes('webgl') ? null : getContext.call(canvas, type, options),
     });
-  });
+  }
+  await page.addInitScript(refuseWebGlContexts);
+  await page.evaluate(refuseWebGlContexts);
 }

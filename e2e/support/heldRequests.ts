@@ -12,7 +12,9 @@ export async function holdRequests(page: Page, path: string): Promise<() => Prom
 
   return async () => {
     await Promise.all(
-      heldRoutes.map((route) => route.fulfill({ status: 500, json: { code: 'internal_error' } })),
+      heldRoutes.map((route) =>
+        route.fulfill({ status: 500, json: { code: 'internal_error', message: 'Simulated failure.' } }),
+      ),
     );
     await page.unroute(`${API_URL}${path}`);
   };
