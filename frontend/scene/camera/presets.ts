@@ -28,9 +28,6 @@ const CORNER = {
   maxEyeHeightFraction: 1.3,
   widthMarginFactor: 1.13,
   heightMarginMeters: 0.1,
-  /** A wider than portrait view crops most of the empty near corner, so that the walls are larger. */
-  nearCornerCropFraction: 0.85,
-  maxPortraitAspect: 0.8,
   snapshotZoom: 0.95,
 };
 const INSIDE = { halfFovTangent: 0.8, eyeHeightFraction: 0.58, rearWallMarginFactor: 1.3 };
@@ -79,20 +76,12 @@ function computeEntrancePose(size: CabinSize, aspect: number): CameraPose {
   };
 }
 
-function computeCornerCropFraction(aspect: number): number {
-  return CORNER.nearCornerCropFraction * MathUtils.smoothstep(aspect, CORNER.maxPortraitAspect, 1);
-}
-
-function computeCornerPose(size: CabinSize, aspect: number, cropFraction: number): CameraPose {
+function computeCornerPose(size: CabinSize, aspect: number): CameraPose {
   const { halfWidth, halfDepth, height } = computeCabinExtent(size);
   const radius = computeBoundingRadius(size);
   const distanceMeters = radius + CORNER.clearanceMeters;
-  // Offsets from the cabin's axis toward the eye.
-  const widthOffset = halfWidth * Math.sin(CORNER.yawRadians);
-  const depthOffset = halfDepth * Math.cos(CORNER.yawRadians);
-  const nearCornerOffset = widthOffset + depthOffset;
-  const wallEndOffset = Math.abs(widthOffset - depthOffset);
-  const fittedDistance = distanceMeters - MathUtils.lerp(nearCornerOffset, wallEndOffset, cropFraction);
+  const nearCornerOffset = halfWidth * Math.sin(CORNER.yawRadians) + halfDepth * Math.cos(CORNER.yawRadians);
+  const fittedDistance = distanceMeters - nearCornerOffset;
   const eyeHeightMeters = height * CORNER.eyeHeightFraction;
   const verticalTangent = (height / 2 + CORNER.heightMarginMeters) / fittedDistance;
   const horizontalTangent = Math.tan(Math.asin(radius / distanceMeters)) * CORNER.widthMarginFactor;
@@ -171,7 +160,7 @@ function computeFloorPose(size: CabinSize, aspect: number): CameraPose {
 
 const POSE_FUNCTIONS: Record<CameraPreset, (size: CabinSize, aspect: number) => CameraPose> = {
   entrance: computeEntrancePose,
-  corner: (size, aspect) => computeCornerPose(size, aspect, computeCornerCropFraction(aspect)),
+  corner: computeCornerPose,
   inside: computeInsidePose,
   ceilingUp: computeCeilingUpPose,
   floor: computeFloorPose,
@@ -188,14 +177,12 @@ export function computePresetPose(
   return controlPanelSide === 'left' ? pose : { ...pose, yawRadians: -pose.yawRadians };
 }
 
-/** For a still picture, in which the Corner view shows the whole cabin with a margin at any `aspect`. */
+/** For a still picture, in which the Corner view has a wider margin. */
 export function computeSnapshotPose(
   preset: CameraPreset,
   { size, controlPanelSide }: CabinDesign,
   aspect: number,
 ): CameraPose {
   const pose = computePresetPose(preset, size, aspect, controlPanelSide);
-  return preset === 'corner'
-    ? { ...computeCornerPose(size, aspect, 0), yawRadians: pose.yawRadians, zoom: CORNER.snapshotZoom }
-    : pose;
+  return preset === 'corner' ? { ...pose, zoom: CORNER.snapshotZoom } : pose;
 }
