@@ -17,17 +17,20 @@ interface CabinSnapshotProps {
   preset: CameraPreset;
   /** Gives the picture its size. */
   style?: StyleProp<ViewStyle>;
+  /** Controls over the picture. They are left out when swatches replace it. */
+  children?: ReactNode;
 }
 
 /** A still picture of the cabin with its lights on. */
-export function CabinSnapshot({ design, preset, style }: CabinSnapshotProps): ReactNode {
+export function CabinSnapshot({ design, preset, style, children }: CabinSnapshotProps): ReactNode {
   const styles = useStyles();
   const [size, handleLayout] = usePixelSize();
   const { snapshot, isError } = useSnapshot(design, size && { preset, ...size });
+  const hasFailed = isError && !snapshot;
 
   return (
     <View onLayout={handleLayout} style={[styles.frame, style]}>
-      {isError && !snapshot ? (
+      {hasFailed ? (
         <SwatchBoard design={design} />
       ) : (
         <View
@@ -49,6 +52,7 @@ export function CabinSnapshot({ design, preset, style }: CabinSnapshotProps): Re
           )}
         </View>
       )}
+      {!hasFailed && children}
     </View>
   );
 }

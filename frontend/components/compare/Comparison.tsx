@@ -82,7 +82,13 @@ export function Comparison({ projects, designs }: ComparisonProps): ReactNode {
 const useStyles = createThemedStyles((colors) => ({
   columns: { flexDirection: 'row', gap: spacing.sm, paddingHorizontal: spacing.lg },
   snapshot: { flex: 1, aspectRatio: 3 / 4, borderRadius: radii.card },
-  stickyHeader: { paddingVertical: spacing.xs, backgroundColor: colors.background },
+  stickyHeader: {
+    marginBottom: spacing.sm,
+    paddingVertical: spacing.xs,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.divider,
+    backgroundColor: colors.background,
+  },
   section: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
   sectionTitle: { paddingTop: spacing.xs, paddingHorizontal: spacing.xs },
 }));

@@ -31,7 +31,7 @@ function Cell({
       <Text variant="label">{value}</Text>
       {surface?.isSelected && (
         <Text variant="caption" color="onSurfaceMuted">
-          {compact([surface.code, surface.finish]).join(' · ')}
+          {compact([surface.code, surface.finish]).join('\n')}
         </Text>
       )}
       {surface?.isDiscontinued && <Badge label="Discontinued" tone="warning" />}

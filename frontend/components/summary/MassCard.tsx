@@ -19,7 +19,7 @@ export function MassCard({ surfaces, units }: { surfaces: SurfaceRow[]; units: L
         <ValueRow
           key={part}
           label={`${label} · ${formatArea(areaM2, units)}`}
-          value={massKg === null ? 'No figure' : formatMass(massKg, units)}
+          value={massKg === null ? 'Not included' : formatMass(massKg, units)}
         />
       ))}
       <Divider />

@@ -25,8 +25,7 @@ export function SummaryHero({ project, design, units }: SummaryHeroProps): React
 
   return (
     <>
-      <View>
-        <CabinSnapshot design={design} preset="corner" style={styles.snapshot} />
+      <CabinSnapshot design={design} preset="corner" style={styles.snapshot}>
         <OverlayButton
           label="Share image"
           icon={isSharingSnapshot ? undefined : 'share-outline'}
@@ -41,17 +40,17 @@ export function SummaryHero({ project, design, units }: SummaryHeroProps): React
           onPress={() => navigation.navigate('Visualizer', { projectId: project.id })}
           style={styles.viewButton}
         />
-      </View>
-      <View style={styles.titleRow}>
-        <View style={styles.titles}>
-          <Text role="heading" aria-level={2} variant="title">
-            {project.name}
-          </Text>
+      </CabinSnapshot>
+      <View style={styles.titles}>
+        <Text role="heading" aria-level={2} variant="title">
+          {project.name}
+        </Text>
+        <View style={styles.statusRow}>
           <Text variant="caption" color="onSurfaceMuted">
             {formatCabinSize(design.size, units)}
           </Text>
+          <ProjectStatusBadge status={project.status} />
         </View>
-        <ProjectStatusBadge status={project.status} />
       </View>
     </>
   );
@@ -61,12 +60,12 @@ const styles = StyleSheet.create({
   snapshot: { aspectRatio: 5 / 4, borderRadius: radii.card },
   shareButton: { position: 'absolute', left: spacing.md, bottom: spacing.md },
   viewButton: { position: 'absolute', right: spacing.md, bottom: spacing.md },
-  titleRow: {
+  statusRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
+    justifyContent: 'space-between',
     gap: spacing.sm,
-    paddingHorizontal: spacing.xs,
   },
-  titles: { flexBasis: '55%', flexGrow: 1 },
+  titles: { paddingHorizontal: spacing.xs },
 });

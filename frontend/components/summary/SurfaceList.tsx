@@ -1,12 +1,13 @@
 import compact from 'lodash/compact';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Badge } from '@/components/ui/Badge';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { Text } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
 import { spacing } from '@/config/theme';
+import { useFontScale } from '@/hooks/useFontScale';
 import type { SurfaceRow } from '@/domain/finishSchedule';
 import type { CabinDesign } from '@/types/design';
 
@@ -22,7 +23,7 @@ interface SurfaceListProps {
 }
 
 export function SurfaceList({ surfaces, design, onEditStep }: SurfaceListProps): ReactNode {
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
 
   return (
     <ListGroup>
@@ -33,14 +34,14 @@ export function SurfaceList({ surfaces, design, onEditStep }: SurfaceListProps):
             <Text variant="caption" color="onSurfaceMuted">
               {compact([row.label, row.code]).join(' · ')}
             </Text>
-            <View style={styles.nameRow}>
-              <Text
-                variant="subtitle"
-                color={row.isSelected ? 'onSurface' : 'onSurfaceMuted'}
-                style={styles.name}
-              >
-                {row.name}
-              </Text>
+            <Text
+              variant="subtitle"
+              color={row.isSelected ? 'onSurface' : 'onSurfaceMuted'}
+              style={styles.name}
+            >
+              {row.name}
+            </Text>
+            <View style={styles.finishRow}>
               {row.finish !== null && (
                 <Text variant="caption" color="onSurfaceMuted" style={styles.finish}>
                   {row.finish}
@@ -61,10 +62,16 @@ export function SurfaceList({ surfaces, design, onEditStep }: SurfaceListProps):
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', paddingVertical: spacing.sm },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    paddingVertical: spacing.sm,
+  },
   swatch: { width: 48, height: 48, marginEnd: spacing.md, borderRadius: 12 },
   texts: { flexGrow: 1, flexShrink: 1, marginEnd: spacing.xs },
-  nameRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 6 },
-  name: { flexShrink: 1, fontSize: 15, lineHeight: 22 },
+  finishRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
+  name: { fontSize: 15, lineHeight: 20 },
   finish: { flexShrink: 1 },
 });

@@ -3,6 +3,7 @@ import { type StyleProp, View, type ViewStyle } from 'react-native';
 
 import { StoredImage } from '@/components/media/StoredImage';
 import { FramedPrint } from '@/components/print/FramedPrint';
+import { Icon } from '@/components/ui/Icon';
 import type { SurfaceRow } from '@/domain/finishSchedule';
 import { createThemedStyles } from '@/hooks/createThemedStyles';
 import type { CabinDesign } from '@/types/design';
@@ -27,7 +28,9 @@ export function SurfaceSwatch({ row, design, style }: SurfaceSwatchProps): React
       style={[styles.edge, style]}
     />
   ) : (
-    <View style={[styles.empty, style]} />
+    <View style={[styles.empty, style]}>
+      <Icon name="color-palette-outline" color="onSurfaceMuted" />
+    </View>
   );
 }
 
@@ -35,6 +38,8 @@ const useStyles = createThemedStyles((colors) => ({
   // Separates a white or black finish from a card of the same colour.
   edge: { borderWidth: 1, borderColor: colors.divider },
   empty: {
+    alignItems: 'center',
+    justifyContent: 'center',
     borderWidth: 1,
     borderStyle: 'dashed',
     borderColor: colors.outline,
