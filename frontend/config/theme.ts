@@ -90,6 +90,11 @@ export const sizes = { touchTarget: 44, control: 54, maxContentWidth: 640 };
 
 export const cardShadow = '0 2px 8px rgba(15, 23, 42, 0.05)';
 
+/** Text follows the system text size up to this factor. */
+export const MAX_FONT_SCALE = 2;
+/** Larger labels over the 3D view would cover it. */
+export const MAX_OVERLAY_FONT_SCALE = 1.3;
+
 export const typography = {
   display: { fontFamily: 'Inter_800ExtraBold', fontSize: 34, lineHeight: 42, letterSpacing: -1 },
   headline: { fontFamily: 'Inter_700Bold', fontSize: 28, lineHeight: 36, letterSpacing: -0.6 },

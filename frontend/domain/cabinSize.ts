@@ -31,7 +31,7 @@ interface LengthRange {
 export const SIZE_PRESETS: readonly SizePreset[] = [
   {
     name: 'Home',
-    description: 'A typical home lift',
+    description: 'Fits most houses',
     size: { cabinWidthMm: 900, cabinDepthMm: 1200, doorWidthMm: 700 },
   },
   {

@@ -7,7 +7,7 @@ import type { ApiError } from '@/types/api';
 import { createResourceSchema } from './schemas';
 
 const OFFLINE_MESSAGE = "You're offline. Check your connection and try again.";
-const UNREACHABLE_MESSAGE = "We couldn't reach Liftelier. Check your connection and try again.";
+const UNREACHABLE_MESSAGE = "Liftelier isn't responding. Check your connection and try again.";
 const FALLBACK_MESSAGE = 'Something went wrong. Please try again.';
 const UNAVAILABLE_MESSAGE = 'Liftelier is having trouble right now. Please try again in a moment.';
 const DELETED_PRINT_MESSAGE =

@@ -7,9 +7,9 @@ export function formatDate(date: Date | string): string {
   return format(date, 'd MMM yyyy');
 }
 
-/** Formats as "9:38". */
+/** Formats as "09:38". */
 export function formatTime(date: Date | string): string {
-  return format(date, 'H:mm');
+  return format(date, 'HH:mm');
 }
 
 /** Formats as "today", "yesterday" or a date. */

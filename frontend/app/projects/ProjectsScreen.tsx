@@ -10,8 +10,9 @@ import { ErrorState } from '@/components/ui/ErrorState';
 import { layoutStyles } from '@/components/ui/layoutStyles';
 import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { Screen } from '@/components/ui/Screen';
+import { Skeleton } from '@/components/ui/Skeleton';
 import { TabHeader } from '@/components/ui/TabHeader';
-import { spacing } from '@/config/theme';
+import { radii, spacing } from '@/config/theme';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { useProjects } from '@/hooks/useProjects';
 
@@ -30,6 +31,8 @@ export function ProjectsScreen(): ReactNode {
     if (!projects && !error) {
       return (
         <View accessible role="progressbar" aria-label="Loading projects" style={styles.skeleton}>
+          <Skeleton style={styles.searchSkeleton} />
+          <Skeleton style={styles.newProjectSkeleton} />
           <ProjectRowSkeleton />
           <ProjectRowSkeleton />
           <ProjectRowSkeleton />
@@ -70,5 +73,7 @@ export function ProjectsScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   banner: { marginHorizontal: spacing.lg, marginBottom: spacing.md },
+  searchSkeleton: { height: 46, marginBottom: spacing.md, borderRadius: radii.control },
+  newProjectSkeleton: { height: 76, marginBottom: spacing.md, borderRadius: radii.card },
   skeleton: { flex: 1, overflow: 'hidden', paddingHorizontal: spacing.lg },
 });

@@ -87,7 +87,7 @@ export function NewTicketScreen({ route, navigation }: ScreenProps<'NewTicket'>)
           control={control}
           name="description"
           label="Description"
-          placeholder="Tell us what happened, or what you'd like to see"
+          placeholder="Tell us more"
           characterLimit={MAX_MESSAGE_LENGTH}
           readOnly={isSending}
           multiline
@@ -104,7 +104,7 @@ export function NewTicketScreen({ route, navigation }: ScreenProps<'NewTicket'>)
         onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
       >
         <Footer>
-          <FieldError message={errorMessage} />
+          {!attachmentDraft.uploadErrorMessage && <FieldError message={errorMessage} />}
           <Button
             label={errorMessage ? 'Retry' : 'Send ticket'}
             isLoading={isSending}

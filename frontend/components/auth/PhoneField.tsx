@@ -1,6 +1,6 @@
 import type { CountryCode } from 'libphonenumber-js';
 import { type ReactNode, useRef, useState } from 'react';
-import { Keyboard, StyleSheet, type TextInput, useWindowDimensions, View } from 'react-native';
+import { Keyboard, StyleSheet, type TextInput, View } from 'react-native';
 
 import { Field } from '@/components/ui/Field';
 import { Icon } from '@/components/ui/Icon';
@@ -9,6 +9,7 @@ import { ThemedTextInput } from '@/components/ui/ThemedTextInput';
 import { Touchable } from '@/components/ui/Touchable';
 import { useInputStyles } from '@/components/ui/useInputStyles';
 import { spacing } from '@/config/theme';
+import { useFontScale } from '@/hooks/useFontScale';
 import { getCountry } from '@/domain/countries';
 import { changePhoneCountry, editPhoneInput, type PhoneInput } from '@/domain/phoneNumbers';
 
@@ -26,7 +27,7 @@ interface PhoneFieldProps {
 
 export function PhoneField({ value, isInvalid, onChange, onSubmit }: PhoneFieldProps): ReactNode {
   const inputStyles = useInputStyles();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const inputRef = useRef<TextInput>(null);
   const [isFocused, setIsFocused] = useState(false);
   const [isChoosingCountry, setIsChoosingCountry] = useState(false);

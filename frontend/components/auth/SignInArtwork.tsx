@@ -15,7 +15,7 @@ import { createThemedStyles } from '@/hooks/createThemedStyles';
 const SCRIM_COLORS = [
   'rgba(0, 0, 0, 0.4)',
   'rgba(0, 0, 0, 0)',
-  'rgba(0, 0, 0, 0.25)',
+  'rgba(0, 0, 0, 0.5)',
   'rgba(0, 0, 0, 0.8)',
 ] as const;
 const SCRIM_LOCATIONS = [0, 0.2, 0.5, 1] as const;

@@ -1,10 +1,11 @@
 import mapValues from 'lodash/mapValues';
 import { type ReactNode, useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { FormTextField } from '@/components/ui/FormTextField';
 import { SelectField } from '@/components/ui/SelectField';
 import { spacing } from '@/config/theme';
+import { useFontScale } from '@/hooks/useFontScale';
 import { usePreferences } from '@/contexts/PreferencesContext';
 import { findSizePreset, SIZE_PRESETS, type SizePreset } from '@/domain/cabinSize';
 import { formatDimensions, formatLengthValue, UNIT_SYMBOLS } from '@/domain/lengths';
@@ -50,7 +51,7 @@ export function CabinSizeFields({
   isInitiallyCollapsed = false,
 }: CabinSizeFieldsProps): ReactNode {
   const { units } = usePreferences();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const [isCustomChosen, setIsCustomChosen] = useState(false);
   const preset = enteredSize && !isCustomChosen ? findSizePreset(enteredSize) : undefined;
   const fieldRows = isInitiallyCollapsed && !isCustomChosen ? [] : FIELD_ROWS;

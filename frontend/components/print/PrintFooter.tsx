@@ -41,7 +41,7 @@ function UploadStatus({ upload }: { upload: ImageUpload }): ReactNode {
 export function PrintFooter({ newImage, upload, onUse, onCancel }: PrintFooterProps): ReactNode {
   return (
     <View style={styles.sheet}>
-      <Footer>
+      <Footer hasDivider={false}>
         {newImage && (
           <View style={styles.status}>
             <UploadStatus upload={upload} />

@@ -89,9 +89,9 @@ export function ProjectRowSkeleton(): ReactNode {
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', gap: 14, marginBottom: spacing.md, padding: spacing.md },
-  thumbnail: { width: 104, minHeight: 124, overflow: 'hidden', borderRadius: radii.control },
+  thumbnail: { width: '31%', maxWidth: 104, minHeight: 124, maxHeight: 160, borderRadius: radii.control },
   details: { flex: 1, justifyContent: 'space-between', gap: 6 },
-  name: { paddingRight: spacing.xxxl },
+  name: { paddingRight: spacing.xxl + spacing.xs },
   statuses: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -32,6 +32,6 @@ export function SyncStatusLabel({ status, style }: SyncStatusLabelProps): ReactN
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  row: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   label: { flexShrink: 1 },
 });

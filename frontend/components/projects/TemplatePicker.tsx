@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { StoredImage } from '@/components/media/StoredImage';
 import { Banner } from '@/components/ui/Banner';
@@ -8,6 +8,7 @@ import { Icon } from '@/components/ui/Icon';
 import { SelectableTile, TILE_INSET_POINTS } from '@/components/ui/SelectableTile';
 import { Spinner } from '@/components/ui/Spinner';
 import { spacing } from '@/config/theme';
+import { useFontScale } from '@/hooks/useFontScale';
 import { useCatalog } from '@/hooks/useCatalog';
 import type { ProjectTemplate } from '@/types/api';
 
@@ -22,9 +23,9 @@ interface TemplatePickerProps {
 }
 
 export function TemplatePicker({ templates, selectedId, onSelect }: TemplatePickerProps): ReactNode {
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const { catalog, error, refresh } = useCatalog();
-  const tileSize = { width: TILE_WIDTH_POINTS * Math.max(fontScale, 1), height: TILE_HEIGHT_POINTS };
+  const tileSize = { width: TILE_WIDTH_POINTS * fontScale, height: TILE_HEIGHT_POINTS };
 
   return (
     <Field label="Start from">

@@ -32,12 +32,7 @@ function CategoryField({ categories }: { categories: string[] }): ReactNode {
 
   return (
     <View>
-      <FormTextField
-        control={control}
-        name="category"
-        label="Category"
-        placeholder="Choose one or type your own"
-      />
+      <FormTextField control={control} name="category" label="Category" placeholder="Choose or type" />
       <View style={styles.categoryChips}>
         <ChipRow
           label="Existing categories"

@@ -80,7 +80,7 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.sceneBackground,
   },
   pendingImage: { opacity: 0.5 },
-  progress: { padding: spacing.md },
+  progress: { margin: spacing.md, borderWidth: 1, borderColor: colors.onOverlay, borderRadius: radii.full },
   target: { position: 'absolute', width: sizes.touchTarget, height: sizes.touchTarget, padding: 6 },
   removeTarget: { top: 0, right: 0, alignItems: 'flex-end' },
   retryTarget: { bottom: 0, left: 0, alignItems: 'flex-start', justifyContent: 'flex-end' },

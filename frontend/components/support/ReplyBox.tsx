@@ -6,6 +6,7 @@ import { DiscardGuard } from '@/components/ui/DiscardGuard';
 import { FieldError } from '@/components/ui/FieldError';
 import { Footer } from '@/components/ui/Footer';
 import type { TicketRole } from '@/domain/tickets';
+import { useIsOffline } from '@/hooks/useIsOffline';
 import { useReplyDraft } from '@/hooks/useReplyDraft';
 import { describeError } from '@/services/errors';
 import type { TicketDetail } from '@/types/api';
@@ -23,6 +24,8 @@ export function ReplyBox({
   const navigation = useNavigation();
   const draft = useReplyDraft(ticket.id);
   const { attachmentDraft, sendError } = draft;
+  // The thread's own banner already says that the phone is offline.
+  const isOffline = useIsOffline();
   const isClosed = ticket.status === 'Closed';
 
   function renderNotice(): ReactNode {
@@ -43,7 +46,7 @@ export function ReplyBox({
           tone="error"
           icon="alert-circle"
           title="Not sent."
-          message={describeError(sendError)}
+          message={isOffline ? 'Your reply is kept here.' : describeError(sendError)}
           action={draft.isValid ? { label: 'Retry', onPress: draft.sendReply } : undefined}
         />
       );

@@ -1,10 +1,11 @@
 import { type ReactNode, useState } from 'react';
-import { Keyboard, useWindowDimensions, View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 
 import { ImagePickerSheet } from '@/components/media/ImagePickerSheet';
 import { IconButton } from '@/components/ui/IconButton';
 import { ThemedTextInput } from '@/components/ui/ThemedTextInput';
 import { sizes, spacing, typography } from '@/config/theme';
+import { useFontScale } from '@/hooks/useFontScale';
 import { createThemedStyles } from '@/hooks/createThemedStyles';
 import type { ReplyDraft } from '@/hooks/useReplyDraft';
 
@@ -20,7 +21,7 @@ export function ReplyInput({ draft, isDisabled }: { draft: ReplyDraft; isDisable
   // The server accepts no message without text.
   const prompt = attachments.length > 0 ? 'Add a message' : 'Write a reply';
   // A height and not `numberOfLines`, which Android does not apply correctly when it changes.
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const lineCount = draft.text === '' ? 1 : MAX_LINE_COUNT;
   const maxHeight = lineCount * typography.body.lineHeight * fontScale + VERTICAL_INSETS_POINTS;
 
@@ -43,7 +44,7 @@ export function ReplyInput({ draft, isDisabled }: { draft: ReplyDraft; isDisable
         aria-disabled={isDisabled}
         readOnly={isDisabled || draft.isSending}
         multiline
-        placeholder={isDisabled ? 'Replies are closed' : prompt}
+        placeholder={isDisabled ? 'Closed' : prompt}
         value={draft.text}
         onChangeText={draft.changeText}
         style={[styles.input, isDisabled && styles.disabledInput, { maxHeight }]}

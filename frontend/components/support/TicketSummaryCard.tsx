@@ -57,7 +57,7 @@ export function TicketSummaryCard({
       )}
       <View style={styles.row}>
         {hasProjectRow && (
-          <View style={styles.project}>
+          <View style={isAgent ? styles.fullWidth : styles.project}>
             <LinkedProjectRow project={project} viewerRole={viewerRole} />
           </View>
         )}
@@ -75,7 +75,8 @@ const styles = StyleSheet.create({
   card: { paddingBottom: spacing.xs },
   titles: { gap: spacing.sm, paddingBottom: spacing.md },
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
-  // Shares its line with one action; two actions, or one with large text, wrap below it.
+  // Shares its line with the requester's one action, which wraps below it with large text.
   project: { flexGrow: 1, flexBasis: '60%' },
+  fullWidth: { width: '100%' },
   actions: { flexShrink: 1, justifyContent: 'flex-end', marginLeft: 'auto' },
 });

@@ -60,7 +60,9 @@ const useStyles = createThemedStyles((colors) => ({
   row: { gap: spacing.sm, paddingHorizontal: spacing.lg },
   target: { minHeight: sizes.touchTarget, justifyContent: 'center' },
   chip: {
-    paddingHorizontal: 14,
+    minWidth: sizes.touchTarget,
+    alignItems: 'center',
+    paddingHorizontal: spacing.md,
     paddingVertical: 7,
     borderRadius: radii.full,
     backgroundColor: colors.surface,

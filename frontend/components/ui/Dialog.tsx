@@ -55,8 +55,8 @@ export function Dialog({
           </Text>
           {message !== undefined && <Text color="onSurfaceVariant">{message}</Text>}
           {children}
-          <FieldError message={error} />
         </FormScrollView>
+        <FieldError message={error} />
         <View style={styles.buttons}>
           <Button
             label={cancelLabel}
@@ -84,12 +84,12 @@ const useStyles = createThemedStyles((colors) => ({
     width: '100%',
     maxWidth: 400,
     flexShrink: 1,
-    gap: spacing.xl,
+    gap: spacing.lg,
     padding: spacing.xl,
     borderRadius: radii.sheet,
     backgroundColor: colors.surface,
   },
   content: { gap: spacing.md },
-  buttons: { flexDirection: 'row', flexWrap: 'wrap-reverse', gap: spacing.md },
+  buttons: { marginTop: spacing.sm, flexDirection: 'row', flexWrap: 'wrap-reverse', gap: spacing.md },
   button: { flexGrow: 1, paddingHorizontal: spacing.lg },
 }));

@@ -48,6 +48,6 @@ export function Field({
 
 const styles = StyleSheet.create({
   field: { gap: spacing.sm },
-  labelRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  label: { flex: 1 },
+  labelRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+  label: { flexGrow: 1, flexShrink: 1 },
 });

@@ -8,12 +8,15 @@ import { createThemedStyles } from '@/hooks/createThemedStyles';
 import { layoutStyles } from './layoutStyles';
 
 /** The bar that holds a screen's main action, clear of the home indicator. */
-export function Footer({ children }: PropsWithChildren): ReactNode {
+export function Footer({
+  hasDivider = true,
+  children,
+}: PropsWithChildren<{ hasDivider?: boolean }>): ReactNode {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
 
   return (
-    <View style={[styles.bar, { paddingBottom: Math.max(bottom, spacing.md) }]}>
+    <View style={[styles.bar, hasDivider && styles.divider, { paddingBottom: Math.max(bottom, spacing.md) }]}>
       <View style={[layoutStyles.column, styles.content]}>{children}</View>
     </View>
   );
@@ -21,5 +24,6 @@ export function Footer({ children }: PropsWithChildren): ReactNode {
 
 const useStyles = createThemedStyles((colors) => ({
   bar: { paddingTop: spacing.md, backgroundColor: colors.surface },
+  divider: { borderTopWidth: 1, borderTopColor: colors.divider },
   content: { gap: spacing.md, paddingHorizontal: spacing.lg },
 }));

@@ -12,14 +12,19 @@ const VARIANT_COLORS = {
   surface: { container: 'surface', content: 'onSurface' },
   muted: { container: 'surface', content: 'onSurfaceMuted' },
   primary: { container: 'primary', content: 'onPrimary' },
-  disabled: { container: 'divider', content: 'onSurfaceMuted' },
+} satisfies Record<string, ColorPair>;
+
+const DISABLED_COLORS = {
+  surface: { container: 'surface', content: 'outline' },
+  muted: { container: 'surface', content: 'outline' },
+  primary: { container: 'divider', content: 'onSurfaceMuted' },
 } satisfies Record<string, ColorPair>;
 
 interface IconButtonProps {
   icon: IconName;
   label: string;
   onPress: () => void;
-  variant?: 'surface' | 'muted' | 'primary';
+  variant?: keyof typeof VARIANT_COLORS;
   isLoading?: boolean;
   isDisabled?: boolean;
   style?: StyleProp<ViewStyle>;
@@ -35,7 +40,7 @@ export function IconButton({
   style,
 }: IconButtonProps): ReactNode {
   const { colors } = useTheme();
-  const { container, content } = VARIANT_COLORS[isDisabled ? 'disabled' : variant];
+  const { container, content } = (isDisabled ? DISABLED_COLORS : VARIANT_COLORS)[variant];
 
   return (
     <Touchable

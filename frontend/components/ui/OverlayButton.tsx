@@ -1,15 +1,12 @@
 import type { ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
-import { type ColorName, radii, sizes, spacing } from '@/config/theme';
+import { type ColorName, MAX_OVERLAY_FONT_SCALE, radii, sizes, spacing } from '@/config/theme';
 import { createThemedStyles } from '@/hooks/createThemedStyles';
 
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
-
-// Larger labels would cover the view that the buttons control.
-const MAX_LABEL_SCALE = 1.3;
 
 interface OverlayButtonProps {
   label: string;
@@ -52,7 +49,7 @@ export function OverlayButton({
         <Icon name={icon} size={isIconOnly ? 22 : 18} color={isDisabled ? 'onOverlayDisabled' : iconColor} />
       )}
       {!isIconOnly && (
-        <Text variant="label" color="onOverlay" maxFontSizeMultiplier={MAX_LABEL_SCALE}>
+        <Text variant="label" color="onOverlay" maxFontSizeMultiplier={MAX_OVERLAY_FONT_SCALE}>
           {label}
         </Text>
       )}

@@ -3,13 +3,18 @@ import { View } from 'react-native';
 
 import { radii, sizes, spacing } from '@/config/theme';
 import { createThemedStyles } from '@/hooks/createThemedStyles';
+import { useFontScale } from '@/hooks/useFontScale';
 import type { ChoiceProps } from '@/types/choice';
 
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
+// Scaled by the text size, so that segments wrap before a word does.
+const MIN_SEGMENT_WIDTH_POINTS = 76;
+
 export function SegmentedControl<Value>({ label, choices, value, onChange }: ChoiceProps<Value>): ReactNode {
   const styles = useStyles();
+  const minWidth = MIN_SEGMENT_WIDTH_POINTS * useFontScale();
 
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
@@ -22,7 +27,7 @@ export function SegmentedControl<Value>({ label, choices, value, onChange }: Cho
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(choice.value)}
-            style={[styles.segment, isSelected && styles.selectedSegment]}
+            style={[styles.segment, isSelected && styles.selectedSegment, { minWidth }]}
           >
             <Text variant="label" color={color} align="center">
               {choice.label}
@@ -40,7 +45,12 @@ export function SegmentedControl<Value>({ label, choices, value, onChange }: Cho
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  track: { flexDirection: 'row', borderRadius: radii.control, backgroundColor: colors.divider },
+  track: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    borderRadius: radii.control,
+    backgroundColor: colors.divider,
+  },
   segment: {
     flex: 1,
     minHeight: sizes.touchTarget,

@@ -88,6 +88,8 @@ const useStyles = createThemedStyles((colors) => ({
     justifyContent: 'center',
     overflow: 'hidden',
     borderRadius: radii.control,
+    borderWidth: 1,
+    borderColor: colors.divider,
     backgroundColor: colors.surfaceVariant,
   },
   marker: {

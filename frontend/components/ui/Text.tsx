@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
-import { type ColorName, type TextVariant, typography } from '@/config/theme';
+import { type ColorName, MAX_FONT_SCALE, type TextVariant, typography } from '@/config/theme';
 import { useTheme } from '@/contexts/ThemeContext';
 
 // Body text reaches 200%. Headings stop at this size, beyond which one word exceeds a small phone's width.
@@ -25,7 +25,7 @@ export function Text({
 
   return (
     <NativeText
-      maxFontSizeMultiplier={Math.min(2, MAX_SCALED_FONT_SIZE_POINTS / font.fontSize)}
+      maxFontSizeMultiplier={Math.min(MAX_FONT_SCALE, MAX_SCALED_FONT_SIZE_POINTS / font.fontSize)}
       style={[font, { color: colors[color], textAlign: align }, style]}
       {...props}
     />

@@ -22,7 +22,7 @@ export function TextButton({
 }: TextButtonProps): ReactNode {
   return (
     <Touchable aria-label={accessibilityLabel} onPress={onPress} style={styles.button}>
-      <Text variant="label" color={color}>
+      <Text variant="label" color={color} align="center">
         {label}
       </Text>
     </Touchable>

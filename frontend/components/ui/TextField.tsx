@@ -57,7 +57,7 @@ export function TextField({
           {...inputProps}
         />
         {suffix !== undefined && (
-          <Text variant="caption" color="onSurfaceMuted">
+          <Text variant="caption" color="onSurfaceMuted" style={styles.suffix}>
             {suffix}
           </Text>
         )}

@@ -1,6 +1,7 @@
 import type { ReactNode, Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 
+import { MAX_FONT_SCALE } from '@/config/theme';
 import { useTheme } from '@/contexts/ThemeContext';
 
 import { useInputStyles } from './useInputStyles';
@@ -12,7 +13,7 @@ export function ThemedTextInput({ style, ...props }: TextInputProps & { ref?: Re
   return (
     <TextInput
       keyboardAppearance={isDark ? 'dark' : 'light'}
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       placeholderTextColor={colors.onSurfaceMuted}
       style={[styles.input, style]}
       {...props}

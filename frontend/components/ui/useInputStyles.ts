@@ -37,5 +37,6 @@ export const useInputStyles = createThemedStyles((colors) => ({
     lineHeight: typography.body.lineHeight,
     verticalAlign: 'top',
   },
+  suffix: { marginRight: -spacing.xs },
   clearButton: { marginRight: -spacing.md },
 }));

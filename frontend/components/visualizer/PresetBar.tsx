@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { radii, sizes, spacing } from '@/config/theme';
+import { MAX_OVERLAY_FONT_SCALE, radii, sizes, spacing } from '@/config/theme';
 import { CAMERA_PRESET_CHOICES } from '@/domain/designLabels';
 import { createThemedStyles } from '@/hooks/createThemedStyles';
 import type { CameraPreset } from '@/types/design';
@@ -29,7 +29,12 @@ export function PresetBar({ value, onSelect }: PresetBarProps): ReactNode {
             onPress={() => onSelect(choice.value)}
             style={[styles.segment, isSelected && styles.selectedSegment]}
           >
-            <Text variant="label" color={isSelected ? 'onOverlaySelected' : 'onOverlay'} align="center">
+            <Text
+              variant="label"
+              maxFontSizeMultiplier={MAX_OVERLAY_FONT_SCALE}
+              color={isSelected ? 'onOverlaySelected' : 'onOverlay'}
+              align="center"
+            >
               {choice.label}
             </Text>
           </Touchable>

@@ -1,10 +1,15 @@
 import { memo, type ReactNode, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { PrintPickerSheet } from '@/components/print/PrintPickerSheet';
 import { OverlayButton } from '@/components/ui/OverlayButton';
 import { SwitchTrack } from '@/components/ui/SwitchTrack';
+import { useFontScale } from '@/hooks/useFontScale';
 import { useProjectActions } from '@/hooks/useProjectActions';
 import type { Project } from '@/types/api';
+
+// On a narrower screen, two labeled pills would stack and cover the ceiling.
+const MIN_TWO_PILL_WIDTH_POINTS = 350;
 
 export const CeilingControls = memo(function CeilingControls({
   id,
@@ -12,6 +17,7 @@ export const CeilingControls = memo(function CeilingControls({
 }: Pick<Project, 'id' | 'lightsOn'>): ReactNode {
   const { editProject } = useProjectActions();
   const [isPickingPrint, setIsPickingPrint] = useState(false);
+  const isNarrow = useWindowDimensions().width < MIN_TWO_PILL_WIDTH_POINTS * useFontScale();
 
   return (
     <>
@@ -25,6 +31,7 @@ export const CeilingControls = memo(function CeilingControls({
       />
       <OverlayButton
         label="Upload print"
+        isIconOnly={isNarrow}
         icon="cloud-upload-outline"
         onPress={() => setIsPickingPrint(true)}
       />

@@ -6,11 +6,15 @@ import { Spinner } from '@/components/ui/Spinner';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { radii, spacing } from '@/config/theme';
+import { useFontScale } from '@/hooks/useFontScale';
 import { createThemedStyles } from '@/hooks/createThemedStyles';
 import { useStoredImage } from '@/hooks/useStoredImage';
 import type { CatalogOption, DoorFinish } from '@/types/api';
 
 const SWATCH_SIZE_POINTS = 48;
+const TITLE_WIDTH_POINTS = 100;
+// Larger text would leave no room for the swatches.
+const MAX_TITLE_SCALE = 1.4;
 
 interface FinishSwatchProps {
   finish: DoorFinish;
@@ -66,6 +70,7 @@ export function FinishPicker({
   const styles = useStyles();
   const finishes = door?.finishes.flatMap((name) => catalogFinishes.filter((finish) => finish.name === name));
   const scrollViewRef = useRef<ScrollView>(null);
+  const titleWidth = TITLE_WIDTH_POINTS * Math.min(useFontScale(), MAX_TITLE_SCALE);
 
   function scrollToSelection(): void {
     const selectedIndex = finishes?.findIndex((finish) => finish.name === selectedName) ?? 0;
@@ -77,11 +82,16 @@ export function FinishPicker({
 
   return (
     <View style={styles.row}>
-      <View style={door ? styles.title : styles.prompt}>
-        <Text variant="caption" color="onSurfaceMuted">
+      <View style={[styles.title, { width: door ? titleWidth : '100%' }]}>
+        <Text variant="caption" color="onSurfaceMuted" maxFontSizeMultiplier={MAX_TITLE_SCALE}>
           Finish
         </Text>
-        <Text variant="captionStrong" numberOfLines={2} style={styles.name}>
+        <Text
+          variant="captionStrong"
+          numberOfLines={2}
+          maxFontSizeMultiplier={MAX_TITLE_SCALE}
+          style={styles.name}
+        >
           {selectedName ?? 'Choose a door style to see its finishes'}
         </Text>
       </View>
@@ -110,9 +120,14 @@ export function FinishPicker({
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  row: { minHeight: SWATCH_SIZE_POINTS, flexDirection: 'row', alignItems: 'center', paddingLeft: spacing.lg },
-  title: { width: '28%', maxWidth: 180, paddingRight: spacing.xs },
-  prompt: { flex: 1 },
+  row: {
+    minHeight: SWATCH_SIZE_POINTS,
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginBottom: spacing.xs,
+    paddingLeft: spacing.lg,
+  },
+  title: { paddingRight: spacing.xs },
   name: { lineHeight: 15 },
   swatches: { paddingRight: spacing.md },
   ring: {

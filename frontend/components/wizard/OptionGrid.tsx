@@ -1,4 +1,5 @@
 import chunk from 'lodash/chunk';
+import clamp from 'lodash/clamp';
 import { type ReactNode, useRef, useState } from 'react';
 import { type LayoutRectangle, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
@@ -7,13 +8,15 @@ import {
   TILE_LABEL_LINE_COUNT,
   TILE_LABEL_LINE_HEIGHT_POINTS,
 } from '@/components/ui/SelectableTile';
-import { spacing } from '@/config/theme';
+import { sizes, spacing } from '@/config/theme';
+import { useFontScale } from '@/hooks/useFontScale';
 import type { Size } from '@/types/size';
 
 const TILE_WIDTH_POINTS = 108;
 const MIN_TILE_HEIGHT_POINTS = 56;
 const MAX_TILE_HEIGHT_POINTS = 132;
-const MAX_FONT_SCALE = 2;
+const MAX_ROW_COUNT = 3;
+const TABLET_TILE_SCALE = 1.25;
 
 interface OptionGridProps {
   label: string;
@@ -33,19 +36,22 @@ export function OptionGrid({
 }: OptionGridProps): ReactNode {
   const scrollViewRef = useRef<ScrollView>(null);
   const [layout, setLayout] = useState<LayoutRectangle>();
-  const { width: windowWidth, fontScale: systemFontScale } = useWindowDimensions();
-  const fontScale = Math.min(systemFontScale, MAX_FONT_SCALE);
+  const { width: windowWidth } = useWindowDimensions();
+  const fontScale = useFontScale();
+  const gridWidth = Math.min(windowWidth, sizes.maxContentWidth);
+  const tileScale = windowWidth > gridWidth ? TABLET_TILE_SCALE : 1;
 
-  const labelHeight = TILE_LABEL_LINE_COUNT * TILE_LABEL_LINE_HEIGHT_POINTS * fontScale + spacing.xs;
+  const labelHeight = TILE_LABEL_LINE_COUNT * TILE_LABEL_LINE_HEIGHT_POINTS * fontScale + spacing.sm;
   const minHeight = MIN_TILE_HEIGHT_POINTS + labelHeight;
   const gridHeight = layout?.height ?? minHeight;
-  const rowCount = Math.max(Math.floor(gridHeight / (preferredTileHeight + labelHeight)), 1);
+  const preferredRowHeight = preferredTileHeight * tileScale + labelHeight;
+  const rowCount = clamp(Math.floor(gridHeight / preferredRowHeight), 1, MAX_ROW_COUNT);
   const height = Math.min(Math.floor(gridHeight / rowCount - labelHeight), MAX_TILE_HEIGHT_POINTS);
-  const width = TILE_WIDTH_POINTS * Math.max(fontScale, 1);
+  const width = TILE_WIDTH_POINTS * Math.max(fontScale, tileScale);
 
   function scrollToSelection(): void {
     const columnCenter = (Math.floor(selectedIndex / rowCount) + 0.5) * (width + spacing.xs);
-    scrollViewRef.current?.scrollTo({ x: Math.max(columnCenter - windowWidth / 2, 0), animated: false });
+    scrollViewRef.current?.scrollTo({ x: Math.max(columnCenter - gridWidth / 2, 0), animated: false });
   }
 
   return (

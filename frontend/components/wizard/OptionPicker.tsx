@@ -7,6 +7,7 @@ import useLatestCallback from 'use-latest-callback';
 
 import { Badge } from '@/components/ui/Badge';
 import { Banner } from '@/components/ui/Banner';
+import { layoutStyles } from '@/components/ui/layoutStyles';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/config/theme';
 import { SURFACE_LABELS } from '@/domain/designLabels';
@@ -75,7 +76,7 @@ export function OptionPicker({
   }
 
   return (
-    <View style={styles.picker}>
+    <View style={[layoutStyles.column, styles.picker]}>
       {options.length > 0 ? (
         <CategoryChips categories={categories} selectedCategory={category} onSelect={setChosenCategory} />
       ) : (

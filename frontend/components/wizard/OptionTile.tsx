@@ -7,6 +7,9 @@ import { useStoredImage } from '@/hooks/useStoredImage';
 import type { CatalogOption } from '@/types/api';
 import type { Size } from '@/types/size';
 
+// A wider crop of a door's thumbnail no longer looks like a door.
+const MAX_CROPPED_DOOR_ASPECT = 1.5;
+
 interface OptionTileProps extends Size {
   option: CatalogOption;
   isSelected: boolean;
@@ -20,6 +23,7 @@ export const OptionTile = memo(function OptionTile({
   ...size
 }: OptionTileProps): ReactNode {
   const texture = useStoredImage(isSelected ? option.textureFileId : null);
+  const isUncropped = option.surface === 'door' && size.width / size.height > MAX_CROPPED_DOOR_ASPECT;
 
   return (
     <SelectableTile
@@ -31,6 +35,7 @@ export const OptionTile = memo(function OptionTile({
     >
       <StoredImage
         fileId={option.thumbnailFileId}
+        contentFit={isUncropped ? 'contain' : 'cover'}
         placeholderColor={option.baseColor}
         style={StyleSheet.absoluteFill}
       />

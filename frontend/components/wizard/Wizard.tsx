@@ -1,14 +1,13 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 
 import { Banner } from '@/components/ui/Banner';
 import { Screen } from '@/components/ui/Screen';
-import { radii, spacing } from '@/config/theme';
+import { spacing } from '@/config/theme';
 import { SURFACE_LABELS } from '@/domain/designLabels';
 import { findFirstIncompleteStep, findStep, hasSelection, type WizardStep } from '@/domain/wizardSteps';
-import { createThemedStyles } from '@/hooks/createThemedStyles';
 import { useAndroidBackButton } from '@/hooks/useAndroidBackButton';
 import { useCabinDesign } from '@/hooks/useCabinDesign';
 import { useCatalog } from '@/hooks/useCatalog';
@@ -19,9 +18,10 @@ import { showToast } from '@/utils/showToast';
 
 import { OptionPicker } from './OptionPicker';
 import { StepBar } from './StepBar';
-import { PANEL_OVERLAP_POINTS, WizardCabin } from './WizardCabin';
+import { WizardCabin } from './WizardCabin';
 import { WizardFooter } from './WizardFooter';
 import { WizardHeader } from './WizardHeader';
+import { WizardPanel } from './WizardPanel';
 import { WizardPlaceholder } from './WizardPlaceholder';
 
 interface WizardProps {
@@ -31,7 +31,6 @@ interface WizardProps {
 }
 
 export function Wizard({ project, initialStep, initialWallTarget }: WizardProps): ReactNode {
-  const styles = useStyles();
   const navigation = useNavigation();
   const { editProject, finishProject } = useProjectActions();
   const { catalog, error, refresh } = useCatalog();
@@ -77,7 +76,7 @@ export function Wizard({ project, initialStep, initialWallTarget }: WizardProps)
             wallTarget={wallTarget}
             onWallTargetChange={setWallTarget}
           />
-          <View style={styles.panel}>
+          <WizardPanel>
             <OptionPicker
               key={`${step.surface}/${wallTarget}`}
               project={project}
@@ -101,7 +100,7 @@ export function Wizard({ project, initialStep, initialWallTarget }: WizardProps)
               onBack={openPreviousStep}
               onContinue={goForward}
             />
-          </View>
+          </WizardPanel>
         </>
       ) : (
         <WizardPlaceholder error={error} onRetry={refresh} />
@@ -110,14 +109,4 @@ export function Wizard({ project, initialStep, initialWallTarget }: WizardProps)
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
-  panel: {
-    minHeight: '44%',
-    marginTop: -PANEL_OVERLAP_POINTS,
-    paddingTop: spacing.sm,
-    borderTopLeftRadius: radii.card,
-    borderTopRightRadius: radii.card,
-    backgroundColor: colors.surface,
-  },
-  notice: { marginHorizontal: spacing.lg },
-}));
+const styles = StyleSheet.create({ notice: { marginHorizontal: spacing.lg } });

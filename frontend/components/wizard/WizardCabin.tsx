@@ -12,9 +12,7 @@ import type { CabinDesign, WallTarget } from '@/types/design';
 import { CeilingControls } from './CeilingControls';
 import { UndoButtons } from './UndoButtons';
 import { WallTargetButton } from './WallTargetButton';
-
-/** The height of the view that continues behind the option panel's rounded corners. */
-export const PANEL_OVERLAP_POINTS = 16;
+import { PANEL_OVERLAP_POINTS } from './WizardPanel';
 
 interface WizardCabinProps {
   project: Project;

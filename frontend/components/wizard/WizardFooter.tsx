@@ -21,7 +21,7 @@ export const WizardFooter = memo(function WizardFooter({
   onContinue,
 }: WizardFooterProps): ReactNode {
   return (
-    <Footer>
+    <Footer hasDivider={false}>
       <View style={styles.buttons}>
         {onBack && <Button label="Back" variant="outlined" onPress={onBack} />}
         <Button

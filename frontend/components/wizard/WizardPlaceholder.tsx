@@ -8,6 +8,8 @@ import { layoutStyles } from '@/components/ui/layoutStyles';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { radii, sizes, spacing } from '@/config/theme';
 
+import { WizardPanel } from './WizardPanel';
+
 const SKELETON_TILE_COUNT = 3;
 
 interface WizardPlaceholderProps {
@@ -25,25 +27,35 @@ export function WizardPlaceholder({ error, onRetry }: WizardPlaceholderProps): R
     );
   }
   return (
-    <View accessible role="progressbar" aria-label="Loading the catalogue" style={layoutStyles.fill}>
+    <>
       <Skeleton style={styles.cabin} />
-      <Footer>
-        <Skeleton style={styles.chips} />
-        <View style={styles.tiles}>
-          {range(SKELETON_TILE_COUNT).map((index) => (
-            <Skeleton key={index} style={styles.tile} />
-          ))}
+      <WizardPanel>
+        <View
+          accessible
+          role="progressbar"
+          aria-label="Loading the catalogue"
+          style={[layoutStyles.column, styles.options]}
+        >
+          <Skeleton style={styles.chips} />
+          <View style={styles.tiles}>
+            {range(SKELETON_TILE_COUNT).map((index) => (
+              <Skeleton key={index} style={styles.tile} />
+            ))}
+          </View>
         </View>
-        <Skeleton style={styles.button} />
-      </Footer>
-    </View>
+        <Footer hasDivider={false}>
+          <Skeleton style={styles.button} />
+        </Footer>
+      </WizardPanel>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
   cabin: { flex: 1, borderRadius: 0 },
+  options: { flexGrow: 1, gap: spacing.md, paddingTop: spacing.xs, paddingHorizontal: spacing.lg },
   chips: { width: '70%', height: 34, borderRadius: radii.full },
-  tiles: { flexDirection: 'row', gap: spacing.md, paddingBottom: spacing.xl },
+  tiles: { flexDirection: 'row', gap: spacing.md },
   tile: { flex: 1, height: 112, borderRadius: radii.control },
   button: { height: sizes.control, borderRadius: radii.control },
 });
