@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { radii, spacing } from '@/config/theme';
 import { createThemedStyles } from '@/hooks/createThemedStyles';
+import { useFontScale } from '@/hooks/useFontScale';
 
 import { Icon } from './Icon';
 import { Spinner } from './Spinner';
@@ -12,8 +13,13 @@ import { Touchable } from './Touchable';
 const RING_WIDTH_POINTS = 2;
 /** The space around a tile's picture that its selection ring occupies. */
 export const TILE_INSET_POINTS = 2 * RING_WIDTH_POINTS;
-export const TILE_LABEL_LINE_HEIGHT_POINTS = 15;
-export const TILE_LABEL_LINE_COUNT = 2;
+const LABEL_LINE_HEIGHT_POINTS = 15;
+const LABEL_LINE_COUNT = 2;
+
+/** Returns the height that a tile reserves below its picture. */
+export function useTileLabelHeight(): number {
+  return Math.ceil(LABEL_LINE_COUNT * LABEL_LINE_HEIGHT_POINTS * useFontScale()) + spacing.sm;
+}
 
 interface SelectableTileProps {
   label: string;
@@ -39,6 +45,7 @@ export function SelectableTile({
   children,
 }: PropsWithChildren<SelectableTileProps>): ReactNode {
   const styles = useStyles();
+  const minHeight = height + useTileLabelHeight();
 
   return (
     <Touchable
@@ -48,7 +55,7 @@ export function SelectableTile({
       aria-checked={isSelected}
       aria-busy={isLoading}
       onPress={onPress}
-      style={{ width }}
+      style={{ width, minHeight }}
     >
       <View style={[styles.ring, isSelected && styles.selectedRing, { height }]}>
         <View style={styles.picture}>{children}</View>
@@ -62,7 +69,7 @@ export function SelectableTile({
           </View>
         )}
       </View>
-      <Text variant="captionStrong" numberOfLines={TILE_LABEL_LINE_COUNT} style={styles.label}>
+      <Text variant="captionStrong" numberOfLines={LABEL_LINE_COUNT} style={styles.label}>
         {label}
       </Text>
       {hint !== undefined && (
@@ -107,7 +114,7 @@ const useStyles = createThemedStyles((colors) => ({
     paddingTop: 2,
     paddingLeft: TILE_INSET_POINTS,
     fontSize: 12,
-    lineHeight: TILE_LABEL_LINE_HEIGHT_POINTS,
+    lineHeight: LABEL_LINE_HEIGHT_POINTS,
     letterSpacing: -0.1,
   },
 }));

@@ -1,13 +1,8 @@
-import chunk from 'lodash/chunk';
 import clamp from 'lodash/clamp';
 import { type ReactNode, useRef, useState } from 'react';
 import { type LayoutRectangle, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import {
-  TILE_INSET_POINTS,
-  TILE_LABEL_LINE_COUNT,
-  TILE_LABEL_LINE_HEIGHT_POINTS,
-} from '@/components/ui/SelectableTile';
+import { TILE_INSET_POINTS, useTileLabelHeight } from '@/components/ui/SelectableTile';
 import { sizes, spacing } from '@/config/theme';
 import { useFontScale } from '@/hooks/useFontScale';
 import type { Size } from '@/types/size';
@@ -16,6 +11,8 @@ const TILE_WIDTH_POINTS = 108;
 const MIN_TILE_HEIGHT_POINTS = 56;
 const MAX_TILE_HEIGHT_POINTS = 132;
 const MAX_ROW_COUNT = 3;
+// Keeps the last row from wrapping after its height is rounded to device pixels.
+const ROUNDING_TOLERANCE_POINTS = 1;
 const TABLET_TILE_SCALE = 1.25;
 
 interface OptionGridProps {
@@ -41,16 +38,22 @@ export function OptionGrid({
   const gridWidth = Math.min(windowWidth, sizes.maxContentWidth);
   const tileScale = windowWidth > gridWidth ? TABLET_TILE_SCALE : 1;
 
-  const labelHeight = TILE_LABEL_LINE_COUNT * TILE_LABEL_LINE_HEIGHT_POINTS * fontScale + spacing.sm;
+  const labelHeight = useTileLabelHeight();
   const minHeight = MIN_TILE_HEIGHT_POINTS + labelHeight;
   const gridHeight = layout?.height ?? minHeight;
   const preferredRowHeight = preferredTileHeight * tileScale + labelHeight;
   const rowCount = clamp(Math.floor(gridHeight / preferredRowHeight), 1, MAX_ROW_COUNT);
   const height = Math.min(Math.floor(gridHeight / rowCount - labelHeight), MAX_TILE_HEIGHT_POINTS);
   const width = TILE_WIDTH_POINTS * Math.max(fontScale, tileScale);
+  const columnWidth = width + spacing.xs;
+  const tiles = renderTiles({ width, height });
+  const contentSize = {
+    width: Math.ceil(tiles.length / rowCount) * columnWidth,
+    height: rowCount * (height + labelHeight) + ROUNDING_TOLERANCE_POINTS,
+  };
 
   function scrollToSelection(): void {
-    const columnCenter = (Math.floor(selectedIndex / rowCount) + 0.5) * (width + spacing.xs);
+    const columnCenter = (Math.floor(selectedIndex / rowCount) + 0.5) * columnWidth;
     scrollViewRef.current?.scrollTo({ x: Math.max(columnCenter - gridWidth / 2, 0), animated: false });
   }
 
@@ -67,22 +70,15 @@ export function OptionGrid({
         showsHorizontalScrollIndicator={false}
         onContentSizeChange={scrollToSelection}
         style={StyleSheet.absoluteFill}
-        contentContainerStyle={styles.columns}
+        contentContainerStyle={styles.content}
       >
-        {chunk(renderTiles({ width, height }), rowCount).map((tiles, columnIndex) => (
-          <View key={columnIndex}>
-            {tiles.map((tile, rowIndex) => (
-              <View key={rowIndex} style={{ height: height + labelHeight }}>
-                {tile}
-              </View>
-            ))}
-          </View>
-        ))}
+        <View style={[styles.columns, contentSize]}>{tiles}</View>
       </ScrollView>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  columns: { gap: spacing.xs, paddingHorizontal: spacing.lg - TILE_INSET_POINTS },
+  columns: { flexWrap: 'wrap', columnGap: spacing.xs },
+  content: { paddingHorizontal: spacing.lg - TILE_INSET_POINTS },
 });
