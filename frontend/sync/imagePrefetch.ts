@@ -1,5 +1,6 @@
 import type { QueryClient } from '@tanstack/react-query';
 import difference from 'lodash/difference';
+import intersection from 'lodash/intersection';
 
 import type { AccountServices } from './accountServices';
 import { createImageQuery, IMAGES_QUERY_KEY } from './imageQuery';
@@ -33,6 +34,13 @@ export async function prefetchImages(
       return;
     }
     await queryClient.prefetchQuery(createImageQuery(services, fileId));
+  }
+}
+
+/** Reads the location and size of those `fileIds` that are cached, so that loading one later needs no disk access. */
+export async function locateCachedImages(services: AccountServices, fileIds: string[]): Promise<void> {
+  for (const fileId of intersection(fileIds, await services.fileCache.listKeys())) {
+    await services.queryClient.prefetchQuery(createImageQuery(services, fileId));
   }
 }
 

@@ -8,6 +8,7 @@ import { renderSignedInHook } from '@/__tests__/support/renderSignedIn';
 import { useImageLoader } from '@/hooks/useImageLoader';
 import { useImagePrefetch } from '@/hooks/useImagePrefetch';
 import { useStoredImage } from '@/hooks/useStoredImage';
+import { useTextureLookup } from '@/hooks/useTextureLookup';
 
 const catalog = buildCatalog({
   doorFinishes: [],
@@ -100,4 +101,14 @@ test("removes a deleted project's file", async () => {
   await renderSignedInHook(useImagePrefetch, options);
 
   expect(await fileCache.find('deleted-print')).toBeUndefined();
+});
+
+test('the texture lookup reads cached textures and no others', async () => {
+  const { fileCache, options } = prepareAccount();
+  await fileCache.save('used-texture', 'file:///texture.jpg');
+  const findFile = jest.spyOn(fileCache, 'find');
+
+  await renderSignedInHook(() => useTextureLookup(catalog), options);
+
+  expect(findFile.mock.calls).toEqual([['used-texture']]);
 });

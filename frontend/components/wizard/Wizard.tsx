@@ -12,6 +12,7 @@ import { useAndroidBackButton } from '@/hooks/useAndroidBackButton';
 import { useCabinDesign } from '@/hooks/useCabinDesign';
 import { useCatalog } from '@/hooks/useCatalog';
 import { useProjectActions } from '@/hooks/useProjectActions';
+import { useTextureLookup } from '@/hooks/useTextureLookup';
 import type { Project } from '@/types/api';
 import type { WallTarget } from '@/types/design';
 import { showToast } from '@/utils/showToast';
@@ -35,6 +36,7 @@ export function Wizard({ project, initialStep, initialWallTarget }: WizardProps)
   const { editProject, finishProject } = useProjectActions();
   const { catalog, error, refresh } = useCatalog();
   const design = useCabinDesign(project);
+  useTextureLookup(catalog);
   const [step, setStep] = useState(initialStep);
   const [wallTarget, setWallTarget] = useState(initialWallTarget);
   const canContinue = hasSelection(project, step.surface);
