@@ -93,14 +93,24 @@ def test_catalog_files_are_kept(run_command, run_task_after, media_directory):
     ("delay", "should_exist"), [(timedelta(minutes=1), True), (PAST_GRACE_PERIOD, False)]
 )
 def test_bytes_without_row_are_deleted_after_grace_period(
-    run_task_after, media_directory, delay, should_exist
+    client, project, run_task_after, media_directory, delay, should_exist
 ):
+    client.create_file("ceilingPrint", project_id=project.id)
     path = media_directory / f"{uuid4()}.jpg"
     path.touch()
 
     run_task_after(delay, "delete_orphaned_files")
 
     assert path.exists() is should_exist
+
+
+def test_empty_database_deletes_no_media(run_task_after, media_directory):
+    path = media_directory / f"{uuid4()}.jpg"
+    path.touch()
+
+    run_task_after(PAST_GRACE_PERIOD, "delete_orphaned_files")
+
+    assert path.exists()
 
 
 def test_unrelated_file_in_media_directory_is_kept(run_task_after, media_directory):

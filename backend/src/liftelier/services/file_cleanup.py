@@ -1,4 +1,4 @@
-from datetime import timedelta
+from datetime import datetime, timedelta
 from itertools import islice
 
 from sqlalchemy import and_, exists, select
@@ -36,9 +36,15 @@ def delete_orphaned_files() -> None:
             )
         )
 
+    _delete_bytes_without_row(cutoff_time)
+
+
+def _delete_bytes_without_row(cutoff_time: datetime) -> None:
     file_ids = media_store.list_file_ids(modified_before=cutoff_time)
     while batch := set(islice(file_ids, BATCH_SIZE)):
-        for file_id in batch.difference(
-            db.session.scalars(select(StoredFile.id).where(StoredFile.id.in_(batch)))
-        ):
+        known_ids = set(db.session.scalars(select(StoredFile.id).where(StoredFile.id.in_(batch))))
+        # A database that knows none of the files is new, half restored or another deployment's.
+        if not known_ids:
+            continue
+        for file_id in batch - known_ids:
             media_store.delete_file(file_id)
