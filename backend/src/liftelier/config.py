@@ -35,6 +35,7 @@ class Config:
     async_mode: Literal["gevent", "threading"] = "gevent"
     trusted_proxy_count: int = 0
     storage_quota_bytes: int = 500 * BYTES_PER_MEGABYTE
+    ticket_messages_per_hour: int = 100
     sms_limits: SmsLimits = SmsLimits()
 
 

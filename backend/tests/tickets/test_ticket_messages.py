@@ -1,4 +1,5 @@
 from collections import Counter
+from datetime import UTC, datetime, timedelta
 from functools import partial
 from uuid import uuid4
 
@@ -61,3 +62,22 @@ def test_staff_member_replies_to_own_ticket_as_user(staff_client):
 
     assert message["isStaff"] is False
     assert staff_client.get(f"/tickets/{own_ticket.id}").json["status"] == "Open"
+
+
+@pytest.mark.parametrize(
+    ("message_count", "age_minutes", "expected_status"), [(99, 59, 201), (100, 59, 429), (100, 61, 201)]
+)
+def test_owner_can_send_100_messages_an_hour(client, ticket, message_count, age_minutes, expected_status):
+    created_at = datetime.now(UTC) - timedelta(minutes=age_minutes)
+    MessageFactory.create_batch(
+        message_count, ticket=ticket, author_id=ticket.owner_id, created_at=created_at
+    )
+
+    assert client.post_message(ticket.id).status_code == expected_status
+
+
+def test_staff_replies_have_no_hourly_limit(staff_client, ticket, override_config):
+    override_config(ticket_messages_per_hour=1)
+    staff_client.post_message(ticket.id)
+
+    assert staff_client.post_message(ticket.id).status_code == 201

@@ -14,6 +14,7 @@ from liftelier.models.projects import Project
 from liftelier.models.tickets import Ticket, TicketMessage, TicketStatus, TicketType
 from liftelier.services.database import run_after_commit, transaction
 from liftelier.services.identity import Identity, lock_user
+from liftelier.services.ticket_limits import check_message_limit
 
 STATUSES_REOPENED_BY_USER_REPLY = (TicketStatus.AWAITING_USER, TicketStatus.RESOLVED)
 
@@ -122,6 +123,8 @@ def _append_message(identity: Identity, ticket: Ticket, new_message: NewMessage)
         _attach_file(identity, ticket, file_id)
     # A staff member is an ordinary user on their own ticket.
     is_from_owner = identity.user_id == ticket.owner_id
+    if is_from_owner:
+        check_message_limit(identity.user_id)
     message = TicketMessage(
         id=new_message.id,
         ticket=ticket,
