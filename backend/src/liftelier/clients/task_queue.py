@@ -6,6 +6,9 @@ from flask import Flask, current_app
 
 from liftelier.config import REDIS_TIMEOUTS_SECONDS, Config
 
+# The schedule enqueues unfinished work again, so tasks would otherwise pile up behind a stalled worker.
+TASK_EXPIRY_SECONDS = 60
+
 
 class TaskName(StrEnum):
     SEND_SUPPORT_MAIL = auto()
@@ -40,4 +43,4 @@ def init_app(app: Flask, config: Config) -> Celery:
 
 
 def enqueue_task(name: TaskName, *arguments: str) -> None:
-    current_app.extensions["celery"].tasks[name].apply_async(arguments)
+    current_app.extensions["celery"].tasks[name].apply_async(arguments, expires=TASK_EXPIRY_SECONDS)
