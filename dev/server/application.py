@@ -43,7 +43,13 @@ def create_dev_app(config: Config) -> Flask:
     register_sms_route(app, sms_sender)
     email_dispatched.connect(print_mail, app)
     # The browser preview has another origin. The app corrects its clock from the Date header.
-    CORS(app, expose_headers=["Date", "ETag", "Retry-After"], max_age=PREFLIGHT_MAX_AGE_SECONDS)
+    # /dev/ is left out, so that no web page can read sign-in codes.
+    CORS(
+        app,
+        resources=r"/(?!dev/).*",
+        expose_headers=["Date", "ETag", "Retry-After"],
+        max_age=PREFLIGHT_MAX_AGE_SECONDS,
+    )
     return app
 
 
