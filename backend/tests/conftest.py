@@ -58,12 +58,12 @@ def sms_sender():
 
 @pytest.fixture
 def override_config(shared_app, monkeypatch):
-    def override(**changes):
+    def apply_overrides(**changes):
         monkeypatch.setitem(
             shared_app.extensions, "config", replace(shared_app.extensions["config"], **changes)
         )
 
-    return override
+    return apply_overrides
 
 
 @pytest.fixture

@@ -92,7 +92,7 @@ def operation(request):
 def send_body(client, operation, path_parameters, valid_bodies):
     """Sends the operation's valid body, with the JSON text `value` in `field` if they are given."""
 
-    def send(field=None, value=""):
+    def send_request(field=None, value=""):
         body = valid_bodies[operation.label] | ({field: "VALUE"} if field else {})
         return client.open(
             operation.path.format(**path_parameters),
@@ -101,7 +101,7 @@ def send_body(client, operation, path_parameters, valid_bodies):
             content_type="application/json",
         )
 
-    return send
+    return send_request
 
 
 def list_body_fields(operation):

@@ -47,8 +47,9 @@ def test_upload_is_served_by_another_worker(client, staff_server):
 
 
 def test_staff_reply_reaches_designer_on_another_worker(client, staff_client, connect_socket):
-    ticket = create_ticket(client)
     socket = connect_socket(client)
+    ticket = create_ticket(client)
+    wait_for_ticket_ids(socket).clear()
 
     post_message(staff_client, ticket)
 
@@ -56,8 +57,9 @@ def test_staff_reply_reaches_designer_on_another_worker(client, staff_client, co
 
 
 def test_designer_reply_reaches_staff_on_another_worker(client, staff_client, connect_socket):
-    ticket = create_ticket(client)
     socket = connect_socket(staff_client)
+    ticket = create_ticket(client)
+    wait_for_ticket_ids(socket).clear()
 
     post_message(client, ticket)
 

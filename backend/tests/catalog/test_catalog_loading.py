@@ -16,11 +16,11 @@ TEMPLATE_FIELDS = [
 
 @pytest.fixture
 def load_catalog(run_command, client):
-    def load():
+    def load_and_fetch_catalog():
         assert run_command("catalog", "load").exit_code == 0
         return client.get("/catalog").json
 
-    return load
+    return load_and_fetch_catalog
 
 
 def test_load_serves_the_whole_starter_catalog(client, load_catalog):
