@@ -85,15 +85,15 @@ export function createReplay(dependencies: ReplayDependencies): Replay {
     const projectEdits = queue.store.getState().edits.filter((other) => other.projectId === projectId);
     const isDeletedLocally = projectEdits.some((other) => other.operation.type === 'delete');
 
-    if (operation.type === 'create') {
-      store.setState(({ createErrors }) => ({ createErrors: { ...createErrors, [projectId]: error } }));
-      if (!isDeletedLocally) {
-        reportProblem(describeRejectedCreate(projectName, describeError(error)));
-      }
-    } else if (classifyFailure(error) === 'notFound') {
+    if (classifyFailure(error) === 'notFound') {
       await confirmDeletion(projectId);
       if (!isDeletedLocally && projectEdits.some(isContentEdit)) {
         reportProblem(describeRemoteDeletion(projectName));
+      }
+    } else if (operation.type === 'create') {
+      store.setState(({ createErrors }) => ({ createErrors: { ...createErrors, [projectId]: error } }));
+      if (!isDeletedLocally) {
+        reportProblem(describeRejectedCreate(projectName, describeError(error)));
       }
     } else {
       queue.remove(({ id }) => id === edit.id);

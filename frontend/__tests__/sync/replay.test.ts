@@ -219,6 +219,16 @@ describe('rejections', () => {
     expect(app.messages).toEqual([expect.stringMatching(/“Lobby A”.*deleted on another device/)]);
   });
 
+  test('a repeated create of a project that another phone deleted removes it', async () => {
+    const { server, app } = await launchWithProject();
+    server.once('POST /projects', () => buildErrorResponse(404, 'not_found'));
+
+    const projectId = app.createProject({ name: 'Tower B' });
+    await flushPromises();
+
+    expect(app.getProject(projectId)).toBeUndefined();
+  });
+
   test('a project deleted on both phones produces no message', async () => {
     const { server, app } = await launchWithProject();
     server.projectsById.clear();
