@@ -1,5 +1,5 @@
-import expoConfig from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
+import expoConfig from 'eslint-config-expo/flat.js';
 import typescriptEslint from 'typescript-eslint';
 
 // A directory imports only from the layers after its own.
@@ -71,7 +71,10 @@ export default defineConfig([
   globalIgnores(['**/dist', '**/.expo', '**/.venv', 'output', 'frontend/types/api.generated.ts']),
   expoConfig,
   {
-    settings: { 'import/resolver': { typescript: { project: 'frontend/tsconfig.json' } } },
+    settings: {
+      'import/internal-regex': '^@/',
+      'import/resolver': { typescript: { project: 'frontend/tsconfig.json' } },
+    },
     rules: {
       curly: 'error',
       'import/no-cycle': ['error', { ignoreExternal: true }],
@@ -79,7 +82,6 @@ export default defineConfig([
         'error',
         {
           groups: ['builtin', 'external', 'internal', ['parent', 'sibling', 'index']],
-          pathGroups: [{ pattern: '@/**', group: 'internal' }],
           'newlines-between': 'always',
           alphabetize: { order: 'asc', caseInsensitive: true },
         },

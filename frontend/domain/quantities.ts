@@ -49,7 +49,7 @@ export function listHandrailLengthsMm({ walls }: CabinLayout): number[] {
   return compact([walls.left.handrail, walls.rear.handrail, walls.right.handrail]).map(getWidth);
 }
 
-export function formatArea(areaM2: number, units: LengthUnits): string {
+export function formatSurfaceArea(areaM2: number, units: LengthUnits): string {
   return units === 'millimeters'
     ? `${areaM2.toFixed(2)} m²`
     : `${(areaM2 / M2_PER_SQUARE_FOOT).toFixed(1)} ft²`;

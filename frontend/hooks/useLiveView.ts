@@ -6,14 +6,14 @@ import { isAppActive, subscribeToActivation } from '@/adapters/graphics/appState
 import { createViewContext, isContextDestroyed } from '@/adapters/graphics/viewContext';
 import { CONTEXT_TIMEOUT_MS } from '@/config/graphics';
 import { createLiveView, type LiveView } from '@/scene/runtime/liveView';
-import type { CameraControls, ViewState } from '@/scene/runtime/types';
+import type { CameraGestureHandlers, ViewState } from '@/scene/runtime/types';
 
 import { useTextureSourceLoader } from './useTextureSourceLoader';
 
 interface LiveViewBinding {
   /** `loading` until the first frame; `settled` once `state` is fully drawn and nothing moves. */
   status: 'loading' | 'drawing' | 'settled';
-  getControls: () => CameraControls | undefined;
+  getControls: () => CameraGestureHandlers | undefined;
 }
 
 function useContextTimeout(hasContext: boolean, onTimeout: () => void): void {

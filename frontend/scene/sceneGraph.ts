@@ -1,6 +1,6 @@
 import { Group, Scene, Vector3, type Vector2Tuple, type Vector3Tuple, type WebGLRenderer } from 'three';
 
-import { createRoom, type Rooms } from './lighting/room';
+import { createRoomUniforms, type Rooms } from './lighting/room';
 import { createMaterials, type Materials } from './materials/createMaterials';
 import { createUniformGroup, type UniformGroup } from './materials/uniforms';
 import { PART_GROUPS, type PartGroup } from './parts/part';
@@ -45,7 +45,7 @@ export function createSceneGraph(renderer: WebGLRenderer): SceneGraph {
   const root = new Scene().add(...Object.values(groups));
   // A change takes about ten passes, and three.js would otherwise recompute every world matrix in each.
   root.traverse((object) => (object.matrixAutoUpdate = false));
-  const rooms = { cabin: createRoom(), landing: createRoom() };
+  const rooms = { cabin: createRoomUniforms(), landing: createRoomUniforms() };
   const pass = createUniformGroup<PassValues>({ ...MAIN_PASS_VALUES, eyePosition: new Vector3() });
   return { renderer, root, groups, materials: createMaterials(pass.uniforms, rooms), rooms, pass };
 }

@@ -40,7 +40,6 @@ export const starterCatalog: Catalog = {
 };
 
 export const starterTemplates = catalogFile.templates.map((template) => ({
-  name: template.name,
   thumbnailPath: resolvePath(template.thumbnail),
   values: {
     doorOptionId: template.doorOptionCode,

@@ -2,7 +2,7 @@ import { buildCabinSize, buildDesign } from '@/__tests__/support/factories';
 import { computeCabinLayout } from '@/domain/cabinLayout/computeCabinLayout';
 import {
   computeAreasM2,
-  formatArea,
+  formatSurfaceArea,
   formatMass,
   formatTotalMass,
   listHandrailLengthsMm,
@@ -70,7 +70,7 @@ test.each([
   ['millimeters', '1.54 m²', '83 kg'],
   ['inches', '16.6 ft²', '183 lb'],
 ])('quantities follow the %s setting', (units, expectedArea, expectedMass) => {
-  expect([formatArea(1.54, units), formatMass(83.16, units)]).toEqual([expectedArea, expectedMass]);
+  expect([formatSurfaceArea(1.54, units), formatMass(83.16, units)]).toEqual([expectedArea, expectedMass]);
 });
 
 test('a total equals the sum of its rounded rows', () => {

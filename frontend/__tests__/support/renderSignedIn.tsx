@@ -40,7 +40,9 @@ const ROUTE_NAMES: RouteName[] = [
 const Stack = createNativeStackNavigator();
 
 // On Android the toast animates with JavaScript timers, which would render outside `act`.
-jest.spyOn(Animated, 'spring').mockImplementation(AnimatedMock.spring);
+beforeEach(() => {
+  jest.spyOn(Animated, 'spring').mockImplementation(AnimatedMock.spring);
+});
 
 // By default a timer delivers query results, which would render after `act` has returned.
 notifyManager.setScheduler((notify) => void Promise.resolve().then(notify));

@@ -7,7 +7,7 @@ import { CodeField } from '@/components/auth/CodeField';
 import { Button } from '@/components/ui/Button';
 import { FieldError } from '@/components/ui/FieldError';
 import { layoutStyles } from '@/components/ui/layoutStyles';
-import { OfflineBanner } from '@/components/ui/OfflineBanner';
+import { NoConnectionBanner } from '@/components/ui/NoConnectionBanner';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { Text } from '@/components/ui/Text';
@@ -93,7 +93,7 @@ export function CodeEntryScreen({ route, navigation }: ScreenProps<'CodeEntry'>)
           )}
           <FieldError message={resendError ? describeError(resendError) : undefined} />
         </View>
-        <OfflineBanner message="Connect to sign in." />
+        <NoConnectionBanner message="Connect to sign in." />
       </KeyboardAwareScrollView>
     </Screen>
   );

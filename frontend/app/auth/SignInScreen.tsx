@@ -9,7 +9,7 @@ import { PhoneForm } from '@/components/auth/PhoneForm';
 import { SignInArtwork } from '@/components/auth/SignInArtwork';
 import { Banner } from '@/components/ui/Banner';
 import { layoutStyles } from '@/components/ui/layoutStyles';
-import { OfflineBanner } from '@/components/ui/OfflineBanner';
+import { NoConnectionBanner } from '@/components/ui/NoConnectionBanner';
 import { Text } from '@/components/ui/Text';
 import { radii, spacing } from '@/config/theme';
 import { useSession } from '@/contexts/SessionContext';
@@ -51,7 +51,7 @@ export function SignInScreen(): ReactNode {
                 message="Sign in again. Your changes are safe on this phone."
               />
             )}
-            <OfflineBanner message="Connect to sign in." />
+            <NoConnectionBanner message="Connect to sign in." />
             <PhoneForm onActionsLayout={setActionsHeight} />
           </View>
         </View>

@@ -10,7 +10,7 @@ import { SignOutDialog } from '@/components/profile/SignOutDialog';
 import { layoutStyles } from '@/components/ui/layoutStyles';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
-import { OfflineBanner } from '@/components/ui/OfflineBanner';
+import { NoConnectionBanner } from '@/components/ui/NoConnectionBanner';
 import { Screen } from '@/components/ui/Screen';
 import { TabHeader } from '@/components/ui/TabHeader';
 import { Text } from '@/components/ui/Text';
@@ -41,7 +41,7 @@ export function ProfileScreen(): ReactNode {
     <Screen>
       <TabHeader title="Profile" />
       <ScrollView contentContainerStyle={layoutStyles.scrollContent}>
-        <OfflineBanner message="Account changes need a connection." />
+        <NoConnectionBanner message="Account changes need a connection." />
         <ProfileSummary user={user} onEditName={() => setOpenDialog('displayName')} />
         <ListGroup>
           <PreferenceRow

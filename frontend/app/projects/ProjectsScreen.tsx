@@ -8,7 +8,7 @@ import { ProjectRowSkeleton } from '@/components/projects/ProjectRow';
 import { Banner } from '@/components/ui/Banner';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { layoutStyles } from '@/components/ui/layoutStyles';
-import { OfflineBanner } from '@/components/ui/OfflineBanner';
+import { NoConnectionBanner } from '@/components/ui/NoConnectionBanner';
 import { Screen } from '@/components/ui/Screen';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { TabHeader } from '@/components/ui/TabHeader';
@@ -54,7 +54,7 @@ export function ProjectsScreen(): ReactNode {
     <Screen>
       <TabHeader title="My Projects" />
       <View style={[layoutStyles.column, layoutStyles.fill]}>
-        <OfflineBanner message="Changes will sync later." style={styles.banner} />
+        <NoConnectionBanner message="Changes will sync later." style={styles.banner} />
         {isListOutdated && (
           <Banner
             tone="error"

@@ -6,7 +6,7 @@ import { CatalogPanel } from '@/components/staff/CatalogPanel';
 import { TicketQueue } from '@/components/staff/TicketQueue';
 import { IconButton } from '@/components/ui/IconButton';
 import { layoutStyles } from '@/components/ui/layoutStyles';
-import { OfflineBanner } from '@/components/ui/OfflineBanner';
+import { NoConnectionBanner } from '@/components/ui/NoConnectionBanner';
 import { Screen } from '@/components/ui/Screen';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { TabHeader } from '@/components/ui/TabHeader';
@@ -46,7 +46,7 @@ export function StaffScreen(): ReactNode {
       />
       <View style={[layoutStyles.column, styles.sections]}>
         <SegmentedControl label="Section" choices={SECTION_CHOICES} value={section} onChange={setSection} />
-        {isCatalog && <OfflineBanner message="Editing needs a connection." />}
+        {isCatalog && <NoConnectionBanner message="Editing needs a connection." />}
       </View>
       {isCatalog ? (
         <CatalogPanel surface={surface} onSurfaceChange={setSurface} />

@@ -12,7 +12,7 @@ import { FieldError } from '@/components/ui/FieldError';
 import { Footer } from '@/components/ui/Footer';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { layoutStyles } from '@/components/ui/layoutStyles';
-import { OfflineBanner } from '@/components/ui/OfflineBanner';
+import { NoConnectionBanner } from '@/components/ui/NoConnectionBanner';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
@@ -60,7 +60,7 @@ export function NewTicketScreen({ route, navigation }: ScreenProps<'NewTicket'>)
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[layoutStyles.scrollContent, styles.fields]}
       >
-        <OfflineBanner message="Tickets need a connection." />
+        <NoConnectionBanner message="Tickets need a connection." />
         <Field label="Type">
           <Controller
             control={control}

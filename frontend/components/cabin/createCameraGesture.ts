@@ -1,10 +1,10 @@
 import { type ComposedGesture, Gesture } from 'react-native-gesture-handler';
 
-import type { CameraControls } from '@/scene/runtime/types';
+import type { CameraGestureHandlers } from '@/scene/runtime/types';
 
 /** Drag to orbit and pinch to zoom. The callbacks run on the JavaScript thread, which owns the GL context. */
 export function createCameraGesture(
-  getControls: () => CameraControls | undefined,
+  getControls: () => CameraGestureHandlers | undefined,
   isEnabled: boolean,
 ): ComposedGesture {
   const drag = Gesture.Pan()

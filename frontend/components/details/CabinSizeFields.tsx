@@ -5,11 +5,11 @@ import { StyleSheet, View } from 'react-native';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { SelectField } from '@/components/ui/SelectField';
 import { spacing } from '@/config/theme';
-import { useFontScale } from '@/hooks/useFontScale';
 import { usePreferences } from '@/contexts/PreferencesContext';
 import { findSizePreset, SIZE_PRESETS, type SizePreset } from '@/domain/cabinSize';
 import { formatDimensions, formatLengthValue, UNIT_SYMBOLS } from '@/domain/lengths';
 import type { CabinSizeForm } from '@/hooks/useCabinSizeForm';
+import { useFontScale } from '@/hooks/useFontScale';
 import type { Choice } from '@/types/choice';
 import type { CabinSize, LengthUnits } from '@/types/design';
 

@@ -6,7 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { FieldError } from '@/components/ui/FieldError';
 import { Footer } from '@/components/ui/Footer';
 import { layoutStyles } from '@/components/ui/layoutStyles';
-import { OfflineBanner } from '@/components/ui/OfflineBanner';
+import { NoConnectionBanner } from '@/components/ui/NoConnectionBanner';
 import { Text } from '@/components/ui/Text';
 import { radii, spacing } from '@/config/theme';
 import { describeImage } from '@/domain/imageMessages';
@@ -33,7 +33,7 @@ function UploadStatus({ upload }: { upload: ImageUpload }): ReactNode {
     return <FieldError message={`Your print wasn't uploaded. ${describeError(upload.error)}`} />;
   }
   if (isOffline) {
-    return <OfflineBanner message="Uploads need a connection." />;
+    return <NoConnectionBanner message="Uploads need a connection." />;
   }
   return <Text variant="label">Ready to upload</Text>;
 }

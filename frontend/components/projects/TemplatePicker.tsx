@@ -8,8 +8,8 @@ import { Icon } from '@/components/ui/Icon';
 import { SelectableTile, TILE_INSET_POINTS } from '@/components/ui/SelectableTile';
 import { Spinner } from '@/components/ui/Spinner';
 import { spacing } from '@/config/theme';
-import { useFontScale } from '@/hooks/useFontScale';
 import { useCatalog } from '@/hooks/useCatalog';
+import { useFontScale } from '@/hooks/useFontScale';
 import type { ProjectTemplate } from '@/types/api';
 
 const TILE_WIDTH_POINTS = 104;

@@ -7,7 +7,7 @@ import { CabinFormLayout } from '@/components/cabin/CabinFormLayout';
 import { Button } from '@/components/ui/Button';
 import { DiscardGuard } from '@/components/ui/DiscardGuard';
 import { FieldError } from '@/components/ui/FieldError';
-import { OfflineBanner } from '@/components/ui/OfflineBanner';
+import { NoConnectionBanner } from '@/components/ui/NoConnectionBanner';
 import type { OptionTarget } from '@/domain/catalogForms';
 import { SURFACE_STEPS } from '@/domain/designLabels';
 import { findStep } from '@/domain/wizardSteps';
@@ -49,7 +49,7 @@ export function OptionEditor(target: OptionTarget): ReactNode {
           </>
         }
       >
-        <OfflineBanner message="Saving needs a connection." />
+        <NoConnectionBanner message="Saving needs a connection." />
         <OptionFields {...target} onFinishToggled={setPreviewFinishName} />
       </CabinFormLayout>
       <DiscardGuard hasUnsavedChanges={(isDirty || isUploading) && !isSaved} />

@@ -4,7 +4,7 @@ import { Divider } from '@/components/ui/Divider';
 import { Text } from '@/components/ui/Text';
 import type { SurfaceRow } from '@/domain/finishSchedule';
 import { estimateFinishMass } from '@/domain/massEstimate';
-import { formatArea, formatMass } from '@/domain/quantities';
+import { formatSurfaceArea, formatMass } from '@/domain/quantities';
 import type { LengthUnits } from '@/types/design';
 
 import { SummaryCard } from './SummaryCard';
@@ -18,7 +18,7 @@ export function MassCard({ surfaces, units }: { surfaces: SurfaceRow[]; units: L
       {surfaces.map(({ part, label, areaM2, massKg }) => (
         <ValueRow
           key={part}
-          label={`${label} · ${formatArea(areaM2, units)}`}
+          label={`${label} · ${formatSurfaceArea(areaM2, units)}`}
           value={massKg === null ? 'Not included' : formatMass(massKg, units)}
         />
       ))}

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 
 import { layoutStyles } from '@/components/ui/layoutStyles';
-import { OfflineBanner } from '@/components/ui/OfflineBanner';
+import { NoConnectionBanner } from '@/components/ui/NoConnectionBanner';
 import { Text } from '@/components/ui/Text';
 import { usePreferences } from '@/contexts/PreferencesContext';
 import { listCabinDetails } from '@/domain/cabinDetails';
@@ -29,7 +29,7 @@ export function SummaryContent({ project, design }: { project: Project; design: 
 
   return (
     <ScrollView contentContainerStyle={layoutStyles.scrollContent}>
-      <OfflineBanner message="You can still edit and export." />
+      <NoConnectionBanner message="You can still edit and export." />
       <SummaryHero project={project} design={design} units={units} />
       <SurfaceList
         surfaces={surfaces}

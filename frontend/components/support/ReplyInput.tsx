@@ -5,8 +5,8 @@ import { ImagePickerSheet } from '@/components/media/ImagePickerSheet';
 import { IconButton } from '@/components/ui/IconButton';
 import { ThemedTextInput } from '@/components/ui/ThemedTextInput';
 import { sizes, spacing, typography } from '@/config/theme';
-import { useFontScale } from '@/hooks/useFontScale';
 import { createThemedStyles } from '@/hooks/createThemedStyles';
+import { useFontScale } from '@/hooks/useFontScale';
 import type { ReplyDraft } from '@/hooks/useReplyDraft';
 
 // Longer text scrolls inside the input.

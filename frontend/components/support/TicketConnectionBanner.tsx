@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
 import { Banner } from '@/components/ui/Banner';
-import { OfflineBanner } from '@/components/ui/OfflineBanner';
+import { NoConnectionBanner } from '@/components/ui/NoConnectionBanner';
 import { useIsOffline } from '@/hooks/useIsOffline';
 
 interface TicketConnectionBannerProps {
@@ -28,6 +28,6 @@ export function TicketConnectionBanner({
       style={style}
     />
   ) : (
-    <OfflineBanner message="Tickets need a connection." style={style} />
+    <NoConnectionBanner message="Tickets need a connection." style={style} />
   );
 }

@@ -6,8 +6,8 @@ import { Spinner } from '@/components/ui/Spinner';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { radii, spacing } from '@/config/theme';
-import { useFontScale } from '@/hooks/useFontScale';
 import { createThemedStyles } from '@/hooks/createThemedStyles';
+import { useFontScale } from '@/hooks/useFontScale';
 import { useStoredImage } from '@/hooks/useStoredImage';
 import type { CatalogOption, DoorFinish } from '@/types/api';
 

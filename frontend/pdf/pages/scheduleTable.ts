@@ -1,6 +1,6 @@
 import type { FinishSchedule, ScheduleRow, SurfaceRow } from '@/domain/finishSchedule';
 import { estimateFinishMass } from '@/domain/massEstimate';
-import { formatArea, formatMass } from '@/domain/quantities';
+import { formatSurfaceArea, formatMass } from '@/domain/quantities';
 
 import { html, type Markup } from '../markup';
 import type { DocumentInput } from '../types';
@@ -23,7 +23,7 @@ export function renderScheduleTable({ units, images }: DocumentInput, schedule: 
       <td class="unbroken">${row.code ?? NO_VALUE}</td>
       <td>${row.finish ?? NO_VALUE}</td>
       <td>${row.isCustomPrint ? 'Yes' : 'No'}</td>
-      <td class="number">${formatArea(row.areaM2, units)}</td>
+      <td class="number">${formatSurfaceArea(row.areaM2, units)}</td>
       <td class="number">${row.massKg === null ? NO_VALUE : formatMass(row.massKg, units)}</td>
     </tr>`;
   }
@@ -35,7 +35,7 @@ export function renderScheduleTable({ units, images }: DocumentInput, schedule: 
       <td class="unbroken">${row.label}</td>
       <td colspan="2">${row.name}</td>
       <td colspan="2">${row.finish ?? NO_VALUE}</td>
-      <td class="number">${row.areaM2 !== null && formatArea(row.areaM2, units)}</td>
+      <td class="number">${row.areaM2 !== null && formatSurfaceArea(row.areaM2, units)}</td>
       <td></td>
     </tr>`;
   }

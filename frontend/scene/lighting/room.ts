@@ -42,7 +42,7 @@ export function packDownlights(
   return { downlightPositions, downlightCount: positions.length };
 }
 
-export function createRoom(): Room {
+export function createRoomUniforms(): Room {
   return createUniformGroup<RoomValues>({
     roomMin: new Vector3(),
     roomMax: new Vector3(),

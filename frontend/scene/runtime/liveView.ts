@@ -8,7 +8,7 @@ import { createFrameRenderer } from './frameRenderer';
 import { createFrameScheduler, type FrameQuality } from './frameScheduler';
 import { createTextureCache } from './textureCache';
 import { startTextureLoading } from './textureLoading';
-import type { CameraControls, ViewState } from './types';
+import type { CameraGestureHandlers, ViewState } from './types';
 import { createViewMotion } from './viewMotion';
 
 interface LiveViewOptions {
@@ -22,7 +22,7 @@ interface LiveViewOptions {
 }
 
 export interface LiveView {
-  controls: CameraControls;
+  controls: CameraGestureHandlers;
   setState(state: ViewState): void;
   requestFrame(): void;
   /** Stops all work. Makes no GL call: the context frees its objects when it is destroyed. */

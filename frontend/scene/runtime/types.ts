@@ -20,7 +20,7 @@ export interface Frame {
   size: PixelSize;
 }
 
-export interface CameraControls {
+export interface CameraGestureHandlers {
   orbit(deltaXPoints: number, deltaYPoints: number): void;
   /** Continues a drag that ended with this velocity. */
   startInertia(xPointsPerSecond: number, yPointsPerSecond: number): void;

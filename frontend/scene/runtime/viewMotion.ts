@@ -2,7 +2,7 @@ import isEqual from 'lodash/isEqual';
 import { MathUtils } from 'three';
 
 import { createAnimatedValue, easeInOut } from './animatedValue';
-import type { CameraControls, Frame, ViewState } from './types';
+import type { CameraGestureHandlers, Frame, ViewState } from './types';
 import { interpolatePose, orbitPose, zoomPose } from '../camera/motion';
 import { computePresetPose } from '../camera/presets';
 import type { CameraPose } from '../camera/types';
@@ -13,7 +13,7 @@ const INERTIA_MS = 700;
 const INERTIA_EASING_EXPONENT = 3;
 
 export interface ViewMotion {
-  controls: CameraControls;
+  controls: CameraGestureHandlers;
   setState(state: ViewState): void;
   getFrame(): Frame;
   isAnimating(): boolean;

@@ -5,14 +5,14 @@ import { useIsOffline } from '@/hooks/useIsOffline';
 
 import { Banner } from './Banner';
 
-interface OfflineBannerProps {
+interface NoConnectionBannerProps {
   /** What being offline means on this screen. */
   message: string;
   style?: StyleProp<ViewStyle>;
 }
 
 /** Renders nothing while the phone is online. */
-export function OfflineBanner(props: OfflineBannerProps): ReactNode {
+export function NoConnectionBanner(props: NoConnectionBannerProps): ReactNode {
   return (
     useIsOffline() && (
       <Banner tone="warning" icon="cloud-offline-outline" title="You're offline." {...props} />
