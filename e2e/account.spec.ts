@@ -8,11 +8,12 @@ import {
   signInWithProject,
   submitDisplayName,
 } from './support/account';
-import { callApi, listProjects } from './support/api';
+import { sendApiRequest, listProjects } from './support/api';
 import { disableWebGl } from './support/cabin';
 import { API_URL } from './support/environment';
 import { dropNextResponse } from './support/network';
 import { signIn } from './support/signIn';
+import { seedPrint } from './support/summary';
 import { tapButton } from './support/wizard';
 import type { AuthSession } from '../frontend/types/api';
 
@@ -29,7 +30,7 @@ test('a display name is saved on the server and shown after a restart', async ({
   await openProfile(page);
 
   await expect(page.getByText('Studio North')).toBeVisible();
-  expect(await callApi(session, 'GET', '/me')).toMatchObject({ displayName: 'Studio North' });
+  expect(await sendApiRequest(session, 'GET', '/me')).toMatchObject({ displayName: 'Studio North' });
 });
 
 test('signing out revokes the tokens', async ({ page }) => {
@@ -59,7 +60,7 @@ test.describe('after a session expires with a queued edit', () => {
   async function expireSession(page: Page): Promise<AuthSession> {
     const { session } = await signInWithProject(page, 'Lobby A');
     await renameOffline(page, 'Lobby A', 'Tower B');
-    await callApi(session, 'POST', '/auth/logout');
+    await sendApiRequest(session, 'POST', '/auth/logout');
     await page.context().setOffline(false);
     await expect(page.getByText('Your session has expired.')).toBeVisible();
     return session;
@@ -95,29 +96,22 @@ test.describe('after account deletion', () => {
 
     const { refreshToken } = session;
     await expect(listProjects(session)).rejects.toThrow('returned 401');
-    await expect(callApi(session, 'POST', '/auth/refresh', { refreshToken })).rejects.toThrow('returned 401');
+    await expect(sendApiRequest(session, 'POST', '/auth/refresh', { refreshToken })).rejects.toThrow(
+      'returned 401',
+    );
   });
 
-  test('the same number starts empty and cannot read the old files', async ({ page, request }) => {
+  test('the same number starts empty and cannot read the old files', async ({ page }) => {
     const { session, project } = await signInWithProject(page, 'Lobby A');
     const buffer = await sharp({ create: { width: 512, height: 512, channels: 3, background: 'teal' } })
       .jpeg()
       .toBuffer();
-    const upload = await request.post(`${API_URL}/files`, {
-      headers: { Authorization: `Bearer ${session.accessToken}` },
-      multipart: {
-        purpose: 'ceilingPrint',
-        projectId: project.id,
-        file: { name: 'print.jpg', mimeType: 'image/jpeg', buffer },
-      },
-      failOnStatusCode: true,
-    });
-    const { id: fileId } = await upload.json();
+    const { id: fileId } = await seedPrint(session, project, buffer);
 
     await confirmProfileAction(page, 'Delete account');
     const newSession = await signIn(page, session.user.phone);
 
     await expect(page.getByText('No projects yet')).toBeVisible();
-    await expect(callApi(newSession, 'GET', `/files/${fileId}`)).rejects.toThrow('returned 404');
+    await expect(sendApiRequest(newSession, 'GET', `/files/${fileId}`)).rejects.toThrow('returned 404');
   });
 });

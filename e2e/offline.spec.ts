@@ -2,7 +2,7 @@ import { expect, type Page, test as baseTest } from '@playwright/test';
 import { addDays } from 'date-fns/addDays';
 
 import { renameOffline, signInWithProject } from './support/account';
-import { callApi, getOptionIdsByCode, listProjects, seedCompleteProject } from './support/api';
+import { sendApiRequest, getOptionIdsByCode, listProjects, seedCompleteProject } from './support/api';
 import { captureCabinPixels, computePixelDifference, disableWebGl } from './support/cabin';
 import { API_URL } from './support/environment';
 import { disconnectApi, dropNextResponse, reconnectApi, waitForPrefetch } from './support/network';
@@ -127,7 +127,10 @@ test.describe('replay', () => {
     await page.route(`${API_URL}/projects/${project.id}`, (route) => route.fetch(), { times: 1 });
     await page.context().setOffline(false);
     await expect.poll(() => listProjects(session)).toMatchObject([{ name: 'First name' }]);
-    await callApi(session, 'PATCH', `/projects/${project.id}`, { name: 'Later name', updatedAt: new Date() });
+    await sendApiRequest(session, 'PATCH', `/projects/${project.id}`, {
+      name: 'Later name',
+      updatedAt: new Date(),
+    });
 
     await Promise.all([page.waitForResponse(`${API_URL}/projects/${project.id}`), page.reload()]);
 

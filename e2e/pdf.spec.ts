@@ -100,6 +100,11 @@ test.describe('without a GPU', () => {
       doorWidthMm: 600,
       doorHeightMm: 1900,
     },
+    'a Hindi name and notes': {
+      name: 'मुख्य लॉबी की यात्री लिफ़्ट',
+      notes: 'दीवारों पर अखरोट की लकड़ी। '.repeat(35),
+    },
+    'an Arabic name and notes': { name: 'مصعد الردهة الرئيسية', notes: 'خشب الجوز على الجدران. '.repeat(40) },
     'the largest cabin and notes of 100 lines': {
       notes: 'List item\n'.repeat(100),
       cabinWidthMm: 2400,

@@ -1,5 +1,3 @@
-import path from 'node:path';
-
 import { defineConfig } from '@playwright/test';
 
 import { getChromiumLaunchOptions } from '../tools/chromium';
@@ -8,14 +6,14 @@ import {
   API_URL,
   APP_URL,
   MEDIA_DIRECTORY,
-  OUTPUT_DIRECTORY,
   PREVIEW_PORT,
   REPOSITORY_DIRECTORY,
+  RESULTS_DIRECTORY,
 } from './support/environment';
 
 export default defineConfig({
   testMatch: '*.spec.ts',
-  outputDir: path.join(OUTPUT_DIRECTORY, 'test-results'),
+  outputDir: RESULTS_DIRECTORY,
   reporter: 'list',
   forbidOnly: true,
   // Tests share the staff login and the catalog, and software WebGL already uses every core.

@@ -12,7 +12,9 @@ test("check 3: a new project opens step 1 and is listed with today's date", asyn
   await expectStep(page, 'Doors');
   await expect.poll(() => listProjects(session)).toMatchObject([{ name: 'Lobby A', status: 'Draft' }]);
   await tapButton(page, 'Close');
-  const [, day, month, year] = new Date().toUTCString().split(' ');
+  const [{ createdAt }] = await listProjects(session);
+  const [, day, month, year] = new Date(createdAt).toUTCString().split(' ');
+  expect(Date.now() - Date.parse(createdAt)).toBeLessThan(test.info().timeout);
   await expect(page.getByRole('button').filter({ hasText: 'Lobby A' })).toContainText(
     `Created ${Number(day)} ${month} ${year}`,
   );

@@ -1,6 +1,6 @@
 import { expect, test } from '@playwright/test';
 
-import { callApi } from './support/api';
+import { sendApiRequest } from './support/api';
 import { API_URL, APP_URL } from './support/environment';
 import { generatePhoneNumber, readSignInCode, requestSignInCode, signIn } from './support/signIn';
 import { tapButton } from './support/wizard';
@@ -75,7 +75,7 @@ test('a number is formatted for the chosen country, and Backspace passes its bra
 test('a revoked session returns to sign-in with an explanation', async ({ page }) => {
   const session = await signIn(page);
 
-  await callApi(session, 'POST', '/auth/logout', { refreshToken: session.refreshToken });
+  await sendApiRequest(session, 'POST', '/auth/logout');
 
   await expect(page.getByRole('heading', { name: 'Sign in' })).toBeVisible();
   await expect(page.getByText('Your changes are safe on this phone.')).toBeVisible();

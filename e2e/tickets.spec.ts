@@ -2,9 +2,9 @@ import { randomUUID } from 'node:crypto';
 
 import { expect, test } from '@playwright/test';
 
-import { callApi, seedProject } from './support/api';
-import { API_URL } from './support/environment';
+import { sendApiRequest, seedProject } from './support/api';
 import { createTestFile, createTestImage } from './support/images';
+import { dropNextResponse } from './support/network';
 import { signIn } from './support/signIn';
 import { createStaffSession, signInAsStaff } from './support/staff';
 import {
@@ -17,11 +17,6 @@ import {
   sendReply,
 } from './support/tickets';
 import { chooseOption, runProjectAction, tapButton } from './support/wizard';
-
-/** Lets the next request to `url` reach the server, and drops its response. */
-async function dropNextResponse(page, url) {
-  await page.route(url, (route) => route.fetch().then(() => route.abort()), { times: 1 });
-}
 
 async function openSeededTicket(page) {
   const session = await signIn(page);
@@ -69,25 +64,25 @@ test('Retry after a lost response creates one ticket, with its image', async ({ 
   await tapButton(page, 'Open a ticket');
   await fillTicketForm(page, 'Print looks stretched');
   await attachImage(page, await createTestFile('print.png', createTestImage().png()));
-  await dropNextResponse(page, `${API_URL}/tickets`);
+  await dropNextResponse(page, 'POST', '/tickets');
   await tapButton(page, 'Send ticket');
 
   await tapButton(page, 'Retry');
 
   await expect(page.getByRole('button', { name: 'View image 1 of 1' }).locator('img')).toBeVisible();
-  expect((await callApi(session, 'GET', '/tickets')).items).toHaveLength(1);
+  expect((await sendApiRequest(session, 'GET', '/tickets')).items).toHaveLength(1);
 });
 
 test('Retry after a lost response creates one reply', async ({ page }) => {
   const { session, ticket } = await openSeededTicket(page);
-  await dropNextResponse(page, `${API_URL}/tickets/*/messages`);
+  await dropNextResponse(page, 'POST', '/tickets/*/messages');
   await sendReply(page, 'Any news?');
 
   await tapButton(page, 'Retry');
 
   await expect(page.getByRole('textbox', { name: 'Reply' })).toHaveValue('');
   await expect(page.getByText('Any news?')).toHaveCount(1);
-  expect((await callApi(session, 'GET', `/tickets/${ticket.id}`)).messages).toHaveLength(2);
+  expect((await sendApiRequest(session, 'GET', `/tickets/${ticket.id}`)).messages).toHaveLength(2);
 });
 
 test('a ticket keeps its text and shows "Project deleted" after its project is deleted', async ({ page }) => {
@@ -121,7 +116,7 @@ test('a reply sent while the user was offline appears on reconnection', async ({
   const { ticket } = await openSeededTicket(page);
   await context.setOffline(true);
   await expect(page.getByText('Tickets need a connection.').filter({ visible: true })).toBeVisible();
-  await callApi(staffSession, 'POST', `/tickets/${ticket.id}/messages`, { body: 'We can add that.' });
+  await sendApiRequest(staffSession, 'POST', `/tickets/${ticket.id}/messages`, { body: 'We can add that.' });
 
   await context.setOffline(false);
 
@@ -145,7 +140,7 @@ test('a long thread follows new replies', async ({ page }) => {
   const { ticket } = await openSeededTicket(page);
 
   for (let index = 1; index <= 20; index++) {
-    await callApi(staffSession, 'POST', `/tickets/${ticket.id}/messages`, { body: `Update ${index}` });
+    await sendApiRequest(staffSession, 'POST', `/tickets/${ticket.id}/messages`, { body: `Update ${index}` });
   }
 
   await expect(page.getByText('Update 20')).toBeInViewport();

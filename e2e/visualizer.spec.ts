@@ -10,7 +10,8 @@ import {
   waitForCabin,
 } from './support/cabin';
 import { signIn } from './support/signIn';
-import { dragCabin, openSeededSummary, openVisualizer, pinchCabin } from './support/visualizer';
+import { openNewSummary } from './support/summary';
+import { dragCabin, openVisualizer, pinchCabin } from './support/visualizer';
 import {
   advanceToCeilingStep,
   chooseOption,
@@ -30,7 +31,7 @@ test.describe('visualizer', () => {
   let initialPixels: Buffer;
 
   test.beforeEach(async ({ page }) => {
-    await openSeededSummary(page);
+    await openNewSummary(page, { name: 'Lobby A' });
     await openVisualizer(page);
     initialPixels = await captureCabinPixels(page);
   });

@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 
 import type { ScreenTours } from './types';
-import { callApi } from '../support/api';
+import { sendApiRequest } from '../support/api';
 import { API_URL, APP_URL } from '../support/environment';
 import { holdRequests } from '../support/heldRequests';
 import { generatePhoneNumber, requestSignInCode, signIn } from '../support/signIn';
@@ -66,7 +66,7 @@ export const authTours: ScreenTours = {
 
   async 'expired session'(page, captureState) {
     const session = await signIn(page);
-    await callApi(session, 'POST', '/auth/logout', { refreshToken: session.refreshToken });
+    await sendApiRequest(session, 'POST', '/auth/logout');
     await expect(page.getByRole('heading', { name: 'Sign in' })).toBeVisible();
     await captureState('sign-in-expired');
 

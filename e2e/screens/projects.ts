@@ -1,10 +1,10 @@
 import { expect, type Page } from '@playwright/test';
 
+import type { ScreenTours } from './types';
 import { getOptionIdsByCode, listProjects, seedCompleteProject, seedProject } from '../support/api';
 import { holdRequests } from '../support/heldRequests';
 import { signIn } from '../support/signIn';
 import { chooseOption, runProjectAction, tapButton } from '../support/wizard';
-import type { ScreenTours } from './types';
 
 const LONGEST_NAME = 'Wolverhampton Memorial Hospital, north wing passenger lift 2';
 

@@ -1,11 +1,11 @@
-import { expect, type Page, type Route } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
 import type { AuthSession, Catalog } from '@/types/api';
 
 import type { ScreenTours } from './types';
-import { callApi, getOptionIdsByCode, seedCompleteProject, seedProject } from '../support/api';
+import { sendApiRequest, getOptionIdsByCode, seedCompleteProject, seedProject } from '../support/api';
 import { disableWebGl, waitForCabin } from '../support/cabin';
-import { API_URL } from '../support/environment';
+import { holdRequests } from '../support/heldRequests';
 import { fetchStoredFile } from '../support/prints';
 import { signIn } from '../support/signIn';
 import { openNewSummary, openSeededSummary, seedPrint } from '../support/summary';
@@ -20,7 +20,7 @@ const HOTEL_SIZE = {
 };
 
 async function downloadSkyArtwork(session: AuthSession): Promise<Buffer> {
-  const { options } = await callApi<Catalog>(session, 'GET', '/catalog');
+  const { options } = await sendApiRequest<Catalog>(session, 'GET', '/catalog');
   const id = options.find((option) => option.layout === 'backlitPrint')?.textureFileId;
   const response = await fetchStoredFile(session, { id });
   return Buffer.from(await response.arrayBuffer());
@@ -88,17 +88,15 @@ export const summaryTours: ScreenTours = {
   },
 
   async 'summary fallbacks'(page, captureState) {
-    const pendingRoutes: Route[] = [];
     await disableWebGl(page);
-    await page.route(`${API_URL}/catalog*`, (route) => pendingRoutes.push(route));
+    const failRequests = await holdRequests(page, '/catalog*');
     await openNewSummary(page, { name: 'Lobby A' });
     await captureState('summary-loading');
 
-    await pendingRoutes.at(-1)?.fulfill({ status: 503 });
+    await failRequests();
     await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
     await captureState('summary-error');
 
-    await page.unrouteAll();
     await tapButton(page, 'Retry');
     await waitForCabin(page);
     await captureState('summary-without-gpu');

@@ -4,7 +4,7 @@ import { expect, type Page } from '@playwright/test';
 import sharp from 'sharp';
 
 import type { ScreenTours } from './types';
-import { callApi, listProjects, seedCompleteProject } from '../support/api';
+import { sendApiRequest, listProjects, seedCompleteProject } from '../support/api';
 import { API_URL, REPOSITORY_DIRECTORY } from '../support/environment';
 import { holdRequests } from '../support/heldRequests';
 import { createTestFile } from '../support/images';
@@ -44,7 +44,7 @@ async function expectText(page: Page, text: string): Promise<void> {
   await expect(page.getByText(text).filter({ visible: true })).toBeVisible();
 }
 
-async function signInWithProject(page: Page) {
+async function signInWithCompleteProject(page: Page) {
   const session = await signIn(page);
   const project = await seedCompleteProject(session, { name: 'Lobby A' });
   await page.reload();
@@ -53,15 +53,15 @@ async function signInWithProject(page: Page) {
 }
 
 async function signInWithTickets(page: Page) {
-  const { session, project } = await signInWithProject(page);
+  const { session, project } = await signInWithCompleteProject(page);
   const staffSession = await createStaffSession(page);
   for (const { status, ...values } of OLDER_TICKETS) {
     const { id } = await seedTicket(session, values);
-    await callApi(staffSession, 'PATCH', `/tickets/${id}/status`, { status });
+    await sendApiRequest(staffSession, 'PATCH', `/tickets/${id}/status`, { status });
   }
   const ticket = await seedTicket(session, { subject: SUBJECT, projectId: project.id });
-  await callApi(staffSession, 'POST', `/tickets/${ticket.id}/messages`, { body: STAFF_REPLY });
-  await callApi(staffSession, 'PATCH', `/tickets/${ticket.id}/status`, { status: 'AwaitingUser' });
+  await sendApiRequest(staffSession, 'POST', `/tickets/${ticket.id}/messages`, { body: STAFF_REPLY });
+  await sendApiRequest(staffSession, 'PATCH', `/tickets/${ticket.id}/status`, { status: 'AwaitingUser' });
   return { session, project };
 }
 
@@ -77,7 +77,7 @@ async function restrictQueueToOwner(page: Page, ownerId: string): Promise<void> 
 
 export const supportTours: ScreenTours = {
   async 'first ticket'(page, captureState) {
-    await signInWithProject(page);
+    await signInWithCompleteProject(page);
     const failListRequest = await holdRequests(page, '/tickets');
     await openTab(page, 'Support');
     await expect(page.getByRole('progressbar', { name: 'Loading tickets' })).toBeVisible();
@@ -153,7 +153,7 @@ export const supportTours: ScreenTours = {
     await captureState('ticket-close');
     await page.getByRole('dialog').getByRole('button', { name: 'Close ticket' }).click();
     await expect(page.getByText('Close this ticket?')).toBeHidden();
-    await callApi(session, 'DELETE', `/projects/${project.id}`);
+    await sendApiRequest(session, 'DELETE', `/projects/${project.id}`);
     await expectText(page, 'Project deleted');
     await captureState('ticket-closed');
 
@@ -165,7 +165,7 @@ export const supportTours: ScreenTours = {
 
   async 'staff queue'(page, captureState) {
     const { session } = await signInWithTickets(page);
-    await callApi(session, 'PATCH', '/me', { displayName: 'Studio North' });
+    await sendApiRequest(session, 'PATCH', '/me', { displayName: 'Studio North' });
     await page.evaluate(() => localStorage.clear());
     await restrictQueueToOwner(page, session.user.id);
     await signInAsStaff(page);
@@ -192,7 +192,7 @@ export const supportTours: ScreenTours = {
     await captureState('staff-ticket-project');
     await tapButton(page, 'Dismiss');
 
-    await callApi(session, 'DELETE', '/me');
+    await sendApiRequest(session, 'DELETE', '/me');
     await expectText(page, 'Ticket deleted');
     await captureState('staff-ticket-deleted');
     await tapButton(page, 'Back to tickets');

@@ -1,11 +1,12 @@
 import type { ScreenTours } from './types';
 import { disableWebGl, waitForCabin } from '../support/cabin';
-import { openSeededSummary, openVisualizer } from '../support/visualizer';
+import { openNewSummary } from '../support/summary';
+import { openVisualizer } from '../support/visualizer';
 import { chooseOption, runProjectAction, tapButton } from '../support/wizard';
 
 export const visualizerTours: ScreenTours = {
   async 'visualizer presets'(page, captureState) {
-    await openSeededSummary(page);
+    await openNewSummary(page, { name: 'Lobby A' });
     await openVisualizer(page);
 
     for (const preset of ['Inside', 'Corner', 'Ceiling-up', 'Entrance']) {
@@ -29,7 +30,7 @@ export const visualizerTours: ScreenTours = {
   async 'swatch fallback'(page, captureState) {
     const projectName = 'Harbour View Hotel, east tower guest lifts 1 to 4';
     await disableWebGl(page);
-    await openSeededSummary(page, projectName);
+    await openNewSummary(page, { name: projectName });
     await waitForCabin(page);
     await captureState('swatches-summary');
 

@@ -2,13 +2,13 @@ import { expect } from '@playwright/test';
 
 import type { Catalog } from '@/types/api';
 
+import type { ScreenTours } from './types';
 import { seedCompleteProject } from '../support/api';
 import { waitForCabin } from '../support/cabin';
 import { API_URL } from '../support/environment';
 import { holdRequests } from '../support/heldRequests';
 import { signIn } from '../support/signIn';
 import { chooseOption, createProject, runProjectAction, tapButton } from '../support/wizard';
-import type { ScreenTours } from './types';
 
 export const wizardTours: ScreenTours = {
   async 'wizard steps'(page, captureState) {

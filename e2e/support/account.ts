@@ -1,9 +1,10 @@
 import { expect, type Page } from '@playwright/test';
 
+import type { AuthSession, Project } from '@/types/api';
+
 import { seedProject } from './api';
 import { signIn } from './signIn';
 import { runProjectAction, tapButton } from './wizard';
-import type { AuthSession, Project } from '../../frontend/types/api';
 
 /** Signs in to a new account that has one blank project. */
 export async function signInWithProject(

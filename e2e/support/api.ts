@@ -1,8 +1,9 @@
-import type { AuthSession, Catalog, NewProject, Project } from '../../frontend/types/api';
+import type { AuthSession, Catalog, NewProject, Project } from '@/types/api';
+
 import { API_URL } from './environment';
 
 /** Calls the real server as the user of `session`, and throws unless it succeeds. */
-export async function callApi<Result>(
+export async function sendApiRequest<Result>(
   session: AuthSession,
   method: string,
   route: string,
@@ -21,17 +22,17 @@ export async function callApi<Result>(
 }
 
 export async function listProjects(session: AuthSession): Promise<Project[]> {
-  return (await callApi<{ items: Project[] }>(session, 'GET', '/projects')).items;
+  return (await sendApiRequest<{ items: Project[] }>(session, 'GET', '/projects')).items;
 }
 
 export async function getOptionIdsByCode(session: AuthSession): Promise<Record<string, string>> {
-  const { options } = await callApi<Catalog>(session, 'GET', '/catalog');
+  const { options } = await sendApiRequest<Catalog>(session, 'GET', '/catalog');
   return Object.fromEntries(options.map((option) => [option.code, option.id]));
 }
 
 /** Creates a project on the server. An open app shows it after `page.reload()`. */
 export function seedProject(session: AuthSession, values: NewProject): Promise<Project> {
-  return callApi(session, 'POST', '/projects', values);
+  return sendApiRequest(session, 'POST', '/projects', values);
 }
 
 /** Creates a Complete walnut and champagne cabin; `values` override its fields. */
@@ -45,7 +46,7 @@ export async function seedCompleteProject(session: AuthSession, values: NewProje
     floorOptionId: optionIds['FL-07'],
     ...values,
   });
-  return callApi(session, 'PATCH', `/projects/${project.id}`, {
+  return sendApiRequest(session, 'PATCH', `/projects/${project.id}`, {
     status: 'Complete',
     updatedAt: new Date().toISOString(),
   });

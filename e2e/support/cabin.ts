@@ -40,7 +40,7 @@ export function computePixelDifference(first: Buffer, second: Buffer): number {
   );
 }
 
-/** Makes the page behave as a device without GPU support. Call it before opening the app. */
+/** Makes the page behave as a device without GPU support. Existing contexts keep working. */
 export async function disableWebGl(page: Page): Promise<void> {
   function refuseWebGlContexts(): void {
     HTMLCanvasElement.prototype.getContext = new Proxy(HTMLCanvasElement.prototype.getContext, {

@@ -2,7 +2,9 @@ import path from 'node:path';
 
 export const REPOSITORY_DIRECTORY = path.resolve(__dirname, '../..');
 export const OUTPUT_DIRECTORY = path.join(REPOSITORY_DIRECTORY, 'output');
-export const MEDIA_DIRECTORY = path.join(OUTPUT_DIRECTORY, 'e2e-media');
+/** Playwright empties it before each run. */
+export const RESULTS_DIRECTORY = path.join(OUTPUT_DIRECTORY, 'test-results');
+export const MEDIA_DIRECTORY = path.join(RESULTS_DIRECTORY, 'media');
 
 export const API_PORT = Number(process.env.E2E_PORT ?? 8300);
 export const PREVIEW_PORT = API_PORT + 1;

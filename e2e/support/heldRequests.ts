@@ -1,4 +1,4 @@
-import type { Page, Route } from '@playwright/test';
+import { expect, type Page, type Route } from '@playwright/test';
 
 import { API_URL } from './environment';
 
@@ -11,6 +11,7 @@ export async function holdRequests(page: Page, path: string): Promise<() => Prom
   await page.route(`${API_URL}${path}`, (route) => void heldRoutes.push(route));
 
   return async () => {
+    await expect.poll(() => heldRoutes.length).toBeGreaterThan(0);
     await Promise.all(
       heldRoutes.map((route) =>
         route.fulfill({ status: 500, json: { code: 'internal_error', message: 'Simulated failure.' } }),

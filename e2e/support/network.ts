@@ -1,9 +1,10 @@
 import { expect, type Page } from '@playwright/test';
 
-import { callApi, listProjects } from './api';
+import { listOfflineFileIds } from '@/domain/offlineFiles';
+import type { AuthSession, Catalog } from '@/types/api';
+
+import { sendApiRequest, listProjects } from './api';
 import { API_URL } from './environment';
-import { listOfflineFileIds } from '../../frontend/domain/offlineFiles';
-import type { AuthSession, Catalog } from '../../frontend/types/api';
 
 const API_URL_PATTERN = `${API_URL}/**`;
 
@@ -44,7 +45,7 @@ function countCachedFiles(page: Page, userId: string): Promise<number> {
 }
 
 export async function waitForPrefetch(page: Page, session: AuthSession): Promise<void> {
-  const catalog = await callApi<Catalog>(session, 'GET', '/catalog');
+  const catalog = await sendApiRequest<Catalog>(session, 'GET', '/catalog');
   const fileCount = listOfflineFileIds(await listProjects(session), catalog).length;
   await expect.poll(() => countCachedFiles(page, session.user.id)).toBeGreaterThanOrEqual(fileCount);
 }

@@ -2,7 +2,8 @@ import { randomInt } from 'node:crypto';
 
 import { expect, type Page } from '@playwright/test';
 
-import type { AuthSession } from '../../frontend/types/api';
+import type { AuthSession } from '@/types/api';
+
 import { API_URL, APP_URL } from './environment';
 
 /** Returns a number without an account, so that tests share no data. The dev server sends no SMS. */

@@ -1,9 +1,10 @@
 import type { Page } from '@playwright/test';
 
+import type { AuthSession } from '@/types/api';
+
 import { API_URL } from './environment';
 import { readSignInCode, signIn } from './signIn';
 import testLogins from '../../dev/testLogins.json';
-import type { AuthSession } from '../../frontend/types/api';
 
 /** Returns a staff session for direct API calls, without changing who is signed in on the page. */
 export async function createStaffSession({ request }: Page): Promise<AuthSession> {

@@ -2,13 +2,13 @@ import { expect, type Page } from '@playwright/test';
 
 import type { AuthSession, NewProject, Project, StoredFile } from '@/types/api';
 
-import { callApi, seedCompleteProject } from './api';
+import { sendApiRequest, seedCompleteProject } from './api';
 import { API_URL } from './environment';
 import { signIn } from './signIn';
 import { openProject } from './wizard';
 
 /** Uploads `image` and makes it the ceiling of `project`, which stays Complete. */
-export async function seedPrint(session: AuthSession, project: Project, image: Buffer): Promise<void> {
+export async function seedPrint(session: AuthSession, project: Project, image: Buffer): Promise<StoredFile> {
   const body = new FormData();
   body.set('file', new Blob([new Uint8Array(image)]));
   body.set('purpose', 'ceilingPrint');
@@ -18,11 +18,12 @@ export async function seedPrint(session: AuthSession, project: Project, image: B
   expect(response.status).toBe(201);
   const file: StoredFile = await response.json();
 
-  await callApi(session, 'PATCH', `/projects/${project.id}`, {
+  await sendApiRequest(session, 'PATCH', `/projects/${project.id}`, {
     ceilingUploadId: file.id,
     status: 'Complete',
     updatedAt: new Date().toISOString(),
   });
+  return file;
 }
 
 /** Opens the Summary of a Complete project that was seeded after the app had loaded. */

@@ -1,12 +1,13 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
-import { callApi } from './api';
+import type { AuthSession, NewTicket, TicketDetail } from '@/types/api';
+
+import { sendApiRequest } from './api';
 import { pickImage, type TestFile } from './images';
 import { tapButton } from './wizard';
-import type { AuthSession, NewTicket, TicketDetail } from '../../frontend/types/api';
 
 export function seedTicket(session: AuthSession, values: Partial<NewTicket> = {}): Promise<TicketDetail> {
-  return callApi(session, 'POST', '/tickets', {
+  return sendApiRequest(session, 'POST', '/tickets', {
     type: 'FeatureRequest',
     subject: 'Fluted walnut wall panels',
     description: 'My client would like a fluted version of this walnut for the rear wall.',

@@ -1,26 +1,13 @@
 import type { Page } from '@playwright/test';
 
-import type { AuthSession } from '@/types/api';
-
-import { seedCompleteProject } from './api';
 import { locateCabin, waitForCabin } from './cabin';
-import { signIn } from './signIn';
-import { openProject, tapButton } from './wizard';
+import { tapButton } from './wizard';
 
 const GESTURE_STEP_COUNT = 6;
 
 interface Point {
   x: number;
   y: number;
-}
-
-/** Signs in and opens the Summary of a Complete project. */
-export async function openSeededSummary(page: Page, name = 'Lobby A'): Promise<AuthSession> {
-  const session = await signIn(page);
-  await seedCompleteProject(session, { name });
-  await page.reload();
-  await openProject(page, name);
-  return session;
 }
 
 export async function openVisualizer(page: Page): Promise<void> {
