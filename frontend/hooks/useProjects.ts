@@ -24,7 +24,8 @@ export function useProjects(): ProjectsResult {
   const { subscribe, getState } = sync.displayedProjects;
   const isFocused = useIsFocused();
   const projects = useSyncExternalStore(isFocused ? subscribe : skipSubscription, () => getState().projects);
-  const { error, refetch } = useProjectsQuery();
+  // Unlike `error`, `failureReason` clears when a refetch starts, so no stale error shows after a reconnect.
+  const { failureReason: error, refetch } = useProjectsQuery();
 
   const syncProjects = useCallback(() => {
     sync.replay.retryRejectedCreates();

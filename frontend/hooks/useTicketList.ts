@@ -20,15 +20,22 @@ interface TicketListResult extends ManualRefresh {
 
 export function useTicketList(scope: TicketListScope): TicketListResult {
   const { apiClient } = useAccount();
-  const { data, error, hasNextPage, isFetchingNextPage, isFetchNextPageError, fetchNextPage, refetch } =
-    useInfiniteQuery({
-      queryKey: [...TICKET_LIST_QUERY_KEY, scope],
-      queryFn: ({ pageParam }) => fetchTicketPage(apiClient, scope, pageParam),
-      initialPageParam: null as TicketPage['nextCursor'],
-      getNextPageParam: (page) => page.nextCursor,
-      // A refetch requests every loaded page, so a hidden list waits until it is shown again.
-      subscribed: useIsFocused(),
-    });
+  const {
+    data,
+    failureReason,
+    hasNextPage,
+    isFetchingNextPage,
+    isFetchNextPageError,
+    fetchNextPage,
+    refetch,
+  } = useInfiniteQuery({
+    queryKey: [...TICKET_LIST_QUERY_KEY, scope],
+    queryFn: ({ pageParam }) => fetchTicketPage(apiClient, scope, pageParam),
+    initialPageParam: null as TicketPage['nextCursor'],
+    getNextPageParam: (page) => page.nextCursor,
+    // A refetch requests every loaded page, so a hidden list waits until it is shown again.
+    subscribed: useIsFocused(),
+  });
   const tickets = useMemo(() => data?.pages.flatMap((page) => page.items), [data]);
 
   function loadNextPage(): void {
@@ -41,7 +48,7 @@ export function useTicketList(scope: TicketListScope): TicketListResult {
   return {
     ...useManualRefresh(refetch),
     tickets,
-    error,
+    error: failureReason,
     hasNextPage,
     isNextPageLoading: isFetchingNextPage,
     isNextPageError: isFetchNextPageError,

@@ -14,7 +14,7 @@ import { getApiError } from '@/services/errors';
 import type { ScreenProps } from '@/types/navigation';
 
 export function TicketScreen({ route, navigation }: ScreenProps<'Ticket'>): ReactNode {
-  const { data: ticket, error, refetch } = useTicket(route.params.ticketId);
+  const { data: ticket, error, failureReason, refetch } = useTicket(route.params.ticketId);
   const isDeleted = getApiError(error)?.code === 'not_found';
   const refreshTicket = (): void => void refetch();
 
@@ -48,7 +48,7 @@ export function TicketScreen({ route, navigation }: ScreenProps<'Ticket'>): Reac
         <TicketView
           key={ticket.id}
           ticket={ticket}
-          hasRefreshFailed={error !== null}
+          hasRefreshFailed={failureReason !== null}
           onRefresh={refreshTicket}
         />
       ) : (

@@ -140,6 +140,19 @@ test('Compare opens the two chosen projects', async () => {
   expect(navigation.getCurrentRoute().params).toEqual({ projectIds: [lobby.id, hotel.id] });
 });
 
+test('a failed refresh is no longer reported while the next one runs', async () => {
+  const { server } = await renderProjects();
+  server.on('GET /projects', () => buildErrorResponse(500, 'internal_error'));
+  await setOffline(true);
+  await setOffline(false);
+  expect(screen.getByText("We couldn't refresh your projects.")).toBeVisible();
+  server.on('GET /projects', () => new Promise(() => {}));
+
+  await pressButton('Retry');
+
+  expect(screen.queryByText("We couldn't refresh your projects.")).toBeNull();
+});
+
 test('Retry loads a list that failed to load', async () => {
   const server = startFakeServer();
   server.on('GET /projects', () => buildErrorResponse(500, 'internal_error'));
