@@ -54,7 +54,7 @@ test('a new user designs a hotel lift, compares it with a duplicate and exports 
   await waitForCabin(page);
   const differentRows = page.getByRole('group').filter({ hasText: 'Different' });
   await expect(differentRows).toHaveText([
-    /^Floors.*Herringbone oak.*White marble/,
+    /^Floors.*Herringbone oak.*White marble/s,
     /^Estimated finish mass/,
   ]);
 

@@ -145,7 +145,7 @@ export const supportTours: ScreenTours = {
     await expectText(page, 'Not sent.');
     await captureState('ticket-reply-offline');
     await page.context().setOffline(false);
-    await tapButton(page, 'Retry');
+    await page.getByRole('status').filter({ hasText: 'Not sent.' }).getByRole('button').click();
     await expect(page.getByRole('textbox', { name: 'Reply' })).toHaveValue('');
 
     await tapButton(page, 'Close ticket');
