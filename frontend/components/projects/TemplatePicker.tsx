@@ -6,8 +6,8 @@ import { Banner } from '@/components/ui/Banner';
 import { Field } from '@/components/ui/Field';
 import { Icon } from '@/components/ui/Icon';
 import { SelectableTile, TILE_INSET_POINTS } from '@/components/ui/SelectableTile';
-import { Spinner } from '@/components/ui/Spinner';
-import { spacing } from '@/config/theme';
+import { Skeleton } from '@/components/ui/Skeleton';
+import { radii, spacing } from '@/config/theme';
 import { useCatalog } from '@/hooks/useCatalog';
 import { useFontScale } from '@/hooks/useFontScale';
 import type { ProjectTemplate } from '@/types/api';
@@ -29,6 +29,14 @@ export function TemplatePicker({ templates, selectedId, onSelect }: TemplatePick
 
   return (
     <Field label="Start from">
+      {!catalog && error && (
+        <Banner
+          tone="error"
+          icon="alert-circle-outline"
+          message="We couldn't load the templates."
+          action={{ label: 'Retry', onPress: refresh }}
+        />
+      )}
       <ScrollView
         role="radiogroup"
         aria-label="Start from"
@@ -57,21 +65,25 @@ export function TemplatePicker({ templates, selectedId, onSelect }: TemplatePick
             <StoredImage fileId={thumbnailFileId} style={StyleSheet.absoluteFill} />
           </SelectableTile>
         ))}
+        {!catalog && !error && (
+          <View accessible role="progressbar" aria-label="Loading templates" style={styles.skeletons}>
+            <Skeleton style={styles.skeleton} />
+            <Skeleton style={styles.skeleton} />
+            <Skeleton style={styles.skeleton} />
+          </View>
+        )}
       </ScrollView>
-      {!catalog && !error && <Spinner label="Loading templates" />}
-      {!catalog && error && (
-        <Banner
-          tone="error"
-          icon="alert-circle-outline"
-          message="We couldn't load the templates."
-          action={{ label: 'Retry', onPress: refresh }}
-        />
-      )}
     </Field>
   );
 }
 
 const styles = StyleSheet.create({
   scroller: { marginHorizontal: -spacing.xl },
+  skeletons: { height: TILE_HEIGHT_POINTS, flexDirection: 'row', gap: spacing.xs },
+  skeleton: {
+    width: TILE_WIDTH_POINTS - 2 * TILE_INSET_POINTS,
+    margin: TILE_INSET_POINTS,
+    borderRadius: radii.control,
+  },
   tiles: { gap: spacing.xs, paddingHorizontal: spacing.xl - TILE_INSET_POINTS },
 });
