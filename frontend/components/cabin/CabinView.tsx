@@ -29,7 +29,7 @@ export function CabinView({ onUnavailable, style, ...options }: CabinViewProps):
 
   return (
     <View style={[{ backgroundColor: colors.sceneBackground }, style]}>
-      {hasFailed && <SwatchBoard design={options.design} />}
+      {hasFailed && <SwatchBoard design={options.design} hasOverlayButtons />}
       {!hasFailed && isFocused && (
         <ErrorBoundary fallback={null} onError={handleFailure}>
           <LiveCabin {...options} onFailure={handleFailure} />

@@ -17,8 +17,14 @@ const MIN_TWO_ROW_HEIGHT_POINTS = 320;
 // The view has a fixed size; its accessibility label has the same text in full.
 const TEXT_PROPS = { align: 'center', maxFontSizeMultiplier: 1.2 } as const;
 
+interface SwatchBoardProps {
+  design: CabinDesign;
+  /** Keeps the corners free for the screen's buttons. */
+  hasOverlayButtons?: boolean;
+}
+
 /** Replaces the 3D view on a device without GPU support. */
-export function SwatchBoard({ design }: { design: CabinDesign }): ReactNode {
+export function SwatchBoard({ design, hasOverlayButtons = false }: SwatchBoardProps): ReactNode {
   const styles = useStyles();
   const [{ width, height }, setLayout] = useState({ width: 0, height: 0 });
   const isWide = width >= MIN_WIDE_LAYOUT_WIDTH_POINTS;
@@ -45,9 +51,9 @@ export function SwatchBoard({ design }: { design: CabinDesign }): ReactNode {
       role="img"
       aria-label={`${NOTICE} ${describeDesign(design)}`}
       onLayout={(event) => setLayout(event.nativeEvent.layout)}
-      style={[layoutStyles.column, styles.board, isWide && styles.wideBoard]}
+      style={[layoutStyles.column, styles.board, hasOverlayButtons && styles.insetBoard]}
     >
-      <View style={isWide && styles.wideNotice}>
+      <View style={hasOverlayButtons && styles.insetNotice}>
         <Text {...TEXT_PROPS} variant="caption" color="onOverlay">
           {NOTICE}
         </Text>
@@ -71,8 +77,7 @@ export function SwatchBoard({ design }: { design: CabinDesign }): ReactNode {
 
 const useStyles = createThemedStyles((colors) => ({
   board: { flex: 1, justifyContent: 'center', gap: spacing.sm, padding: spacing.md },
-  // Screens put buttons in the corners of a wide view.
-  wideBoard: { paddingBottom: sizes.touchTarget + spacing.xxl },
-  wideNotice: { minHeight: sizes.touchTarget, justifyContent: 'center', marginHorizontal: sizes.control },
+  insetBoard: { paddingBottom: sizes.touchTarget + spacing.xxl },
+  insetNotice: { minHeight: sizes.touchTarget, justifyContent: 'center', marginHorizontal: sizes.control },
   caption: { padding: spacing.xs, backgroundColor: colors.surface },
 }));
