@@ -3,12 +3,12 @@ import { expect } from '@playwright/test';
 import type { Catalog } from '@/types/api';
 
 import type { ScreenTours } from './types';
-import { seedCompleteProject } from '../support/api';
+import { seedCompleteProject, sendApiRequest } from '../support/api';
 import { waitForCabin } from '../support/cabin';
 import { API_URL } from '../support/environment';
 import { holdRequests } from '../support/heldRequests';
 import { signIn } from '../support/signIn';
-import { chooseOption, createProject, runProjectAction, tapButton } from '../support/wizard';
+import { chooseOption, createProject, expectStep, runProjectAction, tapButton } from '../support/wizard';
 
 export const wizardTours: ScreenTours = {
   async 'wizard steps'(page, captureState) {
@@ -26,12 +26,15 @@ export const wizardTours: ScreenTours = {
     await captureCabinState('wizard-doors');
 
     await tapButton(page, 'Next');
-    await chooseOption(page, 'Walnut veneer');
-    await captureCabinState('wizard-walls');
     await tapButton(page, 'All walls');
     await expect(page.getByRole('dialog')).toBeVisible();
     await captureState('wizard-wall-target');
-    await tapButton(page, 'Dismiss');
+    await page.getByRole('radio', { name: /^Rear wall/ }).click();
+    await chooseOption(page, 'Walnut veneer');
+    await captureCabinState('wizard-rear-wall-only');
+    await tapButton(page, 'Choose');
+    await chooseOption(page, 'Walnut veneer');
+    await captureCabinState('wizard-walls');
 
     await tapButton(page, 'Next');
     await chooseOption(page, 'Backlit sky print');
@@ -52,7 +55,7 @@ export const wizardTours: ScreenTours = {
     await captureCabinState('cabin-details-long-notes');
   },
 
-  async 'wizard with a discontinued option'(page, captureState) {
+  async 'wizard after remote changes'(page, captureState) {
     await page.route(`${API_URL}/catalog`, async (route) => {
       const response = await route.fetch();
       const catalog: Catalog = await response.json();
@@ -60,22 +63,39 @@ export const wizardTours: ScreenTours = {
       await route.fulfill({ response, json: { ...catalog, options } });
     });
     await page.route(`${API_URL}/catalog?*`, (route) => route.fulfill({ status: 204 }));
-    await seedCompleteProject(await signIn(page), { name: 'Lobby A', currentStep: 2 });
+    const session = await signIn(page);
+    const project = await seedCompleteProject(session, { name: 'Lobby A', currentStep: 2 });
     await page.reload();
     await runProjectAction(page, 'Lobby A', 'Edit design');
     await expect(page.getByText('Discontinued')).toBeVisible();
     await waitForCabin(page);
     await captureState('wizard-discontinued');
+
+    await sendApiRequest(session, 'DELETE', `/projects/${project.id}`);
+    await chooseOption(page, 'Mirror stainless');
+    const toast = page.getByRole('status');
+    await expect(toast).toBeInViewport();
+    await expect(toast).not.toBeInViewport();
+    await expect(page.getByRole('heading', { name: 'Project deleted' })).toBeVisible();
+    await captureState('project-deleted');
   },
 
   async 'wizard loading'(page, captureState) {
     const failRequests = await holdRequests(page, '/catalog');
     await signIn(page);
-    await createProject(page, 'Lobby A');
+    await tapButton(page, 'New project');
+    await expect(page.getByRole('dialog')).toBeVisible();
+    await captureState('new-project-templates-loading');
+    await tapButton(page, 'Create project');
+    await expectStep(page, 'Doors');
     await captureState('wizard-loading');
 
     await failRequests();
     await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
     await captureState('wizard-error');
+    await tapButton(page, 'Close');
+    await tapButton(page, 'New project');
+    await expect(page.getByRole('dialog').getByRole('button', { name: 'Retry' })).toBeVisible();
+    await captureState('new-project-templates-error');
   },
 };
