@@ -32,7 +32,7 @@ def build_dev_config(
         media_directory=media_directory.resolve(),
         support_email="support@liftelier.example",
         mail_settings={"MAIL_DEFAULT_SENDER": "server@liftelier.example", "MAIL_SUPPRESS_SEND": True},
-        celery_settings={"broker_url": "memory://", "task_always_eager": True, "broker_url": "memory://"},
+        celery_settings={"task_always_eager": True, "broker_url": "memory://localhost"},
         sms_limits=SmsLimits(**{field.name: UNLIMITED_SMS_COUNT for field in fields(SmsLimits)}),
     )
 
