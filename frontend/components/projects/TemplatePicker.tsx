@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { StoredImage } from '@/components/media/StoredImage';
 import { Banner } from '@/components/ui/Banner';
