@@ -26,6 +26,7 @@ export function MessageThread({ ticket, header, onScroll }: MessageThreadProps):
   const { user } = useAccount();
   const scrollViewRef = useRef<ScrollView>(null);
   const shouldAutoScroll = useRef(true);
+  const previousOffsetY = useRef(0);
   const { messages } = ticket;
   const ownMessageCount = messages.filter(({ authorId }) => authorId === user.id).length;
 
@@ -35,7 +36,13 @@ export function MessageThread({ ticket, header, onScroll }: MessageThreadProps):
 
   function handleScroll({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent): void {
     const distanceFromEnd = contentSize.height - layoutMeasurement.height - contentOffset.y;
-    shouldAutoScroll.current = distanceFromEnd < AUTO_SCROLL_DISTANCE_POINTS;
+    if (distanceFromEnd < AUTO_SCROLL_DISTANCE_POINTS) {
+      shouldAutoScroll.current = true;
+    } else if (contentOffset.y < previousOffsetY.current) {
+      // Only an upward scroll counts: the event of an automatic one can arrive after more messages have.
+      shouldAutoScroll.current = false;
+    }
+    previousOffsetY.current = contentOffset.y;
     onScroll(contentOffset.y);
   }
 

@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { fireEventAsync, screen } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 
 import { ALL_SURFACES, buildProject } from '@/__tests__/support/factories';
 import { buildErrorResponse, failWithNetworkError } from '@/__tests__/support/fakeApi';
@@ -41,6 +42,26 @@ describe('the thread', () => {
     await renderTicket(buildTicket({ messages: [buildMessage({ authorId: null, isStaff: true })] }));
 
     expect(screen.getByText(/^Support · \d+:\d\d$/)).toBeOnTheScreen();
+  });
+
+  test.each([
+    {
+      title: 'follows messages that arrived during a scroll to the end',
+      offsets: [200, 600],
+      scrollCount: 1,
+    },
+    { title: 'stays in position for a reader who scrolled up', offsets: [600, 200], scrollCount: 0 },
+  ])('$title', async ({ offsets, scrollCount }) => {
+    await renderTicket();
+    const thread = screen.UNSAFE_getByType(ScrollView);
+    const sizes = { contentSize: { height: 2000 }, layoutMeasurement: { height: 700 } };
+    for (const y of offsets) {
+      await fireEventAsync.scroll(thread, { nativeEvent: { ...sizes, contentOffset: { y } } });
+    }
+
+    await fireEventAsync(thread, 'contentSizeChange');
+
+    expect(thread.instance.scrollToEnd).toHaveBeenCalledTimes(scrollCount);
   });
 
   test("pages through a message's images full screen", async () => {
