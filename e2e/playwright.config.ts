@@ -16,6 +16,8 @@ export default defineConfig({
   outputDir: RESULTS_DIRECTORY,
   reporter: 'list',
   forbidOnly: true,
+  // A test that passes only on its retry is reported as flaky.
+  retries: process.env.CI ? 1 : 0,
   // Tests share the staff login and the catalog, and software WebGL already uses every core.
   workers: 1,
   // Software WebGL takes seconds per snapshot on a small machine.
