@@ -72,6 +72,16 @@ class NotFoundError(ApiError):
         )
 
 
+class RateLimitError(ApiError):
+    def __init__(self, limit_name: str, wait_seconds: int) -> None:
+        super().__init__(
+            HTTPStatus.TOO_MANY_REQUESTS,
+            ErrorCode.RATE_LIMITED,
+            f"{limit_name} limit reached; retry in {wait_seconds} s.",
+            retry_after_seconds=wait_seconds,
+        )
+
+
 class InvalidFieldError(ApiError):
     def __init__(self, field_name: str, message: str, code: ErrorCode = ErrorCode.VALIDATION_FAILED) -> None:
         key = to_camel_case(field_name)

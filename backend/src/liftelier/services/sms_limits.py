@@ -1,19 +1,18 @@
 import ipaddress
-import math
 from datetime import timedelta
-from http import HTTPStatus
 from uuid import UUID, uuid4
 
-from sqlalchemy import ColumnElement, delete, select, true
+from sqlalchemy import delete, true
 
 from liftelier.clock import get_current_time
 from liftelier.config import get_config
-from liftelier.errors import ApiError, ErrorCode
+from liftelier.errors import RateLimitError
 from liftelier.models.accounts import SmsRequest
 from liftelier.models.base import db
 from liftelier.models.counters import CounterName
 from liftelier.services.database import increment_counter
 from liftelier.services.hashing import compute_keyed_hash
+from liftelier.services.sliding_window import compute_wait_seconds
 
 MINUTE = timedelta(minutes=1)
 HOUR = timedelta(hours=1)
@@ -35,19 +34,14 @@ def reserve_sms(phone: str, client_address: str) -> UUID:
     is_same_phone = SmsRequest.phone_hash == sms_request.phone_hash
     is_same_address = SmsRequest.address_hash == sms_request.address_hash
     wait_seconds = max(
-        _compute_wait_seconds(is_same_phone, limits.per_phone_per_minute, MINUTE),
-        _compute_wait_seconds(is_same_phone, limits.per_phone_per_hour, HOUR),
-        _compute_wait_seconds(is_same_phone, limits.per_phone_per_day, DAY),
-        _compute_wait_seconds(is_same_address, limits.per_address_per_hour, HOUR),
-        _compute_wait_seconds(true(), limits.total_per_day, DAY),
+        compute_wait_seconds(SmsRequest.created_at, is_same_phone, limits.per_phone_per_minute, MINUTE),
+        compute_wait_seconds(SmsRequest.created_at, is_same_phone, limits.per_phone_per_hour, HOUR),
+        compute_wait_seconds(SmsRequest.created_at, is_same_phone, limits.per_phone_per_day, DAY),
+        compute_wait_seconds(SmsRequest.created_at, is_same_address, limits.per_address_per_hour, HOUR),
+        compute_wait_seconds(SmsRequest.created_at, true(), limits.total_per_day, DAY),
     )
     if wait_seconds > 0:
-        raise ApiError(
-            HTTPStatus.TOO_MANY_REQUESTS,
-            ErrorCode.RATE_LIMITED,
-            f"SMS limit reached; retry in {wait_seconds} s.",
-            retry_after_seconds=wait_seconds,
-        )
+        raise RateLimitError("SMS", wait_seconds)
     db.session.add(sms_request)
     return sms_request.id
 
@@ -58,19 +52,6 @@ def cancel_reservation(reservation_id: UUID) -> None:
 
 def delete_expired_reservations() -> None:
     db.session.execute(delete(SmsRequest).where(SmsRequest.created_at <= get_current_time() - DAY))
-
-
-def _compute_wait_seconds(scope: ColumnElement[bool], limit: int, window: timedelta) -> int:
-    """Return the time until fewer than `limit` requests of `scope` lie in the sliding `window`."""
-    window_start = get_current_time() - window
-    limiting_request_time = db.session.scalar(
-        select(SmsRequest.created_at)
-        .where(scope, SmsRequest.created_at > window_start)
-        .order_by(SmsRequest.created_at.desc())
-        .offset(limit - 1)
-        .limit(1)
-    )
-    return math.ceil((limiting_request_time - window_start).total_seconds()) if limiting_request_time else 0
 
 
 def _get_subscriber_network(client_address: str) -> str:
