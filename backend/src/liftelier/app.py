@@ -2,7 +2,6 @@ from collections.abc import Callable
 from typing import Any
 
 from flask import Flask
-from flask.json.provider import DefaultJSONProvider
 from werkzeug.middleware.proxy_fix import ProxyFix
 
 from liftelier.cli import register_commands
@@ -11,16 +10,13 @@ from liftelier.clients.sms import SmsSender
 from liftelier.config import Config
 from liftelier.models.base import db
 from liftelier.routes.api import register_api
+from liftelier.routes.json_provider import OrjsonProvider
 from liftelier.routes.sockets import register_socket_handlers
 from liftelier.tasks import register_tasks
 
 
-class UnsortedJsonProvider(DefaultJSONProvider):
-    sort_keys = False
-
-
 class Application(Flask):
-    json_provider_class = UnsortedJsonProvider
+    json_provider_class = OrjsonProvider
     # Flask declares a method here, but documents wrapping it as the way to add middleware.
     wsgi_app: Callable[..., Any]
 

@@ -12,10 +12,7 @@ from liftelier.routes.multipart import read_upload_form
 
 class RequestParser(FlaskParser):
     def load_json(self, req: Request, schema: Schema) -> Any:
-        try:
-            body = req.get_json(silent=True)
-        except RecursionError:
-            body = None
+        body = req.get_json(silent=True)
         if not isinstance(body, dict):
             message = "The request body must be a JSON object with Content-Type application/json."
             raise ApiError(HTTPStatus.UNPROCESSABLE_ENTITY, ErrorCode.VALIDATION_FAILED, message)

@@ -7,7 +7,7 @@ from marshmallow import Schema, fields
 
 from liftelier.naming import to_camel_case
 
-JSON_SCALAR_TYPES = (str, int, float, NoneType)
+JSON_SCALAR_TYPES = (str, int, NoneType, UUID, float)
 
 
 class CamelCaseSchema(Schema):
@@ -29,12 +29,7 @@ class ResponseSchema(CamelCaseSchema):
         body = {}
         for name, key, field in self._field_mappings:
             value = getattr(obj, name)
-            if isinstance(value, JSON_SCALAR_TYPES):
-                body[key] = value
-            elif isinstance(value, UUID):
-                body[key] = str(value)
-            else:
-                body[key] = field.serialize(name, obj, getattr)
+            body[key] = value if isinstance(value, JSON_SCALAR_TYPES) else field.serialize(name, obj, getattr)
         return body
 
     @cached_property

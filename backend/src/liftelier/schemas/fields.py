@@ -1,12 +1,9 @@
-import re
 from datetime import UTC, datetime
 from enum import StrEnum
 from typing import Any
 
 from marshmallow import ValidationError, fields, validate
 
-# PostgreSQL cannot store NUL, and UTF-8 cannot encode a lone surrogate.
-UNSTORABLE_CHARACTER_PATTERN = re.compile(r"[\x00\ud800-\udfff]")
 MIN_TIMESTAMP = datetime(1970, 1, 1, tzinfo=UTC)
 
 
@@ -18,8 +15,8 @@ class Text(fields.String):
 
     def _deserialize(self, value: Any, *args: Any, **kwargs: Any) -> str:
         text = super()._deserialize(value, *args, **kwargs)
-        if UNSTORABLE_CHARACTER_PATTERN.search(text):
-            raise ValidationError("Must not contain NUL or a lone surrogate.")
+        if "\x00" in text:
+            raise ValidationError("Must not contain NUL, which PostgreSQL cannot store.")
         return text.strip()
 
 

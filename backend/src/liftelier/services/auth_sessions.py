@@ -111,7 +111,7 @@ def disconnect_socket(socket_id: str) -> None:
 
 
 def _load_signing_key() -> jwt.Key:
-    return jwt.Key.load(get_config().secret_key, JWT_ALGORITHM)
+    return jwt.Key.from_secret(get_config().secret_key, JWT_ALGORITHM)
 
 
 def _issue_tokens(auth_session: AuthSession) -> IssuedTokens:
