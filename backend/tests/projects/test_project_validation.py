@@ -16,6 +16,7 @@ TRANSFORM = {"zoom": 1, "centerX": 0.5, "centerY": 0.5, "rotationDegrees": 0}
     ("name", "expected"),
     [
         ("  Tower B\n", "Tower B"),
+        ("\u202aTower B\u202c \u200b", "Tower B"),
         ("🛗" * 60, "🛗" * 60),
         ("मुख्य लॉबी", "मुख्य लॉबी"),
         ('<b>A&B</b> / "1"', '<b>A&B</b> / "1"'),
@@ -32,6 +33,7 @@ def test_name_is_trimmed_and_otherwise_kept(client, project, name, expected):
     [
         ("name", ""),
         ("name", "   "),
+        ("name", "\u200b"),
         ("name", "a" * 61),
         ("name", None),
         pytest.param("notes", "a" * 1001, id="notes-too long"),

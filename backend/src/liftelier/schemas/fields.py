@@ -1,9 +1,13 @@
+import re
 from datetime import UTC, datetime
 from enum import StrEnum
 from typing import Any
 
 from marshmallow import ValidationError, fields, validate
 
+# Whitespace, and the zero-width spaces and direction marks that surround pasted text.
+INVISIBLE_CHARACTERS = r"\s\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff"
+TRIMMED_TEXT_PATTERN = re.compile(rf"[^{INVISIBLE_CHARACTERS}](.*[^{INVISIBLE_CHARACTERS}])?", re.DOTALL)
 MIN_TIMESTAMP = datetime(1970, 1, 1, tzinfo=UTC)
 
 
@@ -17,7 +21,8 @@ class Text(fields.String):
         text = super()._deserialize(value, *args, **kwargs)
         if "\x00" in text:
             raise ValidationError("Must not contain NUL, which PostgreSQL cannot store.")
-        return text.strip()
+        match = TRIMMED_TEXT_PATTERN.search(text)
+        return match[0] if match else ""
 
 
 class BoundedInteger(fields.Integer):
