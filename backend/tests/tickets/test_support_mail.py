@@ -52,6 +52,16 @@ def test_line_breaks_and_html_stay_text(app, client, sent_mail):
     assert "<h1>Heading</h1>" in message.get_content()
 
 
+def test_long_paragraph_fits_smtp_line_limit(app, client, sent_mail):
+    description = "छत" * 1000
+    client.create_ticket(description=description)
+
+    with app.app_context():
+        content = sent_mail[0].as_bytes()
+    assert max(len(line) for line in content.splitlines()) <= 998
+    assert description in message_from_bytes(content, policy=policy.default).get_content()
+
+
 @pytest.fixture
 def ticket_from_broker_outage(app, client):
     task = app.extensions["celery"].tasks["send_support_mail"]

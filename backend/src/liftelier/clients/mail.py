@@ -1,9 +1,14 @@
+from email import charset
+
 from flask import Flask
 from flask_mail import Mail, Message
 
 from liftelier.config import Config
 
 mail = Mail()
+
+# Flask-Mail turns the body encoding off, so a long paragraph would exceed SMTP's 998 bytes a line.
+charset.add_charset("utf-8", charset.SHORTEST, charset.QP, "utf-8")
 
 
 def init_app(app: Flask, config: Config) -> None:
