@@ -1,7 +1,10 @@
+from functools import partial
+
 from liftelier.models.projects import Project
 from liftelier.models.tickets import Ticket, TicketMessage
+from tests.support.concurrency import run_in_parallel
 from tests.support.factories import ProjectFactory, TicketFactory, count_rows
-from tests.support.projects import list_projects
+from tests.support.projects import edit_project, list_projects
 
 
 def test_deletion_revokes_tokens_on_every_device(client, create_client, user):
@@ -33,6 +36,19 @@ def test_deletion_removes_every_file_of_the_account(client, staff_client, user, 
 
     assert staff_client.download_file(print_id).status_code == 404
     assert list(media_directory.iterdir()) == []
+
+
+def test_deletion_does_not_deadlock_with_edits(client, user):
+    projects = ProjectFactory.create_batch(8, owner=user)
+    for project in projects:
+        thumbnail_id = client.create_file("projectThumbnail", project_id=project.id)
+        edit_project(client, project.id, thumbnailFileId=thumbnail_id)
+    edits = [partial(edit_project, client, project.id, second=2, mirrorStyle="full") for project in projects]
+
+    deletion_response, *edit_responses = run_in_parallel([partial(client.delete, "/me"), *edits])
+
+    assert deletion_response.status_code == 204
+    assert {response.status_code for response in edit_responses} <= {200, 401, 404}
 
 
 def test_deletion_keeps_other_users_data(client, other_client):

@@ -4,6 +4,7 @@ from liftelier.errors import NotFoundError
 from liftelier.models.accounts import AuthSession, SignInCode, User
 from liftelier.models.base import db
 from liftelier.models.files import StoredFile
+from liftelier.models.projects import Project
 from liftelier.models.tickets import Ticket
 from liftelier.services import auth_sessions, files, tickets
 from liftelier.services.database import transaction
@@ -42,6 +43,8 @@ def set_staff_role(phone: str, *, is_staff: bool) -> User:
 def delete_account(identity: Identity) -> None:
     """Delete the caller's data. Staff replies to other users' tickets stay, with their attachments."""
     user = lock_user(identity)
+    # An edit locks its project before the project's files; the opposite order would deadlock with it.
+    db.session.execute(select(Project.id).where(Project.owner_id == user.id).with_for_update())
     auth_sessions.revoke_sessions(AuthSession.user_id == user.id)
     tickets.emit_changes_after_commit(Ticket.owner_id == user.id)
     files.delete_files((StoredFile.owner_id == user.id) & StoredFile.ticket_id.is_(None))
