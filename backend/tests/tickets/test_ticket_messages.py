@@ -76,6 +76,15 @@ def test_owner_can_send_100_messages_an_hour(client, ticket, message_count, age_
     assert client.post_message(ticket.id).status_code == expected_status
 
 
+def test_parallel_replies_to_different_tickets_keep_the_hourly_limit(client, user, override_config):
+    override_config(ticket_messages_per_hour=1)
+    tickets = TicketFactory.create_batch(10, owner=user)
+
+    responses = run_in_parallel([partial(client.post_message, ticket.id) for ticket in tickets])
+
+    assert Counter(response.status_code for response in responses) == {201: 1, 429: 9}
+
+
 def test_staff_replies_have_no_hourly_limit(staff_client, ticket, override_config):
     override_config(ticket_messages_per_hour=1)
     staff_client.post_message(ticket.id)

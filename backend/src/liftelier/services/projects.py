@@ -68,6 +68,9 @@ def create_project(identity: Identity, values: Changes) -> tuple[Project, bool]:
 
 @transaction()
 def edit_project(identity: Identity, project_id: UUID, updated_at: datetime, changes: Changes) -> Project:
+    if changes.get("ceiling_upload_id"):
+        # Copying another project's print checks the storage quota.
+        lock_user(identity)
     project = lock_project(identity, project_id)
     edit_time = project_merge.resolve_edit_time(project, updated_at, changes)
     if edit_time is None:

@@ -75,6 +75,7 @@ def create_ticket(identity: Identity, new_ticket: NewTicket) -> tuple[Ticket, bo
 @transaction()
 def add_message(identity: Identity, ticket_id: UUID, new_message: NewMessage) -> tuple[TicketMessage, bool]:
     """Return the message and whether this call created it."""
+    lock_user(identity)
     ticket = get_ticket(identity, ticket_id, should_lock=True)
     # Before the status check: the retry of a delivered reply succeeds even if the ticket has since closed.
     if message := db.session.get(TicketMessage, new_message.id):
