@@ -45,6 +45,7 @@ def test_name_is_trimmed_and_otherwise_kept(client, project, name, expected):
         ("colorTemperatureKelvin", 5000),
         ("status", "Draft"),
         ("doorFinish", "Brass"),
+        ("doorFinish", None),
         ("printTransform", TRANSFORM),
         ("updatedAt", "2025-06-01T11:30:00"),
         ("updatedAt", "0001-01-01T00:00:00+10:00"),

@@ -62,7 +62,9 @@ class ProjectFieldsSchema(CabinSizeSchema):
 
     @validates_schema
     def validate_door(self, values: dict[str, Any], **_kwargs: Any) -> None:
-        if values.get("door_finish") is not None and not values.get("door_option_id"):
+        # A null finish alone would clear the door too, since an edit replaces its whole group.
+        is_finish_alone = "door_finish" in values and "door_option_id" not in values
+        if is_finish_alone or (values.get("door_finish") is not None and not values["door_option_id"]):
             raise ValidationError({"doorFinish": ["Requires doorOptionId."]})
 
     @validates_schema
