@@ -1,5 +1,10 @@
 import englishLocale from 'i18n-iso-countries/langs/en.json';
-import { getCountries, getCountryCallingCode, isSupportedCountry, type CountryCode } from 'libphonenumber-js';
+import {
+  getCountries,
+  getCountryCallingCode,
+  isSupportedCountry,
+  type CountryCode,
+} from 'libphonenumber-js/mobile';
 import deburr from 'lodash/deburr';
 import sortBy from 'lodash/sortBy';
 

@@ -1,12 +1,15 @@
 import {
   AsYouType,
   formatIncompletePhoneNumber,
+  getCountryCallingCode,
   parseDigits,
   parseIncompletePhoneNumber,
   parsePhoneNumberFromString,
   type CountryCode,
   type PhoneNumber,
-} from 'libphonenumber-js';
+} from 'libphonenumber-js/mobile';
+import compact from 'lodash/compact';
+import uniqBy from 'lodash/uniqBy';
 
 import { normalizeDigits } from '@/utils/normalizeDigits';
 
@@ -23,16 +26,37 @@ function stripFormatting(text: string): string {
   return parseIncompletePhoneNumber(normalizeDigits(text.normalize('NFKC')));
 }
 
-function findValidNumber({ country, text }: PhoneInput): PhoneNumber | undefined {
+/** "00" stands for "+" on business cards worldwide, but the parser knows only each country's own prefix. */
+function replaceDoubleZero(characters: string): string {
+  return characters.replace(/^00/, '+');
+}
+
+function parseMobileNumber(characters: string, country: CountryCode): PhoneNumber | undefined {
+  const phone = parsePhoneNumberFromString(characters, country)?.number ?? '';
+  // Argentinians write mobile numbers without the 9 that E.164 requires.
+  return parsePhoneNumberFromString(phone.replace(/^\+54(?!9)/, '+549'));
+}
+
+/** Lists the mobile numbers that the input can mean. */
+function listValidNumbers({ country, text }: PhoneInput): PhoneNumber[] {
   const characters = stripFormatting(text);
-  const formatter = new AsYouType(country);
-  formatter.input(characters);
-  // "00" stands for "+" on business cards worldwide, but the parser knows only the prefix of `country`.
-  const phoneNumber = parsePhoneNumberFromString(
-    formatter.isInternational() ? characters : characters.replace(/^00/, '+'),
-    country,
+  const internationalCharacters = characters.startsWith(getCountryCallingCode(country))
+    ? `+${characters}`
+    : replaceDoubleZero(characters);
+  const phoneNumbers = [characters, internationalCharacters].map((candidate) =>
+    parseMobileNumber(candidate, country),
   );
-  return phoneNumber?.isValid() ? phoneNumber : undefined;
+  return uniqBy(compact(phoneNumbers), 'number').filter((phoneNumber) => phoneNumber.isValid());
+}
+
+function findValidNumber(input: PhoneInput): PhoneNumber | undefined {
+  const phoneNumbers = listValidNumbers(input);
+  return phoneNumbers.length === 1 ? phoneNumbers[0] : undefined;
+}
+
+/** True for Singapore's "009 1 812…", for example, which can also be "00 91 812…". */
+export function isPhoneInputAmbiguous(input: PhoneInput): boolean {
+  return listValidNumbers(input).length > 1;
 }
 
 /** Formatting would restore a deleted bracket or space, so the digit before it is deleted too. */
@@ -53,11 +77,19 @@ function extendSeparatorDeletion(previousText: string, editedText: string): stri
 export function editPhoneInput(previous: PhoneInput, editedText: string): PhoneInput {
   const characters = stripFormatting(extendSeparatorDeletion(previous.text, editedText));
   const phoneNumber = findValidNumber({ country: previous.country, text: characters });
-  if (phoneNumber?.country && /^(\+|00)/.test(characters)) {
-    return { country: phoneNumber.country, text: phoneNumber.formatNational() };
-  }
   const formatter = new AsYouType(previous.country);
   const text = formatter.input(characters);
+  if (
+    phoneNumber?.country &&
+    replaceDoubleZero(characters).startsWith(`+${phoneNumber.countryCallingCode}`)
+  ) {
+    // Australia's 0011 and Singapore's 001 also start with "00"; only the complete number tells them apart.
+    const isAmbiguous =
+      formatter.isInternational() && formatter.getCallingCode() !== phoneNumber.countryCallingCode;
+    if (!isAmbiguous) {
+      return { country: phoneNumber.country, text: phoneNumber.formatNational() };
+    }
+  }
   const detectedCountry = characters.startsWith('+') ? formatter.getCountry() : undefined;
   return { country: detectedCountry ?? previous.country, text };
 }

@@ -2,12 +2,10 @@ import { getLocales } from 'expo-localization';
 import { useState } from 'react';
 
 import { resolveCountryCode } from '@/domain/countries';
-import { parsePhoneInput, type PhoneInput } from '@/domain/phoneNumbers';
+import { isPhoneInputAmbiguous, parsePhoneInput, type PhoneInput } from '@/domain/phoneNumbers';
 import { describeError, getApiError } from '@/services/errors';
 
 import { useCodeRequest } from './useCodeRequest';
-
-const INVALID_PHONE_MESSAGE = 'Enter a valid mobile number for this country.';
 
 interface PhoneForm {
   input: PhoneInput;
@@ -20,6 +18,12 @@ interface PhoneForm {
   errorMessage: string | undefined;
   /** The time that remains of a rate limit. */
   waitSeconds: number;
+}
+
+function describeInvalidPhone(input: PhoneInput): string {
+  return isPhoneInputAmbiguous(input)
+    ? 'That could be two different numbers. Start it with + and the country code.'
+    : 'Enter a valid mobile number for this country.';
 }
 
 export function usePhoneForm(onCodeSent: (phone: string, resendAfterSeconds: number) => void): PhoneForm {
@@ -58,7 +62,7 @@ export function usePhoneForm(onCodeSent: (phone: string, resendAfterSeconds: num
     submitPhone,
     isSending,
     isPhoneInvalid,
-    errorMessage: isPhoneInvalid ? INVALID_PHONE_MESSAGE : requestErrorMessage,
+    errorMessage: isPhoneInvalid ? describeInvalidPhone(input) : requestErrorMessage,
     waitSeconds,
   };
 }

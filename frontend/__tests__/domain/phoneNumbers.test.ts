@@ -5,6 +5,7 @@ import {
   changePhoneCountry,
   editPhoneInput,
   formatPhoneNumber,
+  isPhoneInputAmbiguous,
   maskPhoneNumber,
   parsePhoneInput,
 } from '@/domain/phoneNumbers';
@@ -30,6 +31,15 @@ describe.each([
     ['a calling code and punctuation', 'US', '+91 98765-43210', '+919876543210'],
     ['the 00 prefix', 'GB', '0044 7400 123456', '+447400123456'],
     ['the 00 prefix in a country that dials 011', 'US', '0044 7400 123456', '+447400123456'],
+    ['the 00 prefix in a country that dials 001', 'SG', '0044 7400 123456', '+447400123456'],
+    [
+      'the 00 prefix before the calling code of the selected country',
+      'CO',
+      '0057 321 1234567',
+      '+573211234567',
+    ],
+    ['a calling code without a plus sign', 'DE', '49 151 23456789', '+4915123456789'],
+    ["Argentina's 9 omitted", 'AR', '11 2345-6789', '+5491123456789'],
     ['the 011 prefix', 'US', '011 44 7400 123456', '+447400123456'],
     ['the 0011 prefix', 'AU', '0011 44 7400 123456', '+447400123456'],
     ['brackets', 'US', '(202) 555-0123', '+12025550123'],
@@ -52,6 +62,12 @@ describe.each([
 
 test.each(['', '202555', '20255501234567', 'phone', '+999 123456'])('"%s" is invalid', (text) => {
   expect(parsePhoneInput({ country: 'US', text })).toBeUndefined();
+});
+
+test('a number with two valid readings is refused as ambiguous', () => {
+  const input = pasteText('SG', '0091 81234 56789');
+
+  expect([parsePhoneInput(input), isPhoneInputAmbiguous(input)]).toEqual([undefined, true]);
 });
 
 test('an incomplete number is formatted', () => {
