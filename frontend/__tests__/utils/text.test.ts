@@ -12,6 +12,10 @@ test.each([
   ['Łódź tower', 'lodz'],
   ['Clinic, east wing', ' wing  clinic '],
   ['लॉबी ए', 'लॉबी'],
+  ['प्लाज़ा', 'प्लाजा'],
+  ['برج أحمد', 'احمد'],
+  ['ΑΣΑΝΣΕΡ', 'ΑΣ'],
+  ['Lobby A', '\u200elobby'],
 ])('%s matches the query "%s"', (text, query) => {
   expect(matchesSearchQuery(text, query)).toBe(true);
 });
