@@ -86,6 +86,9 @@ export function parseLength(text: string, units: LengthUnits): ParsedLength {
   if (!unit) {
     return { isValid: false, message: `Use mm, cm, m, in or ft instead of “${suffix}”.` };
   }
+  if (feet && unit.mmPerUnit !== MM_PER_INCH) {
+    return { isValid: false, message: `Follow feet with inches, such as 7'2".` };
+  }
 
   // Only millimetres reach 1000 in a cabin; in any other unit "1,100" and "43.125" are decimals.
   const value = parseNumber(

@@ -76,6 +76,10 @@ describe('parseLength', () => {
     });
   });
 
+  test.each(["7'2'", '3 ft 10 cm'])('refuses %j, in which no inches follow the feet', (text) => {
+    expect(parseLength(text, 'inches').message).toBe(`Follow feet with inches, such as 7'2".`);
+  });
+
   test('names an unknown unit', () => {
     expect(parseLength('2 yards', 'inches')).toEqual({
       isValid: false,
