@@ -1,19 +1,22 @@
+import { subDays } from 'date-fns';
 import { useEffect } from 'react';
 
 import { useAccount } from '@/contexts/AccountContext';
 import { useAdapters } from '@/contexts/AdaptersContext';
 
-/** Mount once while signed in: deletes earlier exports at start, and exports and picked images at sign-out. */
+const EXPORT_RETENTION_DAYS = 1;
+
+/** Mount once while signed in: deletes old exports at start, and exports and picked images at sign-out. */
 export function useTemporaryFileCleanup(): void {
   const { documents, images } = useAdapters();
   const { getAccessToken } = useAccount();
 
   useEffect(() => {
-    documents.deleteSharedFiles();
+    documents.deleteFilesSharedBefore(subDays(new Date(), EXPORT_RETENTION_DAYS));
     return (): void => {
-      documents.deleteSharedFiles();
-      // Android can also unmount the app while the camera is writing a photo.
+      // Android can also unmount the app while the camera is writing a photo or a mail app is reading a PDF.
       if (getAccessToken() === null) {
+        documents.deleteSharedFiles();
         images.deletePickedImages();
       }
     };

@@ -1,3 +1,5 @@
+import noop from 'lodash/noop';
+
 import { renderJpeg } from '@/adapters/documents/renderJpeg';
 import type { DocumentsAdapter } from '@/adapters/documents/types';
 import { PX_PER_PT } from '@/pdf/pageSetup';
@@ -46,7 +48,7 @@ export const browserDocuments: DocumentsAdapter = {
     return showShareSheet({ fileName, preview: image, saveLabel: 'Save image', onSave: () => link.click() });
   },
 
-  deleteSharedFiles() {
-    // The stand-in writes no files.
-  },
+  // The stand-in writes no files.
+  deleteFilesSharedBefore: noop,
+  deleteSharedFiles: noop,
 };

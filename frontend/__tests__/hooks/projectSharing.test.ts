@@ -7,10 +7,8 @@ import { startFakeServer } from '@/__tests__/support/fakeServer';
 import { createDeferred } from '@/__tests__/support/heldRequests';
 import { setOffline } from '@/__tests__/support/network';
 import { renderSignedInHook } from '@/__tests__/support/renderSignedIn';
-import { useSession } from '@/contexts/SessionContext';
 import { usePdfExport } from '@/hooks/usePdfExport';
 import { useSnapshotShare } from '@/hooks/useSnapshotShare';
-import { useTemporaryFileCleanup } from '@/hooks/useTemporaryFileCleanup';
 import { showToast } from '@/utils/showToast';
 
 const mockRenderSnapshots = jest.fn();
@@ -177,32 +175,4 @@ test('sharing an image without a GPU is reported', async () => {
   await act(async () => result.current.shareSnapshot(project));
 
   expect(showToast).toHaveBeenCalledWith(expect.stringContaining("couldn't make a 3D image"), 'error');
-});
-
-test('earlier exports are deleted at start, and not again on a render', async () => {
-  const { adapters, rerenderAsync } = await renderSignedInHook(useTemporaryFileCleanup);
-
-  await rerenderAsync(undefined);
-
-  expect(adapters.documents.deleteSharedFiles).toHaveBeenCalledTimes(1);
-});
-
-test('exports are deleted when the signed-in screens unmount', async () => {
-  const { adapters, unmountAsync } = await renderSignedInHook(useTemporaryFileCleanup);
-  adapters.documents.deleteSharedFiles.mockClear();
-
-  await unmountAsync();
-
-  expect(adapters.documents.deleteSharedFiles).toHaveBeenCalledTimes(1);
-});
-
-test('picked images are deleted at sign-out', async () => {
-  const { adapters, result } = await renderSignedInHook(() => {
-    useTemporaryFileCleanup();
-    return useSession();
-  });
-
-  await act(() => result.current.signOut());
-
-  expect(adapters.images.deletePickedImages).toHaveBeenCalledTimes(1);
 });

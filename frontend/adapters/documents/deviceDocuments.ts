@@ -1,3 +1,4 @@
+import { isBefore } from 'date-fns';
 import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
@@ -45,6 +46,14 @@ export const deviceDocuments: DocumentsAdapter = {
     const file = allocateExportFile(fileName);
     writeDataUri(file, dataUri);
     await shareAsync(file.uri, { mimeType: 'image/jpeg', dialogTitle: fileName });
+  },
+
+  deleteFilesSharedBefore(time) {
+    const exportsDirectory = getExportsDirectory();
+    const directories = exportsDirectory.exists ? exportsDirectory.list() : [];
+    directories
+      .filter((directory) => isBefore(directory.info().modificationTime ?? 0, time))
+      .forEach((directory) => directory.delete());
   },
 
   deleteSharedFiles() {

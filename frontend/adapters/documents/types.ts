@@ -15,5 +15,6 @@ export interface DocumentsAdapter {
   /** Shares a JPEG `data:` URI as a file, and settles like `sharePdf`. */
   shareJpeg(dataUri: string, fileName: string): Promise<void>;
   /** Sharing deletes nothing, because the receiving app may read a file long after the share sheet has closed. */
+  deleteFilesSharedBefore(time: Date): void;
   deleteSharedFiles(): void;
 }

@@ -72,6 +72,20 @@ describe('sharing', () => {
     expect([listSharedFiles()[0].exists, otherFile.exists]).toEqual([false, true]);
   });
 
+  test.each([
+    ['keeps a newer', -1000, true],
+    ['deletes an older', 1000, false],
+  ])('deleting by time %s export', async (_, offsetMs, shouldExist) => {
+    await deviceDocuments.sharePdf({ html: 'content', pageSetup }, 'Lobby.pdf');
+    const [file] = listSharedFiles();
+
+    deviceDocuments.deleteFilesSharedBefore(
+      new Date(file.parentDirectory.info().modificationTime + offsetMs),
+    );
+
+    expect(file.exists).toBe(shouldExist);
+  });
+
   test('deleting shared files succeeds when there are none', () => {
     deviceDocuments.deleteSharedFiles();
 
