@@ -7,6 +7,7 @@ import { buildProjectDocument } from '@/pdf/buildProjectDocument';
 import { getPageSetup } from '@/pdf/pageSetup';
 import type { Project } from '@/types/api';
 import { buildFileName } from '@/utils/buildFileName';
+import { showToast } from '@/utils/showToast';
 
 import { useDocumentImageLoader } from './useDocumentImageLoader';
 import { useProjectShare } from './useProjectShare';
@@ -31,6 +32,10 @@ export function usePdfExport(): PdfExport {
       const images = await loadDocumentImages(design, pageSetup);
       const input = { project, design, designer, date: new Date(), units, pageSetup, images };
       await documents.sharePdf(buildProjectDocument(input), buildFileName(project.name, 'pdf'));
+      // Shown last, because the share sheet covers toasts.
+      if (images.viewUris.length === 0) {
+        showToast("That PDF has no 3D views, because this phone couldn't draw them.", 'error');
+      }
     },
   });
   return { exportPdf: startShare, exportingProjectId: sharingProjectId };

@@ -73,6 +73,15 @@ test('exports without a GPU', async () => {
   expect(getSharedDocument().html).toContain('3D views were not available');
 });
 
+test('a PDF without its 3D views is reported', async () => {
+  mockRenderSnapshots.mockRejectedValue(new Error('The capture timed out.'));
+  const { exportProject } = await renderExport();
+
+  await exportProject();
+
+  expect(showToast).toHaveBeenCalledWith(expect.stringContaining('no 3D views'), 'error');
+});
+
 test('offline, cached files give the same document as online', async () => {
   const { exportProject, documents } = await renderExport();
   await exportProject();

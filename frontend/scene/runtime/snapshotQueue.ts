@@ -48,7 +48,7 @@ export function createSnapshotQueue({
   waitUntilActive,
 }: SnapshotQueueOptions): SnapshotQueue {
   let context: OffscreenContext | null = null;
-  let renderJob: SnapshotRenderer | null = null;
+  let renderViews: SnapshotRenderer | null = null;
   let lastJob: Promise<unknown> = Promise.resolve();
   let jobCount = 0;
   let debounceEndTimeMs = 0;
@@ -66,14 +66,14 @@ export function createSnapshotQueue({
       await job.waitBeforeStep();
       context ??= await applyTimeout(createContext(), CONTEXT_TIMEOUT_MS, 'createContext');
       await job.waitBeforeStep();
-      renderJob ??= createSnapshotRenderer(context, createRenderer(context.gl));
-      return await renderJob(job);
+      renderViews ??= createSnapshotRenderer(context, createRenderer(context.gl));
+      return await renderViews(job);
     } finally {
       jobCount -= 1;
       if (jobCount === 0) {
         const unusedContext = context;
         context = null;
-        renderJob = null;
+        renderViews = null;
         await unusedContext?.destroy();
       }
     }
