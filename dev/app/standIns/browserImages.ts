@@ -42,7 +42,7 @@ export const browserImages: ImagesAdapter = {
 
   getInterruptedPick: () => Promise.resolve(null),
 
-  async convertImage(uri, mimeType) {
+  async convertImage({ uri }, mimeType) {
     const original = await createImageBitmap(await (await fetch(uri)).blob());
     const { width, height } = computeDownscaledSize(original) ?? original;
     const canvas = new OffscreenCanvas(width, height);

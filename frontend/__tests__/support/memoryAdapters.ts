@@ -58,7 +58,7 @@ export function createMemoryAdapters(overrides: AdapterOverrides = {}): Adapters
     images: {
       pickFile: jest.fn().mockResolvedValue(null),
       getInterruptedPick: jest.fn().mockResolvedValue(null),
-      convertImage: jest.fn(async (uri, mimeType) => ({
+      convertImage: jest.fn(async ({ uri }, mimeType) => ({
         uri,
         mimeType,
         width: 2048,

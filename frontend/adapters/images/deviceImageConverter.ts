@@ -1,15 +1,26 @@
 import { File } from 'expo-file-system';
+import { Image } from 'expo-image';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import compact from 'lodash/compact';
 
-import { computeDownscaledSize, UPLOAD_JPEG_QUALITY } from '@/domain/imageRules';
-import type { PreparedImage } from '@/types/images';
+import { computeDownscaledSize, MAX_PIXEL_COUNT, UPLOAD_JPEG_QUALITY } from '@/domain/imageRules';
+import type { PickedFile, PreparedImage } from '@/types/images';
 
 const SAVE_FORMATS = { 'image/jpeg': SaveFormat.JPEG, 'image/png': SaveFormat.PNG };
+const SUBSAMPLED_SIDE_PX = 4096;
 
-export async function convertImage(uri: string, mimeType: PreparedImage['mimeType']): Promise<PreparedImage> {
-  const context = ImageManipulator.manipulate(uri);
+export async function convertImage(
+  { uri, width, height }: PickedFile,
+  mimeType: PreparedImage['mimeType'],
+): Promise<PreparedImage> {
+  // The manipulator decodes at full size, which takes 800 MB for a 200-megapixel photo. expo-image subsamples.
+  const subsampledImage =
+    width * height > MAX_PIXEL_COUNT
+      ? await Image.loadAsync({ uri }, { maxWidth: SUBSAMPLED_SIDE_PX, maxHeight: SUBSAMPLED_SIDE_PX })
+      : undefined;
+  const context = ImageManipulator.manipulate(subsampledImage ?? uri);
   // A decoded photo holds tens of megabytes of native memory, too much to leave to the garbage collector.
-  const nativeObjects: { release(): void }[] = [context];
+  const nativeObjects: { release(): void }[] = compact([subsampledImage, context]);
   try {
     // Decoding applies the EXIF orientation, so these are the upright dimensions.
     let image = await context.renderAsync();

@@ -15,7 +15,7 @@ export async function prepareImage(
   { source, purpose }: { source: ImageSource; purpose: ImagePurpose },
 ): Promise<PreparedImage> {
   validatePickedFile(file, source);
-  const image = await images.convertImage(file.uri, selectUploadMimeType(file)).catch((error: unknown) => {
+  const image = await images.convertImage(file, selectUploadMimeType(file)).catch((error: unknown) => {
     throw new ImagePickError({ code: 'decodingFailed' }, { cause: error });
   });
   validatePreparedImage(image, purpose);

@@ -6,7 +6,7 @@ export interface ImagesAdapter {
   /** Returns, once, the result of a picker during which the system ended the app's process. */
   getInterruptedPick(): Promise<PickedFile | null>;
   /** Decodes the image, turns it upright, downscales it for upload and encodes it as `mimeType`. */
-  convertImage(uri: string, mimeType: PreparedImage['mimeType']): Promise<PreparedImage>;
+  convertImage(file: PickedFile, mimeType: PreparedImage['mimeType']): Promise<PreparedImage>;
   /** Deletes every file that the methods above have returned, and the photo of an interrupted pick. */
   deletePickedImages(): void;
 }
