@@ -1,5 +1,5 @@
 import { act } from '@testing-library/react-native';
-import { differenceInDays } from 'date-fns';
+import { differenceInDays } from 'date-fns/differenceInDays';
 
 import { renderSignedInHook } from '@/__tests__/support/renderSignedIn';
 import { useSession } from '@/contexts/SessionContext';

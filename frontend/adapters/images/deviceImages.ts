@@ -1,4 +1,5 @@
 import { Directory, Paths } from 'expo-file-system';
+import { Image } from 'expo-image';
 
 import { deleteIfPresent } from '../deviceFiles';
 import { convertImage } from './deviceImageConverter';
@@ -10,6 +11,8 @@ const CACHE_DIRECTORY_NAMES = ['ImagePicker', 'ImageManipulator'];
 
 function deletePickedImages(): void {
   CACHE_DIRECTORY_NAMES.forEach((name) => deleteIfPresent(new Directory(Paths.cache, name)));
+  // Holds a copy of each subsampled photo.
+  void Image.clearDiskCache();
 }
 
 export const deviceImages: ImagesAdapter = { pickFile, getInterruptedPick, convertImage, deletePickedImages };
