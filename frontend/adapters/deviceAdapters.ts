@@ -1,3 +1,5 @@
+import { Appearance } from 'react-native';
+
 import { deviceDocuments } from './documents/deviceDocuments';
 import { deviceGraphics } from './graphics/deviceGraphics';
 import { deviceImages } from './images/deviceImages';
@@ -9,4 +11,5 @@ export const deviceAdapters: Adapters = {
   graphics: deviceGraphics,
   images: deviceImages,
   documents: deviceDocuments,
+  appearance: Appearance,
 };

@@ -1,3 +1,5 @@
+import type { Appearance } from 'react-native';
+
 import type { DocumentsAdapter } from './documents/types';
 import type { GraphicsAdapter } from './graphics/types';
 import type { ImagesAdapter } from './images/types';
@@ -9,4 +11,5 @@ export interface Adapters {
   graphics: GraphicsAdapter;
   images: ImagesAdapter;
   documents: DocumentsAdapter;
+  appearance: Pick<typeof Appearance, 'setColorScheme'>;
 }

@@ -1,3 +1,5 @@
+import noop from 'lodash/noop';
+
 import type { Adapters } from '@/adapters/types';
 
 import { browserDocuments } from './browserDocuments';
@@ -10,4 +12,5 @@ export const browserAdapters: Adapters = {
   graphics: browserGraphics,
   images: browserImages,
   documents: browserDocuments,
+  appearance: { setColorScheme: noop },
 };

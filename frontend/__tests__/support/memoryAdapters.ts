@@ -76,5 +76,6 @@ export function createMemoryAdapters(overrides: AdapterOverrides = {}): Adapters
       deleteSharedFiles: jest.fn(),
       ...overrides.documents,
     },
+    appearance: { setColorScheme: jest.fn() },
   };
 }

@@ -8,7 +8,7 @@ import { usePreferences } from '@/contexts/PreferencesContext';
 import { useSession } from '@/contexts/SessionContext';
 import { useTheme } from '@/contexts/ThemeContext';
 import { useAreFontsReady } from '@/hooks/useAreFontsReady';
-import { useRootBackgroundColor } from '@/hooks/useRootBackgroundColor';
+import { useNativeTheme } from '@/hooks/useNativeTheme';
 
 import { BackgroundTasks } from './BackgroundTasks';
 import { SignedInNavigator } from './SignedInNavigator';
@@ -20,7 +20,7 @@ export function RootNavigator(): ReactNode {
   const { colors, isDark } = useTheme();
   const preferences = usePreferences();
   const areFontsReady = useAreFontsReady();
-  useRootBackgroundColor();
+  useNativeTheme();
 
   const navigationTheme = useMemo(() => {
     const baseTheme = isDark ? DarkTheme : DefaultTheme;
