@@ -1,3 +1,4 @@
+import json
 import re
 from io import BytesIO
 
@@ -33,6 +34,9 @@ class RecordingSmsSender:
 
 class ApiClient(FlaskClient):
     def open(self, *args, **kwargs):
+        if kwargs.get("json") is not None:
+            # The application's encoder refuses the huge integers and lone surrogates that tests send.
+            kwargs.update(data=json.dumps(kwargs.pop("json"), default=str), content_type="application/json")
         # Buffering closes a downloaded file.
         return super().open(*args, **{**kwargs, "buffered": True})
 
