@@ -1,6 +1,7 @@
 import isEqual from 'lodash/isEqual';
 import omit from 'lodash/omit';
 import { useState } from 'react';
+import useLatestCallback from 'use-latest-callback';
 
 import { pickDesignValues } from '@/domain/projectRules';
 import type { Project } from '@/types/api';
@@ -18,7 +19,7 @@ interface History {
   updatedAt: string;
 }
 
-interface DesignHistory {
+export interface DesignHistory {
   canUndo: boolean;
   canRedo: boolean;
   undoChange: () => void;
@@ -63,10 +64,13 @@ export function useDesignHistory(project: Project): DesignHistory {
     editProject(project.id, { ...history.entries[index] });
   }
 
+  const undoChange = useLatestCallback(() => restoreEntry(history.index - 1));
+  const redoChange = useLatestCallback(() => restoreEntry(history.index + 1));
+
   return {
     canUndo: history.index > 0,
     canRedo: history.index < history.entries.length - 1,
-    undoChange: () => restoreEntry(history.index - 1),
-    redoChange: () => restoreEntry(history.index + 1),
+    undoChange,
+    redoChange,
   };
 }

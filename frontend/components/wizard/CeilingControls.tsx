@@ -1,4 +1,4 @@
-import { memo, type ReactNode, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import { PrintPickerSheet } from '@/components/print/PrintPickerSheet';
@@ -11,10 +11,7 @@ import type { Project } from '@/types/api';
 // On a narrower screen, two labeled pills would stack and cover the ceiling.
 const MIN_TWO_PILL_WIDTH_POINTS = 350;
 
-export const CeilingControls = memo(function CeilingControls({
-  id,
-  lightsOn,
-}: Pick<Project, 'id' | 'lightsOn'>): ReactNode {
+export function CeilingControls({ id, lightsOn }: Pick<Project, 'id' | 'lightsOn'>): ReactNode {
   const { editProject } = useProjectActions();
   const [isPickingPrint, setIsPickingPrint] = useState(false);
   const isNarrow = useWindowDimensions().width < MIN_TWO_PILL_WIDTH_POINTS * useFontScale();
@@ -38,4 +35,4 @@ export const CeilingControls = memo(function CeilingControls({
       <PrintPickerSheet projectId={id} isVisible={isPickingPrint} onClose={() => setIsPickingPrint(false)} />
     </>
   );
-});
+}

@@ -3,12 +3,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { OverlayButton } from '@/components/ui/OverlayButton';
 import { spacing } from '@/config/theme';
-import { useDesignHistory } from '@/hooks/useDesignHistory';
-import type { Project } from '@/types/api';
+import type { DesignHistory } from '@/hooks/useDesignHistory';
 
-export function UndoButtons({ project }: { project: Project }): ReactNode {
-  const { canUndo, canRedo, undoChange, redoChange } = useDesignHistory(project);
-
+export function UndoButtons({ canUndo, canRedo, undoChange, redoChange }: DesignHistory): ReactNode {
   // Undo stays while Redo is shown, so that repeated taps on Undo never land on Redo.
   return (
     <View style={styles.buttons}>

@@ -1,4 +1,4 @@
-import { memo, type ReactNode, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import { ChoiceSheet } from '@/components/ui/ChoiceSheet';
 import { Icon } from '@/components/ui/Icon';
@@ -17,10 +17,7 @@ interface WallTargetButtonProps {
   onChange: (wallTarget: WallTarget) => void;
 }
 
-export const WallTargetButton = memo(function WallTargetButton({
-  wallTarget,
-  onChange,
-}: WallTargetButtonProps): ReactNode {
+export function WallTargetButton({ wallTarget, onChange }: WallTargetButtonProps): ReactNode {
   const [isChoosing, setIsChoosing] = useState(false);
 
   return (
@@ -40,4 +37,4 @@ export const WallTargetButton = memo(function WallTargetButton({
       />
     </>
   );
-});
+}
