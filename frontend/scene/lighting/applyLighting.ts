@@ -1,5 +1,6 @@
 import type { Texture, Vector2Tuple } from 'three';
 
+import { getWidth, type Rectangle } from '@/domain/cabinLayout/shapes';
 import type { CatalogOption } from '@/types/api';
 
 import type { SceneState } from '../sceneState';
@@ -10,6 +11,11 @@ import type { RoomName, Rooms } from './room';
 
 function isMirror(wall: CatalogOption | null): boolean {
   return wall?.material === 'mirror' || wall?.material === 'polishedMetal';
+}
+
+/** Returns the half width and the lower edge of `mirror`, which is centred and reaches the ceiling. */
+function computeMirrorExtent(mirror: Rectangle | null): Vector2Tuple {
+  return mirror ? [(getWidth(mirror) / 2) * METERS_PER_MM, mirror.bottom * METERS_PER_MM] : [0, 0];
 }
 
 /** The mean color of each texture in `lightTintMaps` tints that room's light. */
@@ -27,6 +33,7 @@ export function applyLighting(
   rooms.cabin.set({
     ...computeCabinLighting(design, layout),
     mirrorWalls: [Number(isMirror(design.wall)), Number(isMirror(design.rearWall))],
+    rearMirror: computeMirrorExtent(layout.walls.rear.mirror),
   });
   rooms.landing.set(computeLandingLighting(bounds.landing));
 }

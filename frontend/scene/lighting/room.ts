@@ -23,6 +23,7 @@ export interface RoomValues {
   handrailPlan: Vector4Tuple;
   handrailSection: Vector2Tuple;
   mirrorWalls: Vector2Tuple;
+  rearMirror: Vector2Tuple;
   captureMap: Texture | null;
   captureOrigin: Vector3;
   captureSize: number;
@@ -59,6 +60,7 @@ export function createRoomUniforms(): Room {
     handrailPlan: [0, 0, 0, 0],
     handrailSection: [0, 0],
     mirrorWalls: [0, 0],
+    rearMirror: [0, 0],
     captureMap: null,
     captureOrigin: new Vector3(),
     captureSize: 0,

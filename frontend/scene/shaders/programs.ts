@@ -31,8 +31,10 @@ const float GRAZING_REFLECTANCE = 0.3;
 void main() {
   Surface surface = sampleSurface();
   Lighting lighting = computeLighting(surface);
+  vec3 direction = reflect(-surface.toEye, surface.normal);
+  RoomHit hit = traceRoom(direction);
 
-  vec3 normalReflectance = mix(vec3(reflectance * computeContactGain(surface)), surface.albedo, surface.metalness);
+  vec3 normalReflectance = mix(vec3(reflectance * computeContactGain(surface, hit)), surface.albedo, surface.metalness);
   float grazing = 1.0 - clamp(dot(surface.normal, surface.toEye), 0.0, 1.0);
   float grazingSquared = grazing * grazing;
   float gloss = 1.0 - surface.roughness;
@@ -40,7 +42,7 @@ void main() {
 
   vec3 diffuse = surface.albedo * (1.0 - surface.metalness) * lighting.irradiance;
   // A highlight belongs to one viewpoint, so a capture must not contain it.
-  vec3 specular = computeReflection(surface, lighting) + (isCapturePass ? vec3(0.0) : lighting.highlight);
+  vec3 specular = computeReflection(surface, lighting, direction, hit) + (isCapturePass ? vec3(0.0) : lighting.highlight);
   vec3 radiance = diffuse * (1.0 - fresnel * (1.0 - surface.metalness)) + specular * fresnel;
   gl_FragColor = vec4(encodeOutput(radiance * computeRecessShadow(surface.normal) + surface.emission), roomOpacity);
 }

@@ -3,12 +3,14 @@ export const reflectionFunctions = /* glsl */ `
 uniform samplerCube captureMap;
 uniform vec3 captureOrigin;
 uniform vec2 mirrorWalls; // 1 if the side walls (x) or the rear wall (y) are mirrors, else 0.
+uniform vec2 rearMirror; // Half width (0 without a mirror) and height of the lower edge, in metres.
 uniform float bandStrength;
 uniform float captureSize; // Pixels; 0 while no capture is available.
 
 const float WALL_CLEARANCE = 0.002; // Metres.
 const float MAX_MIRROR_ROUGHNESS = 0.05;
 const int MAX_BOUNCE_COUNT = 3;
+const float REAR_MIRROR_REFLECTANCE = 0.86;
 const float ROUGHNESS_BLUR_TEXELS = 12.0;
 const float GRAIN_BLUR_TEXELS = 60.0;
 const int GRAIN_SAMPLE_COUNT = 3;
@@ -16,6 +18,8 @@ const float UNCAPTURED_ROOM_ALBEDO = 0.8;
 const float METAL_DESATURATION = 0.55;
 const float METAL_FILL_LIGHT = 0.38;
 const vec2 BAND_FREQUENCIES = vec2(23.0, 57.0); // Integers keep the bands continuous around a full turn.
+// From captureOrigin a wall spans a far wider angle, and BAND_FREQUENCIES would make it look corrugated.
+const vec2 CAPTURE_BAND_FREQUENCIES = vec2(7.0, 17.0);
 const vec2 BAND_AMPLITUDES = vec2(-1.25, 0.95); // The fine bands scale with grainStretch.
 const float HORIZONTAL_BAND_SCALE = 0.55;
 const float BAND_WHITENING = 0.34;
@@ -27,6 +31,12 @@ const float SHEEN_FREQUENCY = 11.0;
 const float SHEEN_SLANT = 6.0;
 const float SHEEN_STRENGTH = 1.1;
 
+struct RoomHit {
+  vec3 position;
+  float rayLength; // Metres, over all bounces.
+  vec3 transmission; // The tint of the mirrors along the ray.
+};
+
 // Returns the distance to the room's boundary in w, and 1 in the component of the axis that it crosses.
 vec4 intersectRoom(vec3 origin, vec3 direction) {
   vec3 exitDistances = mix(origin - roomMin, roomMax - origin, step(0.0, direction)) / max(abs(direction), 1e-5);
@@ -34,45 +44,50 @@ vec4 intersectRoom(vec3 origin, vec3 direction) {
   return vec4(step(exitDistances, vec3(hitDistance)), hitDistance);
 }
 
-// A capture shows a mirror wall as flat color. Continues the ray beyond such walls and returns their tint.
-vec3 traceMirrorWalls(inout vec3 origin, inout vec3 direction) {
-  vec3 transmission = vec3(1.0);
-  int bounceCount = roughness < MAX_MIRROR_ROUGHNESS && mirrorWalls != vec2(0.0) ? MAX_BOUNCE_COUNT : 0;
-  for (int bounce = 0; bounce < bounceCount; bounce++) {
-    vec4 hit = intersectRoom(origin, direction);
-    if (dot(hit.xz, mirrorWalls * vec2(1.0, step(direction.z, 0.0))) == 0.0) break;
-    origin += direction * hit.w;
-    direction *= 1.0 - 2.0 * hit.xyz;
-    vec3 wallColor = decodeCapture(textureLod(captureMap, origin - captureOrigin, 0.0).rgb) / ambientColor;
-    transmission *= min(sqrt(wallColor), 1.0);
-  }
-  return transmission;
+vec3 sampleMirrorWallTint(vec3 wallPosition) {
+  vec3 wallColor = decodeCapture(textureLod(captureMap, wallPosition - captureOrigin, 0.0).rgb) / ambientColor;
+  return min(sqrt(wallColor), 1.0);
 }
 
-vec3 sampleCapture(Surface surface, vec3 direction) {
-  vec3 origin = clamp(worldPosition, roomMin + WALL_CLEARANCE, roomMax - WALL_CLEARANCE);
-  vec3 transmission = traceMirrorWalls(origin, direction);
-  float hitDistance = intersectRoom(origin, direction).w;
-  vec3 hitOffset = origin + direction * hitDistance - captureOrigin;
+// A capture shows a mirror as flat color, so the ray of a polished finish continues beyond each one.
+RoomHit traceRoom(vec3 direction) {
+  RoomHit hit = RoomHit(clamp(worldPosition, roomMin + WALL_CLEARANCE, roomMax - WALL_CLEARANCE), 0.0, vec3(1.0));
+  int bounceCount = roughness < MAX_MIRROR_ROUGHNESS && captureSize > 0.0 ? MAX_BOUNCE_COUNT : 0;
+  for (int bounce = 0; bounce <= MAX_BOUNCE_COUNT; bounce++) {
+    vec4 boundary = intersectRoom(hit.position, direction);
+    hit.position += direction * boundary.w;
+    hit.rayLength += boundary.w;
+    vec2 hitWalls = boundary.xz * vec2(1.0, step(direction.z, 0.0));
+    bool isRearMirror = hitWalls.y > 0.0 && abs(hit.position.x) < rearMirror.x && hit.position.y > rearMirror.y;
+    if (bounce == bounceCount || !(isRearMirror || dot(hitWalls, mirrorWalls) > 0.0)) break;
+    direction *= 1.0 - 2.0 * boundary.xyz;
+    hit.transmission *= isRearMirror ? vec3(REAR_MIRROR_REFLECTANCE) : sampleMirrorWallTint(hit.position);
+  }
+  return hit;
+}
+
+vec3 sampleCapture(Surface surface, RoomHit hit) {
+  vec3 hitOffset = hit.position - captureOrigin;
   // The mip level is the footprint of the reflection lobe as seen from captureOrigin.
-  float footprintTexels = surface.coneAngle * hitDistance * inversesqrt(dot(hitOffset, hitOffset)) * captureSize;
+  float footprintTexels = surface.coneAngle * hit.rayLength * inversesqrt(dot(hitOffset, hitOffset)) * captureSize;
   float minimumTexels = 1.0 + ROUGHNESS_BLUR_TEXELS * surface.roughness + GRAIN_BLUR_TEXELS * surface.grainStretch;
   float level = log2(min(max(footprintTexels, minimumTexels), captureSize / 4.0));
 
   int sampleCount = grainStretch > 0.0 ? GRAIN_SAMPLE_COUNT : 1;
-  vec3 sampleStep = surface.grainAxis * 2.0 * surface.grainStretch * hitDistance / float(sampleCount);
+  vec3 sampleStep = surface.grainAxis * 2.0 * surface.grainStretch * hit.rayLength / float(sampleCount);
   vec3 sampleOffset = hitOffset - sampleStep * 0.5 * float(sampleCount - 1);
   vec3 total = vec3(0.0);
   for (int index = 0; index < sampleCount; index++) {
     total += textureLod(captureMap, sampleOffset, level).rgb;
     sampleOffset += sampleStep;
   }
-  return transmission * decodeCapture(total / float(sampleCount));
+  return hit.transmission * decodeCapture(total / float(sampleCount));
 }
 
 // Not physical. A uniform cabin has no contrast to reflect, so without these bands metal looks painted.
 float computeMetalContrast(Surface surface, float azimuth) {
-  float sheetBands = bandStrength * surface.metalness * dot(BAND_AMPLITUDES * vec2(1.0, surface.grainStretch), cos(BAND_FREQUENCIES * azimuth));
+  vec2 phases = (isCapturePass ? CAPTURE_BAND_FREQUENCIES : BAND_FREQUENCIES) * azimuth;
+  float sheetBands = bandStrength * surface.metalness * dot(BAND_AMPLITUDES * vec2(1.0, surface.grainStretch), cos(phases));
   // Zero on faces that are aligned with the room.
   float tubeBands = -TUBE_BAND_STRENGTH * sin(FULL_TURN * surface.normal.y) * (1.0 - smoothstep(0.2, 0.5, surface.coneAngle));
   return (1.0 + tubeBands) * exp(isCapturePass ? 0.5 * sheetBands : sheetBands);
@@ -83,9 +98,8 @@ float computePolish(Surface surface) {
 }
 
 // Strengthens the reflection of whatever stands on a polished surface, which a white floor would not show.
-float computeContactGain(Surface surface) {
-  float hitDistance = max(intersectRoom(worldPosition, reflect(-surface.toEye, surface.normal)).w, 0.0);
-  return 1.0 + CONTACT_GAIN * computePolish(surface) * (1.0 - smoothstep(0.0, CONTACT_RANGE, hitDistance));
+float computeContactGain(Surface surface, RoomHit hit) {
+  return 1.0 + CONTACT_GAIN * computePolish(surface) * (1.0 - smoothstep(0.0, CONTACT_RANGE, hit.rayLength));
 }
 
 // Not physical either: the slanted reflection of a studio light, by which the eye recognizes gloss.
@@ -94,11 +108,10 @@ float computeGlossSheen(Surface surface, vec3 direction, float azimuth) {
   return isCapturePass ? 0.0 : SHEEN_STRENGTH * computePolish(surface) * smoothstep(0.45 - 6.0 * surface.roughness, 0.6 + 3.0 * surface.roughness, wave);
 }
 
-vec3 computeReflection(Surface surface, Lighting lighting) {
-  vec3 direction = reflect(-surface.toEye, surface.normal);
+vec3 computeReflection(Surface surface, Lighting lighting, vec3 direction, RoomHit hit) {
   vec3 neutralRoom = UNCAPTURED_ROOM_ALBEDO * lighting.irradiance;
   bool shouldSampleCapture = captureSize > 0.0 && reflectance + metalness > 0.0;
-  vec3 room = shouldSampleCapture ? sampleCapture(surface, direction) : neutralRoom;
+  vec3 room = shouldSampleCapture ? sampleCapture(surface, hit) : neutralRoom;
   // Metal keeps its own color in a dark or strongly colored cabin; the rougher it is, the more.
   float neutrality = surface.metalness * smoothstep(0.0, 0.25, surface.roughness);
   room = mix(room, vec3(dot(room, LUMINANCE_WEIGHTS)), METAL_DESATURATION * neutrality);
