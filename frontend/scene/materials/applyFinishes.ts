@@ -6,7 +6,7 @@ import type { CabinDesign } from '@/types/design';
 import { POCKET_MARGIN_MM } from '../parts/frontWall';
 import { METERS_PER_MM } from '../units';
 import type { BuiltInTextures } from './builtInTextures';
-import { createCatalogFinish, createDoorEtching, type FinishSource } from './catalogFinish';
+import { createCatalogFinish, createDoorEtching, createFloorFinish, type FinishSource } from './catalogFinish';
 import { createCeilingFinishes } from './ceilingFinishes';
 import type { Materials } from './createMaterials';
 import { createFinish, createGray, type Finish, type TextureMap } from './finish';
@@ -89,7 +89,7 @@ function createFinishes(
     }),
   };
   const steel = createTrimFinish(SATIN_STEEL);
-  const floor = createCatalogFinish(design.floor, textures);
+  const floor = createFloorFinish(design.floor, textures);
   const surroundFactor = design.lightsOn ? 1 : LIGHTS_OFF_SURROUND_FACTOR;
   return {
     ...createCeilingFinishes(design, textures),

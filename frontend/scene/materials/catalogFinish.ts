@@ -17,6 +17,9 @@ const FROST_LEVEL_OFFSETS: Vector2Tuple = [0.015, 0.11];
 const PALE_REFLECTANCE_GAIN = 2.6;
 /** Keeps a black metal from looking like black paint. */
 const METAL_SHEEN_ALBEDO = 0.028;
+const MAX_GLOSSY_ROUGHNESS = 0.1;
+/** A true reflection holds only the featureless foot of the walls, and is faint on pale stone. */
+const GLOSSY_FLOOR: Partial<Finish> = { viewSlopeBias: 1, reflectionContrast: 0.5 };
 const DOOR_MASK_LEVELS: Vector2Tuple = [0.97, 0.1];
 const DOOR_FROST_LIGHTENING = 0.55;
 
@@ -83,6 +86,12 @@ export function createCatalogFinish(source: FinishSource | null, textures: Textu
       .makeScale(...computeRepeatsPerMm(texture, source.textureWidthMm))
       .translate(0.5, 0.5),
   };
+}
+
+export function createFloorFinish(floor: FinishSource | null, textures: TextureMap): Partial<Finish> {
+  const finish = createCatalogFinish(floor, textures);
+  const { roughness = 1, metalness = 0 } = finish;
+  return roughness < MAX_GLOSSY_ROUGHNESS && metalness === 0 ? { ...finish, ...GLOSSY_FLOOR } : finish;
 }
 
 /** A door option's texture is an etch mask in which black is frosted, mirrored about the centre joint. */

@@ -13,6 +13,8 @@ export interface Finish {
   grainStretch: number;
   bandStrength: number;
   waviness: number;
+  viewSlopeBias: number;
+  reflectionContrast: number;
   patternMap: Texture | null;
   patternScale: Vector2Tuple;
   patternLevels: Vector2Tuple;
@@ -45,6 +47,8 @@ export function createFinish(values: Partial<Finish>): Finish {
     grainStretch: 0,
     bandStrength: 0,
     waviness: 0,
+    viewSlopeBias: 0,
+    reflectionContrast: 0,
     patternMap: null,
     patternScale: [0, 0],
     patternLevels: [0, 1],

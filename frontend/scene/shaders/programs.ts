@@ -40,9 +40,9 @@ void main() {
   float gloss = 1.0 - surface.roughness;
   vec3 fresnel = mix(normalReflectance, max(normalReflectance, GRAZING_REFLECTANCE * gloss * gloss), grazingSquared * grazingSquared * grazing);
 
-  vec3 diffuse = surface.albedo * (1.0 - surface.metalness) * lighting.irradiance;
   // A highlight belongs to one viewpoint, so a capture must not contain it.
   vec3 specular = computeReflection(surface, lighting, direction, hit) + (isCapturePass ? vec3(0.0) : lighting.highlight);
+  vec3 diffuse = surface.albedo * (1.0 - surface.metalness) * computeDiffuseGain(specular) * lighting.irradiance;
   vec3 radiance = diffuse * (1.0 - fresnel * (1.0 - surface.metalness)) + specular * fresnel;
   gl_FragColor = vec4(encodeOutput(radiance * computeRecessShadow(surface.normal) + surface.emission), roomOpacity);
 }

@@ -4,6 +4,8 @@ uniform samplerCube captureMap;
 uniform vec3 captureOrigin;
 uniform vec2 mirrorWalls; // 1 if the side walls (x) or the rear wall (y) are mirrors, else 0.
 uniform vec2 rearMirror; // Half width (0 without a mirror) and height of the lower edge, in metres.
+uniform vec3 meanWallColor;
+uniform float reflectionContrast;
 uniform float bandStrength;
 uniform float captureSize; // Pixels; 0 while no capture is available.
 
@@ -27,6 +29,8 @@ const float TUBE_BAND_STRENGTH = 0.7;
 const float MAX_POLISHED_ROUGHNESS = 0.3;
 const float CONTACT_GAIN = 2.0;
 const float CONTACT_RANGE = 0.8; // Metres.
+const float WALL_IRRADIANCE = 1.55; // Typical value, relative to the ambient light.
+const float WALL_BLACK_LEVEL = 0.08;
 const float SHEEN_FREQUENCY = 11.0;
 const float SHEEN_SLANT = 6.0;
 const float SHEEN_STRENGTH = 1.1;
@@ -105,7 +109,14 @@ float computeContactGain(Surface surface, RoomHit hit) {
 // Not physical either: the slanted reflection of a studio light, by which the eye recognizes gloss.
 float computeGlossSheen(Surface surface, vec3 direction, float azimuth) {
   float wave = sin(SHEEN_FREQUENCY * azimuth + SHEEN_SLANT * direction.y);
-  return isCapturePass ? 0.0 : SHEEN_STRENGTH * computePolish(surface) * smoothstep(0.45 - 6.0 * surface.roughness, 0.6 + 3.0 * surface.roughness, wave);
+  return isCapturePass || reflectionContrast > 0.0 ? 0.0 : SHEEN_STRENGTH * computePolish(surface) * smoothstep(0.45 - 6.0 * surface.roughness, 0.6 + 3.0 * surface.roughness, wave);
+}
+
+// An added reflection vanishes in the brightness of pale stone, so it also scales the diffuse light.
+float computeDiffuseGain(vec3 specular) {
+  float level = dot(specular, LUMINANCE_WEIGHTS);
+  float wallLevel = dot((WALL_IRRADIANCE * meanWallColor + WALL_BLACK_LEVEL) * ambientColor, LUMINANCE_WEIGHTS);
+  return isCapturePass ? 1.0 : 1.0 + reflectionContrast * (level - wallLevel) / (level + wallLevel);
 }
 
 vec3 computeReflection(Surface surface, Lighting lighting, vec3 direction, RoomHit hit) {

@@ -9,6 +9,7 @@ uniform float roughness;
 uniform float reflectance; // Of a non-metal at normal incidence.
 uniform float grainStretch; // Length of a brushed reflection in radians.
 uniform float waviness; // Slope of a polished sheet's ripples.
+uniform float viewSlopeBias; // Steepens the view of a floor, which then reflects the upper walls and the lamps.
 
 uniform sampler2D patternMap;
 uniform vec2 patternScale; // Repeats per metre; zero without a pattern.
@@ -54,7 +55,9 @@ Surface sampleSurface() {
   surface.grainAxis = cross(surface.crossGrainAxis, normal);
   vec2 ripplePhase = sheetPosition * RIPPLE_RADIANS_PER_METER;
   surface.normal = normal + surface.crossGrainAxis * waviness * sin(ripplePhase.x + 2.0 * sin(ripplePhase.y));
-  surface.toEye = normalize(eyePosition - worldPosition);
+  vec3 eyeOffset = eyePosition - worldPosition;
+  eyeOffset.y += viewSlopeBias * length(eyeOffset.xz);
+  surface.toEye = normalize(eyeOffset);
 
   float coverage = samplePatternCoverage();
   vec3 texel = decodeSrgb(texture(colorMap, mapCoordinates, MIP_BIAS).rgb);

@@ -1,7 +1,7 @@
 import { Vector3 } from 'three';
 
 import { buildCatalogOption } from '@/__tests__/support/factories';
-import { createCatalogFinish } from '@/scene/materials/catalogFinish';
+import { createCatalogFinish, createFloorFinish } from '@/scene/materials/catalogFinish';
 import { createFinish } from '@/scene/materials/finish';
 import { createTexture } from '@/scene/runtime/createTexture';
 
@@ -31,4 +31,17 @@ test('one repeat covers textureWidthMm, and the height that the aspect ratio giv
   const { mapTransform } = createFinish(createCatalogFinish(OPTION, TEXTURES));
 
   expect(new Vector3(500, 1000, 0).applyMatrix3(mapTransform)).toEqual(new Vector3(1, 1, 0));
+});
+
+test('a polished stone floor exaggerates its reflection', () => {
+  const finish = createFloorFinish({ ...OPTION, material: 'polishedStone' }, TEXTURES);
+
+  expect(finish.viewSlopeBias).toBeGreaterThan(0);
+  expect(finish.reflectionContrast).toBeGreaterThan(0);
+});
+
+test.each(['honedStone', 'mirror'] as const)('a %s floor keeps its true reflection', (material) => {
+  const finish = createFinish(createFloorFinish({ ...OPTION, material }, TEXTURES));
+
+  expect(finish).toMatchObject({ viewSlopeBias: 0, reflectionContrast: 0 });
 });
