@@ -6,7 +6,12 @@ import type { CabinDesign } from '@/types/design';
 import { POCKET_MARGIN_MM } from '../parts/frontWall';
 import { METERS_PER_MM } from '../units';
 import type { BuiltInTextures } from './builtInTextures';
-import { createCatalogFinish, createDoorEtching, createFloorFinish, type FinishSource } from './catalogFinish';
+import {
+  createCatalogFinish,
+  createDoorEtching,
+  createFloorFinish,
+  type FinishSource,
+} from './catalogFinish';
 import { createCeilingFinishes } from './ceilingFinishes';
 import type { Materials } from './createMaterials';
 import { createFinish, createGray, type Finish, type TextureMap } from './finish';

@@ -12,6 +12,7 @@ export interface Finish {
   reflectance: number;
   grainStretch: number;
   bandStrength: number;
+  bandFrequencies: Vector2Tuple;
   waviness: number;
   viewSlopeBias: number;
   reflectionContrast: number;
@@ -29,6 +30,7 @@ export interface Finish {
 export type TextureMap = ReadonlyMap<string, Texture>;
 
 const UNLIMITED_SLIDE_METERS = 100;
+const VERTICAL_BAND_FREQUENCIES: Vector2Tuple = [23, 0];
 
 export function createGray(level: number): Color {
   return new Color(level, level, level);
@@ -46,6 +48,7 @@ export function createFinish(values: Partial<Finish>): Finish {
     reflectance: 0,
     grainStretch: 0,
     bandStrength: 0,
+    bandFrequencies: VERTICAL_BAND_FREQUENCIES,
     waviness: 0,
     viewSlopeBias: 0,
     reflectionContrast: 0,

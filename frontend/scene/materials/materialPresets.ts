@@ -25,7 +25,14 @@ export const MATERIAL_PRESETS: Record<Material, MaterialPreset> = {
     seedWeight: 1,
   },
   polishedMetal: POLISHED_METAL,
-  satinMetal: { metalness: 0.72, roughness: 0.42, bandStrength: 0.22, colorGain: 1.25 },
+  // Without a grain, the sheen is broad and slanted.
+  satinMetal: {
+    metalness: 0.8,
+    roughness: 0.42,
+    bandStrength: 0.42,
+    bandFrequencies: [15, 5],
+    colorGain: 1.35,
+  },
   etchedMetal: POLISHED_METAL,
   mirror: { metalness: 1, roughness: 0, bandStrength: 0.08, colorGain: 1.7 },
   paint: { roughness: 0.55, reflectance: 0.03 },

@@ -7,6 +7,7 @@ uniform vec2 rearMirror; // Half width (0 without a mirror) and height of the lo
 uniform vec3 meanWallColor;
 uniform float reflectionContrast;
 uniform float bandStrength;
+uniform vec2 bandFrequencies; // Over azimuth, where an integer keeps the bands continuous, and over elevation.
 uniform float captureSize; // Pixels; 0 while no capture is available.
 
 const float WALL_CLEARANCE = 0.002; // Metres.
@@ -19,8 +20,8 @@ const int GRAIN_SAMPLE_COUNT = 3;
 const float UNCAPTURED_ROOM_ALBEDO = 0.8;
 const float METAL_DESATURATION = 0.55;
 const float METAL_FILL_LIGHT = 0.38;
-const vec2 BAND_FREQUENCIES = vec2(23.0, 57.0); // Integers keep the bands continuous around a full turn.
-// From captureOrigin a wall spans a far wider angle, and BAND_FREQUENCIES would make it look corrugated.
+const float FINE_BAND_FREQUENCY = 57.0;
+// From captureOrigin a wall spans a far wider angle, and the view's frequencies would make it look corrugated.
 const vec2 CAPTURE_BAND_FREQUENCIES = vec2(7.0, 17.0);
 const vec2 BAND_AMPLITUDES = vec2(-1.25, 0.95); // The fine bands scale with grainStretch.
 const float HORIZONTAL_BAND_SCALE = 0.55;
@@ -89,8 +90,9 @@ vec3 sampleCapture(Surface surface, RoomHit hit) {
 }
 
 // Not physical. A uniform cabin has no contrast to reflect, so without these bands metal looks painted.
-float computeMetalContrast(Surface surface, float azimuth) {
-  vec2 phases = (isCapturePass ? CAPTURE_BAND_FREQUENCIES : BAND_FREQUENCIES) * azimuth;
+float computeMetalContrast(Surface surface, vec3 direction, float azimuth) {
+  vec2 viewPhases = vec2(dot(bandFrequencies, vec2(azimuth, direction.y)), FINE_BAND_FREQUENCY * azimuth);
+  vec2 phases = isCapturePass ? CAPTURE_BAND_FREQUENCIES * azimuth : viewPhases;
   float sheetBands = bandStrength * surface.metalness * dot(BAND_AMPLITUDES * vec2(1.0, surface.grainStretch), cos(phases));
   // Zero on faces that are aligned with the room.
   float tubeBands = -TUBE_BAND_STRENGTH * sin(FULL_TURN * surface.normal.y) * (1.0 - smoothstep(0.2, 0.5, surface.coneAngle));
@@ -130,7 +132,7 @@ vec3 computeReflection(Surface surface, Lighting lighting, vec3 direction, RoomH
   // On the floor and ceiling, the true azimuth would fan out from the point nearest to the eye.
   float azimuth = abs(surface.normal.y) > 0.99 ? HORIZONTAL_BAND_SCALE * direction.x : atan(direction.x, direction.z + 1e-6);
   vec3 nonMetalReflection = room + ambientColor * computeGlossSheen(surface, direction, azimuth);
-  float contrast = computeMetalContrast(surface, azimuth);
+  float contrast = computeMetalContrast(surface, direction, azimuth);
   // The bright bands of a colored metal tend toward white.
   float peakAlbedo = max(surface.albedo.r, max(surface.albedo.g, surface.albedo.b));
   vec3 whitening = mix(vec3(1.0), peakAlbedo / surface.albedo, BAND_WHITENING * smoothstep(0.3, 2.0, contrast));
