@@ -1,4 +1,4 @@
-import { Color, Matrix3, type Texture, type Vector2Tuple } from 'three';
+import { Color, MathUtils, Matrix3, type Texture, type Vector2Tuple } from 'three';
 
 import type { CatalogOption, DoorFinish } from '@/types/api';
 import type { PixelSize } from '@/types/graphics';
@@ -17,6 +17,8 @@ const FROST_LEVEL_OFFSETS: Vector2Tuple = [0.015, 0.11];
 const PALE_REFLECTANCE_GAIN = 2.6;
 /** Keeps a black metal from looking like black paint. */
 const METAL_SHEEN_ALBEDO = 0.028;
+/** Bands of the same relative contrast are less visible on a darker metal. */
+const DARK_METAL = { maxAlbedo: 0.35, bandGain: 1 };
 const MAX_GLOSSY_ROUGHNESS = 0.1;
 /** A true reflection holds only the featureless foot of the walls, and is faint on pale stone. */
 const GLOSSY_FLOOR: Partial<Finish> = { viewSlopeBias: 1, reflectionContrast: 0.5 };
@@ -63,12 +65,14 @@ export function createCatalogFinish(source: FinishSource | null, textures: Textu
   if (!source) {
     return { colorScale: new Color(UNSELECTED_COLOR) };
   }
-  const { colorGain = 1, reflectance = 0, ...properties } = MATERIAL_PRESETS[source.material];
+  const { colorGain = 1, reflectance = 0, bandStrength = 0, ...properties } = MATERIAL_PRESETS[source.material];
   const baseColor = new Color(source.baseColor);
   const peakAlbedo = Math.max(baseColor.r, baseColor.g, baseColor.b);
   const gain = Math.min(colorGain, 1 / peakAlbedo);
+  const darkness = 1 - MathUtils.smoothstep(peakAlbedo, 0, DARK_METAL.maxAlbedo);
   const preset = {
     ...properties,
+    bandStrength: bandStrength * (1 + DARK_METAL.bandGain * darkness),
     colorOffset: createGray(METAL_SHEEN_ALBEDO * (properties.metalness ?? 0)),
     reflectance: reflectance * (1 + PALE_REFLECTANCE_GAIN * peakAlbedo),
   };

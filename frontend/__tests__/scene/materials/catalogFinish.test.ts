@@ -45,3 +45,12 @@ test.each(['honedStone', 'mirror'] as const)('a %s floor keeps its true reflecti
 
   expect(finish).toMatchObject({ viewSlopeBias: 0, reflectionContrast: 0 });
 });
+
+test('a dark metal has stronger bands than a pale one', () => {
+  const metal = { ...OPTION, material: 'brushedMetal' } as const;
+
+  const darkFinish = createFinish(createCatalogFinish({ ...metal, baseColor: '#303030' }, TEXTURES));
+  const paleFinish = createFinish(createCatalogFinish({ ...metal, baseColor: '#C0C0C0' }, TEXTURES));
+
+  expect(darkFinish.bandStrength).toBeGreaterThan(paleFinish.bandStrength);
+});
