@@ -64,7 +64,8 @@ CREAM_MARBLE = Marble(
     veins=(
         Veins(BRECCIA, (192, 170, 134), width=0.001, opacity=0.3, halo_opacity=0.18, continuity=-0.3),
         Veins(CROSS_FRACTURES, (246, 240, 226), width=0.0014, opacity=0.75, halo_opacity=0.2),
-        Veins(MINOR_FRACTURES, (168, 132, 88), width=0.001, opacity=0.66, halo_opacity=0.14, continuity=0.5),
+        Veins(MINOR_FRACTURES, (164, 132, 94), width=0.0013, opacity=0.7, halo_opacity=0.2, continuity=0.5),
+        Veins(MAJOR_FRACTURES, (150, 118, 82), width=0.0028, opacity=0.7, halo_opacity=0.3, continuity=0.7),
     ),
 )
 BEIGE_MARBLE = Marble(

@@ -32,5 +32,5 @@ def generate_studded_rubber(tile: Tile, base_color: Color) -> Pixels:
         compute_cell_offset(tile.x * STUDS_PER_SIDE), compute_cell_offset(tile.y * STUDS_PER_SIDE)
     )
     studs = apply_smoothstep(STUD_BASE_RADIUS, STUD_TOP_RADIUS, radius)
-    variation = 2.4 * compute_relief(studs) + 0.34 * studs + 0.03 * tile.generate_noise(90)
+    variation = 3.6 * compute_relief(studs) + 0.55 * studs + 0.03 * tile.generate_noise(90)
     return match_mean_color(modulate_brightness(base_color, variation), base_color)

@@ -27,6 +27,7 @@ STITCHES_PER_SEAM = 12
 WEAVE_BLOCK_COUNT = 24
 THREADS_PER_BLOCK = 3
 LOOPS_PER_SIDE = 56
+LOOP_ROWS_PER_RIB = 4
 
 
 def generate_quilted_leather(tile: Tile, base_color: Color) -> Pixels:
@@ -62,12 +63,13 @@ def generate_basket_weave(tile: Tile, base_color: Color) -> Pixels:
 
 
 def generate_loop_carpet(tile: Tile, base_color: Color) -> Pixels:
-    """Tuft staggered rows of loops, each in a random tone of the yarn."""
+    """Tuft staggered rows of loops, each in a random tone of the yarn, in high and low ribs."""
     v = tile.y * LOOPS_PER_SIDE + 0.12 * tile.generate_noise(50, rolloff=3)
     u = tile.x * LOOPS_PER_SIDE + 0.16 * tile.generate_noise(50, rolloff=3) + np.floor(v) % 2 / 2
     height = apply_smoothstep(0.72, 0.1, np.hypot(compute_cell_offset(u), compute_cell_offset(v)))
+    height *= 1 + 0.5 * np.cos(2 * np.pi * v / LOOP_ROWS_PER_RIB)
     row, column = (np.floor(coordinate).astype(int) % LOOPS_PER_SIDE for coordinate in (v, u))
-    yarn_tone = tile.random.choice([0.45, 0.8, 1.5], (LOOPS_PER_SIDE, LOOPS_PER_SIDE), p=[0.42, 0.45, 0.13])
+    yarn_tone = tile.random.choice([0.65, 0.9, 1.4], (LOOPS_PER_SIDE, LOOPS_PER_SIDE), p=[0.42, 0.45, 0.13])
 
     variation = (
         height * yarn_tone[row, column] + 0.6 * compute_relief(height) + 0.13 * tile.generate_noise(240)
