@@ -16,6 +16,7 @@ export interface Finish {
   waviness: number;
   viewSlopeBias: number;
   reflectionContrast: number;
+  sheenStrength: number;
   patternMap: Texture | null;
   patternScale: Vector2Tuple;
   patternLevels: Vector2Tuple;
@@ -30,6 +31,7 @@ export interface Finish {
 export type TextureMap = ReadonlyMap<string, Texture>;
 
 const UNLIMITED_SLIDE_METERS = 100;
+const DEFAULT_SHEEN_STRENGTH = 1.1;
 const VERTICAL_BAND_FREQUENCIES: Vector2Tuple = [23, 0];
 
 export function createGray(level: number): Color {
@@ -52,6 +54,7 @@ export function createFinish(values: Partial<Finish>): Finish {
     waviness: 0,
     viewSlopeBias: 0,
     reflectionContrast: 0,
+    sheenStrength: DEFAULT_SHEEN_STRENGTH,
     patternMap: null,
     patternScale: [0, 0],
     patternLevels: [0, 1],

@@ -27,8 +27,10 @@ vec3 decodeSrgb(vec3 encoded) {
   return encoded * (encoded * (encoded * 0.305306 + 0.682171) + 0.012523);
 }
 
+// A fit of the sRGB power curve, within half an 8-bit step; square roots are cheaper than pow().
 vec3 encodeSrgb(vec3 color) {
-  return max(1.055 * pow(max(color, 1e-6), vec3(1.0 / 2.4)) - 0.055, 0.0);
+  vec3 squareRoot = sqrt(max(color, 0.0));
+  return max(0.84026 * squareRoot + 0.29264 * sqrt(squareRoot) - 0.05795 * color - 0.0756, 0.0);
 }
 
 vec3 decodeCapture(vec3 texel) {

@@ -5,7 +5,8 @@ uniform vec3 captureOrigin;
 uniform vec2 mirrorWalls; // 1 if the side walls (x) or the rear wall (y) are mirrors, else 0.
 uniform vec2 rearMirror; // Half width (0 without a mirror) and height of the lower edge, in metres.
 uniform vec3 meanWallColor;
-uniform float reflectionContrast;
+uniform float reflectionContrast; // The largest fraction by which a reflection scales the diffuse light.
+uniform float sheenStrength;
 uniform float bandStrength;
 uniform vec2 bandFrequencies; // Over azimuth, where an integer keeps the bands continuous, and over elevation.
 uniform float captureSize; // Pixels; 0 while no capture is available.
@@ -34,7 +35,6 @@ const float WALL_IRRADIANCE = 1.55; // Typical value, relative to the ambient li
 const float WALL_BLACK_LEVEL = 0.08;
 const float SHEEN_FREQUENCY = 11.0;
 const float SHEEN_SLANT = 6.0;
-const float SHEEN_STRENGTH = 1.1;
 
 struct RoomHit {
   vec3 position;
@@ -49,16 +49,16 @@ vec4 intersectRoom(vec3 origin, vec3 direction) {
   return vec4(step(exitDistances, vec3(hitDistance)), hitDistance);
 }
 
+// The square root of the wall's color, which is how a capture encodes it.
 vec3 sampleMirrorWallTint(vec3 wallPosition) {
-  vec3 wallColor = decodeCapture(textureLod(captureMap, wallPosition - captureOrigin, 0.0).rgb) / ambientColor;
-  return min(sqrt(wallColor), 1.0);
+  return min(textureLod(captureMap, wallPosition - captureOrigin, 0.0).rgb * sqrt(CAPTURE_RANGE), 1.0);
 }
 
 // A capture shows a mirror as flat color, so the ray of a polished finish continues beyond each one.
 RoomHit traceRoom(vec3 direction) {
   RoomHit hit = RoomHit(clamp(worldPosition, roomMin + WALL_CLEARANCE, roomMax - WALL_CLEARANCE), 0.0, vec3(1.0));
   int bounceCount = roughness < MAX_MIRROR_ROUGHNESS && captureSize > 0.0 ? MAX_BOUNCE_COUNT : 0;
-  for (int bounce = 0; bounce <= MAX_BOUNCE_COUNT; bounce++) {
+  for (int bounce = 0; ; bounce++) {
     vec4 boundary = intersectRoom(hit.position, direction);
     hit.position += direction * boundary.w;
     hit.rayLength += boundary.w;
@@ -82,10 +82,11 @@ vec3 sampleCapture(Surface surface, RoomHit hit) {
   vec3 sampleStep = surface.grainAxis * 2.0 * surface.grainStretch * hit.rayLength / float(sampleCount);
   vec3 sampleOffset = hitOffset - sampleStep * 0.5 * float(sampleCount - 1);
   vec3 total = vec3(0.0);
-  for (int index = 0; index < sampleCount; index++) {
+  int index = 0;
+  do {
     total += textureLod(captureMap, sampleOffset, level).rgb;
     sampleOffset += sampleStep;
-  }
+  } while (++index < sampleCount);
   return hit.transmission * decodeCapture(total / float(sampleCount));
 }
 
@@ -111,7 +112,7 @@ float computeContactGain(Surface surface, RoomHit hit) {
 // Not physical either: the slanted reflection of a studio light, by which the eye recognizes gloss.
 float computeGlossSheen(Surface surface, vec3 direction, float azimuth) {
   float wave = sin(SHEEN_FREQUENCY * azimuth + SHEEN_SLANT * direction.y);
-  return isCapturePass || reflectionContrast > 0.0 ? 0.0 : SHEEN_STRENGTH * computePolish(surface) * smoothstep(0.45 - 6.0 * surface.roughness, 0.6 + 3.0 * surface.roughness, wave);
+  return isCapturePass ? 0.0 : sheenStrength * computePolish(surface) * smoothstep(0.45 - 6.0 * surface.roughness, 0.6 + 3.0 * surface.roughness, wave);
 }
 
 // An added reflection vanishes in the brightness of pale stone, so it also scales the diffuse light.
