@@ -1,8 +1,7 @@
-import { Color, type Texture, type Vector2Tuple } from 'three';
+import type { Texture, Vector2Tuple } from 'three';
 
 import { getWidth, type Rectangle } from '@/domain/cabinLayout/shapes';
 import type { CatalogOption } from '@/types/api';
-import type { CabinDesign } from '@/types/design';
 
 import type { SceneState } from '../sceneState';
 import { METERS_PER_MM } from '../units';
@@ -17,10 +16,6 @@ function isMirror(wall: CatalogOption | null): boolean {
 /** Returns the half width and the lower edge of `mirror`, which is centred and reaches the ceiling. */
 function computeMirrorExtent(mirror: Rectangle | null): Vector2Tuple {
   return mirror ? [(getWidth(mirror) / 2) * METERS_PER_MM, mirror.bottom * METERS_PER_MM] : [0, 0];
-}
-
-function computeMeanWallColor({ wall, rearWall }: CabinDesign): Color {
-  return new Color(wall?.baseColor ?? 'silver').lerp(new Color(rearWall?.baseColor ?? 'silver'), 0.5);
 }
 
 /** The mean color of each texture in `lightTintMaps` tints that room's light. */
@@ -39,7 +34,6 @@ export function applyLighting(
     ...computeCabinLighting(design, layout),
     mirrorWalls: [Number(isMirror(design.wall)), Number(isMirror(design.rearWall))],
     rearMirror: computeMirrorExtent(layout.walls.rear.mirror),
-    meanWallColor: computeMeanWallColor(design),
   });
   rooms.landing.set(computeLandingLighting(bounds.landing));
 }

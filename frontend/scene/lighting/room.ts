@@ -24,7 +24,6 @@ export interface RoomValues {
   handrailSection: Vector2Tuple;
   mirrorWalls: Vector2Tuple;
   rearMirror: Vector2Tuple;
-  meanWallColor: Color;
   captureMap: Texture | null;
   captureOrigin: Vector3;
   captureSize: number;
@@ -62,7 +61,6 @@ export function createRoomUniforms(): Room {
     handrailSection: [0, 0],
     mirrorWalls: [0, 0],
     rearMirror: [0, 0],
-    meanWallColor: new Color(),
     captureMap: null,
     captureOrigin: new Vector3(),
     captureSize: 0,

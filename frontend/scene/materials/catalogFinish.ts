@@ -21,7 +21,7 @@ const METAL_SHEEN_ALBEDO = 0.028;
 const DARK_METAL = { maxAlbedo: 0.35, bandGain: 1 };
 const MAX_GLOSSY_ROUGHNESS = 0.1;
 /** A true reflection holds only the featureless foot of the walls, and is faint on pale stone. */
-const GLOSSY_FLOOR: Partial<Finish> = { viewSlopeBias: 1, reflectionContrast: 0.5, sheenStrength: 0 };
+const GLOSSY_FLOOR: Partial<Finish> = { viewSlopeBias: 1, reflectionContrast: 0.45, sheenStrength: 0 };
 const DOOR_MASK_LEVELS: Vector2Tuple = [0.97, 0.1];
 const DOOR_FROST_LIGHTENING = 0.55;
 
@@ -65,7 +65,12 @@ export function createCatalogFinish(source: FinishSource | null, textures: Textu
   if (!source) {
     return { colorScale: new Color(UNSELECTED_COLOR) };
   }
-  const { colorGain = 1, reflectance = 0, bandStrength = 0, ...properties } = MATERIAL_PRESETS[source.material];
+  const {
+    colorGain = 1,
+    reflectance = 0,
+    bandStrength = 0,
+    ...properties
+  } = MATERIAL_PRESETS[source.material];
   const baseColor = new Color(source.baseColor);
   const peakAlbedo = Math.max(baseColor.r, baseColor.g, baseColor.b);
   const gain = Math.min(colorGain, 1 / peakAlbedo);

@@ -1,5 +1,8 @@
 export const luminanceWeights = /* glsl */ `const vec3 LUMINANCE_WEIGHTS = vec3(0.2126, 0.7152, 0.0722);`;
 
+/** A capture stores radiance relative to the ambient light, so that it stays usable when the lights change. */
+export const captureRange = /* glsl */ `const float CAPTURE_RANGE = 10.0;`;
+
 export const ditherFunctions = /* glsl */ `
 // Interleaved gradient noise of one 8-bit step, against banding.
 float computeDither() {
@@ -15,8 +18,7 @@ uniform bool isCapturePass;
 uniform vec3 passTint;
 uniform vec3 ambientColor;
 
-// A capture stores radiance relative to the ambient light, so that it stays usable when the lights change.
-const float CAPTURE_RANGE = 10.0;
+${captureRange}
 // Khronos PBR Neutral. Its full toe offset turns walnut orange.
 const float TOE_WEIGHT = 0.06;
 const float COMPRESSION_START = 0.76;

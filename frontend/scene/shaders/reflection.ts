@@ -4,7 +4,6 @@ uniform samplerCube captureMap;
 uniform vec3 captureOrigin;
 uniform vec2 mirrorWalls; // 1 if the side walls (x) or the rear wall (y) are mirrors, else 0.
 uniform vec2 rearMirror; // Half width (0 without a mirror) and height of the lower edge, in metres.
-uniform vec3 meanWallColor;
 uniform float reflectionContrast; // The largest fraction by which a reflection scales the diffuse light.
 uniform float sheenStrength;
 uniform float bandStrength;
@@ -31,8 +30,6 @@ const float TUBE_BAND_STRENGTH = 0.7;
 const float MAX_POLISHED_ROUGHNESS = 0.3;
 const float CONTACT_GAIN = 2.0;
 const float CONTACT_RANGE = 0.8; // Metres.
-const float WALL_IRRADIANCE = 1.55; // Typical value, relative to the ambient light.
-const float WALL_BLACK_LEVEL = 0.08;
 const float SHEEN_FREQUENCY = 11.0;
 const float SHEEN_SLANT = 6.0;
 
@@ -118,8 +115,8 @@ float computeGlossSheen(Surface surface, vec3 direction, float azimuth) {
 // An added reflection vanishes in the brightness of pale stone, so it also scales the diffuse light.
 float computeDiffuseGain(vec3 specular) {
   float level = dot(specular, LUMINANCE_WEIGHTS);
-  float wallLevel = dot((WALL_IRRADIANCE * meanWallColor + WALL_BLACK_LEVEL) * ambientColor, LUMINANCE_WEIGHTS);
-  return isCapturePass ? 1.0 : 1.0 + reflectionContrast * (level - wallLevel) / (level + wallLevel);
+  float wallLevel = meanWallLuminance * ambientColor.g;
+  return captureSize == 0.0 ? 1.0 : 1.0 + reflectionContrast * (level - wallLevel) / (level + wallLevel);
 }
 
 vec3 computeReflection(Surface surface, Lighting lighting, vec3 direction, RoomHit hit) {

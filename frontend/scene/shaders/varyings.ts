@@ -5,4 +5,5 @@ varying vec2 mapCoordinates;
 varying vec2 sheetPosition; // Metres from the shape's texture origin; moves with a door leaf.
 varying vec3 vertexTint;
 varying vec3 lightTint;
+varying float meanWallLuminance; // Relative to the ambient light; 1 where reflectionContrast is 0.
 `;
