@@ -55,7 +55,7 @@ vec3 sampleMirrorWallTint(vec3 wallPosition) {
 RoomHit traceRoom(vec3 direction) {
   RoomHit hit = RoomHit(clamp(worldPosition, roomMin + WALL_CLEARANCE, roomMax - WALL_CLEARANCE), 0.0, vec3(1.0));
   int bounceCount = roughness < MAX_MIRROR_ROUGHNESS && captureSize > 0.0 ? MAX_BOUNCE_COUNT : 0;
-  for (int bounce = 0; ; bounce++) {
+  for (int bounce = 0; bounce <= MAX_BOUNCE_COUNT; bounce++) {
     vec4 boundary = intersectRoom(hit.position, direction);
     hit.position += direction * boundary.w;
     hit.rayLength += boundary.w;
@@ -79,11 +79,10 @@ vec3 sampleCapture(Surface surface, RoomHit hit) {
   vec3 sampleStep = surface.grainAxis * 2.0 * surface.grainStretch * hit.rayLength / float(sampleCount);
   vec3 sampleOffset = hitOffset - sampleStep * 0.5 * float(sampleCount - 1);
   vec3 total = vec3(0.0);
-  int index = 0;
-  do {
+  for (int index = 0; index < sampleCount; index++) {
     total += textureLod(captureMap, sampleOffset, level).rgb;
     sampleOffset += sampleStep;
-  } while (++index < sampleCount);
+  }
   return hit.transmission * decodeCapture(total / float(sampleCount));
 }
 
