@@ -21,7 +21,7 @@ const METAL_SHEEN_ALBEDO = 0.028;
 const DARK_METAL = { maxAlbedo: 0.35, bandGain: 1 };
 const MAX_GLOSSY_ROUGHNESS = 0.1;
 /** A true reflection holds only the featureless foot of the walls, and is faint on pale stone. */
-const GLOSSY_FLOOR: Partial<Finish> = { viewSlopeBias: 1, reflectionContrast: 0.45, sheenStrength: 0 };
+const GLOSSY_FLOOR: Partial<Finish> = { viewSlopeBias: 1, reflectionContrast: 0.35, sheenStrength: 0 };
 const DOOR_MASK_LEVELS: Vector2Tuple = [0.97, 0.1];
 const DOOR_FROST_LIGHTENING = 0.55;
 

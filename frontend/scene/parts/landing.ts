@@ -59,7 +59,7 @@ const OPPOSITE_WALL = {
   bottomShade: 0.14,
   layerSpacingMm: 30,
 };
-const BAY_COLOR: Vector3Tuple = [1.2, 1.18, 1.14];
+const BAY_COLOR: Vector3Tuple = [0.85, 0.84, 0.81];
 const PILASTER_COLOR: Vector3Tuple = [0.4, 0.37, 0.34];
 const LAMP_COLOR: Vector3Tuple = [1.7, 1.6, 1.45];
 

@@ -45,7 +45,7 @@ const PADDED_PROFILE: Profile = [
 ];
 const PADDED_FULL_SIZE_MM = 280;
 
-const FLUTE = { pitchMm: 32, heightMm: 7, segmentCount: 4, maxTiltDegrees: 48, creaseShade: 0.16 };
+const FLUTE = { pitchMm: 48, heightMm: 7, segmentCount: 4, maxTiltDegrees: 48, creaseShade: 0.16 };
 
 function fitProfile(profile: Profile, outline: Rectangle, fullSizeMm: number): Profile {
   const scale = Math.min(1, getShortSide(outline) / fullSizeMm);
