@@ -1,4 +1,4 @@
-"""Entry points that select a renderer and reduce its canvas to a thumbnail."""
+"""Entry points that select a renderer and reduce its canvas to a thumbnail. Textures are in mode RGB."""
 
 from collections.abc import Callable
 
@@ -32,7 +32,7 @@ def render_option_thumbnail(
     texture_width_mm: int,
 ) -> Image.Image:
     """Return a square RGB thumbnail of an option whose `layout` belongs to `surface`."""
-    finish = Finish(material, base_color, texture.convert("RGB"), texture_width_mm)
+    finish = Finish(material, base_color, texture, texture_width_mm)
     return SURFACE_RENDERERS[surface](layout, finish).reduce(SUPERSAMPLING_FACTOR)
 
 
@@ -40,9 +40,5 @@ def render_finish_thumbnail(
     *, material: Material, base_color: str, texture: Image.Image | None
 ) -> Image.Image:
     """Return a square RGB thumbnail of a door finish, in `base_color` if `texture` is None."""
-    albedo = (
-        create_canvas(base_color)
-        if texture is None
-        else tile_texture(texture.convert("RGB"), FINISH_REPEAT_COUNT)
-    )
+    albedo = create_canvas(base_color) if texture is None else tile_texture(texture, FINISH_REPEAT_COUNT)
     return shade_material(albedo, material, base_color).reduce(SUPERSAMPLING_FACTOR)
