@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
+import { ScrollView } from 'react-native';
 
 import { CurrentPrintEditor } from '@/components/print/CurrentPrintEditor';
 import { PrintEditor } from '@/components/print/PrintEditor';
 import { MissingProject } from '@/components/projects/MissingProject';
+import { layoutStyles } from '@/components/ui/layoutStyles';
 import { Screen } from '@/components/ui/Screen';
 import { StateMessage } from '@/components/ui/StateMessage';
 import { useProject } from '@/hooks/useProject';
@@ -25,13 +27,15 @@ export function PrintFramingScreen({ navigation, route }: ScreenProps<'PrintFram
   }
   return (
     <Screen>
-      <StateMessage
-        icon="image-outline"
-        tone="neutral"
-        title="No print to frame"
-        message="The ceiling of this project was changed on another device."
-        action={{ label: 'Back to the design', onPress: () => navigation.goBack() }}
-      />
+      <ScrollView contentContainerStyle={layoutStyles.scrollContent}>
+        <StateMessage
+          icon="image-outline"
+          tone="neutral"
+          title="No print to frame"
+          message="The ceiling of this project was changed on another device."
+          action={{ label: 'Back to the design', onPress: () => navigation.goBack() }}
+        />
+      </ScrollView>
     </Screen>
   );
 }

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { OptionEditor } from '@/components/staff/OptionEditor';
 import { ErrorState } from '@/components/ui/ErrorState';
@@ -31,7 +31,9 @@ export function CatalogOptionScreen({ route }: ScreenProps<'CatalogOption'>): Re
       return <OptionEditor catalog={catalog} surface={surface} option={option} />;
     }
     return error ? (
-      <ErrorState title="We couldn't load the catalogue" error={error} onRetry={refresh} />
+      <ScrollView contentContainerStyle={layoutStyles.scrollContent}>
+        <ErrorState title="We couldn't load the catalogue" error={error} onRetry={refresh} />
+      </ScrollView>
     ) : (
       <EditorSkeleton />
     );

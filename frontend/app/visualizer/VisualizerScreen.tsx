@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
+import { ScrollView } from 'react-native';
 
 import { MissingProject } from '@/components/projects/MissingProject';
 import { ErrorState } from '@/components/ui/ErrorState';
+import { layoutStyles } from '@/components/ui/layoutStyles';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { Visualizer } from '@/components/visualizer/Visualizer';
@@ -23,7 +25,9 @@ export function VisualizerScreen({ route }: ScreenProps<'Visualizer'>): ReactNod
     return (
       <Screen>
         <ScreenHeader title={project.name} exit="close" />
-        <ErrorState title="We couldn't load the catalogue" error={error} onRetry={refresh} />
+        <ScrollView contentContainerStyle={layoutStyles.scrollContent}>
+          <ErrorState title="We couldn't load the catalogue" error={error} onRetry={refresh} />
+        </ScrollView>
       </Screen>
     );
   }

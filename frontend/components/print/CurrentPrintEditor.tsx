@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { ErrorState } from '@/components/ui/ErrorState';
 import { layoutStyles } from '@/components/ui/layoutStyles';
@@ -28,13 +28,13 @@ export function CurrentPrintEditor({ project, fileId }: { project: Project; file
   return (
     <Screen>
       <ScreenHeader title="Ceiling print" exit="close" />
-      <View style={layoutStyles.scrollContent}>
+      <ScrollView contentContainerStyle={layoutStyles.scrollContent}>
         {error ? (
           <ErrorState title="We couldn't load your print" error={error} onRetry={retry} />
         ) : (
           <Skeleton style={styles.skeleton} />
         )}
-      </View>
+      </ScrollView>
     </Screen>
   );
 }

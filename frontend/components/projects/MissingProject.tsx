@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { ErrorState } from '@/components/ui/ErrorState';
+import { layoutStyles } from '@/components/ui/layoutStyles';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { Spinner } from '@/components/ui/Spinner';
@@ -18,27 +19,29 @@ export function MissingProject(): ReactNode {
     return (
       <Screen>
         <ScreenHeader />
-        <View style={styles.content}>
+        <ScrollView contentContainerStyle={[layoutStyles.scrollContent, styles.content]}>
           {isFetching ? (
             <Spinner label="Loading the project" />
           ) : (
             <ErrorState title="We couldn't load this project" error={error} onRetry={() => void refetch()} />
           )}
-        </View>
+        </ScrollView>
       </Screen>
     );
   }
   return (
     <Screen>
-      <StateMessage
-        icon="trash-outline"
-        tone="neutral"
-        title="Project deleted"
-        message="This project is no longer in your account."
-        action={{ label: 'Back to My Projects', onPress: showProjectList }}
-      />
+      <ScrollView contentContainerStyle={layoutStyles.scrollContent}>
+        <StateMessage
+          icon="trash-outline"
+          tone="neutral"
+          title="Project deleted"
+          message="This project is no longer in your account."
+          action={{ label: 'Back to My Projects', onPress: showProjectList }}
+        />
+      </ScrollView>
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ content: { flex: 1, justifyContent: 'center' } });
+const styles = StyleSheet.create({ content: { justifyContent: 'center' } });

@@ -1,12 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { StoredImage } from '@/components/media/StoredImage';
 import { Badge } from '@/components/ui/Badge';
 import { Divider } from '@/components/ui/Divider';
 import { ErrorState } from '@/components/ui/ErrorState';
+import { layoutStyles } from '@/components/ui/layoutStyles';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { Skeleton } from '@/components/ui/Skeleton';
@@ -65,7 +66,9 @@ export function CatalogList({ surface }: { surface: Surface }): ReactNode {
 
   if (!catalog) {
     return error ? (
-      <ErrorState title="We couldn't load the catalogue" error={error} onRetry={refresh} />
+      <ScrollView contentContainerStyle={layoutStyles.scrollContent}>
+        <ErrorState title="We couldn't load the catalogue" error={error} onRetry={refresh} />
+      </ScrollView>
     ) : (
       <ListSkeleton />
     );

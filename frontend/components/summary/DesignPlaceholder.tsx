@@ -1,6 +1,6 @@
 import range from 'lodash/range';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { ErrorState } from '@/components/ui/ErrorState';
 import { layoutStyles } from '@/components/ui/layoutStyles';
@@ -15,7 +15,11 @@ export function DesignPlaceholder(): ReactNode {
   const { error, refresh } = useCatalog();
 
   if (error) {
-    return <ErrorState title="We couldn't load the catalogue" error={error} onRetry={refresh} />;
+    return (
+      <ScrollView contentContainerStyle={layoutStyles.scrollContent}>
+        <ErrorState title="We couldn't load the catalogue" error={error} onRetry={refresh} />
+      </ScrollView>
+    );
   }
   return (
     <View
