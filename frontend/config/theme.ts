@@ -92,6 +92,8 @@ export const cardShadow = '0 2px 8px rgba(15, 23, 42, 0.05)';
 
 /** Text follows the system text size up to this factor. */
 export const MAX_FONT_SCALE = 2;
+/** A header does not scroll, so larger text in it would crowd out the content. */
+export const MAX_HEADER_FONT_SCALE = 1.5;
 /** Larger labels over the 3D view would cover it. */
 export const MAX_OVERLAY_FONT_SCALE = 1.3;
 

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { sizes, spacing } from '@/config/theme';
+import { MAX_HEADER_FONT_SCALE, sizes, spacing } from '@/config/theme';
 import type { Project } from '@/types/api';
 
 /** Names a column of the comparison, and opens that project's Summary. */
@@ -18,7 +18,12 @@ export function ProjectColumnHeader({ project }: { project: Project }): ReactNod
       onPress={() => navigation.navigate('Summary', { projectId: project.id })}
       style={styles.header}
     >
-      <Text variant="subtitle" numberOfLines={3} style={styles.name}>
+      <Text
+        variant="subtitle"
+        numberOfLines={3}
+        maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+        style={styles.name}
+      >
         {project.name}
       </Text>
       <Icon name="chevron-forward" size={16} color="onSurfaceMuted" />

@@ -3,7 +3,7 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import { type ColorName, spacing } from '@/config/theme';
+import { type ColorName, MAX_HEADER_FONT_SCALE, spacing } from '@/config/theme';
 import type { SyncStatus } from '@/hooks/useSyncStatus';
 
 const APPEARANCES: Record<SyncStatus, { label: string; icon: IconName; color: ColorName }> = {
@@ -24,7 +24,12 @@ export function SyncStatusLabel({ status, style }: SyncStatusLabelProps): ReactN
   return (
     <View style={[styles.row, style]}>
       <Icon name={icon} size={15} color={color} />
-      <Text variant="caption" color={color} style={styles.label}>
+      <Text
+        variant="caption"
+        color={color}
+        maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+        style={styles.label}
+      >
         {label}
       </Text>
     </View>

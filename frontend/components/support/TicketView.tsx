@@ -8,7 +8,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { layoutStyles } from '@/components/ui/layoutStyles';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { Text } from '@/components/ui/Text';
-import { spacing } from '@/config/theme';
+import { MAX_HEADER_FONT_SCALE, spacing } from '@/config/theme';
 import { useAccount } from '@/contexts/AccountContext';
 import { AGENT_STATUS_CHOICES, getStatusLabel, type TicketStatus } from '@/domain/tickets';
 import { useFooterInset } from '@/hooks/useFooterInset';
@@ -79,7 +79,13 @@ export function TicketView({ ticket, hasRefreshFailed, onRefresh }: TicketViewPr
         title={isSubjectHidden ? ticket.subject : 'Ticket'}
         subtitle={
           isSubjectHidden && (
-            <Text variant="caption" color="onSurfaceMuted" align="center" numberOfLines={1}>
+            <Text
+              variant="caption"
+              color="onSurfaceMuted"
+              align="center"
+              numberOfLines={1}
+              maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+            >
               {getStatusLabel(ticket.status, viewerRole)}
             </Text>
           )

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { sizes, spacing } from '@/config/theme';
+import { MAX_HEADER_FONT_SCALE, sizes, spacing } from '@/config/theme';
 
 import { IconButton } from './IconButton';
 import { layoutStyles } from './layoutStyles';
@@ -30,7 +30,13 @@ export function ScreenHeader({ title, subtitle, exit = 'back', action }: ScreenH
       <IconButton {...EXIT_BUTTONS[exit]} onPress={() => navigation.goBack()} />
       <View style={styles.titles}>
         {title !== undefined && (
-          <Text role="heading" variant="subtitle" align="center" numberOfLines={1}>
+          <Text
+            role="heading"
+            variant="subtitle"
+            align="center"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+          >
             {title}
           </Text>
         )}

@@ -4,8 +4,8 @@ import { Text as NativeText, type TextProps as NativeTextProps } from 'react-nat
 import { type ColorName, MAX_FONT_SCALE, type TextVariant, typography } from '@/config/theme';
 import { useTheme } from '@/contexts/ThemeContext';
 
-// Body text reaches 200%. Headings stop at this size, beyond which one word exceeds a small phone's width.
-const MAX_SCALED_FONT_SIZE_POINTS = 44;
+// Headings grow less than body text, so that a long word fits a phone's width. They keep their order of size.
+const MAX_HEADING_SCALES: Partial<Record<TextVariant, number>> = { display: 1.3, headline: 1.4, title: 1.65 };
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -21,12 +21,11 @@ export function Text({
   ...props
 }: TextProps): ReactNode {
   const { colors } = useTheme();
-  const font = typography[variant];
 
   return (
     <NativeText
-      maxFontSizeMultiplier={Math.min(MAX_FONT_SCALE, MAX_SCALED_FONT_SIZE_POINTS / font.fontSize)}
-      style={[font, { color: colors[color], textAlign: align }, style]}
+      maxFontSizeMultiplier={MAX_HEADING_SCALES[variant] ?? MAX_FONT_SCALE}
+      style={[typography[variant], { color: colors[color], textAlign: align }, style]}
       {...props}
     />
   );

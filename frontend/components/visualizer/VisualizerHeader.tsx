@@ -8,7 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layoutStyles } from '@/components/ui/layoutStyles';
 import { OverlayButton } from '@/components/ui/OverlayButton';
 import { Text } from '@/components/ui/Text';
-import { sizes, spacing } from '@/config/theme';
+import { MAX_HEADER_FONT_SCALE, sizes, spacing } from '@/config/theme';
 
 // Keeps the status bar and the title legible over a luminous ceiling.
 const SCRIM = {
@@ -32,6 +32,7 @@ export function VisualizerHeader({ title, action }: { title: string; action: Rea
         color="onOverlay"
         align="center"
         numberOfLines={1}
+        maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
         style={layoutStyles.fill}
       >
         {title}
