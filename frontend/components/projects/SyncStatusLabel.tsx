@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
-import { Icon, type IconName } from '@/components/ui/Icon';
+import type { IconName } from '@/components/ui/Icon';
+import { InlineIcon } from '@/components/ui/InlineIcon';
 import { Text } from '@/components/ui/Text';
 import { type ColorName, MAX_HEADER_FONT_SCALE, spacing } from '@/config/theme';
 import type { SyncStatus } from '@/hooks/useSyncStatus';
@@ -23,7 +24,7 @@ export function SyncStatusLabel({ status, style }: SyncStatusLabelProps): ReactN
 
   return (
     <View style={[styles.row, style]}>
-      <Icon name={icon} size={15} color={color} />
+      <InlineIcon name={icon} size={15} color={color} />
       <Text
         variant="caption"
         color={color}

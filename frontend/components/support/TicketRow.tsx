@@ -3,8 +3,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
-import { Icon, type IconName } from '@/components/ui/Icon';
+import type { IconName } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
+import { InlineIcon } from '@/components/ui/InlineIcon';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/config/theme';
@@ -22,7 +23,7 @@ const TYPE_TILES = {
 function QueueDetail({ icon, text }: { icon: IconName; text: string }): ReactNode {
   return (
     <View style={styles.detail}>
-      <Icon name={icon} size={14} color="onSurfaceMuted" />
+      <InlineIcon name={icon} size={14} color="onSurfaceMuted" />
       <Text variant="caption" color="onSurfaceVariant" numberOfLines={1} style={styles.detailText}>
         {text}
       </Text>

@@ -4,7 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { radii, spacing, type Tone, tones } from '@/config/theme';
 import { useTheme } from '@/contexts/ThemeContext';
 
-import { Icon, type IconName } from './Icon';
+import type { IconName } from './Icon';
+import { InlineIcon } from './InlineIcon';
 import { Text } from './Text';
 
 interface BadgeProps {
@@ -21,7 +22,7 @@ export function Badge({ label, tone, icon }: BadgeProps): ReactNode {
   return (
     <View style={styles.row}>
       <View style={[styles.row, styles.badge, { backgroundColor: colors[container] }]}>
-        {icon && <Icon name={icon} size={14} color={content} />}
+        {icon && <InlineIcon name={icon} size={14} color={content} />}
         <Text variant="captionStrong" color={content} style={styles.label}>
           {label}
         </Text>

@@ -3,10 +3,14 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { radii, spacing, type Tone, tones } from '@/config/theme';
 import { useTheme } from '@/contexts/ThemeContext';
+import { useFontScale } from '@/hooks/useFontScale';
 
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { TextButton } from './TextButton';
+
+// Scaled by the text size, so that the action wraps below the message before a word breaks.
+const MIN_MESSAGE_WIDTH_POINTS = 72;
 
 interface BannerProps {
   tone: Tone;
@@ -21,6 +25,7 @@ interface BannerProps {
 export function Banner({ tone, icon, title, message, action, style }: BannerProps): ReactNode {
   const { colors } = useTheme();
   const { container, content } = tones[tone];
+  const flexBasis = MIN_MESSAGE_WIDTH_POINTS * useFontScale();
 
   return (
     <View
@@ -29,11 +34,13 @@ export function Banner({ tone, icon, title, message, action, style }: BannerProp
       style={[styles.banner, { backgroundColor: colors[container] }, style]}
     >
       <Icon name={icon} color={content} />
-      <Text variant="caption" color={content} style={styles.message}>
-        {title !== undefined && <Text variant="label" color={content}>{`${title} `}</Text>}
-        {message}
-      </Text>
-      {action && <TextButton {...action} color={content} />}
+      <View style={styles.body}>
+        <Text variant="caption" color={content} style={[styles.message, { flexBasis }]}>
+          {title !== undefined && <Text variant="label" color={content}>{`${title} `}</Text>}
+          {message}
+        </Text>
+        {action && <TextButton {...action} color={content} />}
+      </View>
     </View>
   );
 }
@@ -46,5 +53,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     borderRadius: radii.control,
   },
-  message: { flex: 1, paddingVertical: spacing.md, fontSize: 14, lineHeight: 20 },
+  body: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+  message: { flexGrow: 1, paddingVertical: spacing.md, fontSize: 14, lineHeight: 20 },
 });

@@ -4,10 +4,12 @@ import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import { type ColorPair, radii, sizes, spacing, tones } from '@/config/theme';
 import { useTheme } from '@/contexts/ThemeContext';
 
-import { Icon, type IconName } from './Icon';
+import type { IconName } from './Icon';
+import { InlineIcon } from './InlineIcon';
 import { Spinner } from './Spinner';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useIsLargeText } from './useIsLargeText';
 
 const VARIANT_COLORS = {
   primary: { container: 'primary', content: 'onPrimary' },
@@ -43,6 +45,7 @@ export function Button({
   style,
 }: ButtonProps): ReactNode {
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   const { container, content } = isDisabled ? DISABLED_COLORS : VARIANT_COLORS[variant];
   const backgroundColor = colors[container];
   const borderColor = variant === 'outlined' && !isDisabled ? colors.outline : backgroundColor;
@@ -53,13 +56,19 @@ export function Button({
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
       onPress={onPress}
-      style={[styles.button, isCompact && styles.compact, { backgroundColor, borderColor }, style]}
+      style={[
+        styles.button,
+        isCompact && styles.compact,
+        isLargeText && styles.largeTextButton,
+        { backgroundColor, borderColor },
+        style,
+      ]}
     >
-      {isLoading ? <Spinner color={content} /> : icon && <Icon name={icon} color={content} />}
+      {isLoading ? <Spinner color={content} /> : icon && <InlineIcon name={icon} color={content} />}
       <Text variant={isCompact ? 'label' : 'subtitle'} color={content} align="center" style={styles.label}>
         {label}
       </Text>
-      {trailingIcon && <Icon name={trailingIcon} color={content} />}
+      {trailingIcon && <InlineIcon name={trailingIcon} color={content} />}
     </Touchable>
   );
 }
@@ -76,6 +85,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.control,
     borderWidth: 1,
   },
+  largeTextButton: { paddingHorizontal: spacing.md },
   compact: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.lg, borderRadius: radii.full },
   label: { flexShrink: 1 },
 });

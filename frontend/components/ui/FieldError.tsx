@@ -1,11 +1,16 @@
 import { type ReactNode, useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
-import { Icon } from './Icon';
+import { typography } from '@/config/theme';
+import { useFontScale } from '@/hooks/useFontScale';
+
+import { InlineIcon } from './InlineIcon';
 import { Text } from './Text';
 
 /** An inline error that screen readers announce. Renders nothing without a message. */
 export function FieldError({ message }: { message?: string | null }): ReactNode {
+  const lineHeight = typography.caption.lineHeight * useFontScale();
+
   useEffect(() => {
     if (message) {
       AccessibilityInfo.announceForAccessibility(message);
@@ -17,7 +22,9 @@ export function FieldError({ message }: { message?: string | null }): ReactNode 
   }
   return (
     <View accessible role="alert" style={styles.row}>
-      <Icon name="alert-circle" size={18} color="error" />
+      <View style={[styles.icon, { height: lineHeight }]}>
+        <InlineIcon name="alert-circle" size={18} color="error" />
+      </View>
       <Text variant="caption" color="error" style={styles.message}>
         {message}
       </Text>
@@ -25,4 +32,8 @@ export function FieldError({ message }: { message?: string | null }): ReactNode 
   );
 }
 
-const styles = StyleSheet.create({ row: { flexDirection: 'row', gap: 6 }, message: { flex: 1 } });
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: 6 },
+  icon: { justifyContent: 'center' },
+  message: { flex: 1 },
+});

@@ -6,14 +6,16 @@ import { useTheme } from '@/contexts/ThemeContext';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 
-interface IconProps {
+export const DEFAULT_ICON_SIZE_POINTS = 20;
+
+export interface IconProps {
   name: IconName;
   size?: number;
   color?: ColorName;
 }
 
 /** A decorative icon; the control that contains it carries the label. */
-export function Icon({ name, size = 20, color = 'onSurface' }: IconProps): ReactNode {
+export function Icon({ name, size = DEFAULT_ICON_SIZE_POINTS, color = 'onSurface' }: IconProps): ReactNode {
   const { colors } = useTheme();
   return <Ionicons aria-hidden name={name} size={size} color={colors[color]} />;
 }

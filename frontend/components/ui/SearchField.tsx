@@ -4,8 +4,8 @@ import { View } from 'react-native';
 import { sizes } from '@/config/theme';
 import { useTheme } from '@/contexts/ThemeContext';
 
-import { Icon } from './Icon';
 import { IconButton } from './IconButton';
+import { InlineIcon } from './InlineIcon';
 import { ThemedTextInput } from './ThemedTextInput';
 import { useInputStyles } from './useInputStyles';
 
@@ -21,7 +21,7 @@ export function SearchField({ label, value, onChangeText }: SearchFieldProps): R
 
   return (
     <View style={[styles.box, { minHeight: sizes.touchTarget, borderColor: colors.divider }]}>
-      <Icon name="search-outline" color="onSurfaceMuted" />
+      <InlineIcon name="search-outline" color="onSurfaceMuted" />
       <ThemedTextInput
         role="searchbox"
         aria-label={label}

@@ -1,23 +1,25 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { radii, sizes, spacing } from '@/config/theme';
 import { createThemedStyles } from '@/hooks/createThemedStyles';
 import { useFontScale } from '@/hooks/useFontScale';
 import type { ChoiceProps } from '@/types/choice';
 
+import { layoutStyles } from './layoutStyles';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-// Scaled by the text size, so that segments wrap before a word does.
+// Scaled by the text size, so that the segments are stacked before a word breaks.
 const MIN_SEGMENT_WIDTH_POINTS = 76;
 
 export function SegmentedControl<Value>({ label, choices, value, onChange }: ChoiceProps<Value>): ReactNode {
   const styles = useStyles();
-  const minWidth = MIN_SEGMENT_WIDTH_POINTS * useFontScale();
+  const minRowWidth = choices.length * MIN_SEGMENT_WIDTH_POINTS * useFontScale();
+  const isRow = minRowWidth <= useWindowDimensions().width - 2 * spacing.xl;
 
   return (
-    <View role="radiogroup" aria-label={label} style={styles.track}>
+    <View role="radiogroup" aria-label={label} style={[styles.track, isRow && styles.row]}>
       {choices.map((choice) => {
         const isSelected = choice.value === value;
         const color = isSelected ? 'onSurface' : 'onSurfaceVariant';
@@ -27,7 +29,7 @@ export function SegmentedControl<Value>({ label, choices, value, onChange }: Cho
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(choice.value)}
-            style={[styles.segment, isSelected && styles.selectedSegment, { minWidth }]}
+            style={[styles.segment, isRow && layoutStyles.fill, isSelected && styles.selectedSegment]}
           >
             <Text variant="label" color={color} align="center">
               {choice.label}
@@ -45,14 +47,9 @@ export function SegmentedControl<Value>({ label, choices, value, onChange }: Cho
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  track: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    borderRadius: radii.control,
-    backgroundColor: colors.divider,
-  },
+  track: { borderRadius: radii.control, backgroundColor: colors.divider },
+  row: { flexDirection: 'row' },
   segment: {
-    flex: 1,
     minHeight: sizes.touchTarget,
     justifyContent: 'center',
     padding: spacing.xs,

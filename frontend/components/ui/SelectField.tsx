@@ -10,6 +10,7 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { useInputStyles } from './useInputStyles';
+import { useIsLargeText } from './useIsLargeText';
 
 /** A form field that opens its choices in a sheet. */
 export function SelectField<Value>({
@@ -19,6 +20,7 @@ export function SelectField<Value>({
   ...fieldProps
 }: ChoiceProps<Value> & FieldProps): ReactNode {
   const inputStyles = useInputStyles();
+  const separator = useIsLargeText() ? '\n' : ' · ';
   const [isOpen, setIsOpen] = useState(false);
   const { label, error } = fieldProps;
   const selectedChoice = choices.find((choice) => choice.value === value);
@@ -39,7 +41,9 @@ export function SelectField<Value>({
         <Text color={selectedChoice ? 'onSurface' : 'onSurfaceMuted'} style={styles.value}>
           {selectedLabel}
           {selectedChoice?.description !== undefined && (
-            <Text variant="caption" color="onSurfaceMuted">{` · ${selectedChoice.description}`}</Text>
+            <Text variant="caption" color="onSurfaceMuted">
+              {separator + selectedChoice.description}
+            </Text>
           )}
         </Text>
         <Icon name="chevron-forward" size={18} color="onSurfaceMuted" />

@@ -2,11 +2,15 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing, type Tone } from '@/config/theme';
+import { useFontScale } from '@/hooks/useFontScale';
 
 import { Button } from './Button';
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { Text } from './Text';
+
+const MAX_TEXT_WIDTH_POINTS = 340;
+const MAX_ACTION_WIDTH_POINTS = 310;
 
 interface StateMessageProps {
   icon?: IconName;
@@ -17,13 +21,15 @@ interface StateMessageProps {
   action?: { label: string; icon?: IconName; onPress: () => void };
 }
 
-/** A centered empty, no-results or error state with its next action. */
+/** A centered empty, no-results or error state with its next action. Its parent scrolls and has the margins. */
 export function StateMessage({ icon, tone, artwork, title, message, action }: StateMessageProps): ReactNode {
+  const fontScale = useFontScale();
+
   return (
     <View style={styles.container}>
       {artwork}
       {icon && <IconTile icon={icon} tone={tone} size={72} />}
-      <View style={styles.texts}>
+      <View style={[styles.texts, { maxWidth: MAX_TEXT_WIDTH_POINTS * fontScale }]}>
         <Text role="heading" variant="title" align="center">
           {title}
         </Text>
@@ -31,7 +37,9 @@ export function StateMessage({ icon, tone, artwork, title, message, action }: St
           {message}
         </Text>
       </View>
-      {action && <Button {...action} style={styles.action} />}
+      {action && (
+        <Button {...action} style={[styles.action, { maxWidth: MAX_ACTION_WIDTH_POINTS * fontScale }]} />
+      )}
     </View>
   );
 }
@@ -42,8 +50,9 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xl,
-    padding: spacing.xl,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.xl,
   },
-  texts: { width: '100%', maxWidth: 340, gap: spacing.sm },
-  action: { width: '100%', maxWidth: 310 },
+  texts: { width: '100%', gap: spacing.sm },
+  action: { width: '100%' },
 });

@@ -8,6 +8,7 @@ import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { ThemedTextInput } from './ThemedTextInput';
 import { useInputStyles } from './useInputStyles';
+import { useIsLargeText } from './useIsLargeText';
 
 export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> {
   value: string;
@@ -35,6 +36,7 @@ export function TextField({
   ...inputProps
 }: TextFieldProps): ReactNode {
   const styles = useInputStyles();
+  const isLargeText = useIsLargeText();
   const [isFocused, setIsFocused] = useState(false);
   const { value, onChangeText, multiline } = inputProps;
   const counter =
@@ -53,7 +55,7 @@ export function TextField({
           aria-label={label}
           onFocus={() => setIsFocused(true)}
           onBlur={handleBlur}
-          style={multiline && styles.multilineInput}
+          style={multiline && [styles.multilineInput, isLargeText && styles.largeTextMultilineInput]}
           {...inputProps}
         />
         {suffix !== undefined && (

@@ -24,7 +24,7 @@ export const useInputStyles = createThemedStyles((colors) => ({
     // Extends the touch target into the box's padding.
     marginHorizontal: -spacing.sm,
     paddingHorizontal: spacing.sm,
-    paddingVertical: 0,
+    paddingVertical: spacing.sm,
     fontFamily: typography.body.fontFamily,
     fontSize: typography.body.fontSize,
     color: colors.onSurface,
@@ -37,6 +37,8 @@ export const useInputStyles = createThemedStyles((colors) => ({
     lineHeight: typography.body.lineHeight,
     verticalAlign: 'top',
   },
+  // Three lines at the largest text size.
+  largeTextMultilineInput: { minHeight: 168 },
   suffix: { marginRight: -spacing.xs },
   clearButton: { marginRight: -spacing.md },
 }));
