@@ -21,6 +21,8 @@ import { describeError } from '@/services/errors';
 import type { ScreenProps } from '@/types/navigation';
 import { showToast } from '@/utils/showToast';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 export function CodeEntryScreen({ route, navigation }: ScreenProps<'CodeEntry'>): ReactNode {
   const { phone, resendAfterSeconds } = route.params;
   const inputRef = useRef<OtpInputRef>(null);
@@ -28,6 +30,7 @@ export function CodeEntryScreen({ route, navigation }: ScreenProps<'CodeEntry'>)
   const [actionsHeight, setActionsHeight] = useState(0);
   const { status, errorMessage, submitCode, resetVerification } = useCodeVerification(phone);
   const { sendCode, isSending, error: resendError, waitSeconds } = useCodeRequest(resendAfterSeconds);
+  const formattedPhone = formatPhoneNumber(phone).replaceAll(' ', NO_BREAK_SPACE);
 
   function changeCode(nextCode: string): void {
     setCode(nextCode);
@@ -55,7 +58,7 @@ export function CodeEntryScreen({ route, navigation }: ScreenProps<'CodeEntry'>)
             Enter your code
           </Text>
           <View style={styles.recipient}>
-            <Text color="onSurfaceVariant">{`Sent to ${formatPhoneNumber(phone)}.`}</Text>
+            <Text color="onSurfaceVariant">{`Sent to ${formattedPhone}.`}</Text>
             <TextButton
               label="Change"
               accessibilityLabel="Change number"

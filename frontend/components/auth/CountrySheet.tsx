@@ -28,7 +28,7 @@ export function CountrySheet({ selectedCode, onSelect, ...modalProps }: CountryS
             </Text>
           }
           title={country.name}
-          trailing={<Text color="onSurfaceMuted">{country.callingCode}</Text>}
+          value={country.callingCode}
           isSelected={country.code === selectedCode}
           onPress={() => onSelect(country.code)}
         />

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CabinSnapshot } from '@/components/cabin/CabinSnapshot';
 import { layoutStyles } from '@/components/ui/layoutStyles';
 import { Text } from '@/components/ui/Text';
+import { useIsLargeText } from '@/components/ui/useIsLargeText';
 import { radii, spacing } from '@/config/theme';
 import { usePreferences } from '@/contexts/PreferencesContext';
 import { compareDesigns, type ComparisonRow } from '@/domain/comparison';
@@ -31,6 +32,8 @@ function formatDifferenceCount(count: number): string {
 export function Comparison({ projects, designs }: ComparisonProps): ReactNode {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
+  // With large text the cells are stacked, and each names its project.
+  const hasColumns = !useIsLargeText();
   const { units } = usePreferences();
   const arePrintImagesDifferent = useArePrintImagesDifferent(designs);
   const rows = compareDesigns(designs, units, { arePrintImagesDifferent });
@@ -50,7 +53,7 @@ export function Comparison({ projects, designs }: ComparisonProps): ReactNode {
             {title}
           </Text>
           {sectionRows.map((row) => (
-            <ComparisonRowView key={row.label} row={row} designs={designs} />
+            <ComparisonRowView key={row.label} row={row} designs={designs} projects={projects} />
           ))}
         </View>
       )
@@ -59,7 +62,7 @@ export function Comparison({ projects, designs }: ComparisonProps): ReactNode {
 
   return (
     <ScrollView
-      stickyHeaderIndices={[COLUMN_HEADERS_INDEX]}
+      stickyHeaderIndices={hasColumns ? [COLUMN_HEADERS_INDEX] : []}
       contentContainerStyle={[layoutStyles.column, { paddingBottom: bottom }]}
     >
       <View style={styles.columns}>

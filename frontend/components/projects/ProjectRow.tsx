@@ -6,6 +6,7 @@ import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
+import { useIsLargeText } from '@/components/ui/useIsLargeText';
 import { radii, spacing } from '@/config/theme';
 import { usePreferences } from '@/contexts/PreferencesContext';
 import { formatDimensions } from '@/domain/lengths';
@@ -35,14 +36,19 @@ export const ProjectRow = memo(function ProjectRow({
 }: ProjectRowProps): ReactNode {
   const { units } = usePreferences();
   const { openProject } = useProjectNavigation();
+  const isStacked = useIsLargeText();
 
   return (
     <View>
-      <Card onPress={() => openProject(project)} style={styles.card}>
+      <Card onPress={() => openProject(project)} style={[styles.card, isStacked && styles.stackedCard]}>
         <ProjectThumbnail project={project} style={styles.thumbnail} />
         <View style={styles.details}>
           <View>
-            <Text variant="subtitle" numberOfLines={2} style={styles.name}>
+            <Text
+              variant="subtitle"
+              numberOfLines={isStacked ? 4 : 2}
+              style={!isStacked && styles.nameBesideMenu}
+            >
               {project.name}
             </Text>
             <Text variant="caption" color="onSurfaceVariant">
@@ -89,9 +95,10 @@ export function ProjectRowSkeleton(): ReactNode {
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', gap: 14, marginBottom: spacing.md, padding: spacing.md },
+  stackedCard: { flexDirection: 'column' },
   thumbnail: { width: '31%', maxWidth: 104, minHeight: 124, maxHeight: 160, borderRadius: radii.control },
   details: { flex: 1, justifyContent: 'space-between', gap: 6 },
-  name: { paddingRight: spacing.xxl + spacing.xs },
+  nameBesideMenu: { paddingRight: spacing.xxl + spacing.xs },
   statuses: {
     flexDirection: 'row',
     flexWrap: 'wrap',

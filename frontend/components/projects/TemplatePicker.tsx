@@ -1,3 +1,4 @@
+import range from 'lodash/range';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
@@ -14,6 +15,9 @@ import type { ProjectTemplate } from '@/types/api';
 
 const TILE_WIDTH_POINTS = 104;
 const TILE_HEIGHT_POINTS = 136;
+// Wide enough for one word of a label at the largest text size.
+const MAX_TILE_SCALE = 1.5;
+const SKELETON_TILE_COUNT = 3;
 
 interface TemplatePickerProps {
   templates: ProjectTemplate[];
@@ -23,9 +27,9 @@ interface TemplatePickerProps {
 }
 
 export function TemplatePicker({ templates, selectedId, onSelect }: TemplatePickerProps): ReactNode {
-  const fontScale = useFontScale();
+  const tileScale = Math.min(useFontScale(), MAX_TILE_SCALE);
   const { catalog, error, refresh } = useCatalog();
-  const tileSize = { width: TILE_WIDTH_POINTS * fontScale, height: TILE_HEIGHT_POINTS };
+  const tileSize = { width: TILE_WIDTH_POINTS * tileScale, height: TILE_HEIGHT_POINTS * tileScale };
 
   return (
     <Field label="Start from">
@@ -67,9 +71,11 @@ export function TemplatePicker({ templates, selectedId, onSelect }: TemplatePick
         ))}
         {!catalog && !error && (
           <View accessible role="progressbar" aria-label="Loading templates" style={styles.skeletons}>
-            <Skeleton style={styles.skeleton} />
-            <Skeleton style={styles.skeleton} />
-            <Skeleton style={styles.skeleton} />
+            {range(SKELETON_TILE_COUNT).map((index) => (
+              <View key={index} style={tileSize}>
+                <Skeleton style={styles.skeleton} />
+              </View>
+            ))}
           </View>
         )}
       </ScrollView>
@@ -79,11 +85,7 @@ export function TemplatePicker({ templates, selectedId, onSelect }: TemplatePick
 
 const styles = StyleSheet.create({
   scroller: { marginHorizontal: -spacing.xl },
-  skeletons: { height: TILE_HEIGHT_POINTS, flexDirection: 'row', gap: spacing.xs },
-  skeleton: {
-    width: TILE_WIDTH_POINTS - 2 * TILE_INSET_POINTS,
-    margin: TILE_INSET_POINTS,
-    borderRadius: radii.control,
-  },
+  skeletons: { flexDirection: 'row', gap: spacing.xs },
+  skeleton: { flex: 1, margin: TILE_INSET_POINTS, borderRadius: radii.control },
   tiles: { gap: spacing.xs, paddingHorizontal: spacing.xl - TILE_INSET_POINTS },
 });

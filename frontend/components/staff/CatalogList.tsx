@@ -35,7 +35,7 @@ function OptionRow({ option }: { option: CatalogOption }): ReactNode {
           style={styles.thumbnail}
         />
       }
-      trailing={!option.active && <Badge label="Retired" tone="neutral" />}
+      badge={!option.active && <Badge label="Retired" tone="neutral" />}
       hasChevron
       onPress={() => navigation.navigate('CatalogOption', { surface: option.surface, optionId: option.id })}
     />

@@ -36,15 +36,13 @@ function FinishRow({ finish, selectionIndex, onPress }: FinishRowProps): ReactNo
             style={styles.swatch}
           />
         }
+        badge={selectionIndex === 0 && <Badge label="Default" tone="primary" />}
         trailing={
-          <>
-            {selectionIndex === 0 && <Badge label="Default" tone="primary" />}
-            <Icon
-              name={isChecked ? 'checkbox' : 'square-outline'}
-              size={24}
-              color={isChecked ? 'primary' : 'onSurfaceMuted'}
-            />
-          </>
+          <Icon
+            name={isChecked ? 'checkbox' : 'square-outline'}
+            size={24}
+            color={isChecked ? 'primary' : 'onSurfaceMuted'}
+          />
         }
       />
     </Touchable>

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
+import { useIsLargeText } from '@/components/ui/useIsLargeText';
 import { spacing } from '@/config/theme';
 
 interface ValueRowProps {
@@ -11,8 +12,10 @@ interface ValueRowProps {
 }
 
 export function ValueRow({ label, value, isTotal = false }: ValueRowProps): ReactNode {
+  const isStacked = useIsLargeText();
+
   return (
-    <View accessible style={styles.row}>
+    <View accessible style={!isStacked && styles.row}>
       <Text variant={isTotal ? 'subtitle' : 'caption'} color={isTotal ? 'onSurface' : 'onSurfaceMuted'}>
         {label}
       </Text>

@@ -8,6 +8,7 @@ import { IconTile } from '@/components/ui/IconTile';
 import { InlineIcon } from '@/components/ui/InlineIcon';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
+import { useIsLargeText } from '@/components/ui/useIsLargeText';
 import { spacing } from '@/config/theme';
 import { getRequesterName, TICKET_TYPE_LABELS, type TicketRole } from '@/domain/tickets';
 import type { Ticket } from '@/types/api';
@@ -33,6 +34,7 @@ function QueueDetail({ icon, text }: { icon: IconName; text: string }): ReactNod
 
 export function TicketRow({ ticket, viewerRole }: { ticket: Ticket; viewerRole: TicketRole }): ReactNode {
   const navigation = useNavigation();
+  const subjectLineCount = useIsLargeText() ? 4 : 2;
   const projectName = ticket.isProjectDeleted ? 'Project deleted' : ticket.project?.name;
 
   return (
@@ -40,7 +42,7 @@ export function TicketRow({ ticket, viewerRole }: { ticket: Ticket; viewerRole: 
       <IconTile {...TYPE_TILES[ticket.type]} />
       <View style={styles.texts}>
         <View>
-          <Text variant="subtitle" numberOfLines={2}>
+          <Text variant="subtitle" numberOfLines={subjectLineCount}>
             {ticket.subject}
           </Text>
           <Text variant="caption" color="onSurfaceMuted">

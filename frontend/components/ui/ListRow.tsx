@@ -13,6 +13,8 @@ interface ListRowProps {
   subtitle?: string;
   /** The current setting, shown at the end of the row. */
   value?: string;
+  /** Like `value`, it wraps below a title that needs the width. `trailing` does not. */
+  badge?: ReactNode;
   icon?: IconName;
   leading?: ReactNode;
   trailing?: ReactNode;
@@ -27,6 +29,7 @@ export function ListRow({
   title,
   subtitle,
   value,
+  badge,
   icon,
   leading,
   trailing,
@@ -51,6 +54,7 @@ export function ListRow({
           )}
         </View>
         {value !== undefined && <Text color="onSurfaceMuted">{value}</Text>}
+        {badge}
       </View>
       {trailing}
       {isSelected && <Icon name="checkmark-circle" size={24} color="primary" />}
