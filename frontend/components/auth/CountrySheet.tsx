@@ -34,7 +34,11 @@ export function CountrySheet({ selectedCode, onSelect, ...modalProps }: CountryS
         />
       )}
       noResults={
-        <StateMessage title="No countries found" message="Search by name or by calling code, such as +44." />
+        <StateMessage
+          icon="search-outline"
+          title="No countries found"
+          message="Search by name or by calling code, such as +44."
+        />
       }
     />
   );

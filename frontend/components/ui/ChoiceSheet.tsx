@@ -1,8 +1,9 @@
-import type { ReactNode } from 'react';
+import { Fragment, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { ChoiceProps } from '@/types/choice';
 
+import { Divider } from './Divider';
 import { ListRow } from './ListRow';
 import type { ModalProps } from './ModalLayer';
 import { Sheet } from './Sheet';
@@ -23,13 +24,15 @@ export function ChoiceSheet<Value>({
     <Sheet {...modalProps} title={label}>
       <View role="radiogroup" aria-label={label}>
         {choices.map((choice, index) => (
-          <ListRow
-            key={index}
-            title={choice.label}
-            subtitle={[choice.description, choice.detail].filter(Boolean).join(' · ') || undefined}
-            isSelected={choice.value === value}
-            onPress={() => chooseValue(choice.value)}
-          />
+          <Fragment key={index}>
+            {index > 0 && <Divider />}
+            <ListRow
+              title={choice.label}
+              subtitle={[choice.description, choice.detail].filter(Boolean).join(' · ') || undefined}
+              isSelected={choice.value === value}
+              onPress={() => chooseValue(choice.value)}
+            />
+          </Fragment>
         ))}
       </View>
     </Sheet>

@@ -7,6 +7,7 @@ import { spacing } from '@/config/theme';
 import type { ModalProps } from './ModalLayer';
 import { SearchField } from './SearchField';
 import { Sheet } from './Sheet';
+import { useSheetBottomPadding } from './useSheetBottomPadding';
 
 interface SearchResultsProps<Item> {
   searchLabel: string;
@@ -23,6 +24,7 @@ function SearchResults<Item>({
   noResults,
 }: SearchResultsProps<Item>): ReactNode {
   const [query, setQuery] = useState('');
+  const paddingBottom = useSheetBottomPadding();
 
   return (
     <>
@@ -36,7 +38,7 @@ function SearchResults<Item>({
         renderItem={({ item }) => renderItem(item)}
         ListEmptyComponent={noResults}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.list}
+        contentContainerStyle={[styles.list, { paddingBottom }]}
       />
     </>
   );

@@ -8,6 +8,7 @@ import { DiscardDialog } from './DiscardDialog';
 import { FormScrollView } from './FormScrollView';
 import { ModalLayer, type ModalProps } from './ModalLayer';
 import { SheetPanel } from './SheetPanel';
+import { useSheetBottomPadding } from './useSheetBottomPadding';
 
 interface SheetProps extends ModalProps {
   title: string;
@@ -31,6 +32,7 @@ export function Sheet({
   ...modalProps
 }: PropsWithChildren<SheetProps>): ReactNode {
   const { top } = useSafeAreaInsets();
+  const paddingBottom = useSheetBottomPadding();
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const requestClose = hasUnsavedChanges ? (): void => setIsConfirmingDiscard(true) : onClose;
 
@@ -45,9 +47,11 @@ export function Sheet({
         {isFullHeight ? (
           children
         ) : (
-          <FormScrollView contentContainerStyle={styles.content}>{children}</FormScrollView>
+          <FormScrollView contentContainerStyle={[styles.content, !footer && { paddingBottom }]}>
+            {children}
+          </FormScrollView>
         )}
-        {footer && <View style={styles.footer}>{footer}</View>}
+        {footer && <View style={[styles.footer, { paddingBottom }]}>{footer}</View>}
       </SheetPanel>
       <DiscardDialog
         isVisible={isConfirmingDiscard}

@@ -2,7 +2,6 @@ import { type PropsWithChildren, type ReactNode, useEffect } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { radii, spacing } from '@/config/theme';
@@ -30,7 +29,6 @@ export function SheetPanel({
   children,
 }: PropsWithChildren<SheetPanelProps>): ReactNode {
   const styles = useStyles();
-  const { bottom } = useSafeAreaInsets();
   const offset = useSharedValue(ENTRY_OFFSET_POINTS);
   const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
 
@@ -49,15 +47,7 @@ export function SheetPanel({
     });
 
   return (
-    <Animated.View
-      style={[
-        layoutStyles.column,
-        styles.panel,
-        isFullHeight && layoutStyles.fill,
-        { paddingBottom: Math.max(bottom, spacing.lg) },
-        slideStyle,
-      ]}
-    >
+    <Animated.View style={[layoutStyles.column, styles.panel, isFullHeight && layoutStyles.fill, slideStyle]}>
       <GestureDetector gesture={dragGesture}>
         <View collapsable={false}>
           <View style={styles.handle} />
