@@ -22,7 +22,7 @@ import { FramingControls } from './FramingControls';
 import { FramingStage } from './FramingStage';
 import { PrintFooter } from './PrintFooter';
 
-// On a tall phone this leaves room for the progress bar, so the print does not move when the upload starts.
+// The window's width limits the frame, so a taller stage would only add masked area.
 const MAX_STAGE_HEIGHT_PER_WINDOW_WIDTH = 1.2;
 
 type PrintEditorProps = { project: Project } & (

@@ -44,7 +44,9 @@ export function PrintFooter({ newImage, upload, onUse, onCancel }: PrintFooterPr
       <Footer hasDivider={false}>
         {newImage && (
           <View style={styles.status}>
-            <UploadStatus upload={upload} />
+            <View style={styles.uploadStatus}>
+              <UploadStatus upload={upload} />
+            </View>
             <Text variant="caption" color="onSurfaceMuted">
               {describeImage(newImage)}
             </Text>
@@ -67,5 +69,7 @@ export function PrintFooter({ newImage, upload, onUse, onCancel }: PrintFooterPr
 const styles = StyleSheet.create({
   sheet: { overflow: 'hidden', borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
   status: { gap: spacing.sm, padding: spacing.xs },
+  // The height of the progress bar with its label, so that the print does not move when the upload starts.
+  uploadStatus: { minHeight: 36, justifyContent: 'flex-end' },
   buttons: { flexDirection: 'row', gap: spacing.md },
 });
