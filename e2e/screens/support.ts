@@ -112,6 +112,7 @@ export const supportTours: ScreenTours = {
     await captureState('new-ticket-sending');
     await failUpload();
     await expectText(page, 'Retry');
+    await expect(page.getByRole('alert')).toBeInViewport({ ratio: 1 });
     await captureState('new-ticket-failed');
 
     await tapButton(page, 'Retry');

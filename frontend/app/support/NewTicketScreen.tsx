@@ -1,7 +1,11 @@
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { Controller } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+  KeyboardStickyView,
+} from 'react-native-keyboard-controller';
 
 import { AttachmentsField } from '@/components/support/AttachmentsField';
 import { LinkedProjectField } from '@/components/support/LinkedProjectField';
@@ -45,6 +49,8 @@ export function NewTicketScreen({ route, navigation }: ScreenProps<'NewTicket'>)
   } = useTicketForm(route.params?.projectId ?? null);
   const footerInset = useFooterInset();
   const [footerHeight, setFooterHeight] = useState(0);
+  const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const isBlockedByUpload = errorMessage !== null && attachmentDraft.uploadErrorMessage !== undefined;
 
   useEffect(() => {
     if (createdTicketId) {
@@ -52,10 +58,18 @@ export function NewTicketScreen({ route, navigation }: ScreenProps<'NewTicket'>)
     }
   }, [createdTicketId, navigation]);
 
+  // The upload's error is below the last field, where the footer can cover it.
+  useEffect(() => {
+    if (isBlockedByUpload) {
+      scrollViewRef.current?.scrollToEnd();
+    }
+  }, [isBlockedByUpload]);
+
   return (
     <Screen>
       <ScreenHeader title="New ticket" exit="close" />
       <KeyboardAwareScrollView
+        ref={scrollViewRef}
         bottomOffset={footerHeight - footerInset + spacing.xxxl}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[layoutStyles.scrollContent, styles.fields]}

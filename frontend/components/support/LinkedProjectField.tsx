@@ -46,11 +46,7 @@ export function LinkedProjectField({ projectId, onChange }: LinkedProjectFieldPr
   }
 
   return (
-    <Field
-      label="Linked project"
-      annotation="Optional"
-      hint="Support staff can view a linked project's design and notes."
-    >
+    <Field label="Linked project" annotation="Optional" hint="Support staff can view its design and notes.">
       <Touchable
         aria-label={`Linked project: ${selectedName}`}
         onPress={openProjectSheet}
