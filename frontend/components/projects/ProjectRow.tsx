@@ -29,44 +29,74 @@ function UnsavedLabel({ projectId }: { projectId: string }): ReactNode {
   return syncStatus !== 'saved' && <SyncStatusLabel status={syncStatus} />;
 }
 
+function ProjectOverview({ project }: { project: Project }): ReactNode {
+  const { units } = usePreferences();
+  const isLargeText = useIsLargeText();
+
+  const thumbnail = <ProjectThumbnail project={project} style={styles.thumbnail} />;
+  const size = (
+    <Text variant="caption" color="onSurfaceVariant">
+      {formatDimensions([project.cabinWidthMm, project.cabinDepthMm], units)}
+    </Text>
+  );
+  const statuses = (
+    <View style={styles.statuses}>
+      <ProjectStatusBadge status={project.status} />
+      <UnsavedLabel projectId={project.id} />
+    </View>
+  );
+  const dates = (
+    <View>
+      <Text variant="caption" color="onSurfaceMuted">{`Updated ${formatRecentTime(project.updatedAt)}`}</Text>
+      <Text variant="caption" color="onSurfaceMuted">{`Created ${formatDate(project.createdAt)}`}</Text>
+    </View>
+  );
+
+  if (isLargeText) {
+    return (
+      <View style={styles.stack}>
+        <Text variant="subtitle" numberOfLines={4} style={styles.name}>
+          {project.name}
+        </Text>
+        <View style={styles.thumbnailRow}>
+          {thumbnail}
+          <View style={styles.stack}>
+            {size}
+            {statuses}
+          </View>
+        </View>
+        {dates}
+      </View>
+    );
+  }
+  return (
+    <>
+      {thumbnail}
+      <View style={styles.details}>
+        <View>
+          <Text variant="subtitle" numberOfLines={2} style={styles.name}>
+            {project.name}
+          </Text>
+          {size}
+        </View>
+        {statuses}
+        {dates}
+      </View>
+    </>
+  );
+}
+
 export const ProjectRow = memo(function ProjectRow({
   project,
   isExporting,
   onOpenMenu,
 }: ProjectRowProps): ReactNode {
-  const { units } = usePreferences();
   const { openProject } = useProjectNavigation();
-  const isStacked = useIsLargeText();
 
   return (
     <View>
-      <Card onPress={() => openProject(project)} style={[styles.card, isStacked && styles.stackedCard]}>
-        <ProjectThumbnail project={project} style={styles.thumbnail} />
-        <View style={styles.details}>
-          <View>
-            <Text
-              variant="subtitle"
-              numberOfLines={isStacked ? 4 : 2}
-              style={!isStacked && styles.nameBesideMenu}
-            >
-              {project.name}
-            </Text>
-            <Text variant="caption" color="onSurfaceVariant">
-              {formatDimensions([project.cabinWidthMm, project.cabinDepthMm], units)}
-            </Text>
-          </View>
-          <View style={styles.statuses}>
-            <ProjectStatusBadge status={project.status} />
-            <UnsavedLabel projectId={project.id} />
-          </View>
-          <View>
-            <Text
-              variant="caption"
-              color="onSurfaceMuted"
-            >{`Updated ${formatRecentTime(project.updatedAt)}`}</Text>
-            <Text variant="caption" color="onSurfaceMuted">{`Created ${formatDate(project.createdAt)}`}</Text>
-          </View>
-        </View>
+      <Card onPress={() => openProject(project)} style={styles.card}>
+        <ProjectOverview project={project} />
       </Card>
       <IconButton
         icon="ellipsis-horizontal"
@@ -95,10 +125,11 @@ export function ProjectRowSkeleton(): ReactNode {
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', gap: 14, marginBottom: spacing.md, padding: spacing.md },
-  stackedCard: { flexDirection: 'column' },
+  stack: { flex: 1, justifyContent: 'center', gap: spacing.sm },
+  thumbnailRow: { flexDirection: 'row', gap: spacing.md },
   thumbnail: { width: '31%', maxWidth: 104, minHeight: 124, maxHeight: 160, borderRadius: radii.control },
   details: { flex: 1, justifyContent: 'space-between', gap: 6 },
-  nameBesideMenu: { paddingRight: spacing.xxl + spacing.xs },
+  name: { paddingRight: spacing.xxl + spacing.xs },
   statuses: {
     flexDirection: 'row',
     flexWrap: 'wrap',
