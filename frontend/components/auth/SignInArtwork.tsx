@@ -11,14 +11,12 @@ import { Text } from '@/components/ui/Text';
 import { radii, spacing } from '@/config/theme';
 import { createThemedStyles } from '@/hooks/createThemedStyles';
 
-// Darkens the picture behind the status bar and the white title.
-const SCRIM_COLORS = [
-  'rgba(0, 0, 0, 0.4)',
-  'rgba(0, 0, 0, 0)',
-  'rgba(0, 0, 0, 0.5)',
-  'rgba(0, 0, 0, 0.8)',
-] as const;
-const SCRIM_LOCATIONS = [0, 0.2, 0.5, 1] as const;
+// The picture is darkened only behind white text.
+const STATUS_BAR_SCRIM = { colors: ['rgba(0, 0, 0, 0.5)', 'rgba(0, 0, 0, 0)'], locations: [0, 1] } as const;
+const TITLE_SCRIM = {
+  colors: ['rgba(0, 0, 0, 0)', 'rgba(0, 0, 0, 0.55)', 'rgba(0, 0, 0, 0.8)'],
+  locations: [0, 0.4, 1],
+} as const;
 
 /** The cabin picture and the app's name. Its bottom edge extends beneath the sign-in sheet's corners. */
 export function SignInArtwork(): ReactNode {
@@ -26,20 +24,22 @@ export function SignInArtwork(): ReactNode {
   const { top } = useSafeAreaInsets();
 
   return (
-    <View style={[styles.artwork, { paddingTop: top + spacing.xxxl }]}>
+    <View style={styles.artwork}>
       <Image source={artwork} accessibilityLabel="" contentFit="cover" style={StyleSheet.absoluteFill} />
-      <LinearGradient colors={SCRIM_COLORS} locations={SCRIM_LOCATIONS} style={StyleSheet.absoluteFill} />
-      <View style={[layoutStyles.column, styles.brand]}>
-        <Logo size={56} />
-        <View style={layoutStyles.fill}>
-          <Text variant="headline" color="onOverlay">
-            Liftelier
-          </Text>
-          <Text color="onOverlay" style={styles.tagline}>
-            Design your lift cabin in 3D
-          </Text>
+      <LinearGradient {...STATUS_BAR_SCRIM} style={[styles.statusBarScrim, { height: top + spacing.xxxl }]} />
+      <LinearGradient {...TITLE_SCRIM} style={styles.titleScrim}>
+        <View style={[layoutStyles.column, styles.brand]}>
+          <Logo size={56} />
+          <View style={layoutStyles.fill}>
+            <Text variant="headline" color="onOverlay">
+              Liftelier
+            </Text>
+            <Text color="onOverlay" style={styles.tagline}>
+              Design your lift cabin in 3D
+            </Text>
+          </View>
         </View>
-      </View>
+      </LinearGradient>
     </View>
   );
 }
@@ -47,11 +47,12 @@ export function SignInArtwork(): ReactNode {
 const useStyles = createThemedStyles((colors) => ({
   artwork: {
     flexGrow: 1,
-    justifyContent: 'flex-end',
+    justifyContent: 'space-between',
     marginBottom: -radii.sheet,
-    paddingBottom: radii.sheet + spacing.xl,
     backgroundColor: colors.sceneBackground,
   },
+  statusBarScrim: { marginBottom: -spacing.xxxl },
+  titleScrim: { paddingTop: spacing.xxxl, paddingBottom: radii.sheet + spacing.xl },
   brand: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingHorizontal: spacing.xl },
   tagline: { fontSize: 15 },
 }));
