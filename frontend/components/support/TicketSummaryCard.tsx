@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { SheetAction } from '@/components/ui/ActionSheet';
+import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Divider } from '@/components/ui/Divider';
 import { ListRow } from '@/components/ui/ListRow';
@@ -61,11 +62,22 @@ export function TicketSummaryCard({
             <LinkedProjectRow project={project} viewerRole={viewerRole} />
           </View>
         )}
-        <View style={[styles.row, styles.actions]}>
-          {actions.map(({ label, onPress }) => (
-            <TextButton key={label} label={label} onPress={onPress} />
-          ))}
-        </View>
+        {actions.map(({ label, onPress }) =>
+          isAgent ? (
+            <Button
+              key={label}
+              label={label}
+              variant="tonal"
+              isCompact
+              onPress={onPress}
+              style={styles.agentAction}
+            />
+          ) : (
+            <View key={label} style={styles.requesterAction}>
+              <TextButton label={label} onPress={onPress} />
+            </View>
+          ),
+        )}
       </View>
     </Card>
   );
@@ -78,5 +90,6 @@ const styles = StyleSheet.create({
   // Shares its line with the requester's one action, which wraps below it with large text.
   project: { flexGrow: 1, flexBasis: '60%' },
   fullWidth: { width: '100%' },
-  actions: { flexShrink: 1, justifyContent: 'flex-end', marginLeft: 'auto' },
+  agentAction: { flexGrow: 1, marginBottom: spacing.md },
+  requesterAction: { marginLeft: 'auto' },
 });
