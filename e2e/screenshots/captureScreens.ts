@@ -8,6 +8,8 @@ import { loadTours, runInBothThemes } from '../support/tours';
 for (const [tourName, runTour] of Object.entries(loadTours())) {
   test(tourName, async ({ page }, { project }) => {
     const outputDirectory = path.join(OUTPUT_DIRECTORY, 'screenshots', project.name);
+    const cdpSession = await page.context().newCDPSession(page);
+    await cdpSession.send('Emulation.setSafeAreaInsetsOverride', { insets: project.metadata.safeAreaInsets });
 
     await runTour(page, (stateName) =>
       runInBothThemes(page, (theme) =>

@@ -7,8 +7,20 @@ export default defineConfig({
   testMatch: 'captureScreens.ts',
   timeout: 600_000,
   projects: [
-    { name: 'small', use: { viewport: { width: 320, height: 568 } } },
-    { name: 'phone', use: { viewport: { width: 390, height: 844 } } },
-    { name: 'tablet', use: { viewport: { width: 820, height: 1180 } } },
+    {
+      name: 'small',
+      use: { viewport: { width: 320, height: 568 } },
+      metadata: { safeAreaInsets: { top: 20 } },
+    },
+    {
+      name: 'phone',
+      use: { viewport: { width: 390, height: 844 } },
+      metadata: { safeAreaInsets: { top: 47, bottom: 34 } },
+    },
+    {
+      name: 'tablet',
+      use: { viewport: { width: 820, height: 1180 } },
+      metadata: { safeAreaInsets: { top: 24, bottom: 20 } },
+    },
   ],
 });
