@@ -4,6 +4,7 @@ import { Keyboard, View } from 'react-native';
 import { ImagePickerSheet } from '@/components/media/ImagePickerSheet';
 import { IconButton } from '@/components/ui/IconButton';
 import { ThemedTextInput } from '@/components/ui/ThemedTextInput';
+import { useIsLargeText } from '@/components/ui/useIsLargeText';
 import { sizes, spacing, typography } from '@/config/theme';
 import { createThemedStyles } from '@/hooks/createThemedStyles';
 import { useFontScale } from '@/hooks/useFontScale';
@@ -19,7 +20,8 @@ export function ReplyInput({ draft, isDisabled }: { draft: ReplyDraft; isDisable
   const [isPicking, setIsPicking] = useState(false);
   const { attachments, isFull, addAttachment } = draft.attachmentDraft;
   // The server accepts no message without text.
-  const prompt = attachments.length > 0 ? 'Add a message' : 'Write a reply';
+  const fullPrompt = attachments.length > 0 ? 'Add a message' : 'Write a reply';
+  const prompt = useIsLargeText() ? 'Message' : fullPrompt;
   // A height and not `numberOfLines`, which Android does not apply correctly when it changes.
   const fontScale = useFontScale();
   const lineCount = draft.text === '' ? 1 : MAX_LINE_COUNT;

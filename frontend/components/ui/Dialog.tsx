@@ -91,5 +91,5 @@ const useStyles = createThemedStyles((colors) => ({
   },
   content: { gap: spacing.md },
   buttons: { marginTop: spacing.sm, flexDirection: 'row', flexWrap: 'wrap-reverse', gap: spacing.md },
-  button: { flexGrow: 1, paddingHorizontal: spacing.lg },
+  button: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.lg },
 }));

@@ -7,6 +7,7 @@ import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useIsLargeText } from './useIsLargeText';
 
 interface ListRowProps {
   title: string;
@@ -18,6 +19,7 @@ interface ListRowProps {
   icon?: IconName;
   leading?: ReactNode;
   trailing?: ReactNode;
+  /** Ignored with large text, which needs the width. */
   hasChevron?: boolean;
   isDestructive?: boolean;
   /** Makes the row a radio button with this state. */
@@ -38,6 +40,7 @@ export function ListRow({
   isSelected,
   onPress,
 }: ListRowProps): ReactNode {
+  const isLargeText = useIsLargeText();
   const content = (
     <>
       {icon && <IconTile icon={icon} tone={isDestructive ? 'error' : 'primary'} size={36} />}
@@ -58,7 +61,7 @@ export function ListRow({
       </View>
       {trailing}
       {isSelected && <Icon name="checkmark-circle" size={24} color="primary" />}
-      {hasChevron && <Icon name="chevron-forward" size={18} color="onSurfaceMuted" />}
+      {hasChevron && !isLargeText && <Icon name="chevron-forward" size={18} color="onSurfaceMuted" />}
     </>
   );
 

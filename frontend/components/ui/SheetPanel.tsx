@@ -52,7 +52,7 @@ export function SheetPanel({
         <View collapsable={false}>
           <View style={styles.handle} />
           <View style={styles.titleRow}>
-            <Text role="heading" variant="title" numberOfLines={2} style={layoutStyles.fill}>
+            <Text role="heading" variant="title" numberOfLines={2} style={styles.title}>
               {title}
             </Text>
             <IconButton icon="close" label="Dismiss" variant="muted" onPress={onClose} />
@@ -79,6 +79,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radii.full,
     backgroundColor: colors.divider,
   },
+  title: { flex: 1, minWidth: 0 },
   titleRow: {
     flexDirection: 'row',
     alignItems: 'center',
