@@ -1,6 +1,7 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useIsLargeText } from '@/components/ui/useIsLargeText';
 import { radii, spacing } from '@/config/theme';
 import { createThemedStyles } from '@/hooks/createThemedStyles';
 
@@ -9,12 +10,12 @@ export const PANEL_OVERLAP_POINTS = 16;
 
 /** The surface below the 3D view. */
 export function WizardPanel({ children }: PropsWithChildren): ReactNode {
-  return <View style={useStyles().panel}>{children}</View>;
+  const minHeight = useIsLargeText() ? '52%' : '44%';
+  return <View style={[useStyles().panel, { minHeight }]}>{children}</View>;
 }
 
 const useStyles = createThemedStyles((colors) => ({
   panel: {
-    minHeight: '44%',
     marginTop: -PANEL_OVERLAP_POINTS,
     paddingTop: spacing.sm,
     borderTopLeftRadius: radii.card,
