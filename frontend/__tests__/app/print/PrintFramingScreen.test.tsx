@@ -11,7 +11,6 @@ import { createMemoryStorage } from '@/__tests__/support/memoryAdapters';
 import { setOffline } from '@/__tests__/support/network';
 import { flushUpdates, renderScreen, renderSignedIn } from '@/__tests__/support/renderSignedIn';
 import { PrintFramingScreen } from '@/app/print/PrintFramingScreen';
-import { StoredImage } from '@/components/media/StoredImage';
 import { FramedPrint } from '@/components/print/FramedPrint';
 import { computePrintPanel } from '@/domain/cabinLayout/ceiling';
 import {
@@ -226,7 +225,7 @@ describe('FramedPrint', () => {
     });
 
     // The cached test image has an aspect ratio of 4:3.
-    expect(screen.UNSAFE_getByType(StoredImage).props.style).toMatchObject({
+    expect(screen.UNSAFE_getByProps({ fileId: 'print-1' }).props.style).toMatchObject({
       left: 0,
       top: -30,
       width: 160,
