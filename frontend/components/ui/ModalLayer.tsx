@@ -46,12 +46,13 @@ export function ModalLayer({
   children,
 }: PropsWithChildren<ModalLayerProps>): ReactNode {
   const styles = useStyles();
+  const requestClose = isBusy ? noop : onClose;
 
   return (
     <Modal
       aria-label={label}
       visible={isVisible}
-      onRequestClose={isBusy ? noop : onClose}
+      onRequestClose={requestClose}
       onShow={onPresented && (() => setTimeout(onPresented, WINDOW_FOCUS_DELAY_MS))}
       animationType="fade"
       transparent
@@ -59,10 +60,13 @@ export function ModalLayer({
       navigationBarTranslucent
     >
       <DismissalObserver onDismissed={onDismissed} />
-      <GestureHandlerRootView style={[styles.scrim, isBusy && styles.inert]}>
-        <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+      <GestureHandlerRootView style={styles.scrim}>
+        <Pressable accessible={false} tabIndex={-1} onPress={requestClose} style={StyleSheet.absoluteFill} />
         <KeyboardAvoidingView behavior="padding" style={styles.container}>
-          <View onAccessibilityEscape={onClose} style={[styles.container, style]}>
+          <View
+            onAccessibilityEscape={requestClose}
+            style={[styles.container, isBusy && styles.inert, style]}
+          >
             {children}
           </View>
         </KeyboardAvoidingView>

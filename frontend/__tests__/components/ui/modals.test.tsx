@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { useState } from 'react';
 import { DeviceEventEmitter, Modal, ScrollView, TextInput } from 'react-native';
 
@@ -74,6 +74,15 @@ test("a busy sheet ignores Android's back button", async () => {
   await renderSheet({ isBusy: true, onClose });
 
   await requestModalClose();
+
+  expect(onClose).not.toHaveBeenCalled();
+});
+
+test('a busy sheet ignores a tap outside', async () => {
+  const onClose = jest.fn();
+  await renderSheet({ isBusy: true, onClose });
+
+  await fireEventAsync.press(screen.UNSAFE_getByProps({ tabIndex: -1 }));
 
   expect(onClose).not.toHaveBeenCalled();
 });
