@@ -1,6 +1,6 @@
 import type { CountryCode } from 'libphonenumber-js';
 import { type ReactNode, useRef, useState } from 'react';
-import { Keyboard, StyleSheet, type TextInput, View } from 'react-native';
+import { StyleSheet, type TextInput, View } from 'react-native';
 
 import { Field } from '@/components/ui/Field';
 import { Icon } from '@/components/ui/Icon';
@@ -33,11 +33,6 @@ export function PhoneField({ value, isInvalid, onChange, onSubmit }: PhoneFieldP
   const [isChoosingCountry, setIsChoosingCountry] = useState(false);
   const country = getCountry(value.country);
 
-  function openCountrySheet(): void {
-    Keyboard.dismiss();
-    setIsChoosingCountry(true);
-  }
-
   function selectCountry(code: CountryCode): void {
     onChange(changePhoneCountry(value, code));
     setIsChoosingCountry(false);
@@ -48,7 +43,7 @@ export function PhoneField({ value, isInvalid, onChange, onSubmit }: PhoneFieldP
       <View style={styles.row}>
         <Touchable
           aria-label={`Country: ${country.name}, ${country.callingCode}`}
-          onPress={openCountrySheet}
+          onPress={() => setIsChoosingCountry(true)}
           style={[inputStyles.box, styles.countryButton]}
         >
           <Text variant="subtitle">{`${country.flag} ${country.callingCode}`}</Text>

@@ -1,7 +1,7 @@
 import xor from 'lodash/xor';
 import { type ReactNode, useState } from 'react';
 import { useController } from 'react-hook-form';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { StoredImage } from '@/components/media/StoredImage';
 import { Badge } from '@/components/ui/Badge';
@@ -64,11 +64,6 @@ export function FinishesField({ catalogFinishes, onToggled }: FinishesFieldProps
     onToggled(finishName);
   }
 
-  function openFinishSheet(): void {
-    Keyboard.dismiss();
-    setIsCreating(true);
-  }
-
   return (
     <View role="group" aria-label="Finishes">
       <FieldError message={fieldState.error?.message} />
@@ -80,7 +75,7 @@ export function FinishesField({ catalogFinishes, onToggled }: FinishesFieldProps
           onPress={() => toggleFinish(finish.name)}
         />
       ))}
-      <ListRow title="New finish" icon="add" hasChevron onPress={openFinishSheet} />
+      <ListRow title="New finish" icon="add" hasChevron onPress={() => setIsCreating(true)} />
       <DoorFinishSheet isVisible={isCreating} onClose={() => setIsCreating(false)} onCreated={toggleFinish} />
     </View>
   );

@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { useController } from 'react-hook-form';
-import { Keyboard, View } from 'react-native';
+import { View } from 'react-native';
 
 import { ImagePickerSheet } from '@/components/media/ImagePickerSheet';
 import { StoredImage } from '@/components/media/StoredImage';
@@ -26,11 +26,6 @@ export function TextureField({ hint }: { hint: string }): ReactNode {
   const upload = useImageUpload({ purpose: 'catalogTexture', onUploaded: (file) => field.onChange(file.id) });
   const error = upload.error ? describeError(upload.error) : fieldState.error?.message;
 
-  function openPicker(): void {
-    Keyboard.dismiss();
-    setIsPicking(true);
-  }
-
   return (
     <Field label="Texture" hint={hint} error={error}>
       <View style={styles.row}>
@@ -49,7 +44,7 @@ export function TextureField({ hint }: { hint: string }): ReactNode {
             icon="cloud-upload-outline"
             variant="tonal"
             isCompact
-            onPress={openPicker}
+            onPress={() => setIsPicking(true)}
           />
         )}
         {upload.error && <TextButton label="Retry" onPress={upload.retryUpload} />}

@@ -1,5 +1,4 @@
 import { type ReactNode, useState } from 'react';
-import { Keyboard } from 'react-native';
 
 import { ImagePickerSheet } from '@/components/media/ImagePickerSheet';
 import { Field } from '@/components/ui/Field';
@@ -17,11 +16,6 @@ export function AttachmentsField({ draft, isSending }: AttachmentTilesProps): Re
   const styles = useStyles();
   const [isPicking, setIsPicking] = useState(false);
 
-  function openPicker(): void {
-    Keyboard.dismiss();
-    setIsPicking(true);
-  }
-
   return (
     <Field
       label="Images"
@@ -33,7 +27,7 @@ export function AttachmentsField({ draft, isSending }: AttachmentTilesProps): Re
           <Touchable
             aria-label="Add image"
             disabled={isSending}
-            onPress={openPicker}
+            onPress={() => setIsPicking(true)}
             style={styles.addButton}
           >
             <Icon name="image-outline" size={24} color="primary" />

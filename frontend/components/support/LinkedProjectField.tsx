@@ -1,5 +1,4 @@
 import { type ReactNode, useState } from 'react';
-import { Keyboard } from 'react-native';
 
 import { NoMatchingProjects } from '@/components/projects/NoMatchingProjects';
 import { Field } from '@/components/ui/Field';
@@ -35,11 +34,6 @@ export function LinkedProjectField({ projectId, onChange }: LinkedProjectFieldPr
   const selectedName =
     selectedProject?.name ?? (isFetching || isError ? 'Project not loaded yet' : 'Project deleted');
 
-  function openProjectSheet(): void {
-    Keyboard.dismiss();
-    setIsChoosing(true);
-  }
-
   function selectProject(selectedId: string | null): void {
     onChange(selectedId);
     setIsChoosing(false);
@@ -49,7 +43,7 @@ export function LinkedProjectField({ projectId, onChange }: LinkedProjectFieldPr
     <Field label="Linked project" annotation="Optional" hint="Support staff can view its design and notes.">
       <Touchable
         aria-label={`Linked project: ${selectedName}`}
-        onPress={openProjectSheet}
+        onPress={() => setIsChoosing(true)}
         style={inputStyles.box}
       >
         {projectId !== null && <LinkedProjectThumbnail fileId={selectedProject?.thumbnailFileId} />}

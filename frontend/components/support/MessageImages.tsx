@@ -1,5 +1,5 @@
 import { type ReactNode, useState } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { StoredImage } from '@/components/media/StoredImage';
 import { Icon } from '@/components/ui/Icon';
@@ -15,7 +15,6 @@ export function MessageImages({ fileIds }: { fileIds: string[] }): ReactNode {
   const [isViewerVisible, setIsViewerVisible] = useState(false);
 
   function openViewer(index: number): void {
-    Keyboard.dismiss();
     setViewedIndex(index);
     setIsViewerVisible(true);
   }

@@ -1,5 +1,5 @@
 import { type ReactNode, useState } from 'react';
-import { Keyboard, View } from 'react-native';
+import { View } from 'react-native';
 
 import { ImagePickerSheet } from '@/components/media/ImagePickerSheet';
 import { IconButton } from '@/components/ui/IconButton';
@@ -27,11 +27,6 @@ export function ReplyInput({ draft, isDisabled }: { draft: ReplyDraft; isDisable
   const lineCount = draft.text === '' ? 1 : MAX_LINE_COUNT;
   const maxHeight = lineCount * typography.body.lineHeight * fontScale + VERTICAL_INSETS_POINTS;
 
-  function openPicker(): void {
-    Keyboard.dismiss();
-    setIsPicking(true);
-  }
-
   return (
     <View style={styles.row}>
       <IconButton
@@ -39,7 +34,7 @@ export function ReplyInput({ draft, isDisabled }: { draft: ReplyDraft; isDisable
         label="Add image"
         variant="muted"
         isDisabled={isDisabled || isFull || draft.isSending}
-        onPress={openPicker}
+        onPress={() => setIsPicking(true)}
       />
       <ThemedTextInput
         aria-label="Reply"

@@ -1,5 +1,5 @@
 import { type ReactNode, useState } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
 import { ActionSheet, type SheetAction } from '@/components/ui/ActionSheet';
@@ -46,11 +46,6 @@ export function TicketView({ ticket, hasRefreshFailed, onRefresh }: TicketViewPr
   const visibleModal = isClosed ? null : requestedModal;
   const closeModal = (): void => setRequestedModal(null);
 
-  function openModal(name: ModalName): void {
-    Keyboard.dismiss();
-    setRequestedModal(name);
-  }
-
   function listActions(): SheetAction[] {
     if (isClosed) {
       return [];
@@ -58,13 +53,13 @@ export function TicketView({ ticket, hasRefreshFailed, onRefresh }: TicketViewPr
     const setStatus: SheetAction = {
       label: 'Set status',
       icon: 'flag-outline',
-      onPress: () => openModal('status'),
+      onPress: () => setRequestedModal('status'),
     };
     const closeTicket: SheetAction = {
       label: 'Close ticket',
       icon: 'lock-closed-outline',
       isDestructive: true,
-      onPress: () => openModal('close'),
+      onPress: () => setRequestedModal('close'),
     };
     return user.isStaff ? [setStatus, closeTicket] : [closeTicket];
   }
@@ -92,7 +87,11 @@ export function TicketView({ ticket, hasRefreshFailed, onRefresh }: TicketViewPr
         }
         action={
           !isClosed && (
-            <IconButton icon="ellipsis-horizontal" label="Ticket actions" onPress={() => openModal('menu')} />
+            <IconButton
+              icon="ellipsis-horizontal"
+              label="Ticket actions"
+              onPress={() => setRequestedModal('menu')}
+            />
           )
         }
       />

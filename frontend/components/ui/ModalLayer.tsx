@@ -1,6 +1,6 @@
 import noop from 'lodash/noop';
-import { type PropsWithChildren, type ReactNode, useEffect, useEffectEvent } from 'react';
-import { Modal, Pressable, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { type PropsWithChildren, type ReactNode, useEffect, useEffectEvent, useLayoutEffect } from 'react';
+import { Keyboard, Modal, Pressable, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
@@ -47,6 +47,12 @@ export function ModalLayer({
 }: PropsWithChildren<ModalLayerProps>): ReactNode {
   const styles = useStyles();
   const requestClose = isBusy ? noop : onClose;
+
+  useLayoutEffect(() => {
+    if (isVisible) {
+      Keyboard.dismiss();
+    }
+  }, [isVisible]);
 
   return (
     <Modal

@@ -1,5 +1,5 @@
 import { type ReactNode, useState } from 'react';
-import { Keyboard, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { spacing } from '@/config/theme';
 import type { ChoiceProps } from '@/types/choice';
@@ -26,16 +26,11 @@ export function SelectField<Value>({
   const selectedChoice = choices.find((choice) => choice.value === value);
   const selectedLabel = selectedChoice?.label ?? 'Choose';
 
-  function openChoices(): void {
-    Keyboard.dismiss();
-    setIsOpen(true);
-  }
-
   return (
     <Field {...fieldProps}>
       <Touchable
         aria-label={`${label}: ${selectedLabel}`}
-        onPress={openChoices}
+        onPress={() => setIsOpen(true)}
         style={[inputStyles.box, error !== undefined && inputStyles.invalidBox]}
       >
         <Text color={selectedChoice ? 'onSurface' : 'onSurfaceMuted'} style={styles.value}>

@@ -1,6 +1,6 @@
 import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { useState } from 'react';
-import { DeviceEventEmitter, Modal, ScrollView, TextInput } from 'react-native';
+import { DeviceEventEmitter, Keyboard, Modal, ScrollView, TextInput } from 'react-native';
 
 import { pressButton, requestModalClose } from '@/__tests__/support/interactions';
 import { renderSignedIn } from '@/__tests__/support/renderSignedIn';
@@ -85,4 +85,12 @@ test('a busy sheet ignores a tap outside', async () => {
   await fireEventAsync.press(screen.UNSAFE_getByProps({ tabIndex: -1 }));
 
   expect(onClose).not.toHaveBeenCalled();
+});
+
+test('opening a sheet dismisses the keyboard', async () => {
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+
+  await renderSheet();
+
+  expect(dismissKeyboard).toHaveBeenCalledTimes(1);
 });
