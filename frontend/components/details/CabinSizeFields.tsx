@@ -15,11 +15,11 @@ import type { CabinSize, LengthUnits } from '@/types/design';
 
 const MIN_FIELD_WIDTH_POINTS = 104;
 
-const FIELD_ROWS: { name: keyof CabinSize; label: string }[][] = [
+const FIELD_ROWS: { name: keyof CabinSize; label: string; dependentName?: keyof CabinSize }[][] = [
   [
-    { name: 'cabinWidthMm', label: 'Width' },
+    { name: 'cabinWidthMm', label: 'Width', dependentName: 'doorWidthMm' },
     { name: 'cabinDepthMm', label: 'Depth' },
-    { name: 'cabinHeightMm', label: 'Height' },
+    { name: 'cabinHeightMm', label: 'Height', dependentName: 'doorHeightMm' },
   ],
   [
     { name: 'doorWidthMm', label: 'Door width' },
@@ -76,12 +76,13 @@ export function CabinSizeFields({
       />
       {fieldRows.map((fields, rowIndex) => (
         <View key={rowIndex} style={styles.row}>
-          {fields.map(({ name, label }) => (
+          {fields.map(({ name, label, dependentName }) => (
             <View key={name} style={{ flexGrow: 1, flexBasis: MIN_FIELD_WIDTH_POINTS * fontScale }}>
               <FormTextField
                 control={form.control}
                 name={name}
                 label={label}
+                dependentName={dependentName}
                 suffix={UNIT_SYMBOLS[units]}
                 inputMode="decimal"
                 selectTextOnFocus

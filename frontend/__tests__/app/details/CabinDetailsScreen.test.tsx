@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEventAsync, screen } from '@testing-library/react-native';
 
 import { ALL_SURFACES, buildProject } from '@/__tests__/support/factories';
 import { chooseOption, fillField, pressButton } from '@/__tests__/support/interactions';
@@ -97,4 +97,28 @@ test('Discard closes the screen', async () => {
   await pressButton('Discard');
 
   expect(navigation.getCurrentRoute().name).toBe('Tabs');
+});
+
+describe('a cabin too narrow for its door', () => {
+  const DOOR_ERROR = 'Enter 600 to 800 mm to fit this cabin.';
+
+  async function renderNarrowCabin() {
+    await renderDetails();
+    await fillField('Width', '900');
+    await fireEventAsync(screen.getByLabelText('Width'), 'blur');
+  }
+
+  test('is reported at the door width on leaving the field', async () => {
+    await renderNarrowCabin();
+
+    expect(screen.getByText(DOOR_ERROR)).toBeOnTheScreen();
+  });
+
+  test('is no longer reported once it is widened', async () => {
+    await renderNarrowCabin();
+
+    await fillField('Width', '1200');
+
+    expect(screen.queryByText(DOOR_ERROR)).toBeNull();
+  });
 });
