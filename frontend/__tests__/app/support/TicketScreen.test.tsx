@@ -1,4 +1,4 @@
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { act, fireEventAsync, screen } from '@testing-library/react-native';
 import { ScrollView } from 'react-native';
 
 import { ALL_SURFACES, buildProject } from '@/__tests__/support/factories';
@@ -201,6 +201,16 @@ describe('a reply', () => {
 
     expect(screen.getByLabelText('Reply')).toBeDisabled();
     expect(screen.getByLabelText('Reply')).toHaveDisplayValue('One more thing');
+  });
+
+  test('that is unsent stops a return to the tabs from a screen above', async () => {
+    const { navigation } = await renderTicket();
+    await fillField('Reply', 'One more thing');
+    await act(async () => navigation.navigate('Summary', { projectId: 'project-1' }));
+
+    await act(async () => navigation.navigate('Tabs', undefined, { pop: true }));
+
+    expect(navigation.getCurrentRoute().name).toBe('Ticket');
   });
 
   test('that is unsent asks before leaving', async () => {
