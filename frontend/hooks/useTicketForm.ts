@@ -28,13 +28,16 @@ function describeSendError(error: Error): string {
     : describeError(error);
 }
 
-export function useTicketForm(initialProjectId: string | null): TicketForm {
+export function useTicketForm({
+  projectId = null,
+  description = '',
+}: Partial<TicketFormValues> = {}): TicketForm {
   const { apiClient, queryClient, sync } = useAccount();
   const attachmentDraft = useAttachments();
   const sendTicket = useIdempotentRequest((newTicket: NewTicket) => createTicket(apiClient, newTicket));
   const { control, formState, handleSubmit } = useForm<TicketFormValues>({
     resolver: zodResolver(ticketFormSchema),
-    defaultValues: { type: 'Support', subject: '', description: '', projectId: initialProjectId },
+    defaultValues: { type: 'Support', subject: '', description, projectId },
   });
   const {
     mutate,

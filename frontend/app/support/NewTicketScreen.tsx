@@ -46,7 +46,7 @@ export function NewTicketScreen({ route, navigation }: ScreenProps<'NewTicket'>)
     hasUnsavedChanges,
     errorMessage,
     createdTicketId,
-  } = useTicketForm(route.params?.projectId ?? null);
+  } = useTicketForm(route.params);
   const footerInset = useFooterInset();
   const [footerHeight, setFooterHeight] = useState(0);
   const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);

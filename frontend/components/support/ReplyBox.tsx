@@ -30,7 +30,8 @@ export function ReplyBox({
 
   function renderNotice(): ReactNode {
     if (isClosed) {
-      const openNewTicket = (): void => navigation.navigate('NewTicket', { projectId: ticket.project?.id });
+      const openNewTicket = (): void =>
+        navigation.navigate('NewTicket', { projectId: ticket.project?.id, description: draft.text });
       return (
         <Banner
           tone="neutral"

@@ -203,6 +203,18 @@ describe('a reply', () => {
     expect(screen.getByLabelText('Reply')).toHaveDisplayValue('One more thing');
   });
 
+  test('to a ticket closed meanwhile becomes the description of a new ticket', async () => {
+    const ticket = buildTicket();
+    const { server, navigation } = await renderTicket(ticket);
+    ticket.status = 'Closed';
+    server.on(REPLY_ROUTE, () => buildErrorResponse(409, 'ticket_closed'));
+    await sendReply('One more thing');
+
+    await pressButton('New ticket');
+
+    expect(navigation.getCurrentRoute().params.description).toBe('One more thing');
+  });
+
   test('that is unsent stops a return to the tabs from a screen above', async () => {
     const { navigation } = await renderTicket();
     await fillField('Reply', 'One more thing');
