@@ -39,11 +39,12 @@ export function ReplyInput({ draft, isDisabled }: { draft: ReplyDraft; isDisable
       <ThemedTextInput
         aria-label="Reply"
         aria-disabled={isDisabled}
-        readOnly={isDisabled || draft.isSending}
+        readOnly={isDisabled}
         multiline
         placeholder={isDisabled ? 'Closed' : prompt}
         value={draft.text}
-        onChangeText={draft.changeText}
+        // `readOnly` would take the focus and close the keyboard after every reply.
+        onChangeText={draft.isSending ? undefined : draft.changeText}
         style={[styles.input, isDisabled && styles.disabledInput, { maxHeight }]}
       />
       <IconButton
