@@ -33,6 +33,8 @@ export const useInputStyles = createThemedStyles((colors) => ({
   },
   multilineInput: {
     minHeight: 120,
+    // Longer text scrolls inside the input, which keeps the caret above the keyboard.
+    maxHeight: 168,
     paddingVertical: spacing.md,
     lineHeight: typography.body.lineHeight,
     verticalAlign: 'top',
