@@ -1,3 +1,4 @@
+import isEqual from 'lodash/isEqual';
 import { useState } from 'react';
 import { type SharedValue, useSharedValue } from 'react-native-reanimated';
 
@@ -12,6 +13,7 @@ export interface PrintFraming {
   transform: PrintTransform;
   /** Follows the fingers on the UI thread. */
   liveTransform: SharedValue<PrintTransform>;
+  isChanged: boolean;
   commitLiveTransform: () => void;
   setTransform: (transform: PrintTransform) => void;
 }
@@ -19,10 +21,12 @@ export interface PrintFraming {
 export function usePrintFraming(
   image: LocalImage,
   panel: PanelSize,
-  initialTransform: PrintTransform | null,
+  savedTransform: PrintTransform | null,
 ): PrintFraming {
-  const [transform, setCommittedTransform] = useState(initialTransform ?? DEFAULT_PRINT_TRANSFORM);
+  const initialTransform = savedTransform ?? DEFAULT_PRINT_TRANSFORM;
+  const [transform, setCommittedTransform] = useState(initialTransform);
   const liveTransform = useSharedValue(transform);
+  const isChanged = !isEqual(transform, initialTransform);
 
   function setTransform(nextTransform: PrintTransform): void {
     liveTransform.set(nextTransform);
@@ -31,5 +35,5 @@ export function usePrintFraming(
 
   const commitLiveTransform = (): void => setCommittedTransform(liveTransform.get());
 
-  return { image, panel, transform, liveTransform, commitLiveTransform, setTransform };
+  return { image, panel, transform, liveTransform, isChanged, commitLiveTransform, setTransform };
 }

@@ -82,7 +82,7 @@ export function PrintEditor({ project, image, currentPrint }: PrintEditorProps):
         onUse={() => (currentPrint ? applyPrint(currentPrint.fileId) : upload.startUpload(image))}
         onCancel={() => setIsClosing(true)}
       />
-      <DiscardGuard hasUnsavedChanges={!currentPrint && !isClosing} />
+      <DiscardGuard hasUnsavedChanges={(!currentPrint || framing.isChanged) && !isClosing} />
     </Screen>
   );
 }

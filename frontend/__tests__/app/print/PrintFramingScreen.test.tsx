@@ -183,6 +183,15 @@ describe('the current print', () => {
     printTransform: { ...DEFAULT_PRINT_TRANSFORM, zoom: 2 },
   };
 
+  test('asks before a changed framing is discarded', async () => {
+    const { navigation } = await renderFraming(currentPrint);
+    await pressButton('Zoom in');
+
+    await act(async () => navigation.goBack());
+
+    expect(screen.getByText('Discard changes?')).toBeOnTheScreen();
+  });
+
   test('is reframed from its saved framing without an upload', async () => {
     const { server, getSavedProject } = await renderFraming(currentPrint);
 
