@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { CatalogErrorState } from '@/components/CatalogErrorState';
 import { OptionEditor } from '@/components/staff/OptionEditor';
-import { ErrorState } from '@/components/ui/ErrorState';
 import { layoutStyles } from '@/components/ui/layoutStyles';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
@@ -30,13 +30,7 @@ export function CatalogOptionScreen({ route }: ScreenProps<'CatalogOption'>): Re
       const option = catalog.options.find(({ id }) => id === optionId);
       return <OptionEditor catalog={catalog} surface={surface} option={option} />;
     }
-    return error ? (
-      <ScrollView contentContainerStyle={layoutStyles.scrollContent}>
-        <ErrorState title="We couldn't load the catalogue" error={error} onRetry={refresh} />
-      </ScrollView>
-    ) : (
-      <EditorSkeleton />
-    );
+    return error ? <CatalogErrorState error={error} onRetry={refresh} /> : <EditorSkeleton />;
   }
 
   return (

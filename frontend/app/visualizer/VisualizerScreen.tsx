@@ -1,9 +1,7 @@
 import type { ReactNode } from 'react';
-import { ScrollView } from 'react-native';
 
+import { CatalogErrorState } from '@/components/CatalogErrorState';
 import { MissingProject } from '@/components/projects/MissingProject';
-import { ErrorState } from '@/components/ui/ErrorState';
-import { layoutStyles } from '@/components/ui/layoutStyles';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { Visualizer } from '@/components/visualizer/Visualizer';
@@ -25,9 +23,7 @@ export function VisualizerScreen({ route }: ScreenProps<'Visualizer'>): ReactNod
     return (
       <Screen>
         <ScreenHeader title={project.name} exit="close" />
-        <ScrollView contentContainerStyle={layoutStyles.scrollContent}>
-          <ErrorState title="We couldn't load the catalogue" error={error} onRetry={refresh} />
-        </ScrollView>
+        <CatalogErrorState error={error} onRetry={refresh} />
       </Screen>
     );
   }

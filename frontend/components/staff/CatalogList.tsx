@@ -1,13 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 
+import { CatalogErrorState } from '@/components/CatalogErrorState';
 import { StoredImage } from '@/components/media/StoredImage';
 import { Badge } from '@/components/ui/Badge';
 import { Divider } from '@/components/ui/Divider';
-import { ErrorState } from '@/components/ui/ErrorState';
-import { layoutStyles } from '@/components/ui/layoutStyles';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { Skeleton } from '@/components/ui/Skeleton';
@@ -65,13 +64,7 @@ export function CatalogList({ surface }: { surface: Surface }): ReactNode {
   const { catalog, error, isRefreshing, refresh } = useCatalog();
 
   if (!catalog) {
-    return error ? (
-      <ScrollView contentContainerStyle={layoutStyles.scrollContent}>
-        <ErrorState title="We couldn't load the catalogue" error={error} onRetry={refresh} />
-      </ScrollView>
-    ) : (
-      <ListSkeleton />
-    );
+    return error ? <CatalogErrorState error={error} onRetry={refresh} /> : <ListSkeleton />;
   }
   const options = listSurfaceOptions(catalog, surface);
 

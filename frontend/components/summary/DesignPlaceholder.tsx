@@ -1,8 +1,8 @@
 import range from 'lodash/range';
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { ErrorState } from '@/components/ui/ErrorState';
+import { CatalogErrorState } from '@/components/CatalogErrorState';
 import { layoutStyles } from '@/components/ui/layoutStyles';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { radii } from '@/config/theme';
@@ -15,11 +15,7 @@ export function DesignPlaceholder(): ReactNode {
   const { error, refresh } = useCatalog();
 
   if (error) {
-    return (
-      <ScrollView contentContainerStyle={layoutStyles.scrollContent}>
-        <ErrorState title="We couldn't load the catalogue" error={error} onRetry={refresh} />
-      </ScrollView>
-    );
+    return <CatalogErrorState error={error} onRetry={refresh} />;
   }
   return (
     <View

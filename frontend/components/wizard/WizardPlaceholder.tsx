@@ -1,8 +1,8 @@
 import range from 'lodash/range';
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { ErrorState } from '@/components/ui/ErrorState';
+import { CatalogErrorState } from '@/components/CatalogErrorState';
 import { Footer } from '@/components/ui/Footer';
 import { layoutStyles } from '@/components/ui/layoutStyles';
 import { Skeleton } from '@/components/ui/Skeleton';
@@ -20,11 +20,7 @@ interface WizardPlaceholderProps {
 /** Replaces the cabin and the options until the catalog has loaded. */
 export function WizardPlaceholder({ error, onRetry }: WizardPlaceholderProps): ReactNode {
   if (error) {
-    return (
-      <ScrollView contentContainerStyle={layoutStyles.scrollContent}>
-        <ErrorState title="We couldn't load the catalogue" error={error} onRetry={onRetry} />
-      </ScrollView>
-    );
+    return <CatalogErrorState error={error} onRetry={onRetry} />;
   }
   return (
     <>
