@@ -19,6 +19,7 @@ import { showToast } from '@/utils/showToast';
 
 import { OptionPicker } from './OptionPicker';
 import { StepBar } from './StepBar';
+import { WizardBody } from './WizardBody';
 import { WizardCabin } from './WizardCabin';
 import { WizardFooter } from './WizardFooter';
 import { WizardHeader } from './WizardHeader';
@@ -70,7 +71,7 @@ export function Wizard({ project, initialStep, initialWallTarget }: WizardProps)
       <WizardHeader projectId={project.id} name={project.name} />
       <StepBar values={project} currentStep={step} onOpenStep={openStep} />
       {catalog && design ? (
-        <>
+        <WizardBody>
           <WizardCabin
             project={project}
             design={design}
@@ -103,7 +104,7 @@ export function Wizard({ project, initialStep, initialWallTarget }: WizardProps)
               onContinue={goForward}
             />
           </WizardPanel>
-        </>
+        </WizardBody>
       ) : (
         <WizardPlaceholder error={error} onRetry={refresh} />
       )}

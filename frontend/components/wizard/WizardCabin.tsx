@@ -56,5 +56,11 @@ export function WizardCabin({
 }
 
 const styles = StyleSheet.create({
-  container: { flex: 1, justifyContent: 'space-between', paddingBottom: PANEL_OVERLAP_POINTS },
+  // The minimum height holds both rows of controls.
+  container: {
+    flex: 1,
+    minHeight: 160,
+    justifyContent: 'space-between',
+    paddingBottom: PANEL_OVERLAP_POINTS,
+  },
 });

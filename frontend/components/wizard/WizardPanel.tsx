@@ -7,11 +7,16 @@ import { createThemedStyles } from '@/hooks/createThemedStyles';
 
 /** The height of the 3D view that continues behind the panel's rounded corners. */
 export const PANEL_OVERLAP_POINTS = 16;
+const LARGE_TEXT_MIN_HEIGHT_POINTS = 410;
 
 /** The surface below the 3D view. */
 export function WizardPanel({ children }: PropsWithChildren): ReactNode {
-  const minHeight = useIsLargeText() ? '52%' : '44%';
-  return <View style={[useStyles().panel, { minHeight }]}>{children}</View>;
+  const styles = useStyles();
+  return (
+    <View style={[styles.panel, { minHeight: useIsLargeText() ? LARGE_TEXT_MIN_HEIGHT_POINTS : '44%' }]}>
+      {children}
+    </View>
+  );
 }
 
 const useStyles = createThemedStyles((colors) => ({
