@@ -35,7 +35,7 @@ export function DesignPlaceholder(): ReactNode {
 
 const styles = StyleSheet.create({
   page: { flexShrink: 1, overflow: 'hidden' },
-  picture: { aspectRatio: 5 / 4, borderRadius: radii.card },
+  picture: { aspectRatio: 3 / 2, borderRadius: radii.card },
   title: { width: '55%', height: 28 },
   row: { height: 56, borderRadius: radii.control },
 });

@@ -57,7 +57,7 @@ export function SummaryHero({ project, design, units }: SummaryHeroProps): React
 }
 
 const styles = StyleSheet.create({
-  snapshot: { aspectRatio: 5 / 4, borderRadius: radii.card },
+  snapshot: { aspectRatio: 3 / 2, borderRadius: radii.card },
   shareButton: { position: 'absolute', left: spacing.md, bottom: spacing.md },
   viewButton: { position: 'absolute', right: spacing.md, bottom: spacing.md },
   statusRow: {
