@@ -40,7 +40,11 @@ export function useDocumentImageLoader(): (
       throw new MissingImageError(`Loading the print ${print.fileId} failed.`, { cause: error });
     });
     const region = computePrintRegion(image, size, print.transform);
-    return { region, uri: await documents.encodeJpeg(image, { maxSidePx: PRINT_MAX_SIDE_PX, region }) };
+    return {
+      region,
+      uri: await documents.encodeJpeg(image, { maxSidePx: PRINT_MAX_SIDE_PX, region }),
+      swatchUri: await documents.encodeJpeg(image, { maxSidePx: SWATCH_MAX_SIDE_PX, region }),
+    };
   }
 
   return async (design, pageSetup) => {

@@ -4,6 +4,7 @@ import type { ImageRegion, PageSetup } from '@/types/documents';
 
 export interface FramedPrintImage {
   uri: string;
+  swatchUri: string;
   /** The pixels of the uploaded image that fill the panel. `uri` may be a downscaled copy of them. */
   region: ImageRegion;
 }

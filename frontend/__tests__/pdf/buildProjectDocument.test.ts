@@ -11,13 +11,18 @@ import {
 import { buildProjectDocument } from '@/pdf/buildProjectDocument';
 import { getPageSetup } from '@/pdf/pageSetup';
 
+const PRINT_SWATCH_URI = 'data:image/jpeg;base64,swatch';
 const NO_IMAGES = { viewUris: [], swatchUrisByFileId: {}, print: undefined };
 const PRINT_URI = 'data:image/jpeg;base64,cHJpbnQ=';
 const PRINT_INPUT = {
   design: buildDesign({ ceiling: null, print: { fileId: 'print-1', transform: null } }),
   images: {
     ...NO_IMAGES,
-    print: { uri: PRINT_URI, region: { width: 1600, height: 1200, rotationDegrees: 90 } },
+    print: {
+      uri: PRINT_URI,
+      swatchUri: PRINT_SWATCH_URI,
+      region: { width: 1600, height: 1200, rotationDegrees: 90 },
+    },
   },
 };
 
@@ -73,7 +78,7 @@ describe('first page', () => {
       .find((row) => row.includes('3 Ceiling'));
 
     expect(extractText(ceilingRow)).toContain('Custom print – Backlit Yes');
-    expect(ceilingRow).toContain(PRINT_URI);
+    expect(ceilingRow).toContain(PRINT_SWATCH_URI);
   });
 
   test('shows the base colour of a swatch that has no image', () => {

@@ -16,7 +16,7 @@ export function renderDefinition(label: string, value: Content): Markup {
 }
 
 export function renderSwatch({ part, swatch }: ScheduleRow, images: DocumentImages): Markup {
-  const printUri = part === 'ceiling' ? images.print?.uri : undefined;
+  const printUri = part === 'ceiling' ? images.print?.swatchUri : undefined;
   const uri = swatch?.fileId ? images.swatchUrisByFileId[swatch.fileId] : printUri;
   if (uri) {
     return html`<img class="swatch" alt="" src="${uri}" />`;
