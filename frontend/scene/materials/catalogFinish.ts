@@ -20,8 +20,16 @@ const METAL_SHEEN_ALBEDO = 0.028;
 /** Bands of the same relative contrast are less visible on a darker metal. */
 const DARK_METAL = { maxAlbedo: 0.35, bandGain: 1 };
 const MAX_GLOSSY_ROUGHNESS = 0.1;
-/** A true reflection holds only the featureless foot of the walls, and is faint on pale stone. */
-const GLOSSY_FLOOR: Partial<Finish> = { viewSlopeBias: 1, reflectionContrast: 0.35, sheenStrength: 0 };
+/**
+ * A true reflection holds only the featureless foot of the walls, and is faint on pale stone.
+ * The roughness keeps the handrail's reflection from looking like an inlay.
+ */
+const GLOSSY_FLOOR: Partial<Finish> = {
+  roughness: 0.14,
+  viewSlopeBias: 1,
+  reflectionContrast: 0.35,
+  sheenStrength: 0,
+};
 const DOOR_MASK_LEVELS: Vector2Tuple = [0.97, 0.1];
 const DOOR_FROST_LIGHTENING = 0.55;
 
