@@ -31,7 +31,7 @@ def test_token_signed_with_another_key_is_refused(client, override_config):
     assert get_error(response) == (401, "unauthorized")
 
 
-@pytest.mark.parametrize("header", ["", "Bearer", "Bearer a.b.c", "Bearer \xff", "Basic dXNlcg=="])
+@pytest.mark.parametrize("header", ["", "Bearer", "Bearer a.b.c", "Bearer \xff", "Basic dXNlcg==", "Basic é"])
 def test_malformed_authorization_header_is_refused(anonymous_client, header):
     assert get_error(anonymous_client.get("/me", headers={"Authorization": header})) == (401, "unauthorized")
 

@@ -24,10 +24,11 @@ def authenticate_request() -> None:
     view = current_app.view_functions.get(request.endpoint or "")
     if view is None or view in public_views or request.method == "OPTIONS":
         return
-    authorization = request.authorization
-    if authorization is None or authorization.type != "bearer" or not authorization.token:
+    # `request.authorization` raises ValueError for non-ASCII Basic credentials.
+    scheme, _, access_token = request.headers.get("Authorization", "").partition(" ")
+    if scheme.lower() != "bearer":
         raise UnauthorizedError("The Authorization header must hold a bearer token.")
-    g.identity = auth_sessions.authenticate_token(authorization.token)
+    g.identity = auth_sessions.authenticate_token(access_token)
 
 
 def get_current_identity() -> Identity:
