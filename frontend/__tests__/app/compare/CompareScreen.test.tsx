@@ -1,6 +1,7 @@
 import { screen, within } from '@testing-library/react-native';
 
 import { ALL_SURFACES, buildProject } from '@/__tests__/support/factories';
+import { setFontScale } from '@/__tests__/support/fontScale';
 import { pressButton } from '@/__tests__/support/interactions';
 import { renderScreen } from '@/__tests__/support/renderSignedIn';
 import { CompareScreen } from '@/app/compare/CompareScreen';
@@ -25,6 +26,14 @@ test('shows both values of a row side by side', async () => {
   await renderComparison({}, { floorOptionId: 'floor-2' });
 
   expect(screen.getByLabelText('Floors')).toHaveTextContent(/Black marble.*Terrazzo/);
+});
+
+test('names the project of each value when large text stacks them', async () => {
+  setFontScale(2);
+
+  await renderComparison({}, { floorOptionId: 'floor-2' });
+
+  expect(screen.getByLabelText('Floors')).toHaveTextContent(/Lobby A.*Black marble.*Lobby B.*Terrazzo/);
 });
 
 test('marks and counts the rows that differ', async () => {
