@@ -70,6 +70,8 @@ export function ModalLayer({
         <Pressable accessible={false} tabIndex={-1} onPress={requestClose} style={StyleSheet.absoluteFill} />
         <KeyboardAvoidingView behavior="padding" style={styles.container}>
           <View
+            // A flattened view would be recreated when `isBusy` changes, and its input would lose focus.
+            collapsable={false}
             onAccessibilityEscape={requestClose}
             style={[styles.container, isBusy && styles.inert, style]}
           >
