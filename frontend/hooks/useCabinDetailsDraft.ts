@@ -7,6 +7,7 @@ import { z } from 'zod';
 import { projectNotesSchema } from '@/domain/projectNotes';
 import type { Project } from '@/types/api';
 import type { DesignValues } from '@/types/design';
+import { normalizeText } from '@/utils/text';
 
 import { type CabinSizeForm, useCabinSizeForm } from './useCabinSizeForm';
 import { useProjectActions } from './useProjectActions';
@@ -36,7 +37,7 @@ export function useCabinDetailsDraft(project: Project): CabinDetailsDraft {
   const [fittings, setFittings] = useState<Partial<DesignValues>>({});
   const [isSaved, setIsSaved] = useState(false);
 
-  const notes = useWatch({ control: notesForm.control, name: 'notes' }).trim();
+  const notes = normalizeText(useWatch({ control: notesForm.control, name: 'notes' }));
   // Untouched notes stay out of the edit, so that it cannot overwrite notes written on another phone.
   const changes = { ...fittings, ...sizeForm.enteredSize, ...(notesForm.formState.isDirty && { notes }) };
 

@@ -7,7 +7,7 @@ import { replySchema } from '@/domain/tickets';
 import { createTicketMessage } from '@/services/tickets';
 import { getTicketQueryKey, invalidateTickets } from '@/sync/ticketQueries';
 import type { NewTicketMessage, TicketDetail } from '@/types/api';
-import { countCodePoints } from '@/utils/text';
+import { countCodePoints, normalizeText } from '@/utils/text';
 
 import { type AttachmentDraft, useAttachments } from './useAttachments';
 import { useIdempotentRequest } from './useIdempotentRequest';
@@ -45,7 +45,7 @@ export function useReplyDraft(ticketId: string): ReplyDraft {
     },
     onSettled: () => invalidateTickets(queryClient, ticketId),
   });
-  const length = countCodePoints(text.trim());
+  const length = countCodePoints(normalizeText(text));
   const lengthIssue = replySchema.safeParse(text).error?.issues[0];
 
   function changeText(nextText: string): void {
@@ -59,7 +59,7 @@ export function useReplyDraft(ticketId: string): ReplyDraft {
     text,
     changeText,
     attachmentDraft,
-    sendReply: () => mutate(text.trim()),
+    sendReply: () => mutate(normalizeText(text)),
     isEmpty: length === 0 && attachmentDraft.attachments.length === 0,
     isValid: length > 0 && !lengthIssue,
     isSending: isPending,

@@ -1,7 +1,7 @@
 import { type ReactNode, type Ref, useState } from 'react';
 import { type TextInput, type TextInputProps, View } from 'react-native';
 
-import { countCodePoints } from '@/utils/text';
+import { countCodePoints, normalizeText } from '@/utils/text';
 
 import { Field, type FieldProps } from './Field';
 import { IconButton } from './IconButton';
@@ -40,7 +40,7 @@ export function TextField({
   const [isFocused, setIsFocused] = useState(false);
   const { value, onChangeText, multiline } = inputProps;
   const counter =
-    characterLimit === undefined ? undefined : `${countCodePoints(value.trim())}/${characterLimit}`;
+    characterLimit === undefined ? undefined : `${countCodePoints(normalizeText(value))}/${characterLimit}`;
 
   function handleBlur(): void {
     setIsFocused(false);

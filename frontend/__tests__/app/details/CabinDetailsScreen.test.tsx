@@ -48,6 +48,15 @@ test('notes saved while sizes show in inches leave the project Complete', async 
   });
 });
 
+test('pasted notes are saved without the characters that the server refuses', async () => {
+  const { server } = await renderDetails();
+
+  await fillField('Notes', 'Match\0 the lobby.');
+  await pressButton('Save details');
+
+  expect(server.projectsById.get(project.id).notes).toBe('Match the lobby.');
+});
+
 test("the light color is previewed although the project's lights are off", async () => {
   await renderDetails();
 
