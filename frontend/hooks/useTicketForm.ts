@@ -58,13 +58,14 @@ export function useTicketForm({
       invalidateTickets(queryClient, ticket.id);
     },
   });
+  const hasContent = formState.isDirty || description !== '' || attachmentDraft.attachments.length > 0;
 
   return {
     control,
     attachmentDraft,
     submitTicket: () => void handleSubmit((values) => mutate(values))(),
     isSending: isPending,
-    hasUnsavedChanges: (formState.isDirty || attachmentDraft.attachments.length > 0) && !createdTicket,
+    hasUnsavedChanges: hasContent && !createdTicket,
     errorMessage: error && `Not sent. ${describeSendError(error)}`,
     createdTicketId: createdTicket?.id,
   };

@@ -28,10 +28,13 @@ export function ReplyBox({
   const isOffline = useIsOffline();
   const isClosed = ticket.status === 'Closed';
 
+  function openNewTicket(): void {
+    navigation.navigate('NewTicket', { projectId: ticket.project?.id, description: draft.text });
+    draft.changeText('');
+  }
+
   function renderNotice(): ReactNode {
     if (isClosed) {
-      const openNewTicket = (): void =>
-        navigation.navigate('NewTicket', { projectId: ticket.project?.id, description: draft.text });
       return (
         <Banner
           tone="neutral"

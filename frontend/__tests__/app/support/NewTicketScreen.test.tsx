@@ -194,3 +194,11 @@ test('leaving a changed form asks first', async () => {
 
   expect(screen.getByText('Discard changes?')).toBeOnTheScreen();
 });
+
+test('leaving with a description from a closed ticket asks first', async () => {
+  await renderScreen('NewTicket', NewTicketScreen, { params: { description: 'One more thing' } });
+
+  await pressButton('Close');
+
+  expect(screen.getByText('Discard changes?')).toBeOnTheScreen();
+});
