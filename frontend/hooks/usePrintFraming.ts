@@ -23,7 +23,7 @@ export function usePrintFraming(
   panel: PanelSize,
   savedTransform: PrintTransform | null,
 ): PrintFraming {
-  const initialTransform = savedTransform ?? DEFAULT_PRINT_TRANSFORM;
+  const [initialTransform] = useState(savedTransform ?? DEFAULT_PRINT_TRANSFORM);
   const [transform, setCommittedTransform] = useState(initialTransform);
   const liveTransform = useSharedValue(transform);
   const isChanged = !isEqual(transform, initialTransform);
