@@ -84,9 +84,9 @@ export function editPhoneInput(previous: PhoneInput, editedText: string): PhoneI
     replaceDoubleZero(characters).startsWith(`+${phoneNumber.countryCallingCode}`)
   ) {
     // Australia's 0011 and Singapore's 001 also start with "00"; only the complete number tells them apart.
-    const isAmbiguous =
+    const hasConflictingCallingCode =
       formatter.isInternational() && formatter.getCallingCode() !== phoneNumber.countryCallingCode;
-    if (!isAmbiguous) {
+    if (!hasConflictingCallingCode) {
       return { country: phoneNumber.country, text: phoneNumber.formatNational() };
     }
   }

@@ -3,10 +3,11 @@ import { fetchProjects } from '@/services/projects';
 import { closeAccountServices, createAccountServices } from '@/sync/accountServices';
 import { PROJECTS_QUERY_KEY } from '@/sync/queryClient';
 import { createSessionManager } from '@/sync/sessionManager';
+import type { Project } from '@/types/api';
 
 import { buildAuthSession } from './factories';
 import { API_URL } from './fakeApi';
-import type { FakeServer } from './fakeServer';
+import { type FakeServer, startFakeServer } from './fakeServer';
 import { createMemoryStorage } from './memoryAdapters';
 import { flushPromises } from './timers';
 
@@ -58,4 +59,9 @@ export async function launchApp(server: FakeServer) {
     getProject: (projectId: string) => sync.displayedProjects.getState().projectsById.get(projectId),
     getQueuedEdits: () => sync.queue.store.getState().edits,
   };
+}
+
+export async function launchWithProject(project: Project) {
+  const server = startFakeServer({ projects: [project] });
+  return { server, app: await launchApp(server) };
 }

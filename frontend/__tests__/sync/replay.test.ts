@@ -3,9 +3,8 @@ import { AxiosError } from 'axios';
 
 import { ALL_SURFACES, buildProject } from '@/__tests__/support/factories';
 import { buildErrorResponse, failWithNetworkError } from '@/__tests__/support/fakeApi';
-import { startFakeServer } from '@/__tests__/support/fakeServer';
 import { holdNextResponse } from '@/__tests__/support/heldRequests';
-import { launchApp } from '@/__tests__/support/syncApp';
+import { launchApp, launchWithProject } from '@/__tests__/support/syncApp';
 import { flushPromises } from '@/__tests__/support/timers';
 import { computeRetryDelayMs } from '@/sync/retryPolicy';
 
@@ -14,14 +13,9 @@ const project = buildProject({ name: 'Lobby A' });
 
 jest.useFakeTimers();
 
-async function launchWithProject() {
-  const server = startFakeServer({ projects: [project] });
-  return { server, app: await launchApp(server) };
-}
-
 describe('delivery', () => {
   test('a project created, designed and finished offline arrives whole and Complete on reconnect', async () => {
-    const { server, app } = await launchWithProject();
+    const { server, app } = await launchWithProject(project);
     onlineManager.setOnline(false);
     const projectId = app.createProject({ name: 'Tower B' });
     app.editProject(projectId, ALL_SURFACES);
@@ -35,7 +29,7 @@ describe('delivery', () => {
   });
 
   test('only one request is in flight', async () => {
-    const { server, app } = await launchWithProject();
+    const { server, app } = await launchWithProject(project);
     holdNextResponse(server, EDIT_ROUTE);
 
     app.editProject(project.id, { name: 'Tower B' });
@@ -46,7 +40,7 @@ describe('delivery', () => {
   });
 
   test('an edit arrives exactly once when the app ends right after the tap', async () => {
-    const { server, app } = await launchWithProject();
+    const { server, app } = await launchWithProject(project);
     onlineManager.setOnline(false);
     app.editProject(project.id, { floorOptionId: 'floor-1' });
     await app.close();
@@ -59,7 +53,7 @@ describe('delivery', () => {
   });
 
   test('an edit repeats with its original timestamp when the app ends during the request', async () => {
-    const { server, app } = await launchWithProject();
+    const { server, app } = await launchWithProject(project);
     holdNextResponse(server, EDIT_ROUTE);
     app.editProject(project.id, { floorOptionId: 'floor-1' });
     await jest.advanceTimersByTimeAsync(5000);
@@ -72,7 +66,7 @@ describe('delivery', () => {
   });
 
   test('a create whose response is lost produces no duplicate', async () => {
-    const { server, app } = await launchWithProject();
+    const { server, app } = await launchWithProject(project);
     server.once('POST /projects', (request, forward) => forward().then(() => failWithNetworkError(request)));
 
     app.createProject({ name: 'Tower B' });
@@ -83,7 +77,7 @@ describe('delivery', () => {
   });
 
   test('a return to the foreground retries without waiting for the timer', async () => {
-    const { server, app } = await launchWithProject();
+    const { server, app } = await launchWithProject(project);
     server.once(EDIT_ROUTE, failWithNetworkError);
     app.editProject(project.id, { name: 'Tower B' });
     await flushPromises();
@@ -98,7 +92,7 @@ describe('delivery', () => {
 
 describe('refetch', () => {
   test('a slow refetch does not restore the value before a confirmed edit', async () => {
-    const { server, app } = await launchWithProject();
+    const { server, app } = await launchWithProject(project);
     const releaseList = holdNextResponse(server, 'GET /projects');
     void app.refetchProjects();
     await flushPromises();
@@ -112,7 +106,7 @@ describe('refetch', () => {
   });
 
   test('a slow refetch does not restore a deleted project', async () => {
-    const { server, app } = await launchWithProject();
+    const { server, app } = await launchWithProject(project);
     const releaseList = holdNextResponse(server, 'GET /projects');
     void app.refetchProjects();
     await flushPromises();
@@ -126,7 +120,7 @@ describe('refetch', () => {
   });
 
   test("a refetch shows another phone's change beneath a queued edit", async () => {
-    const { server, app } = await launchWithProject();
+    const { server, app } = await launchWithProject(project);
     server.on(EDIT_ROUTE, failWithNetworkError);
     app.editProject(project.id, { name: 'Tower B' });
     server.projectsById.set(project.id, { ...project, floorOptionId: 'floor-2' });
@@ -149,7 +143,7 @@ describe('transient failures', () => {
     ["a captive portal's page", () => ({ status: 200, data: '<h1>Hotel Wi-Fi</h1>' })],
     ["a captive portal's JSON", () => ({ status: 200, data: { captive: true } })],
   ])('%s keeps the edit until a retry succeeds', async (_name, respond) => {
-    const { server, app } = await launchWithProject();
+    const { server, app } = await launchWithProject(project);
     server.once(EDIT_ROUTE, respond);
 
     app.editProject(project.id, { name: 'Tower B' });
@@ -160,7 +154,7 @@ describe('transient failures', () => {
   });
 
   test("a captive portal's 200 does not confirm a delete", async () => {
-    const { server, app } = await launchWithProject();
+    const { server, app } = await launchWithProject(project);
     server.once('DELETE /projects/:id', () => ({ data: { captive: true } }));
 
     app.deleteProject(project.id);
@@ -170,7 +164,7 @@ describe('transient failures', () => {
   });
 
   test('a new edit does not shorten the wait after a 429', async () => {
-    const { server, app } = await launchWithProject();
+    const { server, app } = await launchWithProject(project);
     server.once(EDIT_ROUTE, () => buildErrorResponse(429, 'rate_limited', { retryAfterSeconds: 90 }));
     app.editProject(project.id, { name: 'Tower B' });
     await flushPromises();

@@ -1,7 +1,6 @@
 import { buildProject } from '@/__tests__/support/factories';
 import { buildErrorResponse } from '@/__tests__/support/fakeApi';
-import { startFakeServer } from '@/__tests__/support/fakeServer';
-import { launchApp } from '@/__tests__/support/syncApp';
+import { launchWithProject } from '@/__tests__/support/syncApp';
 import { flushPromises } from '@/__tests__/support/timers';
 
 const EDIT_ROUTE = 'PATCH /projects/:id';
@@ -9,14 +8,9 @@ const project = buildProject({ name: 'Lobby A' });
 
 jest.useFakeTimers();
 
-async function launchWithProject() {
-  const server = startFakeServer({ projects: [project] });
-  return { server, app: await launchApp(server) };
-}
-
 describe('rejections', () => {
   test("the API's 403 drops one edit, reports it and continues", async () => {
-    const { server, app } = await launchWithProject();
+    const { server, app } = await launchWithProject(project);
     server.once(EDIT_ROUTE, () => buildErrorResponse(403, 'forbidden'));
 
     app.editProject(project.id, { wallOptionId: 'wall-1' });
@@ -29,7 +23,7 @@ describe('rejections', () => {
   });
 
   test('an error code from a newer server does not block the queue', async () => {
-    const { server, app } = await launchWithProject();
+    const { server, app } = await launchWithProject(project);
     server.on(EDIT_ROUTE, () => buildErrorResponse(409, 'project_locked'));
 
     app.editProject(project.id, { name: 'Tower B' });
@@ -39,7 +33,7 @@ describe('rejections', () => {
   });
 
   test('a deletion on another phone drops all edits of the project with one message', async () => {
-    const { server, app } = await launchWithProject();
+    const { server, app } = await launchWithProject(project);
     server.projectsById.clear();
 
     app.editProject(project.id, { wallOptionId: 'wall-1' });
@@ -52,7 +46,7 @@ describe('rejections', () => {
   });
 
   test('a repeated create of a project that another phone deleted removes it', async () => {
-    const { server, app } = await launchWithProject();
+    const { server, app } = await launchWithProject(project);
     server.once('POST /projects', () => buildErrorResponse(404, 'not_found'));
 
     const projectId = app.createProject({ name: 'Tower B' });
@@ -62,7 +56,7 @@ describe('rejections', () => {
   });
 
   test('a project deleted on both phones produces no message', async () => {
-    const { server, app } = await launchWithProject();
+    const { server, app } = await launchWithProject(project);
     server.projectsById.clear();
 
     app.editProject(project.id, { wallOptionId: 'wall-1' });
@@ -74,7 +68,7 @@ describe('rejections', () => {
   });
 
   test('a rejected thumbnail produces no message', async () => {
-    const { server, app } = await launchWithProject();
+    const { server, app } = await launchWithProject(project);
     server.once(EDIT_ROUTE, () => buildErrorResponse(422, 'validation_failed'));
 
     app.editProject(project.id, { thumbnailFileId: 'thumbnail-1' });
@@ -87,7 +81,7 @@ describe('rejections', () => {
 
 describe('a rejected create', () => {
   async function launchWithRejectedCreate() {
-    const { server, app } = await launchWithProject();
+    const { server, app } = await launchWithProject(project);
     server.once('POST /projects', () => buildErrorResponse(409, 'project_limit_reached'));
     const rejectedId = app.createProject({ name: 'Tower B' });
     app.editProject(rejectedId, { floorOptionId: 'floor-1' });
@@ -133,7 +127,7 @@ describe('a rejected create', () => {
 
 describe('a duplicate whose print has been deleted', () => {
   async function launchWithDuplicate() {
-    const { server, app } = await launchWithProject();
+    const { server, app } = await launchWithProject(project);
     const fieldErrors = { ceilingUploadId: ['Unknown print.'] };
     server.on('POST /projects', ({ body }, forward) =>
       body.ceilingUploadId ? buildErrorResponse(422, 'validation_failed', { fieldErrors }) : forward(),

@@ -14,7 +14,7 @@ export interface DocumentsAdapter {
   sharePdf(document: PrintableDocument, fileName: string): Promise<void>;
   /** Shares a JPEG `data:` URI as a file, and settles like `sharePdf`. */
   shareJpeg(dataUri: string, fileName: string): Promise<void>;
-  /** Sharing deletes nothing, because the receiving app may read a file long after the share sheet has closed. */
+  /** Deletes the files shared before `time`. An app may read a file long after the share sheet has closed. */
   deleteFilesSharedBefore(time: Date): void;
   deleteSharedFiles(): void;
 }

@@ -79,6 +79,7 @@ test('a 200-megapixel photo is subsampled while it is decoded', async () => {
 
   await convertImage({ ...PHOTO, width: 16_320, height: 12_240 }, 'image/jpeg');
 
+  expect(Image.loadAsync).toHaveBeenCalledWith({ uri: PHOTO.uri }, { maxWidth: 4096, maxHeight: 4096 });
   expect(ImageManipulator.manipulate).toHaveBeenCalledWith(subsampledImage);
   expect(retainedObjects.size).toBe(0);
 });
