@@ -9,6 +9,8 @@ import { setOffline } from '@/__tests__/support/network';
 import { renderScreen } from '@/__tests__/support/renderSignedIn';
 import { ProjectsScreen } from '@/app/projects/ProjectsScreen';
 
+jest.useFakeTimers();
+
 const lobby = buildProject({
   ...ALL_SURFACES,
   name: 'Lobby A',

@@ -7,6 +7,8 @@ import { renderScreen } from '@/__tests__/support/renderSignedIn';
 import { buildTicket, STAFF_USER, startTicketServer } from '@/__tests__/support/ticketServer';
 import { StaffScreen } from '@/app/staff/StaffScreen';
 
+jest.useFakeTimers();
+
 function renderStaff(tickets = []) {
   return renderScreen('Tabs', StaffScreen, { server: startTicketServer(tickets, { user: STAFF_USER }) });
 }

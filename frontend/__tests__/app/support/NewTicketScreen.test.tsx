@@ -10,6 +10,8 @@ import { renderScreen } from '@/__tests__/support/renderSignedIn';
 import { startTicketServer } from '@/__tests__/support/ticketServer';
 import { NewTicketScreen } from '@/app/support/NewTicketScreen';
 
+jest.useFakeTimers();
+
 async function renderFilledForm() {
   const server = startTicketServer([], { projects: [buildProject({ id: 'project-1', name: 'Lobby A' })] });
   const environment = await renderScreen('NewTicket', NewTicketScreen, {

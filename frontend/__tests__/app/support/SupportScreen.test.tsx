@@ -7,6 +7,8 @@ import { renderScreen } from '@/__tests__/support/renderSignedIn';
 import { buildTicket, startTicketServer } from '@/__tests__/support/ticketServer';
 import { SupportScreen } from '@/app/support/SupportScreen';
 
+jest.useFakeTimers();
+
 function renderSupport(server) {
   return renderScreen('Tabs', SupportScreen, { server });
 }

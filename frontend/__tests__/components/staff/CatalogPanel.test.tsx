@@ -8,6 +8,8 @@ import { chooseOption, pressButton } from '@/__tests__/support/interactions';
 import { renderScreen } from '@/__tests__/support/renderSignedIn';
 import { CatalogPanel } from '@/components/staff/CatalogPanel';
 
+jest.useFakeTimers();
+
 function PanelScreen() {
   const [surface, setSurface] = useState('wall');
   return <CatalogPanel surface={surface} onSurfaceChange={setSurface} />;
