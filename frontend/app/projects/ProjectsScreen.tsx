@@ -5,24 +5,20 @@ import { EmptyProjects } from '@/components/projects/EmptyProjects';
 import { NewProjectSheet } from '@/components/projects/NewProjectSheet';
 import { ProjectList } from '@/components/projects/ProjectList';
 import { ProjectRowSkeleton } from '@/components/projects/ProjectRow';
-import { Banner } from '@/components/ui/Banner';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { layoutStyles } from '@/components/ui/layoutStyles';
-import { NoConnectionBanner } from '@/components/ui/NoConnectionBanner';
 import { Screen } from '@/components/ui/Screen';
 import { Skeleton } from '@/components/ui/Skeleton';
+import { StaleDataBanner } from '@/components/ui/StaleDataBanner';
 import { TabHeader } from '@/components/ui/TabHeader';
 import { radii, spacing } from '@/config/theme';
-import { useIsOffline } from '@/hooks/useIsOffline';
 import { useProjects } from '@/hooks/useProjects';
 
 export function ProjectsScreen(): ReactNode {
   const { projects, error, isRefreshing, refresh } = useProjects();
-  const isOffline = useIsOffline();
   const [isCreating, setIsCreating] = useState(false);
   const openNewProject = (): void => setIsCreating(true);
   const refreshControl = <RefreshControl refreshing={isRefreshing} onRefresh={refresh} />;
-  const isListOutdated = projects !== undefined && error !== null && !isOffline;
 
   function renderContent(): ReactNode {
     if (projects && projects.length > 0) {
@@ -54,16 +50,13 @@ export function ProjectsScreen(): ReactNode {
     <Screen>
       <TabHeader title="My Projects" />
       <View style={[layoutStyles.column, layoutStyles.fill]}>
-        <NoConnectionBanner message="Changes will sync later." style={styles.banner} />
-        {isListOutdated && (
-          <Banner
-            tone="error"
-            icon="alert-circle-outline"
-            message="We couldn't refresh your projects."
-            action={{ label: 'Retry', onPress: refresh }}
-            style={styles.banner}
-          />
-        )}
+        <StaleDataBanner
+          offlineMessage="Changes will sync later."
+          failureMessage="We couldn't refresh your projects."
+          hasRefreshFailed={projects !== undefined && error !== null}
+          onRetry={refresh}
+          style={styles.banner}
+        />
         {renderContent()}
       </View>
       <NewProjectSheet isVisible={isCreating} onClose={() => setIsCreating(false)} />
