@@ -4,7 +4,7 @@ import { useDeferredAction } from '@/hooks/useDeferredAction';
 
 import { Dialog } from './Dialog';
 
-interface DiscardDialogProps {
+export interface DiscardDialogProps {
   isVisible: boolean;
   onClose: () => void;
   onDiscard: () => void;

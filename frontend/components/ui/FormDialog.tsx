@@ -1,7 +1,8 @@
-import { type PropsWithChildren, type ReactNode, useState } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 
 import { Dialog, type DialogProps } from './Dialog';
 import { DiscardDialog } from './DiscardDialog';
+import { useDiscardConfirmation } from './useDiscardConfirmation';
 
 /** A Dialog that asks before a tap outside or Android's back button discards its input. Cancel does not ask. */
 export function FormDialog({
@@ -10,20 +11,12 @@ export function FormDialog({
   children,
   ...dialogProps
 }: PropsWithChildren<DialogProps & { hasUnsavedChanges: boolean }>): ReactNode {
-  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  const { requestClose, discardDialogProps } = useDiscardConfirmation(hasUnsavedChanges, onClose);
 
   return (
-    <Dialog
-      {...dialogProps}
-      onClose={hasUnsavedChanges ? () => setIsConfirmingDiscard(true) : onClose}
-      onCancel={onClose}
-    >
+    <Dialog {...dialogProps} onClose={requestClose} onCancel={onClose}>
       {children}
-      <DiscardDialog
-        isVisible={isConfirmingDiscard}
-        onClose={() => setIsConfirmingDiscard(false)}
-        onDiscard={onClose}
-      />
+      <DiscardDialog {...discardDialogProps} />
     </Dialog>
   );
 }

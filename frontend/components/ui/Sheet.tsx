@@ -1,4 +1,4 @@
-import { type PropsWithChildren, type ReactNode, useState } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -8,6 +8,7 @@ import { DiscardDialog } from './DiscardDialog';
 import { FormScrollView } from './FormScrollView';
 import { ModalLayer, type ModalProps } from './ModalLayer';
 import { SheetPanel } from './SheetPanel';
+import { useDiscardConfirmation } from './useDiscardConfirmation';
 import { useSheetBottomPadding } from './useSheetBottomPadding';
 
 interface SheetProps extends ModalProps {
@@ -33,8 +34,7 @@ export function Sheet({
 }: PropsWithChildren<SheetProps>): ReactNode {
   const { top } = useSafeAreaInsets();
   const paddingBottom = useSheetBottomPadding();
-  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
-  const requestClose = hasUnsavedChanges ? (): void => setIsConfirmingDiscard(true) : onClose;
+  const { requestClose, discardDialogProps } = useDiscardConfirmation(hasUnsavedChanges, onClose);
 
   return (
     <ModalLayer
@@ -53,11 +53,7 @@ export function Sheet({
         )}
         {footer && <View style={[styles.footer, { paddingBottom }]}>{footer}</View>}
       </SheetPanel>
-      <DiscardDialog
-        isVisible={isConfirmingDiscard}
-        onClose={() => setIsConfirmingDiscard(false)}
-        onDiscard={onClose}
-      />
+      <DiscardDialog {...discardDialogProps} />
     </ModalLayer>
   );
 }
