@@ -13,7 +13,7 @@ import {
   SURFACE_STEPS,
 } from './designLabels';
 import { formatDimensions, formatLengthValue, UNIT_SYMBOLS } from './lengths';
-import { computeAreasM2, listHandrailLengthsMm } from './quantities';
+import { type CabinAreas, computeAreasM2, listHandrailLengthsMm } from './quantities';
 
 export type SchedulePart = Surface | 'rearWall' | 'handrail' | 'mirror' | 'controlPanel' | 'trim';
 
@@ -82,8 +82,7 @@ function buildSurfaceRow(surface: Surface, option: CatalogOption | null, areaM2:
   };
 }
 
-function listSurfaceRows(design: CabinDesign, layout: CabinLayout, hasRearWallRow: boolean): SurfaceRow[] {
-  const areas = computeAreasM2(layout, { hasCustomPrint: design.print !== null });
+function listSurfaceRows(design: CabinDesign, areas: CabinAreas, hasRearWallRow: boolean): SurfaceRow[] {
   const ceilingRow = buildSurfaceRow('ceiling', design.ceiling, areas.ceiling);
   const wallRows: SurfaceRow[] = hasRearWallRow
     ? [
@@ -102,8 +101,12 @@ function listSurfaceRows(design: CabinDesign, layout: CabinLayout, hasRearWallRo
   ];
 }
 
-function listFittingRows(design: CabinDesign, layout: CabinLayout, units: LengthUnits): ScheduleRow[] {
-  const areas = computeAreasM2(layout, { hasCustomPrint: design.print !== null });
+function listFittingRows(
+  design: CabinDesign,
+  layout: CabinLayout,
+  areas: CabinAreas,
+  units: LengthUnits,
+): ScheduleRow[] {
   const metalFields = { ...getDoorFinishFields(design), areaM2: null };
   const handrailLengths = listHandrailLengthsMm(layout).map((lengthMm) => formatLengthValue(lengthMm, units));
   const handrailFields = design.handrailStyle !== 'none' && {
@@ -139,8 +142,9 @@ export function buildFinishSchedule(
   { hasRearWallRow = hasSeparateRearWall(design) } = {},
 ): FinishSchedule {
   const layout = computeCabinLayout(design);
-  const surfaces = listSurfaceRows(design, layout, hasRearWallRow);
-  const fittings = listFittingRows(design, layout, units);
+  const areas = computeAreasM2(layout, { hasCustomPrint: design.print !== null });
+  const surfaces = listSurfaceRows(design, areas, hasRearWallRow);
+  const fittings = listFittingRows(design, layout, areas, units);
   const keyedRows = [...surfaces, ...fittings].filter((row) => !row.isOmitted);
   return {
     surfaces,
