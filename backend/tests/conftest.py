@@ -12,7 +12,7 @@ from liftelier.models.accounts import SignInCode, SmsRequest, User
 from liftelier.models.base import db
 from liftelier.models.catalog import CatalogOption, DoorFinish, ProjectTemplate
 from liftelier.models.files import StoredFile
-from liftelier.services import catalog_thumbnails
+from liftelier.services.catalog import catalog_thumbnails
 from tests.support.clients import ApiClient, RecordingSmsSender
 from tests.support.factories import ProjectFactory, UserFactory, factory_session
 from tests.support.images import create_image

@@ -69,7 +69,8 @@ def test_json_responses_are_not_cacheable(client):
 def test_unexpected_exception_reveals_no_detail(app, client, monkeypatch):
     monkeypatch.setitem(app.config, "PROPAGATE_EXCEPTIONS", False)
     monkeypatch.setattr(
-        "liftelier.services.projects.list_projects", Mock(side_effect=RuntimeError("private"))
+        "liftelier.services.projects.project_lifecycle.list_projects",
+        Mock(side_effect=RuntimeError("private")),
     )
 
     response = client.get("/projects")

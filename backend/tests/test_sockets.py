@@ -55,7 +55,7 @@ def test_revoked_token_cannot_connect(client, open_socket):
 
 def test_database_error_refuses_connection(client, open_socket, monkeypatch):
     monkeypatch.setattr(
-        "liftelier.services.auth_sessions.authenticate_token", Mock(side_effect=exc.TimeoutError)
+        "liftelier.services.accounts.auth_sessions.authenticate_token", Mock(side_effect=exc.TimeoutError)
     )
 
     assert not open_socket({"token": client.tokens.access_token}).is_connected()

@@ -13,7 +13,8 @@ from sqlalchemy import URL
 from dev.server.sms import LoggingSmsSender, register_sms_route
 from liftelier.app import create_app
 from liftelier.config import Config, SmsLimits
-from liftelier.services import accounts, catalog_loading
+from liftelier.services.accounts import users
+from liftelier.services.catalog import catalog_loading
 from liftelier.services.database import transaction
 
 TEST_LOGINS: dict[str, str] = json.loads((Path(__file__).parents[1] / "testLogins.json").read_bytes())
@@ -59,6 +60,6 @@ def print_mail(_app: Flask, message: Message) -> None:
 
 def seed_database() -> None:
     catalog_loading.load_starter_catalog()
-    accounts.set_staff_role(TEST_LOGINS["staff"], is_staff=True)
+    users.set_staff_role(TEST_LOGINS["staff"], is_staff=True)
     with transaction():
-        accounts.get_or_create_user(TEST_LOGINS["designer"])
+        users.get_or_create_user(TEST_LOGINS["designer"])

@@ -6,7 +6,9 @@ from flask.cli import AppGroup
 from sqlalchemy.exc import OperationalError, ProgrammingError
 
 from liftelier.errors import ApiError
-from liftelier.services import accounts, catalog_loading, database
+from liftelier.services import database
+from liftelier.services.accounts import users
+from liftelier.services.catalog import catalog_loading
 
 
 class CommandGroup(AppGroup):
@@ -61,5 +63,5 @@ def revoke_staff_role(phone: str) -> None:
 
 
 def set_staff_role(phone: str, *, is_staff: bool) -> None:
-    user = accounts.set_staff_role(phone, is_staff=is_staff)
+    user = users.set_staff_role(phone, is_staff=is_staff)
     click.echo(f"{user.phone} is {'staff' if is_staff else 'not staff'}.")

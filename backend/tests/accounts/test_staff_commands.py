@@ -43,7 +43,7 @@ def test_grant_reports_invalid_number(run_command):
 
 def test_database_outage_is_reported_in_one_line(run_command, monkeypatch):
     outage = OperationalError(None, None, ConnectionError("connection refused\nIs the server running?"))
-    monkeypatch.setattr("liftelier.services.accounts.set_staff_role", Mock(side_effect=outage))
+    monkeypatch.setattr("liftelier.services.accounts.users.set_staff_role", Mock(side_effect=outage))
 
     result = run_command("staff", "grant", "+447400123456")
 

@@ -9,7 +9,7 @@ from werkzeug.test import encode_multipart
 from liftelier.clients.sms import SmsDeliveryError
 from liftelier.models.accounts import User
 from liftelier.models.base import db
-from liftelier.services import auth_sessions
+from liftelier.services.accounts import auth_sessions
 from liftelier.services.database import transaction
 from tests.support.images import create_image, encode_image
 

@@ -2,7 +2,7 @@ from liftelier.models.accounts import User
 from liftelier.routes.authentication import get_current_identity
 from liftelier.routes.blueprint import Blueprint
 from liftelier.schemas.accounts import UserChangesSchema, UserSchema
-from liftelier.services import accounts, identity
+from liftelier.services.accounts import identity, users
 
 blueprint = Blueprint("account", __name__)
 
@@ -19,11 +19,11 @@ def get_user() -> User:
 @blueprint.response(200, UserSchema)
 def update_user(display_name: str | None) -> User:
     """Set the caller's display name."""
-    return accounts.set_display_name(get_current_identity(), display_name)
+    return users.set_display_name(get_current_identity(), display_name)
 
 
 @blueprint.delete("/me")
 @blueprint.response(204)
 def delete_account() -> None:
     """Delete the caller's account with its projects, uploads and tickets."""
-    accounts.delete_account(get_current_identity())
+    users.delete_account(get_current_identity())

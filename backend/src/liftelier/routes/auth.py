@@ -9,9 +9,9 @@ from liftelier.schemas.accounts import (
     CodeVerificationSchema,
     RefreshRequestSchema,
 )
-from liftelier.services import auth_sessions, sign_in
-from liftelier.services.auth_sessions import IssuedTokens
-from liftelier.services.sign_in import CodeDelivery
+from liftelier.services.accounts import auth_sessions, sign_in
+from liftelier.services.accounts.auth_sessions import IssuedTokens
+from liftelier.services.accounts.sign_in import CodeDelivery
 
 blueprint = Blueprint("auth", __name__)
 

@@ -5,8 +5,8 @@ from flask import current_app, g, request
 
 from liftelier.errors import UnauthorizedError
 from liftelier.routes.blueprint import Blueprint
-from liftelier.services import auth_sessions
-from liftelier.services.identity import Identity
+from liftelier.services.accounts import auth_sessions
+from liftelier.services.accounts.identity import Identity
 
 View = TypeVar("View", bound=Callable[..., Any])
 

@@ -6,8 +6,9 @@ from liftelier.models.files import FilePurpose, StoredFile
 from liftelier.routes.authentication import get_current_identity
 from liftelier.routes.blueprint import Blueprint
 from liftelier.schemas.files import NewFileSchema, StoredFileSchema
-from liftelier.services import database, downloads, uploads
-from liftelier.services.uploads import NewFile
+from liftelier.services import database
+from liftelier.services.files import downloads, uploads
+from liftelier.services.files.uploads import NewFile
 
 MULTIPART_OVERHEAD_BYTES = 16 * 1024
 CATALOG_CACHE_CONTROL = "private, max-age=31536000, immutable"

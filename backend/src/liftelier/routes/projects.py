@@ -7,8 +7,8 @@ from liftelier.models.projects import Project
 from liftelier.routes.authentication import get_current_identity
 from liftelier.routes.blueprint import Blueprint, get_creation_status
 from liftelier.schemas.projects import NewProjectSchema, ProjectEditSchema, ProjectListSchema, ProjectSchema
-from liftelier.services import projects
-from liftelier.services.projects import ProjectList
+from liftelier.services.projects import project_lifecycle
+from liftelier.services.projects.project_lifecycle import ProjectList
 
 blueprint = Blueprint("projects", __name__)
 
@@ -17,7 +17,7 @@ blueprint = Blueprint("projects", __name__)
 @blueprint.response(200, ProjectListSchema)
 def list_projects() -> ProjectList:
     """List the caller's projects, most recently updated first."""
-    return projects.list_projects(get_current_identity())
+    return project_lifecycle.list_projects(get_current_identity())
 
 
 @blueprint.post("/projects")
@@ -26,7 +26,7 @@ def list_projects() -> ProjectList:
 @blueprint.alt_response(200, schema=ProjectSchema, description="The project already exists.", success=True)
 def create_project(values: dict[str, Any]) -> tuple[Project, HTTPStatus]:
     """Create a project."""
-    project, is_created = projects.create_project(get_current_identity(), values)
+    project, is_created = project_lifecycle.create_project(get_current_identity(), values)
     return project, get_creation_status(is_created)
 
 
@@ -35,11 +35,11 @@ def create_project(values: dict[str, Any]) -> tuple[Project, HTTPStatus]:
 @blueprint.response(200, ProjectSchema)
 def edit_project(project_id: UUID, updated_at: datetime, **changes: Any) -> Project:
     """Merge an edit into a project. The newest timestamp wins in each field group."""
-    return projects.edit_project(get_current_identity(), project_id, updated_at, changes)
+    return project_lifecycle.edit_project(get_current_identity(), project_id, updated_at, changes)
 
 
 @blueprint.delete("/projects/<uuid:project_id>")
 @blueprint.response(204)
 def delete_project(project_id: UUID) -> None:
     """Delete a project and its files."""
-    projects.delete_project(get_current_identity(), project_id)
+    project_lifecycle.delete_project(get_current_identity(), project_id)

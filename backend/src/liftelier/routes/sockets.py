@@ -5,7 +5,7 @@ from flask_socketio import ConnectionRefusedError, SocketIO
 from sqlalchemy.exc import SQLAlchemyError
 
 from liftelier.errors import ErrorCode, UnauthorizedError
-from liftelier.services import auth_sessions
+from liftelier.services.accounts import auth_sessions
 
 
 class SocketRequest(Protocol):

@@ -15,8 +15,9 @@ from liftelier.schemas.catalog import (
     NewDoorFinishSchema,
 )
 from liftelier.schemas.tickets import TicketPageSchema, TicketQueueQuerySchema
-from liftelier.services import catalog_editing, ticket_lists
-from liftelier.services.ticket_lists import Cursor, TicketPage
+from liftelier.services.catalog import catalog_editing
+from liftelier.services.tickets import ticket_lists
+from liftelier.services.tickets.ticket_lists import Cursor, TicketPage
 
 blueprint = Blueprint("staff", __name__)
 

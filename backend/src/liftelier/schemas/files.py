@@ -6,7 +6,7 @@ from marshmallow import ValidationError, fields, post_load, validates_schema
 from liftelier.models.files import FilePurpose
 from liftelier.schemas.base import CamelCaseSchema, ResponseSchema
 from liftelier.schemas.fields import StringEnum
-from liftelier.services.uploads import NewFile
+from liftelier.services.files.uploads import NewFile
 
 PROJECT_PURPOSES = (FilePurpose.CEILING_PRINT, FilePurpose.PROJECT_THUMBNAIL)
 

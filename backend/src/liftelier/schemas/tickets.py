@@ -8,8 +8,8 @@ from liftelier.models.tickets import TicketStatus, TicketType
 from liftelier.schemas.base import CamelCaseSchema, ResponseSchema
 from liftelier.schemas.fields import StringEnum, Text, Timestamp
 from liftelier.schemas.projects import ProjectSchema, ProjectSummarySchema
-from liftelier.services.ticket_lists import Cursor
-from liftelier.services.tickets import NewMessage, NewTicket
+from liftelier.services.tickets.ticket_lists import Cursor
+from liftelier.services.tickets.ticket_threads import NewMessage, NewTicket
 
 MAX_BODY_LENGTH = 2000
 CURSOR_TIME_FORMAT = "%Y%m%dT%H%M%S.%f"

@@ -6,7 +6,9 @@ from uuid import UUID
 from celery import Celery
 
 from liftelier.clients.task_queue import TaskName
-from liftelier.services import auth_sessions, file_cleanup, sign_in, support_mail
+from liftelier.services.accounts import auth_sessions, sign_in
+from liftelier.services.files import file_cleanup
+from liftelier.services.tickets import support_mail
 
 CLEANUP_INTERVAL = timedelta(hours=1)
 MAIL_RETRY_INTERVAL = timedelta(seconds=30)

@@ -12,11 +12,13 @@ from liftelier.models.base import db
 from liftelier.models.files import StoredFile
 from liftelier.models.projects import DeletedProject, Project
 from liftelier.models.tickets import Ticket
-from liftelier.services import files, project_files, project_merge, tickets
+from liftelier.services.accounts.identity import Identity, lock_user
 from liftelier.services.database import transaction
-from liftelier.services.identity import Identity, lock_user
-from liftelier.services.project_merge import Changes
-from liftelier.services.project_options import resolve_options
+from liftelier.services.files import file_storage
+from liftelier.services.projects import project_files, project_merge
+from liftelier.services.projects.project_merge import Changes
+from liftelier.services.projects.project_options import resolve_options
+from liftelier.services.tickets import ticket_threads
 
 MAX_PROJECT_COUNT = 1000
 # Built once, since every edit runs it.
@@ -81,7 +83,7 @@ def edit_project(identity: Identity, project_id: UUID, updated_at: datetime, cha
     previous_thumbnail_id = project.thumbnail_file_id
     project_merge.apply_changes(project, changes, edit_time)
     if previous_thumbnail_id not in (None, project.thumbnail_file_id):
-        files.delete_files(StoredFile.id == previous_thumbnail_id)
+        file_storage.delete_files(StoredFile.id == previous_thumbnail_id)
     return project
 
 
@@ -89,8 +91,8 @@ def edit_project(identity: Identity, project_id: UUID, updated_at: datetime, cha
 def delete_project(identity: Identity, project_id: UUID) -> None:
     lock_user(identity)
     project = lock_project(identity, project_id)
-    tickets.emit_changes_after_commit(Ticket.project_id == project.id)
-    files.delete_files(StoredFile.project_id == project.id)
+    ticket_threads.emit_changes_after_commit(Ticket.project_id == project.id)
+    file_storage.delete_files(StoredFile.project_id == project.id)
     db.session.delete(project)
     db.session.add(DeletedProject(id=project.id, owner_id=project.owner_id))
 

@@ -6,8 +6,8 @@ from liftelier.clients import media_store
 from liftelier.clients.image_pool import run_in_image_pool
 from liftelier.models.catalog import CatalogOption, DoorFinish
 from liftelier.models.files import FilePurpose
-from liftelier.services import files
-from liftelier.services.images import encode_jpeg
+from liftelier.services.files import file_storage
+from liftelier.services.files.images import encode_jpeg
 from liftelier.services.thumbnails import render_finish_thumbnail, render_option_thumbnail
 
 
@@ -40,4 +40,4 @@ def _load_texture(file_id: UUID) -> Image.Image:
 
 
 def _store_thumbnail(thumbnail: Image.Image) -> UUID:
-    return files.store_image(run_in_image_pool(encode_jpeg, thumbnail), FilePurpose.CATALOG_TEXTURE).id
+    return file_storage.store_image(run_in_image_pool(encode_jpeg, thumbnail), FilePurpose.CATALOG_TEXTURE).id

@@ -9,9 +9,9 @@ from liftelier.errors import InvalidFieldError
 from liftelier.models.base import db
 from liftelier.models.files import FilePurpose, StoredFile
 from liftelier.models.projects import Project
-from liftelier.services import files
-from liftelier.services.images import EncodedImage
-from liftelier.services.project_merge import Changes
+from liftelier.services.files import file_storage
+from liftelier.services.files.images import EncodedImage
+from liftelier.services.projects.project_merge import Changes
 
 
 def resolve_files(project: Project, changes: Changes) -> Changes:
@@ -32,7 +32,7 @@ def resolve_files(project: Project, changes: Changes) -> Changes:
 
 
 def delete_unused_thumbnails(project: Project) -> None:
-    files.delete_files(
+    file_storage.delete_files(
         (StoredFile.project_id == project.id)
         & (StoredFile.purpose == FilePurpose.PROJECT_THUMBNAIL)
         & StoredFile.id.is_distinct_from(project.thumbnail_file_id)
@@ -64,7 +64,7 @@ def resolve_print(project: Project, print_id: UUID) -> UUID:
         return print_file.id
 
     content = media_store.get_path(print_file.id).read_bytes()
-    copy = files.store_image(
+    copy = file_storage.store_image(
         EncodedImage(content, print_file.width, print_file.height),
         FilePurpose.CEILING_PRINT,
         owner_id=project.owner_id,

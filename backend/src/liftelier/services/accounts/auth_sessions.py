@@ -12,9 +12,9 @@ from liftelier.config import get_config
 from liftelier.errors import UnauthorizedError
 from liftelier.models.accounts import AuthSession, RefreshToken, SocketConnection, User
 from liftelier.models.base import db
+from liftelier.services.accounts.identity import Identity
 from liftelier.services.database import run_after_commit, transaction
 from liftelier.services.hashing import compute_hash
-from liftelier.services.identity import Identity
 
 ACCESS_TOKEN_LIFETIME = timedelta(minutes=15)
 REFRESH_TOKEN_LIFETIME = timedelta(days=90)

@@ -9,7 +9,7 @@ from liftelier.errors import NotFoundError
 from liftelier.models.base import db
 from liftelier.models.files import FilePurpose, StoredFile
 from liftelier.models.tickets import Ticket
-from liftelier.services.identity import Identity
+from liftelier.services.accounts.identity import Identity
 
 
 @dataclass(frozen=True)

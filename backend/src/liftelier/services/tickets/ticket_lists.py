@@ -8,7 +8,7 @@ from sqlalchemy.orm import joinedload
 
 from liftelier.models.base import db
 from liftelier.models.tickets import Ticket, TicketStatus
-from liftelier.services.identity import Identity
+from liftelier.services.accounts.identity import Identity
 
 PAGE_SIZE = 30
 

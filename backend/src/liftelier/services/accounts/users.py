@@ -6,10 +6,12 @@ from liftelier.models.base import db
 from liftelier.models.files import StoredFile
 from liftelier.models.projects import Project
 from liftelier.models.tickets import Ticket
-from liftelier.services import auth_sessions, files, tickets
+from liftelier.services.accounts import auth_sessions
+from liftelier.services.accounts.identity import Identity, lock_user
+from liftelier.services.accounts.phone_numbers import normalize_phone
 from liftelier.services.database import transaction
-from liftelier.services.identity import Identity, lock_user
-from liftelier.services.phone_numbers import normalize_phone
+from liftelier.services.files import file_storage
+from liftelier.services.tickets import ticket_threads
 
 
 def get_or_create_user(phone: str) -> User:
@@ -46,9 +48,9 @@ def delete_account(identity: Identity) -> None:
     # An edit locks its project before the project's files; the opposite order would deadlock with it.
     db.session.execute(select(Project.id).where(Project.owner_id == user.id).with_for_update())
     auth_sessions.revoke_sessions(AuthSession.user_id == user.id)
-    tickets.emit_changes_after_commit(Ticket.owner_id == user.id)
-    files.delete_files((StoredFile.owner_id == user.id) & StoredFile.ticket_id.is_(None))
-    files.delete_files(StoredFile.ticket_id.in_(select(Ticket.id).where(Ticket.owner_id == user.id)))
+    ticket_threads.emit_changes_after_commit(Ticket.owner_id == user.id)
+    file_storage.delete_files((StoredFile.owner_id == user.id) & StoredFile.ticket_id.is_(None))
+    file_storage.delete_files(StoredFile.ticket_id.in_(select(Ticket.id).where(Ticket.owner_id == user.id)))
     db.session.execute(delete(SignInCode).where(SignInCode.phone == user.phone))
     db.session.delete(user)
 

@@ -12,7 +12,7 @@ from liftelier.errors import ApiError, ErrorCode
 from liftelier.models.base import db
 from liftelier.models.files import FilePurpose, StoredFile
 from liftelier.services.database import run_after_commit, run_after_rollback
-from liftelier.services.images import EncodedImage
+from liftelier.services.files.images import EncodedImage
 
 logger = logging.getLogger(__name__)
 

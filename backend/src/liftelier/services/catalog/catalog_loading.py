@@ -12,13 +12,13 @@ from PIL import Image
 from liftelier.models.base import db
 from liftelier.models.catalog import CatalogOption, DoorFinish, Material, ProjectTemplate, Surface
 from liftelier.models.files import FilePurpose
-from liftelier.services import files
-from liftelier.services.catalog_editing import SORT_ORDER_STEP, find_option_by_code, start_revision
-from liftelier.services.catalog_thumbnails import create_finish_thumbnail, create_option_thumbnail
+from liftelier.services.catalog.catalog_editing import SORT_ORDER_STEP, find_option_by_code, start_revision
+from liftelier.services.catalog.catalog_thumbnails import create_finish_thumbnail, create_option_thumbnail
 from liftelier.services.database import transaction
-from liftelier.services.images import EncodedImage
+from liftelier.services.files import file_storage
+from liftelier.services.files.images import EncodedImage
 
-STARTER_CATALOG_DIRECTORY = Path(__file__).parents[1] / "starter_catalog"
+STARTER_CATALOG_DIRECTORY = Path(__file__).parents[2] / "starter_catalog"
 STARTER_ID_NAMESPACE = UUID("6f1d3c0e-52b7-4a0b-9a55-0c8f4be2d7a1")
 
 Entry = dict[str, Any]
@@ -53,7 +53,9 @@ def _import_image(relative_path: str) -> UUID:
     # The starter images are normalized JPEGs already; encoding them again would only lose quality.
     path = STARTER_CATALOG_DIRECTORY / relative_path
     with Image.open(path) as image:
-        return files.store_image(EncodedImage(path.read_bytes(), *image.size), FilePurpose.CATALOG_TEXTURE).id
+        return file_storage.store_image(
+            EncodedImage(path.read_bytes(), *image.size), FilePurpose.CATALOG_TEXTURE
+        ).id
 
 
 def _add_finish(entry: Entry, import_image: ImageImporter) -> bool:

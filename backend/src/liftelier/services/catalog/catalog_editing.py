@@ -9,7 +9,7 @@ from liftelier.models.base import db
 from liftelier.models.catalog import LAYOUTS_BY_SURFACE, MAX_SORT_ORDER, CatalogOption, DoorFinish, Surface
 from liftelier.models.counters import CounterName
 from liftelier.models.files import FilePurpose, StoredFile
-from liftelier.services.catalog_thumbnails import create_finish_thumbnail, create_option_thumbnail
+from liftelier.services.catalog.catalog_thumbnails import create_finish_thumbnail, create_option_thumbnail
 from liftelier.services.database import increment_counter, run_after_commit, transaction
 
 # Leaves room to insert an option between two others.

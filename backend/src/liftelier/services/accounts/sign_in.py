@@ -12,11 +12,11 @@ from liftelier.clock import get_current_time
 from liftelier.errors import ApiError, ErrorCode
 from liftelier.models.accounts import SignInCode
 from liftelier.models.base import db
-from liftelier.services import accounts, auth_sessions, sms_limits
-from liftelier.services.auth_sessions import IssuedTokens
+from liftelier.services.accounts import auth_sessions, sms_limits, users
+from liftelier.services.accounts.auth_sessions import IssuedTokens
+from liftelier.services.accounts.phone_numbers import normalize_phone
 from liftelier.services.database import transaction
 from liftelier.services.hashing import compute_keyed_hash
-from liftelier.services.phone_numbers import normalize_phone
 
 CODE_LIFETIME_MINUTES = 10
 MAX_ATTEMPT_COUNT = 5
@@ -79,7 +79,7 @@ def verify_code(phone: str, code: str) -> IssuedTokens:
             raise _build_unusable_code_error(phone)
         if hmac.compare_digest(sign_in_code.code_hash, _hash_code(phone, code)):
             db.session.delete(sign_in_code)
-            return auth_sessions.start_session(accounts.get_or_create_user(phone))
+            return auth_sessions.start_session(users.get_or_create_user(phone))
     # Raised after the commit; a rollback would refund the attempt.
     raise _build_wrong_code_error(MAX_ATTEMPT_COUNT - sign_in_code.attempt_count)
 

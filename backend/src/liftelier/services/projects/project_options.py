@@ -4,7 +4,7 @@ from uuid import UUID
 from liftelier.errors import InvalidFieldError
 from liftelier.models.base import db
 from liftelier.models.catalog import SURFACES_BY_OPTION_FIELD, CatalogOption, Surface
-from liftelier.services.project_merge import Changes
+from liftelier.services.projects.project_merge import Changes
 
 
 def resolve_options(changes: Changes) -> Changes:

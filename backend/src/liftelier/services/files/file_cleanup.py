@@ -8,8 +8,8 @@ from liftelier.clock import get_current_time
 from liftelier.models.base import db
 from liftelier.models.catalog import CatalogOption, DoorFinish, ProjectTemplate
 from liftelier.models.files import StoredFile
-from liftelier.services import files
 from liftelier.services.database import transaction
+from liftelier.services.files import file_storage
 
 # Long enough for an upload in a form that has not been sent yet.
 GRACE_PERIOD = timedelta(days=7)
@@ -27,7 +27,7 @@ def delete_orphaned_files() -> None:
     """Delete files that nothing refers to, then bytes that a crash left without a row."""
     cutoff_time = get_current_time() - GRACE_PERIOD
     with transaction():
-        files.delete_files(
+        file_storage.delete_files(
             and_(
                 StoredFile.created_at < cutoff_time,
                 StoredFile.project_id.is_(None),

@@ -12,9 +12,9 @@ from liftelier.models.base import db
 from liftelier.models.files import FilePurpose, StoredFile
 from liftelier.models.projects import Project
 from liftelier.models.tickets import Ticket, TicketMessage, TicketStatus, TicketType
+from liftelier.services.accounts.identity import Identity, lock_user
 from liftelier.services.database import run_after_commit, transaction
-from liftelier.services.identity import Identity, lock_user
-from liftelier.services.ticket_limits import check_message_limit
+from liftelier.services.tickets.ticket_limits import check_message_limit
 
 STATUSES_REOPENED_BY_USER_REPLY = (TicketStatus.AWAITING_USER, TicketStatus.RESOLVED)
 

@@ -10,10 +10,11 @@ from liftelier.clients.image_pool import run_in_image_pool
 from liftelier.config import BYTES_PER_MEGABYTE
 from liftelier.errors import ApiError, ErrorCode, InvalidFieldError
 from liftelier.models.files import FilePurpose, StoredFile
-from liftelier.services import files, project_files, projects
+from liftelier.services.accounts.identity import Identity, lock_user
 from liftelier.services.database import transaction
-from liftelier.services.identity import Identity, lock_user
-from liftelier.services.images import EncodedImage, normalize_image
+from liftelier.services.files import file_storage
+from liftelier.services.files.images import EncodedImage, normalize_image
+from liftelier.services.projects import project_files, project_lifecycle
 
 MAX_FILE_BYTES = 10 * BYTES_PER_MEGABYTE
 MAX_NAME_LENGTH = 100
@@ -39,10 +40,10 @@ def upload_file(identity: Identity, new_file: NewFile) -> StoredFile:
     with transaction():
         lock_user(identity)
         if new_file.project_id:
-            project = projects.lock_project(identity, new_file.project_id)
+            project = project_lifecycle.lock_project(identity, new_file.project_id)
             if new_file.purpose is FilePurpose.PROJECT_THUMBNAIL:
                 project_files.delete_unused_thumbnails(project)
-        return files.store_image(
+        return file_storage.store_image(
             image,
             new_file.purpose,
             owner_id=None if is_catalog_file else identity.user_id,

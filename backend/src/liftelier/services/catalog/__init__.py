@@ -1,0 +1,1 @@
+"""Catalog options, door finishes and templates."""

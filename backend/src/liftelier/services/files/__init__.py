@@ -1,0 +1,1 @@
+"""Uploads, downloads and storage of images."""

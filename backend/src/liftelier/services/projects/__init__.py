@@ -1,0 +1,1 @@
+"""Projects and the merging of their edits."""
