@@ -8,7 +8,9 @@ const LAYERS = [
   ['components'],
   ['hooks'],
   ['contexts'],
+  ['session'],
   ['sync'],
+  ['queries'],
   ['services', 'adapters', 'scene', 'pdf'],
   ['domain'],
   ['utils'],
@@ -51,7 +53,7 @@ const PHONE_IMPORT_RESTRICTIONS = [
     message: 'expo-gl does not support this.',
   },
   { name: 'lodash', message: 'Metro bundles the whole package. Import lodash/<function>.' },
-  { name: 'react-native', importNames: ['Alert'], message: 'Use components/ui/Dialog.' },
+  { name: 'react-native', importNames: ['Alert'], message: 'Use components/ui/modals/Dialog.' },
 ];
 
 const RAW_PRIMITIVE_RESTRICTION = {

@@ -1,6 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 
-import { listOfflineFileIds } from '@/domain/offlineFiles';
+import { listOfflineFileIds } from '@/domain/images/offlineFiles';
 import type { AuthSession, Catalog } from '@/types/api';
 
 import { sendApiRequest, listProjects } from './api';

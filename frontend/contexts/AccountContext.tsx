@@ -1,7 +1,7 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { type ReactElement, type ReactNode, useEffect, useMemo, useState } from 'react';
 
-import { type AccountServices, closeAccountServices, createAccountServices } from '@/sync/accountServices';
+import { type AccountServices, closeAccountServices, createAccountServices } from '@/session/accountServices';
 import type { User } from '@/types/api';
 import { showToast } from '@/utils/showToast';
 

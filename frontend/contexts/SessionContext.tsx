@@ -1,9 +1,9 @@
 import { type ReactElement, type ReactNode, useEffect, useMemo } from 'react';
 import { useStore } from 'zustand';
 
+import { monitorConnectivity } from '@/queries/connectivity';
 import { createHttpClient } from '@/services/httpClient';
-import { monitorConnectivity } from '@/sync/connectivity';
-import { createSessionManager, type Session, type SessionManager } from '@/sync/sessionManager';
+import { createSessionManager, type Session, type SessionManager } from '@/session/sessionManager';
 
 import { useAdapters } from './AdaptersContext';
 import { createRequiredContext } from './createRequiredContext';

@@ -1,5 +1,5 @@
 import { LOGO_SVG } from '@/config/logo';
-import { buildFinishSchedule } from '@/domain/finishSchedule';
+import { buildFinishSchedule } from '@/domain/quotation/finishSchedule';
 import type { PrintableDocument } from '@/types/documents';
 
 import { html, type Markup } from './markup';

@@ -1,6 +1,6 @@
 import { computePrintPanel } from '@/domain/cabinLayout/ceiling';
-import { listSurfaces } from '@/domain/describeDesign';
-import { computePrintCrop, type PrintCrop } from '@/domain/printFraming';
+import { listSurfaces } from '@/domain/design/describeDesign';
+import { computePrintCrop, type PrintCrop } from '@/domain/images/printFraming';
 import type { PrintTransform } from '@/types/api';
 import type { CabinDesign, CabinSize } from '@/types/design';
 import type { ImageRegion, PageSetup } from '@/types/documents';

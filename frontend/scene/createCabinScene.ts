@@ -38,7 +38,7 @@ interface CabinScene {
    * Brings the reflections up to date with the design and the door. Until it is called, frames reuse the
    * previous reflections, which is much faster. Each room is captured by the first frame that shows it.
    */
-  captureReflections(): void;
+  invalidateReflections(): void;
   /** Draws to `target`, or to the screen. Draws nothing before the first `setDesign`. */
   render(pose: CameraPose, target?: WebGLRenderTarget | null): void;
   dispose(): void;
@@ -94,7 +94,7 @@ export function createCabinScene(renderer: WebGLRenderer): CabinScene {
     updateDoorLeaves();
   }
 
-  function captureReflections(): void {
+  function invalidateReflections(): void {
     if (hasChangedSinceCapture) {
       pendingCaptures.add('cabin').add('landing');
     }
@@ -146,5 +146,5 @@ export function createCabinScene(renderer: WebGLRenderer): CabinScene {
     }
   }
 
-  return { setDesign, setDoorOpenFraction, captureReflections, render, dispose };
+  return { setDesign, setDoorOpenFraction, invalidateReflections, render, dispose };
 }

@@ -1,6 +1,7 @@
-import noop from 'lodash/noop';
 import throttle from 'lodash/throttle';
 import { io, type Socket } from 'socket.io-client';
+
+import { createErrorLogger } from '@/utils/logger';
 
 import type { TokenSource } from './apiClient';
 
@@ -35,7 +36,7 @@ export function subscribeToLiveUpdates(
 
   const reauthenticate = throttle(async () => {
     // After a failed refresh the server refuses the socket again, which schedules the next attempt.
-    await tokens.refreshSession().catch(noop);
+    await tokens.refreshSession().catch(createErrorLogger('Token refresh for the socket'));
     if (isSubscribed) {
       socket.connect();
     }

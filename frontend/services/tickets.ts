@@ -1,7 +1,7 @@
 import type { AxiosInstance } from 'axios';
 import { z } from 'zod';
 
-import type { TicketStatus } from '@/domain/tickets';
+import type { TicketStatus } from '@/domain/tickets/tickets';
 import type { NewTicket, NewTicketMessage, TicketDetail, TicketMessage, TicketPage } from '@/types/api';
 
 import { createResourceSchema, parseResponse } from './schemas';

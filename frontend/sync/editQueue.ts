@@ -1,6 +1,8 @@
 import { randomUUID } from 'expo-crypto';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { logError } from '@/utils/logger';
+
 import type { EditStorage } from './editStorage';
 import type { QueuedEdit } from './queuedEdit';
 import { type ReportProblem, STORAGE_FAILURE_MESSAGE, UNREADABLE_EDITS_MESSAGE } from './syncMessages';
@@ -26,7 +28,8 @@ export function createEditQueue(storage: EditStorage, reportProblem: ReportProbl
     try {
       await storage.save(store.getState().edits);
       hasLastSaveFailed = false;
-    } catch {
+    } catch (error) {
+      logError('Edit queue write', error);
       if (!hasLastSaveFailed) {
         reportProblem(STORAGE_FAILURE_MESSAGE);
       }
@@ -44,9 +47,10 @@ export function createEditQueue(storage: EditStorage, reportProblem: ReportProbl
     save,
 
     async load(): Promise<void> {
-      const { edits, hasUnreadableEdits } = await storage
-        .load()
-        .catch(() => ({ edits: [], hasUnreadableEdits: true }));
+      const { edits, hasUnreadableEdits } = await storage.load().catch((error: unknown) => {
+        logError('Edit queue read', error);
+        return { edits: [], hasUnreadableEdits: true };
+      });
       if (hasUnreadableEdits) {
         reportProblem(UNREADABLE_EDITS_MESSAGE);
       }

@@ -1,5 +1,6 @@
 import { matchQuery, type QueryClient, type QueryKey } from '@tanstack/react-query';
-import noop from 'lodash/noop';
+
+import { createErrorLogger } from '@/utils/logger';
 
 import type { CacheStorage } from './cacheStorage';
 
@@ -44,7 +45,7 @@ export function createPersistedQuery<Data>(
     },
 
     async restore(): Promise<void> {
-      const data = await storage.load().catch(() => undefined);
+      const data = await storage.load().catch(createErrorLogger('Cache read'));
       queryClient.setQueryData<Data>(queryKey, () => data, { updatedAt: 0 });
     },
 
@@ -55,7 +56,7 @@ export function createPersistedQuery<Data>(
         if (data !== undefined && data !== previousData) {
           previousData = data;
           // A failed write loses nothing, since the server holds this data.
-          lastSave = storage.save(data).catch(noop);
+          lastSave = storage.save(data).catch(createErrorLogger('Cache write'));
           onChange?.();
         }
       });

@@ -6,7 +6,7 @@ import {
   hasAllSurfaces,
   normalizeProjectChanges,
   resolveDoorFinish,
-} from '@/domain/projectRules';
+} from '@/domain/projects/projectRules';
 import type { Catalog, Project } from '@/types/api';
 import type { ProjectChanges } from '@/types/design';
 

@@ -2,6 +2,7 @@ import { focusManager, onlineManager, type QueryClient } from '@tanstack/react-q
 import { AxiosError, type AxiosInstance } from 'axios';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { CATALOG_QUERY_KEY, PROJECTS_QUERY_KEY } from '@/queries/queryClient';
 import type { Project } from '@/types/api';
 
 import { createCatalogStorage, createProjectStorage } from './cacheStorage';
@@ -11,7 +12,6 @@ import { createEditSender } from './editSender';
 import { createEditStorage } from './editStorage';
 import { createPersistedQuery } from './persistedQuery';
 import { createProjectActions, type ProjectActions } from './projectActions';
-import { CATALOG_QUERY_KEY, PROJECTS_QUERY_KEY } from './queryClient';
 import { createReplay, type Replay } from './replay';
 import { createServerClock } from './serverClock';
 import type { ReportProblem } from './syncMessages';
@@ -66,7 +66,7 @@ export function createProjectSync(dependencies: ProjectSyncDependencies): Projec
     // Repeats a failed write: the system may end a background app, or the user may have freed storage.
     void queue.save();
     if (isFocused) {
-      void replay.retryNow();
+      void replay.retryImmediately();
     }
   }
 
@@ -91,7 +91,7 @@ export function createProjectSync(dependencies: ProjectSyncDependencies): Projec
         catalog.subscribe(),
         confirmedProjects.subscribe(updateDisplayedProjects),
         queue.store.subscribe(updateDisplayedProjects),
-        onlineManager.subscribe(() => void replay.retryNow()),
+        onlineManager.subscribe(() => void replay.retryImmediately()),
         focusManager.subscribe(handleFocusChange),
       ];
       replay.start();
@@ -104,7 +104,7 @@ export function createProjectSync(dependencies: ProjectSyncDependencies): Projec
 
     async waitForCreate(projectId: string): Promise<void> {
       if (hasQueuedCreate(projectId)) {
-        await replay.retryNow();
+        await replay.retryImmediately();
       }
       if (hasQueuedCreate(projectId)) {
         const { createErrors, transientError } = replay.store.getState();

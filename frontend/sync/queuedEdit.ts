@@ -6,7 +6,7 @@ import {
   DEFAULT_DESIGN_VALUES,
   isContentChange,
   pickDesignValues,
-} from '@/domain/projectRules';
+} from '@/domain/projects/projectRules';
 import type { Project } from '@/types/api';
 import type { DesignValues, ProjectChanges } from '@/types/design';
 

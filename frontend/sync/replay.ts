@@ -31,7 +31,7 @@ export interface Replay {
   /** Ignores the response to a request in flight; its edit stays queued. */
   stop(): void;
   /** Sends without waiting for the retry timer, and resolves when no further edit can be sent. */
-  retryNow(): Promise<void>;
+  retryImmediately(): Promise<void>;
   retryRejectedCreates(): void;
 }
 
@@ -105,7 +105,7 @@ export function createReplay(dependencies: ReplayDependencies): Replay {
 
   function scheduleRetry(error: unknown): void {
     failureCount += 1;
-    retryTimer = setTimeout(() => void retryNow(), computeRetryDelayMs(error, failureCount));
+    retryTimer = setTimeout(() => void retryImmediately(), computeRetryDelayMs(error, failureCount));
     store.setState({ transientError: error });
   }
 
@@ -145,7 +145,7 @@ export function createReplay(dependencies: ReplayDependencies): Replay {
     return currentRun;
   }
 
-  function retryNow(): Promise<void> {
+  function retryImmediately(): Promise<void> {
     clearTimeout(retryTimer);
     retryTimer = undefined;
     return replayEdits();
@@ -162,11 +162,11 @@ export function createReplay(dependencies: ReplayDependencies): Replay {
 
   return {
     store,
-    retryNow,
+    retryImmediately,
 
     start(): void {
       isStarted = true;
-      void retryNow();
+      void retryImmediately();
     },
 
     stop(): void {
@@ -176,7 +176,7 @@ export function createReplay(dependencies: ReplayDependencies): Replay {
 
     retryRejectedCreates(): void {
       store.setState({ createErrors: {} });
-      void retryNow();
+      void retryImmediately();
     },
   };
 }

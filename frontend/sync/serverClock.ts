@@ -1,8 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { AxiosInstance } from 'axios';
-import noop from 'lodash/noop';
 import { z } from 'zod';
 
+import { createErrorLogger } from '@/utils/logger';
 import { parseJson } from '@/utils/parseJson';
 
 const STORAGE_KEY = 'clockOffsetMs/v1';
@@ -25,7 +25,7 @@ export function createServerClock(apiClient: AxiosInstance): ServerClock {
     const measuredOffsetMs = serverTimeMs - Date.now();
     if (Math.abs(measuredOffsetMs - offsetMs) > TOLERANCE_MS) {
       offsetMs = Math.abs(measuredOffsetMs) > TOLERANCE_MS ? measuredOffsetMs : 0;
-      AsyncStorage.setItem(STORAGE_KEY, String(offsetMs)).catch(noop);
+      AsyncStorage.setItem(STORAGE_KEY, String(offsetMs)).catch(createErrorLogger('Clock offset write'));
     }
   }
 
@@ -39,7 +39,11 @@ export function createServerClock(apiClient: AxiosInstance): ServerClock {
 
   return {
     async load(): Promise<void> {
-      offsetMs = parseJson(await AsyncStorage.getItem(STORAGE_KEY).catch(() => null), z.int()) ?? 0;
+      offsetMs =
+        parseJson(
+          await AsyncStorage.getItem(STORAGE_KEY).catch(createErrorLogger('Clock offset read')),
+          z.int(),
+        ) ?? 0;
     },
     getTimeMs: () => Date.now() + offsetMs,
   };

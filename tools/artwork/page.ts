@@ -22,7 +22,7 @@ window.renderCabin = async (request): Promise<string> => {
   renderer.setSize(request.width, request.height);
   scene.setDesign(request.design, textures);
   scene.setDoorOpenFraction(request.doorOpenFraction ?? 0);
-  scene.captureReflections();
+  scene.invalidateReflections();
   scene.render(computeSnapshotPose(request.preset, request.design, request.width / request.height));
   return renderer.domElement.toDataURL();
 };

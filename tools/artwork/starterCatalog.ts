@@ -1,8 +1,8 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { DEFAULT_DESIGN_VALUES } from '@/domain/projectRules';
-import { resolveDesign } from '@/domain/resolveDesign';
+import { resolveDesign } from '@/domain/design/resolveDesign';
+import { DEFAULT_DESIGN_VALUES } from '@/domain/projects/projectRules';
 import type { Catalog, CatalogOption, DoorFinish } from '@/types/api';
 import type { CabinDesign, DesignValues } from '@/types/design';
 

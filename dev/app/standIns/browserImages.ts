@@ -1,6 +1,6 @@
 import type { ImagesAdapter } from '@/adapters/images/types';
-import { IMAGE_HEADER_BYTES } from '@/domain/imageFormats';
-import { computeDownscaledSize, UPLOAD_JPEG_QUALITY } from '@/domain/imageRules';
+import { IMAGE_HEADER_BYTES } from '@/domain/images/imageFormats';
+import { computeDownscaledSize, UPLOAD_JPEG_QUALITY } from '@/domain/images/imageRules';
 import type { Size } from '@/types/size';
 
 function openFileChooser(): Promise<File | undefined> {

@@ -6,7 +6,7 @@ import { designArbitrary } from '@/__tests__/support/designArbitraries';
 import { buildCabinSize, buildCatalogOption, buildDesign } from '@/__tests__/support/factories';
 import { createFakeGlContext } from '@/__tests__/support/fakeGlContext';
 import { createFakeRenderer } from '@/__tests__/support/fakeRenderer';
-import { LAYOUT_CHOICES, MATERIAL_CHOICES, SURFACE_CHOICES } from '@/domain/catalogChoices';
+import { LAYOUT_CHOICES, MATERIAL_CHOICES, SURFACE_CHOICES } from '@/domain/catalog/catalogChoices';
 import { interpolatePose, orbitPose } from '@/scene/camera/motion';
 import { computePresetPose } from '@/scene/camera/presets';
 import { createCabinScene } from '@/scene/createCabinScene';
@@ -31,7 +31,7 @@ function setUpScene() {
 
   function renderDesign(design: CabinDesign, pose = CROSS_FADE_POSE) {
     setDesign(design);
-    scene.captureReflections();
+    scene.invalidateReflections();
     scene.render(pose);
   }
 
@@ -166,7 +166,7 @@ describe('reflections', () => {
     const { scene, renderDesign, countCallsDuring } = setUpScene();
     renderDesign(buildDesign());
 
-    scene.captureReflections();
+    scene.invalidateReflections();
 
     expect(countCallsDuring('generateMipmap', () => scene.render(CORNER_POSE))).toBe(0);
   });

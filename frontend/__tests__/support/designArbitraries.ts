@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import mapValues from 'lodash/mapValues';
 
-import { SIZE_RANGES } from '@/domain/cabinSize';
-import { LAYOUT_CHOICES, MATERIAL_CHOICES } from '@/domain/catalogChoices';
+import { SIZE_RANGES } from '@/domain/cabin/cabinSize';
+import { LAYOUT_CHOICES, MATERIAL_CHOICES } from '@/domain/catalog/catalogChoices';
 import type { CatalogOption, Surface } from '@/types/api';
 import type { CabinDesign, CabinSize } from '@/types/design';
 

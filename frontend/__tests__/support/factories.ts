@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
-import { DEFAULT_DESIGN_VALUES } from '@/domain/projectRules';
-import { resolveDesign } from '@/domain/resolveDesign';
+import { resolveDesign } from '@/domain/design/resolveDesign';
+import { DEFAULT_DESIGN_VALUES } from '@/domain/projects/projectRules';
 import type { QueuedEdit } from '@/sync/queuedEdit';
 import type {
   AuthSession,

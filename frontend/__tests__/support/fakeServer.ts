@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import pickBy from 'lodash/pickBy';
 
-import { applyProjectChanges, isContentChange } from '@/domain/projectRules';
+import { applyProjectChanges, isContentChange } from '@/domain/projects/projectRules';
 import type { Catalog, NewProject, Project, ProjectEdit, User } from '@/types/api';
 
 import { buildAuthSession, buildCatalog, buildProject, buildUser } from './factories';

@@ -9,7 +9,7 @@ import AnimatedMock from 'react-native/Libraries/Animated/AnimatedMock';
 import { AppProviders } from '@/components/AppProviders';
 import { AccountProvider } from '@/contexts/AccountContext';
 import { SessionProvider, useSession } from '@/contexts/SessionContext';
-import { useProjectsQuery } from '@/hooks/useProjectsQuery';
+import { useProjectsQuery } from '@/hooks/projects/useProjects';
 import type { ScreenProps, StackParamList } from '@/types/navigation';
 
 import { buildAuthSession } from './factories';

@@ -1,8 +1,8 @@
+import { PROJECTS_QUERY_KEY } from '@/queries/queryClient';
 import { createHttpClient } from '@/services/httpClient';
 import { fetchProjects } from '@/services/projects';
-import { closeAccountServices, createAccountServices } from '@/sync/accountServices';
-import { PROJECTS_QUERY_KEY } from '@/sync/queryClient';
-import { createSessionManager } from '@/sync/sessionManager';
+import { closeAccountServices, createAccountServices } from '@/session/accountServices';
+import { createSessionManager } from '@/session/sessionManager';
 import type { Project } from '@/types/api';
 
 import { buildAuthSession } from './factories';

@@ -3,7 +3,7 @@ import { Image } from 'expo-image';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import compact from 'lodash/compact';
 
-import { computeDownscaledSize, MAX_PIXEL_COUNT, UPLOAD_JPEG_QUALITY } from '@/domain/imageRules';
+import { computeDownscaledSize, MAX_PIXEL_COUNT, UPLOAD_JPEG_QUALITY } from '@/domain/images/imageRules';
 import type { PickedFile, PreparedImage } from '@/types/images';
 
 const SAVE_FORMATS = { 'image/jpeg': SaveFormat.JPEG, 'image/png': SaveFormat.PNG };

@@ -2,8 +2,8 @@ import { File, FileMode } from 'expo-file-system';
 import * as ImagePicker from 'expo-image-picker';
 import { Platform } from 'react-native';
 
-import { IMAGE_HEADER_BYTES } from '@/domain/imageFormats';
-import { ImagePickError } from '@/domain/imageRules';
+import { IMAGE_HEADER_BYTES } from '@/domain/images/imageFormats';
+import { ImagePickError } from '@/domain/images/imageRules';
 import type { ImageSource, PickedFile } from '@/types/images';
 import { delay } from '@/utils/promises';
 

@@ -3,7 +3,7 @@ import {
   selectUploadMimeType,
   validatePickedFile,
   validatePreparedImage,
-} from '@/domain/imageRules';
+} from '@/domain/images/imageRules';
 import type { ImagePurpose, ImageSource, PickedFile, PreparedImage } from '@/types/images';
 
 import type { ImagesAdapter } from './types';

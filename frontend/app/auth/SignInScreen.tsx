@@ -13,7 +13,7 @@ import { NoConnectionBanner } from '@/components/ui/NoConnectionBanner';
 import { Text } from '@/components/ui/Text';
 import { radii, spacing } from '@/config/theme';
 import { useSession } from '@/contexts/SessionContext';
-import { createThemedStyles } from '@/hooks/createThemedStyles';
+import { createThemedStyles } from '@/hooks/ui/createThemedStyles';
 
 // `bottomOffset` is measured from the caret. This covers the rest of the field and a margin below the button.
 const CARET_CLEARANCE_POINTS = 44;

@@ -5,8 +5,8 @@ import { MissingProject } from '@/components/projects/MissingProject';
 import { DesignPlaceholder } from '@/components/summary/DesignPlaceholder';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
-import { useCabinDesign } from '@/hooks/useCabinDesign';
-import { useProject } from '@/hooks/useProject';
+import { useCabinDesign } from '@/hooks/design/useCabinDesign';
+import { useProject } from '@/hooks/projects/useProjects';
 import type { ScreenProps } from '@/types/navigation';
 
 export function CompareScreen({ route }: ScreenProps<'Compare'>): ReactNode {

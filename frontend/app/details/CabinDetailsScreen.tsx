@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { CabinDetails } from '@/components/details/CabinDetails';
 import { MissingProject } from '@/components/projects/MissingProject';
-import { useProject } from '@/hooks/useProject';
+import { useProject } from '@/hooks/projects/useProjects';
 import type { ScreenProps } from '@/types/navigation';
 
 export function CabinDetailsScreen({ route }: ScreenProps<'CabinDetails'>): ReactNode {

@@ -1,6 +1,6 @@
-import { useImagePrefetch } from '@/hooks/useImagePrefetch';
-import { useLiveUpdates } from '@/hooks/useLiveUpdates';
-import { useTemporaryFileCleanup } from '@/hooks/useTemporaryFileCleanup';
+import { useTemporaryFileCleanup } from '@/hooks/documents/useTemporaryFileCleanup';
+import { useImagePrefetch } from '@/hooks/images/useImagePrefetch';
+import { useLiveUpdates } from '@/hooks/network/useLiveUpdates';
 
 /** Runs the work that lasts while a user is signed in, without rendering the navigator again. */
 export function BackgroundTasks(): null {

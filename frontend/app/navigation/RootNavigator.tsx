@@ -7,8 +7,8 @@ import { AccountProvider } from '@/contexts/AccountContext';
 import { usePreferences } from '@/contexts/PreferencesContext';
 import { useSession } from '@/contexts/SessionContext';
 import { useTheme } from '@/contexts/ThemeContext';
-import { useAreFontsReady } from '@/hooks/useAreFontsReady';
-import { useNativeTheme } from '@/hooks/useNativeTheme';
+import { useAreFontsReady } from '@/hooks/ui/useAreFontsReady';
+import { useNativeTheme } from '@/hooks/ui/useNativeTheme';
 
 import { BackgroundTasks } from './BackgroundTasks';
 import { SignedInNavigator } from './SignedInNavigator';

@@ -7,7 +7,7 @@ import { layoutStyles } from '@/components/ui/layoutStyles';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { spacing } from '@/config/theme';
-import { createThemedStyles } from '@/hooks/createThemedStyles';
+import { createThemedStyles } from '@/hooks/ui/createThemedStyles';
 import type { TabParamList } from '@/types/navigation';
 
 const TABS: Record<keyof TabParamList, { label: string; icon: IconName; selectedIcon: IconName }> = {

@@ -6,7 +6,7 @@ import { ProjectsScreen } from '@/app/projects/ProjectsScreen';
 import { StaffScreen } from '@/app/staff/StaffScreen';
 import { SupportScreen } from '@/app/support/SupportScreen';
 import { useAccount } from '@/contexts/AccountContext';
-import { usePrintPickRecovery } from '@/hooks/usePrintPickRecovery';
+import { usePrintPickRecovery } from '@/hooks/images/usePrintPickRecovery';
 import type { TabParamList } from '@/types/navigation';
 
 import { TabBar } from './TabBar';

@@ -7,7 +7,7 @@ import { MissingProject } from '@/components/projects/MissingProject';
 import { layoutStyles } from '@/components/ui/layoutStyles';
 import { Screen } from '@/components/ui/Screen';
 import { StateMessage } from '@/components/ui/StateMessage';
-import { useProject } from '@/hooks/useProject';
+import { useProject } from '@/hooks/projects/useProjects';
 import type { ScreenProps } from '@/types/navigation';
 
 export function PrintFramingScreen({ navigation, route }: ScreenProps<'PrintFraming'>): ReactNode {

@@ -12,7 +12,7 @@ import { Skeleton } from '@/components/ui/Skeleton';
 import { StaleDataBanner } from '@/components/ui/StaleDataBanner';
 import { TabHeader } from '@/components/ui/TabHeader';
 import { radii, spacing } from '@/config/theme';
-import { useProjects } from '@/hooks/useProjects';
+import { useProjects } from '@/hooks/projects/useProjects';
 
 export function ProjectsScreen(): ReactNode {
   const { projects, error, isRefreshing, refresh } = useProjects();

@@ -8,7 +8,7 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { radii, sizes } from '@/config/theme';
-import { useCatalog } from '@/hooks/useCatalog';
+import { useCatalog } from '@/hooks/catalog/useCatalog';
 import type { ScreenProps } from '@/types/navigation';
 
 function EditorSkeleton(): ReactNode {

@@ -11,7 +11,7 @@ import { Screen } from '@/components/ui/Screen';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { TabHeader } from '@/components/ui/TabHeader';
 import { spacing } from '@/config/theme';
-import type { TicketStatus } from '@/domain/tickets';
+import type { TicketStatus } from '@/domain/tickets/tickets';
 import type { Surface } from '@/types/api';
 import type { Choice } from '@/types/choice';
 

@@ -9,9 +9,9 @@ import { Footer } from '@/components/ui/Footer';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
-import { useCabinDesign } from '@/hooks/useCabinDesign';
-import { usePdfExport } from '@/hooks/usePdfExport';
-import { useProject } from '@/hooks/useProject';
+import { useCabinDesign } from '@/hooks/design/useCabinDesign';
+import { usePdfExport } from '@/hooks/documents/usePdfExport';
+import { useProject } from '@/hooks/projects/useProjects';
 import type { ScreenProps } from '@/types/navigation';
 
 export function SummaryScreen({ route }: ScreenProps<'Summary'>): ReactNode {

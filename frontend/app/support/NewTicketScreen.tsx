@@ -10,12 +10,12 @@ import {
 import { AttachmentsField } from '@/components/support/AttachmentsField';
 import { LinkedProjectField } from '@/components/support/LinkedProjectField';
 import { Button } from '@/components/ui/Button';
-import { DiscardGuard } from '@/components/ui/DiscardGuard';
 import { Field } from '@/components/ui/Field';
 import { FieldError } from '@/components/ui/FieldError';
 import { Footer } from '@/components/ui/Footer';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { layoutStyles } from '@/components/ui/layoutStyles';
+import { DiscardGuard } from '@/components/ui/modals/DiscardGuard';
 import { NoConnectionBanner } from '@/components/ui/NoConnectionBanner';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
@@ -26,9 +26,9 @@ import {
   MAX_SUBJECT_LENGTH,
   TICKET_TYPE_LABELS,
   type TicketType,
-} from '@/domain/tickets';
-import { useFooterInset } from '@/hooks/useFooterInset';
-import { useTicketForm } from '@/hooks/useTicketForm';
+} from '@/domain/tickets/tickets';
+import { useTicketForm } from '@/hooks/tickets/useTicketForm';
+import { useFooterInset } from '@/hooks/ui/useFooterInset';
 import type { Choice } from '@/types/choice';
 import type { ScreenProps } from '@/types/navigation';
 

@@ -9,7 +9,7 @@ import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { StateMessage } from '@/components/ui/StateMessage';
 import { radii, spacing } from '@/config/theme';
-import { useTicket } from '@/hooks/useTicket';
+import { useTicket } from '@/hooks/tickets/useTicket';
 import { getApiError } from '@/services/errors';
 import type { ScreenProps } from '@/types/navigation';
 

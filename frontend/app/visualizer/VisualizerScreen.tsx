@@ -5,9 +5,9 @@ import { MissingProject } from '@/components/projects/MissingProject';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { Visualizer } from '@/components/visualizer/Visualizer';
-import { useCabinDesign } from '@/hooks/useCabinDesign';
-import { useCatalog } from '@/hooks/useCatalog';
-import { useProject } from '@/hooks/useProject';
+import { useCatalog } from '@/hooks/catalog/useCatalog';
+import { useCabinDesign } from '@/hooks/design/useCabinDesign';
+import { useProject } from '@/hooks/projects/useProjects';
 import type { ScreenProps } from '@/types/navigation';
 
 export function VisualizerScreen({ route }: ScreenProps<'Visualizer'>): ReactNode {

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 
 import { MissingProject } from '@/components/projects/MissingProject';
 import { Wizard } from '@/components/wizard/Wizard';
-import { findStep, WIZARD_STEPS } from '@/domain/wizardSteps';
-import { useProject } from '@/hooks/useProject';
+import { findStep, WIZARD_STEPS } from '@/domain/design/wizardSteps';
+import { useProject } from '@/hooks/projects/useProjects';
 import type { ScreenProps } from '@/types/navigation';
 
 export function WizardScreen({ route }: ScreenProps<'Wizard'>): ReactNode {

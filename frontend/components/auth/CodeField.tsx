@@ -3,8 +3,8 @@ import { OtpInput, type OtpInputRef } from 'react-native-otp-entry';
 
 import { radii, spacing, typography } from '@/config/theme';
 import { useTheme } from '@/contexts/ThemeContext';
-import { CODE_LENGTH, editCode } from '@/domain/signInCodes';
-import { createThemedStyles } from '@/hooks/createThemedStyles';
+import { CODE_LENGTH, editCode } from '@/domain/account/signInCodes';
+import { createThemedStyles } from '@/hooks/ui/createThemedStyles';
 
 interface CodeFieldProps {
   inputRef: RefObject<OtpInputRef | null>;

@@ -2,11 +2,11 @@ import type { CountryCode } from 'libphonenumber-js';
 import type { ReactNode } from 'react';
 
 import { ListRow } from '@/components/ui/ListRow';
-import type { ModalProps } from '@/components/ui/ModalLayer';
-import { SearchSheet } from '@/components/ui/SearchSheet';
+import type { ModalProps } from '@/components/ui/modals/ModalLayer';
+import { SearchSheet } from '@/components/ui/modals/SearchSheet';
 import { StateMessage } from '@/components/ui/StateMessage';
 import { Text } from '@/components/ui/Text';
-import { searchCountries } from '@/domain/countries';
+import { searchCountries } from '@/domain/account/countries';
 
 interface CountrySheetProps extends ModalProps {
   selectedCode: CountryCode;

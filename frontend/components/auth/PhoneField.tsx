@@ -9,9 +9,9 @@ import { ThemedTextInput } from '@/components/ui/ThemedTextInput';
 import { Touchable } from '@/components/ui/Touchable';
 import { useInputStyles } from '@/components/ui/useInputStyles';
 import { spacing } from '@/config/theme';
-import { getCountry } from '@/domain/countries';
-import { changePhoneCountry, editPhoneInput, type PhoneInput } from '@/domain/phoneNumbers';
-import { useFontScale } from '@/hooks/useFontScale';
+import { getCountry } from '@/domain/account/countries';
+import { changePhoneCountry, editPhoneInput, type PhoneInput } from '@/domain/account/phoneNumbers';
+import { useFontScale } from '@/hooks/ui/useFontScale';
 
 import { CountrySheet } from './CountrySheet';
 

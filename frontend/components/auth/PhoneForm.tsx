@@ -7,8 +7,8 @@ import { FieldError } from '@/components/ui/FieldError';
 import { Text } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
 import { spacing } from '@/config/theme';
-import { formatWaitTime } from '@/domain/signInCodes';
-import { usePhoneForm } from '@/hooks/usePhoneForm';
+import { formatWaitTime } from '@/domain/account/signInCodes';
+import { usePhoneForm } from '@/hooks/account/usePhoneForm';
 
 import { PhoneField } from './PhoneField';
 

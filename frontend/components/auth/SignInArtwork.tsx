@@ -9,7 +9,7 @@ import { layoutStyles } from '@/components/ui/layoutStyles';
 import { Logo } from '@/components/ui/Logo';
 import { Text } from '@/components/ui/Text';
 import { radii, spacing } from '@/config/theme';
-import { createThemedStyles } from '@/hooks/createThemedStyles';
+import { createThemedStyles } from '@/hooks/ui/createThemedStyles';
 
 // The picture is darkened only behind white text.
 const STATUS_BAR_SCRIM = { colors: ['rgba(0, 0, 0, 0.5)', 'rgba(0, 0, 0, 0)'], locations: [0, 1] } as const;

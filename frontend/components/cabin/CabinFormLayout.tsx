@@ -6,7 +6,7 @@ import { Footer } from '@/components/ui/Footer';
 import { FormScrollView } from '@/components/ui/FormScrollView';
 import { layoutStyles } from '@/components/ui/layoutStyles';
 import { radii, spacing } from '@/config/theme';
-import { createThemedStyles } from '@/hooks/createThemedStyles';
+import { createThemedStyles } from '@/hooks/ui/createThemedStyles';
 import type { CabinDesign, CameraPreset } from '@/types/design';
 
 import { CabinView } from './CabinView';

@@ -3,10 +3,10 @@ import type { ReactNode } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 
 import { layoutStyles } from '@/components/ui/layoutStyles';
-import { describeDesign } from '@/domain/describeDesign';
-import { createThemedStyles } from '@/hooks/createThemedStyles';
-import { usePixelSize } from '@/hooks/usePixelSize';
-import { useSnapshot } from '@/hooks/useSnapshot';
+import { describeDesign } from '@/domain/design/describeDesign';
+import { useSnapshot } from '@/hooks/scene/useSnapshot';
+import { createThemedStyles } from '@/hooks/ui/createThemedStyles';
+import { usePixelSize } from '@/hooks/ui/usePixelSize';
 import type { CabinDesign, CameraPreset } from '@/types/design';
 
 import { CabinPlaceholder } from './CabinPlaceholder';

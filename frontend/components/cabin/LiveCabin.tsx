@@ -5,9 +5,9 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { layoutStyles } from '@/components/ui/layoutStyles';
-import { describeDesign } from '@/domain/describeDesign';
-import { useLiveView } from '@/hooks/useLiveView';
-import { usePixelSize } from '@/hooks/usePixelSize';
+import { describeDesign } from '@/domain/design/describeDesign';
+import { useLiveView } from '@/hooks/scene/useLiveView';
+import { usePixelSize } from '@/hooks/ui/usePixelSize';
 import type { CabinDesign, CameraPreset } from '@/types/design';
 
 import { CabinPlaceholder } from './CabinPlaceholder';

@@ -3,11 +3,11 @@ import type { ReactNode } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
-import { createThemedStyles } from '@/hooks/createThemedStyles';
-import { useCabinDesign } from '@/hooks/useCabinDesign';
-import { useSnapshot } from '@/hooks/useSnapshot';
-import { useStoredImage } from '@/hooks/useStoredImage';
-import { useThumbnailSync } from '@/hooks/useThumbnailSync';
+import { useCabinDesign } from '@/hooks/design/useCabinDesign';
+import { useStoredImage } from '@/hooks/images/useStoredImage';
+import { useThumbnailSync } from '@/hooks/projects/useThumbnailSync';
+import { useSnapshot } from '@/hooks/scene/useSnapshot';
+import { createThemedStyles } from '@/hooks/ui/createThemedStyles';
 import type { Project } from '@/types/api';
 import type { Snapshot, SnapshotView } from '@/types/graphics';
 

@@ -4,9 +4,9 @@ import { View } from 'react-native';
 import { layoutStyles } from '@/components/ui/layoutStyles';
 import { Text } from '@/components/ui/Text';
 import { radii, sizes, spacing } from '@/config/theme';
-import { describeDesign } from '@/domain/describeDesign';
-import type { SurfaceRow } from '@/domain/finishSchedule';
-import { createThemedStyles } from '@/hooks/createThemedStyles';
+import { describeDesign } from '@/domain/design/describeDesign';
+import type { SurfaceRow } from '@/domain/quotation/finishSchedule';
+import { createThemedStyles } from '@/hooks/ui/createThemedStyles';
 import type { CabinDesign } from '@/types/design';
 
 import { SwatchGrid } from './SwatchGrid';

@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { SurfaceSwatch } from '@/components/summary/SurfaceSwatch';
 import { layoutStyles } from '@/components/ui/layoutStyles';
-import { listSurfaces } from '@/domain/describeDesign';
-import type { SurfaceRow } from '@/domain/finishSchedule';
+import { listSurfaces } from '@/domain/design/describeDesign';
+import type { SurfaceRow } from '@/domain/quotation/finishSchedule';
 import type { CabinDesign } from '@/types/design';
 
 interface SwatchGridProps {

@@ -9,9 +9,9 @@ import { Text } from '@/components/ui/Text';
 import { useIsLargeText } from '@/components/ui/useIsLargeText';
 import { radii, spacing } from '@/config/theme';
 import { usePreferences } from '@/contexts/PreferencesContext';
-import { compareDesigns, type ComparisonRow } from '@/domain/comparison';
-import { createThemedStyles } from '@/hooks/createThemedStyles';
-import { useArePrintImagesDifferent } from '@/hooks/useArePrintImagesDifferent';
+import { compareDesigns, type ComparisonRow } from '@/domain/quotation/comparison';
+import { useArePrintImagesDifferent } from '@/hooks/images/useArePrintImagesDifferent';
+import { createThemedStyles } from '@/hooks/ui/createThemedStyles';
 import type { Project } from '@/types/api';
 import type { CabinDesign } from '@/types/design';
 

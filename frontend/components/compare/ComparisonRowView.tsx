@@ -8,8 +8,8 @@ import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { useIsLargeText } from '@/components/ui/useIsLargeText';
 import { radii, spacing } from '@/config/theme';
-import type { ComparisonCell, ComparisonRow } from '@/domain/comparison';
-import { createThemedStyles } from '@/hooks/createThemedStyles';
+import type { ComparisonCell, ComparisonRow } from '@/domain/quotation/comparison';
+import { createThemedStyles } from '@/hooks/ui/createThemedStyles';
 import type { Project } from '@/types/api';
 import type { CabinDesign } from '@/types/design';
 

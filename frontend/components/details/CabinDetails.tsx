@@ -3,13 +3,13 @@ import { type ReactNode, useEffect } from 'react';
 
 import { CabinFormLayout } from '@/components/cabin/CabinFormLayout';
 import { Button } from '@/components/ui/Button';
-import { DiscardGuard } from '@/components/ui/DiscardGuard';
 import { FormTextField } from '@/components/ui/FormTextField';
+import { DiscardGuard } from '@/components/ui/modals/DiscardGuard';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
-import { MAX_NOTES_LENGTH } from '@/domain/projectNotes';
-import { useCabinDesign } from '@/hooks/useCabinDesign';
-import { useCabinDetailsDraft } from '@/hooks/useCabinDetailsDraft';
+import { MAX_NOTES_LENGTH } from '@/domain/projects/projectNotes';
+import { useCabinDesign } from '@/hooks/design/useCabinDesign';
+import { useCabinDetailsDraft } from '@/hooks/design/useCabinDetailsDraft';
 import type { Project } from '@/types/api';
 
 import { CabinSizeFields } from './CabinSizeFields';

@@ -6,10 +6,10 @@ import { FormTextField } from '@/components/ui/FormTextField';
 import { SelectField } from '@/components/ui/SelectField';
 import { spacing } from '@/config/theme';
 import { usePreferences } from '@/contexts/PreferencesContext';
-import { findSizePreset, SIZE_PRESETS, type SizePreset } from '@/domain/cabinSize';
-import { formatDimensions, formatLengthValue, UNIT_SYMBOLS } from '@/domain/lengths';
-import type { CabinSizeForm } from '@/hooks/useCabinSizeForm';
-import { useFontScale } from '@/hooks/useFontScale';
+import { findSizePreset, SIZE_PRESETS, type SizePreset } from '@/domain/cabin/cabinSize';
+import { formatDimensions, formatLengthValue, UNIT_SYMBOLS } from '@/domain/cabin/lengths';
+import type { CabinSizeForm } from '@/hooks/design/useCabinSizeForm';
+import { useFontScale } from '@/hooks/ui/useFontScale';
 import type { Choice } from '@/types/choice';
 import type { CabinSize, LengthUnits } from '@/types/design';
 

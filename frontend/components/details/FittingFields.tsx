@@ -7,7 +7,7 @@ import {
   HANDRAIL_LABELS,
   LIGHT_COLOR_LABELS,
   MIRROR_LABELS,
-} from '@/domain/designLabels';
+} from '@/domain/design/designLabels';
 import type { ChoiceProps } from '@/types/choice';
 import type { DesignValues } from '@/types/design';
 

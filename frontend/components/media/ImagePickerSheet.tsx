@@ -2,11 +2,11 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { ListRow } from '@/components/ui/ListRow';
-import { Sheet } from '@/components/ui/Sheet';
+import { Sheet } from '@/components/ui/modals/Sheet';
 import { Spinner } from '@/components/ui/Spinner';
-import { describeImageRequirements } from '@/domain/imageMessages';
-import { useDeferredAction } from '@/hooks/useDeferredAction';
-import { useImagePicker } from '@/hooks/useImagePicker';
+import { describeImageRequirements } from '@/domain/images/imageMessages';
+import { useImagePicker } from '@/hooks/images/useImagePicker';
+import { useDeferredAction } from '@/hooks/ui/useDeferredAction';
 import type { ImagePurpose, ImageSource, PreparedImage } from '@/types/images';
 
 import { ImageProblemNotice } from './ImageProblemNotice';

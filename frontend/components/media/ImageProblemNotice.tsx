@@ -5,7 +5,7 @@ import { AccessibilityInfo } from 'react-native';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import type { IconName } from '@/components/ui/Icon';
-import { describeImageProblem } from '@/domain/imageMessages';
+import { describeImageProblem } from '@/domain/images/imageMessages';
 import type { ImageProblem } from '@/types/images';
 
 /** These problems concern the phone's state rather than the file, and are shown as warnings. */

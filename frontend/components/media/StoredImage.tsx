@@ -2,7 +2,7 @@ import { Image, type ImageContentFit } from 'expo-image';
 import { memo, type ReactElement } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
-import { useStoredImage } from '@/hooks/useStoredImage';
+import { useStoredImage } from '@/hooks/images/useStoredImage';
 
 interface StoredImageProps {
   fileId: string | null;

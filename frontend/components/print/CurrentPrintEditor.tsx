@@ -7,7 +7,7 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { radii } from '@/config/theme';
-import { useStoredImage } from '@/hooks/useStoredImage';
+import { useStoredImage } from '@/hooks/images/useStoredImage';
 import type { Project } from '@/types/api';
 
 import { PrintEditor } from './PrintEditor';

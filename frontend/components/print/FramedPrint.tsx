@@ -4,9 +4,9 @@ import { type StyleProp, View, type ViewStyle } from 'react-native';
 import { StoredImage } from '@/components/media/StoredImage';
 import { Icon } from '@/components/ui/Icon';
 import { computePrintPanel } from '@/domain/cabinLayout/ceiling';
-import { computePrintCrop, computePrintPlacement } from '@/domain/printFraming';
-import { createThemedStyles } from '@/hooks/createThemedStyles';
-import { useStoredImage } from '@/hooks/useStoredImage';
+import { computePrintCrop, computePrintPlacement } from '@/domain/images/printFraming';
+import { useStoredImage } from '@/hooks/images/useStoredImage';
+import { createThemedStyles } from '@/hooks/ui/createThemedStyles';
 import type { CabinSize, CeilingPrint } from '@/types/design';
 import type { Size } from '@/types/size';
 

@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import type { IconName } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
-import { adjustPrint, canAdjustPrint, type PrintAdjustment } from '@/domain/printFraming';
-import type { PrintFraming } from '@/hooks/usePrintFraming';
+import { adjustPrint, canAdjustPrint, type PrintAdjustment } from '@/domain/images/printFraming';
+import type { PrintFraming } from '@/hooks/images/usePrintFraming';
 
 const ZOOM_STEP_SCALE = 1.25;
 const MOVE_STEP_FRACTION = 0.1;

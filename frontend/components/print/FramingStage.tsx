@@ -5,10 +5,10 @@ import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { radii, spacing } from '@/config/theme';
 import { usePreferences } from '@/contexts/PreferencesContext';
-import { formatDimensions } from '@/domain/lengths';
-import type { PanelSize } from '@/domain/printFraming';
-import { createThemedStyles } from '@/hooks/createThemedStyles';
-import type { PrintFraming } from '@/hooks/usePrintFraming';
+import { formatDimensions } from '@/domain/cabin/lengths';
+import type { PanelSize } from '@/domain/images/printFraming';
+import type { PrintFraming } from '@/hooks/images/usePrintFraming';
+import { createThemedStyles } from '@/hooks/ui/createThemedStyles';
 import type { Size } from '@/types/size';
 
 import { MovablePrint } from './MovablePrint';

@@ -10,8 +10,8 @@ import {
   computePrintCrop,
   computePrintPlacement,
   type PrintAdjustment,
-} from '@/domain/printFraming';
-import type { PrintFraming } from '@/hooks/usePrintFraming';
+} from '@/domain/images/printFraming';
+import type { PrintFraming } from '@/hooks/images/usePrintFraming';
 
 interface MovablePrintProps {
   framing: PrintFraming;

@@ -9,9 +9,9 @@ import { layoutStyles } from '@/components/ui/layoutStyles';
 import { NoConnectionBanner } from '@/components/ui/NoConnectionBanner';
 import { Text } from '@/components/ui/Text';
 import { radii, spacing } from '@/config/theme';
-import { describeImage } from '@/domain/imageMessages';
-import type { ImageUpload } from '@/hooks/useImageUpload';
-import { useIsOffline } from '@/hooks/useIsOffline';
+import { describeImage } from '@/domain/images/imageMessages';
+import type { ImageUpload } from '@/hooks/images/useImageUpload';
+import { useIsOffline } from '@/hooks/network/useIsOffline';
 import { describeError } from '@/services/errors';
 import type { PreparedImage } from '@/types/images';
 

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import { ImagePickerSheet } from '@/components/media/ImagePickerSheet';
-import { usePrintPickRecord } from '@/hooks/usePrintPickRecovery';
+import { usePrintPickRecord } from '@/hooks/images/usePrintPickRecovery';
 
 interface PrintPickerSheetProps {
   projectId: string;

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
-import { Dialog } from '@/components/ui/Dialog';
-import type { ModalProps } from '@/components/ui/ModalLayer';
-import { useDeleteAccount } from '@/hooks/useAccountMutations';
+import { Dialog } from '@/components/ui/modals/Dialog';
+import type { ModalProps } from '@/components/ui/modals/ModalLayer';
+import { useDeleteAccount } from '@/hooks/account/useAccountMutations';
 import { describeError } from '@/services/errors';
 
 export function DeleteAccountDialog(modalProps: ModalProps): ReactNode {

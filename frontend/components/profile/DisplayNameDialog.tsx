@@ -3,12 +3,12 @@ import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
-import { FormDialog } from '@/components/ui/FormDialog';
 import { FormTextField } from '@/components/ui/FormTextField';
-import type { ModalProps } from '@/components/ui/ModalLayer';
+import { FormDialog } from '@/components/ui/modals/FormDialog';
+import type { ModalProps } from '@/components/ui/modals/ModalLayer';
 import { useAccount } from '@/contexts/AccountContext';
-import { displayNameSchema } from '@/domain/displayName';
-import { useUpdateDisplayName } from '@/hooks/useAccountMutations';
+import { displayNameSchema } from '@/domain/account/displayName';
+import { useUpdateDisplayName } from '@/hooks/account/useAccountMutations';
 import { describeError } from '@/services/errors';
 
 const formSchema = z.object({ displayName: displayNameSchema });

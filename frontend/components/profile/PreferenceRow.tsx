@@ -1,8 +1,8 @@
 import { type ReactNode, useState } from 'react';
 
-import { ChoiceSheet } from '@/components/ui/ChoiceSheet';
 import type { IconName } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
+import { ChoiceSheet } from '@/components/ui/modals/ChoiceSheet';
 import type { ChoiceProps } from '@/types/choice';
 
 /** A row that shows a preference and opens its choices. */

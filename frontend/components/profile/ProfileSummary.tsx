@@ -6,9 +6,9 @@ import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { radii, spacing } from '@/config/theme';
-import { getInitials } from '@/domain/displayName';
-import { formatPhoneNumber } from '@/domain/phoneNumbers';
-import { createThemedStyles } from '@/hooks/createThemedStyles';
+import { getInitials } from '@/domain/account/displayName';
+import { formatPhoneNumber } from '@/domain/account/phoneNumbers';
+import { createThemedStyles } from '@/hooks/ui/createThemedStyles';
 import type { User } from '@/types/api';
 
 const AVATAR_SIZE_POINTS = 96;

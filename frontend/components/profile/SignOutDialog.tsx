@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 
 import { Banner } from '@/components/ui/Banner';
-import { Dialog } from '@/components/ui/Dialog';
-import type { ModalProps } from '@/components/ui/ModalLayer';
+import { Dialog } from '@/components/ui/modals/Dialog';
+import type { ModalProps } from '@/components/ui/modals/ModalLayer';
 import { useSession } from '@/contexts/SessionContext';
-import { useQueuedEditCount } from '@/hooks/useQueuedEditCount';
+import { useQueuedEditCount } from '@/hooks/projects/useSyncStatus';
 
 function QueuedEditsWarning(): ReactNode {
   const editCount = useQueuedEditCount();

@@ -4,11 +4,11 @@ import { StyleSheet } from 'react-native';
 
 import { ProjectThumbnail } from '@/components/cabin/ProjectThumbnail';
 import { ListRow } from '@/components/ui/ListRow';
-import { SearchSheet } from '@/components/ui/SearchSheet';
-import { Sheet } from '@/components/ui/Sheet';
+import { SearchSheet } from '@/components/ui/modals/SearchSheet';
+import { Sheet } from '@/components/ui/modals/Sheet';
 import { StateMessage } from '@/components/ui/StateMessage';
 import { radii } from '@/config/theme';
-import { useProjects } from '@/hooks/useProjects';
+import { useProjects } from '@/hooks/projects/useProjects';
 import type { Project } from '@/types/api';
 import { formatRecentTime } from '@/utils/dates';
 import { matchesSearchQuery } from '@/utils/text';

@@ -7,8 +7,8 @@ import steelCabin from '@/assets/artwork/cabin-steel.jpg';
 import walnutCabin from '@/assets/artwork/cabin-walnut.jpg';
 import { StateMessage } from '@/components/ui/StateMessage';
 import { radii } from '@/config/theme';
-import { createThemedStyles } from '@/hooks/createThemedStyles';
-import { useFontScale } from '@/hooks/useFontScale';
+import { createThemedStyles } from '@/hooks/ui/createThemedStyles';
+import { useFontScale } from '@/hooks/ui/useFontScale';
 
 const MAX_ARTWORK_HEIGHT_POINTS = 250;
 const ARTWORK_WINDOW_FRACTION = 0.3;

@@ -7,8 +7,8 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { Spinner } from '@/components/ui/Spinner';
 import { StateMessage } from '@/components/ui/StateMessage';
-import { useProjectNavigation } from '@/hooks/useProjectNavigation';
-import { useProjectsQuery } from '@/hooks/useProjectsQuery';
+import { useProjectNavigation } from '@/hooks/projects/useProjectNavigation';
+import { useProjectsQuery } from '@/hooks/projects/useProjects';
 
 /** Replaces a screen whose project is not on this phone. A fetch decides whether it is new or deleted. */
 export function MissingProject(): ReactNode {

@@ -3,10 +3,10 @@ import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode, useCallback, useState } from 'react';
 import { type RefreshControlProps, StyleSheet, View } from 'react-native';
 
-import type { SheetAction } from '@/components/ui/ActionSheet';
+import type { SheetAction } from '@/components/ui/modals/ActionSheet';
 import { SearchField } from '@/components/ui/SearchField';
 import { spacing } from '@/config/theme';
-import { usePdfExport } from '@/hooks/usePdfExport';
+import { usePdfExport } from '@/hooks/documents/usePdfExport';
 import type { Project } from '@/types/api';
 import { matchesSearchQuery } from '@/utils/text';
 

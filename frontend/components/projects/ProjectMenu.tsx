@@ -1,9 +1,9 @@
 import { type ReactNode, useState } from 'react';
 
-import { ActionSheet, type SheetAction } from '@/components/ui/ActionSheet';
-import { Dialog } from '@/components/ui/Dialog';
-import { useProjectActions } from '@/hooks/useProjectActions';
-import { useProjectNavigation } from '@/hooks/useProjectNavigation';
+import { ActionSheet, type SheetAction } from '@/components/ui/modals/ActionSheet';
+import { Dialog } from '@/components/ui/modals/Dialog';
+import { useProjectNavigation } from '@/hooks/projects/useProjectNavigation';
+import { useProjectActions } from '@/hooks/projects/useProjects';
 import type { Project } from '@/types/api';
 import { showToast } from '@/utils/showToast';
 

@@ -9,9 +9,9 @@ import { Text } from '@/components/ui/Text';
 import { useIsLargeText } from '@/components/ui/useIsLargeText';
 import { radii, spacing } from '@/config/theme';
 import { usePreferences } from '@/contexts/PreferencesContext';
-import { formatDimensions } from '@/domain/lengths';
-import { useProjectNavigation } from '@/hooks/useProjectNavigation';
-import { useSyncStatus } from '@/hooks/useSyncStatus';
+import { formatDimensions } from '@/domain/cabin/lengths';
+import { useProjectNavigation } from '@/hooks/projects/useProjectNavigation';
+import { useSyncStatus } from '@/hooks/projects/useSyncStatus';
 import type { Project } from '@/types/api';
 import { formatDate, formatRecentTime } from '@/utils/dates';
 

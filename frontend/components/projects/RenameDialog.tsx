@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 
-import { FormDialog } from '@/components/ui/FormDialog';
 import { FormTextField } from '@/components/ui/FormTextField';
-import { useProjectActions } from '@/hooks/useProjectActions';
-import { useProjectNameForm } from '@/hooks/useProjectNameForm';
+import { FormDialog } from '@/components/ui/modals/FormDialog';
+import { useProjectNameForm } from '@/hooks/projects/useProjectNameForm';
+import { useProjectActions } from '@/hooks/projects/useProjects';
 import type { Project } from '@/types/api';
 
 interface RenameDialogProps {

@@ -5,7 +5,7 @@ import type { IconName } from '@/components/ui/Icon';
 import { InlineIcon } from '@/components/ui/InlineIcon';
 import { Text } from '@/components/ui/Text';
 import { type ColorName, MAX_HEADER_FONT_SCALE, spacing } from '@/config/theme';
-import type { SyncStatus } from '@/hooks/useSyncStatus';
+import type { SyncStatus } from '@/hooks/projects/useSyncStatus';
 
 const APPEARANCES: Record<SyncStatus, { label: string; icon: IconName; color: ColorName }> = {
   saved: { label: 'Saved', icon: 'cloud-done-outline', color: 'onSurfaceMuted' },

@@ -9,8 +9,8 @@ import { Icon } from '@/components/ui/Icon';
 import { SelectableTile, TILE_INSET_POINTS } from '@/components/ui/SelectableTile';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { radii, spacing } from '@/config/theme';
-import { useCatalog } from '@/hooks/useCatalog';
-import { useFontScale } from '@/hooks/useFontScale';
+import { useCatalog } from '@/hooks/catalog/useCatalog';
+import { useFontScale } from '@/hooks/ui/useFontScale';
 import type { ProjectTemplate } from '@/types/api';
 
 const TILE_WIDTH_POINTS = 104;

@@ -4,9 +4,9 @@ import { useController, useFormContext } from 'react-hook-form';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { SelectField } from '@/components/ui/SelectField';
 import { usePreferences } from '@/contexts/PreferencesContext';
-import { MATERIAL_CHOICES } from '@/domain/catalogChoices';
-import type { AppearanceInput } from '@/domain/catalogForms';
-import { UNIT_SYMBOLS } from '@/domain/lengths';
+import { UNIT_SYMBOLS } from '@/domain/cabin/lengths';
+import { MATERIAL_CHOICES } from '@/domain/catalog/catalogChoices';
+import type { AppearanceInput } from '@/domain/catalog/catalogForms';
 
 import { ColorField } from './ColorField';
 import { TextureField } from './TextureField';

@@ -12,9 +12,9 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { StateMessage } from '@/components/ui/StateMessage';
 import { radii, spacing } from '@/config/theme';
-import { listSurfaceOptions } from '@/domain/catalogChoices';
-import { createThemedStyles } from '@/hooks/createThemedStyles';
-import { useCatalog } from '@/hooks/useCatalog';
+import { listSurfaceOptions } from '@/domain/catalog/catalogChoices';
+import { useCatalog } from '@/hooks/catalog/useCatalog';
+import { createThemedStyles } from '@/hooks/ui/createThemedStyles';
 import type { CatalogOption, Surface } from '@/types/api';
 
 const SKELETON_ROW_COUNT = 5;

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { ChipRow } from '@/components/ui/ChipRow';
 import { layoutStyles } from '@/components/ui/layoutStyles';
 import { spacing } from '@/config/theme';
-import { SURFACE_CHOICES } from '@/domain/catalogChoices';
+import { SURFACE_CHOICES } from '@/domain/catalog/catalogChoices';
 import type { Surface } from '@/types/api';
 
 import { CatalogList } from './CatalogList';

@@ -5,9 +5,9 @@ import { ScrollView, View } from 'react-native';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { Touchable } from '@/components/ui/Touchable';
 import { radii, sizes, spacing } from '@/config/theme';
-import { hexColorSchema } from '@/domain/catalogFields';
-import type { AppearanceInput } from '@/domain/catalogForms';
-import { createThemedStyles } from '@/hooks/createThemedStyles';
+import { hexColorSchema } from '@/domain/catalog/catalogFields';
+import type { AppearanceInput } from '@/domain/catalog/catalogForms';
+import { createThemedStyles } from '@/hooks/ui/createThemedStyles';
 
 const SUGGESTED_COLORS = {
   White: '#EEEDE8',

@@ -4,9 +4,9 @@ import { FormProvider } from 'react-hook-form';
 import { Button } from '@/components/ui/Button';
 import { FieldError } from '@/components/ui/FieldError';
 import { FormTextField } from '@/components/ui/FormTextField';
-import { Sheet } from '@/components/ui/Sheet';
-import { useDoorFinishForm } from '@/hooks/useDoorFinishForm';
-import { useIsUploadingImage } from '@/hooks/useImageUpload';
+import { Sheet } from '@/components/ui/modals/Sheet';
+import { useDoorFinishForm } from '@/hooks/catalog/useDoorFinishForm';
+import { useIsUploadingImage } from '@/hooks/images/useImageUpload';
 
 import { AppearanceFields } from './AppearanceFields';
 

@@ -10,7 +10,7 @@ import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { Touchable } from '@/components/ui/Touchable';
 import { radii } from '@/config/theme';
-import type { OptionInput } from '@/domain/catalogForms';
+import type { OptionInput } from '@/domain/catalog/catalogForms';
 import type { DoorFinish } from '@/types/api';
 
 import { DoorFinishSheet } from './DoorFinishSheet';

@@ -5,15 +5,15 @@ import { FormProvider } from 'react-hook-form';
 
 import { CabinFormLayout } from '@/components/cabin/CabinFormLayout';
 import { Button } from '@/components/ui/Button';
-import { DiscardGuard } from '@/components/ui/DiscardGuard';
 import { FieldError } from '@/components/ui/FieldError';
+import { DiscardGuard } from '@/components/ui/modals/DiscardGuard';
 import { NoConnectionBanner } from '@/components/ui/NoConnectionBanner';
-import type { OptionTarget } from '@/domain/catalogForms';
-import { SURFACE_STEPS } from '@/domain/designLabels';
-import { findStep } from '@/domain/wizardSteps';
-import { useIsUploadingImage } from '@/hooks/useImageUpload';
-import { useOptionForm } from '@/hooks/useOptionForm';
-import { useOptionPreview } from '@/hooks/useOptionPreview';
+import type { OptionTarget } from '@/domain/catalog/catalogForms';
+import { SURFACE_STEPS } from '@/domain/design/designLabels';
+import { findStep } from '@/domain/design/wizardSteps';
+import { useOptionForm } from '@/hooks/catalog/useOptionForm';
+import { useOptionPreview } from '@/hooks/catalog/useOptionPreview';
+import { useIsUploadingImage } from '@/hooks/images/useImageUpload';
 
 import { OptionFields } from './OptionFields';
 

@@ -9,8 +9,8 @@ import { SelectField } from '@/components/ui/SelectField';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/config/theme';
-import { getTextureHint, LAYOUT_CHOICES, listSurfaceCategories } from '@/domain/catalogChoices';
-import type { OptionInput, OptionTarget } from '@/domain/catalogForms';
+import { getTextureHint, LAYOUT_CHOICES, listSurfaceCategories } from '@/domain/catalog/catalogChoices';
+import type { OptionInput, OptionTarget } from '@/domain/catalog/catalogForms';
 
 import { AppearanceFields } from './AppearanceFields';
 import { FinishesField } from './FinishesField';

@@ -11,9 +11,9 @@ import { IconTile } from '@/components/ui/IconTile';
 import { layoutStyles } from '@/components/ui/layoutStyles';
 import { TextButton } from '@/components/ui/TextButton';
 import { radii, spacing } from '@/config/theme';
-import type { AppearanceInput } from '@/domain/catalogForms';
-import { createThemedStyles } from '@/hooks/createThemedStyles';
-import { useImageUpload } from '@/hooks/useImageUpload';
+import type { AppearanceInput } from '@/domain/catalog/catalogForms';
+import { useImageUpload } from '@/hooks/images/useImageUpload';
+import { createThemedStyles } from '@/hooks/ui/createThemedStyles';
 import { describeError } from '@/services/errors';
 
 const THUMBNAIL_SIZE_POINTS = 64;

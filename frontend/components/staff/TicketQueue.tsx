@@ -6,7 +6,7 @@ import { ChipRow } from '@/components/ui/ChipRow';
 import { layoutStyles } from '@/components/ui/layoutStyles';
 import { StateMessage } from '@/components/ui/StateMessage';
 import { spacing } from '@/config/theme';
-import { getStatusLabel, STATUS_FILTER_CHOICES, type TicketStatus } from '@/domain/tickets';
+import { getStatusLabel, STATUS_FILTER_CHOICES, type TicketStatus } from '@/domain/tickets/tickets';
 
 interface TicketQueueProps {
   /** Undefined lists every status. */

@@ -6,7 +6,7 @@ import { CatalogErrorState } from '@/components/CatalogErrorState';
 import { layoutStyles } from '@/components/ui/layoutStyles';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { radii } from '@/config/theme';
-import { useCatalog } from '@/hooks/useCatalog';
+import { useCatalog } from '@/hooks/catalog/useCatalog';
 
 const SKELETON_ROW_COUNT = 4;
 

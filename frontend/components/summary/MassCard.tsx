@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 
 import { Divider } from '@/components/ui/Divider';
 import { Text } from '@/components/ui/Text';
-import type { SurfaceRow } from '@/domain/finishSchedule';
-import { estimateFinishMass } from '@/domain/massEstimate';
-import { formatSurfaceArea, formatMass } from '@/domain/quantities';
+import type { SurfaceRow } from '@/domain/quotation/finishSchedule';
+import { estimateFinishMass } from '@/domain/quotation/massEstimate';
+import { formatSurfaceArea, formatMass } from '@/domain/quotation/quantities';
 import type { LengthUnits } from '@/types/design';
 
 import { SummaryCard } from './SummaryCard';

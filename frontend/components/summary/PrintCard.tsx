@@ -4,8 +4,8 @@ import { StyleSheet } from 'react-native';
 import { FramedPrint } from '@/components/print/FramedPrint';
 import { Text } from '@/components/ui/Text';
 import { radii, spacing } from '@/config/theme';
+import { formatDimensions } from '@/domain/cabin/lengths';
 import { computePrintPanel } from '@/domain/cabinLayout/ceiling';
-import { formatDimensions } from '@/domain/lengths';
 import type { CabinSize, CeilingPrint, LengthUnits } from '@/types/design';
 
 import { SummaryCard } from './SummaryCard';

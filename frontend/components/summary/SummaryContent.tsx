@@ -6,8 +6,8 @@ import { layoutStyles } from '@/components/ui/layoutStyles';
 import { NoConnectionBanner } from '@/components/ui/NoConnectionBanner';
 import { Text } from '@/components/ui/Text';
 import { usePreferences } from '@/contexts/PreferencesContext';
-import { listCabinDetails } from '@/domain/cabinDetails';
-import { buildFinishSchedule } from '@/domain/finishSchedule';
+import { listCabinDetails } from '@/domain/cabin/cabinDetails';
+import { buildFinishSchedule } from '@/domain/quotation/finishSchedule';
 import type { Project } from '@/types/api';
 import type { CabinDesign } from '@/types/design';
 

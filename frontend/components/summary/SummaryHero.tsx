@@ -8,8 +8,8 @@ import { OverlayButton } from '@/components/ui/OverlayButton';
 import { Spinner } from '@/components/ui/Spinner';
 import { Text } from '@/components/ui/Text';
 import { radii, spacing } from '@/config/theme';
-import { formatCabinSize } from '@/domain/cabinSize';
-import { useSnapshotShare } from '@/hooks/useSnapshotShare';
+import { formatCabinSize } from '@/domain/cabin/cabinSize';
+import { useSnapshotShare } from '@/hooks/documents/useSnapshotShare';
 import type { Project } from '@/types/api';
 import type { CabinDesign, LengthUnits } from '@/types/design';
 

@@ -7,8 +7,8 @@ import { ListGroup } from '@/components/ui/ListGroup';
 import { Text } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
 import { spacing } from '@/config/theme';
-import type { SurfaceRow } from '@/domain/finishSchedule';
-import { useFontScale } from '@/hooks/useFontScale';
+import type { SurfaceRow } from '@/domain/quotation/finishSchedule';
+import { useFontScale } from '@/hooks/ui/useFontScale';
 import type { CabinDesign } from '@/types/design';
 
 import { SurfaceSwatch } from './SurfaceSwatch';

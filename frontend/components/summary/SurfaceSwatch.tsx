@@ -4,8 +4,8 @@ import { type StyleProp, View, type ViewStyle } from 'react-native';
 import { StoredImage } from '@/components/media/StoredImage';
 import { FramedPrint } from '@/components/print/FramedPrint';
 import { Icon } from '@/components/ui/Icon';
-import type { SurfaceRow } from '@/domain/finishSchedule';
-import { createThemedStyles } from '@/hooks/createThemedStyles';
+import type { SurfaceRow } from '@/domain/quotation/finishSchedule';
+import { createThemedStyles } from '@/hooks/ui/createThemedStyles';
 import type { CabinDesign } from '@/types/design';
 
 interface SurfaceSwatchProps {

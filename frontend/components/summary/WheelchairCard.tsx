@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { Banner } from '@/components/ui/Banner';
 import { Text } from '@/components/ui/Text';
-import { getWheelchairGuidance, WHEELCHAIR_DISCLAIMER } from '@/domain/wheelchairGuidance';
+import { getWheelchairGuidance, WHEELCHAIR_DISCLAIMER } from '@/domain/cabin/wheelchairGuidance';
 import type { CabinDesign, LengthUnits } from '@/types/design';
 
 import { SummaryCard } from './SummaryCard';

@@ -6,8 +6,8 @@ import { Icon } from '@/components/ui/Icon';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Touchable } from '@/components/ui/Touchable';
 import { radii, sizes, spacing } from '@/config/theme';
-import { createThemedStyles } from '@/hooks/createThemedStyles';
-import type { Attachment } from '@/hooks/useAttachments';
+import type { Attachment } from '@/hooks/tickets/useAttachments';
+import { createThemedStyles } from '@/hooks/ui/createThemedStyles';
 
 // Leaves room for the remove and retry targets in opposite corners.
 export const ATTACHMENT_TILE_SIZE_POINTS = 2 * sizes.touchTarget;

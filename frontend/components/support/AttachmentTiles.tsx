@@ -2,7 +2,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/config/theme';
-import type { AttachmentDraft } from '@/hooks/useAttachments';
+import type { AttachmentDraft } from '@/hooks/tickets/useAttachments';
 
 import { AttachmentTile } from './AttachmentTile';
 

@@ -6,8 +6,8 @@ import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { radii, spacing } from '@/config/theme';
-import { MAX_ATTACHMENT_COUNT } from '@/domain/tickets';
-import { createThemedStyles } from '@/hooks/createThemedStyles';
+import { MAX_ATTACHMENT_COUNT } from '@/domain/tickets/tickets';
+import { createThemedStyles } from '@/hooks/ui/createThemedStyles';
 
 import { ATTACHMENT_TILE_SIZE_POINTS } from './AttachmentTile';
 import { AttachmentTiles, type AttachmentTilesProps } from './AttachmentTiles';

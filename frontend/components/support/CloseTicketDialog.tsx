@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
-import { Dialog } from '@/components/ui/Dialog';
-import type { ModalProps } from '@/components/ui/ModalLayer';
-import { useUpdateTicketStatus } from '@/hooks/useTicket';
+import { Dialog } from '@/components/ui/modals/Dialog';
+import type { ModalProps } from '@/components/ui/modals/ModalLayer';
+import { useUpdateTicketStatus } from '@/hooks/tickets/useTicket';
 import { describeError } from '@/services/errors';
 
 export function CloseTicketDialog({

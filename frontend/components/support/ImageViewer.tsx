@@ -6,12 +6,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { StoredImage } from '@/components/media/StoredImage';
 import { ZoomableView } from '@/components/media/ZoomableView';
 import { layoutStyles } from '@/components/ui/layoutStyles';
-import { ModalLayer, type ModalProps } from '@/components/ui/ModalLayer';
+import { ModalLayer, type ModalProps } from '@/components/ui/modals/ModalLayer';
 import { OverlayButton } from '@/components/ui/OverlayButton';
 import { Spinner } from '@/components/ui/Spinner';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/config/theme';
-import { useStoredImage } from '@/hooks/useStoredImage';
+import { useStoredImage } from '@/hooks/images/useStoredImage';
 
 interface ImageViewerProps extends ModalProps {
   fileIds: string[];

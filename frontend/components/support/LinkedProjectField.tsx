@@ -5,12 +5,11 @@ import { Field } from '@/components/ui/Field';
 import { Icon } from '@/components/ui/Icon';
 import { layoutStyles } from '@/components/ui/layoutStyles';
 import { ListRow } from '@/components/ui/ListRow';
-import { SearchSheet } from '@/components/ui/SearchSheet';
+import { SearchSheet } from '@/components/ui/modals/SearchSheet';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useInputStyles } from '@/components/ui/useInputStyles';
-import { useProjects } from '@/hooks/useProjects';
-import { useProjectsQuery } from '@/hooks/useProjectsQuery';
+import { useProjects, useProjectsQuery } from '@/hooks/projects/useProjects';
 import { formatRecentTime } from '@/utils/dates';
 import { matchesSearchQuery } from '@/utils/text';
 

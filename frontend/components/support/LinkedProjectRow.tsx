@@ -1,8 +1,8 @@
 import { type ReactNode, useState } from 'react';
 
 import { ListRow } from '@/components/ui/ListRow';
-import type { TicketRole } from '@/domain/tickets';
-import { useProjectNavigation } from '@/hooks/useProjectNavigation';
+import type { TicketRole } from '@/domain/tickets/tickets';
+import { useProjectNavigation } from '@/hooks/projects/useProjectNavigation';
 import type { Project } from '@/types/api';
 
 import { LinkedProjectSheet } from './LinkedProjectSheet';

@@ -5,7 +5,7 @@ import { StoredImage } from '@/components/media/StoredImage';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import { radii } from '@/config/theme';
-import { createThemedStyles } from '@/hooks/createThemedStyles';
+import { createThemedStyles } from '@/hooks/ui/createThemedStyles';
 
 import { ImageViewer } from './ImageViewer';
 

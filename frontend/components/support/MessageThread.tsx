@@ -6,7 +6,7 @@ import { type NativeScrollEvent, ScrollView } from 'react-native';
 import { layoutStyles } from '@/components/ui/layoutStyles';
 import { Text } from '@/components/ui/Text';
 import { useAccount } from '@/contexts/AccountContext';
-import { getRequesterName } from '@/domain/tickets';
+import { getRequesterName } from '@/domain/tickets/tickets';
 import type { TicketDetail, TicketMessage } from '@/types/api';
 import { formatRecentDay } from '@/utils/dates';
 

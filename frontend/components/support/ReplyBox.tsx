@@ -2,12 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import { Banner } from '@/components/ui/Banner';
-import { DiscardGuard } from '@/components/ui/DiscardGuard';
 import { FieldError } from '@/components/ui/FieldError';
 import { Footer } from '@/components/ui/Footer';
-import type { TicketRole } from '@/domain/tickets';
-import { useIsOffline } from '@/hooks/useIsOffline';
-import { useReplyDraft } from '@/hooks/useReplyDraft';
+import { DiscardGuard } from '@/components/ui/modals/DiscardGuard';
+import type { TicketRole } from '@/domain/tickets/tickets';
+import { useIsOffline } from '@/hooks/network/useIsOffline';
+import { useReplyDraft } from '@/hooks/tickets/useReplyDraft';
 import { describeError } from '@/services/errors';
 import type { TicketDetail } from '@/types/api';
 

@@ -6,9 +6,9 @@ import { IconButton } from '@/components/ui/IconButton';
 import { ThemedTextInput } from '@/components/ui/ThemedTextInput';
 import { useIsLargeText } from '@/components/ui/useIsLargeText';
 import { sizes, spacing, typography } from '@/config/theme';
-import { createThemedStyles } from '@/hooks/createThemedStyles';
-import { useFontScale } from '@/hooks/useFontScale';
-import type { ReplyDraft } from '@/hooks/useReplyDraft';
+import type { ReplyDraft } from '@/hooks/tickets/useReplyDraft';
+import { createThemedStyles } from '@/hooks/ui/createThemedStyles';
+import { useFontScale } from '@/hooks/ui/useFontScale';
 
 // Longer text scrolls inside the input.
 const MAX_LINE_COUNT = 4;

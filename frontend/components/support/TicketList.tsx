@@ -8,7 +8,7 @@ import { ErrorState } from '@/components/ui/ErrorState';
 import { FieldError } from '@/components/ui/FieldError';
 import { layoutStyles } from '@/components/ui/layoutStyles';
 import { spacing } from '@/config/theme';
-import { useTicketList } from '@/hooks/useTicketList';
+import { useTicketList } from '@/hooks/tickets/useTicketList';
 import { describeError } from '@/services/errors';
 import type { TicketListScope } from '@/services/tickets';
 

@@ -10,7 +10,7 @@ import { Skeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { useIsLargeText } from '@/components/ui/useIsLargeText';
 import { spacing } from '@/config/theme';
-import { getRequesterName, TICKET_TYPE_LABELS, type TicketRole } from '@/domain/tickets';
+import { getRequesterName, TICKET_TYPE_LABELS, type TicketRole } from '@/domain/tickets/tickets';
 import type { Ticket } from '@/types/api';
 import { formatRecentDay } from '@/utils/dates';
 

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { Badge } from '@/components/ui/Badge';
 import type { Tone } from '@/config/theme';
-import { getStatusLabel, type TicketRole, type TicketStatus } from '@/domain/tickets';
+import { getStatusLabel, type TicketRole, type TicketStatus } from '@/domain/tickets/tickets';
 
 const STATUS_TONES: Record<TicketStatus, Tone> = {
   Open: 'primary',

@@ -1,17 +1,17 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { SheetAction } from '@/components/ui/ActionSheet';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Divider } from '@/components/ui/Divider';
 import { ListRow } from '@/components/ui/ListRow';
+import type { SheetAction } from '@/components/ui/modals/ActionSheet';
 import { Spinner } from '@/components/ui/Spinner';
 import { Text } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
 import { spacing } from '@/config/theme';
-import { formatPhoneNumber } from '@/domain/phoneNumbers';
-import { getRequesterName, TICKET_TYPE_LABELS, type TicketRole } from '@/domain/tickets';
+import { formatPhoneNumber } from '@/domain/account/phoneNumbers';
+import { getRequesterName, TICKET_TYPE_LABELS, type TicketRole } from '@/domain/tickets/tickets';
 import type { TicketDetail } from '@/types/api';
 
 import { LinkedProjectRow } from './LinkedProjectRow';

@@ -3,7 +3,7 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { radii, spacing, type Tone, tones } from '@/config/theme';
 import { useTheme } from '@/contexts/ThemeContext';
-import { useFontScale } from '@/hooks/useFontScale';
+import { useFontScale } from '@/hooks/ui/useFontScale';
 
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { useIsOffline } from '@/hooks/useIsOffline';
+import { useIsOffline } from '@/hooks/network/useIsOffline';
 import { describeError } from '@/services/errors';
 
 import { StateMessage } from './StateMessage';

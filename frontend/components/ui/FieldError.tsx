@@ -2,7 +2,7 @@ import { type ReactNode, useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { typography } from '@/config/theme';
-import { useFontScale } from '@/hooks/useFontScale';
+import { useFontScale } from '@/hooks/ui/useFontScale';
 
 import { InlineIcon } from './InlineIcon';
 import { Text } from './Text';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { useFontScale } from '@/hooks/useFontScale';
+import { useFontScale } from '@/hooks/ui/useFontScale';
 
 import { DEFAULT_ICON_SIZE_POINTS, Icon, type IconProps } from './Icon';
 

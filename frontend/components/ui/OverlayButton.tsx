@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
 import { type ColorName, MAX_OVERLAY_FONT_SCALE, radii, sizes, spacing } from '@/config/theme';
-import { createThemedStyles } from '@/hooks/createThemedStyles';
+import { createThemedStyles } from '@/hooks/ui/createThemedStyles';
 
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { radii } from '@/config/theme';
-import { createThemedStyles } from '@/hooks/createThemedStyles';
+import { createThemedStyles } from '@/hooks/ui/createThemedStyles';
 
 interface ProgressBarProps {
   label: string;

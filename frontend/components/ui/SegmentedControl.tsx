@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { radii, sizes, spacing } from '@/config/theme';
-import { createThemedStyles } from '@/hooks/createThemedStyles';
-import { useFontScale } from '@/hooks/useFontScale';
+import { createThemedStyles } from '@/hooks/ui/createThemedStyles';
+import { useFontScale } from '@/hooks/ui/useFontScale';
 import type { ChoiceProps } from '@/types/choice';
 
 import { layoutStyles } from './layoutStyles';

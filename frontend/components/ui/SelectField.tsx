@@ -4,9 +4,9 @@ import { StyleSheet } from 'react-native';
 import { spacing } from '@/config/theme';
 import type { ChoiceProps } from '@/types/choice';
 
-import { ChoiceSheet } from './ChoiceSheet';
 import { Field, type FieldProps } from './Field';
 import { Icon } from './Icon';
+import { ChoiceSheet } from './modals/ChoiceSheet';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { useInputStyles } from './useInputStyles';

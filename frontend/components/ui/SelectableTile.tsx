@@ -2,8 +2,8 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { radii, spacing } from '@/config/theme';
-import { createThemedStyles } from '@/hooks/createThemedStyles';
-import { useFontScale } from '@/hooks/useFontScale';
+import { createThemedStyles } from '@/hooks/ui/createThemedStyles';
+import { useFontScale } from '@/hooks/ui/useFontScale';
 
 import { Icon } from './Icon';
 import { Spinner } from './Spinner';

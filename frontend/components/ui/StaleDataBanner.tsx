@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
-import { useIsOffline } from '@/hooks/useIsOffline';
+import { useIsOffline } from '@/hooks/network/useIsOffline';
 
 import { Banner } from './Banner';
 import { NoConnectionBanner } from './NoConnectionBanner';

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing, type Tone } from '@/config/theme';
-import { useFontScale } from '@/hooks/useFontScale';
+import { useFontScale } from '@/hooks/ui/useFontScale';
 
 import { Button } from './Button';
 import type { IconName } from './Icon';

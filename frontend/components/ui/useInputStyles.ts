@@ -1,5 +1,5 @@
 import { radii, sizes, spacing, typography } from '@/config/theme';
-import { createThemedStyles } from '@/hooks/createThemedStyles';
+import { createThemedStyles } from '@/hooks/ui/createThemedStyles';
 
 /** The box and text styles shared by text, search and select fields. */
 export const useInputStyles = createThemedStyles((colors) => ({

@@ -1,4 +1,4 @@
-import { useFontScale } from '@/hooks/useFontScale';
+import { useFontScale } from '@/hooks/ui/useFontScale';
 
 const MIN_LARGE_FONT_SCALE = 1.4;
 

@@ -4,8 +4,8 @@ import { View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { MAX_OVERLAY_FONT_SCALE, radii, sizes, spacing } from '@/config/theme';
-import { CAMERA_PRESET_CHOICES } from '@/domain/designLabels';
-import { createThemedStyles } from '@/hooks/createThemedStyles';
+import { CAMERA_PRESET_CHOICES } from '@/domain/design/designLabels';
+import { createThemedStyles } from '@/hooks/ui/createThemedStyles';
 import type { CameraPreset } from '@/types/design';
 
 interface PresetBarProps {

@@ -7,8 +7,8 @@ import { CabinView } from '@/components/cabin/CabinView';
 import { PrintPickerSheet } from '@/components/print/PrintPickerSheet';
 import { OverlayButton } from '@/components/ui/OverlayButton';
 import { spacing } from '@/config/theme';
-import { createThemedStyles } from '@/hooks/createThemedStyles';
-import { useProjectActions } from '@/hooks/useProjectActions';
+import { useProjectActions } from '@/hooks/projects/useProjects';
+import { createThemedStyles } from '@/hooks/ui/createThemedStyles';
 import type { Project } from '@/types/api';
 import type { CabinDesign, CameraPreset } from '@/types/design';
 

@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { OverlayButton } from '@/components/ui/OverlayButton';
 import { spacing } from '@/config/theme';
-import type { WizardStep } from '@/domain/wizardSteps';
-import type { DesignHistory } from '@/hooks/useDesignHistory';
+import type { WizardStep } from '@/domain/design/wizardSteps';
+import type { DesignHistory } from '@/hooks/design/useDesignHistory';
 import type { WallTarget } from '@/types/design';
 
 import { CeilingControls } from './CeilingControls';

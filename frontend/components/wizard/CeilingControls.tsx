@@ -4,8 +4,8 @@ import { useWindowDimensions } from 'react-native';
 import { PrintPickerSheet } from '@/components/print/PrintPickerSheet';
 import { OverlayButton } from '@/components/ui/OverlayButton';
 import { SwitchTrack } from '@/components/ui/SwitchTrack';
-import { useFontScale } from '@/hooks/useFontScale';
-import { useProjectActions } from '@/hooks/useProjectActions';
+import { useProjectActions } from '@/hooks/projects/useProjects';
+import { useFontScale } from '@/hooks/ui/useFontScale';
 import type { Project } from '@/types/api';
 
 // On a narrower screen, two labeled pills would stack and cover the ceiling.

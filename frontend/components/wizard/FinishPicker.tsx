@@ -6,9 +6,9 @@ import { Spinner } from '@/components/ui/Spinner';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { radii, spacing } from '@/config/theme';
-import { createThemedStyles } from '@/hooks/createThemedStyles';
-import { useFontScale } from '@/hooks/useFontScale';
-import { useStoredImage } from '@/hooks/useStoredImage';
+import { useStoredImage } from '@/hooks/images/useStoredImage';
+import { createThemedStyles } from '@/hooks/ui/createThemedStyles';
+import { useFontScale } from '@/hooks/ui/useFontScale';
 import type { CatalogOption, DoorFinish } from '@/types/api';
 
 const SWATCH_SIZE_POINTS = 48;

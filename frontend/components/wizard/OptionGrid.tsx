@@ -4,7 +4,7 @@ import { type LayoutRectangle, ScrollView, StyleSheet, useWindowDimensions, View
 
 import { TILE_INSET_POINTS, useTileLabelHeight } from '@/components/ui/SelectableTile';
 import { sizes, spacing } from '@/config/theme';
-import { useFontScale } from '@/hooks/useFontScale';
+import { useFontScale } from '@/hooks/ui/useFontScale';
 import type { Size } from '@/types/size';
 
 const TILE_WIDTH_POINTS = 108;

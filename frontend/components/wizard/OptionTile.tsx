@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { StoredImage } from '@/components/media/StoredImage';
 import { SelectableTile } from '@/components/ui/SelectableTile';
-import { useStoredImage } from '@/hooks/useStoredImage';
+import { useStoredImage } from '@/hooks/images/useStoredImage';
 import type { CatalogOption } from '@/types/api';
 import type { Size } from '@/types/size';
 

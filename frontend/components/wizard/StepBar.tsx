@@ -6,9 +6,14 @@ import { layoutStyles } from '@/components/ui/layoutStyles';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { radii, sizes, spacing } from '@/config/theme';
-import { SURFACE_LABELS } from '@/domain/designLabels';
-import { findFirstIncompleteStep, hasSelection, WIZARD_STEPS, type WizardStep } from '@/domain/wizardSteps';
-import { createThemedStyles } from '@/hooks/createThemedStyles';
+import { SURFACE_LABELS } from '@/domain/design/designLabels';
+import {
+  findFirstIncompleteStep,
+  hasSelection,
+  WIZARD_STEPS,
+  type WizardStep,
+} from '@/domain/design/wizardSteps';
+import { createThemedStyles } from '@/hooks/ui/createThemedStyles';
 import type { DesignValues } from '@/types/design';
 
 // Four labels and their ticks share a 320-point width.

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { OverlayButton } from '@/components/ui/OverlayButton';
 import { spacing } from '@/config/theme';
-import type { DesignHistory } from '@/hooks/useDesignHistory';
+import type { DesignHistory } from '@/hooks/design/useDesignHistory';
 
 export function UndoButtons({ canUndo, canRedo, undoChange, redoChange }: DesignHistory): ReactNode {
   // Undo stays while Redo is shown, so that repeated taps on Undo never land on Redo.

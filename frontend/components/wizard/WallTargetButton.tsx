@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 
-import { ChoiceSheet } from '@/components/ui/ChoiceSheet';
 import { Icon } from '@/components/ui/Icon';
+import { ChoiceSheet } from '@/components/ui/modals/ChoiceSheet';
 import { OverlayButton } from '@/components/ui/OverlayButton';
 import type { Choice } from '@/types/choice';
 import type { WallTarget } from '@/types/design';

@@ -6,13 +6,18 @@ import useLatestCallback from 'use-latest-callback';
 import { Banner } from '@/components/ui/Banner';
 import { Screen } from '@/components/ui/Screen';
 import { spacing } from '@/config/theme';
-import { SURFACE_LABELS } from '@/domain/designLabels';
-import { findFirstIncompleteStep, findStep, hasSelection, type WizardStep } from '@/domain/wizardSteps';
-import { useAndroidBackButton } from '@/hooks/useAndroidBackButton';
-import { useCabinDesign } from '@/hooks/useCabinDesign';
-import { useCatalog } from '@/hooks/useCatalog';
-import { useProjectActions } from '@/hooks/useProjectActions';
-import { useTextureLookup } from '@/hooks/useTextureLookup';
+import { SURFACE_LABELS } from '@/domain/design/designLabels';
+import {
+  findFirstIncompleteStep,
+  findStep,
+  hasSelection,
+  type WizardStep,
+} from '@/domain/design/wizardSteps';
+import { useCatalog } from '@/hooks/catalog/useCatalog';
+import { useCabinDesign } from '@/hooks/design/useCabinDesign';
+import { useProjectActions } from '@/hooks/projects/useProjects';
+import { useTextureLookup } from '@/hooks/scene/useTextureLookup';
+import { useAndroidBackButton } from '@/hooks/ui/useAndroidBackButton';
 import type { Project } from '@/types/api';
 import type { WallTarget } from '@/types/design';
 import { showToast } from '@/utils/showToast';

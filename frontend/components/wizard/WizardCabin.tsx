@@ -2,8 +2,8 @@ import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { CabinView } from '@/components/cabin/CabinView';
-import type { WizardStep } from '@/domain/wizardSteps';
-import { useDesignHistory } from '@/hooks/useDesignHistory';
+import type { WizardStep } from '@/domain/design/wizardSteps';
+import { useDesignHistory } from '@/hooks/design/useDesignHistory';
 import type { Project } from '@/types/api';
 import type { CabinDesign, WallTarget } from '@/types/design';
 

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { SyncStatusLabel } from '@/components/projects/SyncStatusLabel';
 import { IconButton } from '@/components/ui/IconButton';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
-import { useSyncStatus } from '@/hooks/useSyncStatus';
+import { useSyncStatus } from '@/hooks/projects/useSyncStatus';
 
 function SyncSubtitle({ projectId }: { projectId: string }): ReactNode {
   return <SyncStatusLabel status={useSyncStatus(projectId)} style={styles.status} />;

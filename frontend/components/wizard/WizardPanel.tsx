@@ -3,7 +3,7 @@ import { useWindowDimensions, View } from 'react-native';
 
 import { useIsLargeText } from '@/components/ui/useIsLargeText';
 import { radii, spacing } from '@/config/theme';
-import { createThemedStyles } from '@/hooks/createThemedStyles';
+import { createThemedStyles } from '@/hooks/ui/createThemedStyles';
 
 /** The height of the 3D view that continues behind the panel's rounded corners. */
 export const PANEL_OVERLAP_POINTS = 16;

@@ -1,6 +1,6 @@
+import { formatLengthValue } from '@/domain/cabin/lengths';
 import { type Circle, getHeight, getWidth, type Point, type Rectangle } from '@/domain/cabinLayout/shapes';
-import type { FinishSchedule, SchedulePart } from '@/domain/finishSchedule';
-import { formatLengthValue } from '@/domain/lengths';
+import type { FinishSchedule, SchedulePart } from '@/domain/quotation/finishSchedule';
 import type { LengthUnits } from '@/types/design';
 
 import { type Content, html, type Markup } from '../markup';

@@ -1,4 +1,4 @@
-import { MM_PER_INCH } from '@/domain/lengths';
+import { MM_PER_INCH } from '@/domain/cabin/lengths';
 import type { CabinSize } from '@/types/design';
 import type { PageSetup } from '@/types/documents';
 

@@ -1,5 +1,5 @@
-import { listCabinDetails } from '@/domain/cabinDetails';
-import { getWheelchairGuidance, WHEELCHAIR_DISCLAIMER } from '@/domain/wheelchairGuidance';
+import { listCabinDetails } from '@/domain/cabin/cabinDetails';
+import { getWheelchairGuidance, WHEELCHAIR_DISCLAIMER } from '@/domain/cabin/wheelchairGuidance';
 
 import { html, type Markup } from '../markup';
 import { computeContentSize } from '../pageSetup';

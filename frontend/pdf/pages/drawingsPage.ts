@@ -1,6 +1,6 @@
+import { UNIT_NAMES } from '@/domain/cabin/lengths';
 import { computeCabinLayout } from '@/domain/cabinLayout/computeCabinLayout';
-import type { FinishSchedule } from '@/domain/finishSchedule';
-import { UNIT_NAMES } from '@/domain/lengths';
+import type { FinishSchedule } from '@/domain/quotation/finishSchedule';
 
 import { createCanvas } from '../drawings/canvas';
 import { drawFrontElevation, drawWallElevation } from '../drawings/elevations';

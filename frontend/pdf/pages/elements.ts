@@ -1,4 +1,4 @@
-import type { ScheduleRow } from '@/domain/finishSchedule';
+import type { ScheduleRow } from '@/domain/quotation/finishSchedule';
 
 import { type Content, html, type Markup } from '../markup';
 import type { DocumentImages } from '../types';

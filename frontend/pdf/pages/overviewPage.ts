@@ -1,6 +1,6 @@
-import { formatCabinSize } from '@/domain/cabinSize';
-import type { FinishSchedule } from '@/domain/finishSchedule';
-import { maskPhoneNumber } from '@/domain/phoneNumbers';
+import { maskPhoneNumber } from '@/domain/account/phoneNumbers';
+import { formatCabinSize } from '@/domain/cabin/cabinSize';
+import type { FinishSchedule } from '@/domain/quotation/finishSchedule';
 import { formatDate } from '@/utils/dates';
 import { countCodePoints } from '@/utils/text';
 

@@ -1,7 +1,7 @@
+import { formatDimensions, MM_PER_INCH } from '@/domain/cabin/lengths';
 import { computePrintPanel } from '@/domain/cabinLayout/ceiling';
-import type { FinishSchedule } from '@/domain/finishSchedule';
-import { formatDimensions, MM_PER_INCH } from '@/domain/lengths';
-import { type PanelSize, rotateSize } from '@/domain/printFraming';
+import { type PanelSize, rotateSize } from '@/domain/images/printFraming';
+import type { FinishSchedule } from '@/domain/quotation/finishSchedule';
 
 import { html, type Markup } from '../markup';
 import type { DocumentInput, FramedPrintImage } from '../types';

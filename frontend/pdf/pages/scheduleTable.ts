@@ -1,6 +1,6 @@
-import type { FinishSchedule, ScheduleRow, SurfaceRow } from '@/domain/finishSchedule';
-import { estimateFinishMass } from '@/domain/massEstimate';
-import { formatSurfaceArea, formatMass } from '@/domain/quantities';
+import type { FinishSchedule, ScheduleRow, SurfaceRow } from '@/domain/quotation/finishSchedule';
+import { estimateFinishMass } from '@/domain/quotation/massEstimate';
+import { formatSurfaceArea, formatMass } from '@/domain/quotation/quantities';
 
 import { html, type Markup } from '../markup';
 import type { DocumentInput } from '../types';

@@ -1,6 +1,6 @@
 import { MathUtils, Matrix3 } from 'three';
 
-import { computePrintCrop, type PanelSize } from '@/domain/printFraming';
+import { computePrintCrop, type PanelSize } from '@/domain/images/printFraming';
 import type { PrintTransform } from '@/types/api';
 import type { PixelSize } from '@/types/graphics';
 

@@ -36,7 +36,7 @@ export function createFrameRenderer(renderer: WebGLRenderer): FrameRenderer {
       renderer.setSize(size.width, size.height, false);
       scene.setDoorOpenFraction(doorOpenFraction);
       if (isFirstFrame || quality === 'final') {
-        scene.captureReflections();
+        scene.invalidateReflections();
       }
       isFirstFrame = false;
       const renderSize = computeRenderSize(size, quality);

@@ -71,7 +71,7 @@ export function createLiveView({
       context.presentFrame(() => {
         const frameRenderer = getFrameRenderer();
         if (pendingDesign) {
-          frameRenderer.setDesign(pendingDesign, cache.acquire(listTextureFileIds(pendingDesign)));
+          frameRenderer.setDesign(pendingDesign, cache.retainTextures(listTextureFileIds(pendingDesign)));
           pendingDesign = null;
         }
         frameRenderer.renderFrame(motion.getFrame(), quality);

@@ -1,4 +1,3 @@
-import noop from 'lodash/noop';
 import type { WebGLRenderer } from 'three';
 
 import { CONTEXT_TIMEOUT_MS } from '@/config/graphics';
@@ -10,6 +9,7 @@ import type {
   TextureSource,
   TextureSourceLoader,
 } from '@/types/graphics';
+import { createErrorLogger } from '@/utils/logger';
 import { applyTimeout, delay } from '@/utils/promises';
 
 import { listTextureFileIds } from '../listTextureFileIds';
@@ -98,7 +98,7 @@ export function createSnapshotQueue({
     const images = lastJob.then(() =>
       runJob({ design, sources, views, waitBeforeStep: () => waitBeforeStep(options) }),
     );
-    lastJob = images.catch(noop);
+    lastJob = images.catch(createErrorLogger('Snapshot rendering'));
     const hasAllTextures = fileIds.every((fileId) => sources.has(fileId));
     return (await images).map((image) => ({ ...image, hasAllTextures }));
   }

@@ -44,14 +44,14 @@ export function createSnapshotRenderer(context: OffscreenContext, renderer: WebG
   return async ({ design, sources, views, waitBeforeStep }) => {
     await waitBeforeStep();
     sources.forEach((source, fileId) => cache.add(fileId, source));
-    const textures = cache.acquire([...sources.keys()]);
+    const textures = cache.retainTextures([...sources.keys()]);
     scene.setDesign(design, textures);
     for (const texture of textures.values()) {
       await waitBeforeStep();
       renderer.initTexture(texture);
     }
     await waitBeforeStep();
-    scene.captureReflections();
+    scene.invalidateReflections();
 
     const images: LocalImage[] = [];
     for (const view of views) {

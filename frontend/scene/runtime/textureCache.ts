@@ -15,7 +15,7 @@ export interface TextureCache {
   /** Adds the texture of `fileId` unless it is cached. Makes no GL call. */
   add(fileId: string, source: TextureSource): void;
   /** Returns the cached textures of `fileIds`, and disposes of the least recently used others over the limit. */
-  acquire(fileIds: string[]): Map<string, Texture>;
+  retainTextures(fileIds: string[]): Map<string, Texture>;
 }
 
 function computeTextureBytes(texture: Texture): number {
@@ -45,19 +45,19 @@ export function createTextureCache(): TextureCache {
     }
   }
 
-  function acquire(fileIds: string[]): Map<string, Texture> {
-    const acquiredTextures = new Map<string, Texture>();
+  function retainTextures(fileIds: string[]): Map<string, Texture> {
+    const retainedTextures = new Map<string, Texture>();
     for (const fileId of fileIds) {
       const texture = textures.get(fileId);
       if (texture) {
         textures.delete(fileId);
         textures.set(fileId, texture);
-        acquiredTextures.set(fileId, texture);
+        retainedTextures.set(fileId, texture);
       }
     }
     evictUnused(fileIds);
-    return acquiredTextures;
+    return retainedTextures;
   }
 
-  return { has: (fileId) => textures.has(fileId), add, acquire };
+  return { has: (fileId) => textures.has(fileId), add, retainTextures };
 }

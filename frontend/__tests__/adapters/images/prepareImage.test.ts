@@ -9,8 +9,8 @@ import {
 } from '@/__tests__/support/imageFixtures';
 import { deviceImages } from '@/adapters/images/deviceImages';
 import { prepareImage } from '@/adapters/images/prepareImage';
-import { describeImageProblem } from '@/domain/imageMessages';
-import { MAX_FILE_BYTES } from '@/domain/imageRules';
+import { describeImageProblem } from '@/domain/images/imageMessages';
+import { MAX_FILE_BYTES } from '@/domain/images/imageRules';
 
 let images;
 

@@ -18,7 +18,7 @@ import {
   computePrintCrop,
   computePrintPlacement,
   DEFAULT_PRINT_TRANSFORM,
-} from '@/domain/printFraming';
+} from '@/domain/images/printFraming';
 
 async function renderFraming({ image, storage, ...projectValues }) {
   const project = buildProject(projectValues);

@@ -12,7 +12,7 @@ jest.mock('expo-localization', () => ({
   getLocales: () => [{ regionCode: 'DE', measurementSystem: 'metric' }],
 }));
 
-jest.mock('@/hooks/useSnapshotRenderer', () => ({
+jest.mock('@/hooks/scene/useSnapshotRenderer', () => ({
   useSnapshotRenderer: () => async () => [{ uri: 'data:image/jpeg;base64,dmlldw==', hasAllTextures: true }],
 }));
 

@@ -3,8 +3,7 @@ import { Image } from 'expo-image';
 
 import { ProjectThumbnail } from '@/components/cabin/ProjectThumbnail';
 import { Button } from '@/components/ui/Button';
-import { useProjectActions } from '@/hooks/useProjectActions';
-import { useProjects } from '@/hooks/useProjects';
+import { useProjectActions, useProjects } from '@/hooks/projects/useProjects';
 
 import { setAppState } from '../../support/appState';
 import { ALL_SURFACES, buildProject } from '../../support/factories';

@@ -8,7 +8,7 @@ import { pressButton } from '@/__tests__/support/interactions';
 import { setOffline } from '@/__tests__/support/network';
 import { flushUpdates, renderScreen } from '@/__tests__/support/renderSignedIn';
 import { PrintPickerSheet } from '@/components/print/PrintPickerSheet';
-import { ImagePickError } from '@/domain/imageRules';
+import { ImagePickError } from '@/domain/images/imageRules';
 import { loadPrintPickProjectId } from '@/services/printPickRecord';
 
 jest.mock('expo-linking', () => ({ openSettings: jest.fn() }));

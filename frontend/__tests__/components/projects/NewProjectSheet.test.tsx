@@ -6,7 +6,7 @@ import { startFakeServer } from '@/__tests__/support/fakeServer';
 import { chooseOption, fillField, pressButton } from '@/__tests__/support/interactions';
 import { renderScreen } from '@/__tests__/support/renderSignedIn';
 import { ProjectsScreen } from '@/app/projects/ProjectsScreen';
-import { DEFAULT_DESIGN_VALUES } from '@/domain/projectRules';
+import { DEFAULT_DESIGN_VALUES } from '@/domain/projects/projectRules';
 import { savePreference } from '@/services/preferences';
 
 const catalog = buildCatalog({ templates: [buildTemplate()] });

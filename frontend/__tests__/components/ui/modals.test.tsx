@@ -4,8 +4,8 @@ import { DeviceEventEmitter, Keyboard, Modal, ScrollView, TextInput } from 'reac
 
 import { pressButton, requestModalClose } from '@/__tests__/support/interactions';
 import { renderSignedIn } from '@/__tests__/support/renderSignedIn';
-import { ActionSheet } from '@/components/ui/ActionSheet';
-import { Sheet } from '@/components/ui/Sheet';
+import { ActionSheet } from '@/components/ui/modals/ActionSheet';
+import { Sheet } from '@/components/ui/modals/Sheet';
 
 afterEach(() => jest.restoreAllMocks());
 

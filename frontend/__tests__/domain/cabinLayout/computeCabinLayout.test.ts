@@ -2,7 +2,7 @@ import { buildCatalogOption, buildDesign } from '@/__tests__/support/factories';
 import { computePrintPanel } from '@/domain/cabinLayout/ceiling';
 import { computeCabinLayout } from '@/domain/cabinLayout/computeCabinLayout';
 import { getWidth } from '@/domain/cabinLayout/shapes';
-import { LAYOUT_CHOICES } from '@/domain/catalogChoices';
+import { LAYOUT_CHOICES } from '@/domain/catalog/catalogChoices';
 
 // buildDesign() is 1100 mm wide, 1400 mm deep and 2300 mm high.
 

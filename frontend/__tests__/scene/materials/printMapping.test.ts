@@ -1,6 +1,6 @@
 import { Vector2 } from 'three';
 
-import { DEFAULT_PRINT_TRANSFORM } from '@/domain/printFraming';
+import { DEFAULT_PRINT_TRANSFORM } from '@/domain/images/printFraming';
 import { computePrintMapping } from '@/scene/materials/printMapping';
 import type { PrintTransform } from '@/types/api';
 

@@ -6,13 +6,13 @@ const CAPACITY = 9;
 
 function addAndAcquire(cache, fileIds, sizePixels = 1024) {
   fileIds.forEach((fileId) => cache.add(fileId, { width: sizePixels, height: sizePixels }));
-  return cache.acquire(fileIds);
+  return cache.retainTextures(fileIds);
 }
 
 test('the least recently used texture is evicted first', () => {
   const cache = createTextureCache();
   times(CAPACITY, (index) => addAndAcquire(cache, [`file-${index}`]));
-  cache.acquire(['file-0']);
+  cache.retainTextures(['file-0']);
 
   addAndAcquire(cache, ['extra']);
 

@@ -1,0 +1,83 @@
+import { buildCabinSize } from '@/__tests__/support/factories';
+import {
+  createCabinSizeSchema,
+  findSizePreset,
+  formatCabinSizeInput,
+  SIZE_PRESETS,
+} from '@/domain/cabin/cabinSize';
+
+const DEFAULT_SIZE = buildCabinSize();
+const MIN_SIZE = buildCabinSize(800, 700, { cabinHeightMm: 2100, doorWidthMm: 600, doorHeightMm: 1900 });
+const MAX_SIZE = buildCabinSize(2400, 2700, { cabinHeightMm: 3000, doorWidthMm: 2300, doorHeightMm: 2900 });
+
+function getFieldErrors(changes, units = 'millimeters') {
+  const result = createCabinSizeSchema(units).safeParse({
+    ...formatCabinSizeInput(DEFAULT_SIZE, units),
+    ...changes,
+  });
+  return Object.fromEntries(result.error?.issues.map((issue) => [issue.path[0], issue.message]) ?? []);
+}
+
+describe.each(['millimeters', 'inches'])('in %s', (units) => {
+  test.each([
+    ['smallest', MIN_SIZE],
+    ['largest', MAX_SIZE],
+    ...SIZE_PRESETS.map((preset) => [preset.name, { ...DEFAULT_SIZE, ...preset.size }]),
+  ])('the %s size is saved unchanged from an untouched form', (_name, size) => {
+    expect(createCabinSizeSchema(units).parse(formatCabinSizeInput(size, units))).toEqual(size);
+  });
+});
+
+test.each([
+  ['cabinWidthMm', '799', 'Enter 800 to 2400 mm.'],
+  ['cabinWidthMm', '2401', 'Enter 800 to 2400 mm.'],
+  ['cabinWidthMm', '-1100', 'Enter 800 to 2400 mm.'],
+  ['cabinDepthMm', '699', 'Enter 700 to 2700 mm.'],
+  ['cabinDepthMm', '2701', 'Enter 700 to 2700 mm.'],
+  ['cabinHeightMm', '2099', 'Enter 2100 to 3000 mm.'],
+  ['cabinHeightMm', '3001', 'Enter 2100 to 3000 mm.'],
+  ['doorWidthMm', '599', 'Enter 600 to 1000 mm to fit this cabin.'],
+  ['doorWidthMm', '1001', 'Enter 600 to 1000 mm to fit this cabin.'],
+  ['doorHeightMm', '1899', 'Enter 1900 to 2200 mm to fit this cabin.'],
+  ['doorHeightMm', '2201', 'Enter 1900 to 2200 mm to fit this cabin.'],
+])('%s of %s is refused with its range', (field, text, expected) => {
+  expect(getFieldErrors({ [field]: text })).toEqual({ [field]: expected });
+});
+
+test('a range is named in inches for a user who works in inches', () => {
+  expect(getFieldErrors({ cabinWidthMm: '100' }, 'inches')).toEqual({
+    cabinWidthMm: 'Enter 31.5 to 94.5 in.',
+  });
+});
+
+test.each([
+  ['1100', 'inches', 'That looks like millimetres. Did you mean 43.3 in?'],
+  ['43.5', 'millimeters', 'That looks like inches. Did you mean 1105 mm?'],
+])('a width of %s in %s is recognized as the other unit', (text, units, expected) => {
+  expect(getFieldErrors({ cabinWidthMm: text }, units)).toEqual({ cabinWidthMm: expected });
+});
+
+test('all invalid fields are reported together', () => {
+  expect(getFieldErrors({ cabinWidthMm: '', doorWidthMm: '5' })).toEqual({
+    cabinWidthMm: 'Enter one number, such as 1100.',
+    doorWidthMm: 'Enter 600 to 2300 mm.',
+  });
+});
+
+test('a preset is recognized whatever the door and height', () => {
+  expect(findSizePreset({ ...DEFAULT_SIZE, cabinHeightMm: 2600, doorWidthMm: 800 }).name).toBe('8 persons');
+});
+
+test('a typed floor size matches no preset', () => {
+  expect(findSizePreset({ ...DEFAULT_SIZE, cabinDepthMm: 1450 })).toBeUndefined();
+});
+
+test('the US preset is displayed in whole inches', () => {
+  const { size } = SIZE_PRESETS.find((preset) => preset.name === 'US passenger');
+
+  expect(formatCabinSizeInput({ ...DEFAULT_SIZE, ...size }, 'inches')).toMatchObject({
+    cabinWidthMm: '80',
+    cabinDepthMm: '51',
+    doorWidthMm: '42',
+  });
+});

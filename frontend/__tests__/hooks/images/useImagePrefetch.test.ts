@@ -1,0 +1,114 @@
+import { act } from '@testing-library/react-native';
+import times from 'lodash/times';
+
+import { buildCatalog, buildCatalogOption, buildProject } from '@/__tests__/support/factories';
+import { createMemoryStorage } from '@/__tests__/support/memoryAdapters';
+import { setOffline } from '@/__tests__/support/network';
+import { renderSignedInHook } from '@/__tests__/support/renderSignedIn';
+import { useImageLoader } from '@/hooks/images/useImageLoader';
+import { useImagePrefetch } from '@/hooks/images/useImagePrefetch';
+import { useStoredImage } from '@/hooks/images/useStoredImage';
+import { useTextureLookup } from '@/hooks/scene/useTextureLookup';
+
+const catalog = buildCatalog({
+  doorFinishes: [],
+  options: [
+    buildCatalogOption({ id: 'unused' }),
+    buildCatalogOption({ id: 'retired', active: false }),
+    buildCatalogOption({ id: 'used', active: false }),
+  ],
+});
+const projects = [buildProject({ wallOptionId: 'used', ceilingUploadId: 'print', thumbnailFileId: 'cabin' })];
+
+function prepareAccount() {
+  const storage = createMemoryStorage();
+  const fileCache = jest.mocked(storage.openFileCache('user-1'));
+  return {
+    fileCache,
+    options: { catalog, projects, adapters: { storage } },
+    listDownloads: () => fileCache.download.mock.calls.map(([key]) => key),
+  };
+}
+
+test('downloads the files in use first, then the catalog, then project thumbnails', async () => {
+  const { options, listDownloads } = prepareAccount();
+
+  await renderSignedInHook(useImagePrefetch, options);
+
+  expect(listDownloads()).toEqual([
+    'used-texture',
+    'print',
+    'used-thumbnail',
+    'unused-thumbnail',
+    'unused-texture',
+    'cabin',
+  ]);
+});
+
+test('downloads all but five prints after the catalog', async () => {
+  const { options, listDownloads } = prepareAccount();
+  const printProjects = times(6, (index) => buildProject({ ceilingUploadId: `print-${index + 1}` }));
+
+  await renderSignedInHook(useImagePrefetch, { ...options, projects: printProjects });
+
+  expect(listDownloads().slice(-2)).toEqual(['unused-texture', 'print-6']);
+});
+
+test('skips a cached file', async () => {
+  const { fileCache, options, listDownloads } = prepareAccount();
+  await fileCache.save('print', 'file:///print.jpg');
+
+  await renderSignedInHook(useImagePrefetch, options);
+
+  expect(listDownloads()).not.toContain('print');
+});
+
+test('starts no download while a screen is loading an image', async () => {
+  const { fileCache, options, listDownloads } = prepareAccount();
+  fileCache.download.mockReturnValueOnce(new Promise(() => {}));
+
+  await renderSignedInHook(() => [useStoredImage('tapped'), useImagePrefetch()], options);
+
+  expect(listDownloads()).toEqual(['tapped']);
+});
+
+test('a stalled background download does not delay an image that a screen loads', async () => {
+  const { fileCache, options } = prepareAccount();
+  fileCache.download.mockReturnValueOnce(new Promise(() => {}));
+  const { result } = await renderSignedInHook(() => [useImageLoader(), useImagePrefetch()], options);
+  const [loadImage] = result.current;
+
+  const image = await act(() => loadImage('unused-texture'));
+
+  expect(image.uri).toContain('unused-texture');
+});
+
+test('downloads a failed file after a reconnect', async () => {
+  const { fileCache, options } = prepareAccount();
+  fileCache.download.mockRejectedValueOnce(new Error('timeout')).mockRejectedValueOnce(new Error('timeout'));
+  await renderSignedInHook(useImagePrefetch, options);
+
+  await setOffline(true);
+  await setOffline(false);
+
+  expect((await fileCache.listKeys()).at(-1)).toBe('used-texture');
+});
+
+test("removes a deleted project's file", async () => {
+  const { fileCache, options } = prepareAccount();
+  await fileCache.save('deleted-print', 'file:///print.jpg');
+
+  await renderSignedInHook(useImagePrefetch, options);
+
+  expect(await fileCache.find('deleted-print')).toBeUndefined();
+});
+
+test('the texture lookup reads cached textures and no others', async () => {
+  const { fileCache, options } = prepareAccount();
+  await fileCache.save('used-texture', 'file:///texture.jpg');
+  const findFile = jest.spyOn(fileCache, 'find');
+
+  await renderSignedInHook(() => useTextureLookup(catalog), options);
+
+  expect(findFile.mock.calls).toEqual([['used-texture']]);
+});

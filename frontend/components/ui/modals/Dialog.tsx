@@ -1,0 +1,95 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Button } from '@/components/ui/Button';
+import { FieldError } from '@/components/ui/FieldError';
+import { FormScrollView } from '@/components/ui/FormScrollView';
+import { Text } from '@/components/ui/Text';
+import { radii, spacing } from '@/config/theme';
+import { createThemedStyles } from '@/hooks/ui/createThemedStyles';
+
+import { ModalLayer, type ModalProps } from './ModalLayer';
+
+export interface DialogProps extends ModalProps {
+  title: string;
+  message?: string;
+  /** A failure of the confirmed action. It is shown inline because toasts render beneath modals. */
+  error?: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  isDestructive?: boolean;
+  isConfirming?: boolean;
+  onConfirm: () => void;
+  /** Called by the cancel button. Defaults to `onClose`. */
+  onCancel?: () => void;
+}
+
+export function Dialog({
+  title,
+  message,
+  error,
+  confirmLabel,
+  cancelLabel = 'Cancel',
+  isDestructive = false,
+  isConfirming = false,
+  onConfirm,
+  onCancel,
+  children,
+  ...modalProps
+}: PropsWithChildren<DialogProps>): ReactNode {
+  const styles = useStyles();
+  const { top } = useSafeAreaInsets();
+
+  return (
+    <ModalLayer
+      {...modalProps}
+      label={title}
+      isBusy={isConfirming}
+      style={[styles.layer, { marginTop: top }]}
+    >
+      <View style={styles.dialog}>
+        <FormScrollView bounces={false} contentContainerStyle={styles.content}>
+          <Text role="heading" variant="title">
+            {title}
+          </Text>
+          {message !== undefined && <Text color="onSurfaceVariant">{message}</Text>}
+          {children}
+        </FormScrollView>
+        <FieldError message={error} />
+        <View style={styles.buttons}>
+          <Button
+            label={cancelLabel}
+            variant="outlined"
+            isDisabled={isConfirming}
+            onPress={onCancel ?? modalProps.onClose}
+            style={styles.button}
+          />
+          <Button
+            label={confirmLabel}
+            variant={isDestructive ? 'destructive' : 'primary'}
+            isLoading={isConfirming}
+            onPress={onConfirm}
+            style={styles.button}
+          />
+        </View>
+      </View>
+    </ModalLayer>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  layer: { alignItems: 'center', justifyContent: 'center', padding: spacing.lg },
+  dialog: {
+    width: '100%',
+    maxWidth: 400,
+    flexShrink: 1,
+    gap: spacing.lg,
+    padding: spacing.xl,
+    borderRadius: radii.sheet,
+    backgroundColor: colors.surface,
+  },
+  content: { gap: spacing.md },
+  buttons: { marginTop: spacing.sm, flexDirection: 'row', flexWrap: 'wrap-reverse', gap: spacing.md },
+  button: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.lg },
+}));

@@ -1,0 +1,65 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { FormScrollView } from '@/components/ui/FormScrollView';
+import { spacing } from '@/config/theme';
+
+import { DiscardDialog } from './DiscardDialog';
+import { ModalLayer, type ModalProps } from './ModalLayer';
+import { SheetPanel } from './SheetPanel';
+import { useDiscardConfirmation } from './useDiscardConfirmation';
+import { useSheetBottomPadding } from './useSheetBottomPadding';
+
+interface SheetProps extends ModalProps {
+  title: string;
+  /** Stays visible below the scrolling content and above the keyboard. */
+  footer?: ReactNode;
+  /** Fills the screen's height and leaves scrolling and margins to the children, such as a FlashList. */
+  isFullHeight?: boolean;
+  /** Ignores input while a request that will close the sheet is in flight. */
+  isBusy?: boolean;
+  /** Asks before closing. */
+  hasUnsavedChanges?: boolean;
+}
+
+export function Sheet({
+  title,
+  footer,
+  isFullHeight = false,
+  hasUnsavedChanges = false,
+  onClose,
+  children,
+  ...modalProps
+}: PropsWithChildren<SheetProps>): ReactNode {
+  const { top } = useSafeAreaInsets();
+  const paddingBottom = useSheetBottomPadding();
+  const { requestClose, discardDialogProps } = useDiscardConfirmation(hasUnsavedChanges, onClose);
+
+  return (
+    <ModalLayer
+      {...modalProps}
+      label={title}
+      onClose={requestClose}
+      style={[styles.layer, { paddingTop: top + spacing.md }]}
+    >
+      <SheetPanel title={title} isFullHeight={isFullHeight} onClose={requestClose}>
+        {isFullHeight ? (
+          children
+        ) : (
+          <FormScrollView contentContainerStyle={[styles.content, !footer && { paddingBottom }]}>
+            {children}
+          </FormScrollView>
+        )}
+        {footer && <View style={[styles.footer, { paddingBottom }]}>{footer}</View>}
+      </SheetPanel>
+      <DiscardDialog {...discardDialogProps} />
+    </ModalLayer>
+  );
+}
+
+const styles = StyleSheet.create({
+  layer: { justifyContent: 'flex-end' },
+  content: { gap: spacing.lg, paddingHorizontal: spacing.xl, paddingBottom: spacing.xs },
+  footer: { gap: spacing.md, paddingHorizontal: spacing.xl, paddingTop: spacing.md },
+});

@@ -1,5 +1,0 @@
-import { createTextSchema } from './textSchema';
-
-export const MAX_NOTES_LENGTH = 1000;
-
-export const projectNotesSchema = createTextSchema(MAX_NOTES_LENGTH);

@@ -1,0 +1,11 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm, type UseFormReturn } from 'react-hook-form';
+import { z } from 'zod';
+
+import { projectNameSchema } from '@/domain/projects/projectRules';
+
+const resolver = zodResolver(z.object({ name: projectNameSchema }));
+
+export function useProjectNameForm(name: string): UseFormReturn<{ name: string }> {
+  return useForm({ resolver, values: { name } });
+}

@@ -1,0 +1,46 @@
+import { useIsFocused } from '@react-navigation/native';
+import noop from 'lodash/noop';
+import { useEffect, useRef } from 'react';
+
+import { useFileUploader } from '@/hooks/images/useFileUploader';
+import { useIsOffline } from '@/hooks/network/useIsOffline';
+import type { Project } from '@/types/api';
+import type { Snapshot } from '@/types/graphics';
+
+import { useProjectActions } from './useProjects';
+import { useSyncStatus } from './useSyncStatus';
+
+/** Silently stores `snapshot` on the server as the thumbnail of a project that has none. */
+export function useThumbnailSync(
+  { id: projectId, updatedAt, thumbnailFileId }: Project,
+  snapshot: Snapshot | undefined,
+): void {
+  const uploadFile = useFileUploader();
+  const { editProject } = useProjectActions();
+  const isFocused = useIsFocused();
+  const isOffline = useIsOffline();
+  const isSaved = useSyncStatus(projectId) === 'saved';
+  const shouldUpload = thumbnailFileId === null && isFocused && isSaved && !isOffline;
+  // Prevents a loop of uploads if the server discards the edit.
+  const uploadedRevision = useRef<string>(null);
+
+  useEffect(() => {
+    const revision = `${projectId} ${updatedAt}`;
+    if (!shouldUpload || !snapshot?.hasAllTextures || uploadedRevision.current === revision) {
+      return;
+    }
+    const abortController = new AbortController();
+    const { signal } = abortController;
+    // A failed upload is repeated the next time the thumbnail is shown.
+    uploadFile(
+      { uri: snapshot.uri, mimeType: 'image/jpeg' },
+      { purpose: 'projectThumbnail', projectId, signal },
+    ).then((file) => {
+      if (!signal.aborted) {
+        uploadedRevision.current = revision;
+        editProject(projectId, { thumbnailFileId: file.id });
+      }
+    }, noop);
+    return () => abortController.abort();
+  }, [shouldUpload, snapshot, projectId, updatedAt, uploadFile, editProject]);
+}

@@ -1,0 +1,56 @@
+import type { QueryClient } from '@tanstack/react-query';
+import difference from 'lodash/difference';
+import intersection from 'lodash/intersection';
+
+import { createImageQuery, type ImageQueryDependencies, IMAGES_QUERY_KEY } from './imageQuery';
+
+type ImageServices = ImageQueryDependencies & { queryClient: QueryClient };
+
+function waitForImageLoads(queryClient: QueryClient): Promise<void> {
+  return new Promise((resolve) => {
+    const unsubscribe = queryClient.getQueryCache().subscribe(resolveIfIdle);
+    function resolveIfIdle(): void {
+      if (queryClient.isFetching({ queryKey: IMAGES_QUERY_KEY }) === 0) {
+        unsubscribe();
+        resolve();
+      }
+    }
+    resolveIfIdle();
+  });
+}
+
+/**
+ * Downloads the uncached `fileIds` in order. One download runs at a time, and none starts while a screen is
+ * loading an image, so the prefetch does not compete with the visible cabin or a tapped option.
+ */
+export async function prefetchImages(
+  services: ImageServices,
+  fileIds: string[],
+  signal: AbortSignal,
+): Promise<void> {
+  const { fileCache, queryClient } = services;
+  for (const fileId of difference(fileIds, await fileCache.listKeys())) {
+    await waitForImageLoads(queryClient);
+    if (signal.aborted) {
+      return;
+    }
+    await queryClient.prefetchQuery(createImageQuery(services, fileId));
+  }
+}
+
+/** Reads the location and size of those `fileIds` that are cached, so that loading one later needs no disk access. */
+export async function locateCachedImages(services: ImageServices, fileIds: string[]): Promise<void> {
+  for (const fileId of intersection(fileIds, await services.fileCache.listKeys())) {
+    await services.queryClient.prefetchQuery(createImageQuery(services, fileId));
+  }
+}
+
+/** Removes cached files outside `retainedFileIds`, except those that a screen may be displaying. */
+export async function pruneImages(services: ImageServices, retainedFileIds: string[]): Promise<void> {
+  const { fileCache, queryClient } = services;
+  for (const fileId of difference(await fileCache.listKeys(), retainedFileIds)) {
+    if (!queryClient.getQueryState(createImageQuery(services, fileId).queryKey)) {
+      await fileCache.remove(fileId);
+    }
+  }
+}

@@ -1,0 +1,42 @@
+import type { QueryClient } from '@tanstack/react-query';
+import type { AxiosInstance } from 'axios';
+
+import type { FileCache } from '@/adapters/storage/types';
+import { createQueryClient } from '@/queries/queryClient';
+import { createApiClient, type TokenSource } from '@/services/apiClient';
+import { clearCacheStorage } from '@/sync/cacheStorage';
+import { createProjectSync, type ProjectSync } from '@/sync/projectSync';
+import type { ReportProblem } from '@/sync/syncMessages';
+
+/** Everything that holds or sends one user's data. */
+export interface AccountServices extends TokenSource {
+  apiUrl: string;
+  apiClient: AxiosInstance;
+  queryClient: QueryClient;
+  fileCache: FileCache;
+  sync: ProjectSync;
+}
+
+interface AccountDependencies {
+  userId: string;
+  apiUrl: string;
+  tokens: TokenSource;
+  fileCache: FileCache;
+  reportProblem: ReportProblem;
+}
+
+export function createAccountServices(dependencies: AccountDependencies): AccountServices {
+  const { userId, apiUrl, tokens, fileCache, reportProblem } = dependencies;
+  const apiClient = createApiClient(apiUrl, tokens);
+  const queryClient = createQueryClient();
+  const sync = createProjectSync({ userId, apiClient, queryClient, reportProblem });
+  return { ...tokens, apiUrl, apiClient, queryClient, fileCache, sync };
+}
+
+/** Stops replay. If the session has ended, also removes the cache and the files; the queue stays. */
+export async function closeAccountServices(services: AccountServices): Promise<void> {
+  services.sync.stop();
+  if (services.getAccessToken() === null) {
+    await Promise.allSettled([clearCacheStorage(), services.fileCache.clear()]);
+  }
+}
