@@ -1,3 +1,4 @@
+import { StackActions } from '@react-navigation/native';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { Controller } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
@@ -15,7 +16,7 @@ import { FieldError } from '@/components/ui/FieldError';
 import { Footer } from '@/components/ui/Footer';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { layoutStyles } from '@/components/ui/layoutStyles';
-import { DiscardGuard } from '@/components/ui/modals/DiscardGuard';
+import { useDiscardGuard } from '@/components/ui/modals/useDiscardGuard';
 import { NoConnectionBanner } from '@/components/ui/NoConnectionBanner';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
@@ -37,26 +38,14 @@ const TYPE_CHOICES: Choice<TicketType>[] = [
   { value: 'FeatureRequest', label: TICKET_TYPE_LABELS.FeatureRequest },
 ];
 
-export function NewTicketScreen({ route, navigation }: ScreenProps<'NewTicket'>): ReactNode {
-  const {
-    control,
-    attachmentDraft,
-    submitTicket,
-    isSending,
-    hasUnsavedChanges,
-    errorMessage,
-    createdTicketId,
-  } = useTicketForm(route.params);
+export function NewTicketScreen({ route }: ScreenProps<'NewTicket'>): ReactNode {
+  const { control, attachmentDraft, submitTicket, isSending, hasUnsavedChanges, errorMessage } =
+    useTicketForm(route.params);
   const footerInset = useFooterInset();
   const [footerHeight, setFooterHeight] = useState(0);
   const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
   const isBlockedByUpload = errorMessage !== null && attachmentDraft.uploadErrorMessage !== undefined;
-
-  useEffect(() => {
-    if (createdTicketId) {
-      navigation.replace('Ticket', { ticketId: createdTicketId });
-    }
-  }, [createdTicketId, navigation]);
+  const { discardDialog, leaveScreen } = useDiscardGuard(hasUnsavedChanges);
 
   // The upload's error is below the last field, where the footer can cover it.
   useEffect(() => {
@@ -122,11 +111,13 @@ export function NewTicketScreen({ route, navigation }: ScreenProps<'NewTicket'>)
           <Button
             label={errorMessage ? 'Retry' : 'Send ticket'}
             isLoading={isSending}
-            onPress={submitTicket}
+            onPress={() =>
+              submitTicket((ticketId) => leaveScreen(StackActions.replace('Ticket', { ticketId })))
+            }
           />
         </Footer>
       </KeyboardStickyView>
-      <DiscardGuard hasUnsavedChanges={hasUnsavedChanges} />
+      {discardDialog}
     </Screen>
   );
 }

@@ -1,10 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
-import { type ReactNode, useEffect } from 'react';
+import type { ReactNode } from 'react';
 
 import { CabinFormLayout } from '@/components/cabin/CabinFormLayout';
 import { Button } from '@/components/ui/Button';
 import { FormTextField } from '@/components/ui/FormTextField';
-import { DiscardGuard } from '@/components/ui/modals/DiscardGuard';
+import { useDiscardGuard } from '@/components/ui/modals/useDiscardGuard';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { MAX_NOTES_LENGTH } from '@/domain/projects/projectNotes';
@@ -17,15 +16,9 @@ import { FittingFields } from './FittingFields';
 
 /** The size, fittings and notes in a sheet below a live preview. */
 export function CabinDetails({ project }: { project: Project }): ReactNode {
-  const navigation = useNavigation();
   const draft = useCabinDetailsDraft(project);
   const design = useCabinDesign(draft.previewValues);
-
-  useEffect(() => {
-    if (draft.isSaved) {
-      navigation.goBack();
-    }
-  }, [draft.isSaved, navigation]);
+  const { discardDialog, leaveScreen } = useDiscardGuard(draft.hasUnsavedChanges);
 
   return (
     <Screen>
@@ -33,7 +26,7 @@ export function CabinDetails({ project }: { project: Project }): ReactNode {
       <CabinFormLayout
         design={design}
         preset="corner"
-        footer={<Button label="Save details" onPress={draft.saveDraft} />}
+        footer={<Button label="Save details" onPress={() => draft.saveDraft(leaveScreen)} />}
       >
         <CabinSizeFields {...draft.sizeForm} />
         <FittingFields fittings={draft.previewValues} onChange={draft.changeFittings} />
@@ -47,7 +40,7 @@ export function CabinDetails({ project }: { project: Project }): ReactNode {
           multiline
         />
       </CabinFormLayout>
-      <DiscardGuard hasUnsavedChanges={draft.hasUnsavedChanges} />
+      {discardDialog}
     </Screen>
   );
 }

@@ -1,10 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
-import { type ReactNode, useEffect, useState } from 'react';
+import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { layoutStyles } from '@/components/ui/layoutStyles';
-import { DiscardGuard } from '@/components/ui/modals/DiscardGuard';
+import { useDiscardGuard } from '@/components/ui/modals/useDiscardGuard';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { Text } from '@/components/ui/Text';
@@ -31,21 +30,14 @@ type PrintEditorProps = { project: Project } & (
 
 /** Frames `image` and applies it to the project, after uploading it unless it is the current print. */
 export function PrintEditor({ project, image, currentPrint }: PrintEditorProps): ReactNode {
-  const navigation = useNavigation();
   const { width: windowWidth } = useWindowDimensions();
   const { editProject } = useProjectActions();
   const framing = usePrintFraming(image, computePrintPanel(project), currentPrint?.transform ?? null);
-  const [isClosing, setIsClosing] = useState(false);
-
-  useEffect(() => {
-    if (isClosing) {
-      navigation.goBack();
-    }
-  }, [isClosing, navigation]);
+  const { discardDialog, leaveScreen } = useDiscardGuard(!currentPrint || framing.isChanged);
 
   function applyPrint(fileId: string): void {
     editProject(project.id, { ceilingUploadId: fileId, printTransform: framing.liveTransform.get() });
-    setIsClosing(true);
+    leaveScreen();
   }
 
   const upload = useImageUpload({
@@ -80,9 +72,9 @@ export function PrintEditor({ project, image, currentPrint }: PrintEditorProps):
         newImage={currentPrint ? undefined : image}
         upload={upload}
         onUse={() => (currentPrint ? applyPrint(currentPrint.fileId) : upload.startUpload(image))}
-        onCancel={() => setIsClosing(true)}
+        onCancel={() => leaveScreen()}
       />
-      <DiscardGuard hasUnsavedChanges={(!currentPrint || framing.isChanged) && !isClosing} />
+      {discardDialog}
     </Screen>
   );
 }

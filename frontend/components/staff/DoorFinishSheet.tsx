@@ -38,7 +38,7 @@ export function DoorFinishSheet({ isVisible, onClose, onCreated }: DoorFinishShe
             label="Add finish"
             isLoading={isSaving}
             isDisabled={isUploading}
-            onPress={form.handleSubmit(saveValues)}
+            onPress={form.handleSubmit((values) => saveValues(values))}
           />
         </>
       }

@@ -1,12 +1,11 @@
-import { useNavigation } from '@react-navigation/native';
 import isEmpty from 'lodash/isEmpty';
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { FormProvider } from 'react-hook-form';
 
 import { CabinFormLayout } from '@/components/cabin/CabinFormLayout';
 import { Button } from '@/components/ui/Button';
 import { FieldError } from '@/components/ui/FieldError';
-import { DiscardGuard } from '@/components/ui/modals/DiscardGuard';
+import { useDiscardGuard } from '@/components/ui/modals/useDiscardGuard';
 import { NoConnectionBanner } from '@/components/ui/NoConnectionBanner';
 import type { OptionTarget } from '@/domain/catalog/catalogForms';
 import { SURFACE_STEPS } from '@/domain/design/designLabels';
@@ -19,18 +18,12 @@ import { OptionFields } from './OptionFields';
 
 /** The form of a new or existing catalog option, below a cabin that shows it as entered. */
 export function OptionEditor(target: OptionTarget): ReactNode {
-  const navigation = useNavigation();
   const isUploading = useIsUploadingImage();
-  const { form, saveValues, isSaving, isSaved, errorMessage } = useOptionForm(target);
+  const { form, saveValues, isSaving, errorMessage } = useOptionForm(target);
   const [previewFinishName, setPreviewFinishName] = useState<string>();
   const design = useOptionPreview(target, form.control, previewFinishName);
   const { errors, isDirty } = form.formState;
-
-  useEffect(() => {
-    if (isSaved) {
-      navigation.goBack();
-    }
-  }, [isSaved, navigation]);
+  const { discardDialog, leaveScreen } = useDiscardGuard(isDirty || isUploading);
 
   return (
     <FormProvider {...form}>
@@ -44,7 +37,7 @@ export function OptionEditor(target: OptionTarget): ReactNode {
               label={target.option ? 'Save changes' : 'Add to catalogue'}
               isLoading={isSaving}
               isDisabled={isUploading}
-              onPress={form.handleSubmit(saveValues)}
+              onPress={form.handleSubmit((values) => saveValues(values, { onSuccess: () => leaveScreen() }))}
             />
           </>
         }
@@ -52,7 +45,7 @@ export function OptionEditor(target: OptionTarget): ReactNode {
         <NoConnectionBanner message="Saving needs a connection." />
         <OptionFields {...target} onFinishToggled={setPreviewFinishName} />
       </CabinFormLayout>
-      <DiscardGuard hasUnsavedChanges={(isDirty || isUploading) && !isSaved} />
+      {discardDialog}
     </FormProvider>
   );
 }

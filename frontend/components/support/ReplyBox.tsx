@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { Banner } from '@/components/ui/Banner';
 import { FieldError } from '@/components/ui/FieldError';
 import { Footer } from '@/components/ui/Footer';
-import { DiscardGuard } from '@/components/ui/modals/DiscardGuard';
+import { useDiscardGuard } from '@/components/ui/modals/useDiscardGuard';
 import type { TicketRole } from '@/domain/tickets/tickets';
 import { useIsOffline } from '@/hooks/network/useIsOffline';
 import { useReplyDraft } from '@/hooks/tickets/useReplyDraft';
@@ -23,6 +23,7 @@ export function ReplyBox({
 }): ReactNode {
   const navigation = useNavigation();
   const draft = useReplyDraft(ticket.id);
+  const { discardDialog } = useDiscardGuard(!draft.isEmpty);
   const { attachmentDraft, sendError } = draft;
   // The thread's own banner already says that the phone is offline.
   const isOffline = useIsOffline();
@@ -65,7 +66,7 @@ export function ReplyBox({
         <AttachmentTiles draft={attachmentDraft} isSending={draft.isSending} />
       )}
       <ReplyInput draft={draft} isDisabled={isClosed} />
-      <DiscardGuard hasUnsavedChanges={!draft.isEmpty} />
+      {discardDialog}
     </Footer>
   );
 }

@@ -1,4 +1,4 @@
-import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { type UseMutateFunction, useMutation, useQueryClient } from '@tanstack/react-query';
 import type { AxiosInstance } from 'axios';
 
 import { useAccount } from '@/contexts/AccountContext';
@@ -14,9 +14,8 @@ interface CatalogMutationOptions<Values> {
 }
 
 export interface CatalogMutation<Values> {
-  saveValues: (values: Values) => void;
+  saveValues: UseMutateFunction<void, Error, Values>;
   isSaving: boolean;
-  isSaved: boolean;
   /** Any failure other than a duplicate. */
   errorMessage: string | undefined;
 }
@@ -32,7 +31,7 @@ export function useCatalogMutation<Values>({
 }: CatalogMutationOptions<Values>): CatalogMutation<Values> {
   const { apiClient } = useAccount();
   const queryClient = useQueryClient();
-  const { mutate, isPending, isSuccess, error } = useMutation({
+  const { mutate, isPending, error } = useMutation({
     mutationFn: (values: Values) => sendRequest(apiClient, values),
     async onSuccess(_result, values) {
       await queryClient.invalidateQueries({ queryKey: CATALOG_QUERY_KEY });
@@ -46,9 +45,8 @@ export function useCatalogMutation<Values>({
   });
 
   return {
-    saveValues: (values) => mutate(values),
+    saveValues: mutate,
     isSaving: isPending,
-    isSaved: isSuccess,
     errorMessage: error && !isDuplicateError(error) ? describeError(error) : undefined,
   };
 }

@@ -20,10 +20,9 @@ interface CabinDetailsDraft {
   sizeForm: CabinSizeForm;
   notesForm: UseFormReturn<{ notes: string }>;
   hasUnsavedChanges: boolean;
-  isSaved: boolean;
   changeFittings: (changes: Partial<DesignValues>) => void;
   /** Queues the draft as one edit, or focuses the first invalid field. */
-  saveDraft: () => Promise<void>;
+  saveDraft: (onSaved: () => void) => Promise<void>;
 }
 
 export function useCabinDetailsDraft(project: Project): CabinDetailsDraft {
@@ -35,19 +34,18 @@ export function useCabinDetailsDraft(project: Project): CabinDetailsDraft {
     mode: 'onChange',
   });
   const [fittings, setFittings] = useState<Partial<DesignValues>>({});
-  const [isSaved, setIsSaved] = useState(false);
 
   const notes = normalizeText(useWatch({ control: notesForm.control, name: 'notes' }));
   // Untouched notes stay out of the edit, so that it cannot overwrite notes written on another phone.
   const changes = { ...fittings, ...sizeForm.enteredSize, ...(notesForm.formState.isDirty && { notes }) };
 
-  async function saveDraft(): Promise<void> {
+  async function saveDraft(onSaved: () => void): Promise<void> {
     const isValid =
       (await sizeForm.form.trigger(undefined, { shouldFocus: true })) &&
       (await notesForm.trigger(undefined, { shouldFocus: true }));
     if (isValid) {
       editProject(project.id, changes);
-      setIsSaved(true);
+      onSaved();
     }
   }
 
@@ -55,8 +53,7 @@ export function useCabinDetailsDraft(project: Project): CabinDetailsDraft {
     previewValues: { ...project, ...changes, lightsOn: true },
     sizeForm,
     notesForm,
-    hasUnsavedChanges: !isSaved && (!sizeForm.enteredSize || !isMatch(project, changes)),
-    isSaved,
+    hasUnsavedChanges: !sizeForm.enteredSize || !isMatch(project, changes),
     changeFittings: (fittingChanges) => setFittings({ ...fittings, ...fittingChanges }),
     saveDraft,
   };

@@ -15,11 +15,10 @@ import { type AttachmentDraft, useAttachments } from './useAttachments';
 interface TicketForm {
   control: Control<TicketFormValues>;
   attachmentDraft: AttachmentDraft;
-  submitTicket: () => void;
+  submitTicket: (onCreated: (ticketId: string) => void) => void;
   isSending: boolean;
   hasUnsavedChanges: boolean;
   errorMessage: string | null;
-  createdTicketId: string | undefined;
 }
 
 function describeSendError(error: Error): string {
@@ -39,12 +38,7 @@ export function useTicketForm({
     resolver: zodResolver(ticketFormSchema),
     defaultValues: { type: 'Support', subject: '', description, projectId },
   });
-  const {
-    mutate,
-    data: createdTicket,
-    error,
-    isPending,
-  } = useMutation({
+  const { mutate, error, isPending } = useMutation({
     async mutationFn(values: TicketFormValues) {
       if (values.projectId) {
         await sync.waitForCreate(values.projectId);
@@ -63,10 +57,10 @@ export function useTicketForm({
   return {
     control,
     attachmentDraft,
-    submitTicket: () => void handleSubmit((values) => mutate(values))(),
+    submitTicket: (onCreated) =>
+      void handleSubmit((values) => mutate(values, { onSuccess: ({ id }) => onCreated(id) }))(),
     isSending: isPending,
-    hasUnsavedChanges: hasContent && !createdTicket,
+    hasUnsavedChanges: hasContent,
     errorMessage: error && `Not sent. ${describeSendError(error)}`,
-    createdTicketId: createdTicket?.id,
   };
 }
