@@ -41,7 +41,6 @@ interface CabinScene {
   invalidateReflections(): void;
   /** Draws to `target`, or to the screen. Draws nothing before the first `setDesign`. */
   render(pose: CameraPose, target?: WebGLRenderTarget | null): void;
-  dispose(): void;
 }
 
 /** Links the programs of materials that the first design may not use, such as glass. */
@@ -137,14 +136,5 @@ export function createCabinScene(renderer: WebGLRenderer): CabinScene {
     renderer.autoClear = true;
   }
 
-  function dispose(): void {
-    fixedParts.update([]);
-    doorLeaves.update([]);
-    capturePass.dispose();
-    for (const resource of [...Object.values(materials), ...Object.values(builtInTextures)]) {
-      resource.dispose();
-    }
-  }
-
-  return { setDesign, setDoorOpenFraction, invalidateReflections, render, dispose };
+  return { setDesign, setDoorOpenFraction, invalidateReflections, render };
 }

@@ -46,7 +46,7 @@ const TEXTURED_PANEL_SLOTS: Partial<Record<CeilingStyle, MaterialSlot>> = {
 };
 
 function addBody(builder: PartBuilder, { style, outline, body, panels, lightPanels }: CeilingLayout): void {
-  const slot = style in TEXTURED_PANEL_SLOTS ? 'doorFinish' : 'ceiling';
+  const slot = style in TEXTURED_PANEL_SLOTS ? 'trimSheet' : 'ceiling';
   const writer = builder.getWriter(slot, { textureOrigin: getCenter(outline) });
   if (panels.length > 1) {
     for (const tile of panels) {

@@ -39,7 +39,7 @@ function buildControlPanel(builder: PartBuilder, outline: Rectangle): void {
   const backingProfile = createSlabProfile(BACKING.depthMm, BACKING.depthMm);
   addPanel(blackWriter, insetRectangle(outline, -BACKING.marginMm), backingProfile);
   const plateProfile = createSlabProfile(PLATE.depthMm, PLATE.depthMm - BACKING.depthMm, PLATE.bevelMm);
-  addPanel(builder.getWriter('doorFinish'), outline, plateProfile, PLATE.bowRadians);
+  addPanel(builder.getWriter('trimSheet'), outline, plateProfile, PLATE.bowRadians);
 
   const plate: Faceplate = { builder, unlitSlot: 'signage', trimSlot: 'trim', depthMm: PLATE.depthMm };
   const content = insetRectangle(outline, DISPLAY.marginMm);

@@ -34,7 +34,7 @@ function buildFrontWall(
 ): void {
   for (const panel of wall.panels) {
     addPanel(
-      builder.getWriter('doorFinish'),
+      builder.getWriter('trimSheet'),
       extendIntoPlenum(panel, wall.outline),
       PANEL_PROFILE,
       SHEET_BOW_RADIANS,

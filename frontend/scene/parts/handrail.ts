@@ -54,6 +54,6 @@ function buildHandrail(builder: PartBuilder, { outline, section }: Handrail): vo
 }
 
 export function createHandrailPart(side: WallSide, handrail: Handrail, placement: Matrix4): Part {
-  const group = side === 'rear' ? 'rearHandrail' : side;
+  const group = `${side}Fittings` as const;
   return { name: `${side}Handrail`, group, placement, shape: defineShape(buildHandrail, handrail) };
 }

@@ -2,12 +2,14 @@ import type { Matrix4 } from 'three';
 
 import type { PartBuilder } from '../geometry/partBuilder';
 
-/** Parts of one group are shown and hidden together. */
+/** Parts of one group are shown and hidden together. A wall's fittings stand off it, and show in its mirror. */
 export const PART_GROUPS = [
   'left',
   'rear',
   'right',
-  'rearHandrail',
+  'leftFittings',
+  'rearFittings',
+  'rightFittings',
   'front',
   'ceiling',
   'floor',

@@ -34,12 +34,12 @@ function buildWall(builder: PartBuilder, wall: WallCladding): void {
   const extend = (area: Rectangle): Rectangle => extendIntoPlenum(area, wall.outline);
   addShell(builder, insetRectangle(extend(wall.outline), -REVEAL_DEPTH_MM));
   addPanel(
-    builder.getWriter('doorFinish'),
+    builder.getWriter('trimSheet'),
     insetRectangle(wall.skirting, JOINT_WIDTH_MM / 2),
     SKIRTING_PROFILE,
   );
   wall.panels.forEach((panel, index) => {
-    const writer = builder.getWriter(wall.side === 'rear' ? 'rearWall' : 'sideWall', {
+    const writer = builder.getWriter(`${wall.side}Wall`, {
       textureOrigin: { x: getCenter(panel).x, y: 0 },
       textureSeed: computeTextureSeed(FIRST_SEED_INDEX[wall.side] + index),
     });

@@ -15,7 +15,6 @@ const FAR_PLANE_METERS = 10;
 interface CapturePass {
   /** Renders the cube map that the materials of `room` reflect. Leaves the render target unchanged. */
   render(room: RoomName, state: SceneState, isOtherRoomVisible: boolean): void;
-  dispose(): void;
 }
 
 // RGBA8, because expo-gl has no float targets.
@@ -45,11 +44,6 @@ export function createCapturePass(graph: SceneGraph): CapturePass {
       camera.position.copy(captureOrigin);
       camera.update(graph.renderer, graph.root);
       graph.rooms[room].set({ captureMap: camera.renderTarget.texture, captureSize: CAPTURE_SIZE_PX });
-    },
-    dispose(): void {
-      for (const camera of Object.values(cameras)) {
-        camera.renderTarget.dispose();
-      }
     },
   };
 }
