@@ -78,7 +78,7 @@ test.describe('without a GPU', () => {
     const pdf = await exportPdf(page);
 
     expect(pdf.pageSizePt).toEqual([612, 792]);
-    expect(pdf.text).toContain('80 × 51 × 96 in');
+    expect(pdf.text).toContain(`6'-8" × 4'-3" × 8'-0"`);
   });
 
   test('a name that looks like markup prints as typed and gives a safe file name', async ({ page }) => {

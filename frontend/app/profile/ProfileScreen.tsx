@@ -28,7 +28,7 @@ const APPEARANCE_CHOICES: Choice<AppearancePreference>[] = [
 
 const UNIT_CHOICES: Choice<LengthUnits>[] = [
   { value: 'millimeters', label: 'Millimetres' },
-  { value: 'inches', label: 'Inches' },
+  { value: 'inches', label: 'Feet and inches' },
 ];
 
 export function ProfileScreen(): ReactNode {

@@ -7,7 +7,8 @@ import { SelectField } from '@/components/ui/SelectField';
 import { spacing } from '@/config/theme';
 import { usePreferences } from '@/contexts/PreferencesContext';
 import { findSizePreset, SIZE_PRESETS, type SizePreset } from '@/domain/cabin/cabinSize';
-import { formatDimensions, formatLengthValue, UNIT_SYMBOLS } from '@/domain/cabin/lengths';
+import { formatLengthInput } from '@/domain/cabin/lengthInput';
+import { formatDimensions } from '@/domain/cabin/lengths';
 import type { CabinSizeForm } from '@/hooks/design/useCabinSizeForm';
 import { useFontScale } from '@/hooks/ui/useFontScale';
 import type { Choice } from '@/types/choice';
@@ -59,7 +60,7 @@ export function CabinSizeFields({
   function choosePreset(chosenPreset: SizePreset | undefined): void {
     setIsCustomChosen(!chosenPreset);
     if (chosenPreset) {
-      const presetInput = mapValues(chosenPreset.size, (lengthMm) => formatLengthValue(lengthMm, units));
+      const presetInput = mapValues(chosenPreset.size, (lengthMm) => formatLengthInput(lengthMm, units));
       // Collapsed fields return to their defaults, so that none holds a value that cannot be seen.
       const otherInput = isInitiallyCollapsed ? form.formState.defaultValues : form.getValues();
       form.reset({ ...otherInput, ...presetInput }, { keepDefaultValues: true });
@@ -83,7 +84,7 @@ export function CabinSizeFields({
                 name={name}
                 label={label}
                 dependentName={dependentName}
-                suffix={UNIT_SYMBOLS[units]}
+                suffix={units === 'millimeters' ? 'mm' : undefined}
                 inputMode="decimal"
                 selectTextOnFocus
               />

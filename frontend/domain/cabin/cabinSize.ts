@@ -4,14 +4,8 @@ import { z } from 'zod';
 import { pickCabinSize } from '@/domain/design/resolveDesign';
 import type { CabinSize, LengthUnits } from '@/types/design';
 
-import {
-  formatDimensions,
-  formatLength,
-  formatLengthValue,
-  type ParsedLength,
-  parseLength,
-  UNIT_NAMES,
-} from './lengths';
+import { formatLengthInput, formatLengthRange, type LengthRange, parseLengthInRange } from './lengthInput';
+import { formatDimensions } from './lengths';
 
 /** The five size fields as typed. */
 export type CabinSizeInput = Record<keyof CabinSize, string>;
@@ -21,11 +15,6 @@ export interface SizePreset {
   description: string;
   /** A preset leaves both heights as they are. */
   size: Pick<CabinSize, 'cabinWidthMm' | 'cabinDepthMm' | 'doorWidthMm'>;
-}
-
-interface LengthRange {
-  minMm: number;
-  maxMm: number;
 }
 
 export const SIZE_PRESETS: readonly SizePreset[] = [
@@ -102,30 +91,7 @@ export function formatDoorOpening(size: CabinSize, units: LengthUnits): string {
 
 /** Returns form values that `createCabinSizeSchema(units)` parses back to exactly `size`. */
 export function formatCabinSizeInput(size: CabinSize, units: LengthUnits): CabinSizeInput {
-  return mapValues(pickCabinSize(size), (lengthMm) => formatLengthValue(lengthMm, units));
-}
-
-/** `maxMm` is below `range.maxMm` for a door that the cabin's size limits. */
-function parseSizeField(text: string, units: LengthUnits, range: LengthRange, maxMm: number): ParsedLength {
-  const isInRange = (lengthMm: number): boolean => lengthMm >= range.minMm && lengthMm <= maxMm;
-  const parsed = parseLength(text, units);
-  if (!parsed.isValid || isInRange(parsed.lengthMm)) {
-    return parsed;
-  }
-
-  const otherUnits = units === 'inches' ? 'millimeters' : 'inches';
-  const alternative = parseLength(text, otherUnits);
-  if (alternative.isValid && isInRange(alternative.lengthMm)) {
-    const suggestion = formatLength(alternative.lengthMm, units);
-    return {
-      isValid: false,
-      message: `That looks like ${UNIT_NAMES[otherUnits]}. Did you mean ${suggestion}?`,
-    };
-  }
-
-  const limits = `${formatLengthValue(range.minMm, units)} to ${formatLength(maxMm, units)}`;
-  const message = maxMm < range.maxMm ? `Enter ${limits} to fit this cabin.` : `Enter ${limits}.`;
-  return { isValid: false, message };
+  return mapValues(pickCabinSize(size), (lengthMm) => formatLengthInput(lengthMm, units));
 }
 
 const cabinSizeInputSchema = z.object(mapValues(SIZE_RANGES, () => z.string()));
@@ -134,7 +100,12 @@ export function createCabinSizeSchema(units: LengthUnits): z.ZodType<CabinSize, 
   return cabinSizeInputSchema.transform((input, context) => {
     /** An invalid field yields its maximum, so that it causes no second error on the door. */
     function parseField(field: keyof CabinSize, maxMm = SIZE_RANGES[field].maxMm): number {
-      const parsed = parseSizeField(input[field], units, SIZE_RANGES[field], maxMm);
+      const range = { ...SIZE_RANGES[field], maxMm };
+      const rangeMessage =
+        maxMm < SIZE_RANGES[field].maxMm
+          ? `Enter ${formatLengthRange(range, units)} to fit this cabin.`
+          : undefined;
+      const parsed = parseLengthInRange(input[field], units, range, rangeMessage);
       if (parsed.isValid) {
         return parsed.lengthMm;
       }

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { formatLength, formatLengthValue, parseLength } from '@/domain/cabin/lengths';
+import { createLengthSchema } from '@/domain/cabin/lengthInput';
 import { createTextSchema } from '@/domain/textSchema';
 import type { LengthUnits } from '@/types/design';
 import { normalizeDigits } from '@/utils/normalizeDigits';
@@ -24,19 +24,7 @@ export const hexColorSchema = z
   .transform((digits) => `#${digits.length === 3 ? digits.replace(/./g, '$&$&') : digits}`);
 
 export function createTextureWidthSchema(units: LengthUnits): z.ZodType<number, string> {
-  const rangeMessage = `Enter ${formatLengthValue(MIN_TEXTURE_WIDTH_MM, units)} to ${formatLength(MAX_TEXTURE_WIDTH_MM, units)}.`;
-
-  return z
-    .string()
-    .transform((text, context) => {
-      const parsed = parseLength(text, units);
-      if (!parsed.isValid) {
-        context.addIssue(parsed.message);
-        return z.NEVER;
-      }
-      return parsed.lengthMm;
-    })
-    .pipe(z.number().min(MIN_TEXTURE_WIDTH_MM, rangeMessage).max(MAX_TEXTURE_WIDTH_MM, rangeMessage));
+  return createLengthSchema(units, { minMm: MIN_TEXTURE_WIDTH_MM, maxMm: MAX_TEXTURE_WIDTH_MM });
 }
 
 /** An empty field is an unknown mass. Keypads in many locales offer only a decimal comma. */

@@ -2,7 +2,7 @@ import max from 'lodash/max';
 import omit from 'lodash/omit';
 import { z } from 'zod';
 
-import { formatLengthValue } from '@/domain/cabin/lengths';
+import { formatLengthInput } from '@/domain/cabin/lengthInput';
 import type {
   Catalog,
   CatalogOption,
@@ -149,7 +149,7 @@ export function getInitialOptionValues({ catalog, surface, option }: OptionTarge
 export function formatOptionInput(values: OptionValues, units: LengthUnits): OptionInput {
   return {
     ...values,
-    textureWidthMm: formatLengthValue(values.textureWidthMm, units),
+    textureWidthMm: formatLengthInput(values.textureWidthMm, units),
     massKgPerM2: String(values.massKgPerM2 ?? ''),
     sortOrder: String(values.sortOrder),
   };
@@ -159,7 +159,7 @@ export function getInitialDoorFinishInput(units: LengthUnits): DoorFinishInput {
   return {
     name: '',
     textureFileId: '',
-    textureWidthMm: formatLengthValue(DEFAULT_TEXTURE_WIDTH_MM, units),
+    textureWidthMm: formatLengthInput(DEFAULT_TEXTURE_WIDTH_MM, units),
     baseColor: DEFAULT_BASE_COLOR,
     material: SURFACE_DEFAULTS.door.material,
   };

@@ -1,4 +1,4 @@
-import { formatDimensions, formatLengthValue, UNIT_SYMBOLS } from '@/domain/cabin/lengths';
+import { formatDimensions } from '@/domain/cabin/lengths';
 import { computeCabinLayout } from '@/domain/cabinLayout/computeCabinLayout';
 import { getHeight, getWidth } from '@/domain/cabinLayout/shapes';
 import type { CabinLayout } from '@/domain/cabinLayout/types';
@@ -108,10 +108,10 @@ function listFittingRows(
   units: LengthUnits,
 ): ScheduleRow[] {
   const metalFields = { ...getDoorFinishFields(design), areaM2: null };
-  const handrailLengths = listHandrailLengthsMm(layout).map((lengthMm) => formatLengthValue(lengthMm, units));
+  const handrailLengths = formatDimensions(listHandrailLengthsMm(layout), units, ' + ');
   const handrailFields = design.handrailStyle !== 'none' && {
     ...metalFields,
-    name: `${HANDRAIL_LABELS[design.handrailStyle]}, ${handrailLengths.join(' + ')} ${UNIT_SYMBOLS[units]}`,
+    name: `${HANDRAIL_LABELS[design.handrailStyle]}, ${handrailLengths}`,
   };
   const { mirror } = layout.walls.rear;
   const mirrorFields = mirror && {

@@ -49,7 +49,7 @@ test('shows the name, the phone number and the version', async () => {
 test.each([
   ['Appearance', 'Dark'],
   ['Units', 'Millimetres'],
-  ['Units', 'Inches'],
+  ['Units', 'Feet and inches'],
 ])('sets %s to %s', async (preference, choice) => {
   await renderScreen('Tabs', ProfileScreen);
 

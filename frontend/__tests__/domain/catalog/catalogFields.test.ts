@@ -39,9 +39,9 @@ test.each([
   ['mass', '500.1', 'Enter 500 kg/m² or less.'],
   ['order', '1.5', 'Enter a whole number from 0 to 1000000.'],
   ['order', '1000001', 'Enter a whole number from 0 to 1000000.'],
-  ['width in mm', '9', 'Enter 10 to 10000 mm.'],
+  ['width in mm', '9 mm', 'Enter 10 to 10000 mm.'],
   ['width in mm', '10001', 'Enter 10 to 10000 mm.'],
-  ['width in mm', '', 'Enter one number, such as 1100.'],
+  ['width in mm', '', 'Enter one length, such as 1100.'],
 ])('the %s "%s" is refused with "%s"', (field, text, expectedMessage) => {
   expect(SCHEMAS[field].safeParse(text).error.issues).toMatchObject([{ message: expectedMessage }]);
 });

@@ -1,0 +1,90 @@
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Field } from '@/components/ui/Field';
+import { Text } from '@/components/ui/Text';
+import { ThemedTextInput } from '@/components/ui/ThemedTextInput';
+import { useInputStyles } from '@/components/ui/useInputStyles';
+import { spacing } from '@/config/theme';
+import {
+  type FeetAndInches,
+  replaceLengthPart,
+  splitFeetAndInches,
+  toggleFraction,
+} from '@/domain/cabin/lengthInput';
+import { formatInches, formatLength } from '@/domain/cabin/lengths';
+import { parseLength } from '@/domain/cabin/parseLength';
+
+import { FractionKeys } from './FractionKeys';
+import type { LengthFieldProps } from './types';
+
+const INPUTS = [
+  { part: 'feet', suffix: 'ft', flex: 2 },
+  { part: 'inches', suffix: 'in', flex: 3 },
+] as const;
+
+function formatConversion(text: string): string | undefined {
+  const parsed = parseLength(text, 'inches');
+  return parsed.isValid
+    ? `${formatInches(parsed.lengthMm)} · ${formatLength(parsed.lengthMm, 'millimeters')}`
+    : undefined;
+}
+
+/** A numeric keypad has no quote, slash or space, so feet, inches and fractions each have their own control. */
+export function FeetAndInchesField({
+  value,
+  onChangeText,
+  onBlur,
+  ref,
+  ...fieldProps
+}: LengthFieldProps): ReactNode {
+  const inputStyles = useInputStyles();
+  const [focusedPart, setFocusedPart] = useState<keyof FeetAndInches>();
+  const texts = splitFeetAndInches(value);
+
+  function changePart(part: keyof FeetAndInches, text: string): void {
+    onChangeText(replaceLengthPart(value, part, text));
+  }
+
+  function handleBlur(): void {
+    setFocusedPart(undefined);
+    onBlur?.();
+  }
+
+  return (
+    <Field annotation={formatConversion(value)} {...fieldProps}>
+      <View style={styles.row}>
+        {INPUTS.map(({ part, suffix, flex }) => (
+          <View
+            key={part}
+            style={[
+              inputStyles.box,
+              part === focusedPart && inputStyles.focusedBox,
+              fieldProps.error !== undefined && inputStyles.invalidBox,
+              { flex },
+            ]}
+          >
+            <ThemedTextInput
+              ref={part === 'feet' ? ref : undefined}
+              aria-label={`${fieldProps.label}, ${part}`}
+              value={texts[part]}
+              inputMode="decimal"
+              selectTextOnFocus
+              onChangeText={(text) => changePart(part, text)}
+              onFocus={() => setFocusedPart(part)}
+              onBlur={handleBlur}
+            />
+            <Text variant="caption" color="onSurfaceMuted" style={inputStyles.suffix}>
+              {suffix}
+            </Text>
+          </View>
+        ))}
+      </View>
+      {focusedPart && (
+        <FractionKeys onPress={(fraction) => changePart('inches', toggleFraction(texts.inches, fraction))} />
+      )}
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({ row: { flexDirection: 'row', gap: spacing.sm } });
