@@ -1,17 +1,15 @@
 import isPlainObject from 'lodash/isPlainObject';
+import pick from 'lodash/pick';
 import { z } from 'zod';
 
-import {
-  applyProjectChanges,
-  DEFAULT_DESIGN_VALUES,
-  isContentChange,
-  pickDesignValues,
-} from '@/domain/projects/projectRules';
-import type { Project } from '@/types/api';
-import type { DesignValues, ProjectChanges } from '@/types/design';
+import { DEFAULT_PROJECT_VALUES, PROJECT_FIELD_NAMES } from '@/domain/projects/projectFields';
+import { applyProjectChanges, isContentChange } from '@/domain/projects/projectRules';
+import type { NewProject, Project } from '@/types/api';
+import type { ProjectChanges } from '@/types/design';
 
-export type InitialProjectValues = Pick<Project, 'name'> &
-  Partial<DesignValues & Pick<Project, 'notes' | 'currentStep'>>;
+export type InitialProjectValues = Omit<NewProject, 'id' | 'createdAt'>;
+
+const INITIAL_FIELDS = PROJECT_FIELD_NAMES.filter((name) => name !== 'status' && name !== 'thumbnailFileId');
 
 const operationSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('create'), values: z.custom<InitialProjectValues>(isPlainObject) }),
@@ -32,8 +30,7 @@ export type EditOperation = z.infer<typeof operationSchema>;
 export type QueuedEdit = z.infer<typeof queuedEditSchema>;
 
 export function pickInitialValues(project: Project): InitialProjectValues {
-  const { name, notes, currentStep } = project;
-  return { ...pickDesignValues(project), name, notes, currentStep };
+  return pick(project, INITIAL_FIELDS);
 }
 
 export function formatEditTimestamp(edit: QueuedEdit): string {
@@ -48,13 +45,9 @@ export function isContentEdit({ operation }: QueuedEdit): boolean {
 function createDraftProject(edit: QueuedEdit, values: InitialProjectValues, ownerId: string): Project {
   const timestamp = formatEditTimestamp(edit);
   return {
-    ...DEFAULT_DESIGN_VALUES,
+    ...DEFAULT_PROJECT_VALUES,
     id: edit.projectId,
     ownerId,
-    status: 'Draft',
-    notes: '',
-    currentStep: 1,
-    thumbnailFileId: null,
     createdAt: timestamp,
     updatedAt: timestamp,
     ...values,

@@ -6,20 +6,42 @@ export type CabinSize = Pick<
   'cabinWidthMm' | 'cabinDepthMm' | 'cabinHeightMm' | 'doorWidthMm' | 'doorHeightMm'
 >;
 
+/** The walls other than the front, as seen from the front landing. */
+export type WallSide = Project['mirrorWall'];
+
+export type WallLayoutName = NonNullable<Project['wallLayout']>;
+
 type CabinSettings = Pick<
   Project,
-  'handrailStyle' | 'mirrorStyle' | 'controlPanelSide' | 'colorTemperatureKelvin' | 'lightsOn'
+  | 'doorPosition'
+  | 'doorHand'
+  | 'secondEntranceWall'
+  | 'wallLayout'
+  | 'handrailStyle'
+  | 'handrailWalls'
+  | 'mirrorStyle'
+  | 'mirrorWall'
+  | 'bumperRailCount'
+  | 'controlPanelSide'
+  | 'controlPanelStyle'
+  | 'floorLabels'
+  | 'colorTemperatureKelvin'
+  | 'lightsOn'
+  | 'accessibilityStandard'
 >;
 
-/** The project fields that determine the picture. */
+/** The project fields that describe the cabin. */
 export type DesignValues = CabinSize &
   CabinSettings &
   Pick<
     Project,
     | 'doorOptionId'
     | 'doorFinish'
+    | 'trimFinish'
     | 'wallOptionId'
+    | 'leftWallOptionId'
     | 'rearWallOptionId'
+    | 'rightWallOptionId'
     | 'ceilingOptionId'
     | 'ceilingUploadId'
     | 'printTransform'
@@ -33,14 +55,15 @@ export interface CeilingPrint {
   transform: PrintTransform | null;
 }
 
-/** DesignValues with catalog references resolved. A null option is a surface without a selection. */
+/** The stored choices with catalog references resolved. A null option is a surface without a selection. */
 export interface CabinDesign extends CabinSettings {
   size: CabinSize;
   door: CatalogOption | null;
   doorFinish: DoorFinish | null;
-  wall: CatalogOption | null;
-  /** Equals `wall` unless the project has a separate rear wall option. */
-  rearWall: CatalogOption | null;
+  /** Null follows `doorFinish`. */
+  trimFinish: DoorFinish | null;
+  /** An entrance wall keeps its option, which applies again when the entrance is removed. */
+  walls: Record<WallSide, CatalogOption | null>;
   ceiling: CatalogOption | null;
   print: CeilingPrint | null;
   floor: CatalogOption | null;

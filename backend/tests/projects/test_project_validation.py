@@ -7,8 +7,8 @@ from tests.support.factories import DoorFinishFactory, DoorOptionFactory, Option
 from tests.support.projects import HOTEL_SIZE, create_project, edit_project, list_projects
 from tests.support.responses import get_invalid_fields
 
-SMALLEST_SIZE = dict(zip(HOTEL_SIZE, [800, 700, 2100, 600, 1900], strict=True))
-LARGEST_SIZE = dict(zip(HOTEL_SIZE, [2400, 2700, 3000, 2300, 2900], strict=True))
+SMALLEST_SIZE = dict(zip(HOTEL_SIZE, [700, 700, 2000, 550, 1900], strict=True))
+LARGEST_SIZE = dict(zip(HOTEL_SIZE, [2400, 3100, 3000, 2300, 2900], strict=True))
 TRANSFORM = {"zoom": 1, "centerX": 0.5, "centerY": 0.5, "rotationDegrees": 0}
 
 

@@ -7,6 +7,7 @@ import {
   buildDesign,
   buildProject,
   buildUser,
+  buildWallsWithRear,
 } from '@/__tests__/support/factories';
 import { buildProjectDocument } from '@/pdf/buildProjectDocument';
 import { getPageSetup } from '@/pdf/pageSetup';
@@ -106,7 +107,7 @@ describe('drawings', () => {
 
   test('a separate rear wall has its own key', () => {
     const design = buildDesign({
-      rearWall: buildCatalogOption(),
+      walls: buildWallsWithRear(buildCatalogOption()),
       mirrorStyle: 'none',
       handrailStyle: 'none',
     });
@@ -129,7 +130,7 @@ describe('drawings', () => {
   });
 
   test('dimensions follow the units setting', () => {
-    expect(buildPageTexts({ units: 'inches' })[1]).toMatch(/dimensions in inches.* 43\.3 55\.1 35\.43 Plan/);
+    expect(buildPageTexts({ units: 'inches' })[1]).toMatch(/dimensions in feet and inches.*-7 5\/16.+ Plan/);
   });
 
   test('dimensions are declared nominal', () => {

@@ -3,7 +3,7 @@ import { WebGLRenderTarget } from 'three';
 
 import { presetArbitrary } from '@/__tests__/support/cameraArbitraries';
 import { designArbitrary } from '@/__tests__/support/designArbitraries';
-import { buildCabinSize, buildCatalogOption, buildDesign } from '@/__tests__/support/factories';
+import { buildCabinSize, buildCatalogOption, buildDesign, buildWalls } from '@/__tests__/support/factories';
 import { createFakeGlContext } from '@/__tests__/support/fakeGlContext';
 import { createFakeRenderer } from '@/__tests__/support/fakeRenderer';
 import { LAYOUT_CHOICES, MATERIAL_CHOICES, SURFACE_CHOICES } from '@/domain/catalog/catalogChoices';
@@ -80,7 +80,10 @@ describe('catalog options', () => {
 describe('budgets', () => {
   test('no design, view or render target links a program after the first frame', () => {
     const { scene, renderDesign, countCallsDuring } = setUpScene();
-    renderDesign(buildDesign({ door: null, wall: null, ceiling: null, floor: null }), ENTRANCE_POSE);
+    renderDesign(
+      buildDesign({ door: null, walls: buildWalls(null), ceiling: null, floor: null }),
+      ENTRANCE_POSE,
+    );
 
     const linkCount = countCallsDuring('linkProgram', () => {
       fc.sample(designArbitrary, { seed: 1, numRuns: 15 }).forEach((design) => renderDesign(design));
@@ -125,7 +128,10 @@ describe('budgets', () => {
   test('changing a finish or the lights uploads no geometry', () => {
     const { renderDesign, countCallsDuring } = setUpScene();
     renderDesign(buildDesign());
-    const design = buildDesign({ wall: buildCatalogOption({ material: 'glass' }), lightsOn: false });
+    const design = buildDesign({
+      walls: buildWalls(buildCatalogOption({ material: 'glass' })),
+      lightsOn: false,
+    });
 
     expect(countCallsDuring('bufferData', () => renderDesign(design))).toBe(0);
   });
@@ -176,8 +182,7 @@ function buildMostDetailedDesign() {
   const wall = buildCatalogOption({ layout: 'centerFeature', material: 'etchedMetal' });
   return buildDesign({
     door: buildCatalogOption({ surface: 'door', layout: 'fourPanel' }),
-    wall,
-    rearWall: wall,
+    walls: buildWalls(wall),
     ceiling: buildCatalogOption({ surface: 'ceiling', layout: 'sixDownlights' }),
     floor: buildCatalogOption({ surface: 'floor', layout: 'medallion' }),
   });

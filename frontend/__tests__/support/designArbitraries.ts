@@ -6,7 +6,7 @@ import { LAYOUT_CHOICES, MATERIAL_CHOICES } from '@/domain/catalog/catalogChoice
 import type { CatalogOption, Surface } from '@/types/api';
 import type { CabinDesign, CabinSize } from '@/types/design';
 
-import { buildCatalogOption, buildDesign } from './factories';
+import { buildCatalogOption, buildDesign, buildWalls } from './factories';
 
 const DOOR_CLEARANCE_MM = 100;
 
@@ -30,8 +30,9 @@ export const designArbitrary: fc.Arbitrary<CabinDesign> = fc
   .record({
     size: cabinSizeArbitrary,
     door: createOptionArbitrary('door'),
-    wall: createOptionArbitrary('wall'),
-    rearWall: createOptionArbitrary('wall'),
+    walls: fc
+      .tuple(createOptionArbitrary('wall'), createOptionArbitrary('wall'))
+      .map(([sides, rear]) => buildWalls(sides, rear)),
     ceiling: createOptionArbitrary('ceiling'),
     floor: createOptionArbitrary('floor'),
     handrailStyle: fc.constantFrom('none', 'round', 'flat'),

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { resolveDesign } from '@/domain/design/resolveDesign';
-import { DEFAULT_DESIGN_VALUES } from '@/domain/projects/projectRules';
+import { DEFAULT_PROJECT_VALUES } from '@/domain/projects/projectFields';
 import type { QueuedEdit } from '@/sync/queuedEdit';
 import type {
   AuthSession,
@@ -69,14 +69,10 @@ export function buildAuthSession(overrides: Partial<AuthSession> = {}): AuthSess
 /** Builds a Draft without selections. */
 export function buildProject(overrides: Partial<Project> = {}): Project {
   return {
-    ...DEFAULT_DESIGN_VALUES,
+    ...DEFAULT_PROJECT_VALUES,
     id: randomUUID(),
     ownerId: 'user-1',
     name: 'Lobby A',
-    status: 'Draft',
-    notes: '',
-    currentStep: 1,
-    thumbnailFileId: null,
     createdAt: CREATED_AT,
     updatedAt: CREATED_AT,
     ...overrides,
@@ -149,6 +145,15 @@ export function buildCatalog(overrides: Partial<Catalog> = {}): Catalog {
 /** Builds a design of the default size with all four surfaces selected. */
 export function buildDesign(overrides: Partial<CabinDesign> = {}): CabinDesign {
   return { ...resolveDesign(buildProject(ALL_SURFACES), buildCatalog()), ...overrides };
+}
+
+export function buildWalls(sides: CatalogOption | null, rear = sides): CabinDesign['walls'] {
+  return { left: sides, rear, right: sides };
+}
+
+/** Builds the walls of `buildDesign()` with another option on the rear wall. */
+export function buildWallsWithRear(rear: CatalogOption): CabinDesign['walls'] {
+  return { ...buildDesign().walls, rear };
 }
 
 /** Builds a rename. */

@@ -51,7 +51,7 @@ export function OptionPicker({
   const visibleOptions = options.filter((option) => category === undefined || option.category === category);
 
   const selectedId = getSelectedOptionId(project, surface, wallTarget);
-  const selections = surface === 'wall' ? [design.wall, design.rearWall] : [design[surface]];
+  const selections = surface === 'wall' ? Object.values(design.walls) : [design[surface]];
   const retiredSelections = uniqBy(compact(selections), 'id').filter((option) => !option.active);
   const print = surface === 'ceiling' ? design.print : null;
 

@@ -25,7 +25,7 @@ function snapToMirror(columnEdges: number[], mirror: Rectangle | null, wallWidth
 export function computeWallLayout(design: CabinDesign, side: WallSide): WallLayout {
   const widthMm = side === 'rear' ? design.size.cabinWidthMm : design.size.cabinDepthMm;
   const heightMm = design.size.cabinHeightMm;
-  const pattern = getWallPattern(side === 'rear' ? design.rearWall : design.wall);
+  const pattern = getWallPattern(design.walls[side]);
   const mirror = computeMirror(design, side);
   const columnEdges = snapToMirror(pattern.computeColumnEdges(widthMm), mirror, widthMm);
   const rowEdges = pattern.computeRowEdges(heightMm);

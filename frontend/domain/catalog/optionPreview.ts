@@ -52,7 +52,7 @@ export function buildPreviewDesign(
     case 'door':
       return { ...design, door: draftOption };
     case 'wall':
-      return { ...design, wall: draftOption, rearWall: draftOption };
+      return { ...design, walls: { left: draftOption, rear: draftOption, right: draftOption } };
     case 'ceiling':
       return { ...design, ceiling: draftOption };
     case 'floor':

@@ -45,6 +45,7 @@ export const MIRROR_LABELS: Record<Project['mirrorStyle'], string> = {
   none: 'None',
   half: 'Half height',
   full: 'Full height',
+  fullWidth: 'Full width',
 };
 
 export const CONTROL_PANEL_SIDE_LABELS: Record<Project['controlPanelSide'], string> = {

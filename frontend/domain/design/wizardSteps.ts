@@ -3,6 +3,8 @@ import type { Catalog, CatalogOption, Surface } from '@/types/api';
 import type { CameraPreset, DesignValues, ProjectChanges, WallTarget } from '@/types/design';
 
 import { SURFACE_STEPS } from './designLabels';
+import { listSurfaceParts } from './designParts';
+import { getWallOptionId, listFinishedWalls } from './walls';
 
 export interface WizardStep {
   number: (typeof SURFACE_STEPS)[Surface];
@@ -22,13 +24,12 @@ export function findStep(stepNumber: number): WizardStep | undefined {
 }
 
 export function hasSelection(values: DesignValues, surface: Surface): boolean {
-  const selectedIds = {
-    door: values.doorOptionId,
-    wall: values.wallOptionId,
-    ceiling: values.ceilingOptionId ?? values.ceilingUploadId,
-    floor: values.floorOptionId,
-  };
-  return selectedIds[surface] !== null;
+  if (surface === 'ceiling' && values.ceilingUploadId !== null) {
+    return true;
+  }
+  return listSurfaceParts(values).every(
+    (part) => part.surface !== surface || part.getOptionId(values) !== null,
+  );
 }
 
 export function findFirstIncompleteStep(values: DesignValues): WizardStep | undefined {
@@ -41,10 +42,11 @@ export function listActiveOptions(catalog: Catalog, surface: Surface): CatalogOp
 }
 
 /** Returns the option on the walls of `wallTarget`, or null if they differ or have none. */
-export function getWallOptionId(values: DesignValues, wallTarget: WallTarget): string | null {
-  const sides = values.wallOptionId;
-  const rear = values.rearWallOptionId ?? sides;
-  return { sides, rear, all: sides === rear ? sides : null }[wallTarget];
+function getCommonWallOptionId(values: DesignValues, wallTarget: WallTarget): string | null {
+  const optionIds = listFinishedWalls(values)
+    .filter((side) => wallTarget === 'all' || (side === 'rear') === (wallTarget === 'rear'))
+    .map((side) => getWallOptionId(values, side));
+  return new Set(optionIds).size === 1 ? (optionIds[0] ?? null) : null;
 }
 
 export function getSelectedOptionId(
@@ -54,16 +56,18 @@ export function getSelectedOptionId(
 ): string | null {
   return {
     door: values.doorOptionId,
-    wall: getWallOptionId(values, wallTarget),
+    wall: getCommonWallOptionId(values, wallTarget),
     ceiling: values.ceilingOptionId,
     floor: values.floorOptionId,
   }[surface];
 }
 
-function buildWallChanges(values: DesignValues, optionId: string, wallTarget: WallTarget): ProjectChanges {
-  const sides = wallTarget === 'rear' ? getWallOptionId(values, 'sides') : optionId;
-  const rear = wallTarget === 'sides' ? getWallOptionId(values, 'rear') : optionId;
-  return { wallOptionId: sides, rearWallOptionId: rear === sides ? null : rear };
+function buildWallChanges(optionId: string, wallTarget: WallTarget): ProjectChanges {
+  return {
+    all: { wallOptionId: optionId, leftWallOptionId: null, rearWallOptionId: null, rightWallOptionId: null },
+    sides: { leftWallOptionId: optionId, rightWallOptionId: optionId },
+    rear: { rearWallOptionId: optionId },
+  }[wallTarget];
 }
 
 /** Returns the changes that a tap on `option` makes. */
@@ -77,7 +81,7 @@ export function buildSelectionChanges(
       // A door change resets the finish, so a tap on the current door must not count as one.
       return option.id === values.doorOptionId ? {} : { doorOptionId: option.id };
     case 'wall':
-      return buildWallChanges(values, option.id, wallTarget);
+      return buildWallChanges(option.id, wallTarget);
     case 'ceiling':
       return { ceilingOptionId: option.id };
     case 'floor':

@@ -1,6 +1,7 @@
 import compact from 'lodash/compact';
 import uniq from 'lodash/uniq';
 
+import { listCatalogEntries } from '@/domain/design/designParts';
 import { resolveDesign } from '@/domain/design/resolveDesign';
 import type { Catalog, Project } from '@/types/api';
 
@@ -9,10 +10,7 @@ const HIGH_PRIORITY_PRINT_COUNT = 5;
 
 /** Lists the ids of the files that the app needs offline, most urgent first. `projects` is newest first. */
 export function listOfflineFileIds(projects: Project[], catalog: Catalog): string[] {
-  const finishesInUse = projects.flatMap((project) => {
-    const { door, doorFinish, wall, rearWall, ceiling, floor } = resolveDesign(project, catalog);
-    return compact([door, doorFinish, wall, rearWall, ceiling, floor]);
-  });
+  const finishesInUse = projects.flatMap((project) => listCatalogEntries(resolveDesign(project, catalog)));
   const availableFinishes = [...catalog.doorFinishes, ...catalog.options.filter(({ active }) => active)];
   const thumbnailOwners = [...finishesInUse, ...catalog.templates, ...availableFinishes];
   const printFileIds = compact(projects.map(({ ceilingUploadId }) => ceilingUploadId));

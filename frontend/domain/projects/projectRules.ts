@@ -8,6 +8,15 @@ import { createTextSchema } from '@/domain/textSchema';
 import type { Catalog, Project } from '@/types/api';
 import type { DesignValues, ProjectChanges } from '@/types/design';
 
+import {
+  DEFAULT_PROJECT_VALUES,
+  expandToGroups,
+  getFieldGroup,
+  listAssignedFields,
+  PROJECT_FIELD_NAMES,
+  PROJECT_FIELDS,
+} from './projectFields';
+
 const MAX_PROJECT_NAME_LENGTH = 60;
 const COPY_NAME_SUFFIX = ' copy';
 
@@ -16,68 +25,25 @@ export const projectNameSchema = createTextSchema(MAX_PROJECT_NAME_LENGTH).min(
   'Enter a name for the project.',
 );
 
-export const DEFAULT_DESIGN_VALUES: DesignValues = {
-  cabinWidthMm: 1100,
-  cabinDepthMm: 1400,
-  cabinHeightMm: 2300,
-  doorWidthMm: 900,
-  doorHeightMm: 2000,
-  doorOptionId: null,
-  doorFinish: null,
-  wallOptionId: null,
-  rearWallOptionId: null,
-  ceilingOptionId: null,
-  ceilingUploadId: null,
-  printTransform: null,
-  floorOptionId: null,
-  handrailStyle: 'round',
-  mirrorStyle: 'half',
-  controlPanelSide: 'left',
-  colorTemperatureKelvin: 4000,
-  lightsOn: true,
-};
-
-// The server merges edits by field group, and an edit replaces its whole group.
-const CEILING_GROUP = ['ceilingOptionId', 'ceilingUploadId', 'printTransform'] as const;
-/** A change to one of these groups returns a Complete project to Draft and clears its thumbnail. */
-const DESIGN_GROUPS = [
-  ['cabinWidthMm', 'cabinDepthMm', 'cabinHeightMm', 'doorWidthMm', 'doorHeightMm'],
-  ['doorOptionId', 'doorFinish'],
-  ['wallOptionId'],
-  ['rearWallOptionId'],
-  CEILING_GROUP,
-  ['floorOptionId'],
-  ['handrailStyle'],
-  ['mirrorStyle'],
-  ['controlPanelSide'],
-  ['colorTemperatureKelvin'],
+const DESIGN_VALUE_FIELDS = [
+  ...PROJECT_FIELD_NAMES.filter((name): name is keyof DesignValues => PROJECT_FIELDS[name].kind === 'design'),
+  'lightsOn',
+  'accessibilityStandard',
 ] as const;
-const FIELD_GROUPS: readonly (readonly (keyof ProjectChanges)[])[] = [
-  ...DESIGN_GROUPS,
-  ['name'],
-  ['notes'],
-  ['lightsOn'],
-  ['status'],
-  ['currentStep'],
-  ['thumbnailFileId'],
-];
-const DESIGN_FIELDS = DESIGN_GROUPS.flat();
-
-function hasAnyField(changes: ProjectChanges, fields: readonly (keyof ProjectChanges)[]): boolean {
-  return fields.some((field) => field in changes);
-}
 
 export function pickDesignValues(values: DesignValues): DesignValues {
-  return pick(values, [...DESIGN_FIELDS, 'lightsOn']);
+  return pick(values, DESIGN_VALUE_FIELDS);
 }
+
+export const DEFAULT_DESIGN_VALUES = pickDesignValues(DEFAULT_PROJECT_VALUES);
 
 export function hasAllSurfaces(values: DesignValues): boolean {
   return findFirstIncompleteStep(values) === undefined;
 }
 
-/** False when `changes` holds only the wizard step or the thumbnail, which do not advance `updatedAt`. */
+/** False when `changes` holds only auxiliary fields, which do not advance `updatedAt`. */
 export function isContentChange(changes: ProjectChanges): boolean {
-  return Object.keys(changes).some((field) => field !== 'currentStep' && field !== 'thumbnailFileId');
+  return listAssignedFields(changes).some((name) => PROJECT_FIELDS[name].kind !== 'auxiliary');
 }
 
 export function createCopyName(name: string): string {
@@ -99,7 +65,7 @@ export function resolveDoorFinish(
 function resolveCeiling(
   project: Project,
   changes: ProjectChanges,
-): Pick<Project, (typeof CEILING_GROUP)[number]> {
+): Pick<Project, 'ceilingOptionId' | 'ceilingUploadId' | 'printTransform'> {
   const { ceilingOptionId, ceilingUploadId, printTransform } = { ...project, ...changes };
   if (changes.ceilingOptionId || !ceilingUploadId) {
     return { ceilingOptionId, ceilingUploadId: null, printTransform: null };
@@ -126,20 +92,19 @@ export function normalizeProjectChanges(
     // Passing only the requested finish makes a door change reset the finish.
     nextValues.doorFinish = resolveDoorFinish({ ...nextValues, doorFinish: changes.doorFinish }, catalog);
   }
-  const changedGroups = FIELD_GROUPS.filter((group) =>
-    group.some((field) => !isEqual(nextValues[field], currentValues[field])),
-  );
-  return pick(nextValues, changedGroups.flat());
+  const changedFields = PROJECT_FIELD_NAMES.filter((name) => !isEqual(nextValues[name], currentValues[name]));
+  return pick(nextValues, expandToGroups(changedFields));
 }
 
 /** Applies normalized `changes` as the server applies its newest edit. Does not set `updatedAt`. */
 export function applyProjectChanges(project: Project, changes: ProjectChanges): Project {
-  const isDesignChange = hasAnyField(changes, DESIGN_FIELDS);
+  const changedFields = listAssignedFields(changes);
+  const isDesignChange = changedFields.some((name) => PROJECT_FIELDS[name].kind === 'design');
   const updatedProject = {
     ...project,
     ...(isDesignChange && { thumbnailFileId: null }),
     ...changes,
-    ...(hasAnyField(changes, CEILING_GROUP) && resolveCeiling(project, changes)),
+    ...(changedFields.map(getFieldGroup).includes('ceiling') && resolveCeiling(project, changes)),
   };
   const isFinished = changes.status === 'Complete' || (project.status === 'Complete' && !isDesignChange);
   return { ...updatedProject, status: isFinished && hasAllSurfaces(updatedProject) ? 'Complete' : 'Draft' };

@@ -86,10 +86,14 @@ function listSurfaceRows(design: CabinDesign, areas: CabinAreas, hasRearWallRow:
   const ceilingRow = buildSurfaceRow('ceiling', design.ceiling, areas.ceiling);
   const wallRows: SurfaceRow[] = hasRearWallRow
     ? [
-        { ...buildSurfaceRow('wall', design.wall, areas.sideWalls), label: 'Side walls' },
-        { ...buildSurfaceRow('wall', design.rearWall, areas.rearWall), part: 'rearWall', label: 'Rear wall' },
+        { ...buildSurfaceRow('wall', design.walls.left, areas.sideWalls), label: 'Side walls' },
+        {
+          ...buildSurfaceRow('wall', design.walls.rear, areas.rearWall),
+          part: 'rearWall',
+          label: 'Rear wall',
+        },
       ]
-    : [buildSurfaceRow('wall', design.wall, areas.sideWalls + areas.rearWall)];
+    : [buildSurfaceRow('wall', design.walls.left, areas.sideWalls + areas.rearWall)];
 
   return [
     { ...buildSurfaceRow('door', design.door, areas.door), ...getDoorFinishFields(design) },
@@ -131,8 +135,8 @@ function listFittingRows(
   ];
 }
 
-export function hasSeparateRearWall({ wall, rearWall }: CabinDesign): boolean {
-  return rearWall?.id !== wall?.id;
+export function hasSeparateRearWall({ walls }: CabinDesign): boolean {
+  return walls.rear?.id !== walls.left?.id;
 }
 
 /** The single source of the rows in the Summary, the comparison and the PDF. */

@@ -32,7 +32,7 @@ export function applyLighting(
   }
   rooms.cabin.set({
     ...computeCabinLighting(design, layout),
-    mirrorWalls: [Number(isMirror(design.wall)), Number(isMirror(design.rearWall))],
+    mirrorWalls: [Number(isMirror(design.walls.left)), Number(isMirror(design.walls.rear))],
     rearMirror: computeMirrorExtent(layout.walls.rear.mirror),
   });
   rooms.landing.set(computeLandingLighting(bounds.landing));

@@ -62,8 +62,8 @@ function createInlayFinish({ floor }: CabinDesign, floorFinish: Partial<Finish>)
 }
 
 /** A capture has no mirror pass, so it shows the mirror in the mean color of what faces it. */
-function createMirrorFinish({ wall, doorFinish, lightsOn }: CabinDesign): Partial<Finish> {
-  const meanColor = new Color(wall?.baseColor ?? 'silver').lerp(
+function createMirrorFinish({ walls, doorFinish, lightsOn }: CabinDesign): Partial<Finish> {
+  const meanColor = new Color(walls.left?.baseColor ?? 'silver').lerp(
     new Color(doorFinish?.baseColor ?? 'silver'),
     0.5,
   );
@@ -98,14 +98,14 @@ function createFinishes(
   const surroundFactor = design.lightsOn ? 1 : LIGHTS_OFF_SURROUND_FACTOR;
   return {
     ...createCeilingFinishes(design, textures),
-    leftWall: createCatalogFinish(design.wall, textures),
-    rightWall: createCatalogFinish(design.wall, textures),
+    leftWall: createCatalogFinish(design.walls.left, textures),
+    rightWall: createCatalogFinish(design.walls.right, textures),
     leftGlass: {},
     rearGlass: {},
     rightGlass: {},
     secondLanding: {},
     bumperInsert: { colorScale: createGray(0.03) },
-    rearWall: createCatalogFinish(design.rearWall, textures),
+    rearWall: createCatalogFinish(design.walls.rear, textures),
     floor,
     floorInlay: createInlayFinish(design, floor),
     trimSheet: doorFinish,

@@ -6,6 +6,7 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from liftelier.models.accounts import User
 from liftelier.models.base import Base, DefaultNow, UuidPrimaryKey
+from liftelier.models.project_fields import FieldKind, ProjectField, define_field, define_option_field
 
 
 class ProjectStatus(StrEnum):
@@ -23,6 +24,7 @@ class MirrorStyle(StrEnum):
     NONE = "none"
     HALF = "half"
     FULL = "full"
+    FULL_WIDTH = "fullWidth"
 
 
 class ControlPanelSide(StrEnum):
@@ -30,7 +32,31 @@ class ControlPanelSide(StrEnum):
     RIGHT = "right"
 
 
-SIZE_FIELDS = ("cabin_width_mm", "cabin_depth_mm", "cabin_height_mm", "door_width_mm", "door_height_mm")
+class ControlPanelStyle(StrEnum):
+    PLATE = "plate"
+    FULL_HEIGHT = "fullHeight"
+
+
+class WallSide(StrEnum):
+    LEFT = "left"
+    REAR = "rear"
+    RIGHT = "right"
+
+
+class DoorPosition(StrEnum):
+    LEFT = "left"
+    CENTER = "center"
+    RIGHT = "right"
+
+
+class DoorHand(StrEnum):
+    LEFT = "left"
+    RIGHT = "right"
+
+
+class AccessibilityStandard(StrEnum):
+    EN_81_70 = "en8170"
+    ADA = "ada"
 
 
 class Project(Base):
@@ -38,42 +64,77 @@ class Project(Base):
 
     id: Mapped[UuidPrimaryKey]
     owner_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), index=True)
-    name: Mapped[str]
-    notes: Mapped[str] = mapped_column(default="")
-    status: Mapped[ProjectStatus] = mapped_column(default=ProjectStatus.DRAFT)
-    current_step: Mapped[int] = mapped_column(default=1)
-    lights_on: Mapped[bool] = mapped_column(default=True)
 
-    door_option_id: Mapped[UUID | None] = mapped_column(ForeignKey("catalog_options.id"))
-    door_finish: Mapped[str | None]
-    wall_option_id: Mapped[UUID | None] = mapped_column(ForeignKey("catalog_options.id"))
-    rear_wall_option_id: Mapped[UUID | None] = mapped_column(ForeignKey("catalog_options.id"))
-    ceiling_option_id: Mapped[UUID | None] = mapped_column(ForeignKey("catalog_options.id"))
-    floor_option_id: Mapped[UUID | None] = mapped_column(ForeignKey("catalog_options.id"))
+    name: Mapped[str] = define_field(FieldKind.CONTENT, default="")
+    notes: Mapped[str] = define_field(FieldKind.CONTENT, default="")
+    status: Mapped[ProjectStatus] = define_field(FieldKind.CONTENT, default=ProjectStatus.DRAFT)
+    lights_on: Mapped[bool] = define_field(FieldKind.CONTENT, default=True)
+    accessibility_standard: Mapped[AccessibilityStandard | None] = define_field(FieldKind.CONTENT)
+    client_name: Mapped[str] = define_field(FieldKind.CONTENT, default="")
+    site_address: Mapped[str] = define_field(FieldKind.CONTENT, default="")
+    lift_reference: Mapped[str] = define_field(FieldKind.CONTENT, default="")
+    cabin_count: Mapped[int | None] = define_field(FieldKind.CONTENT)
+    landing_door_count: Mapped[int | None] = define_field(FieldKind.CONTENT)
+    current_step: Mapped[int] = define_field(FieldKind.AUXILIARY, default=1)
+
+    cabin_width_mm: Mapped[int] = define_field(FieldKind.DESIGN, group="size", default=1100)
+    cabin_depth_mm: Mapped[int] = define_field(FieldKind.DESIGN, group="size", default=1400)
+    cabin_height_mm: Mapped[int] = define_field(FieldKind.DESIGN, group="size", default=2300)
+    door_width_mm: Mapped[int] = define_field(FieldKind.DESIGN, group="size", default=900)
+    door_height_mm: Mapped[int] = define_field(FieldKind.DESIGN, group="size", default=2000)
+
+    door_option_id: Mapped[UUID | None] = define_option_field(group="door")
+    door_finish: Mapped[str | None] = define_field(FieldKind.DESIGN, group="door")
+    door_position: Mapped[DoorPosition] = define_field(FieldKind.DESIGN, default=DoorPosition.CENTER)
+    door_hand: Mapped[DoorHand] = define_field(FieldKind.DESIGN, default=DoorHand.LEFT)
+    second_entrance_wall: Mapped[WallSide | None] = define_field(FieldKind.DESIGN)
+
+    wall_option_id: Mapped[UUID | None] = define_option_field()
+    left_wall_option_id: Mapped[UUID | None] = define_option_field()
+    rear_wall_option_id: Mapped[UUID | None] = define_option_field()
+    right_wall_option_id: Mapped[UUID | None] = define_option_field()
+    wall_layout: Mapped[str | None] = define_field(FieldKind.DESIGN)
+    floor_option_id: Mapped[UUID | None] = define_option_field()
+    ceiling_option_id: Mapped[UUID | None] = define_option_field(group="ceiling")
 
     # No foreign keys: these files refer to the project, and are deleted only with it or under its lock.
-    thumbnail_file_id: Mapped[UUID | None]
-    ceiling_upload_id: Mapped[UUID | None]
-    print_transform: Mapped[dict[str, float] | None] = mapped_column(JSON(none_as_null=True))
+    thumbnail_file_id: Mapped[UUID | None] = define_field(FieldKind.AUXILIARY)
+    ceiling_upload_id: Mapped[UUID | None] = define_field(FieldKind.DESIGN, group="ceiling")
+    print_transform: Mapped[dict[str, float] | None] = define_field(
+        FieldKind.DESIGN, JSON(none_as_null=True), group="ceiling"
+    )
 
-    cabin_width_mm: Mapped[int] = mapped_column(default=1100)
-    cabin_depth_mm: Mapped[int] = mapped_column(default=1400)
-    cabin_height_mm: Mapped[int] = mapped_column(default=2300)
-    door_width_mm: Mapped[int] = mapped_column(default=900)
-    door_height_mm: Mapped[int] = mapped_column(default=2000)
-    handrail_style: Mapped[HandrailStyle] = mapped_column(default=HandrailStyle.ROUND)
-    mirror_style: Mapped[MirrorStyle] = mapped_column(default=MirrorStyle.HALF)
-    control_panel_side: Mapped[ControlPanelSide] = mapped_column(default=ControlPanelSide.LEFT)
-    color_temperature_kelvin: Mapped[int] = mapped_column(default=4000)
+    trim_finish: Mapped[str | None] = define_field(FieldKind.DESIGN)
+    handrail_style: Mapped[HandrailStyle] = define_field(FieldKind.DESIGN, default=HandrailStyle.ROUND)
+    handrail_walls: Mapped[list[str]] = define_field(FieldKind.DESIGN, default=list(WallSide))
+    mirror_style: Mapped[MirrorStyle] = define_field(FieldKind.DESIGN, default=MirrorStyle.HALF)
+    mirror_wall: Mapped[WallSide] = define_field(FieldKind.DESIGN, default=WallSide.REAR)
+    bumper_rail_count: Mapped[int] = define_field(FieldKind.DESIGN, default=0)
+    control_panel_side: Mapped[ControlPanelSide] = define_field(
+        FieldKind.DESIGN, default=ControlPanelSide.LEFT
+    )
+    control_panel_style: Mapped[ControlPanelStyle] = define_field(
+        FieldKind.DESIGN, default=ControlPanelStyle.PLATE
+    )
+    floor_labels: Mapped[list[str] | None] = define_field(FieldKind.DESIGN, JSON(none_as_null=True))
+    color_temperature_kelvin: Mapped[int] = define_field(FieldKind.DESIGN, default=4000)
 
     created_at: Mapped[DefaultNow]
     updated_at: Mapped[DefaultNow]
 
-    # The merge state; see services.project_merge. Deferred, because lists do not read it.
+    # The merge state; see project_merge. Deferred, because lists do not read it.
     group_timestamps: Mapped[dict[str, str]] = mapped_column(JSON, default=dict, deferred_group="merge_state")
     clamped_edit_hashes: Mapped[list[str]] = mapped_column(default=list, deferred_group="merge_state")
 
     owner: Mapped[User] = relationship()
+
+
+PROJECT_FIELDS = {
+    name: ProjectField(column.info["kind"], column.info["group"] or name, column.info["default"])
+    for name, column in Project.__mapper__.columns.items()
+    if column.info
+}
+SIZE_FIELDS = [name for name, field in PROJECT_FIELDS.items() if field.group == "size"]
 
 
 class DeletedProject(Base):

@@ -1,6 +1,4 @@
-from datetime import datetime
 from http import HTTPStatus
-from typing import Any
 from uuid import UUID
 
 from liftelier.models.projects import Project
@@ -8,6 +6,7 @@ from liftelier.routes.authentication import get_current_identity
 from liftelier.routes.blueprint import Blueprint, get_creation_status
 from liftelier.schemas.projects import NewProjectSchema, ProjectEditSchema, ProjectListSchema, ProjectSchema
 from liftelier.services.projects import project_lifecycle
+from liftelier.services.projects.project_inputs import NewProject, ProjectEdit
 from liftelier.services.projects.project_lifecycle import ProjectList
 
 blueprint = Blueprint("projects", __name__)
@@ -24,18 +23,18 @@ def list_projects() -> ProjectList:
 @blueprint.arguments(NewProjectSchema())
 @blueprint.response(201, ProjectSchema)
 @blueprint.alt_response(200, schema=ProjectSchema, description="The project already exists.", success=True)
-def create_project(values: dict[str, Any]) -> tuple[Project, HTTPStatus]:
+def create_project(new_project: NewProject) -> tuple[Project, HTTPStatus]:
     """Create a project."""
-    project, is_created = project_lifecycle.create_project(get_current_identity(), values)
+    project, is_created = project_lifecycle.create_project(get_current_identity(), new_project)
     return project, get_creation_status(is_created)
 
 
 @blueprint.patch("/projects/<uuid:project_id>")
-@blueprint.arguments(ProjectEditSchema(), as_kwargs=True)
+@blueprint.arguments(ProjectEditSchema())
 @blueprint.response(200, ProjectSchema)
-def edit_project(project_id: UUID, updated_at: datetime, **changes: Any) -> Project:
+def edit_project(edit: ProjectEdit, project_id: UUID) -> Project:
     """Merge an edit into a project. The newest timestamp wins in each field group."""
-    return project_lifecycle.edit_project(get_current_identity(), project_id, updated_at, changes)
+    return project_lifecycle.edit_project(get_current_identity(), project_id, edit)
 
 
 @blueprint.delete("/projects/<uuid:project_id>")

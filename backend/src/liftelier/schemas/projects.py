@@ -1,14 +1,40 @@
+from dataclasses import asdict
 from typing import Any
 
-from marshmallow import ValidationError, fields, validate, validates_schema
+from marshmallow import ValidationError, fields, post_load, validate, validates_schema
 
-from liftelier.models.projects import SIZE_FIELDS, ControlPanelSide, HandrailStyle, MirrorStyle, ProjectStatus
+from liftelier.models.catalog import LAYOUTS_BY_SURFACE, Surface
+from liftelier.models.projects import (
+    PROJECT_FIELDS,
+    SIZE_FIELDS,
+    AccessibilityStandard,
+    ControlPanelSide,
+    ControlPanelStyle,
+    DoorHand,
+    DoorPosition,
+    HandrailStyle,
+    MirrorStyle,
+    ProjectStatus,
+    WallSide,
+)
 from liftelier.naming import to_camel_case
 from liftelier.schemas.base import CamelCaseSchema, ResponseSchema
 from liftelier.schemas.fields import BoundedInteger, StringEnum, Text, Timestamp
+from liftelier.services.projects.project_inputs import NewProject, ProjectEdit
 
 MAX_NAME_LENGTH = 60
 MIN_DOOR_MARGIN_MM = 100
+
+# `$` also matches before a final line break, which the second validator excludes.
+FLOOR_LABEL_VALIDATORS = [
+    validate.Regexp(r"^[A-Z0-9-]{1,3}$", error="Must be 1 to 3 characters from A-Z, 0-9 and -."),
+    validate.ContainsNoneOf("\n", error="Must not contain a line break."),
+]
+
+
+def validate_unique_items(items: list[str]) -> None:
+    if len(set(items)) < len(items):
+        raise ValidationError("Must not repeat an item.")
 
 
 class PrintTransformSchema(CamelCaseSchema):
@@ -19,10 +45,10 @@ class PrintTransformSchema(CamelCaseSchema):
 
 
 class CabinSizeSchema(CamelCaseSchema):
-    cabin_width_mm = BoundedInteger(800, 2400)
-    cabin_depth_mm = BoundedInteger(700, 2700)
-    cabin_height_mm = BoundedInteger(2100, 3000)
-    door_width_mm = BoundedInteger(600, 2300)
+    cabin_width_mm = BoundedInteger(700, 2400)
+    cabin_depth_mm = BoundedInteger(700, 3100)
+    cabin_height_mm = BoundedInteger(2000, 3000)
+    door_width_mm = BoundedInteger(550, 2300)
     door_height_mm = BoundedInteger(1900, 2900)
 
     @validates_schema
@@ -42,23 +68,71 @@ class CabinSizeSchema(CamelCaseSchema):
                 raise ValidationError({to_camel_case(door_field): [message]})
 
 
-class ProjectFieldsSchema(CabinSizeSchema):
+class CabinSettingsSchema(CamelCaseSchema):
+    """The design values besides the size and catalog references. Sides are as seen from the front landing."""
+
+    door_position = StringEnum(DoorPosition)
+    door_hand = StringEnum(
+        DoorHand,
+        metadata={"description": "Where a side-opening door parks or a swing door is hinged."},
+    )
+    second_entrance_wall = StringEnum(WallSide, allow_none=True)
+    wall_layout = fields.String(
+        allow_none=True,
+        validate=validate.OneOf(LAYOUTS_BY_SURFACE[Surface.WALL]),
+        metadata={"description": "Null follows each wall's option."},
+    )
+    handrail_style = StringEnum(HandrailStyle)
+    handrail_walls = fields.List(
+        fields.String(validate=validate.OneOf([side.value for side in WallSide])),
+        validate=validate_unique_items,
+        metadata={"uniqueItems": True},
+    )
+    mirror_style = StringEnum(MirrorStyle)
+    mirror_wall = StringEnum(WallSide)
+    bumper_rail_count = BoundedInteger(0, 2)
+    control_panel_side = StringEnum(ControlPanelSide, metadata={"description": "As seen from the landing."})
+    control_panel_style = StringEnum(ControlPanelStyle)
+    floor_labels = fields.List(
+        fields.String(validate=FLOOR_LABEL_VALIDATORS),
+        allow_none=True,
+        validate=validate.Length(2, 40),
+        metadata={"description": "From the lowest floor to the highest."},
+    )
+    color_temperature_kelvin = fields.Integer(strict=True, validate=validate.OneOf([3000, 4000, 6000]))
+    lights_on = fields.Boolean()
+    accessibility_standard = StringEnum(
+        AccessibilityStandard, allow_none=True, metadata={"description": "Null follows the phone's region."}
+    )
+
+
+class JobDetailsSchema(CamelCaseSchema):
+    client_name = Text(0, 100)
+    site_address = Text(0, 200)
+    lift_reference = Text(0, 40)
+    cabin_count = BoundedInteger(1, 99, allow_none=True)
+    landing_door_count = BoundedInteger(1, 999, allow_none=True)
+
+
+class ProjectFieldsSchema(CabinSizeSchema, CabinSettingsSchema, JobDetailsSchema):
     name = Text(1, MAX_NAME_LENGTH)
     notes = Text(0, 1000)
     current_step = BoundedInteger(1, 4)
-    lights_on = fields.Boolean()
     door_option_id = fields.UUID(allow_none=True)
     door_finish = fields.String(allow_none=True)
+    trim_finish = Text(
+        1, MAX_NAME_LENGTH, allow_none=True, metadata={"description": "Null follows doorFinish."}
+    )
     wall_option_id = fields.UUID(allow_none=True)
+    left_wall_option_id = fields.UUID(allow_none=True, metadata={"description": "Null follows wallOptionId."})
     rear_wall_option_id = fields.UUID(allow_none=True, metadata={"description": "Null follows wallOptionId."})
+    right_wall_option_id = fields.UUID(
+        allow_none=True, metadata={"description": "Null follows wallOptionId."}
+    )
     ceiling_option_id = fields.UUID(allow_none=True)
     ceiling_upload_id = fields.UUID(allow_none=True)
     print_transform = fields.Nested(PrintTransformSchema, allow_none=True)
     floor_option_id = fields.UUID(allow_none=True)
-    handrail_style = StringEnum(HandrailStyle)
-    mirror_style = StringEnum(MirrorStyle)
-    control_panel_side = StringEnum(ControlPanelSide, metadata={"description": "As seen from the landing."})
-    color_temperature_kelvin = fields.Integer(strict=True, validate=validate.OneOf([3000, 4000, 6000]))
 
     @validates_schema
     def validate_door(self, values: dict[str, Any], **_kwargs: Any) -> None:
@@ -80,6 +154,10 @@ class NewProjectSchema(ProjectFieldsSchema):
     name = Text(1, MAX_NAME_LENGTH, required=True)
     created_at = Timestamp()
 
+    @post_load
+    def build_new_project(self, values: dict[str, Any], **_kwargs: Any) -> NewProject:
+        return NewProject(id=values.pop("id", None), created_at=values.pop("created_at", None), values=values)
+
 
 class ProjectEditSchema(ProjectFieldsSchema):
     updated_at = Timestamp(required=True)
@@ -87,6 +165,16 @@ class ProjectEditSchema(ProjectFieldsSchema):
     status = fields.String(
         validate=validate.OneOf([ProjectStatus.COMPLETE.value]), metadata={"description": "Records Finish."}
     )
+
+    def on_bind_field(self, field_name: str, field_obj: fields.Field[Any]) -> None:
+        """Publish each field's row of PROJECT_FIELDS in openapi.json. A field without one raises KeyError."""
+        super().on_bind_field(field_name, field_obj)
+        if field_name != "updated_at":
+            field_obj.metadata = {**field_obj.metadata, "x-project-field": asdict(PROJECT_FIELDS[field_name])}
+
+    @post_load
+    def build_edit(self, values: dict[str, Any], **_kwargs: Any) -> ProjectEdit:
+        return ProjectEdit(updated_at=values.pop("updated_at"), changes=values)
 
 
 class ProjectSummarySchema(ResponseSchema, CabinSizeSchema):

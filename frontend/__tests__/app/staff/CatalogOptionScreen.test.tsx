@@ -195,7 +195,7 @@ describe('the 3D preview', () => {
     await chooseOption('Green');
 
     const draft = { textureFileId: 'file-1', baseColor: '#4F7561' };
-    expect(getPreviewDesign()).toMatchObject({ wall: draft, rearWall: draft });
+    expect(getPreviewDesign()).toMatchObject({ walls: { left: draft, rear: draft, right: draft } });
   });
 
   test('keeps a valid color while one is being typed', async () => {

@@ -1,4 +1,4 @@
-import { buildCatalogOption, buildDesign } from '@/__tests__/support/factories';
+import { buildCatalogOption, buildDesign, buildWallsWithRear } from '@/__tests__/support/factories';
 import { computePrintPanel } from '@/domain/cabinLayout/ceiling';
 import { computeCabinLayout } from '@/domain/cabinLayout/computeCabinLayout';
 import { getWidth } from '@/domain/cabinLayout/shapes';
@@ -20,7 +20,10 @@ test.each(['door', 'wall', 'ceiling', 'floor'] as const)(
 );
 
 test('the rear wall follows its own option', () => {
-  const design = buildDesign({ rearWall: buildCatalogOption({ layout: 'twoPanels' }), mirrorStyle: 'none' });
+  const design = buildDesign({
+    walls: buildWallsWithRear(buildCatalogOption({ layout: 'twoPanels' })),
+    mirrorStyle: 'none',
+  });
 
   const { walls } = computeCabinLayout(design);
 

@@ -3,6 +3,7 @@ import {
   buildCatalogOption,
   buildDesign,
   buildDoorFinish,
+  buildWallsWithRear,
 } from '@/__tests__/support/factories';
 import { DEFAULT_PRINT_TRANSFORM } from '@/domain/images/printFraming';
 import { compareDesigns } from '@/domain/quotation/comparison';
@@ -21,7 +22,11 @@ test.each([
   ['the lights switch', { lightsOn: false }, []],
   ['the floor', { floor: buildCatalogOption({ surface: 'floor', code: 'FL-09' }) }, ['Floors']],
   ['the door finish', { doorFinish: buildDoorFinish({ name: 'Brass' }) }, ['Doors']],
-  ['the rear wall', { rearWall: buildCatalogOption({ name: 'Oak', code: 'WL-02' }) }, ['Rear wall']],
+  [
+    'the rear wall',
+    { walls: buildWallsWithRear(buildCatalogOption({ name: 'Oak', code: 'WL-02' })) },
+    ['Rear wall'],
+  ],
   ['the handrail', { handrailStyle: 'flat' }, ['Handrail']],
   ['the light colour', { colorTemperatureKelvin: 3000 }, ['Light colour']],
   [

@@ -1,4 +1,11 @@
-import { buildCatalog, buildCatalogOption, buildDesign, buildProject } from '@/__tests__/support/factories';
+import {
+  buildCatalog,
+  buildCatalogOption,
+  buildDesign,
+  buildProject,
+  buildWalls,
+  buildWallsWithRear,
+} from '@/__tests__/support/factories';
 import { resolveDesign } from '@/domain/design/resolveDesign';
 import { buildFinishSchedule } from '@/domain/quotation/finishSchedule';
 
@@ -34,14 +41,16 @@ test('every surface of an empty Draft is "Not selected"', () => {
 });
 
 test('a separate rear wall splits the walls into two rows of step 2', () => {
-  expect(buildSchedule({ rearWall: MARBLE_WALL }).surfaces.filter((row) => row.step === 2)).toMatchObject([
+  expect(
+    buildSchedule({ walls: buildWallsWithRear(MARBLE_WALL) }).surfaces.filter((row) => row.step === 2),
+  ).toMatchObject([
     { label: 'Side walls', name: 'Walnut', areaM2: 6.188 },
     { label: 'Rear wall', name: 'White marble', areaM2: 1.64692 },
   ]);
 });
 
 test('a rear wall chosen first leaves the side walls unselected', () => {
-  expect(findRow('wall', { wall: null, rearWall: MARBLE_WALL })).toMatchObject({
+  expect(findRow('wall', { walls: buildWalls(null, MARBLE_WALL) })).toMatchObject({
     label: 'Side walls',
     isSelected: false,
   });
@@ -88,7 +97,9 @@ test('fittings are listed with their sizes, and metal ones in the door finish', 
 });
 
 test('the longest schedule has a letter for every row', () => {
-  expect(Object.values(buildSchedule({ rearWall: MARBLE_WALL }).keys)).toEqual([...'ABCDEFGHJ']);
+  expect(Object.values(buildSchedule({ walls: buildWallsWithRear(MARBLE_WALL) }).keys)).toEqual([
+    ...'ABCDEFGHJ',
+  ]);
 });
 
 test('omitted fittings take no letter', () => {

@@ -11,18 +11,18 @@ from liftelier.models.files import FilePurpose, StoredFile
 from liftelier.models.projects import Project
 from liftelier.services.files import file_storage
 from liftelier.services.files.images import EncodedImage
-from liftelier.services.projects.project_merge import Changes
+from liftelier.services.projects.project_inputs import FieldValues, get_id
 
 
-def resolve_files(project: Project, changes: Changes) -> Changes:
+def resolve_files(project: Project, changes: FieldValues) -> FieldValues:
     """Return `changes` with file ids that all belong to `project`."""
     resolved_changes = dict(changes)
-    if print_id := changes.get("ceiling_upload_id"):
+    if print_id := get_id(changes, "ceiling_upload_id"):
         resolved_changes["ceiling_upload_id"] = resolve_print(project, print_id)
-    if thumbnail_id := changes.get("thumbnail_file_id"):
+    if thumbnail_id := get_id(changes, "thumbnail_file_id"):
         thumbnail = db.session.get(StoredFile, thumbnail_id)
         if thumbnail is None:
-            # Another phone's upload has replaced it, which the user need not hear about.
+            # Another phone's upload has replaced it. The rest of the edit is still valid.
             del resolved_changes["thumbnail_file_id"]
         elif thumbnail.project_id != project.id or thumbnail.purpose is not FilePurpose.PROJECT_THUMBNAIL:
             raise InvalidFieldError(

@@ -1,5 +1,5 @@
 from dataclasses import dataclass
-from datetime import UTC, datetime
+from datetime import UTC
 from http import HTTPStatus
 from uuid import UUID, uuid4
 
@@ -16,7 +16,7 @@ from liftelier.services.accounts.identity import Identity, lock_user
 from liftelier.services.database import transaction
 from liftelier.services.files import file_storage
 from liftelier.services.projects import project_files, project_merge
-from liftelier.services.projects.project_merge import Changes
+from liftelier.services.projects.project_inputs import NewProject, ProjectEdit
 from liftelier.services.projects.project_options import resolve_options
 from liftelier.services.tickets import ticket_threads
 
@@ -41,10 +41,10 @@ def list_projects(identity: Identity) -> ProjectList:
 
 
 @transaction()
-def create_project(identity: Identity, values: Changes) -> tuple[Project, bool]:
+def create_project(identity: Identity, new_project: NewProject) -> tuple[Project, bool]:
     """Return the project and whether this call created it."""
     lock_user(identity)
-    project_id = values.get("id") or uuid4()
+    project_id = new_project.id or uuid4()
     if project := db.session.get(Project, project_id):
         if project.owner_id != identity.user_id:
             raise NotFoundError("Project", project_id)
@@ -54,14 +54,14 @@ def create_project(identity: Identity, values: Changes) -> tuple[Project, bool]:
     _check_project_limit(identity)
 
     now = get_current_time()
-    created_at = min(values.get("created_at", now), now).astimezone(UTC)
+    created_at = min(new_project.created_at or now, now).astimezone(UTC)
     server_values = {
         "id": project_id,
         "owner_id": identity.user_id,
         "created_at": created_at,
         "updated_at": created_at,
     }
-    project = Project(**resolve_options(values) | server_values)
+    project = Project(**resolve_options(new_project.values) | server_values)
     db.session.add(project)
     if project.ceiling_upload_id:
         project.ceiling_upload_id = project_files.resolve_print(project, project.ceiling_upload_id)
@@ -69,15 +69,15 @@ def create_project(identity: Identity, values: Changes) -> tuple[Project, bool]:
 
 
 @transaction()
-def edit_project(identity: Identity, project_id: UUID, updated_at: datetime, changes: Changes) -> Project:
-    if changes.get("ceiling_upload_id"):
+def edit_project(identity: Identity, project_id: UUID, edit: ProjectEdit) -> Project:
+    if edit.changes.get("ceiling_upload_id"):
         # Copying another project's print checks the storage quota.
         lock_user(identity)
     project = lock_project(identity, project_id)
-    edit_time = project_merge.resolve_edit_time(project, updated_at, changes)
+    edit_time = project_merge.resolve_edit_time(project, edit)
     if edit_time is None:
         return project
-    changes = project_merge.select_newer_changes(project, changes, edit_time)
+    changes = project_merge.select_newer_changes(project, edit.changes, edit_time)
     changes = project_files.resolve_files(project, resolve_options(changes))
 
     previous_thumbnail_id = project.thumbnail_file_id

@@ -1,40 +1,49 @@
-from functools import cache
-from uuid import UUID
+from sqlalchemy import select
 
 from liftelier.errors import InvalidFieldError
 from liftelier.models.base import db
-from liftelier.models.catalog import SURFACES_BY_OPTION_FIELD, CatalogOption, Surface
-from liftelier.services.projects.project_merge import Changes
+from liftelier.models.catalog import SURFACES_BY_OPTION_FIELD, CatalogOption, DoorFinish, Surface
+from liftelier.services.projects.project_inputs import FieldValues, get_id
+
+SURFACES_BY_PROJECT_FIELD = SURFACES_BY_OPTION_FIELD | {
+    "left_wall_option_id": Surface.WALL,
+    "right_wall_option_id": Surface.WALL,
+}
 
 
-def resolve_options(changes: Changes) -> Changes:
+def resolve_options(changes: FieldValues) -> FieldValues:
     """Validate the catalog references in `changes`, and default the door's finish.
 
     Retired options and finishes are accepted: offline edits, duplicates and undo still name them.
     """
-    for field, surface in SURFACES_BY_OPTION_FIELD.items():
-        option_id = changes.get(field)
-        if option_id is None:
-            continue
-        _validate_option(field, option_id)
-        if surface is Surface.DOOR:
-            door = db.session.get_one(CatalogOption, option_id)
-            changes = {**changes, "door_finish": _resolve_door_finish(door, changes.get("door_finish"))}
+    options_by_field = _load_options(changes)
+    trim_finish = changes.get("trim_finish")
+    if trim_finish is not None and db.session.get(DoorFinish, trim_finish) is None:
+        raise InvalidFieldError("trim_finish", f"{trim_finish} is not a door finish.")
+    if door := options_by_field.get("door_option_id"):
+        return changes | {"door_finish": _resolve_door_finish(door, changes.get("door_finish"))}
     return changes
 
 
-# Only a success is cached. It stays true, because an option is never deleted and never changes its surface.
-@cache
-def _validate_option(field: str, option_id: UUID) -> None:
-    surface = SURFACES_BY_OPTION_FIELD[field]
-    option = db.session.get(CatalogOption, option_id)
-    if option is None or option.surface is not surface:
-        raise InvalidFieldError(field, f"{option_id} is not a {surface} option.")
+def _load_options(changes: FieldValues) -> dict[str, CatalogOption]:
+    """Return the option of each field that names one. It must belong to that field's surface."""
+    ids_by_field = {
+        field: option_id for field in SURFACES_BY_PROJECT_FIELD if (option_id := get_id(changes, field))
+    }
+    if not ids_by_field:
+        return {}
+    options = db.session.scalars(select(CatalogOption).where(CatalogOption.id.in_(ids_by_field.values())))
+    options_by_id = {option.id: option for option in options}
+    for field, option_id in ids_by_field.items():
+        surface = SURFACES_BY_PROJECT_FIELD[field]
+        if option_id not in options_by_id or options_by_id[option_id].surface is not surface:
+            raise InvalidFieldError(field, f"{option_id} is not a {surface} option.")
+    return {field: options_by_id[option_id] for field, option_id in ids_by_field.items()}
 
 
-def _resolve_door_finish(door: CatalogOption, finish: str | None) -> str:
+def _resolve_door_finish(door: CatalogOption, finish: object) -> object:
     if finish is None:
-        return door.finishes[0]
+        return door.finishes[0] if door.finishes else None
     if finish not in door.finishes + door.retired_finishes:
         raise InvalidFieldError("door_finish", f"Must be one of {', '.join(door.finishes)} for {door.code}.")
     return finish
