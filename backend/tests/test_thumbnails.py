@@ -92,6 +92,20 @@ def test_etched_metal_is_frosted_where_brighter_than_the_base_color():
     assert compute_mean_level(frosted) > compute_mean_level(mirror) + VISIBLE_LEVEL_DIFFERENCE
 
 
+def test_tint_darkens_the_view_through_a_glass_wall():
+    clear = render_thumbnail(material=Material.CLEAR_GLASS, base_color="#FFFFFF")
+
+    tinted = render_thumbnail(material=Material.CLEAR_GLASS, base_color="#A0A0A0")
+
+    assert compute_mean_level(tinted) < compute_mean_level(clear) - VISIBLE_LEVEL_DIFFERENCE
+
+
+def test_existing_surface_shows_no_layout():
+    door = render_thumbnail(Surface.DOOR, material=Material.EXISTING)
+
+    assert door == render_thumbnail(Surface.CEILING, material=Material.EXISTING)
+
+
 def test_downlights_stand_out_on_a_white_ceiling():
     thumbnail = render_thumbnail(Surface.CEILING, layout="fourDownlights", texture=create_texture("white"))
 

@@ -31,10 +31,10 @@ def test_load_serves_the_whole_starter_catalog(client, load_catalog):
         None
     }
     assert Counter(option["surface"] for option in catalog["options"]) == {
-        "door": 7,
-        "wall": 29,
-        "ceiling": 11,
-        "floor": 18,
+        "door": 9,
+        "wall": 33,
+        "ceiling": 13,
+        "floor": 19,
     }
     assert (len(catalog["doorFinishes"]), len(catalog["templates"])) == (11, 6)
     assert {client.download_file(file_id).status_code for file_id in file_ids} == {200}

@@ -20,6 +20,7 @@ export const MATERIAL_CHOICES: readonly Choice<Material>[] = [
   { value: 'laminate', label: 'Laminate' },
   { value: 'wood', label: 'Wood' },
   { value: 'glass', label: 'Glass' },
+  { value: 'clearGlass', label: 'See-through glass' },
   { value: 'mirror', label: 'Mirror' },
   { value: 'polishedStone', label: 'Polished stone' },
   { value: 'honedStone', label: 'Honed stone' },
@@ -28,6 +29,7 @@ export const MATERIAL_CHOICES: readonly Choice<Material>[] = [
   { value: 'vinyl', label: 'Vinyl' },
   { value: 'rubber', label: 'Rubber' },
   { value: 'diffuser', label: 'Light diffuser' },
+  { value: 'existing', label: 'Keep existing' },
 ];
 
 /** The first layout of each surface is the default of a new option. */
@@ -39,6 +41,7 @@ export const LAYOUT_CHOICES: Record<Surface, readonly [Choice<Layout>, ...Choice
     { value: 'framedGlass', label: 'Framed glass' },
     { value: 'visionPanel', label: 'Vision panel' },
     { value: 'swing', label: 'Swing' },
+    { value: 'glassSwing', label: 'Glass swing' },
   ],
   wall: [
     { value: 'threePanels', label: 'Three panels' },

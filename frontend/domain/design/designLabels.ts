@@ -25,6 +25,7 @@ export const FINISH_LABELS: Record<Material, string> = {
   laminate: 'Matt',
   wood: 'Satin',
   glass: 'Gloss',
+  clearGlass: 'See-through',
   mirror: 'Mirrored',
   polishedStone: 'Polished',
   honedStone: 'Honed',
@@ -33,6 +34,7 @@ export const FINISH_LABELS: Record<Material, string> = {
   vinyl: 'Matt',
   rubber: 'Matt',
   diffuser: 'Backlit',
+  existing: 'As existing',
 };
 
 export const HANDRAIL_LABELS: Record<Project['handrailStyle'], string> = {

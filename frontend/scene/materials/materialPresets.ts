@@ -39,6 +39,7 @@ export const MATERIAL_PRESETS: Record<Material, MaterialPreset> = {
   laminate: { roughness: 0.62, reflectance: 0.025, seedWeight: 1 },
   wood: { roughness: 0.42, reflectance: 0.035, seedWeight: 1 },
   glass: { roughness: 0.02, reflectance: 0.06 },
+  clearGlass: { roughness: 0.02, reflectance: 0.08 },
   polishedStone: { roughness: 0.06, reflectance: 0.045, seedWeight: 1 },
   honedStone: { roughness: 0.45, reflectance: 0.03, seedWeight: 1 },
   leather: { roughness: 0.46, reflectance: 0.045, seedWeight: 1 },
@@ -46,4 +47,5 @@ export const MATERIAL_PRESETS: Record<Material, MaterialPreset> = {
   vinyl: { roughness: 0.38, reflectance: 0.03 },
   rubber: { roughness: 0.6, reflectance: 0.025 },
   diffuser: { roughness: 0.6, reflectance: 0.03 },
+  existing: { roughness: 1 },
 };

@@ -25,6 +25,8 @@ class Material(StrEnum):
     LAMINATE = "laminate"
     WOOD = "wood"
     GLASS = "glass"
+    # See-through, whereas GLASS is back-painted. The base color is its tint.
+    CLEAR_GLASS = "clearGlass"
     MIRROR = "mirror"
     POLISHED_STONE = "polishedStone"
     HONED_STONE = "honedStone"
@@ -33,10 +35,20 @@ class Material(StrEnum):
     VINYL = "vinyl"
     RUBBER = "rubber"
     DIFFUSER = "diffuser"
+    # "Keep existing": the surface is not part of a refit.
+    EXISTING = "existing"
 
 
 LAYOUTS_BY_SURFACE = {
-    Surface.DOOR: ["centerOpening", "sideOpening", "fourPanel", "framedGlass", "visionPanel", "swing"],
+    Surface.DOOR: [
+        "centerOpening",
+        "sideOpening",
+        "fourPanel",
+        "framedGlass",
+        "visionPanel",
+        "swing",
+        "glassSwing",
+    ],
     Surface.WALL: [
         "threePanels",
         "twoPanels",

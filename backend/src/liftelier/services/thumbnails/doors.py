@@ -168,9 +168,11 @@ def _draw_side_opening(opening: Image.Image, finish: Finish) -> None:
     opening.paste(leaves, (SIDE_GAP_PX, 0))
 
 
-def _draw_swing_door(opening: Image.Image, finish: Finish) -> None:
+def _draw_swing_door(
+    opening: Image.Image, finish: Finish, *, decorate_leaf: Callable[[Image.Image], None]
+) -> None:
     opening.paste(_render_leaf(finish, opening.width))
-    _draw_vision_panel(opening)
+    decorate_leaf(opening)
     opening.paste(create_horizontal_gradient(TUBE_LEVELS, HANDLE.size), HANDLE)
     hinge = create_horizontal_gradient(TUBE_LEVELS, HINGE_SIZE_PX)
     for top in HINGE_TOPS_PX:
@@ -183,5 +185,6 @@ LEAF_PAINTERS: dict[str, Callable[[Image.Image, Finish], None]] = {
     "fourPanel": partial(_draw_center_opening, leaves_per_side=2),
     "framedGlass": partial(_draw_center_opening, decorate_leaf=_draw_full_glazing),
     "visionPanel": partial(_draw_center_opening, decorate_leaf=_draw_vision_panel),
-    "swing": _draw_swing_door,
+    "swing": partial(_draw_swing_door, decorate_leaf=_draw_vision_panel),
+    "glassSwing": partial(_draw_swing_door, decorate_leaf=_draw_full_glazing),
 }

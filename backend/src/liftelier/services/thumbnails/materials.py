@@ -63,6 +63,7 @@ MATERIAL_REFLECTIONS: dict[Material, Reflection] = {
     Material.LAMINATE: MATTE,
     Material.WOOD: LACQUER,
     Material.GLASS: GLASS,
+    Material.CLEAR_GLASS: GLASS,
     Material.MIRROR: MIRROR,
     Material.POLISHED_STONE: POLISH,
     Material.HONED_STONE: MATTE,
@@ -71,6 +72,7 @@ MATERIAL_REFLECTIONS: dict[Material, Reflection] = {
     Material.VINYL: MATTE,
     Material.RUBBER: LACQUER,
     Material.DIFFUSER: MATTE,
+    Material.EXISTING: MATTE,
 }
 
 

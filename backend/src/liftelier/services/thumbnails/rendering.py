@@ -8,6 +8,7 @@ from liftelier.models.catalog import Material, Surface
 from liftelier.services.thumbnails.canvas import SUPERSAMPLING_FACTOR, create_canvas, tile_texture
 from liftelier.services.thumbnails.ceilings import render_ceiling
 from liftelier.services.thumbnails.doors import render_door
+from liftelier.services.thumbnails.existing import render_existing_surface
 from liftelier.services.thumbnails.floors import render_floor
 from liftelier.services.thumbnails.materials import Finish, shade_material
 from liftelier.services.thumbnails.walls import render_wall
@@ -32,6 +33,8 @@ def render_option_thumbnail(
     texture_width_mm: int,
 ) -> Image.Image:
     """Return a square RGB thumbnail of an option whose `layout` belongs to `surface`."""
+    if material is Material.EXISTING:
+        return render_existing_surface().reduce(SUPERSAMPLING_FACTOR)
     finish = Finish(material, base_color, texture, texture_width_mm)
     return SURFACE_RENDERERS[surface](layout, finish).reduce(SUPERSAMPLING_FACTOR)
 

@@ -5,6 +5,7 @@ from functools import partial
 
 from PIL import Image, ImageDraw
 
+from liftelier.models.catalog import Material
 from liftelier.services.thumbnails.canvas import (
     CANVAS_BOX,
     Box,
@@ -12,6 +13,7 @@ from liftelier.services.thumbnails.canvas import (
     create_vertical_gradient,
     draw_bevel,
 )
+from liftelier.services.thumbnails.glazing import render_glazing
 from liftelier.services.thumbnails.materials import Finish, render_close_up
 
 JOINT_WIDTH_PX = 4
@@ -31,6 +33,8 @@ WAINSCOT_ROWS = (WAINSCOT_AREA._replace(bottom=DADO_RAIL.top), WAINSCOT_AREA._re
 
 
 def render_wall(layout: str, finish: Finish) -> Image.Image:
+    if finish.material is Material.CLEAR_GLASS:
+        return render_glazing(finish)
     canvas = render_close_up(finish)
     PANELING_PAINTERS[layout](canvas)
     return canvas
