@@ -3,6 +3,7 @@ from uuid import uuid4
 import pytest
 
 from tests.support.factories import TicketFactory
+from tests.support.projects import edit_project
 from tests.support.responses import get_error
 
 
@@ -23,13 +24,25 @@ def test_upload_is_private_to_its_owner(client, project, get_statuses, purpose):
     assert get_statuses(file_id) == {"owner": 200, "other": 404, "staff": 404}
 
 
-@pytest.mark.parametrize("purpose", ["ceilingPrint", "projectThumbnail"])
-def test_staff_can_read_files_of_linked_project(client, project, get_statuses, purpose):
+@pytest.mark.parametrize(
+    ("purpose", "field"), [("ceilingPrint", "ceilingUploadId"), ("projectThumbnail", "thumbnailFileId")]
+)
+def test_staff_can_read_files_of_linked_project(client, project, get_statuses, purpose, field):
     file_id = client.create_file(purpose, project_id=project.id)
+    edit_project(client, project.id, **{field: file_id})
 
     client.create_ticket(projectId=project.id)
 
     assert get_statuses(file_id) == {"owner": 200, "other": 404, "staff": 200}
+
+
+def test_staff_cannot_read_print_after_ticket_closes(client, project, get_statuses):
+    file_id = client.create_file("ceilingPrint", project_id=project.id)
+    edit_project(client, project.id, ceilingUploadId=file_id)
+
+    client.set_ticket_status(client.create_ticket(projectId=project.id).json["id"], "Closed")
+
+    assert get_statuses(file_id) == {"owner": 200, "other": 404, "staff": 404}
 
 
 def test_staff_can_read_sent_attachment(client, get_statuses):

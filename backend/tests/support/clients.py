@@ -64,12 +64,16 @@ class ApiClient(FlaskClient):
     def refresh_tokens(self, refresh_token):
         return self.post("/auth/refresh", json={"refreshToken": refresh_token})
 
-    def upload_file(self, purpose="ticketAttachment", *, project_id=None, content=None, name="photo.jpg"):
+    def upload_file(
+        self, purpose="ticketAttachment", *, project_id=None, file_id=None, content=None, name="photo.jpg"
+    ):
         if content is None:
             content = encode_image(create_image())
         parts = {"file": FileStorage(BytesIO(content), name), "purpose": purpose}
         if project_id:
             parts["projectId"] = str(project_id)
+        if file_id:
+            parts["id"] = str(file_id)
         boundary, body = encode_multipart(parts)
         return self.post("/files", data=body, content_type=f"multipart/form-data; boundary={boundary}")
 

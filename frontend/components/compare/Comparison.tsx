@@ -10,7 +10,6 @@ import { useIsLargeText } from '@/components/ui/useIsLargeText';
 import { radii, spacing } from '@/config/theme';
 import { usePreferences } from '@/contexts/PreferencesContext';
 import { compareDesigns, type ComparisonRow } from '@/domain/quotation/comparison';
-import { useArePrintImagesDifferent } from '@/hooks/images/useArePrintImagesDifferent';
 import { createThemedStyles } from '@/hooks/ui/createThemedStyles';
 import type { Project } from '@/types/api';
 import type { CabinDesign } from '@/types/design';
@@ -35,8 +34,7 @@ export function Comparison({ projects, designs }: ComparisonProps): ReactNode {
   // With large text the cells are stacked, and each names its project.
   const hasColumns = !useIsLargeText();
   const { units } = usePreferences();
-  const arePrintImagesDifferent = useArePrintImagesDifferent(designs);
-  const rows = compareDesigns(designs, units, { arePrintImagesDifferent });
+  const rows = compareDesigns(designs, units);
   const [differentRows, equalRows] = partition(rows, (row) => row.isDifferent);
 
   function renderSection(title: string, sectionRows: ComparisonRow[]): ReactNode {

@@ -34,15 +34,13 @@ function listCells(design: CabinDesign, units: LengthUnits, hasRearWallRow: bool
 
 /** A surface's area and mass follow from the size, which has its own row, so they are not compared. */
 function getComparedValues({ value, surface }: ComparisonCell, { print }: CabinDesign): unknown[] {
-  const printTransform = surface?.isCustomPrint && (print?.transform ?? DEFAULT_PRINT_TRANSFORM);
-  return [value, surface?.code, surface?.finish, printTransform];
+  const framedPrint = surface?.isCustomPrint && [print?.fileId, print?.transform ?? DEFAULT_PRINT_TRANSFORM];
+  return [value, surface?.code, surface?.finish, framedPrint];
 }
 
-/** A duplicate has its own copy of a print, so file ids cannot decide `arePrintImagesDifferent`. */
 export function compareDesigns(
   [first, second]: [CabinDesign, CabinDesign],
   units: LengthUnits,
-  { arePrintImagesDifferent = false } = {},
 ): ComparisonRow[] {
   const hasRearWallRow = [first, second].some(hasSeparateRearWall);
   return zipWith(
@@ -51,9 +49,7 @@ export function compareDesigns(
     (firstCell, secondCell) => ({
       label: firstCell.label,
       cells: [firstCell, secondCell],
-      isDifferent:
-        (arePrintImagesDifferent && firstCell.surface?.part === 'ceiling') ||
-        !isEqual(getComparedValues(firstCell, first), getComparedValues(secondCell, second)),
+      isDifferent: !isEqual(getComparedValues(firstCell, first), getComparedValues(secondCell, second)),
     }),
   );
 }

@@ -1,3 +1,4 @@
+from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
@@ -25,15 +26,18 @@ class StoredFile(Base):
     purpose: Mapped[FilePurpose]
     # The account whose quota the file uses; null for catalog files.
     owner_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id", ondelete="SET NULL"), index=True)
-    project_id: Mapped[UUID | None] = mapped_column(ForeignKey("projects.id", ondelete="CASCADE"), index=True)
+    # The project that the file was uploaded for. Not a link; see services.files.file_links.
+    project_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("projects.id", ondelete="SET NULL"), index=True
+    )
     ticket_id: Mapped[UUID | None] = mapped_column(ForeignKey("tickets.id", ondelete="CASCADE"), index=True)
-    # The print that this one copies. Not a foreign key: the id must outlive that row.
-    source_file_id: Mapped[UUID | None]
     original_name: Mapped[str | None]
     width: Mapped[int]
     height: Mapped[int]
     size_bytes: Mapped[int]
     created_at: Mapped[DefaultNow]
+    # When the cleanup task first found the file without a link.
+    unlinked_at: Mapped[datetime | None]
 
     @property
     def url(self) -> str:

@@ -36,3 +36,9 @@ def define_field(
 
 def define_option_field(group: str | None = None) -> MappedColumn[Any]:
     return define_field(FieldKind.DESIGN, ForeignKey("catalog_options.id"), group=group)
+
+
+def define_file_field(kind: FieldKind, group: str | None = None) -> MappedColumn[Any]:
+    field = define_field(kind, ForeignKey("files.id", use_alter=True), group=group)
+    field.column.index = True
+    return field

@@ -6,7 +6,13 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from liftelier.models.accounts import User
 from liftelier.models.base import Base, DefaultNow, UuidPrimaryKey
-from liftelier.models.project_fields import FieldKind, ProjectField, define_field, define_option_field
+from liftelier.models.project_fields import (
+    FieldKind,
+    ProjectField,
+    define_field,
+    define_file_field,
+    define_option_field,
+)
 
 
 class ProjectStatus(StrEnum):
@@ -97,9 +103,8 @@ class Project(Base):
     floor_option_id: Mapped[UUID | None] = define_option_field()
     ceiling_option_id: Mapped[UUID | None] = define_option_field(group="ceiling")
 
-    # No foreign keys: these files refer to the project, and are deleted only with it or under its lock.
-    thumbnail_file_id: Mapped[UUID | None] = define_field(FieldKind.AUXILIARY)
-    ceiling_upload_id: Mapped[UUID | None] = define_field(FieldKind.DESIGN, group="ceiling")
+    thumbnail_file_id: Mapped[UUID | None] = define_file_field(FieldKind.AUXILIARY)
+    ceiling_upload_id: Mapped[UUID | None] = define_file_field(FieldKind.DESIGN, group="ceiling")
     print_transform: Mapped[dict[str, float] | None] = define_field(
         FieldKind.DESIGN, JSON(none_as_null=True), group="ceiling"
     )

@@ -1,10 +1,11 @@
+from http import HTTPStatus
 from uuid import UUID
 
 from flask import Response, request, send_file
 
 from liftelier.models.files import FilePurpose, StoredFile
 from liftelier.routes.authentication import get_current_identity
-from liftelier.routes.blueprint import Blueprint
+from liftelier.routes.blueprint import Blueprint, get_creation_status
 from liftelier.schemas.files import NewFileSchema, StoredFileSchema
 from liftelier.services import database
 from liftelier.services.files import downloads, uploads
@@ -28,9 +29,11 @@ def prepare_upload() -> None:
 @blueprint.post("/files")
 @blueprint.arguments(NewFileSchema(), location="files")
 @blueprint.response(201, StoredFileSchema)
-def upload_file(new_file: NewFile) -> StoredFile:
+@blueprint.alt_response(200, schema=StoredFileSchema, description="The file already exists.", success=True)
+def upload_file(new_file: NewFile) -> tuple[StoredFile, HTTPStatus]:
     """Upload a JPEG or PNG image, which is stored as a normalized JPEG."""
-    return uploads.upload_file(get_current_identity(), new_file)
+    stored_file, is_created = uploads.upload_file(get_current_identity(), new_file)
+    return stored_file, get_creation_status(is_created)
 
 
 @blueprint.get("/files/<uuid:file_id>")

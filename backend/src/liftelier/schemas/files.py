@@ -1,4 +1,5 @@
 from typing import Any
+from uuid import uuid4
 
 from flask_smorest.fields import Upload
 from marshmallow import ValidationError, fields, post_load, validates_schema
@@ -12,24 +13,26 @@ PROJECT_PURPOSES = (FilePurpose.CEILING_PRINT, FilePurpose.PROJECT_THUMBNAIL)
 
 
 class NewFileSchema(CamelCaseSchema):
+    id = fields.UUID()
     file = Upload(required=True)
     purpose = StringEnum(FilePurpose, required=True)
     project_id = fields.UUID(
-        metadata={"description": "For ceilingPrint and projectThumbnail; otherwise ignored."}
+        metadata={"description": "Required for projectThumbnail, optional for ceilingPrint, else ignored."}
     )
 
     @validates_schema
     def validate_project_id(self, values: dict[str, Any], **_kwargs: Any) -> None:
-        if values["purpose"] in PROJECT_PURPOSES and "project_id" not in values:
+        if values["purpose"] is FilePurpose.PROJECT_THUMBNAIL and "project_id" not in values:
             raise ValidationError({"projectId": [f"Required for purpose {values['purpose']}."]})
 
     @post_load
     def build_new_file(self, values: dict[str, Any], **_kwargs: Any) -> NewFile:
         return NewFile(
+            id=values.get("id") or uuid4(),
             stream=values["file"].stream,
             name=values["file"].filename or "",
             purpose=values["purpose"],
-            project_id=values["project_id"] if values["purpose"] in PROJECT_PURPOSES else None,
+            project_id=values.get("project_id") if values["purpose"] in PROJECT_PURPOSES else None,
         )
 
 

@@ -8,8 +8,8 @@ import {
 import { DEFAULT_PRINT_TRANSFORM } from '@/domain/images/printFraming';
 import { compareDesigns } from '@/domain/quotation/comparison';
 
-function listDifferentLabels(firstOverrides, secondOverrides, options = {}) {
-  return compareDesigns([buildDesign(firstOverrides), buildDesign(secondOverrides)], 'millimeters', options)
+function listDifferentLabels(firstOverrides, secondOverrides) {
+  return compareDesigns([buildDesign(firstOverrides), buildDesign(secondOverrides)], 'millimeters')
     .filter((row) => row.isDifferent)
     .map((row) => row.label);
 }
@@ -38,9 +38,9 @@ test.each([
   expect(listDifferentLabels({}, overrides)).toEqual(expected);
 });
 
-test("a duplicate's copy of a print is not a difference", () => {
+test('a shared print is not a difference', () => {
   expect(
-    listDifferentLabels(buildPrintCeiling('original'), buildPrintCeiling('copy', DEFAULT_PRINT_TRANSFORM)),
+    listDifferentLabels(buildPrintCeiling('print-1'), buildPrintCeiling('print-1', DEFAULT_PRINT_TRANSFORM)),
   ).toEqual([]);
 });
 
@@ -51,9 +51,7 @@ test('another framing of a print is a difference', () => {
 });
 
 test('another print image is a difference', () => {
-  const labels = listDifferentLabels(buildPrintCeiling('sky'), buildPrintCeiling('forest'), {
-    arePrintImagesDifferent: true,
-  });
+  const labels = listDifferentLabels(buildPrintCeiling('sky'), buildPrintCeiling('forest'));
 
   expect(labels).toEqual(['Ceiling']);
 });

@@ -49,10 +49,11 @@ def delete_account(identity: Identity) -> None:
     db.session.execute(select(Project.id).where(Project.owner_id == user.id).with_for_update())
     auth_sessions.revoke_sessions(AuthSession.user_id == user.id)
     ticket_threads.emit_changes_after_commit(Ticket.owner_id == user.id)
-    file_storage.delete_files((StoredFile.owner_id == user.id) & StoredFile.ticket_id.is_(None))
     file_storage.delete_files(StoredFile.ticket_id.in_(select(Ticket.id).where(Ticket.owner_id == user.id)))
     db.session.execute(delete(SignInCode).where(SignInCode.phone == user.phone))
+    upload_ids = file_storage.list_file_ids(StoredFile.owner_id == user.id)
     db.session.delete(user)
+    file_storage.delete_unlinked_files(StoredFile.id.in_(upload_ids))
 
 
 def _find_user(phone: str) -> User | None:

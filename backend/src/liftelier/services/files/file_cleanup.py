@@ -1,42 +1,36 @@
 from datetime import datetime, timedelta
 from itertools import islice
 
-from sqlalchemy import and_, exists, select
+from sqlalchemy import ColumnElement, select, update
 
 from liftelier.clients import media_store
 from liftelier.clock import get_current_time
 from liftelier.models.base import db
-from liftelier.models.catalog import CatalogOption, DoorFinish, ProjectTemplate
 from liftelier.models.files import StoredFile
 from liftelier.services.database import transaction
 from liftelier.services.files import file_storage
+from liftelier.services.files.file_links import is_linked
 
-# Long enough for an upload in a form that has not been sent yet.
+# Long enough for an upload in an unsent form, and for a replaced print that an offline phone still uses.
 GRACE_PERIOD = timedelta(days=7)
 BATCH_SIZE = 1000
-CATALOG_FILE_COLUMNS = (
-    CatalogOption.texture_file_id,
-    CatalogOption.thumbnail_file_id,
-    DoorFinish.texture_file_id,
-    DoorFinish.thumbnail_file_id,
-    ProjectTemplate.thumbnail_file_id,
-)
 
 
 def delete_orphaned_files() -> None:
-    """Delete files that nothing refers to, then bytes that a crash left without a row."""
-    cutoff_time = get_current_time() - GRACE_PERIOD
+    """Delete files that have had no link for GRACE_PERIOD, then bytes that a crash left without a row."""
+    now = get_current_time()
+    cutoff_time = now - GRACE_PERIOD
+    _set_unlinked_time(None, StoredFile.unlinked_at.is_not(None) & is_linked())
+    _set_unlinked_time(now, StoredFile.unlinked_at.is_(None) & ~is_linked())
     with transaction():
-        file_storage.delete_files(
-            and_(
-                StoredFile.created_at < cutoff_time,
-                StoredFile.project_id.is_(None),
-                StoredFile.ticket_id.is_(None),
-                *(~exists().where(column == StoredFile.id) for column in CATALOG_FILE_COLUMNS),
-            )
-        )
+        file_storage.delete_unlinked_files(StoredFile.unlinked_at < cutoff_time)
 
     _delete_bytes_without_row(cutoff_time)
+
+
+@transaction()
+def _set_unlinked_time(unlinked_at: datetime | None, condition: ColumnElement[bool]) -> None:
+    db.session.execute(update(StoredFile).where(condition).values(unlinked_at=unlinked_at))
 
 
 def _delete_bytes_without_row(cutoff_time: datetime) -> None:

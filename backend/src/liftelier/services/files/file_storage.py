@@ -1,6 +1,8 @@
 """Keeps file rows and the media store consistent. Every function runs in the caller's transaction."""
 
 import logging
+from collections.abc import Iterator
+from contextlib import contextmanager
 from http import HTTPStatus
 from uuid import UUID, uuid4
 
@@ -12,7 +14,11 @@ from liftelier.errors import ApiError, ErrorCode
 from liftelier.models.base import db
 from liftelier.models.files import FilePurpose, StoredFile
 from liftelier.services.database import run_after_commit, run_after_rollback
+from liftelier.services.files.file_links import is_linked
 from liftelier.services.files.images import EncodedImage
+
+# A smaller file counts as this size, so that the quota also bounds an account's rows and inodes.
+MIN_QUOTA_BYTES_PER_FILE = 32 * 1024
 
 logger = logging.getLogger(__name__)
 
@@ -21,6 +27,7 @@ def store_image(
     image: EncodedImage,
     purpose: FilePurpose,
     *,
+    file_id: UUID | None = None,
     owner_id: UUID | None = None,
     project_id: UUID | None = None,
     original_name: str | None = None,
@@ -28,7 +35,7 @@ def store_image(
     if owner_id:
         _check_quota(owner_id, len(image.content))
     stored_file = StoredFile(
-        id=uuid4(),
+        id=file_id or uuid4(),
         purpose=purpose,
         owner_id=owner_id,
         project_id=project_id,
@@ -37,6 +44,9 @@ def store_image(
         height=image.height,
         size_bytes=len(image.content),
     )
+    db.session.add(stored_file)
+    # Inserted first, so that a duplicate `file_id` fails before it overwrites the other file's bytes.
+    db.session.flush()
     run_after_rollback(media_store.delete_file, stored_file.id)
     try:
         media_store.write_file(stored_file.id, image.content)
@@ -45,8 +55,6 @@ def store_image(
         raise ApiError(
             HTTPStatus.SERVICE_UNAVAILABLE, ErrorCode.STORAGE_UNAVAILABLE, "The media store is not writable."
         ) from error
-    db.session.add(stored_file)
-    db.session.flush()
     return stored_file
 
 
@@ -55,10 +63,27 @@ def delete_files(condition: ColumnElement[bool]) -> None:
         run_after_commit(media_store.delete_file, file_id)
 
 
-def _check_quota(owner_id: UUID, added_bytes: int) -> None:
-    used_bytes = db.session.scalar(
-        select(func.sum(StoredFile.size_bytes)).where(StoredFile.owner_id == owner_id)
-    )
+def delete_unlinked_files(condition: ColumnElement[bool]) -> None:
+    delete_files(condition & ~is_linked())
+
+
+@contextmanager
+def delete_newly_unlinked_files(owner_id: UUID) -> Iterator[None]:
+    """Delete each file of `owner_id` whose last link the block removes, directly or by cascade."""
+    is_owned = StoredFile.owner_id == owner_id
+    previously_unlinked_ids = list_file_ids(is_owned & ~is_linked())
+    yield
+    delete_unlinked_files(is_owned & StoredFile.id.not_in(previously_unlinked_ids))
+
+
+def list_file_ids(condition: ColumnElement[bool]) -> list[UUID]:
+    return list(db.session.scalars(select(StoredFile.id).where(condition)))
+
+
+def _check_quota(owner_id: UUID, size_bytes: int) -> None:
+    added_bytes = max(size_bytes, MIN_QUOTA_BYTES_PER_FILE)
+    counted_bytes = func.greatest(StoredFile.size_bytes, MIN_QUOTA_BYTES_PER_FILE)
+    used_bytes = db.session.scalar(select(func.sum(counted_bytes)).where(StoredFile.owner_id == owner_id))
     quota_bytes = get_config().storage_quota_bytes
     if (used_bytes or 0) + added_bytes > quota_bytes:
         message = f"{added_bytes} more bytes would exceed the account's quota of {quota_bytes} bytes."

@@ -9,6 +9,7 @@ from werkzeug.utils import secure_filename
 from liftelier.clients.image_pool import run_in_image_pool
 from liftelier.config import BYTES_PER_MEGABYTE
 from liftelier.errors import ApiError, ErrorCode, InvalidFieldError
+from liftelier.models.base import db
 from liftelier.models.files import FilePurpose, StoredFile
 from liftelier.services.accounts.identity import Identity, lock_user
 from liftelier.services.database import transaction
@@ -25,31 +26,40 @@ MAX_TEXTURE_SIDE_PIXELS = 1024
 
 @dataclass(frozen=True)
 class NewFile:
+    id: UUID
     stream: IO[bytes]
     name: str
     purpose: FilePurpose
     project_id: UUID | None
 
 
-def upload_file(identity: Identity, new_file: NewFile) -> StoredFile:
+def upload_file(identity: Identity, new_file: NewFile) -> tuple[StoredFile, bool]:
+    """Return the file and whether this call stored it."""
     is_catalog_file = new_file.purpose is FilePurpose.CATALOG_TEXTURE
     if is_catalog_file:
         identity.require_staff()
     image = _read_image(new_file, MAX_TEXTURE_SIDE_PIXELS if is_catalog_file else MAX_SIDE_PIXELS)
+    owner_id = None if is_catalog_file else identity.user_id
 
     with transaction():
         lock_user(identity)
+        if stored_file := db.session.get(StoredFile, new_file.id):
+            if (stored_file.owner_id, stored_file.purpose) != (owner_id, new_file.purpose):
+                raise InvalidFieldError("id", "Another file has this id.", ErrorCode.DUPLICATE_VALUE)
+            return stored_file, False
         if new_file.project_id:
             project = project_lifecycle.lock_project(identity, new_file.project_id)
             if new_file.purpose is FilePurpose.PROJECT_THUMBNAIL:
                 project_files.delete_unused_thumbnails(project)
-        return file_storage.store_image(
+        stored_file = file_storage.store_image(
             image,
             new_file.purpose,
-            owner_id=None if is_catalog_file else identity.user_id,
+            file_id=new_file.id,
+            owner_id=owner_id,
             project_id=new_file.project_id,
             original_name=secure_filename(new_file.name)[:MAX_NAME_LENGTH] or None,
         )
+        return stored_file, True
 
 
 def _read_image(new_file: NewFile, max_side_pixels: int) -> EncodedImage:

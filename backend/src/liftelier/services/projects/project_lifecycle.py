@@ -52,6 +52,7 @@ def create_project(identity: Identity, new_project: NewProject) -> tuple[Project
     if db.session.get(DeletedProject, project_id):
         raise NotFoundError("Project", project_id)
     _check_project_limit(identity)
+    project_files.validate_print(identity.user_id, new_project.values)
 
     now = get_current_time()
     created_at = min(new_project.created_at or now, now).astimezone(UTC)
@@ -63,15 +64,13 @@ def create_project(identity: Identity, new_project: NewProject) -> tuple[Project
     }
     project = Project(**resolve_options(new_project.values) | server_values)
     db.session.add(project)
-    if project.ceiling_upload_id:
-        project.ceiling_upload_id = project_files.resolve_print(project, project.ceiling_upload_id)
     return project, True
 
 
 @transaction()
 def edit_project(identity: Identity, project_id: UUID, edit: ProjectEdit) -> Project:
     if edit.changes.get("ceiling_upload_id"):
-        # Copying another project's print checks the storage quota.
+        # Serializes the new link with the deletion of the print's other projects.
         lock_user(identity)
     project = lock_project(identity, project_id)
     edit_time = project_merge.resolve_edit_time(project, edit)
@@ -83,7 +82,7 @@ def edit_project(identity: Identity, project_id: UUID, edit: ProjectEdit) -> Pro
     previous_thumbnail_id = project.thumbnail_file_id
     project_merge.apply_changes(project, changes, edit_time)
     if previous_thumbnail_id not in (None, project.thumbnail_file_id):
-        file_storage.delete_files(StoredFile.id == previous_thumbnail_id)
+        file_storage.delete_unlinked_files(StoredFile.id == previous_thumbnail_id)
     return project
 
 
@@ -92,8 +91,7 @@ def delete_project(identity: Identity, project_id: UUID) -> None:
     lock_user(identity)
     project = lock_project(identity, project_id)
     ticket_threads.emit_changes_after_commit(Ticket.project_id == project.id)
-    file_storage.delete_files(StoredFile.project_id == project.id)
-    db.session.delete(project)
+    project_files.delete_project_with_files(project)
     db.session.add(DeletedProject(id=project.id, owner_id=project.owner_id))
 
 

@@ -1,0 +1,53 @@
+"""Decides who may read a file and who may link it."""
+
+from collections.abc import Collection
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, exists, or_, select
+
+from liftelier.errors import InvalidFieldError
+from liftelier.models.base import db
+from liftelier.models.files import FilePurpose, StoredFile
+from liftelier.models.projects import Project
+from liftelier.models.tickets import Ticket, TicketStatus
+from liftelier.services.accounts.identity import Identity
+
+
+def find_readable_file(identity: Identity, file_id: UUID) -> StoredFile | None:
+    return db.session.scalar(select(StoredFile).where(StoredFile.id == file_id, _can_read(identity)))
+
+
+def require_readable_files(identity: Identity, file_ids: Collection[UUID], field_name: str) -> None:
+    """Raise unless the caller can read every file, and lock them against deletion."""
+    if missing_ids := set(file_ids) - _lock_files(file_ids, _can_read(identity)):
+        raise InvalidFieldError(field_name, f"{min(missing_ids)} is not a file that the caller can read.")
+
+
+def require_own_file(owner_id: UUID, file_id: UUID, purpose: FilePurpose, field_name: str) -> None:
+    """Raise unless `owner_id` uploaded the file for `purpose`, and lock it against deletion."""
+    if not _lock_files([file_id], (StoredFile.owner_id == owner_id) & (StoredFile.purpose == purpose)):
+        raise InvalidFieldError(field_name, f"{file_id} is not one of the caller's {purpose} files.")
+
+
+def _can_read(identity: Identity) -> ColumnElement[bool]:
+    conditions = [
+        StoredFile.purpose == FilePurpose.CATALOG_TEXTURE,
+        (StoredFile.owner_id == identity.user_id) & StoredFile.ticket_id.is_(None),
+        exists().where(Ticket.id == StoredFile.ticket_id, Ticket.owner_id == identity.user_id),
+    ]
+    if identity.is_staff:
+        conditions += [StoredFile.ticket_id.is_not(None), _is_in_project_of_open_ticket()]
+    return or_(*conditions)
+
+
+def _is_in_project_of_open_ticket() -> ColumnElement[bool]:
+    return exists().where(
+        (Project.ceiling_upload_id == StoredFile.id) | (Project.thumbnail_file_id == StoredFile.id),
+        Ticket.project_id == Project.id,
+        Ticket.status != TicketStatus.CLOSED,
+    )
+
+
+def _lock_files(file_ids: Collection[UUID], condition: ColumnElement[bool]) -> set[UUID]:
+    statement = select(StoredFile.id).where(StoredFile.id.in_(file_ids), condition)
+    return set(db.session.scalars(statement.with_for_update(read=True, key_share=True, of=StoredFile)))
