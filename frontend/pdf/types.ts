@@ -1,4 +1,4 @@
-import type { Project, User } from '@/types/api';
+import type { Project } from '@/types/api';
 import type { CabinDesign, LengthUnits } from '@/types/design';
 import type { ImageRegion, PageSetup } from '@/types/documents';
 
@@ -19,9 +19,9 @@ export interface DocumentImages {
 }
 
 export interface DocumentInput {
-  project: Pick<Project, 'name' | 'status' | 'notes'>;
+  project: Pick<Project, 'name' | 'notes'>;
   design: CabinDesign;
-  designer: Pick<User, 'phone' | 'displayName'>;
+  designer: { displayName: string | null; maskedPhone: string };
   date: Date;
   units: LengthUnits;
   pageSetup: PageSetup;

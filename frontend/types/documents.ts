@@ -19,3 +19,15 @@ export interface ImageRegion {
   height: number;
   rotationDegrees: number;
 }
+
+export type DocumentFormat = 'pdf' | 'print';
+
+export type ExportedFile = {
+  fileName: string;
+  /** Tells the user what the file lacks. */
+  warning?: string;
+} & (
+  | { type: 'pdf'; document: PrintableDocument }
+  | { type: 'jpeg'; dataUri: string }
+  | { type: 'text'; text: string; mimeType: string }
+);

@@ -48,6 +48,19 @@ export const browserDocuments: DocumentsAdapter = {
     return showShareSheet({ fileName, preview: image, saveLabel: 'Save image', onSave: () => link.click() });
   },
 
+  async shareText(text, fileName, mimeType) {
+    const preview = Object.assign(document.createElement('textarea'), {
+      ariaLabel: fileName,
+      readOnly: true,
+      wrap: 'off',
+      value: text,
+    });
+    const href = URL.createObjectURL(new Blob([text], { type: mimeType }));
+    const link = Object.assign(document.createElement('a'), { download: fileName, href });
+    await showShareSheet({ fileName, preview, saveLabel: 'Save file', onSave: () => link.click() });
+    URL.revokeObjectURL(href);
+  },
+
   // The stand-in writes no files.
   deleteFilesSharedBefore: noop,
   deleteSharedFiles: noop,

@@ -72,6 +72,7 @@ export function createMemoryAdapters(overrides: AdapterOverrides = {}): Adapters
       encodeJpeg: jest.fn(async ({ uri }) => `data:image/jpeg;base64,${btoa(uri)}`),
       sharePdf: jest.fn().mockResolvedValue(undefined),
       shareJpeg: jest.fn().mockResolvedValue(undefined),
+      shareText: jest.fn().mockResolvedValue(undefined),
       deleteFilesSharedBefore: jest.fn(),
       deleteSharedFiles: jest.fn(),
       ...overrides.documents,

@@ -48,6 +48,12 @@ export const deviceDocuments: DocumentsAdapter = {
     await shareAsync(file.uri, { mimeType: 'image/jpeg', dialogTitle: fileName });
   },
 
+  async shareText(text, fileName, mimeType) {
+    const file = allocateExportFile(fileName);
+    file.write(text);
+    await shareAsync(file.uri, { mimeType, dialogTitle: fileName });
+  },
+
   deleteFilesSharedBefore(time) {
     const exportsDirectory = getExportsDirectory();
     const directories = exportsDirectory.exists ? exportsDirectory.list() : [];

@@ -14,6 +14,8 @@ export interface DocumentsAdapter {
   sharePdf(document: PrintableDocument, fileName: string): Promise<void>;
   /** Shares a JPEG `data:` URI as a file, and settles like `sharePdf`. */
   shareJpeg(dataUri: string, fileName: string): Promise<void>;
+  /** Shares `text` as a UTF-8 file, and settles like `sharePdf`. */
+  shareText(text: string, fileName: string, mimeType: string): Promise<void>;
   /** Deletes the files shared before `time`. An app may read a file long after the share sheet has closed. */
   deleteFilesSharedBefore(time: Date): void;
   deleteSharedFiles(): void;

@@ -20,6 +20,7 @@ import type { PreparedImage } from '@/types/images';
 import { FramingControls } from './FramingControls';
 import { FramingStage } from './FramingStage';
 import { PrintFooter } from './PrintFooter';
+import { ResolutionNotice } from './ResolutionNotice';
 
 // The window's width limits the frame, so a taller stage would only add masked area.
 const MAX_STAGE_HEIGHT_PER_WINDOW_WIDTH = 1.2;
@@ -67,6 +68,7 @@ export function PrintEditor({ project, image, currentPrint }: PrintEditorProps):
           Drag and pinch to frame your print
         </Text>
         <FramingControls framing={framing} />
+        <ResolutionNotice framing={framing} />
       </ScrollView>
       <PrintFooter
         newImage={currentPrint ? undefined : image}

@@ -31,7 +31,7 @@ export function SummaryHero({ project, design, units }: SummaryHeroProps): React
           icon={isSharingSnapshot ? undefined : 'share-outline'}
           trailing={isSharingSnapshot && <Spinner color="onOverlay" />}
           isIconOnly
-          onPress={() => shareSnapshot(project)}
+          onPress={() => shareSnapshot(project, design)}
           style={styles.shareButton}
         />
         <OverlayButton

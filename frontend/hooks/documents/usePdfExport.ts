@@ -1,16 +1,14 @@
-import { getLocales } from 'expo-localization';
+import { format } from 'date-fns/format';
 
 import { useAccount } from '@/contexts/AccountContext';
-import { useAdapters } from '@/contexts/AdaptersContext';
 import { usePreferences } from '@/contexts/PreferencesContext';
-import { buildProjectDocument } from '@/pdf/buildProjectDocument';
-import { getPageSetup } from '@/pdf/pageSetup';
+import { maskPhoneNumber } from '@/domain/account/phoneNumbers';
+import { resolveDesign } from '@/domain/design/resolveDesign';
+import { createCatalogQuery } from '@/queries/catalogQuery';
 import type { Project } from '@/types/api';
-import { buildFileName } from '@/utils/buildFileName';
-import { showToast } from '@/utils/showToast';
+import type { DocumentRecord } from '@/types/documentRecord';
 
-import { useDocumentImageLoader } from './useDocumentImageLoader';
-import { useProjectShare } from './useProjectShare';
+import { useDocumentExport } from './useDocumentExport';
 
 interface PdfExport {
   /** Builds the PDF and opens the share sheet. A failure is shown as a toast. */
@@ -19,24 +17,40 @@ interface PdfExport {
 }
 
 export function usePdfExport(): PdfExport {
-  const { documents } = useAdapters();
-  const { user: designer } = useAccount();
+  const { user, apiClient, queryClient } = useAccount();
   const { units } = usePreferences();
-  const loadDocumentImages = useDocumentImageLoader();
+  const { exportDocument, pendingExports } = useDocumentExport();
 
-  const { startShare, sharingProjectId } = useProjectShare({
-    format: 'pdf',
-    failureMessage: "We couldn't export the PDF. Check that your phone has free space, then try again.",
-    async shareFile(project, design) {
-      const pageSetup = getPageSetup(getLocales()[0].regionCode);
-      const images = await loadDocumentImages(design, pageSetup);
-      const input = { project, design, designer, date: new Date(), units, pageSetup, images };
-      await documents.sharePdf(buildProjectDocument(input), buildFileName(project.name, 'pdf'));
-      // Shown last, because the share sheet covers toasts.
-      if (images.viewUris.length === 0) {
-        showToast("That PDF has no 3D views, because this phone couldn't draw them.", 'error');
-      }
-    },
-  });
-  return { exportPdf: startShare, exportingProjectId: sharingProjectId };
+  async function loadRecord(project: Project): Promise<DocumentRecord> {
+    const catalog = await queryClient.ensureQueryData(createCatalogQuery(apiClient));
+    return {
+      letter: 'A',
+      reference: project.id.slice(0, 6),
+      issueDate: format(new Date(), 'yyyy-MM-dd'),
+      changes: [],
+      earlierRevisions: [],
+      content: {
+        projectName: project.name,
+        notes: project.notes,
+        design: resolveDesign(project, catalog),
+        job: project,
+        company: {
+          companyName: null,
+          companyEmail: null,
+          companyPhone: null,
+          companyAddress: null,
+          logoFileId: null,
+        },
+        designer: { displayName: user.displayName, maskedPhone: maskPhoneNumber(user.phone) },
+        accessibilityStandard: project.accessibilityStandard ?? 'en8170',
+        units,
+      },
+    };
+  }
+
+  return {
+    exportPdf: (project) =>
+      exportDocument({ format: 'pdf', subjectId: project.id, loadRecord: () => loadRecord(project) }),
+    exportingProjectId: pendingExports.at(-1)?.subjectId ?? null,
+  };
 }

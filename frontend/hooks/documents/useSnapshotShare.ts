@@ -1,34 +1,36 @@
-import { useAdapters } from '@/contexts/AdaptersContext';
 import { assertAllTexturesLoaded } from '@/domain/images/missingImageError';
-import { useSnapshotRenderer } from '@/hooks/scene/useSnapshotRenderer';
+import { useSnapshotLoader } from '@/hooks/scene/useSnapshot';
 import type { Project } from '@/types/api';
+import type { CabinDesign } from '@/types/design';
+import type { ExportedFile } from '@/types/documents';
 import { buildFileName } from '@/utils/buildFileName';
 
-import { useProjectShare } from './useProjectShare';
+import { useFileShare } from './useFileShare';
 
 const SHARED_VIEW = { preset: 'corner', width: 1080, height: 1350 } as const;
+const FAILURE_MESSAGES = {
+  snapshot: "We couldn't make a 3D image on this phone. Try again, or export the PDF instead.",
+};
 
 interface SnapshotShare {
   /** Renders the cabin and opens the share sheet with the image. A failure is shown as a toast. */
-  shareSnapshot: (project: Project) => void;
+  shareSnapshot: (project: Pick<Project, 'id' | 'name'>, design: CabinDesign) => void;
   isSharingSnapshot: boolean;
 }
 
 export function useSnapshotShare(): SnapshotShare {
-  const { documents } = useAdapters();
-  const renderSnapshots = useSnapshotRenderer();
+  const loadSnapshot = useSnapshotLoader();
+  const { startShare, pendingShares } = useFileShare(FAILURE_MESSAGES);
 
-  const { startShare, sharingProjectId } = useProjectShare({
-    format: 'jpeg',
-    failureMessage: "We couldn't make a 3D image on this phone. Try again, or export the PDF instead.",
-    async shareFile(project, design) {
-      const [snapshot] = await renderSnapshots(design, [SHARED_VIEW]);
-      if (!snapshot) {
-        throw new Error(`renderSnapshots returned no image for project ${project.id}.`);
-      }
-      assertAllTexturesLoaded(snapshot);
-      await documents.shareJpeg(snapshot.uri, buildFileName(project.name, 'jpg'));
-    },
-  });
-  return { shareSnapshot: startShare, isSharingSnapshot: sharingProjectId !== null };
+  async function buildFile(name: string, design: CabinDesign): Promise<ExportedFile> {
+    const snapshot = await loadSnapshot(design, SHARED_VIEW);
+    assertAllTexturesLoaded(snapshot);
+    return { type: 'jpeg', dataUri: snapshot.uri, fileName: buildFileName(name, 'jpg') };
+  }
+
+  return {
+    shareSnapshot: ({ id, name }, design) =>
+      startShare({ format: 'snapshot', subjectId: id, buildFile: () => buildFile(name, design) }),
+    isSharingSnapshot: pendingShares.length > 0,
+  };
 }

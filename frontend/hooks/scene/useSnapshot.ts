@@ -1,5 +1,13 @@
 import { useIsFocused } from '@react-navigation/native';
-import { type QueryCache, skipToken, useQuery } from '@tanstack/react-query';
+import {
+  type FetchQueryOptions,
+  type QueryCache,
+  QueryObserver,
+  skipToken,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
+import noop from 'lodash/noop';
 import sortBy from 'lodash/sortBy';
 
 import type { CabinDesign } from '@/types/design';
@@ -9,6 +17,8 @@ import { useSnapshotRenderer } from './useSnapshotRenderer';
 
 const SNAPSHOTS_QUERY_KEY = ['snapshots'];
 const MAX_UNUSED_SNAPSHOT_COUNT = 24;
+
+type CacheOptions = Pick<FetchQueryOptions<Snapshot[]>, 'queryKey' | 'staleTime'>;
 
 interface SnapshotState {
   snapshot: Snapshot | undefined;
@@ -25,6 +35,13 @@ function evictOldSnapshots(cache: QueryCache): void {
     .forEach((query) => cache.remove(query));
 }
 
+function getCacheOptions(design: CabinDesign | undefined, view: SnapshotView | undefined): CacheOptions {
+  return {
+    queryKey: [...SNAPSHOTS_QUERY_KEY, { ...design, lightsOn: true }, view],
+    staleTime: (query) => (query.state.data?.[0]?.hasAllTextures ? Infinity : 0),
+  };
+}
+
 /** Renders one picture of `design` while the screen is focused, and keeps it in memory. */
 export function useSnapshot(
   design: CabinDesign | undefined,
@@ -33,7 +50,7 @@ export function useSnapshot(
 ): SnapshotState {
   const renderSnapshots = useSnapshotRenderer();
   const { data, isError } = useQuery<Snapshot[]>({
-    queryKey: [...SNAPSHOTS_QUERY_KEY, { ...design, lightsOn: true }, view],
+    ...getCacheOptions(design, view),
     queryFn:
       design && view
         ? ({ client, signal }) => {
@@ -44,8 +61,28 @@ export function useSnapshot(
     enabled: isEnabled,
     // Unsubscribing aborts the render, which leaves the JavaScript thread to the screen on top.
     subscribed: useIsFocused(),
-    staleTime: (query) => (query.state.data?.[0]?.hasAllTextures ? Infinity : 0),
     refetchOnReconnect: true,
   });
   return { snapshot: data?.[0], isError };
+}
+
+/** Returns a function that renders a picture, or reuses the one that `useSnapshot` has for the same view. */
+export function useSnapshotLoader(): (design: CabinDesign, view: SnapshotView) => Promise<Snapshot> {
+  const queryClient = useQueryClient();
+  const renderSnapshots = useSnapshotRenderer();
+
+  return async (design, view) => {
+    evictOldSnapshots(queryClient.getQueryCache());
+    const options = {
+      ...getCacheOptions(design, view),
+      queryFn: (): Promise<Snapshot[]> => renderSnapshots(design, [view]),
+    };
+    // This observer keeps a render that a screen started from being aborted when that screen closes.
+    const unsubscribe = new QueryObserver(queryClient, options).subscribe(noop);
+    const [snapshot] = await queryClient.fetchQuery(options).finally(unsubscribe);
+    if (!snapshot) {
+      throw new Error(`renderSnapshots returned no image for preset "${view.preset}".`);
+    }
+    return snapshot;
+  };
 }

@@ -1,4 +1,3 @@
-import { maskPhoneNumber } from '@/domain/account/phoneNumbers';
 import { formatCabinSize } from '@/domain/cabin/cabinSize';
 import type { FinishSchedule } from '@/domain/quotation/finishSchedule';
 import { formatDate } from '@/utils/dates';
@@ -30,14 +29,13 @@ export function renderOverviewPage(input: DocumentInput, schedule: FinishSchedul
   const isLongTitle = countCodePoints(project.name) > MAX_LARGE_TITLE_LENGTH;
   // `bdi` keeps a right-to-left name from reordering the digits that follow it.
   const designerName = designer.displayName && html`<bdi>${designer.displayName}</bdi> · `;
-  const designerPhone = html`<span class="unbroken">${maskPhoneNumber(designer.phone)}</span>`;
+  const designerPhone = html`<span class="unbroken">${designer.maskedPhone}</span>`;
 
   return html`<h1 dir="auto" class="${isLongTitle && 'long'}">${project.name}</h1>
     <dl class="facts">
       ${renderDefinition('Date', formatDate(date))}
       ${renderDefinition('Designer', [designerName, designerPhone])}
       ${renderDefinition('Cabin (W × D × H)', formatCabinSize(design.size, units))}
-      ${renderDefinition('Status', project.status)}
     </dl>
     ${renderViews(images, schedule)} ${renderScheduleTable(input, schedule)}`;
 }

@@ -63,6 +63,15 @@ describe('sharing', () => {
     expect(listSharedFiles().map((file) => [file.name, file.textSync()])).toEqual([['Lobby.jpg', 'pixels']]);
   });
 
+  test('text is shared as a file of the given type', async () => {
+    await deviceDocuments.shareText('Mark,अखरोट', 'Lobby.csv', 'text/csv');
+
+    expect(listSharedFiles().map((file) => [file.name, file.textSync()])).toEqual([
+      ['Lobby.csv', 'Mark,अखरोट'],
+    ]);
+    expect(shareAsync.mock.lastCall[1].mimeType).toBe('text/csv');
+  });
+
   test('deleting shared files leaves the rest of the cache', async () => {
     const otherFile = writeCacheFile('other.jpg', 'other');
     await deviceDocuments.sharePdf({ html: 'content', pageSetup }, 'Lobby.pdf');

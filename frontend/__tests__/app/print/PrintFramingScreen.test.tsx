@@ -103,6 +103,22 @@ describe('framing', () => {
     expect(getSavedProject().printTransform.zoom).toBe(3);
   });
 
+  test('states the resolution at full size', async () => {
+    await renderNewPrint();
+
+    expect(screen.getByText('33 ppi at full size')).toBeOnTheScreen();
+  });
+
+  test('warns when the zoom leaves too few pixels', async () => {
+    await renderNewPrint();
+
+    await act(async () =>
+      fireGestureHandler(getByGestureTestId('print-pinch'), [{ scale: 1 }, { scale: 4 }]),
+    );
+
+    expect(screen.getByText(/^Only 8 ppi at full size/)).toBeOnTheScreen();
+  });
+
   test('with a drag to the edge of the image disables only that direction', async () => {
     await renderNewPrint();
 

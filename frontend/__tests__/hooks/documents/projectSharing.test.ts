@@ -1,7 +1,7 @@
 import { act } from '@testing-library/react-native';
 import { getLocales } from 'expo-localization';
 
-import { ALL_SURFACES, buildProject } from '@/__tests__/support/factories';
+import { ALL_SURFACES, buildDesign, buildProject } from '@/__tests__/support/factories';
 import { failWithNetworkError } from '@/__tests__/support/fakeApi';
 import { startFakeServer } from '@/__tests__/support/fakeServer';
 import { createDeferred } from '@/__tests__/support/heldRequests';
@@ -112,7 +112,7 @@ test.each([
   mockRenderSnapshots.mockResolvedValue([{ uri: 'data:image/jpeg;base64,corner', hasAllTextures: false }]);
   const { result, documents } = await renderExport();
 
-  await act(async () => result.current[actionName](project));
+  await act(async () => result.current[actionName](project, buildDesign()));
 
   expect(showToast).toHaveBeenCalledWith(expect.stringContaining('Connect to the internet'), 'error');
   expect(documents[shareMethod]).not.toHaveBeenCalled();
@@ -163,7 +163,7 @@ test('the project counts as exporting until the share sheet closes', async () =>
 test("no image is shared while the PDF's share sheet is open", async () => {
   const { result, documents } = await renderWithOpenShareSheet();
 
-  await act(async () => result.current.shareSnapshot(project));
+  await act(async () => result.current.shareSnapshot(project, buildDesign()));
 
   expect(documents.shareJpeg).not.toHaveBeenCalled();
 });
@@ -172,7 +172,7 @@ test("an image is shared once the PDF's share sheet has closed", async () => {
   const { result, exportProject, documents } = await renderExport();
   await exportProject();
 
-  await act(async () => result.current.shareSnapshot(project));
+  await act(async () => result.current.shareSnapshot(project, buildDesign()));
 
   expect(documents.shareJpeg).toHaveBeenCalledWith('data:image/jpeg;base64,corner', 'Lobby A.jpg');
 });
@@ -181,7 +181,7 @@ test('sharing an image without a GPU is reported', async () => {
   mockRenderSnapshots.mockRejectedValue(new Error('No GPU.'));
   const { result } = await renderExport();
 
-  await act(async () => result.current.shareSnapshot(project));
+  await act(async () => result.current.shareSnapshot(project, buildDesign()));
 
   expect(showToast).toHaveBeenCalledWith(expect.stringContaining("couldn't make a 3D image"), 'error');
 });
