@@ -1,6 +1,6 @@
 import { format } from 'date-fns/format';
-import { isToday } from 'date-fns/isToday';
-import { isYesterday } from 'date-fns/isYesterday';
+import { isSameDay } from 'date-fns/isSameDay';
+import { subDays } from 'date-fns/subDays';
 
 /** Formats as "8 Jan 2027". */
 export function formatDate(date: Date | string): string {
@@ -12,15 +12,15 @@ export function formatTime(date: Date | string): string {
   return format(date, 'HH:mm');
 }
 
-/** Formats as "today", "yesterday" or a date. */
-export function formatRecentDay(date: Date | string): string {
-  if (isToday(date)) {
+/** Formats as "today", "yesterday" or a date. A component takes `today` from `useToday`. */
+export function formatRecentDay(date: Date | string, today: Date): string {
+  if (isSameDay(date, today)) {
     return 'today';
   }
-  return isYesterday(date) ? 'yesterday' : formatDate(date);
+  return isSameDay(date, subDays(today, 1)) ? 'yesterday' : formatDate(date);
 }
 
 /** Formats like `formatRecentDay`, with the time added for today. */
-export function formatRecentTime(date: Date | string): string {
-  return isToday(date) ? `today, ${formatTime(date)}` : formatRecentDay(date);
+export function formatRecentTime(date: Date | string, today: Date): string {
+  return isSameDay(date, today) ? `today, ${formatTime(date)}` : formatRecentDay(date, today);
 }

@@ -2,6 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 
 import { EmptyProjects } from '@/components/projects/EmptyProjects';
+import { NewProjectCard } from '@/components/projects/NewProjectCard';
 import { NewProjectSheet } from '@/components/projects/NewProjectSheet';
 import { ProjectList } from '@/components/projects/ProjectList';
 import { ProjectRowSkeleton } from '@/components/projects/ProjectRow';
@@ -40,7 +41,10 @@ export function ProjectsScreen(): ReactNode {
         {projects ? (
           <EmptyProjects onCreate={openNewProject} />
         ) : (
-          <ErrorState title="We couldn't load your projects" error={error} onRetry={refresh} />
+          <>
+            <NewProjectCard onPress={openNewProject} />
+            <ErrorState title="We couldn't load your projects" error={error} onRetry={refresh} />
+          </>
         )}
       </ScrollView>
     );

@@ -9,6 +9,7 @@ import { Sheet } from '@/components/ui/modals/Sheet';
 import { StateMessage } from '@/components/ui/StateMessage';
 import { radii } from '@/config/theme';
 import { useProjects } from '@/hooks/projects/useProjects';
+import { useToday } from '@/hooks/ui/useToday';
 import type { Project } from '@/types/api';
 import { formatRecentTime } from '@/utils/dates';
 import { matchesSearchQuery } from '@/utils/text';
@@ -23,6 +24,7 @@ interface CompareSheetProps {
 
 /** Asks for the project to compare `project` with. */
 export function CompareSheet({ project, isVisible, onClose }: CompareSheetProps): ReactNode {
+  const today = useToday();
   const navigation = useNavigation();
   const { projects = [] } = useProjects();
   const otherProjects = projects.filter(({ id }) => id !== project.id);
@@ -53,7 +55,7 @@ export function CompareSheet({ project, isVisible, onClose }: CompareSheetProps)
       renderItem={(otherProject) => (
         <ListRow
           title={otherProject.name}
-          subtitle={`Updated ${formatRecentTime(otherProject.updatedAt)}`}
+          subtitle={`Updated ${formatRecentTime(otherProject.updatedAt, today)}`}
           leading={<ProjectThumbnail project={otherProject} style={styles.thumbnail} />}
           hasChevron
           onPress={() => openComparison(otherProject)}

@@ -48,7 +48,7 @@ export function NewProjectSheet({ isVisible, onClose }: NewProjectSheetProps): R
 
   function handleDismissal(): void {
     runDeferredAction();
-    nameForm.reset();
+    nameForm.reset(undefined, { keepDirtyValues: false });
     sizeForm.reset();
     setTemplateId(undefined);
   }

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
-import { type ReactElement, type ReactNode, useCallback, useState } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, type ReactNode, useCallback, useEffect, useRef, useState } from 'react';
 import { type RefreshControlProps, StyleSheet, View } from 'react-native';
 
 import type { SheetAction } from '@/components/ui/modals/ActionSheet';
@@ -30,6 +30,11 @@ export function ProjectList({ projects, refreshControl, onCreate }: ProjectListP
   const [isMenuVisible, setIsMenuVisible] = useState(false);
   const menuProject = projects.find(({ id }) => id === menuProjectId);
   const isSearching = query.trim() !== '';
+  const listRef = useRef<FlashListRef<Project>>(null);
+  const newestProjectId = projects[0]?.id;
+
+  // Search results, a new copy and a renamed project all appear at the top.
+  useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [query, newestProjectId]);
 
   const openMenu = useCallback((project: Project) => {
     setMenuProjectId(project.id);
@@ -59,6 +64,7 @@ export function ProjectList({ projects, refreshControl, onCreate }: ProjectListP
         <SearchField label="Search projects" value={query} onChangeText={setQuery} />
       </View>
       <FlashList
+        ref={listRef}
         data={isSearching ? projects.filter(({ name }) => matchesSearchQuery(name, query)) : projects}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => (

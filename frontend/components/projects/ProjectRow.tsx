@@ -12,6 +12,7 @@ import { usePreferences } from '@/contexts/PreferencesContext';
 import { formatDimensions } from '@/domain/cabin/lengths';
 import { useProjectNavigation } from '@/hooks/projects/useProjectNavigation';
 import { useSyncStatus } from '@/hooks/projects/useSyncStatus';
+import { useToday } from '@/hooks/ui/useToday';
 import type { Project } from '@/types/api';
 import { formatDate, formatRecentTime } from '@/utils/dates';
 
@@ -30,6 +31,7 @@ function UnsavedLabel({ projectId }: { projectId: string }): ReactNode {
 }
 
 function ProjectOverview({ project }: { project: Project }): ReactNode {
+  const today = useToday();
   const { units } = usePreferences();
   const isLargeText = useIsLargeText();
 
@@ -47,7 +49,10 @@ function ProjectOverview({ project }: { project: Project }): ReactNode {
   );
   const dates = (
     <View>
-      <Text variant="caption" color="onSurfaceMuted">{`Updated ${formatRecentTime(project.updatedAt)}`}</Text>
+      <Text
+        variant="caption"
+        color="onSurfaceMuted"
+      >{`Updated ${formatRecentTime(project.updatedAt, today)}`}</Text>
       <Text variant="caption" color="onSurfaceMuted">{`Created ${formatDate(project.createdAt)}`}</Text>
     </View>
   );

@@ -30,7 +30,7 @@ export function RenameDialog({ project, isVisible, onClose }: RenameDialogProps)
       onConfirm={submitName}
       onClose={onClose}
       onPresented={() => setFocus('name')}
-      onDismissed={() => reset()}
+      onDismissed={() => reset({ name: project.name }, { keepDirtyValues: false })}
     >
       <FormTextField
         control={control}

@@ -10,6 +10,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useInputStyles } from '@/components/ui/useInputStyles';
 import { useProjects, useProjectsQuery } from '@/hooks/projects/useProjects';
+import { useToday } from '@/hooks/ui/useToday';
 import { formatRecentTime } from '@/utils/dates';
 import { matchesSearchQuery } from '@/utils/text';
 
@@ -23,6 +24,7 @@ interface LinkedProjectFieldProps {
 }
 
 export function LinkedProjectField({ projectId, onChange }: LinkedProjectFieldProps): ReactNode {
+  const today = useToday();
   const inputStyles = useInputStyles();
   const { projects = [] } = useProjects();
   const [isChoosing, setIsChoosing] = useState(false);
@@ -61,7 +63,7 @@ export function LinkedProjectField({ projectId, onChange }: LinkedProjectFieldPr
           <ListRow
             leading={<LinkedProjectThumbnail fileId={thumbnailFileId} />}
             title={name}
-            subtitle={updatedAt && `Updated ${formatRecentTime(updatedAt)}`}
+            subtitle={updatedAt && `Updated ${formatRecentTime(updatedAt, today)}`}
             isSelected={id === projectId}
             onPress={() => selectProject(id)}
           />

@@ -7,6 +7,7 @@ import { layoutStyles } from '@/components/ui/layoutStyles';
 import { Text } from '@/components/ui/Text';
 import { useAccount } from '@/contexts/AccountContext';
 import { getRequesterName } from '@/domain/tickets/tickets';
+import { useToday } from '@/hooks/ui/useToday';
 import type { TicketDetail, TicketMessage } from '@/types/api';
 import { formatRecentDay } from '@/utils/dates';
 
@@ -23,6 +24,7 @@ interface MessageThreadProps {
 }
 
 export function MessageThread({ ticket, header, onScroll }: MessageThreadProps): ReactNode {
+  const today = useToday();
   const { user } = useAccount();
   const scrollViewRef = useRef<ScrollView>(null);
   const shouldAutoScroll = useRef(true);
@@ -77,7 +79,7 @@ export function MessageThread({ ticket, header, onScroll }: MessageThreadProps):
           <Fragment key={message.id}>
             {isFirstOfDay && (
               <Text variant="caption" color="onSurfaceMuted" align="center">
-                {upperFirst(formatRecentDay(message.createdAt))}
+                {upperFirst(formatRecentDay(message.createdAt, today))}
               </Text>
             )}
             <MessageBubble message={message} authorName={getAuthorName(message)} />

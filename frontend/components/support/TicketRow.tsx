@@ -11,6 +11,7 @@ import { Text } from '@/components/ui/Text';
 import { useIsLargeText } from '@/components/ui/useIsLargeText';
 import { spacing } from '@/config/theme';
 import { getRequesterName, TICKET_TYPE_LABELS, type TicketRole } from '@/domain/tickets/tickets';
+import { useToday } from '@/hooks/ui/useToday';
 import type { Ticket } from '@/types/api';
 import { formatRecentDay } from '@/utils/dates';
 
@@ -33,6 +34,7 @@ function QueueDetail({ icon, text }: { icon: IconName; text: string }): ReactNod
 }
 
 export function TicketRow({ ticket, viewerRole }: { ticket: Ticket; viewerRole: TicketRole }): ReactNode {
+  const today = useToday();
   const navigation = useNavigation();
   const subjectLineCount = useIsLargeText() ? 4 : 2;
   const projectName = ticket.isProjectDeleted ? 'Project deleted' : ticket.project?.name;
@@ -46,7 +48,7 @@ export function TicketRow({ ticket, viewerRole }: { ticket: Ticket; viewerRole: 
             {ticket.subject}
           </Text>
           <Text variant="caption" color="onSurfaceMuted">
-            {`${TICKET_TYPE_LABELS[ticket.type]} · Updated ${formatRecentDay(ticket.updatedAt)}`}
+            {`${TICKET_TYPE_LABELS[ticket.type]} · Updated ${formatRecentDay(ticket.updatedAt, today)}`}
           </Text>
         </View>
         {viewerRole === 'agent' && (

@@ -6,6 +6,7 @@ import { projectNameSchema } from '@/domain/projects/projectRules';
 
 const resolver = zodResolver(z.object({ name: projectNameSchema }));
 
+/** The field follows `name` until the user types in it. */
 export function useProjectNameForm(name: string): UseFormReturn<{ name: string }> {
-  return useForm({ resolver, values: { name } });
+  return useForm({ resolver, values: { name }, resetOptions: { keepDirtyValues: true } });
 }

@@ -107,6 +107,30 @@ test("Android's back button asks before discarding a typed name", async () => {
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Tower B');
 });
 
+test("a typed name survives another phone's rename", async () => {
+  const { server } = await renderProjects();
+  await runLobbyAction('Rename');
+  await fillField('Name', 'Tower B');
+
+  server.projectsById.set(lobby.id, { ...lobby, name: 'Lobby C' });
+  await setOffline(true);
+  await setOffline(false);
+
+  expect(screen.getByText('Lobby C', { includeHiddenElements: true })).toBeOnTheScreen();
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Tower B');
+});
+
+test('a cancelled name is not offered again', async () => {
+  await renderProjects();
+  await runLobbyAction('Rename');
+  await fillField('Name', 'Tower B');
+  await pressButton('Cancel');
+
+  await runLobbyAction('Rename');
+
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Lobby A');
+});
+
 test('a project is not deleted before confirmation', async () => {
   const { server } = await renderProjects();
 
@@ -164,6 +188,17 @@ test('Retry loads a list that failed to load', async () => {
   await pressButton('Retry');
 
   expect(screen.getByText('Lobby A')).toBeOnTheScreen();
+});
+
+test('a project can be created although the list failed to load', async () => {
+  const server = startFakeServer();
+  server.on('GET /projects', () => buildErrorResponse(500, 'internal_error'));
+  await renderScreen('Tabs', ProjectsScreen, { server });
+
+  await pressButton('New project');
+  await pressButton('Create project');
+
+  expect(server.projectsById.size).toBe(1);
 });
 
 test('the list does not anchor visible rows, which would hide one that moves to the top', async () => {
