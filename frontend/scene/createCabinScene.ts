@@ -68,14 +68,14 @@ export function createCabinScene(renderer: WebGLRenderer): CabinScene {
 
   function updateDoorLeaves(): void {
     if (state) {
-      doorLeaves.update(listDoorLeafParts(state.layout.front, state.placements.front, doorOpenFraction));
+      doorLeaves.update(listDoorLeafParts(state, doorOpenFraction));
     }
     hasChangedSinceCapture = true;
   }
 
   function setDesign(design: CabinDesign, textures: TextureMap): void {
     state = createSceneState(design);
-    fixedParts.update(listFixedParts(design, state.layout, state.placements));
+    fixedParts.update(listFixedParts(state));
     updateDoorLeaves();
     applyFinishes(materials, design, state.layout, textures, builtInTextures);
     const { white } = builtInTextures;
@@ -105,7 +105,8 @@ export function createCabinScene(renderer: WebGLRenderer): CabinScene {
       return;
     }
     const landingOpacity = computeLandingOpacity(pose);
-    const isDoorSeeThrough = doorOpenFraction > 0 || state.layout.front.leaves.some((leaf) => leaf.window);
+    const isDoorSeeThrough =
+      doorOpenFraction > 0 || Boolean(state.layout.walls.front.entrance?.leaves.some((leaf) => leaf.window));
     const hasLanding = landingOpacity > 0;
     const hasCabin = landingOpacity < 1 || isDoorSeeThrough;
 

@@ -1,6 +1,7 @@
 import { Box3, Vector3 } from 'three';
 
-import type { CabinSize } from '@/types/design';
+import { computeDoorOffsetMm } from '@/domain/cabinLayout/entrances';
+import type { CabinDesign, CabinSize } from '@/types/design';
 
 import { computeCabinExtent, METERS_PER_MM } from './units';
 
@@ -21,9 +22,18 @@ export function computeCabinBounds(size: CabinSize): Box3 {
   return new Box3(new Vector3(-halfWidth, 0, -halfDepth), new Vector3(halfWidth, height, halfDepth));
 }
 
-export function computeLandingBounds(size: CabinSize): Box3 {
+/** The landing is centred on the front door. */
+export function computeLandingBounds(
+  size: CabinSize,
+  doorPosition: CabinDesign['doorPosition'] = 'center',
+): Box3 {
+  const centerXMm = computeDoorOffsetMm(size, doorPosition);
   const wallZMm = size.cabinDepthMm / 2 + LANDING_OFFSET_MM;
-  const minMm = new Vector3(-LANDING_WIDTH_MM / 2, 0, wallZMm);
-  const maxMm = new Vector3(LANDING_WIDTH_MM / 2, computeLandingHeightMm(size), wallZMm + LANDING_DEPTH_MM);
+  const minMm = new Vector3(centerXMm - LANDING_WIDTH_MM / 2, 0, wallZMm);
+  const maxMm = new Vector3(
+    centerXMm + LANDING_WIDTH_MM / 2,
+    computeLandingHeightMm(size),
+    wallZMm + LANDING_DEPTH_MM,
+  );
   return new Box3(minMm.multiplyScalar(METERS_PER_MM), maxMm.multiplyScalar(METERS_PER_MM));
 }

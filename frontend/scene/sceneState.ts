@@ -17,7 +17,10 @@ export interface SceneState {
 }
 
 export function createSceneState(design: CabinDesign): SceneState {
-  const bounds = { cabin: computeCabinBounds(design.size), landing: computeLandingBounds(design.size) };
+  const bounds = {
+    cabin: computeCabinBounds(design.size),
+    landing: computeLandingBounds(design.size, design.doorPosition),
+  };
   return {
     design,
     layout: computeCabinLayout(design),

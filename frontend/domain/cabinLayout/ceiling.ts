@@ -1,6 +1,7 @@
-import type { CabinDesign, CabinSize } from '@/types/design';
+import type { CabinSize } from '@/types/design';
 
 import { computePlanOutline } from './floor';
+import { getSelectionStatus } from './selection';
 import {
   createCenteredRectangle,
   divideRectangle,
@@ -9,10 +10,11 @@ import {
   getShortSide,
   getWidth,
   insetRectangle,
+  subtractRectangle,
   type Circle,
   type Rectangle,
 } from './shapes';
-import type { CeilingLayout, CeilingStyle } from './types';
+import type { BuildableCabin, CeilingLayout, CeilingStyle } from './types';
 
 const SHADOW_GAP_MM = 16;
 const COVE_GAP_MM = 75;
@@ -54,6 +56,12 @@ function computeCove(outline: Rectangle, gapMm: number): Partial<CeilingLayout> 
   return { body, panels: [body], hasCoveLight: true };
 }
 
+/** The option or print is only the light panel; the rest of the ceiling is trim. */
+function computeSurroundedPanel(outline: Rectangle, marginMm: number): Partial<CeilingLayout> {
+  const field = insetRectangle(outline, marginMm);
+  return { field, surround: subtractRectangle(outline, field), lightPanels: [field] };
+}
+
 /** Each style's differences from a one-piece ceiling without lights. */
 const CEILING_PATTERNS: Record<
   CeilingStyle,
@@ -65,7 +73,7 @@ const CEILING_PATTERNS: Record<
     return { panels, downlights: createCenteredLights(panels, DOWNLIGHT_RADIUS_MM) };
   },
   pinSpots: (outline) => ({ downlights: createCenteredLights(divideIntoSix(outline), PIN_SPOT_RADIUS_MM) }),
-  fullLightPanel: (outline) => ({ lightPanels: [insetRectangle(outline, DIFFUSER_MARGIN_MM)] }),
+  fullLightPanel: (outline) => computeSurroundedPanel(outline, DIFFUSER_MARGIN_MM),
   framedLightPanel: (outline) => ({
     lightPanels: [insetRectangle(outline, Math.round(getShortSide(outline) * LIGHT_PANEL_MARGIN_FRACTION))],
   }),
@@ -75,16 +83,16 @@ const CEILING_PATTERNS: Record<
     const radius = Math.round(getShortSide(outline) * RING.radiusFraction);
     return { lightRing: { ...getCenter(outline), radius, innerRadius: radius - RING.widthMm } };
   },
-  backlitScreen: (outline) => ({ lightPanels: [insetRectangle(outline, SCREEN_MARGIN_MM)] }),
+  backlitScreen: (outline) => computeSurroundedPanel(outline, SCREEN_MARGIN_MM),
   starlight: (outline) => computeCove(outline, EDGE_LIGHT_GAP_MM),
-  backlitPrint: (outline) => ({ lightPanels: [insetRectangle(outline, PRINT_MARGIN_MM)] }),
+  backlitPrint: (outline) => computeSurroundedPanel(outline, PRINT_MARGIN_MM),
 };
 
 function isCeilingStyle(layout: string): layout is CeilingStyle {
   return layout in CEILING_PATTERNS;
 }
 
-function getCeilingStyle({ print, ceiling }: CabinDesign): CeilingStyle {
+function getCeilingStyle({ print, ceiling }: BuildableCabin): CeilingStyle {
   if (print) {
     return 'backlitPrint';
   }
@@ -97,13 +105,16 @@ export function computePrintPanel(size: CabinSize): { widthMm: number; depthMm: 
   return { widthMm: getWidth(panel), depthMm: getHeight(panel) };
 }
 
-export function computeCeilingLayout(design: CabinDesign): CeilingLayout {
-  const style = getCeilingStyle(design);
-  const outline = computePlanOutline(design.size);
+export function computeCeilingLayout(cabin: BuildableCabin): CeilingLayout {
+  const style = getCeilingStyle(cabin);
+  const outline = computePlanOutline(cabin.size);
   const body = insetRectangle(outline, SHADOW_GAP_MM);
   return {
+    status: cabin.print ? 'selected' : getSelectionStatus(cabin.ceiling),
     style,
     outline,
+    field: outline,
+    surround: [],
     body,
     hasCoveLight: false,
     panels: [body],

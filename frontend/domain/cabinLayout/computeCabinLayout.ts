@@ -2,20 +2,22 @@ import type { CabinDesign } from '@/types/design';
 
 import { computeCeilingLayout } from './ceiling';
 import { computeFloorLayout } from './floor';
-import { computeFrontWallLayout } from './frontWall';
+import { resolveCabin } from './resolveCabin';
 import type { CabinLayout } from './types';
 import { computeWallLayout } from './walls';
 
 /** The single source of dimensions for the 3D geometry, the PDF drawings and the area figures. */
 export function computeCabinLayout(design: CabinDesign): CabinLayout {
+  const cabin = resolveCabin(design);
   return {
+    cabin,
     walls: {
-      left: computeWallLayout(design, 'left'),
-      rear: computeWallLayout(design, 'rear'),
-      right: computeWallLayout(design, 'right'),
+      left: computeWallLayout(cabin, 'left'),
+      rear: computeWallLayout(cabin, 'rear'),
+      right: computeWallLayout(cabin, 'right'),
+      front: computeWallLayout(cabin, 'front'),
     },
-    front: computeFrontWallLayout(design),
-    ceiling: computeCeilingLayout(design),
-    floor: computeFloorLayout(design),
+    ceiling: computeCeilingLayout(cabin),
+    floor: computeFloorLayout(cabin),
   };
 }

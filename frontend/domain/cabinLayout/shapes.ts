@@ -1,10 +1,14 @@
 import range from 'lodash/range';
 
-/** Edges in millimetres; y increases from `bottom` to `top`. */
-export interface Rectangle {
+/** A range of x in millimetres. */
+export interface Span {
   left: number;
-  bottom: number;
   right: number;
+}
+
+/** Edges in millimetres; y increases from `bottom` to `top`. */
+export interface Rectangle extends Span {
+  bottom: number;
   top: number;
 }
 
@@ -12,6 +16,11 @@ export interface Rectangle {
 export interface Point {
   x: number;
   y: number;
+}
+
+/** A point of a path, and the angle of the path there from the x axis. */
+export interface PathPoint extends Point {
+  headingRadians: number;
 }
 
 /** Centre and radius in millimetres. */
@@ -27,7 +36,7 @@ export function createCenteredRectangle({ x, y }: Point, widthMm: number, height
   return createRectangle(x - widthMm / 2, y - heightMm / 2, x + widthMm / 2, y + heightMm / 2);
 }
 
-export function getWidth({ left, right }: Rectangle): number {
+export function getWidth({ left, right }: Span): number {
   return right - left;
 }
 
@@ -77,6 +86,21 @@ export function subtractRectangle(source: Rectangle, hole: Rectangle | null): Re
   ].filter((part) => getWidth(part) > 0 && getHeight(part) > 0);
 }
 
+export function subtractRectangles(sources: Rectangle[], holes: (Rectangle | null)[]): Rectangle[] {
+  return holes.reduce((parts, hole) => parts.flatMap((part) => subtractRectangle(part, hole)), sources);
+}
+
+/** Returns the parts of `source` to the left and right of `hole`. */
+export function subtractSpan({ left, right }: Span, hole: Span | null): Span[] {
+  const parts = hole
+    ? [
+        { left, right: hole.left },
+        { left: hole.right, right },
+      ]
+    : [{ left, right }];
+  return parts.filter((part) => getWidth(part) > 0);
+}
+
 /** Returns the `partCount + 1` edges of equal parts, rounded to whole millimetres. */
 export function divideEvenly(startMm: number, endMm: number, partCount: number): number[] {
   return range(partCount + 1).map((index) => Math.round(startMm + ((endMm - startMm) * index) / partCount));
@@ -84,8 +108,9 @@ export function divideEvenly(startMm: number, endMm: number, partCount: number):
 
 /** Returns the cells between consecutive ascending edges, column by column. */
 export function createGrid(columnEdges: number[], rowEdges: number[]): Rectangle[] {
-  return listIntervals(columnEdges).flatMap(([left, right]) =>
-    listIntervals(rowEdges).map(([bottom, top]) => createRectangle(left, bottom, right, top)),
+  const rows = listSpans(rowEdges);
+  return listSpans(columnEdges).flatMap(({ left, right }) =>
+    rows.map((row) => createRectangle(left, row.left, right, row.right)),
   );
 }
 
@@ -96,9 +121,10 @@ export function divideRectangle(area: Rectangle, columnCount: number, rowCount: 
   );
 }
 
-function listIntervals(edges: number[]): [number, number][] {
-  return edges.flatMap((start, index): [number, number][] => {
-    const end = edges[index + 1];
-    return end === undefined ? [] : [[start, end]];
+/** Returns the spans between consecutive ascending edges. */
+export function listSpans(edges: number[]): Span[] {
+  return edges.flatMap((left, index) => {
+    const right = edges[index + 1];
+    return right === undefined ? [] : [{ left, right }];
   });
 }

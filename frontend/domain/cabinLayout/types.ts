@@ -1,29 +1,52 @@
 /*
- * All values are millimetres. The walls are named as seen from the landing.
+ * All values are millimetres. The walls are named as seen from the front landing.
  * Elevation coordinates: a wall as seen from inside the cabin; x from its left edge, y up from the floor.
  * Plan coordinates (floor and ceiling): x from the left wall, y from the front wall to the rear wall.
  */
+import type { CabinDesign, WallSide } from '@/types/design';
+
 import type { Circle, Rectangle } from './shapes';
 
-export const WALL_SIDES = ['left', 'rear', 'right'] as const;
-export type WallSide = (typeof WALL_SIDES)[number];
+/** Clockwise in plan: the right edge of each elevation meets the left edge of the next. */
+export const WALL_NAMES = ['left', 'rear', 'right', 'front'] as const;
+export type WallName = (typeof WALL_NAMES)[number];
+
+export type WallKind = 'paneled' | 'glazed' | 'entrance';
+
+/**
+ * `existing` is "Keep existing". Unless a surface is `selected`, its joints, door leaves and lamps are
+ * placeholders for the 3D view, which a document must omit.
+ */
+export type SelectionStatus = 'selected' | 'existing' | 'unselected';
+
+export type DoorOperation = 'centerOpening' | 'sideOpening' | 'swing';
+
+/** A difference between a stored value and the buildable cabin. */
+export interface Adjustment {
+  part: 'secondEntrance' | 'controlPanel' | 'mirror' | 'handrail';
+  /** A complete sentence for users. */
+  message: string;
+}
+
+/**
+ * A design whose values are consistent with each other:
+ * - `walls` is null for an entrance wall;
+ * - `doorFinish` is null for an existing door, and `trimFinish` has fallen back to `doorFinish`;
+ * - `mirrorWall` and `handrailWalls` are the actual walls, and the style of an omitted fitting is `none`.
+ */
+export interface BuildableCabin extends Omit<CabinDesign, 'controlPanelSide'> {
+  wallKinds: Record<WallName, WallKind>;
+  doorOperation: DoorOperation;
+  /** Null without a second entrance. */
+  secondDoorWidthMm: number | null;
+  controlPanelWall: WallSide;
+  trimStatus: SelectionStatus;
+  adjustments: Adjustment[];
+}
 
 export type PanelProfile = 'flat' | 'fluted' | 'raised' | 'padded';
 
-/** Elevation coordinates. `skirting`, `panels` and `mirror` tile `outline` exactly. */
-export interface WallLayout {
-  outline: Rectangle;
-  skirting: Rectangle;
-  panels: Rectangle[];
-  panelProfile: PanelProfile;
-  /** Trim strips in the door finish, mounted over panel joints. */
-  inlays: Rectangle[];
-  mirror: Rectangle | null;
-  handrail: Rectangle | null;
-  controlPanel: Rectangle | null;
-}
-
-/** Elevation coordinates of the front wall, with the door closed. */
+/** Elevation coordinates, with the door closed. */
 export interface DoorLeaf {
   outline: Rectangle;
   window: Rectangle | null;
@@ -33,15 +56,75 @@ export interface DoorLeaf {
   travelMm: number;
 }
 
-/** Elevation coordinates. `panels` and `opening` tile `outline`; `leaves` tile `opening`. */
-export interface FrontWallLayout {
-  outline: Rectangle;
-  /** The two returns and the transom, in the door finish. */
-  panels: Rectangle[];
+/** Elevation coordinates. `leaves` tile `opening`. */
+export interface EntranceLayout {
+  /** Of the door option. */
+  status: SelectionStatus;
   opening: Rectangle;
   leaves: DoorLeaf[];
-  /** A hinged leaf turns about the right edge of `opening`, toward the landing. */
-  isHinged: boolean;
+  /** The edge of `opening` about which a swing door turns toward the landing; null for a sliding door. */
+  hingeEdge: 'left' | 'right' | null;
+}
+
+/** Elevation coordinates. */
+export interface ControlButton extends Circle {
+  action: 'floor' | 'open' | 'alarm' | 'close';
+  /** Null unless `action` is `floor`. The labels are placeholders while the design has no `floorLabels`. */
+  floorLabel: string | null;
+}
+
+/** Elevation coordinates. */
+export interface ControlPanelLayout {
+  outline: Rectangle;
+  /** A full-height panel is flush and replaces part of the wall; a plate is mounted on one panel. */
+  isFlush: boolean;
+  display: Rectangle;
+  buttons: ControlButton[];
+}
+
+/** An end either returns to the wall, or meets the next wall's handrail in the middle of the corner's arc. */
+export type HandrailEnd = 'return' | 'corner';
+
+/** The part of a handrail that is on one wall, in elevation coordinates. */
+export interface HandrailLayout {
+  /** Its left and right edges are the ends of the centre line. */
+  outline: Rectangle;
+  leftEnd: HandrailEnd;
+  rightEnd: HandrailEnd;
+  /** Along the centre line, bends included. */
+  lengthMm: number;
+  /** The wall plates between the ends. */
+  brackets: Circle[];
+}
+
+/**
+ * Elevation coordinates. These tile `outline` exactly: `panels`, `panes`, `trimPanels`, `frame`, `skirting`,
+ * `mirror`, the entrance's opening and a flush control panel. Everything else is mounted in front of them.
+ */
+export interface WallLayout {
+  kind: WallKind;
+  /** Of the wall's option or, for an entrance wall, of the trim. */
+  status: SelectionStatus;
+  outline: Rectangle;
+  /** In the wall's option; empty unless the wall is paneled. */
+  panels: Rectangle[];
+  panelProfile: PanelProfile;
+  /** In the wall's option; empty unless the wall is glazed. */
+  panes: Rectangle[];
+  /** In the trim finish: an entrance's returns and transom, or the panel behind a plate on a glazed wall. */
+  trimPanels: Rectangle[];
+  /** In the trim finish: the posts and rails around `panes`. */
+  frame: Rectangle[];
+  /** In the trim finish. Null unless the wall is paneled, and for an existing wall. */
+  skirting: Rectangle | null;
+  entrance: EntranceLayout | null;
+  mirror: Rectangle | null;
+  controlPanel: ControlPanelLayout | null;
+  /** Strips in the trim finish, mounted over panel joints. */
+  inlays: Rectangle[];
+  /** From left to right; two where the control panel interrupts the handrail. */
+  handrails: HandrailLayout[];
+  bumperRails: Rectangle[];
 }
 
 export type CeilingStyle =
@@ -57,10 +140,16 @@ export type CeilingStyle =
   | 'starlight'
   | 'backlitPrint';
 
-/** Plan coordinates. */
+/** Plan coordinates. `field` and `surround` tile `outline`. */
 export interface CeilingLayout {
+  /** A custom print is `selected`. */
+  status: SelectionStatus;
   style: CeilingStyle;
   outline: Rectangle;
+  /** The area of the ceiling option or the custom print. */
+  field: Rectangle;
+  /** In the trim finish; empty unless the option or print is a single light panel. */
+  surround: Rectangle[];
   /** The suspended ceiling. The gap between it and `outline` is a shadow gap or a light cove. */
   body: Rectangle;
   hasCoveLight: boolean;
@@ -74,6 +163,7 @@ export interface CeilingLayout {
 
 /** Plan coordinates. */
 export interface FloorLayout {
+  status: SelectionStatus;
   outline: Rectangle;
   /** `outline` inset by `borderWidthMm`, which is 0 without a border. */
   field: Rectangle;
@@ -82,8 +172,9 @@ export interface FloorLayout {
 }
 
 export interface CabinLayout {
-  walls: Record<WallSide, WallLayout>;
-  front: FrontWallLayout;
+  /** The result of `resolveCabin`, from which everything below is computed. */
+  cabin: BuildableCabin;
+  walls: Record<WallName, WallLayout>;
   ceiling: CeilingLayout;
   floor: FloorLayout;
 }

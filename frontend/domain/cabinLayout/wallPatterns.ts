@@ -1,12 +1,13 @@
-import type { CatalogOption, Layout } from '@/types/api';
+import type { WallSide } from '@/types/design';
+import type { Layout } from '@/types/api';
 
-import { DADO_HEIGHT_MM, SKIRTING_HEIGHT_MM } from './fittings';
-import { divideEvenly } from './shapes';
-import type { PanelProfile } from './types';
+import { divideEvenly, getWidth, type Span } from './shapes';
+import type { BuildableCabin, PanelProfile } from './types';
+import { DADO_HEIGHT_MM, MIN_PANEL_WIDTH_MM, SKIRTING_HEIGHT_MM } from './wallGeometry';
 
-interface WallPattern {
-  /** Ascending, from 0 to `widthMm`. */
-  computeColumnEdges: (widthMm: number) => number[];
+export interface WallPattern {
+  /** Ascending, across `span`: the whole wall, or the part on one side of the control panel. */
+  computeColumnEdges: (span: Span, wallWidthMm: number) => number[];
   /** Ascending, from SKIRTING_HEIGHT_MM to `heightMm`. */
   computeRowEdges: (heightMm: number) => number[];
   /** The joints that trim covers; all others are open reveals. */
@@ -18,11 +19,20 @@ const MODULE_SIZE_MM = 450;
 const FEATURE_FLANK_FRACTION = 0.18;
 
 function divideIntoModules(startMm: number, endMm: number): number[] {
-  return divideEvenly(startMm, endMm, Math.round((endMm - startMm) / MODULE_SIZE_MM));
+  return divideEvenly(startMm, endMm, Math.max(Math.round((endMm - startMm) / MODULE_SIZE_MM), 1));
 }
 
-function computeModuleColumnEdges(widthMm: number): number[] {
-  return divideIntoModules(0, widthMm);
+function computeModuleColumnEdges({ left, right }: Span): number[] {
+  return divideIntoModules(left, right);
+}
+
+/** Gives `span` its share of the wall's `columnCount` columns. */
+function divideIntoColumns(span: Span, wallWidthMm: number, columnCount: number): number[] {
+  return divideEvenly(
+    span.left,
+    span.right,
+    Math.max(Math.round((columnCount * getWidth(span)) / wallWidthMm), 1),
+  );
 }
 
 function computeModuleRowEdges(heightMm: number): number[] {
@@ -32,13 +42,14 @@ function computeModuleRowEdges(heightMm: number): number[] {
   ];
 }
 
-function computeFeatureColumnEdges(widthMm: number): number[] {
-  const flankWidthMm = Math.round(widthMm * FEATURE_FLANK_FRACTION);
-  return [0, flankWidthMm, widthMm - flankWidthMm, widthMm];
+function computeFeatureColumnEdges({ left, right }: Span, wallWidthMm: number): number[] {
+  const flankWidthMm = Math.round(wallWidthMm * FEATURE_FLANK_FRACTION);
+  const joints = [flankWidthMm, wallWidthMm - flankWidthMm];
+  return [left, ...joints.filter((x) => Math.min(x - left, right - x) >= MIN_PANEL_WIDTH_MM), right];
 }
 
 const DEFAULT_PATTERN: WallPattern = {
-  computeColumnEdges: (widthMm) => divideEvenly(0, widthMm, 3),
+  computeColumnEdges: (span, wallWidthMm) => divideIntoColumns(span, wallWidthMm, 3),
   computeRowEdges: (heightMm) => [SKIRTING_HEIGHT_MM, heightMm],
   inlayDirection: 'none',
   panelProfile: 'flat',
@@ -47,10 +58,10 @@ const DEFAULT_PATTERN: WallPattern = {
 /** Each layout's differences from DEFAULT_PATTERN. */
 const WALL_PATTERNS: Partial<Record<Layout, Partial<WallPattern>>> = {
   threePanels: {},
-  twoPanels: { computeColumnEdges: (widthMm) => divideEvenly(0, widthMm, 2) },
+  twoPanels: { computeColumnEdges: (span, wallWidthMm) => divideIntoColumns(span, wallWidthMm, 2) },
   centerFeature: { computeColumnEdges: computeFeatureColumnEdges, inlayDirection: 'vertical' },
   horizontalBands: {
-    computeColumnEdges: (widthMm) => [0, widthMm],
+    computeColumnEdges: ({ left, right }) => [left, right],
     computeRowEdges: computeModuleRowEdges,
     inlayDirection: 'horizontal',
   },
@@ -64,11 +75,9 @@ const WALL_PATTERNS: Partial<Record<Layout, Partial<WallPattern>>> = {
   grid: { computeColumnEdges: computeModuleColumnEdges, computeRowEdges: computeModuleRowEdges },
 };
 
-export function getWallPattern(option: CatalogOption | null): WallPattern {
-  if (!option) {
-    return DEFAULT_PATTERN;
-  }
-  const pattern = { ...DEFAULT_PATTERN, ...WALL_PATTERNS[option.layout] };
-  const isUpholstered = option.material === 'leather' && pattern.panelProfile === 'flat';
+export function getWallPattern({ walls, wallLayout }: BuildableCabin, side: WallSide): WallPattern {
+  const option = walls[side];
+  const pattern = { ...DEFAULT_PATTERN, ...WALL_PATTERNS[wallLayout ?? option?.layout ?? 'threePanels'] };
+  const isUpholstered = option?.material === 'leather' && pattern.panelProfile === 'flat';
   return isUpholstered ? { ...pattern, panelProfile: 'padded' } : pattern;
 }

@@ -1,54 +1,76 @@
-import uniq from 'lodash/uniq';
-
-import type { CabinDesign } from '@/types/design';
-
-import { computeControlPanel, computeHandrail, computeMirror, SKIRTING_HEIGHT_MM } from './fittings';
-import { createGrid, createRectangle, subtractRectangle, type Rectangle } from './shapes';
-import type { WallLayout, WallSide } from './types';
+import type { WallSide } from '@/types/design';
+import { computeControlPanel, computeControlPanelPosition } from './controlPanel';
+import { computeEntrance } from './entrances';
+import { computeHandrails } from './handrails';
+import { computeMirror } from './mirror';
+import { getSelectionStatus } from './selection';
+import { createCenteredRectangle, getCenter, getWidth, subtractRectangle, type Rectangle } from './shapes';
+import type { BuildableCabin, WallLayout, WallName } from './types';
+import { computeExistingCladding, computeGlazing, computePaneling, type CladdingInput } from './wallCladding';
+import { computeWallOutline } from './wallGeometry';
 import { getWallPattern } from './wallPatterns';
 
-const INLAY_HALF_WIDTH_MM = 7;
-const JOINT_SNAP_FRACTION = 0.15;
+/** Typical figures; no standard sets them. */
+export const BUMPER_RAIL = { heightMm: 120, depthMm: 25, centerHeightsMm: [320, 620], cornerClearanceMm: 60 };
 
-/** Moves joints that are near a side of `mirror` onto it, so that the mirror leaves no narrow offcut. */
-function snapToMirror(columnEdges: number[], mirror: Rectangle | null, wallWidthMm: number): number[] {
-  if (!mirror) {
-    return columnEdges;
-  }
-  const snapDistanceMm = wallWidthMm * JOINT_SNAP_FRACTION;
-  const mirrorEdges = [mirror.left, mirror.right];
-  return uniq(
-    columnEdges.map((edge) => mirrorEdges.find((target) => Math.abs(target - edge) < snapDistanceMm) ?? edge),
-  );
+function listBumperRails(wall: Rectangle, railCount: number): Rectangle[] {
+  const { heightMm, centerHeightsMm, cornerClearanceMm } = BUMPER_RAIL;
+  return centerHeightsMm
+    .slice(0, railCount)
+    .map((y) =>
+      createCenteredRectangle({ x: getCenter(wall).x, y }, getWidth(wall) - 2 * cornerClearanceMm, heightMm),
+    );
 }
 
-export function computeWallLayout(design: CabinDesign, side: WallSide): WallLayout {
-  const widthMm = side === 'rear' ? design.size.cabinWidthMm : design.size.cabinDepthMm;
-  const heightMm = design.size.cabinHeightMm;
-  const pattern = getWallPattern(design.walls[side]);
-  const mirror = computeMirror(design, side);
-  const columnEdges = snapToMirror(pattern.computeColumnEdges(widthMm), mirror, widthMm);
-  const rowEdges = pattern.computeRowEdges(heightMm);
-  const inlaysByDirection = {
-    none: [],
-    vertical: columnEdges
-      .slice(1, -1)
-      .map((x) =>
-        createRectangle(x - INLAY_HALF_WIDTH_MM, SKIRTING_HEIGHT_MM, x + INLAY_HALF_WIDTH_MM, heightMm),
-      ),
-    horizontal: rowEdges
-      .slice(1, -1)
-      .map((y) => createRectangle(0, y - INLAY_HALF_WIDTH_MM, widthMm, y + INLAY_HALF_WIDTH_MM)),
-  };
+function computeCladding(cabin: BuildableCabin, side: WallSide, wall: CladdingInput): Partial<WallLayout> {
+  if (cabin.wallKinds[side] === 'glazed') {
+    return computeGlazing(wall);
+  }
+  return getSelectionStatus(cabin.walls[side]) === 'existing'
+    ? computeExistingCladding(wall)
+    : computePaneling(wall, getWallPattern(cabin, side));
+}
 
+function computeClosedWall(cabin: BuildableCabin, side: WallSide, outline: Rectangle): Partial<WallLayout> {
+  const mirror = side === cabin.mirrorWall ? computeMirror(cabin) : null;
+  const position = side === cabin.controlPanelWall ? computeControlPanelPosition(cabin) : null;
+  const controlPanel = position && computeControlPanel(cabin, position);
+  const flushControlPanel = controlPanel?.isFlush ? controlPanel.outline : null;
   return {
-    outline: createRectangle(0, 0, widthMm, heightMm),
-    skirting: createRectangle(0, 0, widthMm, SKIRTING_HEIGHT_MM),
-    panels: createGrid(columnEdges, rowEdges).flatMap((panel) => subtractRectangle(panel, mirror)),
-    panelProfile: pattern.panelProfile,
-    inlays: inlaysByDirection[pattern.inlayDirection].flatMap((inlay) => subtractRectangle(inlay, mirror)),
+    ...computeCladding(cabin, side, { outline, mirror, bay: position?.bay ?? null, flushControlPanel }),
+    status: getSelectionStatus(cabin.walls[side]),
     mirror,
-    handrail: computeHandrail(design, side, widthMm),
-    controlPanel: computeControlPanel(design, side),
+    controlPanel,
+    handrails: computeHandrails(cabin, side, mirror),
+    bumperRails: listBumperRails(outline, cabin.bumperRailCount),
+  };
+}
+
+function computeEntranceWall(cabin: BuildableCabin, wall: WallName, outline: Rectangle): Partial<WallLayout> {
+  const entrance = computeEntrance(cabin, wall);
+  return { status: cabin.trimStatus, entrance, trimPanels: subtractRectangle(outline, entrance.opening) };
+}
+
+export function computeWallLayout(cabin: BuildableCabin, wall: WallName): WallLayout {
+  const outline = computeWallOutline(wall, cabin.size);
+  return {
+    kind: cabin.wallKinds[wall],
+    status: 'unselected',
+    outline,
+    panels: [],
+    panelProfile: 'flat',
+    panes: [],
+    trimPanels: [],
+    frame: [],
+    skirting: null,
+    entrance: null,
+    mirror: null,
+    controlPanel: null,
+    inlays: [],
+    handrails: [],
+    bumperRails: [],
+    ...(wall === 'front' || wall === cabin.secondEntranceWall
+      ? computeEntranceWall(cabin, wall, outline)
+      : computeClosedWall(cabin, wall, outline)),
   };
 }

@@ -1,7 +1,7 @@
 import compact from 'lodash/compact';
 import sumBy from 'lodash/sumBy';
 
-import { getArea, getWidth, type Rectangle } from '@/domain/cabinLayout/shapes';
+import { getArea, type Rectangle } from '@/domain/cabinLayout/shapes';
 import type { CabinLayout } from '@/domain/cabinLayout/types';
 import type { LengthUnits } from '@/types/design';
 
@@ -26,26 +26,26 @@ function sumAreasM2(rectangles: (Rectangle | null)[]): number {
 }
 
 export function computeAreasM2(
-  { walls, front, ceiling, floor }: CabinLayout,
+  { walls, ceiling, floor }: CabinLayout,
   { hasCustomPrint = false } = {},
 ): CabinAreas {
   const ceilingM2 = sumAreasM2(hasCustomPrint ? ceiling.lightPanels : [ceiling.outline]);
   const printSurroundM2 = sumAreasM2([ceiling.outline]) - ceilingM2;
   const skirtings = Object.values(walls).map((wall) => wall.skirting);
   return {
-    door: sumAreasM2([front.opening]),
+    door: sumAreasM2([walls.front.entrance?.opening ?? null]),
     sideWalls: sumAreasM2([...walls.left.panels, ...walls.right.panels]),
     rearWall: sumAreasM2(walls.rear.panels),
     ceiling: ceilingM2,
     floor: sumAreasM2([floor.outline]),
     mirror: sumAreasM2([walls.rear.mirror]),
-    trim: sumAreasM2([...front.panels, ...skirtings]) + printSurroundM2,
+    trim: sumAreasM2([...walls.front.trimPanels, ...skirtings]) + printSurroundM2,
   };
 }
 
 /** Lists one length for each wall that has a handrail: left, rear, right. */
 export function listHandrailLengthsMm({ walls }: CabinLayout): number[] {
-  return compact([walls.left.handrail, walls.rear.handrail, walls.right.handrail]).map(getWidth);
+  return Object.values(walls).flatMap((wall) => wall.handrails.map((handrail) => handrail.lengthMm));
 }
 
 export function formatSurfaceArea(areaM2: number, units: LengthUnits): string {

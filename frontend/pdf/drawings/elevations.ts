@@ -1,12 +1,7 @@
-import { HANDRAIL_HEIGHT_MM } from '@/domain/cabinLayout/fittings';
+import type { WallSide } from '@/types/design';
+import { HANDRAIL_HEIGHT_MM } from '@/domain/cabinLayout/handrails';
 import { getCenter, getWidth, type Point } from '@/domain/cabinLayout/shapes';
-import type {
-  CabinLayout,
-  DoorLeaf,
-  FrontWallLayout,
-  WallLayout,
-  WallSide,
-} from '@/domain/cabinLayout/types';
+import type { CabinLayout, DoorLeaf, WallLayout } from '@/domain/cabinLayout/types';
 
 import type { Markup } from '../markup';
 import type { Canvas } from './canvas';
@@ -21,11 +16,13 @@ function getWallKeyPosition({ outline, mirror }: WallLayout): Point {
 }
 
 export function drawWallElevation(canvas: Canvas, { walls }: CabinLayout, side: WallSide): Markup {
-  const { outline, skirting, panels, inlays, mirror, handrail, controlPanel } = walls[side];
+  const { outline, skirting, panels, inlays, mirror } = walls[side];
+  const handrail = walls[side].handrails.at(-1)?.outline ?? null;
+  const controlPanel = walls[side].controlPanel?.outline ?? null;
   const part = side === 'rear' ? 'rearWall' : 'wall';
   const shapes = [
     canvas.drawFinish(panels, part),
-    canvas.drawFinish([skirting, ...inlays], 'trim'),
+    canvas.drawFinish(skirting ? [skirting, ...inlays] : inlays, 'trim'),
     mirror && [canvas.drawRectangle(mirror, 'glass'), canvas.drawKey(getCenter(mirror), 'mirror')],
     controlPanel && [
       canvas.drawRectangle(controlPanel, 'fitting'),
@@ -67,15 +64,16 @@ function drawSlideArrow(canvas: Canvas, { outline, travelMm }: DoorLeaf): Markup
   ];
 }
 
-export function drawFrontElevation(canvas: Canvas, front: FrontWallLayout): Markup {
-  const { outline, panels, opening, leaves, isHinged } = front;
+export function drawFrontElevation(canvas: Canvas, front: WallLayout): Markup {
+  const { outline, trimPanels: panels } = front;
+  const { opening = outline, leaves = [], hingeEdge } = front.entrance ?? {};
   const { x } = getCenter(outline);
   const shapes = [
     canvas.drawFinish(panels, 'trim'),
     leaves.map((leaf) => [
       canvas.drawFinish([leaf.outline], 'door'),
       leaf.window && canvas.drawRectangle(leaf.window, 'glass'),
-      isHinged ? drawSwingSymbol(canvas, leaf) : drawSlideArrow(canvas, leaf),
+      hingeEdge ? drawSwingSymbol(canvas, leaf) : drawSlideArrow(canvas, leaf),
     ]),
     canvas.drawRectangle(opening, 'opening'),
     canvas.drawRectangle(outline, 'section'),

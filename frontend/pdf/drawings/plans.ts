@@ -1,6 +1,9 @@
-import { HANDRAIL_OFFSET_MM } from '@/domain/cabinLayout/fittings';
+import { WALL_SIDES } from '@/domain/design/walls';
+import type { WallSide } from '@/types/design';
+import { computeOpening } from '@/domain/cabinLayout/entrances';
+import { HANDRAIL_OFFSET_MM } from '@/domain/cabinLayout/handrails';
 import { createRectangle, getCenter, type Rectangle } from '@/domain/cabinLayout/shapes';
-import { type CabinLayout, WALL_SIDES, type WallSide } from '@/domain/cabinLayout/types';
+import { type CabinLayout } from '@/domain/cabinLayout/types';
 
 import type { Content, Markup } from '../markup';
 import type { Canvas } from './canvas';
@@ -10,7 +13,8 @@ const SYMBOL_DEPTH_MM = 30;
 const DOOR_TRACK_PITCH_MM = 40;
 
 /** Draws the walls in section, open at the door. */
-function drawEnclosure(canvas: Canvas, { floor: { outline }, front: { opening } }: CabinLayout): Markup {
+function drawEnclosure(canvas: Canvas, { floor: { outline }, cabin }: CabinLayout): Markup {
+  const opening = computeOpening(cabin, 'front');
   const corners = [
     { x: opening.left, y: 0 },
     { x: 0, y: 0 },
@@ -41,20 +45,20 @@ function projectFitting(fitting: Rectangle, side: WallSide, plan: Rectangle, off
 }
 
 function drawFittings(canvas: Canvas, { walls, floor }: CabinLayout, side: WallSide): Content {
-  const { mirror, controlPanel, handrail } = walls[side];
+  const { mirror, controlPanel, handrails } = walls[side];
   const toPlan = (fitting: Rectangle, offsetMm = SYMBOL_DEPTH_MM / 2): Rectangle =>
     projectFitting(fitting, side, floor.outline, offsetMm);
   return [
     mirror && canvas.drawRectangle(toPlan(mirror), 'glass'),
-    controlPanel && canvas.drawRectangle(toPlan(controlPanel), 'fitting'),
-    handrail && canvas.drawRectangle(toPlan(handrail, HANDRAIL_OFFSET_MM), 'fitting'),
+    controlPanel && canvas.drawRectangle(toPlan(controlPanel.outline), 'fitting'),
+    handrails.map(({ outline }) => canvas.drawRectangle(toPlan(outline, HANDRAIL_OFFSET_MM), 'fitting')),
   ];
 }
 
-function drawDoorLeaves(canvas: Canvas, { front }: CabinLayout): Markup[] {
+function drawDoorLeaves(canvas: Canvas, { walls: { front } }: CabinLayout): Markup[] {
   // The front wall's elevation is seen from inside, so its x runs against the plan's.
   const widthMm = front.outline.right;
-  return front.leaves.map(({ outline, trackIndex }) => {
+  return (front.entrance?.leaves ?? []).map(({ outline, trackIndex }) => {
     const bottom = -(trackIndex + 1) * DOOR_TRACK_PITCH_MM;
     const leaf = createRectangle(
       widthMm - outline.right,
@@ -77,7 +81,7 @@ export function drawFloorPlan(canvas: Canvas, layout: CabinLayout): Markup {
     drawEnclosure(canvas, layout),
     canvas.drawKey(getCenter(outline), 'floor'),
   ];
-  return canvas.composeDrawing(outline, shapes, { bottom: layout.front.opening });
+  return canvas.composeDrawing(outline, shapes, { bottom: layout.walls.front.entrance?.opening });
 }
 
 /** A reflected ceiling plan would show a print mirrored, so its panel is only outlined. */

@@ -20,7 +20,7 @@ export function renderDrawingsPage(
   const drawingsByCaption = {
     Plan: drawFloorPlan(canvas, layout),
     'Reflected ceiling plan': drawCeilingPlan(canvas, layout),
-    'Front wall': drawFrontElevation(canvas, layout.front),
+    'Front wall': drawFrontElevation(canvas, layout.walls.front),
     'Left wall': drawWallElevation(canvas, layout, 'left'),
     'Rear wall': drawWallElevation(canvas, layout, 'rear'),
     'Right wall': drawWallElevation(canvas, layout, 'right'),

@@ -14,9 +14,9 @@ const LANDING_CLEARANCE_METERS = 0.9;
 const LANDING_FADE = { min: 0.45, max: 0.95 };
 
 export function computeEyePosition(pose: CameraPose): Vector3 {
-  const { distanceMeters, yawRadians, eyeHeightMeters, focusZMeters } = pose;
+  const { distanceMeters, yawRadians, eyeHeightMeters, focusXMeters, focusZMeters } = pose;
   const position = new Vector3().setFromCylindricalCoords(distanceMeters, yawRadians, eyeHeightMeters);
-  return position.setZ(position.z + focusZMeters);
+  return position.add(new Vector3(focusXMeters, 0, focusZMeters));
 }
 
 export function computeLandingOpacity({ landingFraction }: CameraPose): number {

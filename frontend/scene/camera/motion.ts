@@ -39,6 +39,7 @@ export function interpolatePose(start: CameraPose, end: CameraPose, fraction: nu
   return {
     ...end,
     focusHeightMeters: interpolateField('focusHeightMeters'),
+    focusXMeters: interpolateField('focusXMeters'),
     focusZMeters: interpolateField('focusZMeters'),
     yawRadians: start.yawRadians + yawChange * fraction,
     distanceMeters: interpolateField('distanceMeters'),

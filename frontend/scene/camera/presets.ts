@@ -1,5 +1,7 @@
 import { MathUtils } from 'three';
 
+import { resolveCabin } from '@/domain/cabinLayout/resolveCabin';
+import type { BuildableCabin } from '@/domain/cabinLayout/types';
 import type { CabinDesign, CabinSize, CameraPreset } from '@/types/design';
 
 import { computeLandingBounds } from '../roomBounds';
@@ -7,6 +9,9 @@ import { computeCabinExtent, METERS_PER_MM } from '../units';
 import { fitHorizontalSurface } from './fitHorizontalSurface';
 import type { CameraPose } from './types';
 
+type CabinArrangement = Pick<BuildableCabin, 'controlPanelWall' | 'doorPosition'>;
+
+const DEFAULT_ARRANGEMENT: CabinArrangement = { controlPanelWall: 'left', doorPosition: 'center' };
 /** From the cabin's bounding cylinder to the eye; with it no orbit can enter a wall. */
 const MIN_CLEARANCE_METERS = 0.25;
 
@@ -44,6 +49,7 @@ const MIN_EYE_HEIGHT_METERS = 0.35;
 const MIN_SUBJECT_OFFSET_METERS = 0.8;
 
 const CUTAWAY_POSE = {
+  focusXMeters: 0,
   focusZMeters: 0,
   yawRadians: 0,
   tiltFraction: 0,
@@ -57,13 +63,19 @@ function computeBoundingRadius(size: CabinSize): number {
   return Math.hypot(halfWidth, halfDepth);
 }
 
-function computeEntrancePose(size: CabinSize, aspect: number): CameraPose {
+function computeEntrancePose(
+  size: CabinSize,
+  aspect: number,
+  { doorPosition }: CabinArrangement,
+): CameraPose {
+  const landing = computeLandingBounds(size, doorPosition);
   const top = size.doorHeightMm * METERS_PER_MM + ENTRANCE.topMarginMeters;
   const halfHeight = (top + ENTRANCE.bottomMarginMeters) / 2;
   const halfWidth = (size.doorWidthMm * METERS_PER_MM) / 2 + ENTRANCE.sideMarginMeters;
   return {
     focusHeightMeters: top - halfHeight,
-    focusZMeters: computeLandingBounds(size).min.z,
+    focusXMeters: (landing.min.x + landing.max.x) / 2,
+    focusZMeters: landing.min.z,
     yawRadians: ENTRANCE.yawRadians,
     distanceMeters: ENTRANCE.distanceMeters,
     eyeHeightMeters: ENTRANCE.eyeHeightMeters,
@@ -158,7 +170,10 @@ function computeFloorPose(size: CabinSize, aspect: number): CameraPose {
   };
 }
 
-const POSE_FUNCTIONS: Record<CameraPreset, (size: CabinSize, aspect: number) => CameraPose> = {
+const POSE_FUNCTIONS: Record<
+  CameraPreset,
+  (size: CabinSize, aspect: number, arrangement: CabinArrangement) => CameraPose
+> = {
   entrance: computeEntrancePose,
   corner: computeCornerPose,
   inside: computeInsidePose,
@@ -166,23 +181,19 @@ const POSE_FUNCTIONS: Record<CameraPreset, (size: CabinSize, aspect: number) => 
   floor: computeFloorPose,
 };
 
-/** `aspect` is the view's width over its height. Oblique views face the wall on `controlPanelSide`. */
+/** `aspect` is the view's width over its height. Oblique views face the control panel. */
 export function computePresetPose(
   preset: CameraPreset,
   size: CabinSize,
   aspect: number,
-  controlPanelSide: CabinDesign['controlPanelSide'] = 'left',
+  arrangement = DEFAULT_ARRANGEMENT,
 ): CameraPose {
-  const pose = POSE_FUNCTIONS[preset](size, aspect);
-  return controlPanelSide === 'left' ? pose : { ...pose, yawRadians: -pose.yawRadians };
+  const pose = POSE_FUNCTIONS[preset](size, aspect, arrangement);
+  return arrangement.controlPanelWall === 'right' ? { ...pose, yawRadians: -pose.yawRadians } : pose;
 }
 
 /** For a still picture, in which the Corner view has a wider margin. */
-export function computeSnapshotPose(
-  preset: CameraPreset,
-  { size, controlPanelSide }: CabinDesign,
-  aspect: number,
-): CameraPose {
-  const pose = computePresetPose(preset, size, aspect, controlPanelSide);
+export function computeSnapshotPose(preset: CameraPreset, design: CabinDesign, aspect: number): CameraPose {
+  const pose = computePresetPose(preset, design.size, aspect, resolveCabin(design));
   return preset === 'corner' ? { ...pose, zoom: CORNER.snapshotZoom } : pose;
 }

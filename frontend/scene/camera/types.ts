@@ -7,6 +7,7 @@ export interface Interval {
 export interface CameraPose {
   focusHeightMeters: number;
   focusZMeters: number;
+  focusXMeters: number;
   /** 0 looks from the landing toward the rear wall; positive values move the eye to the right. */
   yawRadians: number;
   /** Horizontal distance from the focus to the eye. */

@@ -1,60 +1,75 @@
 import range from 'lodash/range';
 import { MathUtils, type Vector2Tuple } from 'three';
 
-import type { Point } from '@/domain/cabinLayout/shapes';
+/** A polyline. y runs from -1 to 1, and a character's x from about -0.65 to 0.65. */
+export type Stroke = Vector2Tuple[];
 
-import type { ShapeWriter } from './partBuilder';
-import { addLine } from './shapes';
+const ARC_SEGMENT_DEGREES = 22;
 
-/** A polyline in a box from -1 to 1. */
-type Stroke = Vector2Tuple[];
-
-const ARC_SEGMENT_COUNT = 14;
-const STROKE_WIDTH_FRACTION = 0.12;
-
-function createArc([x, y]: Vector2Tuple, radius: number, startDegrees: number, endDegrees: number): Stroke {
-  return range(ARC_SEGMENT_COUNT + 1).map((index) => {
-    const angle = MathUtils.degToRad(MathUtils.lerp(startDegrees, endDegrees, index / ARC_SEGMENT_COUNT));
-    return [x + radius * Math.cos(angle), y + radius * Math.sin(angle)];
+function createArc(
+  [x, y]: Vector2Tuple,
+  [radiusX, radiusY]: Vector2Tuple,
+  startDegrees: number,
+  endDegrees: number,
+): Stroke {
+  const segmentCount = Math.ceil(Math.abs(endDegrees - startDegrees) / ARC_SEGMENT_DEGREES);
+  return range(segmentCount + 1).map((index) => {
+    const angle = MathUtils.degToRad(MathUtils.lerp(startDegrees, endDegrees, index / segmentCount));
+    return [x + radiusX * Math.cos(angle), y + radiusY * Math.sin(angle)];
   });
 }
 
-// Strokes stay sharp at any zoom and need no texture.
+const LETTER_O = createArc([0, 0], [0.72, 1], 0, 360);
 // prettier-ignore
-const GLYPH_STROKES = {
-  ground: [[...createArc([0, 0], 0.95, 45, 355), [0.15, -0.08]]],
-  one: [[[-0.35, 0.65], [0.1, 1], [0.1, -1]]],
-  two: [[...createArc([0, 0.45], 0.55, 165, -40), [-0.58, -1], [0.6, -1]]],
-  three: [createArc([0, 0.53], 0.47, 160, -90), createArc([0, -0.47], 0.53, 90, -165)],
-  four: [[[0.3, -1], [0.3, 1], [-0.65, -0.45], [0.7, -0.45]]],
-  five: [[[0.5, 1], [-0.35, 1], ...createArc([0, -0.38], 0.62, 135, -155)]],
-  six: [[[0.2, 1], ...createArc([0, -0.42], 0.58, 150, 510)]],
+const LETTER_P: Stroke = [[-0.55, -1], [-0.55, 1], ...createArc([0.05, 0.45], [0.55, 0.55], 90, -90), [-0.55, -0.1]];
+
+/** Every character of a floor label. Strokes stay sharp at any zoom and need no texture. */
+// prettier-ignore
+export const CHARACTER_STROKES: Partial<Record<string, Stroke[]>> = {
+  '-': [[[-0.45, -0.05], [0.45, -0.05]]],
+  0: [createArc([0, 0], [0.58, 1], 0, 360)],
+  1: [[[-0.35, 0.65], [0.1, 1], [0.1, -1]]],
+  2: [[...createArc([0, 0.45], [0.55, 0.55], 165, -40), [-0.58, -1], [0.6, -1]]],
+  3: [createArc([0, 0.53], [0.5, 0.47], 160, -90), createArc([0, -0.47], [0.57, 0.53], 90, -165)],
+  4: [[[0.3, -1], [0.3, 1], [-0.65, -0.45], [0.65, -0.45]]],
+  5: [[[0.5, 1], [-0.35, 1], ...createArc([0, -0.38], [0.6, 0.62], 135, -155)]],
+  6: [[[0.2, 1], ...createArc([0, -0.42], [0.58, 0.58], 150, 510)]],
+  7: [[[-0.58, 1], [0.58, 1], [-0.25, -1]]],
+  8: [createArc([0, 0.54], [0.5, 0.46], 0, 360), createArc([0, -0.46], [0.58, 0.54], 0, 360)],
+  9: [[[-0.2, -1], ...createArc([0, 0.42], [0.58, 0.58], -30, 330)]],
+  A: [[[-0.7, -1], [0, 1], [0.7, -1]], [[-0.48, -0.38], [0.48, -0.38]]],
+  B: [[[-0.55, 0.06], ...createArc([0.05, 0.53], [0.47, 0.47], -90, 90), [-0.55, 1], [-0.55, -1], ...createArc([0.08, -0.47], [0.53, 0.53], -90, 90)]],
+  C: [createArc([0.08, 0], [0.74, 1], 45, 315)],
+  D: [[[-0.6, 1], ...createArc([-0.15, 0], [0.8, 1], 90, -90), [-0.6, -1], [-0.6, 1]]],
+  E: [[[0.55, 1], [-0.5, 1], [-0.5, -1], [0.55, -1]], [[-0.5, 0.03], [0.45, 0.03]]],
+  F: [[[0.55, 1], [-0.5, 1], [-0.5, -1]], [[-0.5, 0], [0.45, 0]]],
+  G: [[...createArc([0, 0], [0.74, 1], 45, 355), [0.1, -0.08]]],
+  H: [[[-0.6, 1], [-0.6, -1]], [[0.6, 1], [0.6, -1]], [[-0.6, 0.03], [0.6, 0.03]]],
+  I: [[[0, 1], [0, -1]], [[-0.3, 1], [0.3, 1]], [[-0.3, -1], [0.3, -1]]],
+  J: [[[0.45, 1], ...createArc([-0.05, -0.48], [0.5, 0.52], 0, -175)]],
+  K: [[[-0.55, 1], [-0.55, -1]], [[0.58, 1], [-0.55, -0.25]], [[-0.2, 0.13], [0.62, -1]]],
+  L: [[[-0.45, 1], [-0.45, -1], [0.58, -1]]],
+  M: [[[-0.7, -1], [-0.7, 1], [0, -0.5], [0.7, 1], [0.7, -1]]],
+  N: [[[-0.6, -1], [-0.6, 1], [0.6, -1], [0.6, 1]]],
+  O: [LETTER_O],
+  P: [LETTER_P],
+  Q: [LETTER_O, [[0.15, -0.5], [0.7, -1.1]]],
+  R: [LETTER_P, [[0.05, -0.1], [0.6, -1]]],
+  S: [[...createArc([0, 0.52], [0.54, 0.48], 20, 250), ...createArc([0, -0.48], [0.58, 0.52], 70, -160)]],
+  T: [[[-0.65, 1], [0.65, 1]], [[0, 1], [0, -1]]],
+  U: [[[-0.6, 1], ...createArc([0, -0.4], [0.6, 0.6], 180, 360), [0.6, 1]]],
+  V: [[[-0.68, 1], [0, -1], [0.68, 1]]],
+  W: [[[-0.78, 1], [-0.42, -1], [0, 0.55], [0.42, -1], [0.78, 1]]],
+  X: [[[-0.6, 1], [0.6, -1]], [[0.6, 1], [-0.6, -1]]],
+  Y: [[[-0.65, 1], [0, -0.1], [0.65, 1]], [[0, -0.1], [0, -1]]],
+  Z: [[[-0.58, 1], [0.58, 1], [-0.58, -1], [0.6, -1]]],
+};
+
+// prettier-ignore
+export const SYMBOL_STROKES = {
   up: [[[-0.75, -0.35], [0, 0.45], [0.75, -0.35]]],
   down: [[[-0.75, 0.35], [0, -0.45], [0.75, 0.35]]],
   open: [[[-0.45, 0.65], [-1.1, 0], [-0.45, -0.65]], [[0.45, 0.65], [1.1, 0], [0.45, -0.65]]],
   close: [[[-1, 0.65], [-0.35, 0], [-1, -0.65]], [[1, 0.65], [0.35, 0], [1, -0.65]]],
-  alarm: [[[0.8, -0.55], ...createArc([0, 0.35], 0.55, 0, 180), [-0.8, -0.55], [0.8, -0.55]], [[-0.1, -0.95], [0.1, -0.95]]],
+  alarm: [[[0.8, -0.55], ...createArc([0, 0.35], [0.55, 0.55], 0, 180), [-0.8, -0.55], [0.8, -0.55]], [[-0.1, -0.95], [0.1, -0.95]]],
 } satisfies Record<string, Stroke[]>;
-
-export type Glyph = keyof typeof GLYPH_STROKES;
-
-export function addGlyph(
-  writer: ShapeWriter,
-  glyph: Glyph,
-  center: Point,
-  heightMm: number,
-  depthMm: number,
-): void {
-  const toPoint = ([x, y]: Vector2Tuple): Point => ({
-    x: center.x + (x * heightMm) / 2,
-    y: center.y + (y * heightMm) / 2,
-  });
-  for (const stroke of GLYPH_STROKES[glyph]) {
-    stroke.map(toPoint).forEach((end, index, points) => {
-      const start = points[index - 1];
-      if (start) {
-        addLine(writer, start, end, heightMm * STROKE_WIDTH_FRACTION, depthMm);
-      }
-    });
-  }
-}

@@ -1,6 +1,6 @@
 import { Color, type Vector2Tuple, type Vector4Tuple } from 'three';
 
-import { HANDRAIL_HEIGHT_MM, HANDRAIL_OFFSET_MM } from '@/domain/cabinLayout/fittings';
+import { HANDRAIL_HEIGHT_MM, HANDRAIL_OFFSET_MM } from '@/domain/cabinLayout/handrails';
 import {
   createCenteredRectangle,
   getArea,
@@ -71,13 +71,14 @@ function computeAreaLightBounds(ceiling: CeilingLayout): Vector4Tuple {
 
 function computeHandrailShadow({ walls, floor, ceiling }: CabinLayout): Partial<RoomValues> {
   const { right, top: rearY } = insetRectangle(floor.outline, HANDRAIL_OFFSET_MM);
-  const leftEndY = walls.left.handrail?.left ?? rearY;
-  const rightEndY = walls.right.handrail ? floor.outline.top - walls.right.handrail.right : rearY;
+  const leftEndY = walls.left.handrails[0]?.outline.left ?? rearY;
+  const rightRail = walls.right.handrails.at(-1);
+  const rightEndY = rightRail ? floor.outline.top - rightRail.outline.right : rearY;
   const strength = HANDRAIL_SHADOW_STRENGTHS[ceiling.downlights.length > 0 ? 'downlights' : 'diffuse'];
   const toWorld = (y: number): Vector2Tuple => convertPlanToWorld({ x: right, y }, floor.outline);
   return {
     handrailPlan: [...toWorld(rearY), toWorld(leftEndY)[1], toWorld(rightEndY)[1]],
-    handrailSection: [HANDRAIL_HEIGHT_MM * METERS_PER_MM, walls.rear.handrail ? strength : 0],
+    handrailSection: [HANDRAIL_HEIGHT_MM * METERS_PER_MM, walls.rear.handrails.length > 0 ? strength : 0],
   };
 }
 

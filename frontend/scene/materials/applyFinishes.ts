@@ -3,7 +3,7 @@ import { Color, Matrix3, type Texture } from 'three';
 import type { CabinLayout } from '@/domain/cabinLayout/types';
 import type { CabinDesign } from '@/types/design';
 
-import { POCKET_MARGIN_MM } from '../parts/frontWall';
+import { POCKET_MARGIN_MM } from '../parts/entrance';
 import { METERS_PER_MM } from '../units';
 import type { BuiltInTextures } from './builtInTextures';
 import {
@@ -89,7 +89,7 @@ function createFinishes(
   const doorLeaf = {
     ...doorFinish,
     ...createDoorEtching(design.door, textures),
-    ...(!layout.front.isHinged && {
+    ...(layout.cabin.doorOperation !== 'swing' && {
       slideLimit: (design.size.doorWidthMm / 2 + POCKET_MARGIN_MM) * METERS_PER_MM,
     }),
   };
@@ -108,9 +108,9 @@ function createFinishes(
     rearWall: createCatalogFinish(design.walls.rear, textures),
     floor,
     floorInlay: createInlayFinish(design, floor),
-    trimSheet: doorFinish,
+    trimSheet: createCatalogFinish(layout.cabin.trimFinish, textures),
     doorLeaf,
-    trim: createTrimFinish(design.doorFinish ?? SATIN_STEEL),
+    trim: createTrimFinish(layout.cabin.trimFinish ?? SATIN_STEEL),
     steel,
     glass: doorLeaf,
     mirror: createMirrorFinish(design),

@@ -5,6 +5,7 @@ import {
   getShortSide,
   insetRectangle,
   subtractRectangle,
+  subtractRectangles,
   type Circle,
   type Rectangle,
 } from '@/domain/cabinLayout/shapes';
@@ -38,26 +39,25 @@ const DIFFUSER_PROFILE: Profile = [
 ];
 const LIGHT_RING_HEIGHT_MM = 16;
 
-/** Styles whose option texture is the light panel; their body is a frame in the door finish. */
+/** Styles whose option texture is the light panel. */
 const TEXTURED_PANEL_SLOTS: Partial<Record<CeilingStyle, MaterialSlot>> = {
   fullLightPanel: 'diffuser',
   backlitPrint: 'print',
   backlitScreen: 'ceiling',
 };
 
-function addBody(builder: PartBuilder, { style, outline, body, panels, lightPanels }: CeilingLayout): void {
-  const slot = style in TEXTURED_PANEL_SLOTS ? 'trimSheet' : 'ceiling';
+function addBody(
+  builder: PartBuilder,
+  { outline, surround, body, panels, lightPanels }: CeilingLayout,
+): void {
+  const slot = surround.length > 0 ? 'trimSheet' : 'ceiling';
   const writer = builder.getWriter(slot, { textureOrigin: getCenter(outline) });
   if (panels.length > 1) {
     for (const tile of panels) {
       addPanel(writer, insetRectangle(tile, TILE_JOINT_WIDTH_MM / 2), TILE_PROFILE);
     }
   } else {
-    const areas = lightPanels.reduce(
-      (remainder, hole) => remainder.flatMap((area) => subtractRectangle(area, hole)),
-      panels,
-    );
-    for (const area of areas) {
+    for (const area of subtractRectangles(panels, lightPanels)) {
       addPlane(writer, area, 0);
     }
   }

@@ -7,61 +7,92 @@ import {
   insetRectangle,
   type Rectangle,
 } from '@/domain/cabinLayout/shapes';
-import type { WallSide } from '@/domain/cabinLayout/types';
+import type { ControlPanelLayout } from '@/domain/cabinLayout/types';
+import type { WallSide } from '@/types/design';
 
 import { defineShape, type Part } from './part';
 import { translatePlacement } from './placements';
 import { addButton, addFloorIndicator, LAYER_SPACING_MM, SIGN_BLACK, type Faceplate } from './signage';
-import type { Glyph } from '../geometry/glyphs';
+import { JOINT_WIDTH_MM } from './wallPanels';
+import { SYMBOL_STROKES } from '../geometry/glyphs';
+import { listLabelStrokes } from '../geometry/lettering';
 import type { PartBuilder } from '../geometry/partBuilder';
 import { createSlabProfile } from '../geometry/profiles';
 import { addPanel, addPlane } from '../geometry/shapes';
 
-// The backing stands in front of the deepest panel profile.
-const BACKING = { depthMm: 10, marginMm: 4 };
-const PLATE = { depthMm: 15, bevelMm: 3, bowRadians: 0.03 };
-const DISPLAY = { marginMm: 26, heightMm: 220, digitHeightMm: 76 };
-const GRILLE = { bottomMm: 1285, slotCount: 5, pitchMm: 14, slotWidthMm: 84, slotHeightMm: 5 };
-// Every button lies between 900 and 1200 mm above the floor.
-const BUTTON_GRID = { bottomMm: 924, rowPitchMm: 63, columnOffsetMm: 40 };
-const BUTTON_ROWS: [Glyph, Glyph][] = [
-  ['open', 'close'],
-  ['alarm', 'ground'],
-  ['one', 'two'],
-  ['three', 'four'],
-  ['five', 'six'],
-];
-const LIT_BUTTON: Glyph = 'five';
+/** The sheet lies on a black backing. A plate's backing stands in front of the deepest panel profile. */
+const MOUNTINGS = {
+  plate: { backingDepthMm: 10, backingInsetMm: -4, sheetDepthMm: 15, sheetInsetMm: 0 },
+  flush: { backingDepthMm: 0, backingInsetMm: 0, sheetDepthMm: 3, sheetInsetMm: JOINT_WIDTH_MM / 2 },
+};
+const BACKING_THICKNESS_MM = 12;
+const SHEET = { bevelMm: 2, bowRadians: 0.03 };
+const DIGIT_HEIGHT_MM = 92;
+const GRILLE = { bottomMm: 1280, slotCount: 5, pitchMm: 14, slotWidthMm: 84, slotHeightMm: 5 };
 
-/** `outline` is centred on x = 0. */
-function buildControlPanel(builder: PartBuilder, outline: Rectangle): void {
-  const blackWriter = builder.getWriter('signage', { tint: SIGN_BLACK });
-  const backingProfile = createSlabProfile(BACKING.depthMm, BACKING.depthMm);
-  addPanel(blackWriter, insetRectangle(outline, -BACKING.marginMm), backingProfile);
-  const plateProfile = createSlabProfile(PLATE.depthMm, PLATE.depthMm - BACKING.depthMm, PLATE.bevelMm);
-  addPanel(builder.getWriter('trimSheet'), outline, plateProfile, PLATE.bowRadians);
+type Controls = Pick<ControlPanelLayout, 'display' | 'buttons'> & { currentFloorLabel: string };
 
-  const plate: Faceplate = { builder, unlitSlot: 'signage', trimSlot: 'trim', depthMm: PLATE.depthMm };
-  const content = insetRectangle(outline, DISPLAY.marginMm);
-  addFloorIndicator(plate, { ...content, bottom: content.top - DISPLAY.heightMm }, DISPLAY.digitHeightMm);
+function buildSheet(
+  builder: PartBuilder,
+  { outline, mounting }: { outline: Rectangle; mounting: keyof typeof MOUNTINGS },
+): void {
+  const { backingDepthMm, backingInsetMm, sheetDepthMm, sheetInsetMm } = MOUNTINGS[mounting];
+  addPanel(
+    builder.getWriter('signage', { tint: SIGN_BLACK }),
+    insetRectangle(outline, backingInsetMm),
+    createSlabProfile(backingDepthMm, BACKING_THICKNESS_MM),
+  );
+  addPanel(
+    builder.getWriter('trimSheet'),
+    insetRectangle(outline, sheetInsetMm),
+    createSlabProfile(sheetDepthMm, sheetDepthMm - backingDepthMm, SHEET.bevelMm),
+    SHEET.bowRadians,
+  );
+}
+
+/** `display` and `buttons` are centred on x = 0. The top floor's button is lit. */
+function buildControls(builder: PartBuilder, { display, buttons, currentFloorLabel }: Controls): void {
+  const plate: Faceplate = { builder, unlitSlot: 'signage', trimSlot: 'trim', depthMm: 0 };
+  addFloorIndicator(plate, display, currentFloorLabel, DIGIT_HEIGHT_MM);
   for (const index of range(GRILLE.slotCount)) {
     const center = { x: 0, y: GRILLE.bottomMm + index * GRILLE.pitchMm };
     const slot = createCenteredRectangle(center, GRILLE.slotWidthMm, GRILLE.slotHeightMm);
-    addPlane(blackWriter, slot, PLATE.depthMm + LAYER_SPACING_MM);
+    addPlane(builder.getWriter('signage', { tint: SIGN_BLACK }), slot, LAYER_SPACING_MM);
   }
-  BUTTON_ROWS.forEach(([leftGlyph, rightGlyph], rowIndex) => {
-    const y = BUTTON_GRID.bottomMm + rowIndex * BUTTON_GRID.rowPitchMm;
-    addButton(plate, leftGlyph, { x: -BUTTON_GRID.columnOffsetMm, y }, leftGlyph === LIT_BUTTON);
-    addButton(plate, rightGlyph, { x: BUTTON_GRID.columnOffsetMm, y }, rightGlyph === LIT_BUTTON);
-  });
+  for (const button of buttons) {
+    const strokes =
+      button.action === 'floor' ? listLabelStrokes(button.floorLabel ?? '') : SYMBOL_STROKES[button.action];
+    addButton(plate, strokes, button, button === buttons.at(-1));
+  }
 }
 
-export function createControlPanelPart(side: WallSide, outline: Rectangle, wallPlacement: Matrix4): Part {
+/** The controls' shape is independent of their wall, position and mounting, so that moving them is cheap. */
+export function listControlPanelParts(
+  side: WallSide,
+  { outline, isFlush, display, buttons }: ControlPanelLayout,
+  currentFloorLabel: string,
+  wallPlacement: Matrix4,
+): Part[] {
+  const mounting = isFlush ? 'flush' : 'plate';
+  const group = isFlush ? side : (`${side}Fittings` as const);
   const { x } = getCenter(outline);
-  return {
-    name: 'controlPanel',
-    group: side,
-    placement: translatePlacement(wallPlacement, x, 0),
-    shape: defineShape(buildControlPanel, { ...outline, left: outline.left - x, right: outline.right - x }),
+  const controls = {
+    display: { ...display, left: display.left - x, right: display.right - x },
+    buttons: buttons.map((button) => ({ ...button, x: button.x - x })),
+    currentFloorLabel,
   };
+  return [
+    {
+      name: 'controlPanel',
+      group,
+      placement: wallPlacement,
+      shape: defineShape(buildSheet, { outline, mounting }),
+    },
+    {
+      name: 'controls',
+      group,
+      placement: translatePlacement(wallPlacement, x, 0, MOUNTINGS[mounting].sheetDepthMm),
+      shape: defineShape(buildControls, controls),
+    },
+  ];
 }

@@ -5,11 +5,10 @@ import {
   getCenter,
   insetRectangle,
   subtractRectangle,
-  type Rectangle,
 } from '@/domain/cabinLayout/shapes';
-import type { DoorLeaf, FrontWallLayout } from '@/domain/cabinLayout/types';
+import { WALL_NAMES, type DoorLeaf, type EntranceLayout, type WallName } from '@/domain/cabinLayout/types';
 
-import { JAMB_DEPTH_MM } from './frontWall';
+import { JAMB_DEPTH_MM } from './entrance';
 import { addBracket } from './handrail';
 import { defineShape, type Part } from './part';
 import { translatePlacement } from './placements';
@@ -18,6 +17,7 @@ import { createRodProfile, type Profile } from '../geometry/profiles';
 import { addFrame, addPanel, addPlane } from '../geometry/shapes';
 import type { RoomName } from '../lighting/room';
 import type { MaterialSlot } from '../materials/slots';
+import type { SceneState } from '../sceneState';
 
 const LEAF_THICKNESS_MM = 40;
 const TRACK_CLEARANCE_MM = 6;
@@ -61,13 +61,19 @@ const FACE_SLOTS: Record<RoomName, Record<'leaf' | 'glass' | 'handle', MaterialS
 interface LeafFace extends Pick<DoorLeaf, 'outline' | 'window'> {
   room: RoomName;
   doorCenterXMm: number;
-  hasHandle: boolean;
+  hingeEdge: EntranceLayout['hingeEdge'];
   /** Another leaf stands in front of this one. */
   isRecessed: boolean;
 }
 
-function addHandle(writer: ShapeWriter, leaf: Rectangle): void {
-  const center = { x: leaf.left + HANDLE.edgeDistanceMm, y: HANDLE.centerHeightMm };
+/** The handle is opposite the hinge, and on the stile of a glazed leaf. */
+function addHandle(writer: ShapeWriter, { outline, window, hingeEdge }: LeafFace): void {
+  const edgeDistanceMm = Math.min(
+    HANDLE.edgeDistanceMm,
+    window ? (window.left - outline.left) / 2 : Infinity,
+  );
+  const x = hingeEdge === 'right' ? outline.left + edgeDistanceMm : outline.right - edgeDistanceMm;
+  const center = { x, y: HANDLE.centerHeightMm };
   const bar = createCenteredRectangle(center, 2 * HANDLE.radiusMm, HANDLE.lengthMm);
   addFrame(writer, bar, createRodProfile(HANDLE.radiusMm, HANDLE.depthMm));
   for (const offsetMm of [-HANDLE_BRACKET_OFFSET_MM, HANDLE_BRACKET_OFFSET_MM]) {
@@ -79,10 +85,8 @@ function addHandle(writer: ShapeWriter, leaf: Rectangle): void {
   }
 }
 
-function buildLeafFace(
-  builder: PartBuilder,
-  { outline, window, room, doorCenterXMm, hasHandle, isRecessed }: LeafFace,
-): void {
+function buildLeafFace(builder: PartBuilder, face: LeafFace): void {
+  const { outline, window, room, doorCenterXMm, hingeEdge, isRecessed } = face;
   const slots = FACE_SLOTS[room];
   const style = { textureOrigin: { x: doorCenterXMm, y: 0 }, tint: isRecessed ? RECESSED_TINT : undefined };
   const writer = builder.getWriter(slots.leaf, style);
@@ -96,53 +100,73 @@ function buildLeafFace(
   } else {
     addPanel(writer, outline, EDGE_PROFILE, LEAF_BOW_RADIANS);
   }
-  if (hasHandle) {
-    addHandle(builder.getWriter(slots.handle, { tint: HANDLE_TINT }), outline);
+  if (hingeEdge) {
+    addHandle(builder.getWriter(slots.handle, { tint: HANDLE_TINT }), face);
   }
 }
 
-/** Returns the transform of a leaf's cabin face in the front wall's coordinates. */
-function computeLeafTransform(leaf: DoorLeaf, isHinged: boolean, openFraction: number): Matrix4 {
-  const trackIndex = isHinged ? HINGED_TRACK_INDEX : leaf.trackIndex;
+/** Returns the transform of a leaf's cabin face in its wall's coordinates. */
+function computeLeafTransform(leaf: DoorLeaf, { hingeEdge }: EntranceLayout, openFraction: number): Matrix4 {
+  const trackIndex = hingeEdge ? HINGED_TRACK_INDEX : leaf.trackIndex;
   const depthMm = -JAMB_DEPTH_MM - TRACK_CLEARANCE_MM - trackIndex * (LEAF_THICKNESS_MM + TRACK_CLEARANCE_MM);
-  if (!isHinged) {
+  if (!hingeEdge) {
     const travelMm = leaf.travelMm - Math.sign(leaf.travelMm) * OPEN_LEAF_PROJECTION_MM;
     return new Matrix4().makeTranslation(travelMm * openFraction, 0, depthMm);
   }
+  const hingeXMm = leaf.outline[hingeEdge];
   const hinge = new Matrix4()
-    .makeRotationY(-HINGED_OPEN_RADIANS * openFraction)
-    .setPosition(leaf.outline.right, 0, depthMm - LEAF_THICKNESS_MM);
-  return translatePlacement(hinge, -leaf.outline.right, 0, LEAF_THICKNESS_MM);
+    .makeRotationY((hingeEdge === 'left' ? 1 : -1) * HINGED_OPEN_RADIANS * openFraction)
+    .setPosition(hingeXMm, 0, depthMm - LEAF_THICKNESS_MM);
+  return translatePlacement(hinge, -hingeXMm, 0, LEAF_THICKNESS_MM);
+}
+
+/** The second entrance stays closed, and is seen only from the cabin. */
+function listEntranceLeafParts(
+  { layout, placements }: SceneState,
+  wall: WallName,
+  openFraction: number,
+): Part[] {
+  const { entrance } = layout.walls[wall];
+  if (!entrance) {
+    return [];
+  }
+  const isFront = wall === 'front';
+  const lastTrackIndex = Math.max(...entrance.leaves.map((leaf) => leaf.trackIndex));
+  return entrance.leaves.flatMap((leaf, index): Part[] => {
+    const { outline, window, trackIndex } = leaf;
+    const face = {
+      outline,
+      window,
+      doorCenterXMm: getCenter(entrance.opening).x,
+      hingeEdge: entrance.hingeEdge,
+    };
+    const placement = computeLeafTransform(leaf, entrance, isFront ? openFraction : 0).premultiply(
+      placements[wall],
+    );
+    const cabinFace: Part = {
+      name: `${wall}Leaf${index}`,
+      group: wall,
+      placement,
+      shape: defineShape(buildLeafFace, { ...face, room: 'cabin', isRecessed: trackIndex > 0 }),
+    };
+    if (!isFront) {
+      return [cabinFace];
+    }
+    const landingFace: Part = {
+      name: `landingLeaf${index}`,
+      group: 'landing',
+      placement: translatePlacement(placement, 0, 0, -LEAF_THICKNESS_MM).scale(new Vector3(1, 1, -1)),
+      shape: defineShape(buildLeafFace, {
+        ...face,
+        room: 'landing',
+        isRecessed: trackIndex < lastTrackIndex,
+      }),
+    };
+    return [cabinFace, landingFace];
+  });
 }
 
 /** Only the placements depend on `openFraction`, so a moving door rebuilds no geometry. */
-export function listDoorLeafParts(
-  front: FrontWallLayout,
-  wallPlacement: Matrix4,
-  openFraction: number,
-): Part[] {
-  const lastTrackIndex = Math.max(...front.leaves.map((leaf) => leaf.trackIndex));
-  return front.leaves.flatMap((leaf, index): Part[] => {
-    const { outline, window } = leaf;
-    const face = { outline, window, doorCenterXMm: getCenter(front.opening).x, hasHandle: front.isHinged };
-    const placement = computeLeafTransform(leaf, front.isHinged, openFraction).premultiply(wallPlacement);
-    return [
-      {
-        name: `cabinLeaf${index}`,
-        group: 'front',
-        placement,
-        shape: defineShape(buildLeafFace, { ...face, room: 'cabin', isRecessed: leaf.trackIndex > 0 }),
-      },
-      {
-        name: `landingLeaf${index}`,
-        group: 'landing',
-        placement: translatePlacement(placement, 0, 0, -LEAF_THICKNESS_MM).scale(new Vector3(1, 1, -1)),
-        shape: defineShape(buildLeafFace, {
-          ...face,
-          room: 'landing',
-          isRecessed: leaf.trackIndex < lastTrackIndex,
-        }),
-      },
-    ];
-  });
+export function listDoorLeafParts(state: SceneState, openFraction: number): Part[] {
+  return WALL_NAMES.flatMap((wall) => listEntranceLeafParts(state, wall, openFraction));
 }

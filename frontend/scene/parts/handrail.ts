@@ -1,59 +1,74 @@
+import mapValues from 'lodash/mapValues';
 import type { Matrix4 } from 'three';
 
-import { HANDRAIL_OFFSET_MM, HANDRAIL_SECTIONS, listHandrailBrackets } from '@/domain/cabinLayout/fittings';
-import type { Circle, Rectangle } from '@/domain/cabinLayout/shapes';
-import type { WallSide } from '@/domain/cabinLayout/types';
+import {
+  HANDRAIL_HEIGHT_MM,
+  HANDRAIL_OFFSET_MM,
+  HANDRAIL_SECTIONS,
+  listCenterLinePoints,
+} from '@/domain/cabinLayout/handrails';
+import type { Circle, PathPoint } from '@/domain/cabinLayout/shapes';
+import type { HandrailEnd, HandrailLayout } from '@/domain/cabinLayout/types';
+import type { WallSide } from '@/types/design';
 
 import { defineShape, type Part } from './part';
 import type { PartBuilder, ShapeWriter } from '../geometry/partBuilder';
-import { createRodProfile, createSlabProfile, type Profile } from '../geometry/profiles';
-import { addPanel, addRing } from '../geometry/shapes';
+import { createSlabProfile } from '../geometry/profiles';
+import { addDisc, addRing } from '../geometry/shapes';
+import { addTube, addTubeCap, createSection } from '../geometry/tube';
 
-type HandrailSection = keyof typeof HANDRAIL_SECTIONS;
-
-interface Handrail {
-  outline: Rectangle;
-  section: HandrailSection;
+interface WallHandrails {
+  handrails: HandrailLayout[];
+  style: keyof typeof HANDRAIL_SECTIONS;
 }
 
-const BRACKET = { plateDepthMm: 12, stemRadiusMm: 8 };
-const FLAT_BEVEL_MM = 5;
+const SECTIONS = mapValues(HANDRAIL_SECTIONS, createSection);
+// A wall plate stands in front of the deepest panel profile.
+const WALL_PLATE = { depthMm: 12, bevelMm: 2 };
+const WALL_PLATE_PROFILE = createSlabProfile(WALL_PLATE.depthMm, WALL_PLATE.depthMm, WALL_PLATE.bevelMm);
+const RETURN_PLATE_RADIUS_MM = 32;
+const STEM_RADIUS_MM = 8;
 
-function createFlatBarProfile(): Profile {
-  const { heightMm, depthMm } = HANDRAIL_SECTIONS.flat;
-  const backDepthMm = HANDRAIL_OFFSET_MM - depthMm / 2;
-  // The back face shows in the mirror.
-  return [
-    { insetMm: heightMm / 2, depthMm: backDepthMm, tiltDegrees: 180 },
-    { insetMm: 0, depthMm: backDepthMm, tiltDegrees: 180 },
-    ...createSlabProfile(backDepthMm + depthMm, depthMm, FLAT_BEVEL_MM),
-  ];
+function addWallPlate(writer: ShapeWriter, plate: Circle): void {
+  addRing(writer, plate, WALL_PLATE_PROFILE);
+  addDisc(writer, { ...plate, radius: plate.radius - WALL_PLATE.bevelMm / 2 }, WALL_PLATE.depthMm);
 }
-
-const BAR_PROFILES: Record<HandrailSection, Profile> = {
-  round: createRodProfile(HANDRAIL_SECTIONS.round.heightMm / 2, HANDRAIL_OFFSET_MM),
-  flat: createFlatBarProfile(),
-};
 
 /** A round plate with a stem that ends at `stemDepthMm`. */
 export function addBracket(writer: ShapeWriter, plate: Circle, stemDepthMm: number): void {
-  const stemInsetMm = plate.radius - BRACKET.stemRadiusMm;
-  addRing(writer, plate, [
-    ...createSlabProfile(BRACKET.plateDepthMm, BRACKET.plateDepthMm, 2),
-    { insetMm: stemInsetMm, depthMm: BRACKET.plateDepthMm, tiltDegrees: 45, shade: 0.6 },
-    { insetMm: stemInsetMm, depthMm: stemDepthMm, tiltDegrees: 90 },
+  addWallPlate(writer, plate);
+  addRing(writer, { ...plate, radius: STEM_RADIUS_MM }, [
+    { insetMm: 0, depthMm: WALL_PLATE.depthMm, tiltDegrees: 90, shade: 0.6 },
+    { insetMm: 0, depthMm: stemDepthMm, tiltDegrees: 90 },
   ]);
 }
 
-function buildHandrail(builder: PartBuilder, { outline, section }: Handrail): void {
+function buildHandrails(builder: PartBuilder, { handrails, style }: WallHandrails): void {
   const writer = builder.getWriter('trim');
-  addPanel(writer, outline, BAR_PROFILES[section]);
-  for (const plate of listHandrailBrackets(outline)) {
-    addBracket(writer, plate, HANDRAIL_OFFSET_MM);
+  const addEnd = (end: HandrailEnd, point: PathPoint | undefined, direction: -1 | 1): void => {
+    if (point && end === 'return') {
+      addWallPlate(writer, { x: point.x, y: HANDRAIL_HEIGHT_MM, radius: RETURN_PLATE_RADIUS_MM });
+    } else if (point) {
+      // The cap shows when a cut-away hides the adjoining wall and its half of the corner.
+      addTubeCap(writer, point, HANDRAIL_HEIGHT_MM, SECTIONS[style], direction);
+    }
+  };
+  for (const handrail of handrails) {
+    const path = listCenterLinePoints(handrail);
+    addTube(writer, path, HANDRAIL_HEIGHT_MM, SECTIONS[style]);
+    addEnd(handrail.leftEnd, path.at(0), -1);
+    addEnd(handrail.rightEnd, path.at(-1), 1);
+    for (const plate of handrail.brackets) {
+      addBracket(writer, plate, HANDRAIL_OFFSET_MM);
+    }
   }
 }
 
-export function createHandrailPart(side: WallSide, handrail: Handrail, placement: Matrix4): Part {
-  const group = `${side}Fittings` as const;
-  return { name: `${side}Handrail`, group, placement, shape: defineShape(buildHandrail, handrail) };
+export function createHandrailPart(side: WallSide, handrails: WallHandrails, placement: Matrix4): Part {
+  return {
+    name: `${side}Handrail`,
+    group: `${side}Fittings`,
+    placement,
+    shape: defineShape(buildHandrails, handrails),
+  };
 }

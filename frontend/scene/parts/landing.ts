@@ -1,4 +1,4 @@
-import type { Matrix4, Vector3Tuple } from 'three';
+import type { Box3, Matrix4, Vector3Tuple } from 'three';
 
 import {
   createCenteredRectangle,
@@ -13,14 +13,13 @@ import {
   subtractRectangle,
   type Rectangle,
 } from '@/domain/cabinLayout/shapes';
-import type { CabinSize } from '@/types/design';
+import type { BuildableCabin } from '@/domain/cabinLayout/types';
 
 import { computeTextureSeed, type PartBuilder } from '../geometry/partBuilder';
 import { createJointProfile, type Profile } from '../geometry/profiles';
 import { addDisc, addPanel, addPlane } from '../geometry/shapes';
 import type { MaterialSlot } from '../materials/slots';
 import {
-  computeLandingBounds,
   computeLandingHeightMm,
   LANDING_DEPTH_MM,
   LANDING_DOWNLIGHTS,
@@ -29,7 +28,7 @@ import {
 import { buildLandingPortal, computePortalOutline } from './landingPortal';
 import { defineShape, type Part, type PartShape } from './part';
 import { computeRoomPlacements } from './placements';
-import { LAYER_SPACING_MM, SIGN_BLACK } from './signage';
+import { getCurrentFloorLabel, LAYER_SPACING_MM, SIGN_BLACK } from './signage';
 
 const WALL_TILE_PROFILE = createJointProfile(0, 2.5, 0.42);
 const FLOOR_TILE_PROFILE = createJointProfile(0, 4, 2.6);
@@ -131,16 +130,18 @@ function createLandingPart(name: string, placement: Matrix4, shape: PartShape): 
   return { name, group: 'landing', placement, shape };
 }
 
-export function listLandingParts(size: CabinSize): Part[] {
-  const placements = computeRoomPlacements(computeLandingBounds(size));
+export function listLandingParts(cabin: BuildableCabin, bounds: Box3): Part[] {
+  const { size } = cabin;
+  const placements = computeRoomPlacements(bounds);
   const heightMm = computeLandingHeightMm(size);
   const outline = createRectangle(0, 0, LANDING_WIDTH_MM, heightMm);
   const sideOutline = createRectangle(0, -SEAM_OVERLAP_MM, LANDING_DEPTH_MM, heightMm);
   const plan = createRectangle(0, 0, LANDING_WIDTH_MM, LANDING_DEPTH_MM);
   const doorCenter = { x: LANDING_WIDTH_MM / 2, y: size.doorHeightMm / 2 };
   const opening = createCenteredRectangle(doorCenter, size.doorWidthMm, size.doorHeightMm);
+  const portalShape = defineShape(buildLandingPortal, { opening, floorLabel: getCurrentFloorLabel(cabin) });
   return [
-    createLandingPart('landingPortal', placements.rear, defineShape(buildLandingPortal, opening)),
+    createLandingPart('landingPortal', placements.rear, portalShape),
     createLandingPart('landingDoorWall', placements.rear, defineShape(buildDoorWall, { outline, opening })),
     createLandingPart('landingLeftWall', placements.left, defineShape(buildSideWall, sideOutline)),
     createLandingPart('landingRightWall', placements.right, defineShape(buildSideWall, sideOutline)),

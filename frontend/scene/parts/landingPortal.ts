@@ -6,8 +6,9 @@ import {
   type Rectangle,
 } from '@/domain/cabinLayout/shapes';
 
-import { JAMB_DEPTH_MM } from './frontWall';
+import { JAMB_DEPTH_MM } from './entrance';
 import { addButton, addFloorIndicator, LAYER_SPACING_MM, SIGN_BLACK, type Faceplate } from './signage';
+import { SYMBOL_STROKES } from '../geometry/glyphs';
 import { computeTextureSeed, type PartBuilder } from '../geometry/partBuilder';
 import { createSlabProfile } from '../geometry/profiles';
 import { addPanel, addPlane } from '../geometry/shapes';
@@ -16,7 +17,7 @@ const FRAME = { jambWidthMm: 95, headerHeightMm: 210, depthMm: 22, bevelMm: 4, b
 const INDICATOR = { widthMm: 320, heightMm: 112, digitHeightMm: 64 };
 const CALL_PLATE = { frameDistanceMm: 190, centerHeightMm: 1100, widthMm: 92, heightMm: 270, depthMm: 9 };
 const CALL_PLATE_EDGE_MM = 3;
-const CALL_BUTTON_OFFSET_MM = 40;
+const CALL_BUTTON = { offsetMm: 40, radiusMm: 23 };
 
 export function computePortalOutline({ left, right, top }: Rectangle): Rectangle {
   return createRectangle(left - FRAME.jambWidthMm, 0, right + FRAME.jambWidthMm, top + FRAME.headerHeightMm);
@@ -39,12 +40,16 @@ function addCallPlate(builder: PartBuilder, portal: Rectangle): void {
   );
 
   const plate = createFaceplate(builder, depthMm);
-  addButton(plate, 'up', { x, y: y + CALL_BUTTON_OFFSET_MM }, true);
-  addButton(plate, 'down', { x, y: y - CALL_BUTTON_OFFSET_MM }, false);
+  const { offsetMm, radiusMm: radius } = CALL_BUTTON;
+  addButton(plate, SYMBOL_STROKES.up, { x, y: y + offsetMm, radius }, true);
+  addButton(plate, SYMBOL_STROKES.down, { x, y: y - offsetMm, radius }, false);
 }
 
 /** The door frame, floor indicator and call buttons around `opening` on the landing wall. */
-export function buildLandingPortal(builder: PartBuilder, opening: Rectangle): void {
+export function buildLandingPortal(
+  builder: PartBuilder,
+  { opening, floorLabel }: { opening: Rectangle; floorLabel: string },
+): void {
   const portal = computePortalOutline(opening);
   const header = { ...portal, bottom: opening.top };
   const leftJamb = { ...opening, left: portal.left, right: opening.left };
@@ -56,6 +61,6 @@ export function buildLandingPortal(builder: PartBuilder, opening: Rectangle): vo
   });
 
   const indicator = createCenteredRectangle(getCenter(header), INDICATOR.widthMm, INDICATOR.heightMm);
-  addFloorIndicator(createFaceplate(builder, FRAME.depthMm), indicator, INDICATOR.digitHeightMm);
+  addFloorIndicator(createFaceplate(builder, FRAME.depthMm), indicator, floorLabel, INDICATOR.digitHeightMm);
   addCallPlate(builder, portal);
 }

@@ -1,10 +1,10 @@
 import { Matrix4, Vector3, type Box3, type Vector3Tuple } from 'three';
 
-import type { WallSide } from '@/domain/cabinLayout/types';
+import type { WallName } from '@/domain/cabinLayout/types';
 
 import { METERS_PER_MM } from '../units';
 
-export type RoomPlacements = Record<WallSide | 'front' | 'floor' | 'ceiling', Matrix4>;
+export type RoomPlacements = Record<WallName | 'floor' | 'ceiling', Matrix4>;
 
 const RIGHT: Vector3Tuple = [1, 0, 0];
 const LEFT: Vector3Tuple = [-1, 0, 0];

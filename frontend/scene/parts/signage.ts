@@ -1,8 +1,11 @@
 import type { Vector3Tuple } from 'three';
 
-import { getCenter, type Point, type Rectangle } from '@/domain/cabinLayout/shapes';
+import { listButtonLabels } from '@/domain/cabinLayout/controlPanel';
+import { getCenter, getHeight, type Circle, type Rectangle } from '@/domain/cabinLayout/shapes';
+import type { BuildableCabin } from '@/domain/cabinLayout/types';
 
-import { addGlyph, type Glyph } from '../geometry/glyphs';
+import { SYMBOL_STROKES, type Stroke } from '../geometry/glyphs';
+import { addStrokes, listLabelStrokes } from '../geometry/lettering';
 import type { PartBuilder, ShapeWriter } from '../geometry/partBuilder';
 import { createBeadProfile } from '../geometry/profiles';
 import { addDisc, addPlane, addRing } from '../geometry/shapes';
@@ -23,33 +26,68 @@ const SIGN_WHITE: Vector3Tuple = [0.95, 0.97, 1];
 const SIGN_AMBER: Vector3Tuple = [1.2, 0.55, 0.12];
 /** Separates stacked layers in a 16-bit depth buffer. */
 export const LAYER_SPACING_MM = 2;
-const BUTTON = { radiusMm: 23, bezelWidthMm: 5, bezelHeightMm: 4, glyphHeightMm: 17 };
-const INDICATOR_ARROW_SCALE = 0.6;
+/** The fractions are of the button's radius. */
+const BUTTON = { bezelWidthFraction: 0.22, bezelHeightMm: 4, glyphHeightFraction: 0.78 };
+/** Fractions of the digit height. */
+const INDICATOR = { arrowHeight: 0.55, arrowOffset: 0.75, labelOffset: 0.3, offsetPerCharacter: 0.2 };
 
 function getSignWriter({ builder, unlitSlot }: Faceplate, tint: Vector3Tuple): ShapeWriter {
   return builder.getWriter(unlitSlot, { tint });
 }
 
-export function addButton(plate: Faceplate, glyph: Glyph, center: Point, isLit: boolean): void {
-  const bezelWriter = isLit ? getSignWriter(plate, SIGN_AMBER) : plate.builder.getWriter(plate.trimSlot);
-  const bezelProfile = createBeadProfile(BUTTON.bezelWidthMm, plate.depthMm, BUTTON.bezelHeightMm);
-  addRing(bezelWriter, { ...center, radius: BUTTON.radiusMm }, bezelProfile);
-
-  const faceDepthMm = plate.depthMm + LAYER_SPACING_MM;
-  const face = { ...center, radius: BUTTON.radiusMm - BUTTON.bezelWidthMm / 2 };
-  addDisc(getSignWriter(plate, SIGN_BLACK), face, faceDepthMm);
-  const glyphWriter = getSignWriter(plate, isLit ? SIGN_AMBER : SIGN_WHITE);
-  addGlyph(glyphWriter, glyph, center, BUTTON.glyphHeightMm, faceDepthMm + LAYER_SPACING_MM);
+/** The indicators show the cabin passing the building's middle floor. */
+export function getCurrentFloorLabel(cabin: BuildableCabin): string {
+  const labels = listButtonLabels(cabin);
+  return labels[Math.floor(labels.length / 2)] ?? '';
 }
 
-export function addFloorIndicator(plate: Faceplate, outline: Rectangle, digitHeightMm: number): void {
+export function addButton(plate: Faceplate, strokes: Stroke[], button: Circle, isLit: boolean): void {
+  const bezelWriter = isLit ? getSignWriter(plate, SIGN_AMBER) : plate.builder.getWriter(plate.trimSlot);
+  const bezelWidthMm = button.radius * BUTTON.bezelWidthFraction;
+  addRing(bezelWriter, button, createBeadProfile(bezelWidthMm, plate.depthMm, BUTTON.bezelHeightMm));
+
+  const faceDepthMm = plate.depthMm + LAYER_SPACING_MM;
+  addDisc(
+    getSignWriter(plate, SIGN_BLACK),
+    { ...button, radius: button.radius - bezelWidthMm / 2 },
+    faceDepthMm,
+  );
+  const glyphWriter = getSignWriter(plate, isLit ? SIGN_AMBER : SIGN_WHITE);
+  addStrokes(
+    glyphWriter,
+    strokes,
+    button,
+    button.radius * BUTTON.glyphHeightFraction,
+    faceDepthMm + LAYER_SPACING_MM,
+  );
+}
+
+/** The arrow is above `label` on a display that has the height for it, and otherwise to its left. */
+export function addFloorIndicator(
+  plate: Faceplate,
+  outline: Rectangle,
+  label: string,
+  digitHeightMm: number,
+): void {
   const screenDepthMm = plate.depthMm + LAYER_SPACING_MM;
   addPlane(getSignWriter(plate, DISPLAY_TOP_COLOR), outline, screenDepthMm, DISPLAY_BOTTOM_SHADE);
 
   const { x, y } = getCenter(outline);
-  const glyphDepthMm = screenDepthMm + LAYER_SPACING_MM;
-  const arrowHeightMm = digitHeightMm * INDICATOR_ARROW_SCALE;
-  const offsetMm = (digitHeightMm + arrowHeightMm) / 4;
-  addGlyph(getSignWriter(plate, SIGN_AMBER), 'up', { x: x - offsetMm, y }, arrowHeightMm, glyphDepthMm);
-  addGlyph(getSignWriter(plate, SIGN_WHITE), 'three', { x: x + offsetMm, y }, digitHeightMm, glyphDepthMm);
+  const isStacked = getHeight(outline) > 2 * digitHeightMm;
+  const arrowOffsetMm = digitHeightMm * INDICATOR.arrowOffset;
+  const labelOffsetMm = digitHeightMm * INDICATOR.labelOffset;
+  const labelOverhangMm = digitHeightMm * INDICATOR.offsetPerCharacter * (label.length - 1);
+  const arrowCenter = isStacked
+    ? { x, y: y + arrowOffsetMm }
+    : { x: x - 2 * labelOffsetMm - labelOverhangMm, y };
+  const labelCenter = isStacked ? { x, y: y - labelOffsetMm } : { x: x + labelOffsetMm, y };
+  const depthMm = screenDepthMm + LAYER_SPACING_MM;
+  addStrokes(
+    getSignWriter(plate, SIGN_AMBER),
+    SYMBOL_STROKES.up,
+    arrowCenter,
+    digitHeightMm * INDICATOR.arrowHeight,
+    depthMm,
+  );
+  addStrokes(getSignWriter(plate, SIGN_WHITE), listLabelStrokes(label), labelCenter, digitHeightMm, depthMm);
 }

@@ -8,6 +8,8 @@ import type { ShapeWriter } from '../geometry/partBuilder';
 import type { Profile } from '../geometry/profiles';
 import { addPanel, addVerticalExtrusion } from '../geometry/shapes';
 
+// Joints under 5 mm alias.
+export const JOINT_WIDTH_MM = 6;
 export const SHEET_BOW_RADIANS = 0.014;
 
 // The dark edge keeps a joint visible at a grazing angle, where the panel hides the shell behind it.

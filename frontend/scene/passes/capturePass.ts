@@ -1,6 +1,6 @@
 import { CubeCamera, LinearMipmapLinearFilter, Vector3, WebGLCubeRenderTarget } from 'three';
 
-import { HANDRAIL_HEIGHT_MM } from '@/domain/cabinLayout/fittings';
+import { HANDRAIL_HEIGHT_MM } from '@/domain/cabinLayout/handrails';
 
 import type { RoomName } from '../lighting/room';
 import { preparePass, type SceneGraph } from '../sceneGraph';

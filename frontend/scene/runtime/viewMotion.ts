@@ -1,6 +1,8 @@
 import isEqual from 'lodash/isEqual';
 import { MathUtils } from 'three';
 
+import { resolveCabin } from '@/domain/cabinLayout/resolveCabin';
+
 import { createAnimatedValue, easeInOut } from './animatedValue';
 import type { CameraGestureHandlers, Frame, ViewState } from './types';
 import { interpolatePose, orbitPose, zoomPose } from '../camera/motion';
@@ -20,7 +22,7 @@ export interface ViewMotion {
 }
 
 function computeStatePose({ preset, design, size }: ViewState): CameraPose {
-  return computePresetPose(preset, design.size, size.width / size.height, design.controlPanelSide);
+  return computePresetPose(preset, design.size, size.width / size.height, resolveCabin(design));
 }
 
 /** Moves the camera and the doors. Calls `onGesture` when the controls move the camera. */
@@ -43,16 +45,18 @@ export function createViewMotion(initialState: ViewState, onGesture: () => void)
 
   function updateCamera(previousState: ViewState): void {
     const pose = computeStatePose(state);
+    const previousPose = computeStatePose(previousState);
+    // The yaw changes sign when the control panel moves to the opposite wall.
     const isNewViewpoint =
       state.preset !== previousState.preset ||
       state.resetKey !== previousState.resetKey ||
-      state.design.controlPanelSide !== previousState.design.controlPanelSide;
+      pose.yawRadians * previousPose.yawRadians < 0;
     if (isNewViewpoint && !state.isMotionReduced) {
       startPose = getPose();
       transitionFraction.animate(CAMERA_TRANSITION_MS, easeInOut);
     }
     // A new cabin size applies without a transition, because the previous eye may be inside the new walls.
-    if (isNewViewpoint || !isEqual(pose, computeStatePose(previousState))) {
+    if (isNewViewpoint || !isEqual(pose, previousPose)) {
       endPose.setValue(pose);
     }
   }

@@ -1,7 +1,14 @@
-import { buildCatalogOption, buildDesign, buildWallsWithRear } from '@/__tests__/support/factories';
+import sortBy from 'lodash/sortBy';
+
+import {
+  buildCatalogOption,
+  buildDesign,
+  buildWalls,
+  buildWallsWithRear,
+} from '@/__tests__/support/factories';
 import { computePrintPanel } from '@/domain/cabinLayout/ceiling';
 import { computeCabinLayout } from '@/domain/cabinLayout/computeCabinLayout';
-import { getWidth } from '@/domain/cabinLayout/shapes';
+import { getArea, getWidth } from '@/domain/cabinLayout/shapes';
 import { LAYOUT_CHOICES } from '@/domain/catalog/catalogChoices';
 
 // buildDesign() is 1100 mm wide, 1400 mm deep and 2300 mm high.
@@ -9,11 +16,14 @@ import { LAYOUT_CHOICES } from '@/domain/catalog/catalogChoices';
 test.each(['door', 'wall', 'ceiling', 'floor'] as const)(
   'each %s layout that staff can choose is distinct',
   (surface) => {
-    const designs = LAYOUT_CHOICES[surface].map(({ value }) =>
-      buildDesign({ [surface]: buildCatalogOption({ surface, layout: value }) }),
-    );
+    const designs = LAYOUT_CHOICES[surface].map(({ value }) => {
+      const option = buildCatalogOption({ surface, layout: value });
+      return buildDesign(surface === 'wall' ? { walls: buildWalls(option) } : { [surface]: option });
+    });
 
-    const serializedLayouts = designs.map((design) => JSON.stringify(computeCabinLayout(design)));
+    const serializedLayouts = designs
+      .map(computeCabinLayout)
+      .map(({ walls, ceiling, floor }) => JSON.stringify([walls, ceiling, floor]));
 
     expect(new Set(serializedLayouts).size).toBe(designs.length);
   },
@@ -38,24 +48,134 @@ test('rear joints align with the sides of a half mirror', () => {
   expect(rear.panels.map((panel) => panel.left)).toEqual([0, 253, 847]);
 });
 
-test('the control panel keeps its distance from the front wall on either side', () => {
-  const { left } = computeCabinLayout(buildDesign({ controlPanelSide: 'left' })).walls;
-  const { right } = computeCabinLayout(buildDesign({ controlPanelSide: 'right' })).walls;
+test('a wall layout replaces the layout of every option', () => {
+  const { walls } = computeCabinLayout(buildDesign({ wallLayout: 'twoPanels', mirrorStyle: 'none' }));
 
-  expect(left.controlPanel?.left).toBe(352);
-  expect(right.controlPanel?.right).toBe(1400 - 352);
+  expect([walls.left, walls.rear, walls.right].map((wall) => wall.panels.length)).toEqual([2, 2, 2]);
 });
 
-test('a shallow cabin has no handrail beside the control panel', () => {
+test('a glass wall is a pane in a 55 mm frame', () => {
+  const design = buildDesign({ walls: buildWallsWithRear(buildCatalogOption({ material: 'clearGlass' })) });
+
+  const { rear } = computeCabinLayout(design).walls;
+
+  expect(rear).toMatchObject({ panels: [], panes: [{ left: 55, bottom: 90, right: 1045, top: 2245 }] });
+});
+
+test('an existing wall has no joints and no skirting', () => {
+  const walls = buildWallsWithRear(buildCatalogOption({ material: 'existing' }));
+
+  const { rear } = computeCabinLayout(buildDesign({ walls, wallLayout: 'grid', mirrorStyle: 'none' })).walls;
+
+  expect(rear).toMatchObject({ status: 'existing', panels: [rear.outline], skirting: null });
+});
+
+test('a rear door is in line with an off-centre front door', () => {
+  const size = { ...buildDesign().size, cabinWidthMm: 1600, doorWidthMm: 900 };
+
+  const { front, rear } = computeCabinLayout(
+    buildDesign({ size, doorPosition: 'left', secondEntranceWall: 'rear' }),
+  ).walls;
+
+  // Both elevations are seen from inside, so the cabin's left wall is at the front elevation's right edge.
+  expect(front.entrance?.opening).toMatchObject({ left: 650, right: 1550 });
+  expect(rear.entrance?.opening).toMatchObject({ left: 50, right: 950 });
+});
+
+test.each([
+  ['left', { right: 1350 }],
+  ['right', { left: 50 }],
+] as const)('a door in the %s wall is at its rear end', (secondEntranceWall, expectedEdge) => {
+  const { walls } = computeCabinLayout(buildDesign({ secondEntranceWall }));
+
+  expect(walls[secondEntranceWall].entrance?.opening).toMatchObject(expectedEdge);
+});
+
+test.each([
+  ['left', [1, 1], [-1, -1]],
+  ['right', [-1, -1], [1, 1]],
+] as const)('both side-opening doors of a through-car park at the %s wall', (doorHand, front, rear) => {
+  const door = buildCatalogOption({ surface: 'door', layout: 'sideOpening' });
+
+  const { walls } = computeCabinLayout(buildDesign({ door, doorHand, secondEntranceWall: 'rear' }));
+
+  const directions = [walls.front, walls.rear].map((wall) =>
+    wall.entrance?.leaves.map((leaf) => Math.sign(leaf.travelMm)),
+  );
+  expect(directions).toEqual([front, rear]);
+});
+
+test('a swing door hinged on the left from the landing is hinged on the right from inside', () => {
+  const door = buildCatalogOption({ surface: 'door', layout: 'glassSwing' });
+
+  const { front } = computeCabinLayout(buildDesign({ door, doorHand: 'left' })).walls;
+
+  expect(front.entrance?.hingeEdge).toBe('right');
+});
+
+test('a plate is centred on a panel and leaves the joints as they are', () => {
+  const { left } = computeCabinLayout(buildDesign({ controlPanelStyle: 'plate' })).walls;
+
+  expect(left.controlPanel?.outline).toMatchObject({ left: 585, right: 815 });
+  expect(left.panels.map(getWidth)).toEqual([467, 466, 467]);
+});
+
+test.each([
+  ['left', [355, 393, 392]],
+  ['right', [393, 392, 355]],
+] as const)(
+  'a full-height control panel on the %s wall takes 260 mm near the front',
+  (side, expectedWidths) => {
+    const { walls } = computeCabinLayout(
+      buildDesign({ controlPanelStyle: 'fullHeight', controlPanelSide: side }),
+    );
+
+    expect(walls[side].panels.map(getWidth)).toEqual(expectedWidths);
+  },
+);
+
+test('the floor labels ascend above the alarm and door buttons', () => {
+  const { left } = computeCabinLayout(buildDesign({ floorLabels: ['-1', 'G', 'PH'] })).walls;
+
+  const buttons = sortBy(left.controlPanel?.buttons, (button) => button.y);
+
+  expect(buttons.map((button) => button.floorLabel ?? button.action)).toEqual([
+    'open',
+    'alarm',
+    'close',
+    '-1',
+    'G',
+    'PH',
+  ]);
+});
+
+test('a full-width mirror on the control panel’s wall stops at the panel', () => {
   const design = buildDesign({
-    size: { ...buildDesign().size, cabinDepthMm: 700 },
-    controlPanelSide: 'left',
+    mirrorStyle: 'fullWidth',
+    mirrorWall: 'left',
+    controlPanelStyle: 'fullHeight',
   });
 
-  const { walls } = computeCabinLayout(design);
+  expect(computeCabinLayout(design).walls.left.mirror).toMatchObject({ left: 615, right: 1400 });
+});
 
-  expect(walls.left.handrail).toBeNull();
-  expect(walls.right.handrail).not.toBeNull();
+test('a handrail continues only around a corner whose other wall has one', () => {
+  const { rear } = computeCabinLayout(buildDesign({ handrailWalls: ['rear', 'right'] })).walls;
+
+  expect(rear.handrails).toMatchObject([{ leftEnd: 'return', rightEnd: 'corner' }]);
+});
+
+test('a handrail’s length includes its returns', () => {
+  const { rear } = computeCabinLayout(buildDesign({ handrailWalls: ['rear'] })).walls;
+
+  // 792 straight, two quarter circles of radius 44, and 18 to the wall at each end.
+  expect(rear.handrails).toMatchObject([{ lengthMm: 966 }]);
+});
+
+test('the field of a catalog print excludes its surround', () => {
+  const ceiling = buildCatalogOption({ surface: 'ceiling', layout: 'backlitPrint' });
+
+  expect(getArea(computeCabinLayout(buildDesign({ ceiling })).ceiling.field)).toBe(900 * 1200);
 });
 
 test('a custom print fills the panel that computePrintPanel reports', () => {

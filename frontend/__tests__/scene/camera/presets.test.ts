@@ -76,7 +76,18 @@ test('Floor shows the whole floor', () => {
 });
 
 test('Corner looks from the left when the control panel is on the right', () => {
-  const pose = computePresetPose('corner', buildCabinSize(1100), 1, 'right');
+  const pose = computePresetPose('corner', buildCabinSize(1100), 1, {
+    controlPanelWall: 'right',
+    doorPosition: 'center',
+  });
 
   expect(computeEyePosition(pose).x).toBeLessThan(-0.55);
+});
+
+test('the Entrance view is centred on an off-centre door', () => {
+  const size = { ...buildCabinSize(2000), doorWidthMm: 900 };
+
+  const pose = computePresetPose('entrance', size, 1, { controlPanelWall: 'left', doorPosition: 'left' });
+
+  expect(pose.focusXMeters).toBeCloseTo(-0.5);
 });
