@@ -35,10 +35,11 @@ export function AccountProvider({ user, children }: AccountProviderProps): React
       apiUrl,
       tokens: createTokenSource(userId),
       fileCache: storage.openFileCache(userId),
+      draftImageCache: storage.openFileCache(`${userId}-drafts`),
       reportProblem: (message) => showToast(message, 'error'),
     });
     let isMounted = true;
-    void services.sync.load().then(() => {
+    void Promise.all([services.sync.load(), services.ticketDrafts.load()]).then(() => {
       if (isMounted) {
         services.sync.start();
         setLoadedServices(services);

@@ -1,30 +1,64 @@
 import type { AxiosInstance } from 'axios';
 import { z } from 'zod';
 
-import type { TicketStatus } from '@/domain/tickets/tickets';
-import type { NewTicket, NewTicketMessage, TicketDetail, TicketMessage, TicketPage } from '@/types/api';
+import type { TicketFilter, TicketRole, TicketStatus } from '@/domain/tickets/tickets';
+import type {
+  NewTicket,
+  NewTicketMessage,
+  TicketDetail,
+  TicketMessage,
+  TicketMessagePage,
+  TicketPage,
+  UnreadCounts,
+} from '@/types/api';
 
 import { createResourceSchema, parseResponse } from './schemas';
 
-/** The caller's own tickets, or the staff queue with an optional status filter. */
-export type TicketListScope =
-  { viewerRole: 'requester'; status?: never } | { viewerRole: 'agent'; status?: TicketStatus };
+/** The caller's own tickets, or the staff queue, which can be filtered. */
+export interface TicketListScope extends TicketFilter {
+  viewerRole: TicketRole;
+}
 
 const pageSchema = createResourceSchema<TicketPage>({ items: z.array(z.unknown()) });
 const ticketSchema = createResourceSchema<TicketDetail>({ id: z.string(), messages: z.array(z.unknown()) });
 const messageSchema = createResourceSchema<TicketMessage>({ id: z.string(), body: z.string() });
+const messagePageSchema = createResourceSchema<TicketMessagePage>({ items: z.array(z.unknown()) });
+const unreadCountsSchema = createResourceSchema<UnreadCounts>({ ownCount: z.number() });
 
 export async function fetchTicketPage(
   client: AxiosInstance,
-  { viewerRole, status }: TicketListScope,
+  { viewerRole, ...filter }: TicketListScope,
   cursor: string | null,
 ): Promise<TicketPage> {
   const url = viewerRole === 'agent' ? '/staff/tickets' : '/tickets';
-  return parseResponse(await client.get(url, { params: { status, cursor } }), pageSchema);
+  return parseResponse(await client.get(url, { params: { ...filter, cursor } }), pageSchema);
 }
 
 export async function fetchTicket(client: AxiosInstance, ticketId: string): Promise<TicketDetail> {
   return parseResponse(await client.get(`/tickets/${ticketId}`), ticketSchema);
+}
+
+export async function fetchMessagePage(
+  client: AxiosInstance,
+  ticketId: string,
+  cursor: string,
+): Promise<TicketMessagePage> {
+  return parseResponse(
+    await client.get(`/tickets/${ticketId}/messages`, { params: { cursor } }),
+    messagePageSchema,
+  );
+}
+
+export async function fetchUnreadCounts(client: AxiosInstance): Promise<UnreadCounts> {
+  return parseResponse(await client.get('/tickets/unread'), unreadCountsSchema);
+}
+
+export async function markTicketRead(
+  client: AxiosInstance,
+  ticketId: string,
+  messageId: string,
+): Promise<void> {
+  await client.post(`/tickets/${ticketId}/read`, { messageId });
 }
 
 export async function createTicket(client: AxiosInstance, newTicket: NewTicket): Promise<TicketDetail> {

@@ -8,6 +8,8 @@ import { clearCacheStorage } from '@/sync/cacheStorage';
 import { createProjectSync, type ProjectSync } from '@/sync/projectSync';
 import type { ReportProblem } from '@/sync/syncMessages';
 
+import { createTicketDrafts, type TicketDrafts } from './ticketDrafts';
+
 /** Everything that holds or sends one user's data. */
 export interface AccountServices extends TokenSource {
   apiUrl: string;
@@ -15,6 +17,7 @@ export interface AccountServices extends TokenSource {
   queryClient: QueryClient;
   fileCache: FileCache;
   sync: ProjectSync;
+  ticketDrafts: TicketDrafts;
 }
 
 interface AccountDependencies {
@@ -22,6 +25,8 @@ interface AccountDependencies {
   apiUrl: string;
   tokens: TokenSource;
   fileCache: FileCache;
+  /** Separate from `fileCache`, which a sign-out clears. */
+  draftImageCache: FileCache;
   reportProblem: ReportProblem;
 }
 
@@ -30,10 +35,11 @@ export function createAccountServices(dependencies: AccountDependencies): Accoun
   const apiClient = createApiClient(apiUrl, tokens);
   const queryClient = createQueryClient();
   const sync = createProjectSync({ userId, apiClient, queryClient, reportProblem });
-  return { ...tokens, apiUrl, apiClient, queryClient, fileCache, sync };
+  const ticketDrafts = createTicketDrafts(userId, dependencies.draftImageCache);
+  return { ...tokens, apiUrl, apiClient, queryClient, fileCache, sync, ticketDrafts };
 }
 
-/** Stops replay. If the session has ended, also removes the cache and the files; the queue stays. */
+/** Stops replay. If the session has ended, also removes the cache and the files; the queue and drafts stay. */
 export async function closeAccountServices(services: AccountServices): Promise<void> {
   services.sync.stop();
   if (services.getAccessToken() === null) {

@@ -30,3 +30,5 @@ export type TicketMessage = Schemas['TicketMessage'];
 export type TicketPage = Schemas['TicketPage'];
 export type NewTicket = Schemas['NewTicket'];
 export type NewTicketMessage = Schemas['NewTicketMessage'];
+export type TicketMessagePage = Schemas['TicketMessagePage'];
+export type UnreadCounts = Schemas['UnreadCounts'];

@@ -8,6 +8,8 @@ export type UploadSource = Pick<PreparedImage, 'uri' | 'mimeType'>;
 export type UploadPart = Blob | { uri: string; name: string; type: string };
 
 export interface UploadOptions {
+  /** Repeating an upload with the same id stores no second file. */
+  id?: string;
   purpose: FilePurpose;
   projectId?: string;
   onProgress?: (fraction: number) => void;

@@ -24,7 +24,7 @@ export type StackParamList = {
   Compare: { projectIds: [string, string] };
   /** Without `image`, the screen reframes the project's current print. */
   PrintFraming: { projectId: string; image?: PreparedImage };
-  NewTicket: { projectId?: string; description?: string } | undefined;
+  NewTicket: { draftName: string } | undefined;
   Ticket: { ticketId: string };
   CatalogOption: { surface: Surface; optionId?: string };
 };

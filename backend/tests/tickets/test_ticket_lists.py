@@ -1,6 +1,6 @@
 import pytest
 
-from liftelier.models.tickets import TicketStatus
+from liftelier.models.tickets import TicketStatus, TicketType
 from tests.support.factories import TicketFactory
 from tests.support.projects import NOW
 from tests.support.responses import get_invalid_fields
@@ -30,6 +30,16 @@ def test_queue_filters_by_status(staff_client):
     resolved_ticket = TicketFactory(status=TicketStatus.RESOLVED)
 
     assert list_ticket_ids(staff_client, "/staff/tickets?status=Resolved") == [str(resolved_ticket.id)]
+
+
+def test_queue_filters_by_type_and_status_together(staff_client):
+    TicketFactory(type=TicketType.SUPPORT)
+    TicketFactory(type=TicketType.FEATURE_REQUEST, status=TicketStatus.CLOSED)
+    open_request = TicketFactory(type=TicketType.FEATURE_REQUEST)
+
+    listed_ids = list_ticket_ids(staff_client, "/staff/tickets?type=FeatureRequest&status=Open")
+
+    assert listed_ids == [str(open_request.id)]
 
 
 def test_queue_row_shows_requester_and_project(staff_client, user, project):

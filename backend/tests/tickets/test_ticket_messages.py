@@ -28,6 +28,29 @@ def test_thread_lists_messages_oldest_first(client, staff_client, ticket):
     ]
 
 
+def test_ticket_holds_its_newest_50_messages(client, ticket):
+    messages = MessageFactory.create_batch(51, ticket=ticket)
+
+    listed_messages = client.get(f"/tickets/{ticket.id}").json["messages"]
+
+    assert [message["id"] for message in listed_messages] == [str(message.id) for message in messages[1:]]
+
+
+def test_pages_hold_each_message_once_despite_equal_timestamps(client, ticket):
+    messages = MessageFactory.create_batch(100, ticket=ticket, created_at=datetime.now(UTC))
+
+    thread = client.get(f"/tickets/{ticket.id}").json
+    older_page = client.get(f"/tickets/{ticket.id}/messages?cursor={thread['olderMessagesCursor']}").json
+
+    listed_ids = [message["id"] for message in thread["messages"] + older_page["items"]]
+    assert sorted(listed_ids) == sorted(str(message.id) for message in messages)
+    assert older_page["nextCursor"] is None
+
+
+def test_another_user_cannot_list_the_messages(other_client, ticket):
+    assert get_error(other_client.get(f"/tickets/{ticket.id}/messages")) == (404, "not_found")
+
+
 @pytest.mark.parametrize("body", ["", " \n ", pytest.param("a" * 2001, id="too long")])
 def test_invalid_body_is_refused(client, ticket, body):
     assert get_invalid_fields(client.post_message(ticket.id, body=body)) == {"body"}

@@ -1,5 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
+import filter from 'lodash/filter';
+import pickBy from 'lodash/pickBy';
+
 import type { TicketDetail, TicketMessage } from '@/types/api';
 
 import { buildUser } from './factories';
@@ -31,10 +34,12 @@ export function buildTicket(overrides: Partial<TicketDetail> = {}): TicketDetail
     type: 'Support',
     subject: 'Fluted walnut panels',
     status: 'Open',
-    projectId: null,
+    projectId: overrides.project?.id ?? null,
     project: null,
     isProjectDeleted: false,
+    isUnread: false,
     messages: [buildMessage()],
+    olderMessagesCursor: null,
     createdAt: CREATED_AT,
     updatedAt: CREATED_AT,
     ...overrides,
@@ -49,18 +54,33 @@ export function startTicketServer(tickets: TicketDetail[], serverData: ServerDat
   server.on('GET /tickets', () => ({ data: { items: tickets, nextCursor: null } }));
   server.on('GET /staff/tickets', ({ query }) => ({
     data: {
-      items: tickets.filter(({ status }) => !query.status || status === query.status),
+      items: filter(tickets, pickBy({ status: query.status, type: query.type })),
       nextCursor: null,
     },
   }));
   server.on('GET /tickets/:id', ({ params }) =>
     findTicket(params.id) ? { data: findTicket(params.id) } : buildErrorResponse(404, 'not_found'),
   );
-  server.on('POST /tickets', ({ body }) => ({ status: 201, data: buildTicket({ id: body.id }) }));
+  server.on('GET /tickets/unread', () => ({
+    data: { ownCount: filter(tickets, 'isUnread').length, queueCount: 0 },
+  }));
+  server.on('POST /tickets/:id/read', ({ params }) => {
+    findTicket(params.id).isUnread = false;
+    return {};
+  });
+  server.on('POST /tickets', ({ body: { description, attachmentFileIds, ...values } }) => {
+    if (!findTicket(values.id)) {
+      const message = buildMessage({ ticketId: values.id, body: description, attachmentFileIds });
+      tickets.push(buildTicket({ ...values, messages: [message] }));
+    }
+    return { data: findTicket(values.id) };
+  });
   server.on('POST /tickets/:id/messages', ({ params, body }) => {
-    const message = buildMessage({ ...body, authorId: server.user.id });
-    findTicket(params.id).messages.push(message);
-    return { status: 201, data: message };
+    const { messages } = findTicket(params.id);
+    if (!messages.some(({ id }) => id === body.id)) {
+      messages.push(buildMessage({ ...body, ticketId: params.id, authorId: server.user.id }));
+    }
+    return { data: messages.find(({ id }) => id === body.id) };
   });
   server.on('PATCH /tickets/:id/status', ({ params, body }) => ({
     data: Object.assign(findTicket(params.id), body),

@@ -11,7 +11,7 @@ import { Screen } from '@/components/ui/Screen';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { TabHeader } from '@/components/ui/TabHeader';
 import { spacing } from '@/config/theme';
-import type { TicketStatus } from '@/domain/tickets/tickets';
+import type { TicketFilter } from '@/domain/tickets/tickets';
 import type { Surface } from '@/types/api';
 import type { Choice } from '@/types/choice';
 
@@ -25,7 +25,7 @@ const SECTION_CHOICES: Choice<Section>[] = [
 export function StaffScreen(): ReactNode {
   const navigation = useNavigation();
   const [section, setSection] = useState<Section>('tickets');
-  const [status, setStatus] = useState<TicketStatus>();
+  const [ticketFilter, setTicketFilter] = useState<TicketFilter>({});
   const [surface, setSurface] = useState<Surface>('door');
   const isCatalog = section === 'catalog';
 
@@ -51,7 +51,7 @@ export function StaffScreen(): ReactNode {
       {isCatalog ? (
         <CatalogPanel surface={surface} onSurfaceChange={setSurface} />
       ) : (
-        <TicketQueue status={status} onStatusChange={setStatus} />
+        <TicketQueue filter={ticketFilter} onFilterChange={setTicketFilter} />
       )}
     </Screen>
   );

@@ -39,13 +39,13 @@ const TYPE_CHOICES: Choice<TicketType>[] = [
 ];
 
 export function NewTicketScreen({ route }: ScreenProps<'NewTicket'>): ReactNode {
-  const { control, attachmentDraft, submitTicket, isSending, hasUnsavedChanges, errorMessage } =
-    useTicketForm(route.params);
+  const { control, attachmentDraft, submitTicket, isSending, hasUnsavedChanges, discardDraft, errorMessage } =
+    useTicketForm(route.params?.draftName);
   const footerInset = useFooterInset();
   const [footerHeight, setFooterHeight] = useState(0);
   const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
   const isBlockedByUpload = errorMessage !== null && attachmentDraft.uploadErrorMessage !== undefined;
-  const { discardDialog, leaveScreen } = useDiscardGuard(hasUnsavedChanges);
+  const { discardDialog, leaveScreen } = useDiscardGuard(hasUnsavedChanges, discardDraft);
 
   // The upload's error is below the last field, where the footer can cover it.
   useEffect(() => {

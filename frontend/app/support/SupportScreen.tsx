@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import { TicketList } from '@/components/support/TicketList';
+import { UnsentTicketBanner } from '@/components/support/UnsentTicketBanner';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { StateMessage } from '@/components/ui/StateMessage';
@@ -17,6 +18,7 @@ export function SupportScreen(): ReactNode {
         title="Support"
         action={<IconButton icon="add" label="New ticket" variant="primary" onPress={openNewTicket} />}
       />
+      <UnsentTicketBanner />
       <TicketList
         scope={{ viewerRole: 'requester' }}
         emptyState={

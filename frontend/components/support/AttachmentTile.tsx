@@ -7,6 +7,7 @@ import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Touchable } from '@/components/ui/Touchable';
 import { radii, sizes, spacing } from '@/config/theme';
 import type { Attachment } from '@/hooks/tickets/useAttachments';
+import { useDraftImageUri } from '@/hooks/tickets/useTicketDraft';
 import { createThemedStyles } from '@/hooks/ui/createThemedStyles';
 
 // Leaves room for the remove and retry targets in opposite corners.
@@ -29,22 +30,25 @@ export function AttachmentTile({
   onRetry,
 }: AttachmentTileProps): ReactNode {
   const styles = useStyles();
-  const { image, status, progress } = attachment;
+  const { id, fileId, progress, errorMessage } = attachment;
+  const uri = useDraftImageUri(id);
+  const isUploaded = fileId !== null;
+  const hasFailed = errorMessage !== undefined;
 
   return (
     <View style={styles.tile}>
       <Image
-        source={{ uri: image.uri }}
+        source={uri}
         accessibilityLabel=""
         cachePolicy="none"
-        style={[StyleSheet.absoluteFill, status !== 'uploaded' && styles.pendingImage]}
+        style={[StyleSheet.absoluteFill, !isUploaded && styles.pendingImage]}
       />
-      {status === 'uploading' && (
+      {!isUploaded && !hasFailed && (
         <View style={styles.progress}>
           <ProgressBar label={`Uploading ${name}`} fraction={progress} />
         </View>
       )}
-      {status === 'failed' && (
+      {hasFailed && (
         <Touchable
           aria-label={`Upload ${name} again`}
           onPress={onRetry}

@@ -1,26 +1,44 @@
 import { type ReactNode, useState } from 'react';
 
 import { ListRow } from '@/components/ui/ListRow';
+import { useAccount } from '@/contexts/AccountContext';
 import type { TicketRole } from '@/domain/tickets/tickets';
 import { useProjectNavigation } from '@/hooks/projects/useProjectNavigation';
-import type { Project } from '@/types/api';
+import { invalidateTickets } from '@/queries/ticketQueries';
+import type { TicketDetail } from '@/types/api';
 
 import { LinkedProjectSheet } from './LinkedProjectSheet';
 import { LinkedProjectThumbnail } from './LinkedProjectThumbnail';
 
 interface LinkedProjectRowProps {
-  /** Null once the project has been deleted. */
-  project: Project | null;
+  ticket: TicketDetail;
   viewerRole: TicketRole;
 }
 
-export function LinkedProjectRow({ project, viewerRole }: LinkedProjectRowProps): ReactNode {
+export function LinkedProjectRow({ ticket, viewerRole }: LinkedProjectRowProps): ReactNode {
+  const { project } = ticket;
+  const { queryClient } = useAccount();
   const { openProject } = useProjectNavigation();
   const [isDesignVisible, setIsDesignVisible] = useState(false);
   const thumbnail = <LinkedProjectThumbnail fileId={project?.thumbnailFileId} />;
 
-  if (!project) {
+  function showDesign(): void {
+    // An edit of the project sends no ticket event.
+    invalidateTickets(queryClient, ticket.id);
+    setIsDesignVisible(true);
+  }
+
+  if (ticket.isProjectDeleted) {
     return <ListRow leading={thumbnail} title="Project deleted" />;
+  }
+  if (!project) {
+    return (
+      <ListRow
+        leading={thumbnail}
+        title="Project no longer shared"
+        subtitle="Access ended when the ticket closed"
+      />
+    );
   }
   if (viewerRole === 'requester') {
     return <ListRow leading={thumbnail} title={project.name} onPress={() => openProject(project)} />;
@@ -32,7 +50,7 @@ export function LinkedProjectRow({ project, viewerRole }: LinkedProjectRowProps)
         title={project.name}
         subtitle="View design"
         hasChevron
-        onPress={() => setIsDesignVisible(true)}
+        onPress={showDesign}
       />
       <LinkedProjectSheet
         project={project}

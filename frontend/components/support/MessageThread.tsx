@@ -1,10 +1,11 @@
 import { isSameDay } from 'date-fns/isSameDay';
 import upperFirst from 'lodash/upperFirst';
-import { Fragment, type ReactNode, useLayoutEffect, useRef } from 'react';
-import { type NativeScrollEvent, ScrollView } from 'react-native';
+import { type ReactNode, useLayoutEffect, useRef } from 'react';
+import { type NativeScrollEvent, ScrollView, StyleSheet, View } from 'react-native';
 
 import { layoutStyles } from '@/components/ui/layoutStyles';
 import { Text } from '@/components/ui/Text';
+import { spacing } from '@/config/theme';
 import { useAccount } from '@/contexts/AccountContext';
 import { getRequesterName } from '@/domain/tickets/tickets';
 import { useToday } from '@/hooks/ui/useToday';
@@ -12,6 +13,7 @@ import type { TicketDetail, TicketMessage } from '@/types/api';
 import { formatRecentDay } from '@/utils/dates';
 
 import { MessageBubble } from './MessageBubble';
+import { OlderMessagesButton } from './OlderMessagesButton';
 
 // A reader further than this from the end is left in position when a message arrives.
 const AUTO_SCROLL_DISTANCE_POINTS = 120;
@@ -29,12 +31,14 @@ export function MessageThread({ ticket, header, onScroll }: MessageThreadProps):
   const scrollViewRef = useRef<ScrollView>(null);
   const shouldAutoScroll = useRef(true);
   const previousOffsetY = useRef(0);
-  const { messages } = ticket;
-  const ownMessageCount = messages.filter(({ authorId }) => authorId === user.id).length;
+  const { messages, olderMessagesCursor } = ticket;
+  const lastMessage = messages.at(-1);
 
   useLayoutEffect(() => {
-    shouldAutoScroll.current = true;
-  }, [ownMessageCount]);
+    if (lastMessage?.authorId === user.id) {
+      shouldAutoScroll.current = true;
+    }
+  }, [lastMessage?.authorId, lastMessage?.id, user.id]);
 
   function handleScroll({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent): void {
     const distanceFromEnd = contentSize.height - layoutMeasurement.height - contentOffset.y;
@@ -69,23 +73,33 @@ export function MessageThread({ ticket, header, onScroll }: MessageThreadProps):
       onLayout={handleResize}
       onContentSizeChange={handleResize}
       keyboardShouldPersistTaps="handled"
+      // Earlier messages load above the reader's position. The first child is not a message.
+      maintainVisibleContentPosition={{ minIndexForVisible: 1 }}
+      style={layoutStyles.fill}
       contentContainerStyle={layoutStyles.scrollContent}
     >
-      {header}
+      <View style={styles.group}>
+        {header}
+        {olderMessagesCursor !== null && (
+          <OlderMessagesButton ticketId={ticket.id} cursor={olderMessagesCursor} />
+        )}
+      </View>
       {messages.map((message, index) => {
         const previousMessage = messages[index - 1];
         const isFirstOfDay = !previousMessage || !isSameDay(previousMessage.createdAt, message.createdAt);
         return (
-          <Fragment key={message.id}>
+          <View key={message.id} style={styles.group}>
             {isFirstOfDay && (
               <Text variant="caption" color="onSurfaceMuted" align="center">
                 {upperFirst(formatRecentDay(message.createdAt, today))}
               </Text>
             )}
             <MessageBubble message={message} authorName={getAuthorName(message)} />
-          </Fragment>
+          </View>
         );
       })}
     </ScrollView>
   );
 }
+
+const styles = StyleSheet.create({ group: { gap: spacing.md } });

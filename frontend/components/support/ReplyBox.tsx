@@ -1,10 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { Banner } from '@/components/ui/Banner';
 import { FieldError } from '@/components/ui/FieldError';
 import { Footer } from '@/components/ui/Footer';
-import { useDiscardGuard } from '@/components/ui/modals/useDiscardGuard';
+import { layoutStyles } from '@/components/ui/layoutStyles';
+import { spacing } from '@/config/theme';
 import type { TicketRole } from '@/domain/tickets/tickets';
 import { useIsOffline } from '@/hooks/network/useIsOffline';
 import { useReplyDraft } from '@/hooks/tickets/useReplyDraft';
@@ -13,26 +15,22 @@ import type { TicketDetail } from '@/types/api';
 
 import { AttachmentTiles } from './AttachmentTiles';
 import { ReplyInput } from './ReplyInput';
+import { TicketConnectionBanner } from './TicketConnectionBanner';
 
-export function ReplyBox({
-  ticket,
-  viewerRole,
-}: {
+interface ReplyBoxProps {
   ticket: TicketDetail;
   viewerRole: TicketRole;
-}): ReactNode {
+  hasRefreshFailed: boolean;
+  onRefresh: () => void;
+}
+
+export function ReplyBox({ ticket, viewerRole, hasRefreshFailed, onRefresh }: ReplyBoxProps): ReactNode {
   const navigation = useNavigation();
-  const draft = useReplyDraft(ticket.id);
-  const { discardDialog } = useDiscardGuard(!draft.isEmpty);
+  const draft = useReplyDraft(ticket);
   const { attachmentDraft, sendError } = draft;
-  // The thread's own banner already says that the phone is offline.
   const isOffline = useIsOffline();
   const isClosed = ticket.status === 'Closed';
-
-  function openNewTicket(): void {
-    navigation.navigate('NewTicket', { projectId: ticket.project?.id, description: draft.text });
-    draft.changeText('');
-  }
+  const openNewTicket = (): void => navigation.navigate('NewTicket', { draftName: draft.moveToNewTicket() });
 
   function renderNotice(): ReactNode {
     if (isClosed) {
@@ -42,6 +40,7 @@ export function ReplyBox({
           icon="lock-closed-outline"
           message="This ticket is closed."
           action={viewerRole === 'requester' ? { label: 'New ticket', onPress: openNewTicket } : undefined}
+          style={styles.notice}
         />
       );
     }
@@ -51,22 +50,42 @@ export function ReplyBox({
           tone="error"
           icon="alert-circle"
           title="Not sent."
-          message={isOffline ? 'Your reply is kept here.' : describeError(sendError)}
+          message={isOffline ? "You're offline. Your reply is kept here." : describeError(sendError)}
           action={draft.isValid ? { label: 'Retry', onPress: draft.sendReply } : undefined}
+          style={styles.notice}
         />
       );
     }
-    return <FieldError message={draft.lengthErrorMessage ?? attachmentDraft.uploadErrorMessage} />;
+    return (
+      <TicketConnectionBanner hasRefreshFailed={hasRefreshFailed} onRetry={onRefresh} style={styles.notice} />
+    );
   }
 
   return (
-    <Footer>
-      {renderNotice()}
-      {attachmentDraft.attachments.length > 0 && (
-        <AttachmentTiles draft={attachmentDraft} isSending={draft.isSending} />
-      )}
-      <ReplyInput draft={draft} isDisabled={isClosed} />
-      {discardDialog}
-    </Footer>
+    <>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        alwaysBounceVertical={false}
+        style={styles.noticeArea}
+        contentContainerStyle={layoutStyles.column}
+      >
+        {renderNotice()}
+      </ScrollView>
+      <Footer>
+        {!sendError && (
+          <FieldError message={draft.lengthErrorMessage ?? attachmentDraft.uploadErrorMessage} />
+        )}
+        {attachmentDraft.attachments.length > 0 && (
+          <AttachmentTiles draft={attachmentDraft} isSending={draft.isSending} />
+        )}
+        <ReplyInput draft={draft} isDisabled={isClosed} />
+      </Footer>
+    </>
   );
 }
+
+const styles = StyleSheet.create({
+  // With large text on a small phone, the notice shrinks and scrolls instead of displacing the header.
+  noticeArea: { flexGrow: 0, flexShrink: 1 },
+  notice: { marginHorizontal: spacing.lg, marginVertical: spacing.sm },
+});

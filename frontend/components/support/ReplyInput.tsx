@@ -12,6 +12,7 @@ import { useFontScale } from '@/hooks/ui/useFontScale';
 
 // Longer text scrolls inside the input.
 const MAX_LINE_COUNT = 4;
+const MAX_LARGE_TEXT_LINE_COUNT = 2;
 const VERTICAL_INSETS_POINTS = sizes.touchTarget - typography.body.lineHeight;
 
 /** The attach button, the text input and the send button. */
@@ -21,10 +22,12 @@ export function ReplyInput({ draft, isDisabled }: { draft: ReplyDraft; isDisable
   const { attachments, isFull, addAttachment } = draft.attachmentDraft;
   // The server accepts no message without text.
   const fullPrompt = attachments.length > 0 ? 'Add a message' : 'Write a reply';
-  const prompt = useIsLargeText() ? 'Message' : fullPrompt;
+  const isLargeText = useIsLargeText();
+  const maxLineCount = isLargeText ? MAX_LARGE_TEXT_LINE_COUNT : MAX_LINE_COUNT;
+  const prompt = isLargeText ? 'Message' : fullPrompt;
   // A height and not `numberOfLines`, which Android does not apply correctly when it changes.
   const fontScale = useFontScale();
-  const lineCount = draft.text === '' ? 1 : MAX_LINE_COUNT;
+  const lineCount = draft.text === '' ? 1 : maxLineCount;
   const maxHeight = lineCount * typography.body.lineHeight * fontScale + VERTICAL_INSETS_POINTS;
 
   return (

@@ -16,6 +16,7 @@ import type { Ticket } from '@/types/api';
 import { formatRecentDay } from '@/utils/dates';
 
 import { TicketStatusBadge } from './TicketStatusBadge';
+import { UnreadDot } from './UnreadDot';
 
 const TYPE_TILES = {
   Support: { icon: 'help-buoy-outline', tone: 'primary' },
@@ -59,6 +60,7 @@ export function TicketRow({ ticket, viewerRole }: { ticket: Ticket; viewerRole: 
         )}
         <TicketStatusBadge status={ticket.status} viewerRole={viewerRole} />
       </View>
+      {ticket.isUnread && <UnreadDot style={styles.unreadDot} />}
     </Card>
   );
 }
@@ -82,6 +84,7 @@ const styles = StyleSheet.create({
   details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md },
   detail: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   detailText: { flexShrink: 1 },
+  unreadDot: { marginTop: 5 },
   tileSkeleton: { width: 44, height: 44 },
   subjectSkeleton: { width: '80%', height: 20 },
   captionSkeleton: { width: '55%', height: 14 },

@@ -30,9 +30,9 @@ export function TicketSummaryCard({
   actions,
   isUpdatingStatus,
 }: TicketSummaryCardProps): ReactNode {
-  const { requester, project } = ticket;
+  const { requester } = ticket;
   const isAgent = viewerRole === 'agent';
-  const hasProjectRow = project !== null || ticket.isProjectDeleted;
+  const hasProjectRow = ticket.projectId !== null || ticket.isProjectDeleted;
 
   return (
     <Card testID="ticket-summary" style={styles.card}>
@@ -59,7 +59,7 @@ export function TicketSummaryCard({
       <View style={styles.row}>
         {hasProjectRow && (
           <View style={isAgent ? styles.fullWidth : styles.project}>
-            <LinkedProjectRow project={project} viewerRole={viewerRole} />
+            <LinkedProjectRow ticket={ticket} viewerRole={viewerRole} />
           </View>
         )}
         {actions.map(({ label, onPress }) =>

@@ -1,17 +1,17 @@
 import { type ReactNode, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
 import { IconButton } from '@/components/ui/IconButton';
-import { layoutStyles } from '@/components/ui/layoutStyles';
 import { ActionSheet, type SheetAction } from '@/components/ui/modals/ActionSheet';
 import { ChoiceSheet } from '@/components/ui/modals/ChoiceSheet';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { Text } from '@/components/ui/Text';
-import { MAX_HEADER_FONT_SCALE, spacing } from '@/config/theme';
+import { MAX_HEADER_FONT_SCALE } from '@/config/theme';
 import { useAccount } from '@/contexts/AccountContext';
 import { AGENT_STATUS_CHOICES, getStatusLabel, type TicketStatus } from '@/domain/tickets/tickets';
 import { useUpdateTicketStatus } from '@/hooks/tickets/useTicket';
+import { useMarkTicketRead } from '@/hooks/tickets/useUnreadTickets';
 import { useFooterInset } from '@/hooks/ui/useFooterInset';
 import { describeError } from '@/services/errors';
 import type { TicketDetail } from '@/types/api';
@@ -20,7 +20,6 @@ import { showToast } from '@/utils/showToast';
 import { CloseTicketDialog } from './CloseTicketDialog';
 import { MessageThread } from './MessageThread';
 import { ReplyBox } from './ReplyBox';
-import { TicketConnectionBanner } from './TicketConnectionBanner';
 import { TicketSummaryCard } from './TicketSummaryCard';
 
 // Past this scroll offset the card's subject and status are out of view, so the header shows them.
@@ -45,6 +44,8 @@ export function TicketView({ ticket, hasRefreshFailed, onRefresh }: TicketViewPr
   // The other party can close the ticket while a modal is open.
   const visibleModal = isClosed ? null : requestedModal;
   const closeModal = (): void => setRequestedModal(null);
+
+  useMarkTicketRead(ticket);
 
   function listActions(): SheetAction[] {
     if (isClosed) {
@@ -95,13 +96,6 @@ export function TicketView({ ticket, hasRefreshFailed, onRefresh }: TicketViewPr
           )
         }
       />
-      <View style={layoutStyles.column}>
-        <TicketConnectionBanner
-          hasRefreshFailed={hasRefreshFailed}
-          onRetry={onRefresh}
-          style={styles.banner}
-        />
-      </View>
       <MessageThread
         ticket={ticket}
         header={
@@ -114,7 +108,12 @@ export function TicketView({ ticket, hasRefreshFailed, onRefresh }: TicketViewPr
         }
         onScroll={(offsetY) => setIsSubjectHidden(offsetY > SUBJECT_HIDDEN_OFFSET_POINTS)}
       />
-      <ReplyBox ticket={ticket} viewerRole={viewerRole} />
+      <ReplyBox
+        ticket={ticket}
+        viewerRole={viewerRole}
+        hasRefreshFailed={hasRefreshFailed}
+        onRefresh={onRefresh}
+      />
       <ActionSheet
         title={ticket.subject}
         actions={listActions()}
@@ -137,5 +136,4 @@ export function TicketView({ ticket, hasRefreshFailed, onRefresh }: TicketViewPr
 const styles = StyleSheet.create({
   // If the keyboard leaves too little room, the header overflows at the top and the reply box stays visible.
   container: { flex: 1, justifyContent: 'flex-end', overflow: 'hidden' },
-  banner: { marginHorizontal: spacing.lg, marginBottom: spacing.sm },
 });

@@ -12,6 +12,9 @@ export type TicketType = Ticket['type'];
 /** A staff member is the requester, not an agent, on their own ticket. */
 export type TicketRole = 'requester' | 'agent';
 
+/** An absent value matches every ticket. */
+export type TicketFilter = Partial<Pick<Ticket, 'status' | 'type'>>;
+
 const MIN_SUBJECT_LENGTH = 3;
 const MIN_DESCRIPTION_LENGTH = 10;
 export const MAX_SUBJECT_LENGTH = 100;
@@ -43,8 +46,13 @@ export const AGENT_STATUS_CHOICES: Choice<TicketStatus>[] = [
 ];
 
 export const STATUS_FILTER_CHOICES: Choice<TicketStatus | undefined>[] = [
-  { value: undefined, label: 'All' },
+  { value: undefined, label: 'Any status' },
   ...Object.entries(STATUS_LABELS).map(([status, label]) => ({ value: status as TicketStatus, label })),
+];
+
+export const TYPE_FILTER_CHOICES: Choice<TicketType | undefined>[] = [
+  { value: undefined, label: 'All types' },
+  ...Object.entries(TICKET_TYPE_LABELS).map(([type, label]) => ({ value: type as TicketType, label })),
 ];
 
 export function getStatusLabel(status: TicketStatus, viewerRole: TicketRole): string {

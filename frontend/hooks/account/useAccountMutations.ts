@@ -15,11 +15,11 @@ export function useUpdateDisplayName(): UseMutationResult<User, Error, string | 
 }
 
 export function useDeleteAccount(): UseMutationResult<void, Error, void> {
-  const { apiClient, sync } = useAccount();
+  const { apiClient, sync, ticketDrafts } = useAccount();
   const { signOut } = useSession();
   return useMutation({
     mutationFn: () => deleteAccount(apiClient),
-    // Signing out removes the cache and the files, but would keep the queue.
-    onSuccess: () => sync.queue.clear().finally(signOut),
+    // Signing out removes the cache and the files, but would keep the queue and the drafts.
+    onSuccess: () => Promise.all([sync.queue.clear(), ticketDrafts.clear()]).finally(signOut),
   });
 }

@@ -2,13 +2,34 @@ import { useMutation, type UseMutationResult, useQuery, type UseQueryResult } fr
 
 import { useAccount } from '@/contexts/AccountContext';
 import type { TicketStatus } from '@/domain/tickets/tickets';
-import { getTicketQueryKey, invalidateTickets } from '@/queries/ticketQueries';
-import { fetchTicket, updateTicketStatus } from '@/services/tickets';
-import type { TicketDetail } from '@/types/api';
+import { getTicketQueryKey, invalidateTickets, keepOlderMessages } from '@/queries/ticketQueries';
+import { fetchMessagePage, fetchTicket, updateTicketStatus } from '@/services/tickets';
+import type { TicketDetail, TicketMessagePage } from '@/types/api';
 
 export function useTicket(ticketId: string): UseQueryResult<TicketDetail> {
-  const { apiClient } = useAccount();
-  return useQuery({ queryKey: getTicketQueryKey(ticketId), queryFn: () => fetchTicket(apiClient, ticketId) });
+  const { apiClient, queryClient } = useAccount();
+  return useQuery({
+    queryKey: getTicketQueryKey(ticketId),
+    queryFn: async () => keepOlderMessages(queryClient, await fetchTicket(apiClient, ticketId)),
+  });
+}
+
+/** The mutation takes the ticket's `olderMessagesCursor`, and prepends that page to its thread. */
+export function useOlderMessages(ticketId: string): UseMutationResult<TicketMessagePage, Error, string> {
+  const { apiClient, queryClient } = useAccount();
+  return useMutation({
+    mutationFn: (cursor) => fetchMessagePage(apiClient, ticketId, cursor),
+    onSuccess: ({ items, nextCursor }, cursor) =>
+      queryClient.setQueryData<TicketDetail>(getTicketQueryKey(ticketId), (ticket) =>
+        ticket?.olderMessagesCursor === cursor
+          ? {
+              ...ticket,
+              messages: [...items].reverse().concat(ticket.messages),
+              olderMessagesCursor: nextCursor,
+            }
+          : ticket,
+      ),
+  });
 }
 
 export function useUpdateTicketStatus(
@@ -17,7 +38,8 @@ export function useUpdateTicketStatus(
   const { apiClient, queryClient } = useAccount();
   return useMutation({
     mutationFn: (status) => updateTicketStatus(apiClient, ticketId, status),
-    onSuccess: (ticket) => queryClient.setQueryData(getTicketQueryKey(ticketId), ticket),
+    onSuccess: (ticket) =>
+      queryClient.setQueryData(getTicketQueryKey(ticketId), keepOlderMessages(queryClient, ticket)),
     // Also after a failure, whose cause may be that the other party has closed the ticket.
     onSettled: () => invalidateTickets(queryClient, ticketId),
   });

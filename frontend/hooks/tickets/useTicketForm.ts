@@ -1,16 +1,19 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
-import { type Control, useForm } from 'react-hook-form';
+import isMatch from 'lodash/isMatch';
+import { useEffect } from 'react';
+import { type Control, useForm, useWatch } from 'react-hook-form';
 
 import { useAccount } from '@/contexts/AccountContext';
+import { isDraftEmpty } from '@/domain/tickets/ticketDraft';
 import { ticketFormSchema, type TicketFormValues } from '@/domain/tickets/tickets';
-import { useIdempotentRequest } from '@/hooks/network/useIdempotentRequest';
 import { getTicketQueryKey, invalidateTickets } from '@/queries/ticketQueries';
 import { describeError, getApiError } from '@/services/errors';
 import { createTicket } from '@/services/tickets';
-import type { NewTicket } from '@/types/api';
+import { showToast } from '@/utils/showToast';
 
 import { type AttachmentDraft, useAttachments } from './useAttachments';
+import { useDraftCompletion, useTicketDraft } from './useTicketDraft';
 
 interface TicketForm {
   control: Control<TicketFormValues>;
@@ -18,6 +21,7 @@ interface TicketForm {
   submitTicket: (onCreated: (ticketId: string) => void) => void;
   isSending: boolean;
   hasUnsavedChanges: boolean;
+  discardDraft: () => void;
   errorMessage: string | null;
 }
 
@@ -27,32 +31,51 @@ function describeSendError(error: Error): string {
     : describeError(error);
 }
 
-export function useTicketForm({
-  projectId = null,
-  description = '',
-}: Partial<TicketFormValues> = {}): TicketForm {
-  const { apiClient, queryClient, sync } = useAccount();
-  const attachmentDraft = useAttachments();
-  const sendTicket = useIdempotentRequest((newTicket: NewTicket) => createTicket(apiClient, newTicket));
-  const { control, formState, handleSubmit } = useForm<TicketFormValues>({
+export function useTicketForm(draftName = 'newTicket'): TicketForm {
+  const { apiClient, queryClient, sync, ticketDrafts } = useAccount();
+  const draft = useTicketDraft(draftName);
+  const attachmentDraft = useAttachments(draftName);
+  const completeDraft = useDraftCompletion(draftName);
+  const { control, handleSubmit } = useForm<TicketFormValues>({
     resolver: zodResolver(ticketFormSchema),
-    defaultValues: { type: 'Support', subject: '', description, projectId },
+    defaultValues: {
+      type: 'Support',
+      subject: '',
+      projectId: null,
+      ...draft.ticketFields,
+      description: draft.text,
+    },
+  });
+  const [text, type, subject, projectId] = useWatch({
+    control,
+    name: ['description', 'type', 'subject', 'projectId'],
   });
   const { mutate, error, isPending } = useMutation({
     async mutationFn(values: TicketFormValues) {
       if (values.projectId) {
         await sync.waitForCreate(values.projectId);
       }
+      const { id } = ticketDrafts.open(draftName);
       return attachmentDraft.sendWithAttachments((attachmentFileIds) =>
-        sendTicket({ ...values, attachmentFileIds }),
+        createTicket(apiClient, { ...values, id, attachmentFileIds }),
       );
     },
-    onSuccess(ticket) {
+    onSuccess(ticket, values) {
       queryClient.setQueryData(getTicketQueryKey(ticket.id), ticket);
       invalidateTickets(queryClient, ticket.id);
+      if (!isMatch(ticket, { type: values.type, subject: values.subject, projectId: values.projectId })) {
+        showToast('This ticket had already arrived, so it keeps its first subject, type and project.');
+      }
+      const [firstMessage] = ticket.messages;
+      if (firstMessage) {
+        completeDraft(firstMessage);
+      }
     },
   });
-  const hasContent = formState.isDirty || description !== '' || attachmentDraft.attachments.length > 0;
+
+  useEffect(() => {
+    ticketDrafts.update(draftName, { text, ticketFields: { type, subject, projectId } });
+  }, [draftName, projectId, subject, text, ticketDrafts, type]);
 
   return {
     control,
@@ -60,7 +83,8 @@ export function useTicketForm({
     submitTicket: (onCreated) =>
       void handleSubmit((values) => mutate(values, { onSuccess: ({ id }) => onCreated(id) }))(),
     isSending: isPending,
-    hasUnsavedChanges: hasContent,
+    hasUnsavedChanges: !isDraftEmpty(draft),
+    discardDraft: () => ticketDrafts.remove(draftName),
     errorMessage: error && `Not sent. ${describeSendError(error)}`,
   };
 }

@@ -40,6 +40,9 @@ class Ticket(Base):
         ForeignKey("projects.id", ondelete="SET NULL"), index=True
     )
     was_project_linked: Mapped[bool] = mapped_column(default=False)
+    is_unread_by_owner: Mapped[bool] = mapped_column(default=False, server_default=false())
+    # Staff share one queue, so one of them reads a ticket for all.
+    is_unread_by_staff: Mapped[bool] = mapped_column(default=False, server_default=false(), index=True)
     created_at: Mapped[DefaultNow]
     updated_at: Mapped[DefaultNow]
 
@@ -56,9 +59,10 @@ class Ticket(Base):
 
 class TicketMessage(Base):
     __tablename__ = "ticket_messages"
+    __table_args__ = (Index(None, "ticket_id", "created_at", "id"),)
 
     id: Mapped[UuidPrimaryKey]
-    ticket_id: Mapped[UUID] = mapped_column(ForeignKey("tickets.id", ondelete="CASCADE"), index=True)
+    ticket_id: Mapped[UUID] = mapped_column(ForeignKey("tickets.id", ondelete="CASCADE"))
     author_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id", ondelete="SET NULL"), index=True)
     is_staff: Mapped[bool]
     body: Mapped[str]

@@ -4,7 +4,7 @@ from uuid import UUID
 from flask import request
 
 from liftelier.models.catalog import CatalogOption, DoorFinish
-from liftelier.models.tickets import TicketStatus
+from liftelier.models.tickets import TicketStatus, TicketType
 from liftelier.routes.authentication import get_current_identity
 from liftelier.routes.blueprint import Blueprint
 from liftelier.schemas.catalog import (
@@ -17,7 +17,8 @@ from liftelier.schemas.catalog import (
 from liftelier.schemas.tickets import TicketPageSchema, TicketQueueQuerySchema
 from liftelier.services.catalog import catalog_editing
 from liftelier.services.tickets import ticket_lists
-from liftelier.services.tickets.ticket_lists import Cursor, TicketPage
+from liftelier.services.tickets.paging import Cursor, Page
+from liftelier.services.tickets.ticket_views import TicketView
 
 blueprint = Blueprint("staff", __name__)
 
@@ -31,9 +32,11 @@ def require_staff() -> None:
 @blueprint.get("/staff/tickets")
 @blueprint.arguments(TicketQueueQuerySchema(), location="query", as_kwargs=True)
 @blueprint.response(200, TicketPageSchema)
-def list_tickets(status: TicketStatus | None, cursor: Cursor | None) -> TicketPage:
+def list_tickets(
+    status: TicketStatus | None, ticket_type: TicketType | None, cursor: Cursor | None
+) -> Page[TicketView]:
     """List every user's tickets, most recently updated first."""
-    return ticket_lists.list_all_tickets(status, cursor)
+    return ticket_lists.list_all_tickets(get_current_identity(), status, ticket_type, cursor)
 
 
 @blueprint.post("/staff/catalog")

@@ -8,7 +8,7 @@ from liftelier.models.tickets import TicketStatus, TicketType
 from liftelier.schemas.base import CamelCaseSchema, ResponseSchema
 from liftelier.schemas.fields import StringEnum, Text, Timestamp
 from liftelier.schemas.projects import ProjectSchema, ProjectSummarySchema
-from liftelier.services.tickets.ticket_lists import Cursor
+from liftelier.services.tickets.paging import Cursor
 from liftelier.services.tickets.ticket_threads import NewMessage, NewTicket
 
 MAX_BODY_LENGTH = 2000
@@ -20,14 +20,12 @@ class CursorField(fields.Field[Cursor]):
         super().__init__(metadata={"type": "string", "description": "Opaque."}, **kwargs)
 
     def _serialize(self, value: Cursor | None, *args: Any, **kwargs: Any) -> str | None:
-        return f"{value.updated_at:{CURSOR_TIME_FORMAT}}_{value.ticket_id}" if value else None
+        return f"{value.time:{CURSOR_TIME_FORMAT}}_{value.row_id}" if value else None
 
     def _deserialize(self, value: Any, *args: Any, **kwargs: Any) -> Cursor:
         try:
-            updated_at, ticket_id = value.split("_")
-            return Cursor(
-                datetime.strptime(updated_at, CURSOR_TIME_FORMAT).replace(tzinfo=UTC), UUID(ticket_id)
-            )
+            time, row_id = value.split("_")
+            return Cursor(datetime.strptime(time, CURSOR_TIME_FORMAT).replace(tzinfo=UTC), UUID(row_id))
         except ValueError as error:
             raise ValidationError("Must be the nextCursor of a previous page.") from error
 
@@ -38,6 +36,7 @@ class PageQuerySchema(CamelCaseSchema):
 
 class TicketQueueQuerySchema(PageQuerySchema):
     status = StringEnum(TicketStatus, load_default=None)
+    type = StringEnum(TicketType, load_default=None, attribute="ticket_type")
 
 
 class SubmissionSchema(CamelCaseSchema):
@@ -68,6 +67,15 @@ class TicketStatusChangeSchema(CamelCaseSchema):
     status = StringEnum(TicketStatus, required=True)
 
 
+class ReadPositionSchema(CamelCaseSchema):
+    message_id = fields.UUID(required=True, metadata={"description": "The newest message that was shown."})
+
+
+class UnreadCountsSchema(ResponseSchema):
+    own_count = fields.Integer(metadata={"description": "The caller's tickets with an unread reply."})
+    queue_count = fields.Integer(metadata={"description": "Other users' unread tickets; 0 unless staff."})
+
+
 class TicketMessageSchema(ResponseSchema):
     id = fields.UUID()
     ticket_id = fields.UUID()
@@ -76,6 +84,11 @@ class TicketMessageSchema(ResponseSchema):
     body = fields.String()
     attachment_file_ids = fields.List(fields.UUID())
     created_at = Timestamp()
+
+
+class TicketMessagePageSchema(ResponseSchema):
+    items = fields.List(fields.Nested(TicketMessageSchema))
+    next_cursor = CursorField(allow_none=True)
 
 
 class RequesterSchema(ResponseSchema):
@@ -92,6 +105,7 @@ class TicketFieldsSchema(ResponseSchema):
     status = StringEnum(TicketStatus)
     project_id = fields.UUID(allow_none=True)
     is_project_deleted = fields.Boolean()
+    is_unread = fields.Boolean(metadata={"description": "Has a message that the caller's side has not read."})
     created_at = Timestamp()
     updated_at = Timestamp()
 
@@ -103,6 +117,7 @@ class TicketSchema(TicketFieldsSchema):
 class TicketDetailSchema(TicketFieldsSchema):
     project = fields.Nested(ProjectSchema, allow_none=True)
     messages = fields.List(fields.Nested(TicketMessageSchema))
+    older_messages_cursor = CursorField(allow_none=True)
 
 
 class TicketPageSchema(ResponseSchema):

@@ -50,6 +50,24 @@ test('a status chip filters the queue', async () => {
   expect(screen.queryByText('Unread')).toBeNull();
 });
 
+test('a type chip filters the queue', async () => {
+  await renderStaff([
+    buildTicket({ subject: 'Fault' }),
+    buildTicket({ subject: 'Idea', type: 'FeatureRequest' }),
+  ]);
+
+  await chooseOption('Feature request');
+
+  expect(screen.getByText('Idea')).toBeOnTheScreen();
+  expect(screen.queryByText('Fault')).toBeNull();
+});
+
+test('only an unread ticket is marked', async () => {
+  await renderStaff([buildTicket({ isUnread: true }), buildTicket()]);
+
+  expect(screen.getAllByLabelText('Unread')).toHaveLength(1);
+});
+
 test('a filter without matches offers the whole queue', async () => {
   await renderStaff([buildTicket()]);
   await chooseOption('Closed');

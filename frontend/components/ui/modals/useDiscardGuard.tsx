@@ -18,8 +18,8 @@ interface DiscardGuard {
   leaveScreen: (action?: NavigationAction) => void;
 }
 
-/** Asks before the screen is left with unsaved changes. */
-export function useDiscardGuard(hasUnsavedChanges: boolean): DiscardGuard {
+/** Asks before the screen is left with unsaved changes. `onDiscard` removes a stored copy of them. */
+export function useDiscardGuard(hasUnsavedChanges: boolean, onDiscard?: () => void): DiscardGuard {
   const navigation = useNavigation();
   const route = useRoute();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
@@ -44,11 +44,18 @@ export function useDiscardGuard(hasUnsavedChanges: boolean): DiscardGuard {
     }
   }
 
+  function discardChanges(): void {
+    if (blockedAction) {
+      navigation.dispatch(blockedAction);
+      onDiscard?.();
+    }
+  }
+
   const discardDialog = (
     <DiscardDialog
       isVisible={blockedAction !== null}
       onClose={() => setBlockedAction(null)}
-      onDiscard={() => blockedAction && navigation.dispatch(blockedAction)}
+      onDiscard={discardChanges}
     />
   );
 

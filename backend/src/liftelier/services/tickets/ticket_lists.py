@@ -1,52 +1,30 @@
-from dataclasses import dataclass
-from datetime import datetime
-from typing import NamedTuple
-from uuid import UUID
-
-from sqlalchemy import ColumnElement, select, true, tuple_
+from sqlalchemy import ColumnElement, select
 from sqlalchemy.orm import joinedload
 
-from liftelier.models.base import db
-from liftelier.models.tickets import Ticket, TicketStatus
+from liftelier.models.tickets import Ticket, TicketStatus, TicketType
 from liftelier.services.accounts.identity import Identity
+from liftelier.services.tickets.paging import Cursor, Page, load_page
+from liftelier.services.tickets.ticket_views import TicketView
 
 PAGE_SIZE = 30
 
 
-class Cursor(NamedTuple):
-    """The sort key of a page's last ticket."""
-
-    updated_at: datetime
-    ticket_id: UUID
+def list_own_tickets(identity: Identity, cursor: Cursor | None) -> Page[TicketView]:
+    return _list_tickets(identity, [Ticket.owner_id == identity.user_id], cursor)
 
 
-@dataclass(frozen=True)
-class TicketPage:
-    items: list[Ticket]
-    next_cursor: Cursor | None
+def list_all_tickets(
+    identity: Identity, status: TicketStatus | None, ticket_type: TicketType | None, cursor: Cursor | None
+) -> Page[TicketView]:
+    filters = [(Ticket.status, status), (Ticket.type, ticket_type)]
+    return _list_tickets(identity, [column == value for column, value in filters if value], cursor)
 
 
-def list_own_tickets(identity: Identity, cursor: Cursor | None) -> TicketPage:
-    return _load_page(Ticket.owner_id == identity.user_id, cursor)
-
-
-def list_all_tickets(status: TicketStatus | None, cursor: Cursor | None) -> TicketPage:
-    return _load_page(Ticket.status == status if status else true(), cursor)
-
-
-def _load_page(condition: ColumnElement[bool], cursor: Cursor | None) -> TicketPage:
-    if cursor:
-        condition &= tuple_(Ticket.updated_at, Ticket.id) < cursor
+def _list_tickets(
+    identity: Identity, conditions: list[ColumnElement[bool]], cursor: Cursor | None
+) -> Page[TicketView]:
     statement = (
-        select(Ticket)
-        .where(condition)
-        .options(joinedload(Ticket.owner), joinedload(Ticket.project))
-        .order_by(Ticket.updated_at.desc(), Ticket.id.desc())
-        # The extra row shows whether another page exists.
-        .limit(PAGE_SIZE + 1)
+        select(Ticket).where(*conditions).options(joinedload(Ticket.owner), joinedload(Ticket.project))
     )
-    tickets = list(db.session.scalars(statement))
-    if len(tickets) <= PAGE_SIZE:
-        return TicketPage(tickets, next_cursor=None)
-    last_ticket = tickets[PAGE_SIZE - 1]
-    return TicketPage(tickets[:PAGE_SIZE], Cursor(last_ticket.updated_at, last_ticket.id))
+    page = load_page(statement, (Ticket.updated_at, Ticket.id), cursor, PAGE_SIZE)
+    return Page([TicketView(ticket, identity) for ticket in page.items], page.next_cursor)

@@ -15,6 +15,7 @@ from liftelier.models.tickets import Ticket, TicketMessage, TicketStatus, Ticket
 from liftelier.services.accounts.identity import Identity, lock_user
 from liftelier.services.database import run_after_commit, transaction
 from liftelier.services.tickets.ticket_limits import check_message_limit
+from liftelier.services.tickets.ticket_views import TicketView, get_ticket
 
 STATUSES_REOPENED_BY_USER_REPLY = (TicketStatus.AWAITING_USER, TicketStatus.RESOLVED)
 
@@ -38,21 +39,14 @@ class NewTicket(Submission):
     project_id: UUID | None = None
 
 
-def get_ticket(identity: Identity, ticket_id: UUID, *, should_lock: bool = False) -> Ticket:
-    ticket = db.session.get(Ticket, ticket_id, with_for_update=should_lock)
-    if ticket is None or not (identity.is_staff or ticket.owner_id == identity.user_id):
-        raise NotFoundError("Ticket", ticket_id)
-    return ticket
-
-
 @transaction()
-def create_ticket(identity: Identity, new_ticket: NewTicket) -> tuple[Ticket, bool]:
+def create_ticket(identity: Identity, new_ticket: NewTicket) -> tuple[TicketView, bool]:
     """Return the ticket and whether this call created it."""
     owner = lock_user(identity)
     if ticket := db.session.get(Ticket, new_ticket.id):
         if ticket.owner_id != owner.id:
             raise NotFoundError("Ticket", new_ticket.id)
-        return ticket, False
+        return TicketView(ticket, identity), False
 
     project = _get_linked_project(identity, new_ticket.project_id) if new_ticket.project_id else None
     ticket = Ticket(
@@ -69,7 +63,7 @@ def create_ticket(identity: Identity, new_ticket: NewTicket) -> tuple[Ticket, bo
         body=new_ticket.description, attachment_file_ids=new_ticket.attachment_file_ids
     )
     _append_message(identity, ticket, first_message)
-    return ticket, True
+    return TicketView(ticket, identity), True
 
 
 @transaction()
@@ -87,7 +81,7 @@ def add_message(identity: Identity, ticket_id: UUID, new_message: NewMessage) ->
 
 
 @transaction()
-def set_status(identity: Identity, ticket_id: UUID, status: TicketStatus) -> Ticket:
+def set_status(identity: Identity, ticket_id: UUID, status: TicketStatus) -> TicketView:
     ticket = get_ticket(identity, ticket_id, should_lock=True)
     _require_not_closed(ticket)
     if status is not TicketStatus.CLOSED:
@@ -97,7 +91,7 @@ def set_status(identity: Identity, ticket_id: UUID, status: TicketStatus) -> Tic
     if status is not ticket.status:
         ticket.status = status
         _record_change(ticket)
-    return ticket
+    return TicketView(ticket, identity)
 
 
 def emit_changes_after_commit(condition: ColumnElement[bool]) -> None:
@@ -138,9 +132,12 @@ def _append_message(identity: Identity, ticket: Ticket, new_message: NewMessage)
     db.session.add(message)
     _record_change(ticket)
     if is_from_owner:
+        ticket.is_unread_by_staff = True
         if ticket.status in STATUSES_REOPENED_BY_USER_REPLY:
             ticket.status = TicketStatus.OPEN
         run_after_commit(enqueue_task, TaskName.SEND_SUPPORT_MAIL, str(message.id))
+    else:
+        ticket.is_unread_by_owner = True
     return message
 
 
