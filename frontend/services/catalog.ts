@@ -2,7 +2,8 @@ import { type AxiosInstance, HttpStatusCode } from 'axios';
 
 import type { Catalog } from '@/types/api';
 
-import { catalogSchema, parseResponse } from './schemas';
+import { catalogSchema } from './catalogSchema';
+import { parseResponse } from './schemas';
 
 /** Returns `cachedCatalog` itself when the server has no newer revision. */
 export async function fetchCatalog(client: AxiosInstance, cachedCatalog?: Catalog): Promise<Catalog> {

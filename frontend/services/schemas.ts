@@ -1,7 +1,8 @@
 import type { AxiosResponse } from 'axios';
 import { z } from 'zod';
 
-import type { AuthSession, Catalog, Project } from '@/types/api';
+import { parseProject } from '@/domain/projects/projectValues';
+import type { AuthSession, Project } from '@/types/api';
 
 import { createUnexpectedResponseError } from './httpClient';
 
@@ -22,20 +23,21 @@ export const authSessionSchema = createResourceSchema<AuthSession>({
   user: z.object({ id: z.string(), phone: z.string() }),
 });
 
-export const projectSchema = createResourceSchema<Project>({
-  id: z.string(),
-  name: z.string(),
-  cabinWidthMm: z.number(),
-  createdAt: z.iso.datetime({ offset: true }),
-  updatedAt: z.iso.datetime({ offset: true }),
-});
+const timestampSchema = z.iso.datetime({ offset: true });
 
-export const catalogSchema = createResourceSchema<Catalog>({
-  revision: z.number(),
-  options: z.array(z.object({ id: z.string(), finishes: z.array(z.string()) })),
-  doorFinishes: z.array(z.object({ name: z.string() })),
-  templates: z.array(z.object({ id: z.string() })),
-});
+export const projectSchema: z.ZodType<Project> = z
+  .looseObject({
+    id: z.string(),
+    ownerId: z.string(),
+    name: z.string(),
+    createdAt: timestampSchema,
+    updatedAt: timestampSchema,
+    // Present in the cache only. An updated app may recognize these values, so they are parsed again.
+    unrecognizedValues: z.record(z.string(), z.unknown()).optional(),
+  })
+  .transform(({ id, ownerId, createdAt, updatedAt, unrecognizedValues, ...values }) =>
+    parseProject({ id, ownerId, createdAt, updatedAt }, { ...values, ...unrecognizedValues }),
+  );
 
 export function parseResponse<Body>(response: AxiosResponse, schema: z.ZodType<Body>): Body {
   const result = schema.safeParse(response.data);

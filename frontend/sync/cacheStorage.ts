@@ -4,7 +4,8 @@ import isEqual from 'lodash/isEqual';
 import keyBy from 'lodash/keyBy';
 import { z } from 'zod';
 
-import { catalogSchema, projectSchema } from '@/services/schemas';
+import { catalogSchema } from '@/services/catalogSchema';
+import { projectSchema } from '@/services/schemas';
 import type { Catalog, Project } from '@/types/api';
 import { parseJson } from '@/utils/parseJson';
 

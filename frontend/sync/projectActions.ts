@@ -14,11 +14,16 @@ import type { EditQueue } from './editQueue';
 import { type EditOperation, type InitialProjectValues, pickInitialValues } from './queuedEdit';
 import type { ServerClock } from './serverClock';
 
+/** Receives normalized `changes`, and the project as it was before them. */
+type EditListener = (project: Project, changes: ProjectChanges) => void;
+
 /** Each action queues an edit and takes effect on the displayed projects before it returns. */
 export interface ProjectActions {
   /** Returns the new project's id. */
   createProject: (values: InitialProjectValues) => string;
   editProject: (projectId: string, changes: ProjectChanges) => void;
+  /** Calls `listener` after each edit made on this phone, until the returned function is called. */
+  subscribeToEdits: (listener: EditListener) => () => void;
   finishProject: (projectId: string) => void;
   deleteProject: (projectId: string) => void;
   /** Returns the copy's id. */
@@ -34,6 +39,7 @@ interface ProjectActionDependencies {
 
 export function createProjectActions(dependencies: ProjectActionDependencies): ProjectActions {
   const { queue, clock, getProject, getCatalog } = dependencies;
+  const editListeners = new Set<EditListener>();
 
   function enqueueOperation(project: Project, operation: EditOperation): void {
     // The server ignores an edit that is not newer than the value it replaces.
@@ -62,7 +68,13 @@ export function createProjectActions(dependencies: ProjectActionDependencies): P
     const changes = normalizeProjectChanges(project, requestedChanges, getCatalog());
     if (!isEmpty(changes)) {
       enqueueOperation(project, { type: 'update', changes });
+      editListeners.forEach((listener) => listener(project, changes));
     }
+  }
+
+  function subscribeToEdits(listener: EditListener): () => void {
+    editListeners.add(listener);
+    return () => editListeners.delete(listener);
   }
 
   function finishProject(projectId: string): void {
@@ -87,5 +99,5 @@ export function createProjectActions(dependencies: ProjectActionDependencies): P
     return createProject({ ...pickInitialValues(project), name: createCopyName(project.name) });
   }
 
-  return { createProject, editProject, finishProject, deleteProject, duplicateProject };
+  return { createProject, editProject, subscribeToEdits, finishProject, deleteProject, duplicateProject };
 }

@@ -2,8 +2,9 @@ import isPlainObject from 'lodash/isPlainObject';
 import pick from 'lodash/pick';
 import { z } from 'zod';
 
-import { DEFAULT_PROJECT_VALUES, PROJECT_FIELD_NAMES } from '@/domain/projects/projectFields';
+import { PROJECT_FIELD_NAMES } from '@/domain/projects/projectFields';
 import { applyProjectChanges, isContentChange } from '@/domain/projects/projectRules';
+import { getStoredValues, parseProject } from '@/domain/projects/projectValues';
 import type { NewProject, Project } from '@/types/api';
 import type { ProjectChanges } from '@/types/design';
 
@@ -30,7 +31,7 @@ export type EditOperation = z.infer<typeof operationSchema>;
 export type QueuedEdit = z.infer<typeof queuedEditSchema>;
 
 export function pickInitialValues(project: Project): InitialProjectValues {
-  return pick(project, INITIAL_FIELDS);
+  return pick(getStoredValues(project), INITIAL_FIELDS);
 }
 
 export function formatEditTimestamp(edit: QueuedEdit): string {
@@ -44,14 +45,7 @@ export function isContentEdit({ operation }: QueuedEdit): boolean {
 
 function createDraftProject(edit: QueuedEdit, values: InitialProjectValues, ownerId: string): Project {
   const timestamp = formatEditTimestamp(edit);
-  return {
-    ...DEFAULT_PROJECT_VALUES,
-    id: edit.projectId,
-    ownerId,
-    createdAt: timestamp,
-    updatedAt: timestamp,
-    ...values,
-  };
+  return parseProject({ id: edit.projectId, ownerId, createdAt: timestamp, updatedAt: timestamp }, values);
 }
 
 /** Returns the project after `edit`. Undefined stands for a project that does not exist. */

@@ -19,7 +19,10 @@ export type Surface = CatalogOption['surface'];
 export type Material = CatalogOption['material'];
 export type Layout = CatalogOption['layout'];
 
-export type Project = Schemas['Project'];
+export type Project = Schemas['Project'] & {
+  /** The stored values that this version cannot display, by field name. Their fields hold the default. */
+  unrecognizedValues?: Record<string, unknown>;
+};
 export type NewProject = Schemas['NewProject'];
 export type ProjectEdit = Schemas['ProjectEdit'];
 export type PrintTransform = Schemas['PrintTransform'];

@@ -1,6 +1,24 @@
-import type { DesignValues, WallSide } from '@/types/design';
+import type { DesignValues, WallLayoutName, WallSide } from '@/types/design';
 
 export const WALL_SIDES: readonly WallSide[] = ['left', 'rear', 'right'];
+
+export const WALL_LAYOUT_NAMES: readonly WallLayoutName[] = [
+  'threePanels',
+  'twoPanels',
+  'centerFeature',
+  'horizontalBands',
+  'fluted',
+  'wainscot',
+  'grid',
+];
+
+/** The option of all walls, and the override of each. */
+export const WALL_OPTION_FIELDS = [
+  'wallOptionId',
+  'leftWallOptionId',
+  'rearWallOptionId',
+  'rightWallOptionId',
+] as const;
 
 /** Lists the walls that show a wall option: those without an entrance. */
 export function listFinishedWalls({

@@ -1,5 +1,7 @@
 import mapValues from 'lodash/mapValues';
+import { z } from 'zod';
 
+import { WALL_LAYOUT_NAMES, WALL_SIDES } from '@/domain/design/walls';
 import type { Project } from '@/types/api';
 import type { ProjectChanges } from '@/types/design';
 
@@ -19,56 +21,83 @@ interface ProjectField<Value> {
   /** The server merges by group, and an edit replaces a whole group. Absent: a group of its own. */
   group?: string;
   defaultValue: Value;
+  /** The values that this version of the app can display. Input limits are the forms' and the server's. */
+  schema: z.ZodType<Value>;
 }
+
+/** The id of an option or a file, or the name of a finish. */
+const referenceSchema = z.string().nullable();
+const sideSchema = z.enum(['left', 'right']);
+const wallSideSchema = z.enum(WALL_SIDES);
+const wallLayoutSchema = z.enum(WALL_LAYOUT_NAMES);
+const printTransformSchema = z.object({
+  zoom: z.number(),
+  centerX: z.number(),
+  centerY: z.number(),
+  rotationDegrees: z.literal([0, 90, 180, 270]),
+});
 
 /** Every field that an edit can set. A test compares this table with the server's. */
 export const PROJECT_FIELDS: { [Name in ProjectFieldName]: ProjectField<Project[Name]> } = {
-  name: { kind: 'content', defaultValue: '' },
-  notes: { kind: 'content', defaultValue: '' },
-  status: { kind: 'content', defaultValue: 'Draft' },
-  lightsOn: { kind: 'content', defaultValue: true },
-  accessibilityStandard: { kind: 'content', defaultValue: null },
-  clientName: { kind: 'content', defaultValue: '' },
-  siteAddress: { kind: 'content', defaultValue: '' },
-  liftReference: { kind: 'content', defaultValue: '' },
-  cabinCount: { kind: 'content', defaultValue: null },
-  landingDoorCount: { kind: 'content', defaultValue: null },
-  currentStep: { kind: 'auxiliary', defaultValue: 1 },
-  thumbnailFileId: { kind: 'auxiliary', defaultValue: null },
+  name: { kind: 'content', defaultValue: '', schema: z.string() },
+  notes: { kind: 'content', defaultValue: '', schema: z.string() },
+  status: { kind: 'content', defaultValue: 'Draft', schema: z.enum(['Draft', 'Complete']) },
+  lightsOn: { kind: 'content', defaultValue: true, schema: z.boolean() },
+  accessibilityStandard: {
+    kind: 'content',
+    defaultValue: null,
+    schema: z.enum(['en8170', 'ada']).nullable(),
+  },
+  clientName: { kind: 'content', defaultValue: '', schema: z.string() },
+  siteAddress: { kind: 'content', defaultValue: '', schema: z.string() },
+  liftReference: { kind: 'content', defaultValue: '', schema: z.string() },
+  cabinCount: { kind: 'content', defaultValue: null, schema: z.number().nullable() },
+  landingDoorCount: { kind: 'content', defaultValue: null, schema: z.number().nullable() },
+  currentStep: { kind: 'auxiliary', defaultValue: 1, schema: z.number() },
+  thumbnailFileId: { kind: 'auxiliary', defaultValue: null, schema: referenceSchema },
 
-  cabinWidthMm: { kind: 'design', group: 'size', defaultValue: 1100 },
-  cabinDepthMm: { kind: 'design', group: 'size', defaultValue: 1400 },
-  cabinHeightMm: { kind: 'design', group: 'size', defaultValue: 2300 },
-  doorWidthMm: { kind: 'design', group: 'size', defaultValue: 900 },
-  doorHeightMm: { kind: 'design', group: 'size', defaultValue: 2000 },
+  cabinWidthMm: { kind: 'design', group: 'size', defaultValue: 1100, schema: z.number() },
+  cabinDepthMm: { kind: 'design', group: 'size', defaultValue: 1400, schema: z.number() },
+  cabinHeightMm: { kind: 'design', group: 'size', defaultValue: 2300, schema: z.number() },
+  doorWidthMm: { kind: 'design', group: 'size', defaultValue: 900, schema: z.number() },
+  doorHeightMm: { kind: 'design', group: 'size', defaultValue: 2000, schema: z.number() },
 
-  doorOptionId: { kind: 'design', group: 'door', defaultValue: null },
-  doorFinish: { kind: 'design', group: 'door', defaultValue: null },
-  doorPosition: { kind: 'design', defaultValue: 'center' },
-  doorHand: { kind: 'design', defaultValue: 'left' },
-  secondEntranceWall: { kind: 'design', defaultValue: null },
+  doorOptionId: { kind: 'design', group: 'door', defaultValue: null, schema: referenceSchema },
+  doorFinish: { kind: 'design', group: 'door', defaultValue: null, schema: referenceSchema },
+  doorPosition: { kind: 'design', defaultValue: 'center', schema: z.enum(['left', 'center', 'right']) },
+  doorHand: { kind: 'design', defaultValue: 'left', schema: sideSchema },
+  secondEntranceWall: { kind: 'design', defaultValue: null, schema: wallSideSchema.nullable() },
 
-  wallOptionId: { kind: 'design', defaultValue: null },
-  leftWallOptionId: { kind: 'design', defaultValue: null },
-  rearWallOptionId: { kind: 'design', defaultValue: null },
-  rightWallOptionId: { kind: 'design', defaultValue: null },
-  wallLayout: { kind: 'design', defaultValue: null },
-  floorOptionId: { kind: 'design', defaultValue: null },
+  wallOptionId: { kind: 'design', defaultValue: null, schema: referenceSchema },
+  leftWallOptionId: { kind: 'design', defaultValue: null, schema: referenceSchema },
+  rearWallOptionId: { kind: 'design', defaultValue: null, schema: referenceSchema },
+  rightWallOptionId: { kind: 'design', defaultValue: null, schema: referenceSchema },
+  wallLayout: { kind: 'design', defaultValue: null, schema: wallLayoutSchema.nullable() },
+  floorOptionId: { kind: 'design', defaultValue: null, schema: referenceSchema },
 
-  ceilingOptionId: { kind: 'design', group: 'ceiling', defaultValue: null },
-  ceilingUploadId: { kind: 'design', group: 'ceiling', defaultValue: null },
-  printTransform: { kind: 'design', group: 'ceiling', defaultValue: null },
+  ceilingOptionId: { kind: 'design', group: 'ceiling', defaultValue: null, schema: referenceSchema },
+  ceilingUploadId: { kind: 'design', group: 'ceiling', defaultValue: null, schema: referenceSchema },
+  printTransform: {
+    kind: 'design',
+    group: 'ceiling',
+    defaultValue: null,
+    schema: printTransformSchema.nullable(),
+  },
 
-  trimFinish: { kind: 'design', defaultValue: null },
-  handrailStyle: { kind: 'design', defaultValue: 'round' },
-  handrailWalls: { kind: 'design', defaultValue: ['left', 'rear', 'right'] },
-  mirrorStyle: { kind: 'design', defaultValue: 'half' },
-  mirrorWall: { kind: 'design', defaultValue: 'rear' },
-  bumperRailCount: { kind: 'design', defaultValue: 0 },
-  controlPanelSide: { kind: 'design', defaultValue: 'left' },
-  controlPanelStyle: { kind: 'design', defaultValue: 'plate' },
-  floorLabels: { kind: 'design', defaultValue: null },
-  colorTemperatureKelvin: { kind: 'design', defaultValue: 4000 },
+  trimFinish: { kind: 'design', defaultValue: null, schema: referenceSchema },
+  handrailStyle: { kind: 'design', defaultValue: 'round', schema: z.enum(['none', 'round', 'flat']) },
+  handrailWalls: { kind: 'design', defaultValue: ['left', 'rear', 'right'], schema: z.array(wallSideSchema) },
+  mirrorStyle: {
+    kind: 'design',
+    defaultValue: 'half',
+    schema: z.enum(['none', 'half', 'full', 'fullWidth']),
+  },
+  mirrorWall: { kind: 'design', defaultValue: 'rear', schema: wallSideSchema },
+  bumperRailCount: { kind: 'design', defaultValue: 0, schema: z.literal([0, 1, 2]) },
+  controlPanelSide: { kind: 'design', defaultValue: 'left', schema: sideSchema },
+  controlPanelStyle: { kind: 'design', defaultValue: 'plate', schema: z.enum(['plate', 'fullHeight']) },
+  floorLabels: { kind: 'design', defaultValue: null, schema: z.array(z.string()).nullable() },
+  colorTemperatureKelvin: { kind: 'design', defaultValue: 4000, schema: z.literal([3000, 4000, 6000]) },
 };
 
 export const PROJECT_FIELD_NAMES = Object.keys(PROJECT_FIELDS) as ProjectFieldName[];
@@ -80,7 +109,7 @@ export function getFieldGroup(name: ProjectFieldName): string {
 }
 
 /** Lists the fields to which `changes` assigns a value. */
-export function listAssignedFields(changes: Partial<ProjectValues>): ProjectFieldName[] {
+export function listAssignedFields(changes: Partial<Record<ProjectFieldName, unknown>>): ProjectFieldName[] {
   return PROJECT_FIELD_NAMES.filter((name) => changes[name] !== undefined);
 }
 

@@ -1,8 +1,10 @@
 import isEqual from 'lodash/isEqual';
 import isUndefined from 'lodash/isUndefined';
+import omit from 'lodash/omit';
 import omitBy from 'lodash/omitBy';
 import pick from 'lodash/pick';
 
+import { WALL_OPTION_FIELDS } from '@/domain/design/walls';
 import { findFirstIncompleteStep } from '@/domain/design/wizardSteps';
 import { createTextSchema } from '@/domain/textSchema';
 import type { Catalog, Project } from '@/types/api';
@@ -16,6 +18,7 @@ import {
   PROJECT_FIELD_NAMES,
   PROJECT_FIELDS,
 } from './projectFields';
+import { assignProjectValues } from './projectValues';
 
 const MAX_PROJECT_NAME_LENGTH = 60;
 const COPY_NAME_SUFFIX = ' copy';
@@ -93,19 +96,24 @@ export function normalizeProjectChanges(
     nextValues.doorFinish = resolveDoorFinish({ ...nextValues, doorFinish: changes.doorFinish }, catalog);
   }
   const changedFields = PROJECT_FIELD_NAMES.filter((name) => !isEqual(nextValues[name], currentValues[name]));
-  return pick(nextValues, expandToGroups(changedFields));
+  // A choice for all walls must also clear an override from another phone that this one has not fetched yet.
+  const isWallChange = WALL_OPTION_FIELDS.some((name) => changedFields.includes(name));
+  const storedValues = { ...nextValues, ...omit(project.unrecognizedValues, changedFields) };
+  return {
+    ...(isWallChange && pick(definedChanges, WALL_OPTION_FIELDS)),
+    ...pick(storedValues, expandToGroups(changedFields)),
+  };
 }
 
 /** Applies normalized `changes` as the server applies its newest edit. Does not set `updatedAt`. */
 export function applyProjectChanges(project: Project, changes: ProjectChanges): Project {
   const changedFields = listAssignedFields(changes);
   const isDesignChange = changedFields.some((name) => PROJECT_FIELDS[name].kind === 'design');
-  const updatedProject = {
-    ...project,
+  const updatedProject = assignProjectValues(project, {
     ...(isDesignChange && { thumbnailFileId: null }),
     ...changes,
     ...(changedFields.map(getFieldGroup).includes('ceiling') && resolveCeiling(project, changes)),
-  };
+  });
   const isFinished = changes.status === 'Complete' || (project.status === 'Complete' && !isDesignChange);
   return { ...updatedProject, status: isFinished && hasAllSurfaces(updatedProject) ? 'Complete' : 'Draft' };
 }

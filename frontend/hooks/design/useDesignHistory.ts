@@ -1,22 +1,16 @@
-import isEqual from 'lodash/isEqual';
-import omit from 'lodash/omit';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import useLatestCallback from 'use-latest-callback';
 
-import { pickDesignValues } from '@/domain/projects/projectRules';
+import {
+  canRevertEdit,
+  EMPTY_HISTORY,
+  type HistoryDirection,
+  recordEdit,
+  revertEdit,
+} from '@/domain/design/editHistory';
 import { useProjectActions } from '@/hooks/projects/useProjects';
 import type { Project } from '@/types/api';
-import type { DesignValues } from '@/types/design';
-
-type HistoryEntry = Omit<DesignValues, 'lightsOn'>;
-
-interface History {
-  entries: HistoryEntry[];
-  /** The entry that the project shows. */
-  index: number;
-  /** The project's `updatedAt` when that entry was last seen. */
-  updatedAt: string;
-}
+import type { ProjectChanges } from '@/types/design';
 
 export interface DesignHistory {
   canUndo: boolean;
@@ -25,51 +19,38 @@ export interface DesignHistory {
   redoChange: () => void;
 }
 
-function createEntry(project: Project): HistoryEntry {
-  return omit(pickDesignValues(project), 'lightsOn');
-}
+/** Records this phone's design edits of `project`, from any screen, for as long as the caller is mounted. */
+export function useDesignHistory(
+  project: Project,
+  onRevert?: (changes: ProjectChanges) => void,
+): DesignHistory {
+  const { editProject, subscribeToEdits } = useProjectActions();
+  const [history, setHistory] = useState(EMPTY_HISTORY);
 
-function recordProject({ entries, index, updatedAt }: History, project: Project): History {
-  const entry = createEntry(project);
-  // The server gives a duplicate's print a new id without an edit, which is not a step to undo.
-  const isNewStep = Date.parse(project.updatedAt) > Date.parse(updatedAt) && !isEqual(entry, entries[index]);
-  const laterEntries = isNewStep ? [] : entries.slice(index + 1);
-  const entryIndex = isNewStep ? index + 1 : index;
+  useEffect(
+    () =>
+      subscribeToEdits((editedProject, changes) => {
+        if (editedProject.id === project.id) {
+          setHistory((currentHistory) => recordEdit(currentHistory, editedProject, changes));
+        }
+      }),
+    [project.id, subscribeToEdits],
+  );
 
-  return {
-    entries: [...entries.slice(0, entryIndex), entry, ...laterEntries],
-    index: entryIndex,
-    updatedAt: project.updatedAt,
-  };
-}
-
-/** Records each design change of `project`, whichever screen made it, for as long as the caller is mounted. */
-export function useDesignHistory(project: Project): DesignHistory {
-  const { editProject } = useProjectActions();
-  const [recordedProject, setRecordedProject] = useState(project);
-  const [history, setHistory] = useState<History>(() => ({
-    entries: [createEntry(project)],
-    index: 0,
-    updatedAt: project.updatedAt,
-  }));
-
-  if (project !== recordedProject) {
-    setRecordedProject(project);
-    setHistory(recordProject(history, project));
+  function revertChange(direction: HistoryDirection): void {
+    const reversal = revertEdit(history, project, direction);
+    if (reversal) {
+      editProject(project.id, reversal.changes);
+      // Replaces the history in which the listener has just recorded the reversal as a new edit.
+      setHistory(reversal.history);
+      onRevert?.(reversal.changes);
+    }
   }
 
-  function restoreEntry(index: number): void {
-    setHistory({ ...history, index });
-    editProject(project.id, { ...history.entries[index] });
-  }
-
-  const undoChange = useLatestCallback(() => restoreEntry(history.index - 1));
-  const redoChange = useLatestCallback(() => restoreEntry(history.index + 1));
-
   return {
-    canUndo: history.index > 0,
-    canRedo: history.index < history.entries.length - 1,
-    undoChange,
-    redoChange,
+    canUndo: canRevertEdit(history, project, 'undo'),
+    canRedo: canRevertEdit(history, project, 'redo'),
+    undoChange: useLatestCallback(() => revertChange('undo')),
+    redoChange: useLatestCallback(() => revertChange('redo')),
   };
 }

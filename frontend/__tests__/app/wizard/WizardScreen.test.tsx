@@ -159,7 +159,7 @@ test('a rear wall chosen first leads on to the side walls', async () => {
   await pressButton('Choose');
   await chooseOption('Walnut');
 
-  expect(getSavedProject()).toMatchObject({ wallOptionId: 'wall-1', rearWallOptionId: 'wall-2' });
+  expect(getSavedProject()).toMatchObject({ leftWallOptionId: 'wall-1', rearWallOptionId: 'wall-2' });
 });
 
 test('a retired selection is marked Discontinued and is absent from the grid', async () => {

@@ -2,7 +2,7 @@ import { ALL_SURFACES, buildCatalogOption, buildProject } from '@/__tests__/supp
 import {
   buildSelectionChanges,
   findFirstIncompleteStep,
-  getWallOptionId,
+  getSelectedOptionId,
   hasSelection,
 } from '@/domain/design/wizardSteps';
 
@@ -11,29 +11,18 @@ const marble = buildCatalogOption({ id: 'marble', surface: 'wall' });
 test.each([
   [
     'all',
-    { wallOptionId: 'oak', rearWallOptionId: 'glass' },
-    { wallOptionId: 'marble', rearWallOptionId: null },
+    { wallOptionId: 'marble', leftWallOptionId: null, rearWallOptionId: null, rightWallOptionId: null },
   ],
-  ['sides', { wallOptionId: 'oak' }, { wallOptionId: 'marble', rearWallOptionId: 'oak' }],
-  [
-    'sides',
-    { wallOptionId: 'oak', rearWallOptionId: 'marble' },
-    { wallOptionId: 'marble', rearWallOptionId: null },
-  ],
-  ['rear', { wallOptionId: 'oak' }, { wallOptionId: 'oak', rearWallOptionId: 'marble' }],
-  [
-    'rear',
-    { wallOptionId: 'marble', rearWallOptionId: 'oak' },
-    { wallOptionId: 'marble', rearWallOptionId: null },
-  ],
-])('marble for the target "%s" turns %j into %j', (wallTarget, walls, expected) => {
-  expect(buildSelectionChanges(buildProject(walls), marble, wallTarget)).toEqual(expected);
+  ['sides', { leftWallOptionId: 'marble', rightWallOptionId: 'marble' }],
+  ['rear', { rearWallOptionId: 'marble' }],
+])('marble for the target "%s" sets %j', (wallTarget, expected) => {
+  expect(buildSelectionChanges(buildProject(), marble, wallTarget)).toEqual(expected);
 });
 
 test('no option is selected for all walls while the rear wall differs', () => {
   const project = buildProject({ wallOptionId: 'oak', rearWallOptionId: 'marble' });
 
-  expect(getWallOptionId(project, 'all')).toBeNull();
+  expect(getSelectedOptionId(project, 'wall', 'all')).toBeNull();
 });
 
 test('a print completes the ceiling step', () => {

@@ -1,14 +1,14 @@
 import mapValues from 'lodash/mapValues';
 import omit from 'lodash/omit';
+import snakeCase from 'lodash/snakeCase';
 
 import { PROJECT_FIELDS } from '@/domain/projects/projectFields';
-import snakeCase from 'lodash/snakeCase';
 
 import openApi from '../../../../backend/openapi.json';
 
-test("the field table equals the server's", () => {
-  const serverFields = omit(openApi.components.schemas.ProjectEdit.properties, 'updatedAt');
+const serverFields = omit(openApi.components.schemas.ProjectEdit.properties, 'updatedAt');
 
+test("the field table equals the server's", () => {
   const fields = mapValues(PROJECT_FIELDS, ({ kind, group, defaultValue }, name) => ({
     kind,
     group: snakeCase(group ?? name),
@@ -16,4 +16,12 @@ test("the field table equals the server's", () => {
   }));
 
   expect(fields).toEqual(mapValues(serverFields, 'x-project-field'));
+});
+
+test("every enum member of the server's is recognized", () => {
+  const unrecognizedMembers = Object.entries(serverFields).flatMap(([name, { enum: members = [] }]) =>
+    members.filter((member) => !PROJECT_FIELDS[name].schema.safeParse(member).success),
+  );
+
+  expect(unrecognizedMembers).toEqual([]);
 });

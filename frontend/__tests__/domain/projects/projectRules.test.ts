@@ -65,6 +65,17 @@ describe('normalizeProjectChanges', () => {
     expect(changes).toEqual(ceiling);
   });
 
+  test('a choice for all walls clears overrides that this phone does not have', () => {
+    const allWalls = {
+      wallOptionId: 'wall-2',
+      leftWallOptionId: null,
+      rearWallOptionId: null,
+      rightWallOptionId: null,
+    };
+
+    expect(normalizeProjectChanges(project, allWalls, catalog)).toEqual(allWalls);
+  });
+
   test('ignores an undefined value', () => {
     expect(normalizeProjectChanges(project, { floorOptionId: undefined }, catalog)).toStrictEqual({});
   });
