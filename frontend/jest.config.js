@@ -16,19 +16,29 @@ const TRANSFORMED_PACKAGE_PREFIXES = [
 const PLATFORM_FREE_TESTS =
   '/__tests__/(appConfig|(domain|pdf|utils|scene/(camera|lighting|materials|runtime))/.*)\\.test\\.ts$';
 
+// The tests of code that branches on the platform. Every other one runs under the iOS preset only.
+const ANDROID_TESTS = ['CabinView', 'deviceImagePicker', 'WizardScreen'];
+
 const COMMON_OPTIONS = {
   rootDir: __dirname,
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
   clearMocks: true,
 };
 
-function createPlatformProject(platform) {
+function createPlatformProject(platform, testNames) {
   return {
     ...COMMON_OPTIONS,
     displayName: platform,
     preset: `jest-expo/${platform}`,
-    testMatch: ['<rootDir>/__tests__/**/*.test.ts?(x)'],
+    testMatch: testNames.map((name) => `<rootDir>/__tests__/**/${name}.test.ts?(x)`),
     testPathIgnorePatterns: [PLATFORM_FREE_TESTS],
+    // The preset's own transform, with the React Compiler that app.json enables for Metro.
+    transform: {
+      '\\.[jt]sx?$': [
+        'babel-jest',
+        { caller: { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true } },
+      ],
+    },
     resolver: 'react-native-worklets/jest/resolver.js',
     transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGE_PREFIXES.join('|')})`],
     setupFilesAfterEnv: ['<rootDir>/__tests__/support/setup.ts'],
@@ -38,8 +48,8 @@ function createPlatformProject(platform) {
 module.exports = {
   projects: [
     { ...COMMON_OPTIONS, displayName: 'core', testRegex: PLATFORM_FREE_TESTS },
-    createPlatformProject('ios'),
-    createPlatformProject('android'),
+    createPlatformProject('ios', ['*']),
+    createPlatformProject('android', ANDROID_TESTS),
   ],
   maxWorkers: '100%',
   // React Native loads its components lazily, so with an empty cache a file's first test also transpiles them.

@@ -9,6 +9,7 @@ const config: ExpoConfig = {
   platforms: ['ios', 'android', 'web'],
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
+  experiments: releaseConfig.expo.experiments,
   web: { lang: 'en-GB', favicon: '../../frontend/assets/icons/splash-icon.png' },
   extra: { apiPort: process.env.API_PORT ?? '8000' },
 };
