@@ -8,7 +8,7 @@ from sqlalchemy import delete
 from dev.server.postgres import create_temporary_database
 from liftelier.app import create_app
 from liftelier.config import Config
-from liftelier.models.accounts import SignInCode, SmsRequest, User
+from liftelier.models.accounts import FailedVerification, SignInCode, SmsRequest, User
 from liftelier.models.base import db
 from liftelier.models.catalog import CatalogOption, DoorFinish, ProjectTemplate
 from liftelier.models.files import StoredFile
@@ -19,7 +19,16 @@ from tests.support.images import create_image
 from tests.support.projects import NOW
 
 # Deleting from these, in this order, cascades to every other table but the counters.
-ROOT_MODELS = [User, ProjectTemplate, DoorFinish, CatalogOption, StoredFile, SignInCode, SmsRequest]
+ROOT_MODELS = [
+    User,
+    ProjectTemplate,
+    DoorFinish,
+    CatalogOption,
+    StoredFile,
+    SignInCode,
+    SmsRequest,
+    FailedVerification,
+]
 
 
 @pytest.fixture(scope="session")

@@ -9,6 +9,7 @@ from contextlib import contextmanager
 from functools import partial
 from pathlib import Path
 
+import pytest
 import requests
 from sqlalchemy import text
 
@@ -46,15 +47,25 @@ def sign_in(api_url, phone):
     return {"Authorization": f"Bearer {session['accessToken']}"}
 
 
-def test_in_memory_server_stores_parallel_requests():
+@pytest.fixture(scope="module")
+def api_url():
     with start_server("--in-memory") as process:
-        api_url = read_api_url(process)
-        headers = sign_in(api_url, TEST_LOGINS["staff"])
-        ticket = {"type": "Support", "subject": "Export fails", "description": "The PDF is blank."}
+        yield read_api_url(process)
 
-        run_in_parallel([partial(requests.post, f"{api_url}/tickets", json=ticket, headers=headers)] * 10)
 
-        assert len(requests.get(f"{api_url}/staff/tickets", headers=headers).json()["items"]) == 10
+def test_in_memory_server_stores_parallel_requests(api_url):
+    headers = sign_in(api_url, TEST_LOGINS["staff"])
+    ticket = {"type": "Support", "subject": "Export fails", "description": "The PDF is blank."}
+
+    run_in_parallel([partial(requests.post, f"{api_url}/tickets", json=ticket, headers=headers)] * 10)
+
+    assert len(requests.get(f"{api_url}/staff/tickets", headers=headers).json()["items"]) == 10
+
+
+def test_sms_route_refuses_foreign_host_header(api_url):
+    response = requests.get(f"{api_url}/dev/sms?phone=1", headers={"Host": "other.example"})
+
+    assert response.status_code == 403
 
 
 def test_temporary_database_is_dropped_on_stop_signals(app):

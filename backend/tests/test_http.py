@@ -1,3 +1,4 @@
+import gzip
 import logging
 from io import BytesIO
 from unittest.mock import Mock
@@ -5,6 +6,7 @@ from unittest.mock import Mock
 import pytest
 
 from liftelier.routes.request_logging import add_request_id
+from tests.support.factories import ProjectFactory
 from tests.support.responses import get_error, get_invalid_fields
 
 MALFORMED_BODIES = {
@@ -64,6 +66,15 @@ def test_wrong_method_lists_allowed_methods(client):
 
 def test_json_responses_are_not_cacheable(client):
     assert client.get("/me").headers["Cache-Control"] == "no-store"
+
+
+def test_large_json_is_compressed_on_request(client, user):
+    ProjectFactory.create_batch(5, owner=user)
+
+    response = client.get("/projects", headers={"Accept-Encoding": "gzip"})
+
+    assert response.content_encoding == "gzip"
+    assert gzip.decompress(response.data) == client.get("/projects").data
 
 
 def test_unexpected_exception_reveals_no_detail(app, client, monkeypatch):

@@ -25,6 +25,17 @@ def test_required_variables_are_enough():
     assert (config.sms_limits, config.trusted_proxy_count) == (SmsLimits(), 1)
 
 
+def test_regions_are_read_in_any_case_and_spacing():
+    config = build_config(load_settings(REQUIRED_VARIABLES | {"SMS_REGIONS": "gb, IN us"}))
+
+    assert config.sms_regions == {"GB", "IN", "US"}
+
+
+def test_unknown_region_prevents_start():
+    with pytest.raises(SystemExit, match=r"SMS_REGIONS: .* UK"):
+        load_settings(REQUIRED_VARIABLES | {"SMS_REGIONS": "UK,US"})
+
+
 def test_limits_are_configurable():
     variables = REQUIRED_VARIABLES | {"SMS_LIMIT_TOTAL_PER_DAY": "50", "STORAGE_QUOTA_MB": "2"}
 

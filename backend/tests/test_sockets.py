@@ -134,3 +134,10 @@ def test_disconnect_deletes_connection_record(client, connect_socket):
     connect_socket(client).disconnect()
 
     assert count_rows(SocketConnection) == 0
+
+
+def test_session_keeps_only_its_five_newest_sockets(client, connect_socket):
+    sockets = [connect_socket(client) for _ in range(7)]
+
+    assert [socket.is_connected() for socket in sockets] == [False] * 2 + [True] * 5
+    assert count_rows(SocketConnection) == 5

@@ -77,6 +77,15 @@ def test_ticket_is_stored_while_redis_is_unresponsive(client, staff_client):
     assert list_messages(staff_client, ticket) == ticket["messages"]
 
 
+def test_account_deletion_does_not_wait_for_redis(request, client):
+    # Waiting for each of these tickets' events would exceed the client's timeout.
+    for _ in range(35):
+        create_ticket(client)
+    request.getfixturevalue("unresponsive_redis")
+
+    assert client.send_request("DELETE", "/me").status_code == 204
+
+
 def test_mail_is_sent_after_smtp_returns(deployment, client):
     with stop_temporarily(deployment.smtp):
         ticket = create_ticket(client)

@@ -65,6 +65,7 @@ class Deployment:
             "KANNEL_PASSWORD": KANNEL_PASSWORD,
             "KANNEL_SENDER": "Liftelier",
             "SMS_LIMIT_PER_ADDRESS_PER_HOUR": str(SHARED_SMS_LIMIT),
+            "SMS_LIMIT_PER_ADDRESS_PER_DAY": str(SHARED_SMS_LIMIT),
             "SMS_LIMIT_TOTAL_PER_DAY": str(SHARED_SMS_LIMIT),
             "TICKET_MESSAGES_PER_HOUR": "1000000",
             "SUPPORT_EMAIL": "support@liftelier.example",

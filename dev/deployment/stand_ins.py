@@ -5,6 +5,7 @@ from collections.abc import Iterable
 from email.message import Message
 from http import HTTPStatus
 from threading import Thread
+from typing import Any
 from urllib.parse import parse_qsl
 from wsgiref.simple_server import WSGIRequestHandler, make_server
 from wsgiref.types import StartResponse, WSGIEnvironment
@@ -63,9 +64,14 @@ class SmtpReceiver(handlers.Message):
         self.port = find_free_port()
         self.messages: list[Message] = []
 
-    def start(self) -> None:
+    def start(self, **controller_options: Any) -> None:
         self.controller = Controller(
-            self, LOOPBACK_HOST, self.port, server_hostname="localhost", ready_timeout=TIMEOUT_SECONDS
+            self,
+            LOOPBACK_HOST,
+            self.port,
+            server_hostname="localhost",
+            ready_timeout=TIMEOUT_SECONDS,
+            **controller_options,
         )
         self.controller.start()
 

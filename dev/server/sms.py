@@ -1,10 +1,13 @@
 from ipaddress import ip_address
+from urllib.parse import urlsplit
 
 import click
 from flask import Flask, request
 
 from liftelier.errors import ForbiddenError, NotFoundError
 from liftelier.routes.authentication import allow_anonymous
+
+LOOPBACK_HOST_NAMES = ("localhost", "127.0.0.1", "::1")
 
 
 class LoggingSmsSender:
@@ -24,6 +27,9 @@ def register_sms_route(app: Flask, sms_sender: LoggingSmsSender) -> None:
     def get_last_sms() -> dict[str, str]:
         if not (request.remote_addr and ip_address(request.remote_addr).is_loopback):
             raise ForbiddenError("/dev/sms answers loopback callers only.")
+        # A web page can point its own host name at 127.0.0.1 and then read same-origin responses.
+        if urlsplit(request.host_url).hostname not in LOOPBACK_HOST_NAMES:
+            raise ForbiddenError("/dev/sms requires a loopback Host header.")
         # An unescaped "+" in a query string arrives as a space.
         phone = "+" + request.args["phone"].lstrip("+ ")
         if phone not in sms_sender.last_texts_by_phone:

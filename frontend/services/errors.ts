@@ -30,6 +30,7 @@ const ERROR_MESSAGES: Record<ApiError['code'], string> = {
   not_found: 'This is no longer available. It may have been deleted.',
   payload_too_large: 'That file is larger than 10 MB. Choose a smaller one.',
   phone_invalid: 'Enter a valid mobile number.',
+  phone_region_unsupported: "We can't send codes to this country or network. Try another mobile number.",
   project_limit_reached: "You've reached the project limit. Delete a project you no longer need.",
   rate_limited: 'Too many requests. Wait a moment and try again.',
   sms_unavailable: "We couldn't send the code. Please try again in a moment.",

@@ -11,6 +11,7 @@ from liftelier.config import Config
 from liftelier.models.base import db
 from liftelier.routes.api import register_api
 from liftelier.routes.json_provider import OrjsonProvider
+from liftelier.routes.socket_timeout import SocketTimeoutMiddleware
 from liftelier.routes.sockets import register_socket_handlers
 from liftelier.tasks import register_tasks
 
@@ -41,5 +42,7 @@ def create_app(config: Config, sms_sender: SmsSender) -> Flask:
     register_commands(app)
     register_tasks(task_queue.init_app(app, config))
     register_socket_handlers(events.init_app(app, config))
-    app.wsgi_app = ProxyFix(app.wsgi_app, x_for=config.trusted_proxy_count, x_proto=0)
+    app.wsgi_app = ProxyFix(
+        SocketTimeoutMiddleware(app.wsgi_app), x_for=config.trusted_proxy_count, x_proto=0
+    )
     return app

@@ -7,16 +7,17 @@ from flask import current_app
 from sqlalchemy import URL, make_url
 
 BYTES_PER_MEGABYTE = 1024 * 1024
-# Requests publish events and tasks, so an unresponsive Redis must fail well within the app's timeout.
+# Requests publish tasks, so an unresponsive Redis must fail well within the app's timeout.
 REDIS_TIMEOUTS_SECONDS = {"socket_connect_timeout": 2, "socket_timeout": 2}
 
 
 @dataclass(frozen=True)
 class SmsLimits:
-    per_phone_per_minute: int = 1
-    per_phone_per_hour: int = 5
-    per_phone_per_day: int = 10
+    per_phone_per_minute: int = 2
+    per_phone_per_hour: int = 10
+    per_phone_per_day: int = 20
     per_address_per_hour: int = 20
+    per_address_per_day: int = 100
     total_per_day: int = 2000
 
 
@@ -37,6 +38,8 @@ class Config:
     storage_quota_bytes: int = 500 * BYTES_PER_MEGABYTE
     ticket_messages_per_hour: int = 100
     sms_limits: SmsLimits = SmsLimits()
+    # ISO 3166-1 codes. Empty means every geographic region.
+    sms_regions: frozenset[str] = frozenset()
 
 
 def get_config() -> Config:

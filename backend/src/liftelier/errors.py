@@ -23,6 +23,7 @@ class ErrorCode(StrEnum):
     VALIDATION_FAILED = auto()
     DUPLICATE_VALUE = auto()
     PHONE_INVALID = auto()
+    PHONE_REGION_UNSUPPORTED = auto()
     IMAGE_CORRUPT = auto()
     IMAGE_TOO_MANY_PIXELS = auto()
     IMAGE_TOO_SMALL = auto()

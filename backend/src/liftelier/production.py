@@ -6,6 +6,7 @@ from collections.abc import Mapping
 from pathlib import Path
 from typing import Any
 
+import phonenumbers
 from flask import Flask
 from marshmallow import EXCLUDE, Schema, ValidationError, fields, validate
 
@@ -20,6 +21,13 @@ DATABASE_CONNECT_TIMEOUT_SECONDS = 5
 
 def build_positive_integer(default: int) -> fields.Integer:
     return fields.Integer(load_default=default, validate=validate.Range(min=1))
+
+
+def parse_regions(text: str) -> frozenset[str]:
+    regions = frozenset(text.upper().replace(",", " ").split())
+    if unknown_regions := regions - phonenumbers.SUPPORTED_REGIONS:
+        raise ValidationError(f"Not ISO 3166-1 codes such as GB or US: {', '.join(sorted(unknown_regions))}.")
+    return regions
 
 
 class SettingsSchema(Schema):
@@ -40,10 +48,12 @@ class SettingsSchema(Schema):
     KANNEL_USERNAME = fields.String(required=True)
     KANNEL_PASSWORD = fields.String(required=True)
     KANNEL_SENDER = fields.String(required=True)
+    SMS_REGIONS = fields.Function(deserialize=parse_regions, load_default=frozenset)
     SMS_LIMIT_PER_PHONE_PER_MINUTE = build_positive_integer(SmsLimits.per_phone_per_minute)
     SMS_LIMIT_PER_PHONE_PER_HOUR = build_positive_integer(SmsLimits.per_phone_per_hour)
     SMS_LIMIT_PER_PHONE_PER_DAY = build_positive_integer(SmsLimits.per_phone_per_day)
     SMS_LIMIT_PER_ADDRESS_PER_HOUR = build_positive_integer(SmsLimits.per_address_per_hour)
+    SMS_LIMIT_PER_ADDRESS_PER_DAY = build_positive_integer(SmsLimits.per_address_per_day)
     SMS_LIMIT_TOTAL_PER_DAY = build_positive_integer(SmsLimits.total_per_day)
 
     SUPPORT_EMAIL = fields.Email(required=True)
@@ -86,8 +96,10 @@ def build_config(settings: Mapping[str, Any]) -> Config:
             per_phone_per_hour=settings["SMS_LIMIT_PER_PHONE_PER_HOUR"],
             per_phone_per_day=settings["SMS_LIMIT_PER_PHONE_PER_DAY"],
             per_address_per_hour=settings["SMS_LIMIT_PER_ADDRESS_PER_HOUR"],
+            per_address_per_day=settings["SMS_LIMIT_PER_ADDRESS_PER_DAY"],
             total_per_day=settings["SMS_LIMIT_TOTAL_PER_DAY"],
         ),
+        sms_regions=settings["SMS_REGIONS"],
         support_email=settings["SUPPORT_EMAIL"],
         mail_settings={name: value for name, value in settings.items() if name.startswith("MAIL_")},
     )

@@ -3,6 +3,7 @@ from collections.abc import Callable, Mapping
 
 class RedisManager:
     def __init__(self, url: str, *, redis_options: Mapping[str, object]) -> None: ...
+    def _publish(self, data: object) -> None: ...
 
 class Client:
     connected: bool

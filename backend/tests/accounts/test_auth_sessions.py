@@ -6,7 +6,7 @@ from sqlalchemy import select
 
 from liftelier.models.accounts import RefreshToken
 from tests.support.concurrency import run_in_parallel
-from tests.support.factories import factory_session
+from tests.support.factories import count_rows, factory_session
 from tests.support.responses import get_error
 
 pytestmark = pytest.mark.usefixtures("clock")
@@ -73,6 +73,23 @@ def test_reuse_of_superseded_token_revokes_session(client):
     assert response.status_code == 401
     assert client.refresh_tokens(third_token).status_code == 401
     assert client.get("/me").status_code == 401
+
+
+def test_repeated_use_of_one_token_keeps_twenty_rows(client):
+    for _ in range(25):
+        rotate_token(client, client.tokens.refresh_token)
+
+    assert count_rows(RefreshToken) == 20
+
+
+def test_superseded_token_revokes_session_after_its_row_is_deleted(client):
+    latest_token = client.tokens.refresh_token
+    for _ in range(25):
+        latest_token = rotate_token(client, latest_token)
+
+    client.refresh_tokens(client.tokens.refresh_token)
+
+    assert client.refresh_tokens(latest_token).status_code == 401
 
 
 def test_only_one_successor_of_a_token_can_be_used(client):

@@ -5,7 +5,7 @@ from urllib.parse import parse_qsl, urlsplit
 
 import pytest
 
-from liftelier.clients.sms import KannelSmsSender, SmsDeliveryError
+from liftelier.clients.sms import KannelSmsSender, SmsDeliveryError, SmsUnconfirmedError
 
 PHONE = "+447400123456"
 TEXT = "905317 & more"
@@ -47,12 +47,35 @@ def test_message_is_sent_as_sendsms_parameters(gateway, sender):
     }
 
 
-@pytest.mark.parametrize("response_status", [200, 403, 503, None])
-def test_failure_raises_without_password_phone_or_code(gateway, sender, response_status):
+@pytest.mark.parametrize(
+    ("response_status", "expected_error"),
+    [(200, SmsDeliveryError), (403, SmsDeliveryError), (503, SmsDeliveryError), (None, SmsUnconfirmedError)],
+)
+def test_failure_raises_without_password_phone_or_code(gateway, sender, response_status, expected_error):
     gateway.response_status = response_status
 
-    with pytest.raises(SmsDeliveryError) as error_info:
+    with pytest.raises(expected_error) as error_info:
         sender.send_sms(PHONE, TEXT)
 
     logged_text = "".join(traceback.format_exception(error_info.value))
     assert [secret for secret in (PASSWORD, "7400123456", "905317") if secret in logged_text] == []
+
+
+@pytest.fixture
+def unanswered_code_request(app, anonymous_client, gateway, sender, monkeypatch):
+    monkeypatch.setitem(app.extensions, "sms_sender", sender)
+    gateway.response_status = None
+    return anonymous_client.request_code(PHONE)
+
+
+def test_unanswered_request_counts_against_the_limits(anonymous_client, unanswered_code_request):
+    second_response = anonymous_client.request_code(PHONE)
+
+    assert (unanswered_code_request.status_code, second_response.status_code) == (202, 429)
+
+
+@pytest.mark.usefixtures("unanswered_code_request")
+def test_code_of_unanswered_request_works(anonymous_client, gateway):
+    code = dict(parse_qsl(gateway.request_url.query))["text"][:6]
+
+    assert anonymous_client.verify_code(PHONE, code).status_code == 200

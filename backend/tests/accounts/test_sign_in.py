@@ -3,6 +3,7 @@ from datetime import timedelta
 from functools import partial
 
 import pytest
+from sqlalchemy import select
 
 from liftelier.models.accounts import SignInCode
 from tests.support.concurrency import run_in_parallel
@@ -55,6 +56,18 @@ def test_number_that_cannot_receive_sms_is_refused(anonymous_client, sms_sender,
 
     assert get_error(response) == (422, "phone_invalid")
     assert sms_sender.messages == []
+
+
+@pytest.mark.parametrize("phone", ["+881612345678", "+870301234567", "+8823421234"])
+def test_non_geographic_number_is_refused(anonymous_client, phone):
+    assert get_error(anonymous_client.request_code(phone)) == (422, "phone_region_unsupported")
+
+
+@pytest.mark.parametrize(("phone", "expected_status"), [("+12025550123", 202), ("+18762101234", 422)])
+def test_only_served_regions_get_a_code(anonymous_client, override_config, phone, expected_status):
+    override_config(sms_regions={"GB", "US"})
+
+    assert anonymous_client.request_code(phone).status_code == expected_status
 
 
 def test_first_sign_in_creates_designer_account(anonymous_client, code):
@@ -118,11 +131,11 @@ def test_locked_code_is_refused_even_when_correct(anonymous_client, code, wrong_
     assert get_error(anonymous_client.verify_code(PHONE, code)) == (400, "code_locked")
 
 
-def test_hundred_parallel_wrong_codes_use_exactly_five_attempts(anonymous_client, wrong_code):
+def test_parallel_wrong_codes_use_exactly_five_attempts(anonymous_client, wrong_code):
     responses = run_in_parallel([partial(anonymous_client.verify_code, PHONE, wrong_code)] * 100)
 
     assert Counter(response.json["code"] for response in responses) == {"code_invalid": 4, "code_locked": 96}
-    assert factory_session.get(SignInCode, PHONE).attempt_count == 5
+    assert factory_session.scalars(select(SignInCode.attempt_count)).one() == 5
 
 
 def test_new_code_replaces_locked_code(anonymous_client, sms_sender, wrong_code, clock):

@@ -5,6 +5,7 @@ import pytest
 
 from liftelier.config import SmsLimits
 from tests.support.concurrency import run_in_parallel
+from tests.support.factories import UserFactory
 from tests.support.responses import get_error
 
 PHONES = [f"+4474001234{index:02d}" for index in range(21)]
@@ -91,6 +92,35 @@ def test_daily_total_covers_all_phones_and_addresses(anonymous_client, override_
     responses = [request_code_from(anonymous_client, PHONES[index], f"192.0.2.{index}") for index in range(3)]
 
     assert [response.status_code for response in responses] == [202, 202, 429]
+
+
+def test_address_has_a_daily_limit(anonymous_client, override_config, clock):
+    override_config(sms_limits=SmsLimits(per_address_per_day=1))
+    anonymous_client.request_code(PHONES[0])
+    clock.shift(timedelta(hours=23))
+
+    assert anonymous_client.request_code(PHONES[1]).status_code == 429
+
+
+def test_quarter_of_daily_total_is_kept_for_existing_accounts(anonymous_client, override_config):
+    override_config(sms_limits=SmsLimits(total_per_day=4))
+    UserFactory(phone=PHONES[4])
+
+    statuses = [anonymous_client.request_code(phone).status_code for phone in PHONES[:5]]
+
+    assert statuses == [202, 202, 202, 429, 202]
+
+
+@pytest.mark.parametrize(("sms_count", "should_warn"), [(5, False), (6, True)])
+def test_warning_is_logged_past_half_of_daily_total(
+    anonymous_client, override_config, caplog, sms_count, should_warn
+):
+    override_config(sms_limits=SmsLimits(total_per_day=10))
+
+    for phone in PHONES[:sms_count]:
+        anonymous_client.request_code(phone)
+
+    assert ("SMS_LIMIT_TOTAL_PER_DAY" in caplog.text) is should_warn
 
 
 def test_parallel_requests_send_one_sms(anonymous_client, sms_sender):

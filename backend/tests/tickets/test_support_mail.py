@@ -8,7 +8,7 @@ from uuid import uuid4
 import pytest
 import time_machine
 
-from liftelier.clients.mail import mail
+from liftelier.clients.mail import VerifiedConnection
 from tests.support.concurrency import run_in_parallel
 from tests.support.factories import TicketFactory
 
@@ -85,7 +85,7 @@ def test_mail_that_missed_the_broker_is_sent_within_five_days(
 
 
 def test_failed_delivery_is_retried(client, run_task, sent_mail):
-    with patch.object(mail, "send", side_effect=SMTPServerDisconnected):
+    with patch.object(VerifiedConnection, "send", side_effect=SMTPServerDisconnected):
         client.create_ticket()
 
     run_task("enqueue_pending_mail")

@@ -1,5 +1,6 @@
 """Socket.IO events. They carry ids only; the app fetches the data over HTTP."""
 
+from threading import Thread
 from uuid import UUID
 
 from flask import Flask, current_app
@@ -13,9 +14,19 @@ STAFF_ROOM = "staff"
 MAX_PACKET_BYTES = 8 * 1024
 
 
+class NonBlockingRedisManager(RedisManager):
+    """Publishes each event on a thread of its own, so that no request waits for an unresponsive Redis."""
+
+    def _publish(self, data: object) -> None:
+        # Not a daemon thread, so a command publishes its events before it exits.
+        Thread(target=super()._publish, args=[data], daemon=False).start()
+
+
 def init_app(app: Flask, config: Config) -> SocketIO:
     manager = (
-        RedisManager(config.redis_url, redis_options=REDIS_TIMEOUTS_SECONDS) if config.redis_url else None
+        NonBlockingRedisManager(config.redis_url, redis_options=REDIS_TIMEOUTS_SECONDS)
+        if config.redis_url
+        else None
     )
     return SocketIO(
         app,

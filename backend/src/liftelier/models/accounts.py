@@ -23,9 +23,12 @@ class User(Base):
 
 
 class SignInCode(Base):
+    """The latest code that one client address requested for a phone."""
+
     __tablename__ = "sign_in_codes"
 
     phone: Mapped[str] = mapped_column(primary_key=True)
+    address_hash: Mapped[str] = mapped_column(primary_key=True)
     code_hash: Mapped[str]
     attempt_count: Mapped[int]
     expires_at: Mapped[datetime]
@@ -40,6 +43,18 @@ class SmsRequest(Base):
     phone_hash: Mapped[str] = mapped_column(index=True)
     address_hash: Mapped[str] = mapped_column(index=True)
     created_at: Mapped[DefaultNow] = mapped_column(index=True)
+
+
+class FailedVerification(Base):
+    """One refused sign-in code, kept for rate limiting."""
+
+    __tablename__ = "failed_verifications"
+
+    id: Mapped[UuidPrimaryKey]
+    # Null if the phone had no code that the caller could try.
+    phone_hash: Mapped[str | None] = mapped_column(index=True)
+    address_hash: Mapped[str] = mapped_column(index=True)
+    created_at: Mapped[DefaultNow]
 
 
 class AuthSession(Base):
@@ -72,6 +87,7 @@ class SocketConnection(Base):
     __tablename__ = "socket_connections"
 
     socket_id: Mapped[str] = mapped_column(primary_key=True)
+    created_at: Mapped[DefaultNow]
     auth_session_id: Mapped[UUID] = mapped_column(
         ForeignKey("auth_sessions.id", ondelete="CASCADE"), index=True
     )

@@ -1,3 +1,4 @@
+import gzip
 from contextlib import suppress
 
 import flask_smorest
@@ -9,9 +10,10 @@ from liftelier.routes.authentication import authenticate_request
 from liftelier.routes.error_handlers import register_error_handlers
 from liftelier.routes.request_logging import register_request_logging
 from liftelier.schemas.errors import ApiErrorSchema
-from liftelier.services import database
 
 MAX_JSON_BODY_BYTES = 64 * 1024
+MIN_COMPRESSED_BODY_BYTES = 1024
+COMPRESSION_LEVEL = 4
 DISCARDED_CHUNK_BYTES = 1024 * 1024
 
 
@@ -35,22 +37,26 @@ def register_api(app: Flask) -> APISpec:
 
     register_request_logging(app)
     register_error_handlers(app)
-    app.before_request(select_isolation_level)
     app.before_request(authenticate_request)
     app.after_request(add_default_headers)
+    app.after_request(compress_json_body)
     app.after_request(discard_unread_body)
     return api.spec
-
-
-def select_isolation_level() -> None:
-    if request.method == "GET" and request.endpoint:
-        database.enable_autocommit()
 
 
 def add_default_headers(response: Response) -> Response:
     # Phones' HTTP stacks would otherwise keep tokens and private data in their disk caches.
     response.headers.setdefault("Cache-Control", "no-store")
     response.headers["X-Content-Type-Options"] = "nosniff"
+    return response
+
+
+def compress_json_body(response: Response) -> Response:
+    if response.is_json and (response.content_length or 0) >= MIN_COMPRESSED_BODY_BYTES:
+        response.vary.add("Accept-Encoding")
+        if request.accept_encodings["gzip"]:
+            response.data = gzip.compress(response.data, COMPRESSION_LEVEL)
+            response.content_encoding = "gzip"
     return response
 
 

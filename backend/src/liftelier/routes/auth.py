@@ -31,7 +31,7 @@ def request_code(phone: str) -> CodeDelivery:
 @blueprint.response(200, AuthSessionSchema)
 def verify_code(phone: str, code: str) -> IssuedTokens:
     """Sign in with a code, creating the account on first use."""
-    return sign_in.verify_code(phone, code)
+    return sign_in.verify_code(phone, code, client_address=request.remote_addr or "")
 
 
 @blueprint.post("/auth/refresh")

@@ -5,6 +5,7 @@ from flask_socketio import ConnectionRefusedError, SocketIO
 from sqlalchemy.exc import SQLAlchemyError
 
 from liftelier.errors import ErrorCode, UnauthorizedError
+from liftelier.routes.socket_timeout import cancel_authentication_timeout
 from liftelier.services.accounts import auth_sessions
 
 
@@ -28,6 +29,7 @@ def handle_connect(auth: object = None) -> None:
     except SQLAlchemyError as error:
         # Unhandled, this would leave the client waiting for an answer instead of retrying.
         raise ConnectionRefusedError(ErrorCode.DATABASE_UNAVAILABLE.value) from error
+    cancel_authentication_timeout()
 
 
 def handle_disconnect(_reason: str) -> None:

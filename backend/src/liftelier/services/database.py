@@ -1,6 +1,7 @@
 import logging
 from collections.abc import Callable, Iterator
 from contextlib import contextmanager
+from dataclasses import dataclass, field
 from functools import partial
 from typing import ParamSpec
 
@@ -16,34 +17,42 @@ Parameters = ParamSpec("Parameters")
 logger = logging.getLogger(__name__)
 
 
+@dataclass
+class TransactionCallbacks:
+    after_commit: list[Callable[[], None]] = field(default_factory=list)
+    after_rollback: list[Callable[[], None]] = field(default_factory=list)
+
+
 @contextmanager
 def transaction() -> Iterator[None]:
-    """Commit on success and roll back on an exception, then run the matching callbacks. Not reentrant."""
-    commit_callbacks: list[Callable[[], None]] = []
-    rollback_callbacks: list[Callable[[], None]] = []
-    db.session.info.update(commit_callbacks=commit_callbacks, rollback_callbacks=rollback_callbacks)
+    """Commit on success and roll back on an exception, then run the matching callbacks."""
+    if "callbacks" in db.session.info:
+        raise RuntimeError("transaction() cannot be nested: the inner one would commit the outer one's work.")
+    callbacks = db.session.info["callbacks"] = TransactionCallbacks()
     try:
         yield
         db.session.flush()
     except BaseException:
         db.session.rollback()
-        _run_callbacks(rollback_callbacks)
+        _run_callbacks(callbacks.after_rollback)
         raise
+    finally:
+        del db.session.info["callbacks"]
     # A commit that raises may still have succeeded on the server, so it runs no rollback callback.
     db.session.commit()
-    _run_callbacks(commit_callbacks)
+    _run_callbacks(callbacks.after_commit)
 
 
 def run_after_commit(
     function: Callable[Parameters, None], *args: Parameters.args, **kwargs: Parameters.kwargs
 ) -> None:
-    db.session.info["commit_callbacks"].append(partial(function, *args, **kwargs))
+    db.session.info["callbacks"].after_commit.append(partial(function, *args, **kwargs))
 
 
 def run_after_rollback(
     function: Callable[Parameters, None], *args: Parameters.args, **kwargs: Parameters.kwargs
 ) -> None:
-    db.session.info["rollback_callbacks"].append(partial(function, *args, **kwargs))
+    db.session.info["callbacks"].after_rollback.append(partial(function, *args, **kwargs))
 
 
 def _run_callbacks(callbacks: list[Callable[[], None]]) -> None:
@@ -63,11 +72,6 @@ def increment_counter(name: CounterName) -> int:
 
 def check_connection() -> None:
     db.session.execute(select(1))
-
-
-def enable_autocommit() -> None:
-    """Spare a session that only reads its BEGIN and ROLLBACK. Under READ COMMITTED it sees the same rows."""
-    db.session.connection(execution_options={"isolation_level": "AUTOCOMMIT"})
 
 
 def release_connection() -> None:

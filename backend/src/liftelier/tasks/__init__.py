@@ -12,8 +12,6 @@ from liftelier.services.tickets import support_mail
 
 CLEANUP_INTERVAL = timedelta(hours=1)
 MAIL_RETRY_INTERVAL = timedelta(seconds=30)
-# Flask-Mail sets no socket timeout.
-MAIL_TIMEOUT_SECONDS = 20
 SCHEDULED_TASKS = [
     (TaskName.ENQUEUE_PENDING_MAIL, support_mail.enqueue_pending_notifications, MAIL_RETRY_INTERVAL),
     (TaskName.DELETE_EXPIRED_CODES, sign_in.delete_expired_codes, CLEANUP_INTERVAL),
@@ -23,9 +21,7 @@ SCHEDULED_TASKS = [
 
 
 def register_tasks(celery: Celery) -> None:
-    celery.task(name=TaskName.SEND_SUPPORT_MAIL.value, soft_time_limit=MAIL_TIMEOUT_SECONDS)(
-        send_support_mail
-    )
+    celery.task(name=TaskName.SEND_SUPPORT_MAIL.value)(send_support_mail)
     for name, function, interval in SCHEDULED_TASKS:
         celery.task(name=name.value)(function)
         celery.conf.beat_schedule[name.value] = {"task": name.value, "schedule": interval}

@@ -3,6 +3,7 @@ import unicodedata
 import phonenumbers
 from phonenumbers import PhoneNumberFormat, PhoneNumberType
 
+from liftelier.config import get_config
 from liftelier.errors import ErrorCode, InvalidFieldError
 
 MOBILE_NUMBER_TYPES = (PhoneNumberType.MOBILE, PhoneNumberType.FIXED_LINE_OR_MOBILE)
@@ -20,3 +21,11 @@ def normalize_phone(phone: str) -> str:
         message = "Must be a mobile number starting with + and its country code."
         raise InvalidFieldError("phone", message, ErrorCode.PHONE_INVALID)
     return phonenumbers.format_number(number, PhoneNumberFormat.E164)
+
+
+def check_region(phone: str) -> None:
+    """Raise unless the E.164 number `phone` is in a served region. Satellite and global numbers have none."""
+    region = phonenumbers.region_code_for_number(phonenumbers.parse(phone))
+    if region not in (get_config().sms_regions or phonenumbers.SUPPORTED_REGIONS):
+        message = f"No SMS is sent to region {region}."
+        raise InvalidFieldError("phone", message, ErrorCode.PHONE_REGION_UNSUPPORTED)
