@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getLocales } from 'expo-localization';
 import { z } from 'zod';
 
+import type { AccessibilityStandard } from '@/domain/cabin/accessibility/types';
 import type { LengthUnits } from '@/types/design';
 
 export type AppearancePreference = 'system' | 'light' | 'dark';
@@ -13,8 +14,17 @@ export interface Preferences {
 
 const STORAGE_KEYS = { appearance: 'preferences/v1/appearance', units: 'preferences/v1/units' };
 
+function isUsRegion(): boolean {
+  return getLocales()[0].regionCode === 'US';
+}
+
+/** A project without a chosen standard follows the phone's region. */
+export function resolveAccessibilityStandard(standard: AccessibilityStandard | null): AccessibilityStandard {
+  return standard ?? (isUsRegion() ? 'ada' : 'en8170');
+}
+
 export function getDefaultPreferences(): Preferences {
-  return { appearance: 'system', units: getLocales()[0].regionCode === 'US' ? 'inches' : 'millimeters' };
+  return { appearance: 'system', units: isUsRegion() ? 'inches' : 'millimeters' };
 }
 
 export async function loadPreferences(): Promise<Preferences> {

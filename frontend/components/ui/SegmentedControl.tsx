@@ -13,13 +13,28 @@ import { Touchable } from './Touchable';
 // Scaled by the text size, so that the segments are stacked before a word breaks.
 const MIN_SEGMENT_WIDTH_POINTS = 76;
 
-export function SegmentedControl<Value>({ label, choices, value, onChange }: ChoiceProps<Value>): ReactNode {
+interface SegmentedControlProps<Value> extends ChoiceProps<Value> {
+  /** Sizes each segment by its label, and wraps the segments that do not fit. */
+  isCompact?: boolean;
+}
+
+export function SegmentedControl<Value>({
+  label,
+  choices,
+  value,
+  onChange,
+  isCompact = false,
+}: SegmentedControlProps<Value>): ReactNode {
   const styles = useStyles();
   const minRowWidth = choices.length * MIN_SEGMENT_WIDTH_POINTS * useFontScale();
-  const isRow = minRowWidth <= useWindowDimensions().width - 2 * spacing.xl;
+  const isRow = !isCompact && minRowWidth <= useWindowDimensions().width - 2 * spacing.xl;
 
   return (
-    <View role="radiogroup" aria-label={label} style={[styles.track, isRow && styles.row]}>
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.track, isRow && styles.row, isCompact && styles.compactRow]}
+    >
       {choices.map((choice) => {
         const isSelected = choice.value === value;
         const color = isSelected ? 'onSurface' : 'onSurfaceVariant';
@@ -29,7 +44,12 @@ export function SegmentedControl<Value>({ label, choices, value, onChange }: Cho
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(choice.value)}
-            style={[styles.segment, isRow && layoutStyles.fill, isSelected && styles.selectedSegment]}
+            style={[
+              styles.segment,
+              isRow && layoutStyles.fill,
+              isCompact && styles.compactSegment,
+              isSelected && styles.selectedSegment,
+            ]}
           >
             <Text variant="label" color={color} align="center">
               {choice.label}
@@ -49,6 +69,7 @@ export function SegmentedControl<Value>({ label, choices, value, onChange }: Cho
 const useStyles = createThemedStyles((colors) => ({
   track: { borderRadius: radii.control, backgroundColor: colors.divider },
   row: { flexDirection: 'row' },
+  compactRow: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap' },
   segment: {
     minHeight: sizes.touchTarget,
     justifyContent: 'center',
@@ -57,5 +78,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderWidth: 3,
     borderColor: colors.divider,
   },
+  compactSegment: { flexGrow: 1, paddingHorizontal: spacing.sm },
   selectedSegment: { backgroundColor: colors.surfaceRaised },
 }));

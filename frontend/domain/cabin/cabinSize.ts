@@ -64,10 +64,10 @@ export const SIZE_PRESETS: readonly SizePreset[] = [
 const MIN_DOOR_CLEARANCE_MM = 100;
 
 export const SIZE_RANGES: Record<keyof CabinSize, LengthRange> = {
-  cabinWidthMm: { minMm: 800, maxMm: 2400 },
-  cabinDepthMm: { minMm: 700, maxMm: 2700 },
-  cabinHeightMm: { minMm: 2100, maxMm: 3000 },
-  doorWidthMm: { minMm: 600, maxMm: 2300 },
+  cabinWidthMm: { minMm: 700, maxMm: 2400 },
+  cabinDepthMm: { minMm: 700, maxMm: 3100 },
+  cabinHeightMm: { minMm: 2000, maxMm: 3000 },
+  doorWidthMm: { minMm: 550, maxMm: 2300 },
   doorHeightMm: { minMm: 1900, maxMm: 2900 },
 };
 

@@ -76,7 +76,7 @@ test('saving closes the screen without a question', async () => {
 });
 
 test.each([
-  ['Door width', '1050', 'Enter 600 to 1000 mm to fit this cabin.'],
+  ['Door width', '1050', 'Enter 550 to 1000 mm to fit this cabin.'],
   ['Notes', 'a'.repeat(1001), 'Use 1000 characters or fewer.'],
 ])('an invalid %s is reported and nothing is saved', async (label, text, expected) => {
   const { server } = await renderDetails();
@@ -109,7 +109,7 @@ test('Discard closes the screen', async () => {
 });
 
 describe('a cabin too narrow for its door', () => {
-  const DOOR_ERROR = 'Enter 600 to 800 mm to fit this cabin.';
+  const DOOR_ERROR = 'Enter 550 to 800 mm to fit this cabin.';
 
   async function renderNarrowCabin() {
     await renderDetails();

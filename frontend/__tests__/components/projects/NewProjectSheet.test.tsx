@@ -99,7 +99,7 @@ test('a size out of range names the range and creates nothing', async () => {
   await fillField('Width', '5,000');
   await pressButton('Create project');
 
-  expect(screen.getByText('Enter 800 to 2400 mm.')).toBeVisible();
+  expect(screen.getByText('Enter 700 to 2400 mm.')).toBeVisible();
   expect(listSavedProjects()).toEqual([]);
 });
 

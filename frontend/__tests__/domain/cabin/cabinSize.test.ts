@@ -7,8 +7,8 @@ import {
 } from '@/domain/cabin/cabinSize';
 
 const DEFAULT_SIZE = buildCabinSize();
-const MIN_SIZE = buildCabinSize(800, 700, { cabinHeightMm: 2100, doorWidthMm: 600, doorHeightMm: 1900 });
-const MAX_SIZE = buildCabinSize(2400, 2700, { cabinHeightMm: 3000, doorWidthMm: 2300, doorHeightMm: 2900 });
+const MIN_SIZE = buildCabinSize(700, 700, { cabinHeightMm: 2000, doorWidthMm: 550, doorHeightMm: 1900 });
+const MAX_SIZE = buildCabinSize(2400, 3100, { cabinHeightMm: 3000, doorWidthMm: 2300, doorHeightMm: 2900 });
 
 function getFieldErrors(changes, units = 'millimeters') {
   const result = createCabinSizeSchema(units).safeParse({
@@ -29,15 +29,15 @@ describe.each(['millimeters', 'inches'])('in %s', (units) => {
 });
 
 test.each([
-  ['cabinWidthMm', '799', 'Enter 800 to 2400 mm.'],
-  ['cabinWidthMm', '2401', 'Enter 800 to 2400 mm.'],
-  ['cabinWidthMm', '-1100', 'Enter 800 to 2400 mm.'],
-  ['cabinDepthMm', '699', 'Enter 700 to 2700 mm.'],
-  ['cabinDepthMm', '2701', 'Enter 700 to 2700 mm.'],
-  ['cabinHeightMm', '2099', 'Enter 2100 to 3000 mm.'],
-  ['cabinHeightMm', '3001', 'Enter 2100 to 3000 mm.'],
-  ['doorWidthMm', '599', 'Enter 600 to 1000 mm to fit this cabin.'],
-  ['doorWidthMm', '1001', 'Enter 600 to 1000 mm to fit this cabin.'],
+  ['cabinWidthMm', '699', 'Enter 700 to 2400 mm.'],
+  ['cabinWidthMm', '2401', 'Enter 700 to 2400 mm.'],
+  ['cabinWidthMm', '-1100', 'Enter 700 to 2400 mm.'],
+  ['cabinDepthMm', '699', 'Enter 700 to 3100 mm.'],
+  ['cabinDepthMm', '3101', 'Enter 700 to 3100 mm.'],
+  ['cabinHeightMm', '1999', 'Enter 2000 to 3000 mm.'],
+  ['cabinHeightMm', '3001', 'Enter 2000 to 3000 mm.'],
+  ['doorWidthMm', '549', 'Enter 550 to 1000 mm to fit this cabin.'],
+  ['doorWidthMm', '1001', 'Enter 550 to 1000 mm to fit this cabin.'],
   ['doorHeightMm', '1899', 'Enter 1900 to 2200 mm to fit this cabin.'],
   ['doorHeightMm', '2201', 'Enter 1900 to 2200 mm to fit this cabin.'],
 ])('%s of %s is refused with its range', (field, text, expected) => {
@@ -46,7 +46,7 @@ test.each([
 
 test('a range is named in inches for a user who works in inches', () => {
   expect(getFieldErrors({ cabinWidthMm: '100' }, 'inches')).toEqual({
-    cabinWidthMm: `Enter 2'-7 1/2" to 7'-10 1/2".`,
+    cabinWidthMm: `Enter 2'-3 9/16" to 7'-10 1/2".`,
   });
 });
 
@@ -60,7 +60,7 @@ test.each([
 test('all invalid fields are reported together', () => {
   expect(getFieldErrors({ cabinWidthMm: '', doorWidthMm: '5' })).toEqual({
     cabinWidthMm: 'Enter one length, such as 1100.',
-    doorWidthMm: 'Enter 600 to 2300 mm.',
+    doorWidthMm: 'Enter 550 to 2300 mm.',
   });
 });
 
