@@ -9,6 +9,7 @@ import type { CabinSize, CameraPreset, DesignValues } from '@/types/design';
 
 import { withCabinRenderer } from './cabinRenderer';
 import { renderContactSheet, type Cell, type ContactSheet } from './contactSheet';
+import { LARGEST_SIZE, LAYOUT_SHEETS, SMALLEST_SIZE } from './layoutSheets';
 import { STEEL_CABIN, WALNUT_CABIN } from './sampleCabins';
 import { REPOSITORY_DIRECTORY, starterCatalog } from './starterCatalog';
 
@@ -22,8 +23,8 @@ const COMBINATION_SEED = 7;
 const NEUTRAL_CABIN = { ...STEEL_CABIN, wallOptionId: 'WL-19' };
 // prettier-ignore
 const EXTREME_SIZES: CabinSize[] = [
-  { cabinWidthMm: 800, cabinDepthMm: 700, cabinHeightMm: 2100, doorWidthMm: 600, doorHeightMm: 1900 },
-  { cabinWidthMm: 2400, cabinDepthMm: 2700, cabinHeightMm: 3000, doorWidthMm: 2300, doorHeightMm: 2900 },
+  SMALLEST_SIZE,
+  LARGEST_SIZE,
   { cabinWidthMm: 800, cabinDepthMm: 2700, cabinHeightMm: 3000, doorWidthMm: 700, doorHeightMm: 1900 },
   { cabinWidthMm: 2400, cabinDepthMm: 700, cabinHeightMm: 2100, doorWidthMm: 1200, doorHeightMm: 2000 },
 ];
@@ -73,6 +74,7 @@ function listCombinationCells(lightsOn: boolean): Cell[] {
 }
 
 const SHEETS: Record<string, ContactSheet> = {
+  ...LAYOUT_SHEETS,
   doors: {
     cellSize: PORTRAIT_CELL,
     columnCount: listOptions('door').length,

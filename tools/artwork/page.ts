@@ -23,6 +23,7 @@ window.renderCabin = async (request): Promise<string> => {
   scene.setDesign(request.design, textures);
   scene.setDoorOpenFraction(request.doorOpenFraction ?? 0);
   scene.invalidateReflections();
-  scene.render(computeSnapshotPose(request.preset, request.design, request.width / request.height));
+  const presetPose = computeSnapshotPose(request.preset, request.design, request.width / request.height);
+  scene.render({ ...presetPose, ...request.pose });
   return renderer.domElement.toDataURL();
 };

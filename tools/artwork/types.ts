@@ -1,3 +1,4 @@
+import type { CameraPose } from '@/scene/camera/types';
 import type { CabinDesign, CameraPreset } from '@/types/design';
 import type { PixelSize } from '@/types/graphics';
 
@@ -5,6 +6,8 @@ export interface RenderRequest extends PixelSize {
   /** Its file ids are image paths. */
   design: CabinDesign;
   preset: CameraPreset;
+  /** Overrides values of the preset's pose. */
+  pose?: Partial<CameraPose>;
   doorOpenFraction?: number;
 }
 

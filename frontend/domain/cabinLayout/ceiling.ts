@@ -96,7 +96,9 @@ function getCeilingStyle({ print, ceiling }: BuildableCabin): CeilingStyle {
   if (print) {
     return 'backlitPrint';
   }
-  return ceiling && isCeilingStyle(ceiling.layout) ? ceiling.layout : 'fourDownlights';
+  // A plain ceiling shows no lamps, so its light must be even.
+  const isSelected = ceiling && getSelectionStatus(ceiling) === 'selected';
+  return isSelected && isCeilingStyle(ceiling.layout) ? ceiling.layout : 'fullLightPanel';
 }
 
 /** The visible size of a ceiling print; equals the light panel of a `backlitPrint` ceiling. */
@@ -106,11 +108,12 @@ export function computePrintPanel(size: CabinSize): { widthMm: number; depthMm: 
 }
 
 export function computeCeilingLayout(cabin: BuildableCabin): CeilingLayout {
+  const status = cabin.print ? 'selected' : getSelectionStatus(cabin.ceiling);
   const style = getCeilingStyle(cabin);
   const outline = computePlanOutline(cabin.size);
   const body = insetRectangle(outline, SHADOW_GAP_MM);
   return {
-    status: cabin.print ? 'selected' : getSelectionStatus(cabin.ceiling),
+    status,
     style,
     outline,
     field: outline,
@@ -121,6 +124,6 @@ export function computeCeilingLayout(cabin: BuildableCabin): CeilingLayout {
     downlights: [],
     lightPanels: [],
     lightRing: null,
-    ...CEILING_PATTERNS[style](outline, body),
+    ...(status === 'selected' && CEILING_PATTERNS[style](outline, body)),
   };
 }

@@ -30,6 +30,7 @@ function computeVisionPanel(leaf: Rectangle): Rectangle {
 }
 
 const DEFAULT_PATTERN: DoorPattern = { operation: 'centerOpening', leafTravels: [-1, 1] };
+const PLAIN_PATTERN: DoorPattern = { operation: 'sideOpening', leafTravels: [1] };
 
 const DOOR_PATTERNS: Partial<Record<Layout, DoorPattern>> = {
   centerOpening: DEFAULT_PATTERN,
@@ -115,11 +116,12 @@ function computeLeaves(opening: Rectangle, pattern: DoorPattern, hand: keyof Spa
 }
 
 export function computeEntrance(cabin: BuildableCabin, wall: WallName): EntranceLayout {
-  const pattern = getDoorPattern(cabin.door);
+  const status = getSelectionStatus(cabin.door);
+  const pattern = status === 'selected' ? getDoorPattern(cabin.door) : PLAIN_PATTERN;
   const opening = computeOpening(cabin, wall);
   const { hand } = getDoorAlignment(cabin, wall);
   return {
-    status: getSelectionStatus(cabin.door),
+    status,
     opening,
     leaves: computeLeaves(opening, pattern, hand),
     hingeEdge: pattern.operation === 'swing' ? hand : null,

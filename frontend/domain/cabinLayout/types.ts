@@ -14,8 +14,8 @@ export type WallName = (typeof WALL_NAMES)[number];
 export type WallKind = 'paneled' | 'glazed' | 'entrance';
 
 /**
- * `existing` is "Keep existing". Unless a surface is `selected`, its joints, door leaves and lamps are
- * placeholders for the 3D view, which a document must omit.
+ * `existing` is "Keep existing". A surface that is not `selected` is laid out plain, so that it shows no
+ * choice: a wall without joints, a door of one sliding leaf, a ceiling without lamps.
  */
 export type SelectionStatus = 'selected' | 'existing' | 'unselected';
 

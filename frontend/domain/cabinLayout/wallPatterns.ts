@@ -1,6 +1,7 @@
 import type { WallSide } from '@/types/design';
 import type { Layout } from '@/types/api';
 
+import { getSelectionStatus } from './selection';
 import { divideEvenly, getWidth, type Span } from './shapes';
 import type { BuildableCabin, PanelProfile } from './types';
 import { DADO_HEIGHT_MM, MIN_PANEL_WIDTH_MM, SKIRTING_HEIGHT_MM } from './wallGeometry';
@@ -48,20 +49,19 @@ function computeFeatureColumnEdges({ left, right }: Span, wallWidthMm: number): 
   return [left, ...joints.filter((x) => Math.min(x - left, right - x) >= MIN_PANEL_WIDTH_MM), right];
 }
 
-const DEFAULT_PATTERN: WallPattern = {
-  computeColumnEdges: (span, wallWidthMm) => divideIntoColumns(span, wallWidthMm, 3),
+const PLAIN_PATTERN: WallPattern = {
+  computeColumnEdges: ({ left, right }) => [left, right],
   computeRowEdges: (heightMm) => [SKIRTING_HEIGHT_MM, heightMm],
   inlayDirection: 'none',
   panelProfile: 'flat',
 };
 
-/** Each layout's differences from DEFAULT_PATTERN. */
+/** Each layout's differences from PLAIN_PATTERN. */
 const WALL_PATTERNS: Partial<Record<Layout, Partial<WallPattern>>> = {
-  threePanels: {},
+  threePanels: { computeColumnEdges: (span, wallWidthMm) => divideIntoColumns(span, wallWidthMm, 3) },
   twoPanels: { computeColumnEdges: (span, wallWidthMm) => divideIntoColumns(span, wallWidthMm, 2) },
   centerFeature: { computeColumnEdges: computeFeatureColumnEdges, inlayDirection: 'vertical' },
   horizontalBands: {
-    computeColumnEdges: ({ left, right }) => [left, right],
     computeRowEdges: computeModuleRowEdges,
     inlayDirection: 'horizontal',
   },
@@ -77,7 +77,11 @@ const WALL_PATTERNS: Partial<Record<Layout, Partial<WallPattern>>> = {
 
 export function getWallPattern({ walls, wallLayout }: BuildableCabin, side: WallSide): WallPattern {
   const option = walls[side];
-  const pattern = { ...DEFAULT_PATTERN, ...WALL_PATTERNS[wallLayout ?? option?.layout ?? 'threePanels'] };
+  const layout = wallLayout ?? option?.layout;
+  if (!layout || getSelectionStatus(option) === 'existing') {
+    return PLAIN_PATTERN;
+  }
+  const pattern = { ...PLAIN_PATTERN, ...WALL_PATTERNS[layout] };
   const isUpholstered = option?.material === 'leather' && pattern.panelProfile === 'flat';
   return isUpholstered ? { ...pattern, panelProfile: 'padded' } : pattern;
 }

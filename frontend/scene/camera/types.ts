@@ -3,11 +3,11 @@ export interface Interval {
   max: number;
 }
 
-/** An orbit about a focus point in the plane x = 0, which always projects to the centre of the view. */
+/** An orbit about a focus point, which always projects to the centre of the view. */
 export interface CameraPose {
   focusHeightMeters: number;
-  focusZMeters: number;
   focusXMeters: number;
+  focusZMeters: number;
   /** 0 looks from the landing toward the rear wall; positive values move the eye to the right. */
   yawRadians: number;
   /** Horizontal distance from the focus to the eye. */

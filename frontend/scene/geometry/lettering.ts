@@ -4,10 +4,10 @@ import { CHARACTER_STROKES, type Stroke } from './glyphs';
 import type { ShapeWriter } from './partBuilder';
 import { addLine } from './shapes';
 
-const STROKE_WIDTH_FRACTION = 0.11;
-const CHARACTER_PITCH = 1.75;
+const STROKE_WIDTH_FRACTION = 0.1;
+const CHARACTER_PITCH = 1.9;
 /** Each further character shrinks a label by this fraction, so that three fit on a button. */
-const SHRINKAGE_PER_CHARACTER = 0.18;
+const SHRINKAGE_PER_CHARACTER = 0.21;
 
 /** Returns the strokes of `label`, centred on the origin. */
 export function listLabelStrokes(label: string): Stroke[] {

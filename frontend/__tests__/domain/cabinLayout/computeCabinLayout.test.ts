@@ -54,6 +54,16 @@ test('a wall layout replaces the layout of every option', () => {
   expect([walls.left, walls.rear, walls.right].map((wall) => wall.panels.length)).toEqual([2, 2, 2]);
 });
 
+test('a blank design shows no joint, door style or lamp', () => {
+  const { walls, ceiling } = computeCabinLayout(
+    buildDesign({ door: null, walls: buildWalls(null), ceiling: null }),
+  );
+
+  expect(walls.left).toMatchObject({ status: 'unselected', panels: [{ left: 0, right: 1400 }] });
+  expect(walls.front.entrance).toMatchObject({ status: 'unselected', leaves: [{ window: null }] });
+  expect(ceiling).toMatchObject({ status: 'unselected', downlights: [], lightPanels: [], surround: [] });
+});
+
 test('a glass wall is a pane in a 55 mm frame', () => {
   const design = buildDesign({ walls: buildWallsWithRear(buildCatalogOption({ material: 'clearGlass' })) });
 
