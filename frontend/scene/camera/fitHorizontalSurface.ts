@@ -46,5 +46,7 @@ export function fitHorizontalSurface({ halfWidth, halfDepth }: CabinExtent, view
   for (let iteration = 0; iteration < PITCH_ITERATION_COUNT; iteration++) {
     pitch = Math.max(nearAngle - Math.atan(computeHalfFovTangent(pitch)), farAngle / 2);
   }
+  // With the focus beyond the surface, an orbit to the long side of a narrow cabin would look past the cabin.
+  pitch = Math.min(pitch, Math.atan2(surfaceOffset, distanceMeters));
   return { focusOffset: distanceMeters * Math.tan(pitch), halfFovTangent: computeHalfFovTangent(pitch) };
 }
