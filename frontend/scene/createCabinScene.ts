@@ -1,32 +1,27 @@
-import {
-  BufferGeometry,
-  Group,
-  LinearSRGBColorSpace,
-  Mesh,
-  PerspectiveCamera,
-  Vector4,
-  type WebGLRenderer,
-  type WebGLRenderTarget,
-} from 'three';
+import partition from 'lodash/partition';
+import { BufferGeometry, Group, LinearSRGBColorSpace, Matrix4, Mesh, PerspectiveCamera, Vector2, Vector4, type Color, type WebGLRenderer, type WebGLRenderTarget } from 'three';
 
 import type { CabinDesign } from '@/types/design';
 
 import { applyPose, computeLandingOpacity } from './camera/applyPose';
 import type { CameraPose } from './camera/types';
 import { applyLighting } from './lighting/applyLighting';
+import { listContactShadowParts } from './lighting/contactShadows';
 import type { RoomName } from './lighting/room';
 import { applyFinishes } from './materials/applyFinishes';
-import { createBuiltInTextures } from './materials/builtInTextures';
 import { findPrintTexture } from './materials/ceilingFinishes';
 import { setLandingOpacity } from './materials/createMaterials';
 import type { TextureMap } from './materials/finish';
+import { createStoneTexture } from './materials/stoneTexture';
+import { findMirror, type Mirror } from './mirror';
 import { listDoorLeafParts } from './parts/doorLeaves';
 import { listFixedParts } from './parts/listFixedParts';
+import type { Part } from './parts/part';
 import { createPartSet } from './parts/partSet';
 import { createCapturePass } from './passes/capturePass';
 import { renderMirrorPass } from './passes/mirrorPass';
-import { computeCutawayVisibility, computeRoomVisibility } from './passes/visibility';
-import { createSceneGraph, preparePass, type SceneGraph } from './sceneGraph';
+import { listCutawayGroups, listRoomGroups } from './passes/visibility';
+import { createSceneGraph, type SceneGraph } from './sceneGraph';
 import { createSceneState, type SceneState } from './sceneState';
 
 interface CabinScene {
@@ -43,6 +38,11 @@ interface CabinScene {
   render(pose: CameraPose, target?: WebGLRenderTarget | null): void;
 }
 
+interface DrawnState extends SceneState {
+  mirror: Mirror | null;
+  ambientColors: Record<RoomName, Color>;
+}
+
 /** Links the programs of materials that the first design may not use, such as glass. */
 function linkPrograms({ renderer, materials }: SceneGraph, camera: PerspectiveCamera): void {
   const geometry = new BufferGeometry();
@@ -50,20 +50,26 @@ function linkPrograms({ renderer, materials }: SceneGraph, camera: PerspectiveCa
   renderer.compile(new Group().add(...meshes), camera);
 }
 
+function hasDoorWindow({ layout }: SceneState): boolean {
+  return layout.walls.front.entrance?.leaves.some((leaf) => leaf.window) ?? false;
+}
+
 export function createCabinScene(renderer: WebGLRenderer): CabinScene {
   // The shaders encode sRGB themselves. With this setting, the screen and targets share their programs.
   renderer.outputColorSpace = LinearSRGBColorSpace;
   const graph = createSceneGraph(renderer);
-  const { groups, materials, rooms } = graph;
+  const { root, materials, rooms } = graph;
   const camera = new PerspectiveCamera();
-  const builtInTextures = createBuiltInTextures();
-  const fixedParts = createPartSet(groups, materials);
-  const doorLeaves = createPartSet(groups, materials);
-  const capturePass = createCapturePass(graph);
+  const stoneTexture = createStoneTexture();
+  const cabinParts = createPartSet(root, materials);
+  const landingParts = createPartSet(root, materials);
+  const doorLeaves = createPartSet(root, materials);
+  const renderCapture = createCapturePass(graph);
   const pendingCaptures = new Set<RoomName>();
+  let pendingLandingParts: Part[] | null = null;
   let hasChangedSinceCapture = false;
   let doorOpenFraction = 0;
-  let state: SceneState | undefined;
+  let state: DrawnState | undefined;
   linkPrograms(graph, camera);
 
   function updateDoorLeaves(): void {
@@ -74,15 +80,15 @@ export function createCabinScene(renderer: WebGLRenderer): CabinScene {
   }
 
   function setDesign(design: CabinDesign, textures: TextureMap): void {
-    state = createSceneState(design);
-    fixedParts.update(listFixedParts(state));
+    const sceneState = createSceneState(design);
+    const mirror = findMirror(sceneState);
+    const lightTintMap = design.lightsOn ? findPrintTexture(sceneState.layout.cabin, textures) : undefined;
+    state = { ...sceneState, mirror, ambientColors: applyLighting(rooms, sceneState, mirror, lightTintMap) };
+    applyFinishes(materials, state, textures, stoneTexture);
+    const [landing, cabin] = partition(listFixedParts(state), (part) => part.group === 'landing');
+    cabinParts.update(cabin.concat(listContactShadowParts(state)));
+    pendingLandingParts = landing;
     updateDoorLeaves();
-    applyFinishes(materials, design, state.layout, textures, builtInTextures);
-    const { white } = builtInTextures;
-    applyLighting(rooms, state, {
-      cabin: (design.lightsOn && findPrintTexture(design, textures)) || white,
-      landing: white,
-    });
   }
 
   function setDoorOpenFraction(fraction: number): void {
@@ -100,41 +106,49 @@ export function createCabinScene(renderer: WebGLRenderer): CabinScene {
     hasChangedSinceCapture = false;
   }
 
+  function updateCapture(room: RoomName, { bounds, ambientColors }: DrawnState, isDoorSeeThrough: boolean): void {
+    if (pendingCaptures.delete(room)) {
+      setLandingOpacity(materials, rooms, 1);
+      renderCapture({ room, bounds: bounds[room], ambientColor: ambientColors[room], isDoorSeeThrough });
+    }
+  }
+
   function render(pose: CameraPose, target: WebGLRenderTarget | null = null): void {
     if (!state) {
       return;
     }
+    const { design, layout, bounds, mirror } = state;
     const landingOpacity = computeLandingOpacity(pose);
-    const isDoorSeeThrough =
-      doorOpenFraction > 0 || Boolean(state.layout.walls.front.entrance?.leaves.some((leaf) => leaf.window));
+    const isDoorSeeThrough = doorOpenFraction > 0 || hasDoorWindow(state);
     const hasLanding = landingOpacity > 0;
     const hasCabin = landingOpacity < 1 || isDoorSeeThrough;
 
-    setLandingOpacity(materials, rooms, 1);
-    if (hasCabin && pendingCaptures.delete('cabin')) {
-      capturePass.render('cabin', state, isDoorSeeThrough);
+    if (pendingLandingParts && (hasLanding || isDoorSeeThrough)) {
+      landingParts.update(pendingLandingParts);
+      pendingLandingParts = null;
     }
-    if (hasLanding && pendingCaptures.delete('landing')) {
-      capturePass.render('landing', state, isDoorSeeThrough);
+    if (hasCabin) {
+      updateCapture('cabin', state, isDoorSeeThrough);
+    }
+    if (hasLanding) {
+      updateCapture('landing', state, isDoorSeeThrough);
     }
 
     renderer.setRenderTarget(target);
     const { width, height } = renderer.getCurrentViewport(new Vector4());
-    applyPose(camera, pose, state.design.size, width / height);
+    applyPose(camera, pose, design.size, width / height);
+    const worldToClip = new Matrix4().multiplyMatrices(camera.projectionMatrix, camera.matrixWorldInverse);
     renderer.clear();
-    renderer.autoClear = false;
-    if (hasCabin) {
-      renderMirrorPass(graph, state, camera, isDoorSeeThrough);
+    if (mirror && hasCabin) {
+      const mirroredGroups = listRoomGroups(true, isDoorSeeThrough).filter((group) => group !== layout.cabin.mirrorWall);
+      setLandingOpacity(materials, rooms, 1);
+      renderMirrorPass(graph, mirror, { camera, worldToClip, size: new Vector2(width, height) }, mirroredGroups);
     }
 
-    const visibility =
-      landingOpacity < 1
-        ? computeCutawayVisibility(camera.position, state.bounds.cabin, hasLanding)
-        : computeRoomVisibility(hasCabin, hasLanding);
-    setLandingOpacity(materials, rooms, landingOpacity);
-    preparePass(graph, visibility, { eyePosition: camera.position });
-    renderer.render(graph.root, camera);
-    renderer.autoClear = true;
+    const visibleGroups =
+      landingOpacity < 1 ? listCutawayGroups(camera.position, bounds.cabin, hasLanding) : listRoomGroups(hasCabin, hasLanding);
+    setLandingOpacity(materials, rooms, hasLanding ? landingOpacity : 1);
+    graph.renderPass({ worldToClip, eyePosition: camera.position, visibleGroups });
   }
 
   return { setDesign, setDoorOpenFraction, invalidateReflections, render };

@@ -1,77 +1,62 @@
-import { Group, Scene, Vector3, type Vector2Tuple, type Vector3Tuple, type WebGLRenderer } from 'three';
+import { Camera, Color, Scene, Vector3, type Matrix4, type WebGLRenderer } from 'three';
 
 import { createRoomUniforms, type Rooms } from './lighting/room';
 import { createMaterials, type Materials } from './materials/createMaterials';
-import { createUniformGroup, type UniformGroup } from './materials/uniforms';
-import { PART_GROUPS, type PartGroup } from './parts/part';
+import { createUniformGroup } from './materials/uniforms';
+import { computeGroupMask, type PartGroup } from './parts/part';
 
-/** The uniforms that differ between the main, mirror and capture passes. */
-interface PassValues {
+/** Everything that differs between the main, mirror and capture passes. */
+interface Pass {
+  worldToClip: Matrix4;
   eyePosition: Vector3;
-  passTint: Vector3Tuple;
-  mirrorTransform: Vector2Tuple;
-  isCapturePass: boolean;
+  visibleGroups: readonly PartGroup[];
+  /** Multiplies the radiance before it is encoded. */
+  radianceScale?: Color;
+  isCapturePass?: boolean;
 }
 
 export interface SceneGraph {
   renderer: WebGLRenderer;
+  /** Its children are meshes in world coordinates, in drawing order. */
   root: Scene;
-  groups: Record<PartGroup, Group>;
   materials: Materials;
   rooms: Rooms;
-  pass: UniformGroup<PassValues>;
+  /** Draws to the current render target without clearing it. */
+  renderPass(pass: Pass): void;
 }
 
-export type GroupVisibility = Record<PartGroup, boolean>;
-
-const MAIN_PASS_VALUES: Omit<PassValues, 'eyePosition'> = {
-  passTint: [1, 1, 1],
-  mirrorTransform: [1, 0],
-  isCapturePass: false,
-};
+const UNIT_SCALE = new Color(1, 1, 1);
 
 export function createSceneGraph(renderer: WebGLRenderer): SceneGraph {
-  const groups = {
-    left: new Group(),
-    rear: new Group(),
-    right: new Group(),
-    leftFittings: new Group(),
-    rearFittings: new Group(),
-    rightFittings: new Group(),
-    front: new Group(),
-    ceiling: new Group(),
-    floor: new Group(),
-    landing: new Group(),
-    backdrop: new Group(),
-  };
-  const root = new Scene().add(...Object.values(groups));
-  // A change takes about ten passes, and three.js would otherwise recompute every world matrix in each.
-  root.traverse((object) => (object.matrixAutoUpdate = false));
+  renderer.autoClear = false;
+  renderer.sortObjects = false;
+  const root = new Scene();
+  root.matrixWorldAutoUpdate = false;
+  const camera = new Camera();
+  camera.matrixWorldAutoUpdate = false;
   const rooms = { cabin: createRoomUniforms(), landing: createRoomUniforms() };
-  const pass = createUniformGroup<PassValues>({ ...MAIN_PASS_VALUES, eyePosition: new Vector3() });
-  return { renderer, root, groups, materials: createMaterials(pass.uniforms, rooms), rooms, pass };
-}
+  const passUniforms = createUniformGroup({
+    eyePosition: new Vector3(),
+    radianceScale: UNIT_SCALE,
+    isCapturePass: false,
+    visibleGroupMask: 0,
+  });
+  const materials = createMaterials(passUniforms.uniforms, rooms);
 
-/** Sets all state that a pass depends on, so that no pass has to restore anything. */
-export function preparePass(
-  { root, groups, materials, pass }: SceneGraph,
-  visibility: GroupVisibility,
-  values: Pick<PassValues, 'eyePosition'> & Partial<PassValues>,
-): void {
-  const passValues = { ...MAIN_PASS_VALUES, ...values };
-  pass.set(passValues);
-  const [scaleZ, positionZ] = passValues.mirrorTransform;
-  if (root.scale.z !== scaleZ || root.position.z !== positionZ) {
-    root.scale.z = scaleZ;
-    root.position.z = positionZ;
-    root.updateMatrix();
+  function renderPass(pass: Pass): void {
+    const { worldToClip, eyePosition, visibleGroups, radianceScale = UNIT_SCALE, isCapturePass = false } = pass;
+    camera.projectionMatrix = worldToClip;
+    camera.layers.mask = computeGroupMask(visibleGroups);
+    passUniforms.set({ eyePosition, radianceScale, isCapturePass, visibleGroupMask: camera.layers.mask });
+    // Downlights are reflected as analytic highlights; a capture would blur them into blotches.
+    materials.downlight.visible = !isCapturePass;
+    materials.glow.visible = !isCapturePass;
+    // In an elevation the shell shows only in the joints, where the clear color is as dark.
+    materials.shell.visible = !isCapturePass;
+    // The mirror writes depth only, which preserves the mirror pass's pixels inside its outline.
+    materials.mirror.colorWrite = isCapturePass;
+    renderer.render(root, camera);
   }
-  for (const group of PART_GROUPS) {
-    groups[group].visible = visibility[group];
-  }
-  // Downlights are reflected as analytic highlights; in a capture they would smear into blotches.
-  materials.downlight.visible = !passValues.isCapturePass;
-  materials.glow.visible = !passValues.isCapturePass;
-  // The mirror writes depth only, which preserves the mirror pass's pixels inside its outline.
-  materials.mirror.colorWrite = passValues.isCapturePass;
+
+  return { renderer, root, materials, rooms, renderPass };
 }

@@ -94,7 +94,7 @@ describe('budgets', () => {
     expect(linkCount).toBe(0);
   });
 
-  test('an orbit frame takes at most 100 draw calls', () => {
+  test('an orbit frame takes at most 60 draw calls', () => {
     const { scene, setDesign, countCallsDuring } = setUpScene();
     const dragArbitrary = fc.integer({ min: -400, max: 400 });
 
@@ -107,7 +107,7 @@ describe('budgets', () => {
         scene.setDoorOpenFraction(0.5);
         const pose = orbitPose(computePresetPose(preset, design.size, 1), deltaX, 0);
 
-        expect(countCallsDuring('drawElements', () => scene.render(pose))).toBeLessThanOrEqual(100);
+        expect(countCallsDuring('drawElements', () => scene.render(pose))).toBeLessThanOrEqual(60);
       },
     );
 
@@ -136,13 +136,13 @@ describe('budgets', () => {
     expect(countCallsDuring('bufferData', () => renderDesign(design))).toBe(0);
   });
 
-  test('moving the door uploads no geometry', () => {
+  test('moving the door replaces only the meshes of its two faces', () => {
     const { scene, renderDesign, countCallsDuring } = setUpScene();
     renderDesign(buildDesign());
 
     scene.setDoorOpenFraction(0.4);
 
-    expect(countCallsDuring('bufferData', () => scene.render(CROSS_FADE_POSE))).toBe(0);
+    expect(countCallsDuring('createVertexArray', () => scene.render(CROSS_FADE_POSE))).toBe(2);
   });
 });
 

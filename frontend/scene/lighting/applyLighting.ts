@@ -1,39 +1,51 @@
-import type { Texture, Vector2Tuple } from 'three';
+import { Box3, type Color, type Texture, type Vector4Tuple } from 'three';
 
-import { getWidth, type Rectangle } from '@/domain/cabinLayout/shapes';
-import type { CatalogOption } from '@/types/api';
+import { WALL_NAMES } from '@/domain/cabinLayout/types';
+import { WALL_SIDES } from '@/domain/design/walls';
 
+import { isMirrorFinish } from '../materials/materialPresets';
+import { listWorldCorners, type Mirror } from '../mirror';
 import type { SceneState } from '../sceneState';
 import { METERS_PER_MM } from '../units';
 import { computeCabinLighting } from './cabinLighting';
 import { computeLandingLighting } from './landingLighting';
-import type { RoomName, Rooms } from './room';
+import { setRoomLighting, type RoomName, type Rooms } from './room';
 
-function isMirror(wall: CatalogOption | null): boolean {
-  return wall?.material === 'mirror' || wall?.material === 'polishedMetal';
+/** Gives the mirror's flat bounds a thickness, so that a traced ray ends inside them. */
+const MIRROR_TOLERANCE_METERS = 0.001;
+
+function computeDoorBounds({ layout, placements }: SceneState): Vector4Tuple {
+  const [left, , right, front] = WALL_NAMES.map((name) => {
+    const { entrance } = layout.walls[name];
+    return entrance && new Box3().setFromPoints(listWorldCorners(entrance.opening, placements[name]));
+  });
+  const side = left ?? right;
+  return [front?.min.x ?? 0, side?.min.z ?? 0, front?.max.x ?? 0, side?.max.z ?? 0];
 }
 
-/** Returns the half width and the lower edge of `mirror`, which is centred and reaches the ceiling. */
-function computeMirrorExtent(mirror: Rectangle | null): Vector2Tuple {
-  return mirror ? [(getWidth(mirror) / 2) * METERS_PER_MM, mirror.bottom * METERS_PER_MM] : [0, 0];
-}
-
-/** The mean color of each texture in `lightTintMaps` tints that room's light. */
+/** The mean color of `lightTintMap` tints the cabin's light. Returns each room's ambient color. */
 export function applyLighting(
   rooms: Rooms,
-  { design, layout, bounds }: SceneState,
-  lightTintMaps: Record<RoomName, Texture>,
-): void {
-  const { doorWidthMm, doorHeightMm } = design.size;
-  const doorOpening: Vector2Tuple = [(doorWidthMm / 2) * METERS_PER_MM, doorHeightMm * METERS_PER_MM];
+  state: SceneState,
+  mirror: Mirror | null,
+  lightTintMap: Texture | undefined,
+): Record<RoomName, Color> {
+  const { layout, bounds } = state;
+  const doors = { doorBounds: computeDoorBounds(state), doorHeight: layout.cabin.size.doorHeightMm * METERS_PER_MM };
+  const mirrorBounds = mirror?.bounds.clone().expandByScalar(MIRROR_TOLERANCE_METERS);
+  const lighting = {
+    cabin: {
+      ...computeCabinLighting(layout),
+      hasLightTint: lightTintMap !== undefined,
+      mirrorWalls: WALL_SIDES.map((side) => Number(isMirrorFinish(layout.cabin.walls[side]))),
+      mirrorMin: mirrorBounds?.min,
+      mirrorMax: mirrorBounds?.max,
+    },
+    landing: computeLandingLighting(bounds.landing),
+  };
   for (const name of ['cabin', 'landing'] as const) {
-    const { min, max } = bounds[name];
-    rooms[name].set({ roomMin: min, roomMax: max, doorOpening, lightTintMap: lightTintMaps[name] });
+    setRoomLighting(rooms[name], { ...lighting[name], ...doors, minCorner: bounds[name].min, maxCorner: bounds[name].max });
   }
-  rooms.cabin.set({
-    ...computeCabinLighting(design, layout),
-    mirrorWalls: [Number(isMirror(design.walls.left)), Number(isMirror(design.walls.rear))],
-    rearMirror: computeMirrorExtent(layout.walls.rear.mirror),
-  });
-  rooms.landing.set(computeLandingLighting(bounds.landing));
+  rooms.cabin.set({ lightTintMap: lightTintMap ?? null });
+  return { cabin: lighting.cabin.ambientColor, landing: lighting.landing.ambientColor };
 }

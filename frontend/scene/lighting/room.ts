@@ -1,68 +1,94 @@
-import { Color, Vector3, type Texture, type Vector2Tuple, type Vector3Tuple, type Vector4Tuple } from 'three';
+import { Color, Matrix4, Vector3, type Texture, type Vector2Tuple, type Vector4Tuple } from 'three';
 
 import { createUniformGroup, type UniformGroup } from '../materials/uniforms';
-import { MAX_DOWNLIGHT_COUNT } from '../shaders/lighting';
+import { definePackedStruct } from '../shaders/packedStruct';
 
 export type RoomName = 'cabin' | 'landing';
 
-/** The uniforms that all materials of a room share. The shaders document each of them. */
+/** The shaders read these as `room.<name>`. Lengths are metres; plan bounds are minimum x and z, then maximum. */
 export interface RoomValues {
-  roomMin: Vector3;
-  roomMax: Vector3;
-  roomOpacity: number;
-  doorOpening: Vector2Tuple;
+  minCorner: Vector3;
+  maxCorner: Vector3;
+  /** The range of x of the front and rear doors, and the range of z of a side door, as plan bounds. */
+  doorBounds: Vector4Tuple;
+  doorHeight: number;
   ambientColor: Color;
+  /** The walls' mean albedo, which tints the light in corners. */
+  wallColor: Color;
   floorBounceColor: Color;
   lampColor: Color;
-  lampIntensities: Vector3Tuple;
-  lightTintMap: Texture | null;
-  downlightPositions: Float32Array;
+  /** Whether the mean color of `lightTintMap` tints the light. */
+  hasLightTint: boolean;
+  downlightIntensity: number;
   downlightCount: number;
+  /** At the outer and the inner edge of a downlight's beam. */
   beamCosines: Vector2Tuple;
+  areaLightRadiance: number;
   areaLightBounds: Vector4Tuple;
-  handrailPlan: Vector4Tuple;
-  handrailSection: Vector2Tuple;
-  mirrorWalls: Vector2Tuple;
-  rearMirror: Vector2Tuple;
-  captureMap: Texture | null;
-  captureOrigin: Vector3;
-  captureSize: number;
+  coveRadiance: number;
+  coveWidth: number;
+  /** 1 for each of the left, rear and right walls whose finish is a mirror. */
+  mirrorWalls: number[];
+  /** The corners of a box around the mirror. */
+  mirrorMin: Vector3;
+  mirrorMax: Vector3;
 }
 
-export type Room = UniformGroup<RoomValues>;
+export interface RoomLighting extends Partial<RoomValues> {
+  ambientColor: Color;
+  /** World x and z of at most eight downlights. */
+  downlights: Vector2Tuple[];
+}
+
+/** The uniforms that all materials of a room share. */
+interface RoomUniforms {
+  roomData: Float32Array;
+  roomOpacity: number;
+  /** Two positions in each column; three.js skips an unchanged matrix, but uploads an array every time. */
+  downlightPairs: Matrix4;
+  lightTintMap: Texture | null;
+  captureMap: Texture | null;
+  hasCapture: boolean;
+}
+
+export type Room = UniformGroup<RoomUniforms>;
 export type Rooms = Record<RoomName, Room>;
 
-export const WIDE_BEAM_COSINES: Vector2Tuple = [0.54, 0.76];
-
-/** `positions` are world x and z. The array always has the length that the shader declares. */
-export function packDownlights(
-  positions: Vector2Tuple[],
-): Pick<RoomValues, 'downlightPositions' | 'downlightCount'> {
-  const downlightPositions = new Float32Array(2 * MAX_DOWNLIGHT_COUNT);
-  downlightPositions.set(positions.flat());
-  return { downlightPositions, downlightCount: positions.length };
-}
+export const ROOM_STRUCT = definePackedStruct<RoomValues>('room', {
+  minCorner: new Vector3(),
+  maxCorner: new Vector3(),
+  doorBounds: [0, 0, 0, 0],
+  doorHeight: 0,
+  ambientColor: new Color('white'),
+  wallColor: new Color('black'),
+  floorBounceColor: new Color('black'),
+  lampColor: new Color('white'),
+  hasLightTint: false,
+  downlightIntensity: 0,
+  downlightCount: 0,
+  beamCosines: [0.54, 0.76],
+  areaLightRadiance: 0,
+  areaLightBounds: [0, 0, 0, 0],
+  coveRadiance: 0,
+  coveWidth: 0,
+  mirrorWalls: [0, 0, 0],
+  mirrorMin: new Vector3(),
+  mirrorMax: new Vector3(),
+});
 
 export function createRoomUniforms(): Room {
-  return createUniformGroup<RoomValues>({
-    roomMin: new Vector3(),
-    roomMax: new Vector3(),
+  return createUniformGroup<RoomUniforms>({
+    roomData: ROOM_STRUCT.pack({}),
     roomOpacity: 1,
-    doorOpening: [0, 0],
-    ambientColor: new Color(),
-    floorBounceColor: new Color(),
-    lampColor: new Color(),
-    lampIntensities: [0, 0, 0],
+    downlightPairs: new Matrix4(),
     lightTintMap: null,
-    ...packDownlights([]),
-    beamCosines: WIDE_BEAM_COSINES,
-    areaLightBounds: [0, 0, 0, 0],
-    handrailPlan: [0, 0, 0, 0],
-    handrailSection: [0, 0],
-    mirrorWalls: [0, 0],
-    rearMirror: [0, 0],
     captureMap: null,
-    captureOrigin: new Vector3(),
-    captureSize: 0,
+    hasCapture: false,
   });
+}
+
+export function setRoomLighting(room: Room, { downlights, ...values }: RoomLighting): void {
+  const downlightPairs = new Matrix4();
+  Object.assign(downlightPairs.elements, downlights.flat());
+  room.set({ roomData: ROOM_STRUCT.pack({ ...values, downlightCount: downlights.length }), downlightPairs });
 }

@@ -1,20 +1,23 @@
-import { Color, Matrix3, type Texture } from 'three';
+import { Box3, Color, Matrix3, type Texture } from 'three';
 
-import type { CabinLayout } from '@/domain/cabinLayout/types';
-import type { CabinDesign } from '@/types/design';
+import type { BuildableCabin } from '@/domain/cabinLayout/types';
 
+import { listWorldCorners } from '../mirror';
 import { POCKET_MARGIN_MM } from '../parts/entrance';
+import type { SceneState } from '../sceneState';
 import { METERS_PER_MM } from '../units';
-import type { BuiltInTextures } from './builtInTextures';
 import {
   createCatalogFinish,
   createDoorEtching,
   createFloorFinish,
+  createSheetFinish,
+  createWallFinish,
   type FinishSource,
 } from './catalogFinish';
 import { createCeilingFinishes } from './ceilingFinishes';
 import type { Materials } from './createMaterials';
-import { createFinish, createGray, type Finish, type TextureMap } from './finish';
+import { createGray, FINISH_STRUCT, type Finish, type TextureMap } from './finish';
+import { MATERIAL_PRESETS } from './materialPresets';
 import { SLOT_NAMES, type MaterialSlot } from './slots';
 import { setUniforms } from './uniforms';
 
@@ -24,13 +27,16 @@ const SATIN_STEEL: FinishSource = {
   textureFileId: null,
   textureWidthMm: 0,
 };
-const METAL_TRIM = { metalness: 0.84, roughness: 0.2, bandStrength: 0.25, colorGain: 1.4 };
+const METAL_TRIM = { metalness: 0.92, roughness: 0.2, neutrality: 0.7, bandStrength: 0.25, colorGain: 1.3 };
 const INLAY_STONE = { albedo: 0.016, veinContrast: 0.16, reflectance: 0.022, roughness: 0.25 };
 const CAPTURED_MIRROR_RADIANCE = { on: 0.6, off: 0.15 };
 const SHELL_COLOR = '#1B1B1D';
 const BACKDROP_COLOR = '#42434A';
 const LIGHTS_OFF_SURROUND_FACTOR = 0.35;
 const GROUND_SHADOW_OPACITY = 0.5;
+const CONTACT_SHADOW_OPACITY = { on: 1, off: 0.5 };
+const BUMPER_RUBBER = { colorScale: createGray(0.03), roughness: 0.55, reflectance: 0.03 };
+const SECOND_LANDING_COLOR = '#B9B6B0';
 const LANDING_STONE = { widthMm: 1900, heightMm: 1100, wallColor: '#CFCDC9', floorColor: '#4E4D4C' };
 const LANDING_FLOOR = { roughness: 0.14, reflectance: 0.16 };
 
@@ -41,11 +47,11 @@ function createTrimFinish(source: FinishSource): Partial<Finish> {
     return finish;
   }
   const { colorGain, ...metal } = METAL_TRIM;
-  return { ...metal, colorScale: createFinish(finish).colorScale.multiplyScalar(colorGain) };
+  return { ...metal, colorScale: finish.colorScale?.multiplyScalar(colorGain) };
 }
 
 /** The negative of the floor's texture: its dark veins become pale veins in black stone. */
-function createInlayFinish({ floor }: CabinDesign, floorFinish: Partial<Finish>): Partial<Finish> {
+function createInlayFinish({ floor }: BuildableCabin, floorFinish: Partial<Finish>): Partial<Finish> {
   const { albedo, veinContrast, ...polish } = INLAY_STONE;
   if (!floor || !floorFinish.colorMap) {
     return { ...polish, colorScale: createGray(albedo) };
@@ -62,16 +68,25 @@ function createInlayFinish({ floor }: CabinDesign, floorFinish: Partial<Finish>)
 }
 
 /** A capture has no mirror pass, so it shows the mirror in the mean color of what faces it. */
-function createMirrorFinish({ walls, doorFinish, lightsOn }: CabinDesign): Partial<Finish> {
-  const meanColor = new Color(walls.left?.baseColor ?? 'silver').lerp(
-    new Color(doorFinish?.baseColor ?? 'silver'),
-    0.5,
-  );
-  return {
-    colorScale: meanColor.multiplyScalar(
-      lightsOn ? CAPTURED_MIRROR_RADIANCE.on : CAPTURED_MIRROR_RADIANCE.off,
-    ),
-  };
+function createMirrorFinish({ walls, mirrorWall, trimFinish, lightsOn }: BuildableCabin): Partial<Finish> {
+  const meanColor = new Color(walls[mirrorWall]?.baseColor ?? 'silver').lerp(new Color(trimFinish?.baseColor ?? 'silver'), 0.5);
+  return { colorScale: meanColor.multiplyScalar(CAPTURED_MIRROR_RADIANCE[lightsOn ? 'on' : 'off']) };
+}
+
+/** The base color of clear or tinted glass is its transmittance. */
+function createGlassWallFinish(wall: FinishSource | null): Partial<Finish> {
+  return { ...MATERIAL_PRESETS.clearGlass, colorScale: new Color(wall?.baseColor) };
+}
+
+/** Crops the front door's sliding leaves at their pockets. */
+function computeSlideLimits({ layout, placements }: SceneState): Finish['slideLimits'] | undefined {
+  const { entrance } = layout.walls.front;
+  if (!entrance || entrance.hingeEdge) {
+    return undefined;
+  }
+  const { min, max } = new Box3().setFromPoints(listWorldCorners(entrance.opening, placements.front));
+  const margin = POCKET_MARGIN_MM * METERS_PER_MM;
+  return [min.x - margin, max.x + margin, max.z];
 }
 
 function createStoneFinish(colorMap: Texture, color: string): Partial<Finish> {
@@ -80,44 +95,39 @@ function createStoneFinish(colorMap: Texture, color: string): Partial<Finish> {
 }
 
 function createFinishes(
-  design: CabinDesign,
-  layout: CabinLayout,
+  state: SceneState,
   textures: TextureMap,
   stoneTexture: Texture,
 ): Record<MaterialSlot, Partial<Finish>> {
-  const doorFinish = createCatalogFinish(design.doorFinish, textures);
-  const doorLeaf = {
-    ...doorFinish,
-    ...createDoorEtching(design.door, textures),
-    ...(layout.cabin.doorOperation !== 'swing' && {
-      slideLimit: (design.size.doorWidthMm / 2 + POCKET_MARGIN_MM) * METERS_PER_MM,
-    }),
-  };
+  const { cabin } = state.layout;
+  const doorFinish = createSheetFinish(cabin.door?.material === 'existing' ? cabin.door : cabin.doorFinish, textures);
+  const doorLeaf = { ...doorFinish, ...createDoorEtching(cabin.door, textures), slideLimits: computeSlideLimits(state) };
   const steel = createTrimFinish(SATIN_STEEL);
-  const floor = createFloorFinish(design.floor, textures);
-  const surroundFactor = design.lightsOn ? 1 : LIGHTS_OFF_SURROUND_FACTOR;
+  const floor = createFloorFinish(cabin.floor, textures);
+  const surroundFactor = cabin.lightsOn ? 1 : LIGHTS_OFF_SURROUND_FACTOR;
   return {
-    ...createCeilingFinishes(design, textures),
-    leftWall: createCatalogFinish(design.walls.left, textures),
-    rightWall: createCatalogFinish(design.walls.right, textures),
-    leftGlass: {},
-    rearGlass: {},
-    rightGlass: {},
-    secondLanding: {},
-    bumperInsert: { colorScale: createGray(0.03) },
-    rearWall: createCatalogFinish(design.walls.rear, textures),
+    ...createCeilingFinishes(cabin, textures),
+    leftWall: createWallFinish(cabin.walls.left, textures),
+    rearWall: createWallFinish(cabin.walls.rear, textures),
+    rightWall: createWallFinish(cabin.walls.right, textures),
+    leftGlass: createGlassWallFinish(cabin.walls.left),
+    rearGlass: createGlassWallFinish(cabin.walls.rear),
+    rightGlass: createGlassWallFinish(cabin.walls.right),
     floor,
-    floorInlay: createInlayFinish(design, floor),
-    trimSheet: createCatalogFinish(layout.cabin.trimFinish, textures),
+    floorInlay: createInlayFinish(cabin, floor),
     doorLeaf,
-    trim: createTrimFinish(layout.cabin.trimFinish ?? SATIN_STEEL),
+    trimSheet: createSheetFinish(cabin.trimFinish, textures),
+    trim: createTrimFinish(cabin.trimFinish ?? SATIN_STEEL),
+    bumperInsert: BUMPER_RUBBER,
     steel,
     glass: doorLeaf,
-    mirror: createMirrorFinish(design),
+    mirror: createMirrorFinish(cabin),
     signage: {},
     shell: { colorScale: new Color(SHELL_COLOR).multiplyScalar(surroundFactor) },
     backdrop: { colorScale: new Color(BACKDROP_COLOR).multiplyScalar(surroundFactor) },
     groundShadow: { colorScale: createGray(0), overlayOpacity: GROUND_SHADOW_OPACITY },
+    contactShadow: { colorScale: createGray(0), overlayOpacity: CONTACT_SHADOW_OPACITY[cabin.lightsOn ? 'on' : 'off'] },
+    secondLanding: createStoneFinish(stoneTexture, SECOND_LANDING_COLOR),
     landingDoorFinish: doorFinish,
     landingDoorLeaf: doorLeaf,
     landingSteel: steel,
@@ -128,16 +138,11 @@ function createFinishes(
   };
 }
 
-export function applyFinishes(
-  materials: Materials,
-  design: CabinDesign,
-  layout: CabinLayout,
-  textures: TextureMap,
-  builtInTextures: BuiltInTextures,
-): void {
-  const defaultFinish = createFinish({ colorMap: builtInTextures.white, patternMap: builtInTextures.white });
-  const finishes = createFinishes(design, layout, textures, builtInTextures.stone);
+export function applyFinishes(materials: Materials, state: SceneState, textures: TextureMap, stoneTexture: Texture): void {
+  const finishes = createFinishes(state, textures, stoneTexture);
   for (const slot of SLOT_NAMES) {
-    setUniforms(materials[slot].uniforms, { ...defaultFinish, ...finishes[slot] });
+    const { colorMap = null, patternMap = null } = finishes[slot];
+    const finishData = FINISH_STRUCT.pack({ ...finishes[slot], hasColorMap: colorMap !== null });
+    setUniforms(materials[slot].uniforms, { finishData, colorMap, patternMap });
   }
 }

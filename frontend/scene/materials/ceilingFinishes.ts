@@ -1,8 +1,8 @@
 import { Color, type Texture } from 'three';
 
 import { computePrintPanel } from '@/domain/cabinLayout/ceiling';
+import type { BuildableCabin } from '@/domain/cabinLayout/types';
 import type { Layout } from '@/types/api';
-import type { CabinDesign } from '@/types/design';
 
 import { computePatternLevel, createCatalogFinish, createPattern, findTexture } from './catalogFinish';
 import type { Finish, TextureMap } from './finish';
@@ -21,21 +21,21 @@ const PRINT_NEUTRALITY = 0.6;
 const GLOW_OPACITY = 0.5;
 
 /** The artwork of a backlit ceiling: the custom print, or else the catalog option's. */
-export function findPrintTexture({ print, ceiling }: CabinDesign, textures: TextureMap): Texture | undefined {
+export function findPrintTexture({ print, ceiling }: BuildableCabin, textures: TextureMap): Texture | undefined {
   if (print) {
     return textures.get(print.fileId);
   }
   return ceiling?.layout === 'backlitPrint' ? findTexture(ceiling, textures) : undefined;
 }
 
-function computeEmitterColor(design: CabinDesign, radiance: number, neutrality = 0): Color {
-  return design.lightsOn
-    ? getLampColor(design, neutrality).multiplyScalar(radiance)
+function computeEmitterColor(cabin: BuildableCabin, radiance: number, neutrality = 0): Color {
+  return cabin.lightsOn
+    ? getLampColor(cabin, neutrality).multiplyScalar(radiance)
     : new Color(...UNLIT_AMBIENT_COLOR).multiplyScalar(UNLIT_DIFFUSER_ALBEDO);
 }
 
-function createLuminousPattern(design: CabinDesign, textures: TextureMap): Partial<Finish> {
-  const { ceiling } = design;
+function createLuminousPattern(cabin: BuildableCabin, textures: TextureMap): Partial<Finish> {
+  const { ceiling } = cabin;
   const texture = findTexture(ceiling, textures);
   const radiance = ceiling && PATTERN_RADIANCES[ceiling.layout];
   if (!ceiling || !texture || !radiance) {
@@ -45,35 +45,35 @@ function createLuminousPattern(design: CabinDesign, textures: TextureMap): Parti
   const minLevel = Math.min(computePatternLevel(ceiling.baseColor) + minOffset, max - minRange);
   return {
     ...createPattern(texture, ceiling.textureWidthMm, [minLevel, max]),
-    patternEmission: getLampColor(design).multiplyScalar(design.lightsOn ? radiance : 0),
+    patternEmission: getLampColor(cabin).multiplyScalar(cabin.lightsOn ? radiance : 0),
   };
 }
 
-function createPrintFinish(design: CabinDesign, textures: TextureMap): Partial<Finish> {
-  const colorScale = computeEmitterColor(design, RADIANCES.print, PRINT_NEUTRALITY);
-  const texture = findPrintTexture(design, textures);
+function createPrintFinish(cabin: BuildableCabin, textures: TextureMap): Partial<Finish> {
+  const colorScale = computeEmitterColor(cabin, RADIANCES.print, PRINT_NEUTRALITY);
+  const texture = findPrintTexture(cabin, textures);
   if (!texture) {
-    return { colorScale: colorScale.multiply(new Color(design.ceiling?.baseColor ?? 'white')) };
+    return { colorScale: colorScale.multiply(new Color(cabin.ceiling?.baseColor ?? 'white')) };
   }
-  const transform = design.print?.transform ?? null;
-  const mapTransform = computePrintMapping(texture.image, computePrintPanel(design.size), transform);
+  const transform = cabin.print?.transform ?? null;
+  const mapTransform = computePrintMapping(texture.image, computePrintPanel(cabin.size), transform);
   return { colorScale, colorMap: texture, mapTransform };
 }
 
 export function createCeilingFinishes(
-  design: CabinDesign,
+  cabin: BuildableCabin,
   textures: TextureMap,
 ): Record<CeilingSlot, Partial<Finish>> {
-  const bodyFinish = createCatalogFinish(design.ceiling, textures);
+  const bodyFinish = createCatalogFinish(cabin.ceiling, textures);
   return {
-    ceiling: { ...bodyFinish, ...createLuminousPattern(design, textures) },
+    ceiling: { ...bodyFinish, ...createLuminousPattern(cabin, textures) },
     diffuser: {
-      ...(design.ceiling?.layout === 'fullLightPanel' && bodyFinish),
-      colorScale: computeEmitterColor(design, RADIANCES.diffuser),
+      ...(cabin.ceiling?.layout === 'fullLightPanel' && bodyFinish),
+      colorScale: computeEmitterColor(cabin, RADIANCES.diffuser),
     },
-    print: createPrintFinish(design, textures),
-    downlight: { colorScale: computeEmitterColor(design, RADIANCES.downlight) },
-    lightStrip: { colorScale: computeEmitterColor(design, RADIANCES.lightStrip) },
-    glow: { colorScale: getLampColor(design), overlayOpacity: design.lightsOn ? GLOW_OPACITY : 0 },
+    print: createPrintFinish(cabin, textures),
+    downlight: { colorScale: computeEmitterColor(cabin, RADIANCES.downlight) },
+    lightStrip: { colorScale: computeEmitterColor(cabin, RADIANCES.lightStrip) },
+    glow: { colorScale: getLampColor(cabin), overlayOpacity: cabin.lightsOn ? GLOW_OPACITY : 0 },
   };
 }

@@ -1,7 +1,7 @@
 import mapValues from 'lodash/mapValues';
-import { CustomBlending, NoBlending, OneFactor, ShaderMaterial } from 'three';
+import { CustomBlending, NoBlending, OneFactor, ShaderMaterial, ZeroFactor } from 'three';
 
-import { createFinish } from './finish';
+import { FINISH_STRUCT } from './finish';
 import { MATERIAL_SLOTS, SLOT_NAMES, type MaterialSlot, type SlotDefinition } from './slots';
 import { createUniforms, type Uniforms } from './uniforms';
 import type { Rooms } from '../lighting/room';
@@ -10,7 +10,7 @@ import { PROGRAMS } from '../shaders/programs';
 export type Materials = Record<MaterialSlot, ShaderMaterial>;
 
 function isTranslucent({ program }: SlotDefinition): boolean {
-  return program === 'glass' || program === 'overlay';
+  return program === 'doorGlass' || program === 'overlay';
 }
 
 // three compiles a second program for an opaque material with NormalBlending; these two modes share one.
@@ -23,10 +23,10 @@ export function createMaterials(passUniforms: Uniforms, rooms: Rooms): Materials
   return mapValues(MATERIAL_SLOTS, (slot) => {
     const material = new ShaderMaterial({
       ...PROGRAMS[slot.program],
-      uniforms: { ...passUniforms, ...rooms[slot.room].uniforms, ...createUniforms(createFinish({})) },
+      uniforms: { ...passUniforms, ...rooms[slot.room].uniforms, ...createUniforms({ finishData: FINISH_STRUCT.pack({}), colorMap: null, patternMap: null }) },
       depthWrite: !isTranslucent(slot),
-      // Keeps the framebuffer opaque; the view behind a GLView would show through otherwise.
-      blendSrcAlpha: OneFactor,
+      // Preserves the framebuffer's alpha; the view behind a GLView would show through otherwise.
+      blendSrcAlpha: ZeroFactor,
       blendDstAlpha: OneFactor,
     });
     setBlending(material, isTranslucent(slot));
@@ -36,6 +36,9 @@ export function createMaterials(passUniforms: Uniforms, rooms: Rooms): Materials
 
 /** Below 1, the landing is blended over the cut-away cabin. */
 export function setLandingOpacity(materials: Materials, rooms: Rooms, roomOpacity: number): void {
+  if (rooms.landing.uniforms.roomOpacity?.value === roomOpacity) {
+    return;
+  }
   rooms.landing.set({ roomOpacity });
   for (const slot of SLOT_NAMES) {
     const definition = MATERIAL_SLOTS[slot];

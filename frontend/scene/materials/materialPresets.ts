@@ -10,6 +10,7 @@ interface MaterialPreset extends Partial<Finish> {
 const POLISHED_METAL: MaterialPreset = {
   metalness: 0.97,
   roughness: 0.04,
+  neutrality: 0.08,
   bandStrength: 0.24,
   waviness: 0.0018,
   colorGain: 1.15,
@@ -19,8 +20,10 @@ export const MATERIAL_PRESETS: Record<Material, MaterialPreset> = {
   brushedMetal: {
     metalness: 0.86,
     roughness: 0.25,
-    grainStretch: 0.42,
-    bandStrength: 0.5,
+    brushSlope: 0.12,
+    bumpSlopes: [0.2, 0],
+    neutrality: 1,
+    bandStrength: 0.45,
     colorGain: 1.35,
     seedWeight: 1,
   },
@@ -29,8 +32,10 @@ export const MATERIAL_PRESETS: Record<Material, MaterialPreset> = {
   satinMetal: {
     metalness: 0.8,
     roughness: 0.42,
+    bumpSlopes: [0.1, 0.1],
+    neutrality: 1,
     bandStrength: 0.42,
-    bandFrequencies: [15, 5],
+    bandFrequencies: [4.3, 1.4],
     colorGain: 1.35,
   },
   etchedMetal: POLISHED_METAL,
@@ -38,9 +43,9 @@ export const MATERIAL_PRESETS: Record<Material, MaterialPreset> = {
   paint: { roughness: 0.55, reflectance: 0.03 },
   laminate: { roughness: 0.62, reflectance: 0.025, seedWeight: 1 },
   wood: { roughness: 0.42, reflectance: 0.035, seedWeight: 1 },
-  glass: { roughness: 0.02, reflectance: 0.06 },
+  glass: { roughness: 0.02, reflectance: 0.06, sheenStrength: 1.1 },
   clearGlass: { roughness: 0.02, reflectance: 0.08 },
-  polishedStone: { roughness: 0.06, reflectance: 0.045, seedWeight: 1 },
+  polishedStone: { roughness: 0.06, reflectance: 0.045, sheenStrength: 1, seedWeight: 1 },
   honedStone: { roughness: 0.45, reflectance: 0.03, seedWeight: 1 },
   leather: { roughness: 0.46, reflectance: 0.045, seedWeight: 1 },
   textile: { roughness: 1 },
@@ -49,3 +54,8 @@ export const MATERIAL_PRESETS: Record<Material, MaterialPreset> = {
   diffuser: { roughness: 0.6, reflectance: 0.03 },
   existing: { roughness: 1 },
 };
+
+/** Whether a wall of this finish shows a sharp image of the cabin. */
+export function isMirrorFinish(source: { material: Material } | null): boolean {
+  return source?.material === 'mirror' || source?.material === 'polishedMetal';
+}

@@ -19,6 +19,11 @@ export const PART_GROUPS = [
 
 export type PartGroup = (typeof PART_GROUPS)[number];
 
+/** Returns one bit for each of `groups`, by its index in PART_GROUPS. */
+export function computeGroupMask(groups: readonly PartGroup[]): number {
+  return groups.reduce((mask, group) => mask | (1 << PART_GROUPS.indexOf(group)), 0);
+}
+
 export interface PartShape {
   /** The geometry is rebuilt only when this changes. */
   cacheKey: string;

@@ -1,49 +1,88 @@
-import { CubeCamera, LinearMipmapLinearFilter, Vector3, WebGLCubeRenderTarget } from 'three';
-
-import { HANDRAIL_HEIGHT_MM } from '@/domain/cabinLayout/handrails';
+import { Color, LinearMipmapLinearFilter, Matrix4, Vector3, WebGLCubeRenderTarget, type Box3, type Vector3Tuple } from 'three';
 
 import type { RoomName } from '../lighting/room';
-import { preparePass, type SceneGraph } from '../sceneGraph';
-import type { SceneState } from '../sceneState';
-import { METERS_PER_MM } from '../units';
-import { computeRoomVisibility } from './visibility';
+import type { PartGroup } from '../parts/part';
+import type { SceneGraph } from '../sceneGraph';
+import { CAPTURE_SIZE_PX } from '../shaders/capture';
+import { CAPTURE_RANGE } from '../shaders/color';
+import { CABIN_GROUPS_BY_SIDE, listRoomGroups, type RoomSide } from './visibility';
 
-const CAPTURE_SIZE_PX = 256;
-const NEAR_PLANE_METERS = 0.2;
-const FAR_PLANE_METERS = 10;
+/** In half depths of the room; from the smallest cabin, this reaches the far wall of the landing. */
+const FAR_PLANE = 14;
 
-interface CapturePass {
-  /** Renders the cube map that the materials of `room` reflect. Leaves the render target unchanged. */
-  render(room: RoomName, state: SceneState, isOtherRoomVisible: boolean): void;
+interface CubeFace {
+  side: RoomSide;
+  /** An orthographic projection of that side of the cube from -1 to 1. */
+  projection: Matrix4;
+}
+
+function createCubeFace(side: RoomSide, direction: Vector3Tuple, up: Vector3Tuple): CubeFace {
+  const view = new Matrix4().lookAt(new Vector3(), new Vector3(...direction), new Vector3(...up)).invert();
+  return { side, projection: new Matrix4().makeOrthographic(-1, 1, 1, -1, 0, FAR_PLANE).multiply(view) };
+}
+
+/** In the order and orientation that OpenGL specifies. */
+const CUBE_FACES = [
+  createCubeFace('right', [1, 0, 0], [0, -1, 0]),
+  createCubeFace('left', [-1, 0, 0], [0, -1, 0]),
+  createCubeFace('ceiling', [0, 1, 0], [0, 0, 1]),
+  createCubeFace('floor', [0, -1, 0], [0, 0, -1]),
+  createCubeFace('front', [0, 0, 1], [0, -1, 0]),
+  createCubeFace('rear', [0, 0, -1], [0, -1, 0]),
+];
+/** The landing's other sides look the same in every design. */
+const LANDING_DOOR_FACES = CUBE_FACES.filter(({ side }) => side === 'rear');
+
+interface CaptureRequest {
+  room: RoomName;
+  bounds: Box3;
+  ambientColor: Color;
+  isDoorSeeThrough: boolean;
+}
+
+/** Renders the cube map that the materials of a room reflect. Changes the render target. */
+type CapturePass = (request: CaptureRequest) => void;
+
+function listFaceGroups({ room, isDoorSeeThrough }: CaptureRequest, side: RoomSide): PartGroup[] {
+  if (room === 'landing') {
+    return side === 'rear' ? listRoomGroups(isDoorSeeThrough, true) : ['landing'];
+  }
+  return side === 'front' ? listRoomGroups(false, isDoorSeeThrough) : CABIN_GROUPS_BY_SIDE[side];
 }
 
 // RGBA8, because expo-gl has no float targets.
-function createCubeCamera(): CubeCamera {
-  const target = new WebGLCubeRenderTarget(CAPTURE_SIZE_PX, {
-    generateMipmaps: true,
-    minFilter: LinearMipmapLinearFilter,
-  });
-  return new CubeCamera(NEAR_PLANE_METERS, FAR_PLANE_METERS, target);
+function createTarget(): WebGLCubeRenderTarget {
+  return new WebGLCubeRenderTarget(CAPTURE_SIZE_PX, { minFilter: LinearMipmapLinearFilter });
 }
 
-export function createCapturePass(graph: SceneGraph): CapturePass {
-  const cameras = { cabin: createCubeCamera(), landing: createCubeCamera() };
+/** Each face is an elevation of one side, so a part is drawn once and appears at its true position. */
+export function createCapturePass({ renderer, rooms, renderPass }: SceneGraph): CapturePass {
+  const targets = { cabin: createTarget(), landing: createTarget() };
+  const outdatedFaces = { cabin: CUBE_FACES, landing: CUBE_FACES };
 
-  return {
-    render(room, state, isOtherRoomVisible): void {
-      const isCabin = room === 'cabin';
-      // From this height, the handrails project onto the walls at their true height.
-      const captureOrigin = state.bounds[room]
-        .getCenter(new Vector3())
-        .setY(HANDRAIL_HEIGHT_MM * METERS_PER_MM);
-      const visibility = computeRoomVisibility(isCabin || isOtherRoomVisible, !isCabin || isOtherRoomVisible);
-      preparePass(graph, visibility, { eyePosition: captureOrigin, isCapturePass: true });
-      graph.rooms[room].set({ captureOrigin, captureMap: null, captureSize: 0 });
+  return (request) => {
+    const { room, bounds, ambientColor } = request;
+    const eyePosition = bounds.getCenter(new Vector3());
+    const halfSize = bounds.getSize(new Vector3()).divideScalar(2);
+    const worldToCube = new Matrix4().scale(halfSize).setPosition(eyePosition).invert();
+    const radianceScale = new Color().fromArray(ambientColor.toArray().map((level) => 1 / (CAPTURE_RANGE * level)));
+    const target = targets[room];
 
-      const camera = cameras[room];
-      camera.position.copy(captureOrigin);
-      camera.update(graph.renderer, graph.root);
-      graph.rooms[room].set({ captureMap: camera.renderTarget.texture, captureSize: CAPTURE_SIZE_PX });
-    },
+    // A texture cannot be sampled while it is the render target.
+    rooms[room].set({ captureMap: null, hasCapture: false });
+    for (const face of outdatedFaces[room]) {
+      target.texture.generateMipmaps = face === outdatedFaces[room].at(-1);
+      renderer.setRenderTarget(target, CUBE_FACES.indexOf(face));
+      renderer.clear();
+      renderPass({
+        worldToClip: new Matrix4().multiplyMatrices(face.projection, worldToCube),
+        eyePosition,
+        visibleGroups: listFaceGroups(request, face.side),
+        radianceScale,
+        isCapturePass: true,
+      });
+    }
+    rooms[room].set({ captureMap: target.texture, hasCapture: true });
+    outdatedFaces[room] = room === 'landing' ? LANDING_DOOR_FACES : CUBE_FACES;
   };
 }

@@ -1,65 +1,66 @@
-import { Box2, Vector2, Vector3, Vector4, type PerspectiveCamera, type Vector3Tuple } from 'three';
+import { Box2, Color, CullFaceBack, CullFaceFront, Vector2, Vector3, Vector4, type Matrix4, type PerspectiveCamera, type Plane } from 'three';
 
-import type { Rectangle } from '@/domain/cabinLayout/shapes';
+import type { Mirror } from '../mirror';
+import type { PartGroup } from '../parts/part';
+import type { SceneGraph } from '../sceneGraph';
 
-import { listCorners } from '../geometry/shapes';
-import { extendIntoPlenum } from '../parts/shell';
-import { preparePass, type SceneGraph } from '../sceneGraph';
-import type { SceneState } from '../sceneState';
-import { computeRoomVisibility } from './visibility';
+const MIRROR_REFLECTANCE = new Color(0.84, 0.87, 0.87);
 
-const MIRROR_REFLECTANCE: Vector3Tuple = [0.84, 0.87, 0.87];
+interface View {
+  camera: PerspectiveCamera;
+  worldToClip: Matrix4;
+  /** In pixels. */
+  size: Vector2;
+}
 
-/** Returns the pixels that `mirror` can cover: the whole viewport if a corner is behind the near plane. */
-function computeScissor(
-  mirror: Rectangle,
-  state: SceneState,
-  camera: PerspectiveCamera,
-  size: Vector2,
-): Box2 {
+/** Returns the pixels that `mirror` can cover: the whole viewport if it is partly behind the eye. */
+function computeScissor(mirror: Mirror, { worldToClip, size }: View): Box2 {
   const viewport = new Box2(new Vector2(), size);
-  const corners = listCorners(extendIntoPlenum(mirror, state.layout.walls.rear.outline)).map(({ x, y }) =>
-    new Vector3(x, y, 0).applyMatrix4(state.placements.rear).project(camera),
-  );
-  if (corners.some((corner) => Math.abs(corner.z) > 1)) {
+  const pixels = mirror.corners
+    .map(({ x, y, z }) => new Vector4(x, y, z).applyMatrix4(worldToClip))
+    .filter(({ w }) => w > 0)
+    .map(({ x, y, w }) => new Vector2(x / w + 1, y / w + 1).multiply(size).divideScalar(2).round());
+  if (pixels.length > 0 && pixels.length < mirror.corners.length) {
     return viewport;
   }
-  const pixels = corners.map(({ x, y }) => new Vector2(x + 1, y + 1).multiply(size).divideScalar(2).round());
   return new Box2().setFromPoints(pixels).expandByScalar(1).intersect(viewport);
 }
 
-/** Draws the scene reflected in the rear wall, which needs neither a stencil nor a render target. */
-export function renderMirrorPass(
-  graph: SceneGraph,
-  state: SceneState,
-  camera: PerspectiveCamera,
-  hasLanding: boolean,
-): void {
-  const { renderer, root } = graph;
-  const { mirror } = state.layout.walls.rear;
-  const mirrorZ = state.bounds.cabin.min.z;
-  if (!mirror || camera.position.z <= mirrorZ) {
-    return;
-  }
-  const { width, height } = renderer.getCurrentViewport(new Vector4());
-  const scissor = computeScissor(mirror, state, camera, new Vector2(width, height));
-  if (scissor.isEmpty()) {
-    return;
-  }
+/** Returns the length, per unit of depth, of the longest ray in the camera's frustum. */
+function computeMaxRayLength({ projectionMatrixInverse, near }: PerspectiveCamera): number {
+  const lengths = [-1, 1].map((y) => new Vector3(1, y, -1).applyMatrix4(projectionMatrixInverse).length());
+  return Math.max(...lengths) / near;
+}
 
-  preparePass(
-    graph,
-    { ...computeRoomVisibility(true, hasLanding), rear: false },
-    {
-      eyePosition: camera.position.clone().setZ(2 * mirrorZ - camera.position.z),
-      passTint: MIRROR_REFLECTANCE,
-      mirrorTransform: [-1, 2 * mirrorZ],
-    },
-  );
+/** Lengyel's oblique near plane. It removes what is behind the mirror, such as the landing beyond a side wall. */
+function setNearPlane({ elements }: Matrix4, { normal, constant }: Plane, maxRayLength: number): void {
+  [normal.x, normal.y, normal.z, constant].forEach((coefficient, column) => {
+    elements[4 * column + 2] = (2 * coefficient) / maxRayLength - (elements[4 * column + 3] ?? 0);
+  });
+}
+
+/** Draws the reflected scene inside a scissor, which needs neither a stencil nor a render target. */
+export function renderMirrorPass(
+  { renderer, renderPass }: SceneGraph,
+  mirror: Mirror,
+  view: View,
+  visibleGroups: PartGroup[],
+): void {
+  const scissor = computeScissor(mirror, view);
+  if (scissor.isEmpty() || mirror.plane.distanceToPoint(view.camera.position) <= 0) {
+    return;
+  }
+  const worldToClip = view.worldToClip.clone().multiply(mirror.reflection);
+  setNearPlane(worldToClip, mirror.plane, computeMaxRayLength(view.camera));
+  const eyePosition = view.camera.position.clone().applyMatrix4(mirror.reflection);
+
   const scissorSize = scissor.getSize(new Vector2());
   renderer.setScissor(scissor.min.x, scissor.min.y, scissorSize.x, scissorSize.y);
   renderer.setScissorTest(true);
-  renderer.render(root, camera);
+  // The reflection reverses the winding of every triangle.
+  renderer.state.setCullFace(CullFaceFront);
+  renderPass({ worldToClip, eyePosition, visibleGroups, radianceScale: MIRROR_REFLECTANCE });
+  renderer.state.setCullFace(CullFaceBack);
   renderer.clearDepth();
   renderer.setScissorTest(false);
 }

@@ -1,85 +1,124 @@
-export const MAX_DOWNLIGHT_COUNT = 6;
-
-/** Direct and ambient light. Lengths are metres. */
+/** Direct and ambient light, and the lamps' highlights. Lengths are metres. */
 export const lightingFunctions = /* glsl */ `
-uniform vec3 lampColor;
-uniform vec3 lampIntensities; // Downlights, area light and cove.
-uniform vec3 floorBounceColor;
-uniform vec2 downlightPositions[${MAX_DOWNLIGHT_COUNT}]; // x and z on the ceiling.
-uniform int downlightCount;
-uniform vec2 beamCosines; // At the outer and inner edge of a downlight's beam.
-uniform vec4 areaLightBounds; // Minimum x and z, then maximum x and z.
+uniform mat4 downlightPairs;
 
 const float BEAM_SPILL = 0.1;
 const float LAMP_RADIUS_SQUARED = 0.08;
-const float MIN_LOBE_WIDTH = 0.014;
-const float GRAIN_LOBE_FACTOR = 1.4;
-const float HIGHLIGHT_ENERGY = 0.07;
+const float LAMP_LOBE_SLOPE = 0.022;
+const float HIGHLIGHT_ENERGY = 0.3;
 const float MAX_HIGHLIGHT = 25.0;
-const vec3 COVE_RANGES = vec3(0.16, 1.1, 0.22); // Bright band and long wash down a wall; reach from the wall.
-const vec2 COVE_WEIGHTS = vec2(0.8, 0.5);
+const float EMITTER_RECESS = 0.03; // Of the cove and the area light, above the ceiling's face.
+const float COVE_WASH_STRETCH = 1.7; // Lengthens the wash, as the light scattered inside a real cove does.
+// A narrower lobe resolves the shape of strips and rings, which the capture has and one rectangle has not.
+const vec2 AREA_HIGHLIGHT_SLOPES = vec2(0.01, 0.09);
 // Ambient light that favors one direction separates adjoining walls of the same finish.
-const float AMBIENT_DIRECTIONALITY = 0.18;
+const float AMBIENT_DIRECTIONALITY = 0.16;
 const float FLOOR_AMBIENT_GAIN = 0.3;
+const float WALL_BOUNCE = 0.55;
 
 struct Lighting {
   vec3 irradiance;
   vec3 highlight;
-  float occlusion;
+  float visibility;
 };
 
-// Lambert's formula for a polygon, with the four edges in the components of each vector.
-float computeAreaFormFactor(vec3 normal) {
-  float height = max(roomMax.y - worldPosition.y, 0.001);
-  vec4 cornerX = areaLightBounds.xxzz - worldPosition.x;
-  vec4 cornerZ = areaLightBounds.ywwy - worldPosition.z;
-  vec4 inverseLength = inversesqrt(cornerX * cornerX + cornerZ * cornerZ + height * height);
-  vec4 startX = cornerX * inverseLength, startY = height * inverseLength, startZ = cornerZ * inverseLength;
-  vec4 endX = startX.yzwx, endY = startY.yzwx, endZ = startZ.yzwx;
-  vec4 cosine = clamp(startX * endX + startY * endY + startZ * endZ, -0.9999, 0.9999);
-  vec4 projectedCross = normal.x * (startY * endZ - startZ * endY)
-    + normal.y * (startZ * endX - startX * endZ)
-    + normal.z * (startX * endY - startY * endX);
-  return max(dot(projectedCross, acos(cosine) * inversesqrt(1.0 - cosine * cosine)), 0.0) / FULL_TURN;
+// Returns the vector whose dot product with a normal is the form factor of a rectangle in the ceiling.
+// It is the product of the exact results for two infinite strips.
+vec3 computeFormFactors(vec4 bounds, float height) {
+  vec4 offsets = bounds - worldPosition.xzxz;
+  vec4 inverseDistances = inversesqrt(offsets * offsets + height * height);
+  vec4 sines = offsets * inverseDistances;
+  vec2 facing = 0.5 * (sines.zw - sines.xy);
+  vec2 lateral = 0.5 * height * (inverseDistances.xy - inverseDistances.zw);
+  return vec3(lateral.x * facing.y, facing.x * facing.y, lateral.y * facing.x);
 }
 
-float computeCoveWash(vec3 normal) {
-  float drop = max(roomMax.y - worldPosition.y, 0.0);
-  vec2 wallDistance = max(min(worldPosition.xz - roomMin.xz, roomMax.xz - worldPosition.xz), 0.0);
-  vec3 falloff = computeFalloff(vec3(drop, drop, min(wallDistance.x, wallDistance.y)) / COVE_RANGES);
-  return (1.0 - 0.8 * abs(normal.y)) * dot(COVE_WEIGHTS, falloff.xy) * falloff.z;
+// The reflection lobe where it meets the plane of the ceiling.
+struct Footprint {
+  vec2 center;
+  vec2 squaredRadii;
+  float weight; // The fraction of the lobe that points upward.
+};
+
+Footprint computeFootprint(Surface surface, float height) {
+  vec3 ray = surface.reflectedRay;
+  float verticalSpread = abs(surface.grainSpread.y) + abs(surface.crossGrainSpread.y) + 0.01;
+  // The mean rise of the upward part of the lobe; it tends to ray.y for a steep ray.
+  float hypotenuse = length(vec2(ray.y, verticalSpread));
+  float rise = 0.5 * (ray.y + hypotenuse);
+  vec2 run = ray.xz / rise;
+  vec2 grainRadii = (surface.grainSpread.xz - run * surface.grainSpread.y) * height / rise;
+  vec2 crossGrainRadii = (surface.crossGrainSpread.xz - run * surface.crossGrainSpread.y) * height / rise;
+  vec2 squaredRadii = grainRadii * grainRadii + crossGrainRadii * crossGrainRadii + 1e-6;
+  return Footprint(worldPosition.xz + run * height, squaredRadii, rise / hypotenuse);
 }
 
-// Returns the downlights' irradiance and their anisotropic highlight.
+// Returns the fraction of the lobe inside bounds; x / sqrt(1 + x * x) integrates GGX's slope distribution.
+float integrateFootprint(Footprint footprint, vec4 bounds) {
+  vec4 offsets = bounds - footprint.center.xyxy;
+  vec4 integrals = offsets * inversesqrt(offsets * offsets + footprint.squaredRadii.xyxy);
+  vec2 fractions = 0.5 * (integrals.zw - integrals.xy);
+  return footprint.weight * fractions.x * fractions.y;
+}
+
+// This and the next two functions return a lamp's irradiance and its highlight.
+vec2 computeAreaLight(Surface surface, Footprint footprint, float height) {
+  float formFactor = max(dot(surface.normal, computeFormFactors(room.areaLightBounds, height)), 0.0);
+  float blur = smoothstep(AREA_HIGHLIGHT_SLOPES.x, AREA_HIGHLIGHT_SLOPES.y, surface.lobeSlopes.x);
+  return room.areaLightRadiance * vec2(formFactor, blur * integrateFootprint(footprint, room.areaLightBounds));
+}
+
+// The emitter is the ceiling's outline minus its body.
+vec2 computeCoveLight(Surface surface, Footprint footprint, float height) {
+  if (room.coveRadiance == 0.0) return vec2(0.0);
+  vec4 outline = vec4(room.minCorner.xz, room.maxCorner.xz);
+  vec4 body = outline + room.coveWidth * vec4(1.0, 1.0, -1.0, -1.0);
+  float washHeight = height / COVE_WASH_STRETCH;
+  float formFactor = dot(surface.normal, computeFormFactors(outline, washHeight) - computeFormFactors(body, washHeight));
+  float highlight = integrateFootprint(footprint, outline) - integrateFootprint(footprint, body);
+  return room.coveRadiance * vec2(max(formFactor, 0.0), highlight);
+}
+
 vec2 computeDownlights(Surface surface) {
-  vec2 lobeWidth = max(surface.coneAngle, MIN_LOBE_WIDTH) + vec2(GRAIN_LOBE_FACTOR * surface.grainStretch, 0.0);
-  vec3 alongGrain = surface.grainAxis / lobeWidth.x;
-  vec3 acrossGrain = surface.crossGrainAxis / lobeWidth.y;
+  vec2 lobeSlopes = surface.lobeSlopes + LAMP_LOBE_SLOPE;
+  vec3 normal = surface.bumpedNormal;
+  vec3 alongGrain = cross(surface.crossGrainAxis, normal) / lobeSlopes.x;
+  vec3 acrossGrain = cross(surface.grainAxis, normal) / lobeSlopes.y;
   vec2 total = vec2(0.0);
-  for (int index = 0; index < downlightCount; index++) {
-    vec3 offset = vec3(downlightPositions[index], roomMax.y).xzy - worldPosition;
+  for (int index = 0; index < int(room.downlightCount); index++) {
+    vec4 pair = downlightPairs[index >> 1];
+    vec3 offset = vec3((index & 1) == 0 ? pair.xy : pair.zw, room.maxCorner.y).xzy - worldPosition;
     float distanceSquared = dot(offset, offset);
     vec3 toLight = offset * inversesqrt(distanceSquared + 1e-6);
-    float beam = (smoothstep(beamCosines.x, beamCosines.y, toLight.y) + BEAM_SPILL) * max(toLight.y, 0.0);
+    float beam = (smoothstep(room.beamCosines.x, room.beamCosines.y, toLight.y) + BEAM_SPILL) * max(toLight.y, 0.0);
     float irradiance = beam * max(dot(surface.normal, toLight), 0.0) / (distanceSquared + LAMP_RADIUS_SQUARED);
     vec3 halfway = toLight + surface.toEye;
-    vec2 slope = vec2(dot(halfway, alongGrain), dot(halfway, acrossGrain)) / max(dot(halfway, surface.normal), 0.01);
-    // (1 - x / 4)^4 approximates the Ward lobe's exp(-x).
-    float lobe = max(1.0 - 0.25 * dot(slope, slope), 0.0);
-    lobe *= lobe;
+    float normalComponent = max(dot(halfway, normal), 0.15);
+    vec2 slopes = vec2(dot(halfway, alongGrain), dot(halfway, acrossGrain));
+    // The square root of the GGX distribution times an approximate visibility term.
+    float lobe = dot(halfway, halfway) / (normalComponent * (normalComponent * normalComponent + dot(slopes, slopes)));
     total += irradiance * vec2(1.0, lobe * lobe);
   }
-  return total * vec2(1.0, min(HIGHLIGHT_ENERGY / (lobeWidth.x * lobeWidth.y), MAX_HIGHLIGHT));
+  float peak = min(HIGHLIGHT_ENERGY / (lobeSlopes.x * lobeSlopes.y), MAX_HIGHLIGHT);
+  return room.downlightIntensity * total * vec2(1.0, peak);
+}
+
+vec3 computeAmbientLight(vec3 normal, float visibility) {
+  float gain = 1.0 + AMBIENT_DIRECTIONALITY * abs(normal.z) + FLOOR_AMBIENT_GAIN * max(normal.y, 0.0);
+  vec3 unoccluded = room.ambientColor * gain + room.floorBounceColor * max(-normal.y, 0.0);
+  return unoccluded * mix(WALL_BOUNCE * room.wallColor, vec3(1.0), visibility);
 }
 
 Lighting computeLighting(Surface surface) {
-  vec3 normal = surface.normal;
-  float occlusion = computeCornerOcclusion(normal);
-  vec2 downlights = computeDownlights(surface);
-  float direct = dot(lampIntensities, vec3(downlights.x, computeAreaFormFactor(normal), computeCoveWash(normal)));
-  vec3 ambient = ambientColor * (1.0 + AMBIENT_DIRECTIONALITY * normal.z + FLOOR_AMBIENT_GAIN * max(normal.y, 0.0))
-    + floorBounceColor * max(-normal.y, 0.0);
-  vec3 irradiance = lampColor * direct * mix(1.0, occlusion, 0.5) + ambient * occlusion;
-  return Lighting(irradiance * lightTint * computeHandrailShadow(), lampColor * lampIntensities.x * downlights.y, occlusion);
+  float height = max(room.maxCorner.y - worldPosition.y, 0.0) + EMITTER_RECESS;
+  Footprint footprint = computeFootprint(surface, height);
+  vec2 lamps = computeAreaLight(surface, footprint, height)
+    + computeCoveLight(surface, footprint, height)
+    + computeDownlights(surface);
+  float visibility = computeCornerVisibility(surface.normal);
+  vec3 irradiance = room.lampColor * lamps.x * mix(1.0, visibility, 0.4) + computeAmbientLight(surface.normal, visibility);
+  // A highlight belongs to one viewpoint, so neither a capture nor a floor's steepened view may contain it.
+  float highlight = isCapturePass || finish.viewSlopeBias > 0.0 ? 0.0 : lamps.y;
+  return Lighting(irradiance * lightTint, room.lampColor * lightTint * highlight, visibility);
 }
 `;

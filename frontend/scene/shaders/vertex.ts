@@ -1,24 +1,57 @@
+import { ROOM_STRUCT } from '../lighting/room';
+import { FINISH_STRUCT } from '../materials/finish';
 import { METERS_PER_MM } from '../units';
 import { captureRange, luminanceWeights } from './color';
-import { varyings } from './varyings';
+import { litVaryings, varyings } from './varyings';
 
-export const vertexShader = /* glsl */ `
+const vertexFunctions = /* glsl */ `
 ${varyings}
-${luminanceWeights}
-${captureRange}
+${FINISH_STRUCT.declaration}
 attribute vec3 mapping; // Millimetres from the texture origin, and the texture seed.
 attribute vec3 tint;
+attribute float groupIndex;
 
-uniform vec2 mirrorTransform; // Scale and offset that undo the mirror pass's reflection of z.
-uniform mat3 mapTransform;
-uniform float seedWeight;
-uniform float slideLimit; // Largest abs(x) in metres.
+uniform int visibleGroupMask;
+
+const vec2 SEED_DIRECTION = vec2(1.0, 3.7);
+const vec4 CLIPPED_POSITION = vec4(2.0, 2.0, 2.0, 1.0);
+
+void transformVertex() {
+  worldPosition = position;
+  // Crops a sliding leaf at its pocket; in the cut-away it would protrude from the cabin.
+  vec3 limits = finish.slideLimits;
+  float overshoot = step(limits.z, worldPosition.z) * (worldPosition.x - clamp(worldPosition.x, limits.x, limits.y));
+  worldPosition.x -= overshoot;
+  vec2 mappedPosition = mapping.xy + vec2(overshoot / ${METERS_PER_MM}, 0.0);
+
+  worldNormal = normalize(normal);
+  mapCoordinates = (finish.mapTransform * vec3(mappedPosition, 1.0)).xy + finish.seedWeight * mapping.z * SEED_DIRECTION;
+  sheetPosition = mappedPosition * ${METERS_PER_MM};
+  vertexTint = tint;
+  bool isVisible = (visibleGroupMask & (1 << int(groupIndex))) != 0;
+  gl_Position = isVisible ? projectionMatrix * vec4(worldPosition, 1.0) : CLIPPED_POSITION;
+}
+`;
+
+export const vertexShader = /* glsl */ `
+${vertexFunctions}
+
+void main() {
+  unpackFinish();
+  transformVertex();
+}
+`;
+
+export const litVertexShader = /* glsl */ `
+${vertexFunctions}
+${litVaryings}
+${ROOM_STRUCT.declaration}
+${luminanceWeights}
+${captureRange}
 uniform sampler2D lightTintMap;
 uniform samplerCube captureMap;
-uniform float reflectionContrast;
 
 const float LAST_MIP_LEVEL = 16.0;
-const vec2 SEED_DIRECTION = vec2(1.0, 3.7);
 const float LIGHT_TINT_STRENGTH = 0.32;
 const float LIGHT_TINT_BLACK_LEVEL = 0.12;
 const float DARKEST_PRINT_TRANSMISSION = 0.6;
@@ -35,25 +68,15 @@ vec3 computeLightTint() {
 
 // Read from the capture, so that it matches the reflections of a draft, which are the previous design's.
 float computeMeanWallLuminance() {
-  if (reflectionContrast == 0.0) return 1.0;
   vec3 texel = textureLod(captureMap, REAR_CORNER_DIRECTION, LAST_MIP_LEVEL).rgb;
   return CAPTURE_RANGE * dot(texel * texel, LUMINANCE_WEIGHTS) + WALL_BLACK_LEVEL;
 }
 
 void main() {
-  vec4 drawnPosition = modelMatrix * vec4(position, 1.0);
-  // Crops a sliding leaf at its pocket; in the cut-away it would protrude from the cabin.
-  float overshoot = drawnPosition.x - clamp(drawnPosition.x, -slideLimit, slideLimit);
-  drawnPosition.x -= overshoot;
-  vec2 mappedPosition = mapping.xy + vec2(overshoot / ${METERS_PER_MM}, 0.0);
-
-  worldPosition = vec3(drawnPosition.xy, drawnPosition.z * mirrorTransform.x + mirrorTransform.y);
-  worldNormal = normalize(mat3(modelMatrix) * normal) * vec3(1.0, 1.0, mirrorTransform.x);
-  mapCoordinates = (mapTransform * vec3(mappedPosition, 1.0)).xy + seedWeight * mapping.z * SEED_DIRECTION;
-  sheetPosition = mappedPosition * ${METERS_PER_MM};
-  vertexTint = tint;
-  lightTint = computeLightTint();
-  meanWallLuminance = computeMeanWallLuminance();
-  gl_Position = projectionMatrix * viewMatrix * drawnPosition;
+  unpackFinish();
+  unpackRoom();
+  transformVertex();
+  lightTint = room.hasLightTint ? computeLightTint() : vec3(1.0);
+  meanWallLuminance = finish.reflectionContrast > 0.0 ? computeMeanWallLuminance() : 1.0;
 }
 `;

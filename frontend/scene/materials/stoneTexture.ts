@@ -1,10 +1,5 @@
+import once from 'lodash/once';
 import { DataTexture, LinearFilter, LinearMipmapLinearFilter, MathUtils, RepeatWrapping } from 'three';
-
-export interface BuiltInTextures {
-  white: DataTexture;
-  /** Gray vein-cut limestone for the landing. */
-  stone: DataTexture;
-}
 
 const BYTES_PER_TEXEL = 4;
 const STONE_SIZE = { width: 32, height: 256 };
@@ -14,27 +9,6 @@ const STONE_OCTAVES = [
   { columnCount: 3, rowCount: 47, amplitude: 0.05 },
   { columnCount: 11, rowCount: 128, amplitude: 0.04 },
 ];
-
-/** `computeLevel` receives texture coordinates and returns an sRGB level from 0 to 1. */
-function createGrayTexture(
-  width: number,
-  height: number,
-  computeLevel: (u: number, v: number) => number,
-): DataTexture {
-  const bytes = new Uint8Array(width * height * BYTES_PER_TEXEL);
-  for (let index = 0; index < width * height; index++) {
-    const level = computeLevel((index % width) / width, Math.floor(index / width) / height);
-    bytes.fill(Math.round(255 * level), index * BYTES_PER_TEXEL, (index + 1) * BYTES_PER_TEXEL);
-  }
-  const texture = new DataTexture(bytes, width, height);
-  texture.wrapS = RepeatWrapping;
-  texture.wrapT = RepeatWrapping;
-  texture.magFilter = LinearFilter;
-  texture.minFilter = LinearMipmapLinearFilter;
-  texture.generateMipmaps = true;
-  texture.needsUpdate = true;
-  return texture;
-}
 
 /** Returns tileable value noise with a mean of 0. */
 function createNoise({
@@ -62,12 +36,28 @@ function createNoise({
   };
 }
 
-export function createBuiltInTextures(): BuiltInTextures {
+// Computed once for all contexts.
+const getStoneTexels = once((): Uint8Array<ArrayBuffer> => {
+  const { width, height } = STONE_SIZE;
   const octaves = STONE_OCTAVES.map(createNoise);
-  return {
-    white: createGrayTexture(1, 1, () => 1),
-    stone: createGrayTexture(STONE_SIZE.width, STONE_SIZE.height, (u, v) =>
-      octaves.reduce((level, sampleNoise) => level + sampleNoise(u, v), STONE_MEAN_LEVEL),
-    ),
-  };
+  const texels = new Uint8Array(width * height * BYTES_PER_TEXEL);
+  for (let index = 0; index < width * height; index++) {
+    const u = (index % width) / width;
+    const v = Math.floor(index / width) / height;
+    const level = octaves.reduce((sum, sampleNoise) => sum + sampleNoise(u, v), STONE_MEAN_LEVEL);
+    texels.fill(Math.round(255 * level), index * BYTES_PER_TEXEL, (index + 1) * BYTES_PER_TEXEL);
+  }
+  return texels;
+});
+
+/** Gray vein-cut limestone for the landing. */
+export function createStoneTexture(): DataTexture {
+  const texture = new DataTexture(getStoneTexels(), STONE_SIZE.width, STONE_SIZE.height);
+  texture.wrapS = RepeatWrapping;
+  texture.wrapT = RepeatWrapping;
+  texture.magFilter = LinearFilter;
+  texture.minFilter = LinearMipmapLinearFilter;
+  texture.generateMipmaps = true;
+  texture.needsUpdate = true;
+  return texture;
 }
