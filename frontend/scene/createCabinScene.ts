@@ -1,5 +1,16 @@
 import partition from 'lodash/partition';
-import { BufferGeometry, Group, LinearSRGBColorSpace, Matrix4, Mesh, PerspectiveCamera, Vector2, Vector4, type Color, type WebGLRenderer, type WebGLRenderTarget } from 'three';
+import {
+  BufferGeometry,
+  Group,
+  LinearSRGBColorSpace,
+  Matrix4,
+  Mesh,
+  PerspectiveCamera,
+  Vector2,
+  type Color,
+  type WebGLRenderer,
+  type WebGLRenderTarget,
+} from 'three';
 
 import type { CabinDesign } from '@/types/design';
 
@@ -106,7 +117,11 @@ export function createCabinScene(renderer: WebGLRenderer): CabinScene {
     hasChangedSinceCapture = false;
   }
 
-  function updateCapture(room: RoomName, { bounds, ambientColors }: DrawnState, isDoorSeeThrough: boolean): void {
+  function updateCapture(
+    room: RoomName,
+    { bounds, ambientColors }: DrawnState,
+    isDoorSeeThrough: boolean,
+  ): void {
     if (pendingCaptures.delete(room)) {
       setLandingOpacity(materials, rooms, 1);
       renderCapture({ room, bounds: bounds[room], ambientColor: ambientColors[room], isDoorSeeThrough });
@@ -118,8 +133,15 @@ export function createCabinScene(renderer: WebGLRenderer): CabinScene {
       return;
     }
     const { design, layout, bounds, mirror } = state;
-    const landingOpacity = computeLandingOpacity(pose);
+    const size = target
+      ? new Vector2(target.width, target.height)
+      : renderer.getDrawingBufferSize(new Vector2());
+    applyPose(camera, pose, design.size, size.width / size.height);
+    const worldToClip = new Matrix4().multiplyMatrices(camera.projectionMatrix, camera.matrixWorldInverse);
     const isDoorSeeThrough = doorOpenFraction > 0 || hasDoorWindow(state);
+    const landingOpacity = bounds.cabin.containsPoint(camera.position)
+      ? Number(isDoorSeeThrough)
+      : computeLandingOpacity(pose);
     const hasLanding = landingOpacity > 0;
     const hasCabin = landingOpacity < 1 || isDoorSeeThrough;
 
@@ -135,18 +157,19 @@ export function createCabinScene(renderer: WebGLRenderer): CabinScene {
     }
 
     renderer.setRenderTarget(target);
-    const { width, height } = renderer.getCurrentViewport(new Vector4());
-    applyPose(camera, pose, design.size, width / height);
-    const worldToClip = new Matrix4().multiplyMatrices(camera.projectionMatrix, camera.matrixWorldInverse);
     renderer.clear();
     if (mirror && hasCabin) {
-      const mirroredGroups = listRoomGroups(true, isDoorSeeThrough).filter((group) => group !== layout.cabin.mirrorWall);
+      const mirroredGroups = listRoomGroups(true, isDoorSeeThrough).filter(
+        (group) => group !== layout.cabin.mirrorWall,
+      );
       setLandingOpacity(materials, rooms, 1);
-      renderMirrorPass(graph, mirror, { camera, worldToClip, size: new Vector2(width, height) }, mirroredGroups);
+      renderMirrorPass(graph, mirror, { camera, worldToClip, size }, mirroredGroups);
     }
 
     const visibleGroups =
-      landingOpacity < 1 ? listCutawayGroups(camera.position, bounds.cabin, hasLanding) : listRoomGroups(hasCabin, hasLanding);
+      landingOpacity < 1
+        ? listCutawayGroups(camera.position, bounds.cabin, hasLanding)
+        : listRoomGroups(hasCabin, hasLanding);
     setLandingOpacity(materials, rooms, hasLanding ? landingOpacity : 1);
     graph.renderPass({ worldToClip, eyePosition: camera.position, visibleGroups });
   }

@@ -44,7 +44,13 @@ export function createSceneGraph(renderer: WebGLRenderer): SceneGraph {
   const materials = createMaterials(passUniforms.uniforms, rooms);
 
   function renderPass(pass: Pass): void {
-    const { worldToClip, eyePosition, visibleGroups, radianceScale = UNIT_SCALE, isCapturePass = false } = pass;
+    const {
+      worldToClip,
+      eyePosition,
+      visibleGroups,
+      radianceScale = UNIT_SCALE,
+      isCapturePass = false,
+    } = pass;
     camera.projectionMatrix = worldToClip;
     camera.layers.mask = computeGroupMask(visibleGroups);
     passUniforms.set({ eyePosition, radianceScale, isCapturePass, visibleGroupMask: camera.layers.mask });

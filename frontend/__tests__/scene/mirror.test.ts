@@ -4,7 +4,7 @@ import { buildCabinSize, buildDesign } from '@/__tests__/support/factories';
 import { findMirror } from '@/scene/mirror';
 import { createSceneState } from '@/scene/sceneState';
 
-const SIZE = buildCabinSize({ cabinWidthMm: 1600, cabinDepthMm: 1400 });
+const SIZE = buildCabinSize(1600, 1400);
 
 test.each([
   ['left', [-1.6, 1, 0]],

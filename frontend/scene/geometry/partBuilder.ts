@@ -28,7 +28,11 @@ export interface PartBuilder {
 
 type VertexLists = Record<keyof VertexData, number[]>;
 
-function createWriter({ vertices, indices }: VertexLists, style: ShapeStyle, groupIndex: number): ShapeWriter {
+function createWriter(
+  { vertices, indices }: VertexLists,
+  style: ShapeStyle,
+  groupIndex: number,
+): ShapeWriter {
   const { tint = [1, 1, 1], textureOrigin = { x: 0, y: 0 }, textureSeed = 0 } = style;
   // Indexed access: destructuring and spreading use iterators, which are slow without a JIT.
   return {

@@ -1,5 +1,11 @@
 import sumBy from 'lodash/sumBy';
-import { BufferAttribute, BufferGeometry, InterleavedBuffer, InterleavedBufferAttribute, type Matrix4 } from 'three';
+import {
+  BufferAttribute,
+  BufferGeometry,
+  InterleavedBuffer,
+  InterleavedBufferAttribute,
+  type Matrix4,
+} from 'three';
 
 /** The attributes of a vertex, in the order in which they are interleaved. */
 const ATTRIBUTE_SIZES = { position: 3, normal: 3, mapping: 3, tint: 3, groupIndex: 1 };
@@ -33,7 +39,10 @@ export function transformVertexData({ vertices, indices }: VertexData, placement
   transformAttribute(placedVertices, 0, placement, 1);
   transformAttribute(placedVertices, NORMAL_OFFSET, placement, 0);
   // A mirroring placement reverses the winding.
-  return { vertices: placedVertices, indices: placement.determinant() < 0 ? indices.slice().reverse() : indices };
+  return {
+    vertices: placedVertices,
+    indices: placement.determinant() < 0 ? indices.slice().reverse() : indices,
+  };
 }
 
 function concatenateVertexData(sources: VertexData[]): VertexData {

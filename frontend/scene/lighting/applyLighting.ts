@@ -31,7 +31,10 @@ export function applyLighting(
   lightTintMap: Texture | undefined,
 ): Record<RoomName, Color> {
   const { layout, bounds } = state;
-  const doors = { doorBounds: computeDoorBounds(state), doorHeight: layout.cabin.size.doorHeightMm * METERS_PER_MM };
+  const doors = {
+    doorBounds: computeDoorBounds(state),
+    doorHeight: layout.cabin.size.doorHeightMm * METERS_PER_MM,
+  };
   const mirrorBounds = mirror?.bounds.clone().expandByScalar(MIRROR_TOLERANCE_METERS);
   const lighting = {
     cabin: {
@@ -44,7 +47,12 @@ export function applyLighting(
     landing: computeLandingLighting(bounds.landing),
   };
   for (const name of ['cabin', 'landing'] as const) {
-    setRoomLighting(rooms[name], { ...lighting[name], ...doors, minCorner: bounds[name].min, maxCorner: bounds[name].max });
+    setRoomLighting(rooms[name], {
+      ...lighting[name],
+      ...doors,
+      minCorner: bounds[name].min,
+      maxCorner: bounds[name].max,
+    });
   }
   rooms.cabin.set({ lightTintMap: lightTintMap ?? null });
   return { cabin: lighting.cabin.ambientColor, landing: lighting.landing.ambientColor };

@@ -72,7 +72,9 @@ function computeAreaLightBounds(ceiling: CeilingLayout): Vector4Tuple {
 }
 
 function computeMeanWallColor({ cabin }: CabinLayout): Color {
-  const colors = WALL_SIDES.map((side) => new Color((cabin.walls[side] ?? cabin.trimFinish)?.baseColor ?? 'silver'));
+  const colors = WALL_SIDES.map(
+    (side) => new Color((cabin.walls[side] ?? cabin.trimFinish)?.baseColor ?? 'silver'),
+  );
   return colors.reduce((sum, color) => sum.add(color)).multiplyScalar(1 / colors.length);
 }
 
@@ -86,16 +88,25 @@ export function computeCabinLighting(layout: CabinLayout): RoomLighting {
   const { cabin, ceiling } = layout;
   const wallColor = computeMeanWallColor(layout);
   if (!cabin.lightsOn) {
-    return { downlights: [], ambientColor: new Color(...UNLIT_AMBIENT_COLOR).add(computeDaylight(layout)), wallColor };
+    return {
+      downlights: [],
+      ambientColor: new Color(...UNLIT_AMBIENT_COLOR).add(computeDaylight(layout)),
+      wallColor,
+    };
   }
 
   const { ambient, downlight = 0, area = 0, cove = 0, beamCosines } = LIGHTING_SCHEMES[ceiling.style];
   // Keeps the exposure across sizes: the number of downlights is fixed, while a luminous surface grows.
   const sizeFactor = Math.cbrt(getArea(ceiling.outline) / REFERENCE_AREA_MM2);
   const lampColor = getLampColor(cabin);
-  const floorColor = new Color(1, 1, 1).lerp(new Color(cabin.floor?.baseColor ?? 'gray'), FLOOR_BOUNCE.floorColorWeight);
+  const floorColor = new Color(1, 1, 1).lerp(
+    new Color(cabin.floor?.baseColor ?? 'gray'),
+    FLOOR_BOUNCE.floorColorWeight,
+  );
   return {
-    ambientColor: getLampColor(cabin, AMBIENT_NEUTRALITY).multiplyScalar(ambient).add(computeDaylight(layout)),
+    ambientColor: getLampColor(cabin, AMBIENT_NEUTRALITY)
+      .multiplyScalar(ambient)
+      .add(computeDaylight(layout)),
     wallColor,
     floorBounceColor: floorColor.multiply(lampColor).multiplyScalar(FLOOR_BOUNCE.intensity),
     lampColor,

@@ -1,4 +1,10 @@
-import { getHeight, insetRectangle, subtractRectangle, type Circle, type Rectangle } from '@/domain/cabinLayout/shapes';
+import {
+  getHeight,
+  insetRectangle,
+  subtractRectangle,
+  type Circle,
+  type Rectangle,
+} from '@/domain/cabinLayout/shapes';
 import type { WallLayout } from '@/domain/cabinLayout/types';
 import { WALL_SIDES } from '@/domain/design/walls';
 
@@ -43,7 +49,12 @@ function addShadow(builder: PartBuilder, caster: Rectangle, style: ShadowStyle):
   addPanel(getShadowWriter(builder, style), outline, createHaloProfile(style.penumbraMm, SHADOW_DEPTH_MM));
 }
 
-function addRailShadow(builder: PartBuilder, rail: Rectangle, mirror: Rectangle | null, style: ShadowStyle): void {
+function addRailShadow(
+  builder: PartBuilder,
+  rail: Rectangle,
+  mirror: Rectangle | null,
+  style: ShadowStyle,
+): void {
   const marginMm = style.penumbraMm * VISIBLE_PENUMBRA_FRACTION;
   for (const section of subtractRectangle(rail, mirror)) {
     const { left, right } = insetRectangle(section, marginMm);

@@ -13,6 +13,9 @@ const LAMP_COLORS: Record<CabinDesign['colorTemperatureKelvin'], Vector3Tuple> =
 export const UNLIT_AMBIENT_COLOR: Vector3Tuple = [0.16, 0.178, 0.21];
 
 /** `neutrality` from 0 to 1 blends the color toward white. */
-export function getLampColor({ colorTemperatureKelvin }: Pick<CabinDesign, 'colorTemperatureKelvin'>, neutrality = 0): Color {
+export function getLampColor(
+  { colorTemperatureKelvin }: Pick<CabinDesign, 'colorTemperatureKelvin'>,
+  neutrality = 0,
+): Color {
   return new Color(...LAMP_COLORS[colorTemperatureKelvin]).lerp(new Color(1, 1, 1), neutrality);
 }

@@ -18,7 +18,10 @@ export function computeLandingLighting({ min, max }: Box3): RoomLighting {
   const downlightZ = min.z + LANDING_DOWNLIGHTS.wallDistanceMm * METERS_PER_MM;
   return {
     ...LAMP_LEVELS,
-    downlights: LANDING_DOWNLIGHTS.offsetsMm.map((offsetMm) => [centerX + offsetMm * METERS_PER_MM, downlightZ]),
+    downlights: LANDING_DOWNLIGHTS.offsetsMm.map((offsetMm) => [
+      centerX + offsetMm * METERS_PER_MM,
+      downlightZ,
+    ]),
     ambientColor: new Color(...AMBIENT_COLOR),
     floorBounceColor: new Color(...FLOOR_BOUNCE_COLOR),
     lampColor: new Color(...LAMP_COLOR),

@@ -69,7 +69,10 @@ function createInlayFinish({ floor }: BuildableCabin, floorFinish: Partial<Finis
 
 /** A capture has no mirror pass, so it shows the mirror in the mean color of what faces it. */
 function createMirrorFinish({ walls, mirrorWall, trimFinish, lightsOn }: BuildableCabin): Partial<Finish> {
-  const meanColor = new Color(walls[mirrorWall]?.baseColor ?? 'silver').lerp(new Color(trimFinish?.baseColor ?? 'silver'), 0.5);
+  const meanColor = new Color(walls[mirrorWall]?.baseColor ?? 'silver').lerp(
+    new Color(trimFinish?.baseColor ?? 'silver'),
+    0.5,
+  );
   return { colorScale: meanColor.multiplyScalar(CAPTURED_MIRROR_RADIANCE[lightsOn ? 'on' : 'off']) };
 }
 
@@ -100,8 +103,15 @@ function createFinishes(
   stoneTexture: Texture,
 ): Record<MaterialSlot, Partial<Finish>> {
   const { cabin } = state.layout;
-  const doorFinish = createSheetFinish(cabin.door?.material === 'existing' ? cabin.door : cabin.doorFinish, textures);
-  const doorLeaf = { ...doorFinish, ...createDoorEtching(cabin.door, textures), slideLimits: computeSlideLimits(state) };
+  const doorFinish = createSheetFinish(
+    cabin.door?.material === 'existing' ? cabin.door : cabin.doorFinish,
+    textures,
+  );
+  const doorLeaf = {
+    ...doorFinish,
+    ...createDoorEtching(cabin.door, textures),
+    slideLimits: computeSlideLimits(state),
+  };
   const steel = createTrimFinish(SATIN_STEEL);
   const floor = createFloorFinish(cabin.floor, textures);
   const surroundFactor = cabin.lightsOn ? 1 : LIGHTS_OFF_SURROUND_FACTOR;
@@ -126,7 +136,10 @@ function createFinishes(
     shell: { colorScale: new Color(SHELL_COLOR).multiplyScalar(surroundFactor) },
     backdrop: { colorScale: new Color(BACKDROP_COLOR).multiplyScalar(surroundFactor) },
     groundShadow: { colorScale: createGray(0), overlayOpacity: GROUND_SHADOW_OPACITY },
-    contactShadow: { colorScale: createGray(0), overlayOpacity: CONTACT_SHADOW_OPACITY[cabin.lightsOn ? 'on' : 'off'] },
+    contactShadow: {
+      colorScale: createGray(0),
+      overlayOpacity: CONTACT_SHADOW_OPACITY[cabin.lightsOn ? 'on' : 'off'],
+    },
     secondLanding: createStoneFinish(stoneTexture, SECOND_LANDING_COLOR),
     landingDoorFinish: doorFinish,
     landingDoorLeaf: doorLeaf,
@@ -138,7 +151,12 @@ function createFinishes(
   };
 }
 
-export function applyFinishes(materials: Materials, state: SceneState, textures: TextureMap, stoneTexture: Texture): void {
+export function applyFinishes(
+  materials: Materials,
+  state: SceneState,
+  textures: TextureMap,
+  stoneTexture: Texture,
+): void {
   const finishes = createFinishes(state, textures, stoneTexture);
   for (const slot of SLOT_NAMES) {
     const { colorMap = null, patternMap = null } = finishes[slot];

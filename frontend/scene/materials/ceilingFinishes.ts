@@ -21,7 +21,10 @@ const PRINT_NEUTRALITY = 0.6;
 const GLOW_OPACITY = 0.5;
 
 /** The artwork of a backlit ceiling: the custom print, or else the catalog option's. */
-export function findPrintTexture({ print, ceiling }: BuildableCabin, textures: TextureMap): Texture | undefined {
+export function findPrintTexture(
+  { print, ceiling }: BuildableCabin,
+  textures: TextureMap,
+): Texture | undefined {
   if (print) {
     return textures.get(print.fileId);
   }

@@ -23,7 +23,11 @@ export function createMaterials(passUniforms: Uniforms, rooms: Rooms): Materials
   return mapValues(MATERIAL_SLOTS, (slot) => {
     const material = new ShaderMaterial({
       ...PROGRAMS[slot.program],
-      uniforms: { ...passUniforms, ...rooms[slot.room].uniforms, ...createUniforms({ finishData: FINISH_STRUCT.pack({}), colorMap: null, patternMap: null }) },
+      uniforms: {
+        ...passUniforms,
+        ...rooms[slot.room].uniforms,
+        ...createUniforms({ finishData: FINISH_STRUCT.pack({}), colorMap: null, patternMap: null }),
+      },
       depthWrite: !isTranslucent(slot),
       // Preserves the framebuffer's alpha; the view behind a GLView would show through otherwise.
       blendSrcAlpha: ZeroFactor,

@@ -14,7 +14,7 @@ import { createJointProfile, createSlabProfile, type Profile } from '../geometry
 import { addFrame, addPanel, addPlane } from '../geometry/shapes';
 import { LANDING_OFFSET_MM } from '../roomBounds';
 import { defineShape, type Part } from './part';
-import { extendIntoPlenum } from './shell';
+import { extendIntoPlenum, REVEAL_DEPTH_MM } from './shell';
 import { SHEET_BOW_RADIANS } from './wallPanels';
 
 /** The depth of the jambs on both sides of the door tracks. */
@@ -27,6 +27,11 @@ const POCKET_END_DEPTH_MM = JAMB_DEPTH_MM / 2 - LANDING_OFFSET_MM;
 const POCKET_PROFILE: Profile = [
   { insetMm: 0, depthMm: -JAMB_DEPTH_MM / 2 },
   { insetMm: 0, depthMm: POCKET_END_DEPTH_MM },
+];
+/** Backs the joints to the adjoining surfaces, which are otherwise open to the outside. */
+const JOINT_BACKING_PROFILE: Profile = [
+  { insetMm: -2 * REVEAL_DEPTH_MM, depthMm: 1 - REVEAL_DEPTH_MM },
+  { insetMm: 0, depthMm: 1 - REVEAL_DEPTH_MM },
 ];
 const SILL_STRIP_COUNT = 4;
 const SILL_PROFILE = createJointProfile(0, 4, 0.06);
@@ -45,6 +50,7 @@ function buildEntranceWall(
       SHEET_BOW_RADIANS,
     );
   }
+  addFrame(builder.getWriter('shell'), extendIntoPlenum(wall.outline, wall.outline), JOINT_BACKING_PROFILE);
   addFrame(builder.getWriter('shell'), insetRectangle(wall.opening, -POCKET_MARGIN_MM), POCKET_PROFILE);
 }
 

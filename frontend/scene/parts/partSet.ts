@@ -23,12 +23,17 @@ function buildPart({ group, placement, shape }: Part, cachedPart: BuiltPart | un
     return cachedPart;
   }
   const localData = cachedPart?.localData ?? buildVertexData(shape.build, PART_GROUPS.indexOf(group));
-  const worldData = new Map([...localData].map(([slot, data]) => [slot, transformVertexData(data, placement)]));
+  const worldData = new Map(
+    [...localData].map(([slot, data]) => [slot, transformVertexData(data, placement)]),
+  );
   return { group, placement, localData, worldData };
 }
 
 /** Lists the slots of the parts that are in `parts` but not in `otherParts`. */
-function listUnmatchedSlots(parts: Map<string, BuiltPart>, otherParts: Map<string, BuiltPart>): MaterialSlot[] {
+function listUnmatchedSlots(
+  parts: Map<string, BuiltPart>,
+  otherParts: Map<string, BuiltPart>,
+): MaterialSlot[] {
   const slots: MaterialSlot[] = [];
   parts.forEach((part, key) => {
     if (otherParts.get(key) !== part) {
@@ -50,7 +55,10 @@ export function createPartSet(root: Object3D, materials: Materials): PartSet {
     if (parts.length === 0) {
       return;
     }
-    const mesh = new Mesh(createGeometry(parts.flatMap((part) => part.worldData.get(slot) ?? [])), materials[slot]);
+    const mesh = new Mesh(
+      createGeometry(parts.flatMap((part) => part.worldData.get(slot) ?? [])),
+      materials[slot],
+    );
     // three.js skips a mesh without a visible group; the vertex shader hides the groups within a mesh.
     mesh.layers.mask = computeGroupMask(parts.map((part) => part.group));
     mesh.renderOrder = getRenderOrder(slot);

@@ -1,4 +1,12 @@
-import { Color, LinearMipmapLinearFilter, Matrix4, Vector3, WebGLCubeRenderTarget, type Box3, type Vector3Tuple } from 'three';
+import {
+  Color,
+  LinearMipmapLinearFilter,
+  Matrix4,
+  Vector3,
+  WebGLCubeRenderTarget,
+  type Box3,
+  type Vector3Tuple,
+} from 'three';
 
 import type { RoomName } from '../lighting/room';
 import type { PartGroup } from '../parts/part';
@@ -65,7 +73,9 @@ export function createCapturePass({ renderer, rooms, renderPass }: SceneGraph): 
     const eyePosition = bounds.getCenter(new Vector3());
     const halfSize = bounds.getSize(new Vector3()).divideScalar(2);
     const worldToCube = new Matrix4().scale(halfSize).setPosition(eyePosition).invert();
-    const radianceScale = new Color().fromArray(ambientColor.toArray().map((level) => 1 / (CAPTURE_RANGE * level)));
+    const radianceScale = new Color().fromArray(
+      ambientColor.toArray().map((level) => 1 / (CAPTURE_RANGE * level)),
+    );
     const target = targets[room];
 
     // A texture cannot be sampled while it is the render target.

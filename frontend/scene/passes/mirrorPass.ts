@@ -1,4 +1,15 @@
-import { Box2, Color, CullFaceBack, CullFaceFront, Vector2, Vector3, Vector4, type Matrix4, type PerspectiveCamera, type Plane } from 'three';
+import {
+  Box2,
+  Color,
+  CullFaceBack,
+  CullFaceFront,
+  Vector2,
+  Vector3,
+  Vector4,
+  type Matrix4,
+  type PerspectiveCamera,
+  type Plane,
+} from 'three';
 
 import type { Mirror } from '../mirror';
 import type { PartGroup } from '../parts/part';

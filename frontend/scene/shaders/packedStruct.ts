@@ -14,7 +14,13 @@ interface PackedStruct<Values> {
   pack(values: Partial<Values>): Float32Array;
 }
 
-const TYPES_BY_COMPONENT_COUNT: Record<number, string> = { 1: 'float', 2: 'vec2', 3: 'vec3', 4: 'vec4', 9: 'mat3' };
+const TYPES_BY_COMPONENT_COUNT: Record<number, string> = {
+  1: 'float',
+  2: 'vec2',
+  3: 'vec3',
+  4: 'vec4',
+  9: 'mat3',
+};
 const VECTOR_COMPONENTS = 'xyzw';
 
 function listComponents(value: FieldValue): number[] {

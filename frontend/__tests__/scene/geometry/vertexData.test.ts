@@ -5,7 +5,10 @@ import { buildVertexData } from '@/scene/geometry/partBuilder';
 import { addPlane } from '@/scene/geometry/shapes';
 import { createGeometry, transformVertexData } from '@/scene/geometry/vertexData';
 
-const SQUARE = buildVertexData((builder) => addPlane(builder.getWriter('floor'), createRectangle(0, 0, 1, 1), 0), 0).get('floor');
+const SQUARE = buildVertexData(
+  (builder) => addPlane(builder.getWriter('floor'), createRectangle(0, 0, 1, 1), 0),
+  0,
+).get('floor');
 
 function getTriangle(geometry, triangleIndex) {
   const indices = geometry.index.array.slice(3 * triangleIndex, 3 * triangleIndex + 3);
@@ -17,7 +20,9 @@ test('a merged geometry has the triangles of each source at its own placement', 
 
   const geometry = createGeometry([SQUARE, movedSquare]);
 
-  expect([0, 1, 2, 3].map((index) => getTriangle(geometry, index).getMidpoint(new Vector3()).z)).toEqual([0, 0, 5, 5]);
+  expect([0, 1, 2, 3].map((index) => getTriangle(geometry, index).getMidpoint(new Vector3()).z)).toEqual([
+    0, 0, 5, 5,
+  ]);
 });
 
 test.each([

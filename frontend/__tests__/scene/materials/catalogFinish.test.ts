@@ -21,7 +21,8 @@ test('an existing surface is matt and ignores its texture', () => {
 
 test('a satin metal sheet keeps its mean color at a lower texture contrast', () => {
   const linen = { ...OPTION, material: 'satinMetal' } as const;
-  const computeMeanAlbedo = ({ colorScale, colorOffset }) => new Color(linen.baseColor).multiply(colorScale).add(colorOffset);
+  const computeMeanAlbedo = ({ colorScale, colorOffset }) =>
+    new Color(linen.baseColor).multiply(colorScale).add(colorOffset);
 
   const sheet = createSheetFinish(linen, TEXTURES);
   const plain = createCatalogFinish(linen, TEXTURES);
