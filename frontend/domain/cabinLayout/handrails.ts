@@ -1,6 +1,7 @@
+import range from 'lodash/range';
+
 import { WALL_SIDES } from '@/domain/design/walls';
 import type { WallSide } from '@/types/design';
-import range from 'lodash/range';
 
 import { computeControlPanelPosition } from './controlPanel';
 import {

@@ -1,5 +1,5 @@
-import type { WallSide } from '@/types/design';
 import type { Layout } from '@/types/api';
+import type { WallSide } from '@/types/design';
 
 import { getSelectionStatus } from './selection';
 import { divideEvenly, getWidth, type Span } from './shapes';

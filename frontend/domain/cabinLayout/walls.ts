@@ -1,4 +1,5 @@
 import type { WallSide } from '@/types/design';
+
 import { computeControlPanel, computeControlPanelPosition } from './controlPanel';
 import { computeEntrance } from './entrances';
 import { computeHandrails } from './handrails';
