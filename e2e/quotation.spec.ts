@@ -5,7 +5,7 @@ import { createTestFile, createTestImage } from './support/images';
 import { exportPdf } from './support/pdf';
 import { confirmPrint, pickPrint } from './support/prints';
 import { signIn } from './support/signIn';
-import { chooseOption, finishFromCeilingStep, openProject, tapButton } from './support/wizard';
+import { chooseOption, finishFromCeilingStep, openProject, selectWall, tapButton } from './support/wizard';
 
 const PROJECT_NAME = 'Grand Hotel';
 const DUPLICATE_NAME = 'Grand Hotel copy';
@@ -20,15 +20,14 @@ async function designHotelLift(page) {
   await chooseOption(page, 'Centre opening, two panel');
   await tapButton(page, 'Next');
   await chooseOption(page, 'Walnut veneer');
-  await tapButton(page, 'All walls');
-  await page.getByRole('radio', { name: /^Rear wall/ }).click();
+  await selectWall(page, 'Rear wall');
   await chooseOption(page, 'White marble');
   await tapButton(page, 'Next');
   // Unlike flat colors, gradients change when the server re-encodes them, as a photograph does.
   await pickPrint(page, await createTestFile('print.jpg', createTestImage().rotate(20).blur(30).jpeg()));
   await confirmPrint(page);
 
-  await tapButton(page, 'Cabin details');
+  await tapButton(page, 'Size & fittings');
   await chooseOption(page, 'Flat');
   await tapButton(page, 'Save details');
   await finishFromCeilingStep(page);

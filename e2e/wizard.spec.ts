@@ -1,14 +1,16 @@
 import { expect, test } from '@playwright/test';
 
-import { listProjects } from './support/api';
+import { listProjects, seedCompleteProject } from './support/api';
 import { captureCabinPixels, computePixelDifference } from './support/cabin';
 import { signIn } from './support/signIn';
 import {
   advanceToCeilingStep,
   chooseOption,
   createProject,
+  expectStep,
   finishFromCeilingStep,
   openProject,
+  runProjectAction,
   tapButton,
 } from './support/wizard';
 
@@ -56,4 +58,23 @@ test('check 8: Finish completes a project, and a floor change returns it to Draf
   await tapButton(page, 'Close');
   await expect(page.getByRole('main').getByText('Draft', { exact: true })).toBeVisible();
   await expect.poll(() => listProjects(session)).toMatchObject([{ status: 'Draft' }]);
+});
+
+test('a double tap on Next advances one step', async ({ page }) => {
+  const session = await signIn(page);
+  await seedCompleteProject(session, { name: 'Lobby A', currentStep: 1 });
+  await page.clock.install();
+  await page.reload();
+  await runProjectAction(page, 'Lobby A', 'Edit design');
+  await page.getByRole('button', { name: 'Next' }).hover();
+  // A stopped clock keeps both taps within the double-tap interval on a slow machine.
+  await page.clock.pauseAt(Date.now() + 5000);
+
+  for (const clickCount of [1, 2]) {
+    await page.mouse.down({ clickCount });
+    await page.mouse.up({ clickCount });
+  }
+  await page.clock.resume();
+
+  await expectStep(page, 'Walls');
 });

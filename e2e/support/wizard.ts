@@ -15,6 +15,18 @@ export async function expectStep(page: Page, name: StepName): Promise<void> {
   await expect(page.getByRole('tab', { name, selected: true })).toBeVisible();
 }
 
+/** Selects one wall on the plan or, on a small phone, in the sheet that replaces it. */
+export async function selectWall(page: Page, name: string, onSheetOpen?: () => Promise<void>): Promise<void> {
+  const planWall = page.getByRole('checkbox', { name });
+  const sheetButton = page.getByRole('button', { name: / walls?$/ });
+  await planWall.or(sheetButton).click();
+  if (await planWall.isHidden()) {
+    await expect(page.getByRole('dialog')).toBeVisible();
+    await onSheetOpen?.();
+    await chooseOption(page, name);
+  }
+}
+
 /** Creates a blank project from My Projects and waits for step 1. */
 export async function createProject(page: Page, name: string): Promise<void> {
   await tapButton(page, 'New project');

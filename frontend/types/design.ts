@@ -71,9 +71,6 @@ export interface CabinDesign extends CabinSettings {
 
 export type CameraPreset = 'entrance' | 'corner' | 'ceilingUp' | 'floor' | 'inside';
 
-/** The walls that a selection in the Walls step applies to. */
-export type WallTarget = 'all' | 'sides' | 'rear';
-
 export type LengthUnits = 'millimeters' | 'inches';
 
 /** An image readable without the network, with its exact size in pixels. */

@@ -2,7 +2,7 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { Surface } from './api';
-import type { CameraPreset, WallTarget } from './design';
+import type { CameraPreset, WallSide } from './design';
 import type { PreparedImage } from './images';
 
 export type TabParamList = {
@@ -16,8 +16,8 @@ export type StackParamList = {
   SignIn: undefined;
   CodeEntry: { phone: string; resendAfterSeconds: number };
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
-  /** `step` is from 1 to 4 and defaults to the project's current step. */
-  Wizard: { projectId: string; step?: number; wallTarget?: WallTarget };
+  /** `step` is from 1 to 4 and defaults to the project's current step. `walls` defaults to all. */
+  Wizard: { projectId: string; step?: number; walls?: WallSide[] };
   Visualizer: { projectId: string; preset?: CameraPreset };
   Summary: { projectId: string };
   CabinDetails: { projectId: string };

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { MissingProject } from '@/components/projects/MissingProject';
 import { Wizard } from '@/components/wizard/Wizard';
+import { WALL_SIDES } from '@/domain/design/walls';
 import { findStep, WIZARD_STEPS } from '@/domain/design/wizardSteps';
 import { useProject } from '@/hooks/projects/useProjects';
 import type { ScreenProps } from '@/types/navigation';
@@ -12,13 +13,12 @@ export function WizardScreen({ route }: ScreenProps<'Wizard'>): ReactNode {
     return <MissingProject />;
   }
   const initialStep = findStep(route.params.step ?? project.currentStep) ?? WIZARD_STEPS[0];
-  const initialWallTarget = route.params.wallTarget ?? (project.rearWallOptionId ? 'sides' : 'all');
   return (
     <Wizard
       key={project.id}
       project={project}
       initialStep={initialStep}
-      initialWallTarget={initialWallTarget}
+      initialWalls={route.params.walls ?? WALL_SIDES}
     />
   );
 }

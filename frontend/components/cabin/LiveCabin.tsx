@@ -8,6 +8,7 @@ import { layoutStyles } from '@/components/ui/layoutStyles';
 import { describeDesign } from '@/domain/design/describeDesign';
 import { useLiveView } from '@/hooks/scene/useLiveView';
 import { usePixelSize } from '@/hooks/ui/usePixelSize';
+import type { ViewState } from '@/scene/runtime/types';
 import type { CabinDesign, CameraPreset } from '@/types/design';
 
 import { CabinPlaceholder } from './CabinPlaceholder';
@@ -16,6 +17,7 @@ import { createCameraGesture } from './createCameraGesture';
 export interface LiveCabinOptions {
   design: CabinDesign;
   preset: CameraPreset;
+  facedWall?: ViewState['facedWall'];
   isDoorOpen?: boolean;
   /** Enables drag and pinch. */
   isInteractive?: boolean;
@@ -26,6 +28,7 @@ export interface LiveCabinOptions {
 export function LiveCabin({
   design,
   preset,
+  facedWall,
   isDoorOpen = false,
   isInteractive = false,
   resetKey = 0,
@@ -36,8 +39,8 @@ export function LiveCabin({
   const [size, handleLayout] = usePixelSize();
   const isMotionReduced = useReducedMotion();
   const state = useMemo(
-    () => size && { design, preset, isDoorOpen, resetKey, size, isMotionReduced },
-    [design, preset, isDoorOpen, resetKey, size, isMotionReduced],
+    () => size && { design, preset, facedWall, isDoorOpen, resetKey, size, isMotionReduced },
+    [design, preset, facedWall, isDoorOpen, resetKey, size, isMotionReduced],
   );
   const { status, getControls } = useLiveView(gl, state, onFailure);
   const gesture = useMemo(

@@ -13,6 +13,7 @@ import { SwatchGrid } from './SwatchGrid';
 
 const NOTICE = "3D view isn't available on this phone.";
 const MIN_WIDE_LAYOUT_WIDTH_POINTS = 260;
+const MIN_HEIGHT_POINTS = 104;
 const MIN_TWO_ROW_HEIGHT_POINTS = 320;
 // The view has a fixed size; its accessibility label has the same text in full.
 const TEXT_PROPS = { align: 'center', maxFontSizeMultiplier: 1.2 } as const;
@@ -32,8 +33,8 @@ export function SwatchBoard({ design, hasOverlayButtons = false }: SwatchBoardPr
 
   function renderCaption({ part, label, name, finish }: SurfaceRow): ReactNode {
     return (
-      <View style={styles.caption}>
-        <Text {...TEXT_PROPS} variant="captionStrong" numberOfLines={1}>
+      <View style={[styles.caption, !isTall && styles.compactCaption]}>
+        <Text {...TEXT_PROPS} variant="captionStrong" style={!isTall && styles.compactLabel}>
           {label}
         </Text>
         {isTall && (
@@ -63,8 +64,8 @@ export function SwatchBoard({ design, hasOverlayButtons = false }: SwatchBoardPr
           <SwatchGrid
             design={design}
             rowCount={isTall ? 2 : 1}
-            gap={spacing.sm}
-            borderRadius={radii.control}
+            gap={isTall ? spacing.sm : spacing.xs}
+            borderRadius={isTall ? radii.control : radii.small}
             renderCaption={renderCaption}
           />
         ) : (
@@ -76,8 +77,18 @@ export function SwatchBoard({ design, hasOverlayButtons = false }: SwatchBoardPr
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  board: { flex: 1, justifyContent: 'center', gap: spacing.sm, padding: spacing.md },
+  board: {
+    flex: 1,
+    minHeight: MIN_HEIGHT_POINTS,
+    justifyContent: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+  },
   insetBoard: { paddingBottom: sizes.touchTarget + spacing.xxl },
   insetNotice: { minHeight: sizes.touchTarget, justifyContent: 'center', marginHorizontal: sizes.control },
   caption: { padding: spacing.xs, backgroundColor: colors.surface },
+  // Up to six captions share a 320-point width.
+  compactCaption: { paddingHorizontal: 0, paddingVertical: 2 },
+  compactLabel: { fontSize: 11, lineHeight: 14, letterSpacing: -0.2 },
 }));

@@ -38,7 +38,7 @@ export function SummaryContent({ project, design }: { project: Project; design: 
           navigation.navigate('Wizard', {
             projectId,
             step,
-            wallTarget: part === 'rearWall' ? 'rear' : undefined,
+            walls: part === 'rearWall' ? ['rear'] : undefined,
           })
         }
       />

@@ -5,9 +5,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing } from '@/config/theme';
 import { createThemedStyles } from '@/hooks/ui/createThemedStyles';
 
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { layoutStyles } from './layoutStyles';
 
-/** The bar that holds a screen's main action, clear of the home indicator. */
+/**
+ * The bar that holds a screen's main action, clear of the home indicator. Give it a new `key` when a press
+ * replaces that action with another, so that a double tap does not run both.
+ */
 export function Footer({
   hasDivider = true,
   children,
@@ -18,6 +22,7 @@ export function Footer({
   return (
     <View style={[styles.bar, hasDivider && styles.divider, { paddingBottom: Math.max(bottom, spacing.md) }]}>
       <View style={[layoutStyles.column, styles.content]}>{children}</View>
+      <DoubleTapGuard />
     </View>
   );
 }

@@ -17,12 +17,20 @@ interface ScreenHeaderProps {
   title?: string;
   subtitle?: ReactNode;
   exit?: keyof typeof EXIT_BUTTONS;
-  /** An IconButton at the end of the header. */
+  /** A button at the end of the header. */
   action?: ReactNode;
+  /** False beside an action that is wider than the exit button. */
+  isTitleCentered?: boolean;
 }
 
 /** The header of a stack screen. */
-export function ScreenHeader({ title, subtitle, exit = 'back', action }: ScreenHeaderProps): ReactNode {
+export function ScreenHeader({
+  title,
+  subtitle,
+  exit = 'back',
+  action,
+  isTitleCentered = true,
+}: ScreenHeaderProps): ReactNode {
   const navigation = useNavigation();
 
   return (
@@ -33,7 +41,7 @@ export function ScreenHeader({ title, subtitle, exit = 'back', action }: ScreenH
           <Text
             role="heading"
             variant="subtitle"
-            align="center"
+            align={isTitleCentered ? 'center' : undefined}
             numberOfLines={1}
             maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
           >

@@ -4,62 +4,49 @@ import { StyleSheet, View } from 'react-native';
 
 import { OverlayButton } from '@/components/ui/OverlayButton';
 import { spacing } from '@/config/theme';
-import type { WizardStep } from '@/domain/design/wizardSteps';
 import type { DesignHistory } from '@/hooks/design/useDesignHistory';
-import type { WallTarget } from '@/types/design';
+import type { CameraPreset } from '@/types/design';
 
-import { CeilingControls } from './CeilingControls';
+import { StepControls, type StepControlsProps } from './StepControls';
 import { UndoButtons } from './UndoButtons';
-import { WallTargetButton } from './WallTargetButton';
 
-interface CabinControlsProps extends DesignHistory {
-  projectId: string;
-  step: WizardStep;
-  hasRenderer: boolean;
-  lightsOn: boolean;
-  isDoorOpen: boolean;
-  onDoorOpenChange: (isDoorOpen: boolean) => void;
-  wallTarget: WallTarget;
-  onWallTargetChange: (wallTarget: WallTarget) => void;
+interface CabinControlsProps extends StepControlsProps {
+  cameraPreset: CameraPreset;
+  history: DesignHistory;
 }
 
-/** The two rows of buttons over the wizard's 3D view. */
+/** Two rows of buttons over the wizard's 3D view, or one row above the swatches that replace it. */
 export const CabinControls = memo(function CabinControls({
-  projectId,
-  step: { surface, cameraPreset },
-  hasRenderer,
-  lightsOn,
-  isDoorOpen,
-  onDoorOpenChange,
-  wallTarget,
-  onWallTargetChange,
-  ...history
+  cameraPreset,
+  history,
+  ...stepProps
 }: CabinControlsProps): ReactNode {
   const navigation = useNavigation();
+  const { projectId, hasRenderer } = stepProps;
 
+  if (!hasRenderer) {
+    return (
+      <View style={[styles.row, styles.singleRow]}>
+        <UndoButtons {...history} />
+        <View style={styles.buttons}>
+          <StepControls {...stepProps} />
+        </View>
+      </View>
+    );
+  }
   return (
     <>
       <View style={styles.row}>
         <UndoButtons {...history} />
-        {hasRenderer && (
-          <OverlayButton
-            isIconOnly
-            icon="expand-outline"
-            label="View full screen"
-            onPress={() => navigation.navigate('Visualizer', { projectId, preset: cameraPreset })}
-          />
-        )}
+        <OverlayButton
+          isIconOnly
+          icon="expand-outline"
+          label="View full screen"
+          onPress={() => navigation.navigate('Visualizer', { projectId, preset: cameraPreset })}
+        />
       </View>
       <View style={styles.row}>
-        {surface === 'door' && hasRenderer && (
-          <OverlayButton
-            icon="code-outline"
-            label={isDoorOpen ? 'Close doors' : 'Open doors'}
-            onPress={() => onDoorOpenChange(!isDoorOpen)}
-          />
-        )}
-        {surface === 'wall' && <WallTargetButton wallTarget={wallTarget} onChange={onWallTargetChange} />}
-        {surface === 'ceiling' && <CeilingControls id={projectId} lightsOn={lightsOn} />}
+        <StepControls {...stepProps} />
       </View>
     </>
   );
@@ -69,9 +56,12 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignItems: 'flex-end',
     justifyContent: 'space-between',
     rowGap: spacing.xs,
     padding: spacing.md,
     pointerEvents: 'box-none',
   },
+  singleRow: { paddingTop: spacing.sm, paddingBottom: 0 },
+  buttons: { flexDirection: 'row', gap: spacing.sm },
 });

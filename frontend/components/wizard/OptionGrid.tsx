@@ -1,6 +1,7 @@
 import clamp from 'lodash/clamp';
-import { type ReactNode, useRef, useState } from 'react';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { type LayoutRectangle, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 
 import { TILE_INSET_POINTS, useTileLabelHeight } from '@/components/ui/SelectableTile';
 import { sizes, spacing } from '@/config/theme';
@@ -21,6 +22,8 @@ interface OptionGridProps {
   preferredTileHeight?: number;
   /** The tile that the grid opens on. */
   selectedIndex: number;
+  /** A new value scrolls to `selectedIndex` again. */
+  scrollKey: string;
   renderTiles: (size: Size) => ReactNode[];
 }
 
@@ -29,6 +32,7 @@ export function OptionGrid({
   label,
   preferredTileHeight = MIN_TILE_HEIGHT_POINTS,
   selectedIndex,
+  scrollKey,
   renderTiles,
 }: OptionGridProps): ReactNode {
   const scrollViewRef = useRef<ScrollView>(null);
@@ -52,10 +56,11 @@ export function OptionGrid({
     height: rowCount * (height + labelHeight) + ROUNDING_TOLERANCE_POINTS,
   };
 
-  function scrollToSelection(): void {
+  const scrollToSelection = useLatestCallback(() => {
     const columnCenter = (Math.floor(selectedIndex / rowCount) + 0.5) * columnWidth;
     scrollViewRef.current?.scrollTo({ x: Math.max(columnCenter - gridWidth / 2, 0), animated: false });
-  }
+  });
+  useEffect(() => scrollToSelection(), [scrollKey, scrollToSelection]);
 
   return (
     <View

@@ -11,10 +11,12 @@ import { layoutStyles } from '@/components/ui/layoutStyles';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/config/theme';
 import { SURFACE_LABELS } from '@/domain/design/designLabels';
+import { listSurfaceParts } from '@/domain/design/designParts';
 import { buildSelectionChanges, getSelectedOptionId, listActiveOptions } from '@/domain/design/wizardSteps';
+import type { WallTarget } from '@/hooks/design/useWallTarget';
 import { useProjectActions } from '@/hooks/projects/useProjects';
 import type { Catalog, CatalogOption, Project, Surface } from '@/types/api';
-import type { CabinDesign, WallTarget } from '@/types/design';
+import type { CabinDesign, WallLayoutName } from '@/types/design';
 import type { Size } from '@/types/size';
 
 import { CategoryChips } from './CategoryChips';
@@ -22,6 +24,7 @@ import { FinishPicker } from './FinishPicker';
 import { OptionGrid } from './OptionGrid';
 import { OptionTile } from './OptionTile';
 import { PrintTile } from './PrintTile';
+import { WallsRow } from './WallsRow';
 
 // A door's thumbnail is upright, so it needs a taller tile than a texture does.
 const DOOR_TILE_HEIGHT_POINTS = 96;
@@ -32,6 +35,11 @@ interface OptionPickerProps {
   catalog: Catalog;
   surface: Surface;
   wallTarget: WallTarget;
+}
+
+function listRetiredSelections(design: CabinDesign, surface: Surface): CatalogOption[] {
+  const selections = compact(listSurfaceParts(design).map((part) => part.getOption(design)));
+  return uniqBy(selections, 'id').filter((option) => option.surface === surface && !option.active);
 }
 
 /** The categories and options of one step. */
@@ -50,13 +58,16 @@ export function OptionPicker({
   const category = categories.find((name) => name === chosenCategory);
   const visibleOptions = options.filter((option) => category === undefined || option.category === category);
 
-  const selectedId = getSelectedOptionId(project, surface, wallTarget);
-  const selections = surface === 'wall' ? Object.values(design.walls) : [design[surface]];
-  const retiredSelections = uniqBy(compact(selections), 'id').filter((option) => !option.active);
+  const selectedId = getSelectedOptionId(project, surface, wallTarget.walls);
+  const retiredSelections = listRetiredSelections(design, surface);
   const print = surface === 'ceiling' ? design.print : null;
 
-  const selectOption = useLatestCallback((option: CatalogOption) =>
-    editProject(project.id, buildSelectionChanges(project, option, wallTarget)),
+  const selectOption = useLatestCallback((option: CatalogOption) => {
+    editProject(project.id, buildSelectionChanges(project, option, wallTarget.walls));
+    wallTarget.endSelection();
+  });
+  const selectLayout = useLatestCallback((wallLayout: WallLayoutName | null) =>
+    editProject(project.id, { wallLayout }),
   );
   const selectFinish = useLatestCallback((doorFinish: string) => editProject(project.id, { doorFinish }));
 
@@ -96,6 +107,7 @@ export function OptionPicker({
       <OptionGrid
         label={SURFACE_LABELS[surface]}
         preferredTileHeight={surface === 'door' ? DOOR_TILE_HEIGHT_POINTS : undefined}
+        scrollKey={wallTarget.walls.join()}
         selectedIndex={visibleOptions.findIndex((option) => option.id === selectedId)}
         renderTiles={renderTiles}
       />
@@ -106,6 +118,9 @@ export function OptionPicker({
           selectedName={project.doorFinish}
           onSelect={selectFinish}
         />
+      )}
+      {surface === 'wall' && (
+        <WallsRow design={design} onSelectWalls={wallTarget.selectWalls} onSelectLayout={selectLayout} />
       )}
     </View>
   );

@@ -1,37 +1,45 @@
+import isEqual from 'lodash/isEqual';
 import { type ReactNode, useState } from 'react';
 
 import { Icon } from '@/components/ui/Icon';
 import { ChoiceSheet } from '@/components/ui/modals/ChoiceSheet';
 import { OverlayButton } from '@/components/ui/OverlayButton';
+import { describeWalls, listFinishedWalls } from '@/domain/design/walls';
 import type { Choice } from '@/types/choice';
-import type { WallTarget } from '@/types/design';
+import type { WallSide } from '@/types/design';
 
-const CHOICES: Record<WallTarget, Choice<WallTarget>> = {
-  all: { value: 'all', label: 'All walls', description: 'One finish all round' },
-  sides: { value: 'sides', label: 'Side walls', description: 'Left and right; the rear wall stays as it is' },
-  rear: { value: 'rear', label: 'Rear wall', description: 'A feature wall facing the doors' },
-};
+import type { WallPlanProps } from './WallPlan';
 
-interface WallTargetButtonProps {
-  wallTarget: WallTarget;
-  onChange: (wallTarget: WallTarget) => void;
+const ALL_WALLS_LABEL = 'All walls';
+
+function listChoices(secondEntranceWall: WallSide | null): Choice<WallSide[]>[] {
+  const finishedWalls = listFinishedWalls({ secondEntranceWall });
+  const pairs: WallSide[][] = secondEntranceWall ? [] : [['left', 'right']];
+  const subsets = [...pairs, ...finishedWalls.map((side) => [side])];
+  return [
+    { value: finishedWalls, label: ALL_WALLS_LABEL },
+    ...subsets.map((sides) => ({ value: sides, label: describeWalls(sides) })),
+  ];
 }
 
-export function WallTargetButton({ wallTarget, onChange }: WallTargetButtonProps): ReactNode {
+/** Replaces WallPlan where there is no room for it. */
+export function WallTargetButton({ secondEntranceWall, wallTarget }: WallPlanProps): ReactNode {
   const [isChoosing, setIsChoosing] = useState(false);
+  const { walls, isAllWalls, selectWalls } = wallTarget;
+  const choices = listChoices(secondEntranceWall);
 
   return (
     <>
       <OverlayButton
-        label={CHOICES[wallTarget].label}
+        label={isAllWalls ? ALL_WALLS_LABEL : describeWalls(walls)}
         trailing={<Icon name="chevron-down" size={16} color="onOverlay" />}
         onPress={() => setIsChoosing(true)}
       />
       <ChoiceSheet
         label="Apply to"
-        choices={Object.values(CHOICES)}
-        value={wallTarget}
-        onChange={onChange}
+        choices={choices}
+        value={choices.find(({ value }) => isEqual(value, walls))?.value ?? walls}
+        onChange={selectWalls}
         isVisible={isChoosing}
         onClose={() => setIsChoosing(false)}
       />

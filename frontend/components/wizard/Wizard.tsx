@@ -1,13 +1,11 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
-import { StyleSheet } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 
-import { Banner } from '@/components/ui/Banner';
 import { Screen } from '@/components/ui/Screen';
-import { spacing } from '@/config/theme';
 import { SURFACE_LABELS } from '@/domain/design/designLabels';
 import {
+  findChangedStep,
   findFirstIncompleteStep,
   findStep,
   hasSelection,
@@ -15,11 +13,13 @@ import {
 } from '@/domain/design/wizardSteps';
 import { useCatalog } from '@/hooks/catalog/useCatalog';
 import { useCabinDesign } from '@/hooks/design/useCabinDesign';
+import { useDesignHistory } from '@/hooks/design/useDesignHistory';
+import { useWallTarget } from '@/hooks/design/useWallTarget';
 import { useProjectActions } from '@/hooks/projects/useProjects';
 import { useTextureLookup } from '@/hooks/scene/useTextureLookup';
 import { useAndroidBackButton } from '@/hooks/ui/useAndroidBackButton';
 import type { Project } from '@/types/api';
-import type { WallTarget } from '@/types/design';
+import type { ProjectChanges, WallSide } from '@/types/design';
 import { showToast } from '@/utils/showToast';
 
 import { OptionPicker } from './OptionPicker';
@@ -34,17 +34,17 @@ import { WizardPlaceholder } from './WizardPlaceholder';
 interface WizardProps {
   project: Project;
   initialStep: WizardStep;
-  initialWallTarget: WallTarget;
+  initialWalls: readonly WallSide[];
 }
 
-export function Wizard({ project, initialStep, initialWallTarget }: WizardProps): ReactNode {
+export function Wizard({ project, initialStep, initialWalls }: WizardProps): ReactNode {
   const navigation = useNavigation();
   const { editProject, finishProject } = useProjectActions();
   const { catalog, error, refresh } = useCatalog();
   const design = useCabinDesign(project);
   useTextureLookup(catalog);
   const [step, setStep] = useState(initialStep);
-  const [wallTarget, setWallTarget] = useState(initialWallTarget);
+  const wallTarget = useWallTarget(project.secondEntranceWall, initialWalls);
   const canContinue = hasSelection(project, step.surface);
   const previousStep = findStep(step.number - 1);
   const nextStep = findStep(step.number + 1);
@@ -53,6 +53,17 @@ export function Wizard({ project, initialStep, initialWallTarget }: WizardProps)
     setStep(targetStep);
     editProject(project.id, { currentStep: targetStep.number });
   });
+
+  function showRevertedChange(changes: ProjectChanges): void {
+    const changedStep = findChangedStep(changes);
+    if (changedStep) {
+      openStep(changedStep);
+    } else {
+      showToast('Size & fittings changed back.');
+    }
+  }
+
+  const history = useDesignHistory(project, showRevertedChange);
 
   function finishDesign(): void {
     // "Edit step" on a Draft's Summary can skip steps.
@@ -78,31 +89,23 @@ export function Wizard({ project, initialStep, initialWallTarget }: WizardProps)
       {catalog && design ? (
         <WizardBody>
           <WizardCabin
-            project={project}
+            projectId={project.id}
             design={design}
             step={step}
+            history={history}
             wallTarget={wallTarget}
-            onWallTargetChange={setWallTarget}
           />
           <WizardPanel>
             <OptionPicker
-              key={`${step.surface}/${wallTarget}`}
+              key={step.surface}
               project={project}
               design={design}
               catalog={catalog}
               surface={step.surface}
               wallTarget={wallTarget}
             />
-            {step.surface === 'wall' && wallTarget === 'rear' && !canContinue && (
-              <Banner
-                tone="primary"
-                icon="information-circle-outline"
-                message="The side walls need a finish too."
-                action={{ label: 'Choose', onPress: () => setWallTarget('sides') }}
-                style={styles.notice}
-              />
-            )}
             <WizardFooter
+              key={step.number}
               isLastStep={!nextStep}
               canContinue={canContinue}
               onBack={openPreviousStep}
@@ -116,5 +119,3 @@ export function Wizard({ project, initialStep, initialWallTarget }: WizardProps)
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ notice: { marginHorizontal: spacing.lg } });

@@ -2,65 +2,79 @@ import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { CabinView } from '@/components/cabin/CabinView';
+import { SwatchBoard } from '@/components/cabin/SwatchBoard';
 import type { WizardStep } from '@/domain/design/wizardSteps';
-import { useDesignHistory } from '@/hooks/design/useDesignHistory';
-import type { Project } from '@/types/api';
-import type { CabinDesign, WallTarget } from '@/types/design';
+import type { DesignHistory } from '@/hooks/design/useDesignHistory';
+import type { WallTarget } from '@/hooks/design/useWallTarget';
+import { createThemedStyles } from '@/hooks/ui/createThemedStyles';
+import type { CabinDesign } from '@/types/design';
 
 import { CabinControls } from './CabinControls';
 import { PANEL_OVERLAP_POINTS } from './WizardPanel';
 
 interface WizardCabinProps {
-  project: Project;
+  projectId: string;
   design: CabinDesign;
   step: WizardStep;
+  history: DesignHistory;
   wallTarget: WallTarget;
-  onWallTargetChange: (wallTarget: WallTarget) => void;
+}
+
+/** The Corner view hides one side wall, so it turns to a side wall that is selected without the other. */
+function findFacedWall({ walls }: WallTarget): 'left' | 'right' | undefined {
+  const sideWalls = walls.filter((side) => side !== 'rear');
+  return sideWalls.length === 1 ? sideWalls[0] : undefined;
 }
 
 /** The live 3D view with the current step's controls over it. */
 export function WizardCabin({
-  project,
+  projectId,
   design,
-  step,
+  step: { surface, cameraPreset },
+  history,
   wallTarget,
-  onWallTargetChange,
 }: WizardCabinProps): ReactNode {
-  const history = useDesignHistory(project);
+  const styles = useStyles();
   const [isDoorOpen, setIsDoorOpen] = useState(false);
   const [hasRenderer, setHasRenderer] = useState(true);
 
   return (
     <View style={styles.container}>
-      <CabinView
-        design={design}
-        preset={step.cameraPreset}
-        isDoorOpen={step.surface === 'door' && isDoorOpen}
-        isInteractive
-        onUnavailable={() => setHasRenderer(false)}
-        style={StyleSheet.absoluteFill}
-      />
+      {hasRenderer && (
+        <CabinView
+          design={design}
+          preset={cameraPreset}
+          facedWall={surface === 'wall' ? findFacedWall(wallTarget) : undefined}
+          isDoorOpen={surface === 'door' && isDoorOpen}
+          isInteractive
+          onUnavailable={() => setHasRenderer(false)}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
       <CabinControls
-        {...history}
-        projectId={project.id}
-        step={step}
+        projectId={projectId}
+        surface={surface}
+        cameraPreset={cameraPreset}
+        history={history}
         hasRenderer={hasRenderer}
-        lightsOn={project.lightsOn}
+        lightsOn={design.lightsOn}
         isDoorOpen={isDoorOpen}
         onDoorOpenChange={setIsDoorOpen}
+        secondEntranceWall={design.secondEntranceWall}
         wallTarget={wallTarget}
-        onWallTargetChange={onWallTargetChange}
       />
+      {!hasRenderer && <SwatchBoard design={design} />}
     </View>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((colors) => ({
   // The minimum height holds both rows of controls.
   container: {
-    flex: 1,
+    flexGrow: 1,
     minHeight: 160,
     justifyContent: 'space-between',
     paddingBottom: PANEL_OVERLAP_POINTS,
+    backgroundColor: colors.sceneBackground,
   },
-});
+}));

@@ -1,3 +1,6 @@
+import capitalize from 'lodash/capitalize';
+import isEqual from 'lodash/isEqual';
+
 import type { DesignValues, WallLayoutName, WallSide } from '@/types/design';
 
 export const WALL_SIDES: readonly WallSide[] = ['left', 'rear', 'right'];
@@ -29,4 +32,12 @@ export function listFinishedWalls({
 
 export function getWallOptionId(values: DesignValues, side: WallSide): string | null {
   return values[`${side}WallOptionId`] ?? values.wallOptionId;
+}
+
+/** Names one or two walls, given in the order of WALL_SIDES. */
+export function describeWalls(sides: readonly WallSide[]): string {
+  if (isEqual(sides, ['left', 'right'])) {
+    return 'Side walls';
+  }
+  return capitalize(`${sides.join(' and ')} ${sides.length === 1 ? 'wall' : 'walls'}`);
 }

@@ -1,10 +1,10 @@
 import { listSurfaceOptions } from '@/domain/catalog/catalogChoices';
 import type { Catalog, CatalogOption, Surface } from '@/types/api';
-import type { CameraPreset, DesignValues, ProjectChanges, WallTarget } from '@/types/design';
+import type { CameraPreset, DesignValues, ProjectChanges, WallSide } from '@/types/design';
 
 import { SURFACE_STEPS } from './designLabels';
 import { listSurfaceParts } from './designParts';
-import { getWallOptionId, listFinishedWalls } from './walls';
+import { getWallOptionId, listFinishedWalls, WALL_OPTION_FIELDS } from './walls';
 
 export interface WizardStep {
   number: (typeof SURFACE_STEPS)[Surface];
@@ -19,8 +19,20 @@ export const WIZARD_STEPS = [
   { number: SURFACE_STEPS.floor, surface: 'floor', cameraPreset: 'floor' },
 ] as const satisfies WizardStep[];
 
+const FIELDS_BY_SURFACE: Record<Surface, readonly (keyof DesignValues)[]> = {
+  door: ['doorOptionId', 'doorFinish'],
+  wall: [...WALL_OPTION_FIELDS, 'wallLayout'],
+  ceiling: ['ceilingOptionId', 'ceilingUploadId', 'printTransform'],
+  floor: ['floorOptionId'],
+};
+
 export function findStep(stepNumber: number): WizardStep | undefined {
   return WIZARD_STEPS.find((step) => step.number === stepNumber);
+}
+
+/** Returns the first step that sets a field of `changes`, or undefined if they are all of Size & fittings. */
+export function findChangedStep(changes: ProjectChanges): WizardStep | undefined {
+  return WIZARD_STEPS.find(({ surface }) => FIELDS_BY_SURFACE[surface].some((name) => name in changes));
 }
 
 export function hasSelection(values: DesignValues, surface: Surface): boolean {
@@ -41,47 +53,44 @@ export function listActiveOptions(catalog: Catalog, surface: Surface): CatalogOp
   return listSurfaceOptions(catalog, surface).filter((option) => option.active);
 }
 
-/** Returns the option on the walls of `wallTarget`, or null if they differ or have none. */
-function getCommonWallOptionId(values: DesignValues, wallTarget: WallTarget): string | null {
-  const optionIds = listFinishedWalls(values)
-    .filter((side) => wallTarget === 'all' || (side === 'rear') === (wallTarget === 'rear'))
-    .map((side) => getWallOptionId(values, side));
-  return new Set(optionIds).size === 1 ? (optionIds[0] ?? null) : null;
-}
-
+/** For the Walls step, returns the option that `targetWalls` share, or null if they differ. */
 export function getSelectedOptionId(
   values: DesignValues,
   surface: Surface,
-  wallTarget: WallTarget,
+  targetWalls: WallSide[],
 ): string | null {
-  return {
-    door: values.doorOptionId,
-    wall: getCommonWallOptionId(values, wallTarget),
-    ceiling: values.ceilingOptionId,
-    floor: values.floorOptionId,
-  }[surface];
+  if (surface !== 'wall') {
+    return values[`${surface}OptionId`];
+  }
+  const [optionId = null, ...otherOptionIds] = targetWalls.map((side) => getWallOptionId(values, side));
+  return otherOptionIds.every((id) => id === optionId) ? optionId : null;
 }
 
-function buildWallChanges(optionId: string, wallTarget: WallTarget): ProjectChanges {
-  return {
-    all: { wallOptionId: optionId, leftWallOptionId: null, rearWallOptionId: null, rightWallOptionId: null },
-    sides: { leftWallOptionId: optionId, rightWallOptionId: optionId },
-    rear: { rearWallOptionId: optionId },
-  }[wallTarget];
+/** A choice for some walls sets only their overrides, so it merges with another phone's choice for the others. */
+function buildWallChanges(values: DesignValues, optionId: string, targetWalls: WallSide[]): ProjectChanges {
+  if (listFinishedWalls(values).every((side) => targetWalls.includes(side))) {
+    return {
+      wallOptionId: optionId,
+      leftWallOptionId: null,
+      rearWallOptionId: null,
+      rightWallOptionId: null,
+    };
+  }
+  return Object.fromEntries(targetWalls.map((side) => [`${side}WallOptionId`, optionId]));
 }
 
 /** Returns the changes that a tap on `option` makes. */
 export function buildSelectionChanges(
   values: DesignValues,
   option: CatalogOption,
-  wallTarget: WallTarget,
+  targetWalls: WallSide[],
 ): ProjectChanges {
   switch (option.surface) {
     case 'door':
       // A door change resets the finish, so a tap on the current door must not count as one.
       return option.id === values.doorOptionId ? {} : { doorOptionId: option.id };
     case 'wall':
-      return buildWallChanges(option.id, wallTarget);
+      return buildWallChanges(values, option.id, targetWalls);
     case 'ceiling':
       return { ceilingOptionId: option.id };
     case 'floor':

@@ -22,7 +22,7 @@ export interface DesignHistory {
 /** Records this phone's design edits of `project`, from any screen, for as long as the caller is mounted. */
 export function useDesignHistory(
   project: Project,
-  onRevert?: (changes: ProjectChanges) => void,
+  onRevert: (changes: ProjectChanges) => void,
 ): DesignHistory {
   const { editProject, subscribeToEdits } = useProjectActions();
   const [history, setHistory] = useState(EMPTY_HISTORY);
@@ -43,7 +43,7 @@ export function useDesignHistory(
       editProject(project.id, reversal.changes);
       // Replaces the history in which the listener has just recorded the reversal as a new edit.
       setHistory(reversal.history);
-      onRevert?.(reversal.changes);
+      onRevert(reversal.changes);
     }
   }
 

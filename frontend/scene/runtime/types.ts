@@ -7,6 +7,8 @@ import type { CameraPose } from '../camera/types';
 export interface ViewState {
   design: CabinDesign;
   preset: CameraPreset;
+  /** The side wall that an oblique preset faces. It defaults to the control panel's. */
+  facedWall?: 'left' | 'right';
   isDoorOpen: boolean;
   /** A new value returns the camera to `preset`. */
   resetKey: number;

@@ -13,6 +13,7 @@ const CAMERA_TRANSITION_MS = 650;
 const DOOR_TRAVEL_MS = 1200;
 const INERTIA_MS = 700;
 const INERTIA_EASING_EXPONENT = 3;
+const YAW_SIGNS = { left: 1, right: -1 };
 
 export interface ViewMotion {
   controls: CameraGestureHandlers;
@@ -21,8 +22,9 @@ export interface ViewMotion {
   isAnimating(): boolean;
 }
 
-function computeStatePose({ preset, design, size }: ViewState): CameraPose {
-  return computePresetPose(preset, design.size, size.width / size.height, resolveCabin(design));
+function computeStatePose({ preset, facedWall, design, size }: ViewState): CameraPose {
+  const pose = computePresetPose(preset, design.size, size.width / size.height, resolveCabin(design));
+  return facedWall ? { ...pose, yawRadians: YAW_SIGNS[facedWall] * Math.abs(pose.yawRadians) } : pose;
 }
 
 /** Moves the camera and the doors. Calls `onGesture` when the controls move the camera. */
@@ -46,7 +48,7 @@ export function createViewMotion(initialState: ViewState, onGesture: () => void)
   function updateCamera(previousState: ViewState): void {
     const pose = computeStatePose(state);
     const previousPose = computeStatePose(previousState);
-    // The yaw changes sign when the control panel moves to the opposite wall.
+    // The yaw changes sign when the view turns to the opposite side wall.
     const isNewViewpoint =
       state.preset !== previousState.preset ||
       state.resetKey !== previousState.resetKey ||

@@ -55,7 +55,7 @@ test('marks a retired option as discontinued', async () => {
 test.each([
   ['View in 3D', 'Visualizer', {}],
   ['Edit step: Doors', 'Wizard', { step: 1 }],
-  ['Edit step: Rear wall', 'Wizard', { step: 2, wallTarget: 'rear' }],
+  ['Edit step: Rear wall', 'Wizard', { step: 2, walls: ['rear'] }],
   ['Edit step: Floors', 'Wizard', { step: 4 }],
   ['Edit ceiling print', 'PrintFraming', {}],
   ['Edit cabin details', 'CabinDetails', {}],

@@ -8,21 +8,31 @@ import {
 
 const marble = buildCatalogOption({ id: 'marble', surface: 'wall' });
 
+const ALL_MARBLE = {
+  wallOptionId: 'marble',
+  leftWallOptionId: null,
+  rearWallOptionId: null,
+  rightWallOptionId: null,
+};
+
 test.each([
-  [
-    'all',
-    { wallOptionId: 'marble', leftWallOptionId: null, rearWallOptionId: null, rightWallOptionId: null },
-  ],
-  ['sides', { leftWallOptionId: 'marble', rightWallOptionId: 'marble' }],
-  ['rear', { rearWallOptionId: 'marble' }],
-])('marble for the target "%s" sets %j', (wallTarget, expected) => {
-  expect(buildSelectionChanges(buildProject(), marble, wallTarget)).toEqual(expected);
+  [['left', 'rear', 'right'], ALL_MARBLE],
+  [['left', 'right'], { leftWallOptionId: 'marble', rightWallOptionId: 'marble' }],
+  [['rear'], { rearWallOptionId: 'marble' }],
+])('marble for the walls %j sets %j', (walls, expected) => {
+  expect(buildSelectionChanges(buildProject(), marble, walls)).toEqual(expected);
+});
+
+test('both side walls of a through-car are all its walls', () => {
+  const project = buildProject({ secondEntranceWall: 'rear' });
+
+  expect(buildSelectionChanges(project, marble, ['left', 'right'])).toEqual(ALL_MARBLE);
 });
 
 test('no option is selected for all walls while the rear wall differs', () => {
   const project = buildProject({ wallOptionId: 'oak', rearWallOptionId: 'marble' });
 
-  expect(getSelectedOptionId(project, 'wall', 'all')).toBeNull();
+  expect(getSelectedOptionId(project, 'wall', ['left', 'rear', 'right'])).toBeNull();
 });
 
 test('a print completes the ceiling step', () => {

@@ -77,6 +77,15 @@ test("a new finish keeps the user's viewpoint", () => {
   expect(motion.getFrame().pose).toEqual(orbitPose(CORNER_POSE, 50, 0));
 });
 
+test('the view turns to the faced wall', () => {
+  const motion = createMotion();
+
+  motion.setState({ ...STATE, facedWall: 'right' });
+  jest.advanceTimersByTime(LONGEST_ANIMATION_MS);
+
+  expect(motion.getFrame().pose.yawRadians).toBeCloseTo(-CORNER_POSE.yawRadians);
+});
+
 test('a new cabin size reframes at once', () => {
   const motion = createMotion();
   const size = { ...STATE.design.size, cabinDepthMm: 2700 };

@@ -1,0 +1,73 @@
+import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
+
+import { OverlayButton } from '@/components/ui/OverlayButton';
+import type { WallTarget } from '@/hooks/design/useWallTarget';
+import type { Surface } from '@/types/api';
+import type { WallSide } from '@/types/design';
+
+import { LightsSwitch } from './LightsSwitch';
+import { UploadPrintButton } from './UploadPrintButton';
+import { useIsNarrowWindow } from './useIsNarrowWindow';
+import { WallPlan } from './WallPlan';
+import { WallTargetButton } from './WallTargetButton';
+
+// In a smaller window, the plan would cover the cabin.
+const MIN_PLAN_WINDOW_POINTS = { width: 360, height: 660 };
+
+export interface StepControlsProps {
+  projectId: string;
+  surface: Surface;
+  hasRenderer: boolean;
+  lightsOn: boolean;
+  isDoorOpen: boolean;
+  onDoorOpenChange: (isDoorOpen: boolean) => void;
+  secondEntranceWall: WallSide | null;
+  wallTarget: WallTarget;
+}
+
+/** The controls of one step that belong to the picture rather than to the option panel. */
+export function StepControls({
+  projectId,
+  surface,
+  hasRenderer,
+  lightsOn,
+  isDoorOpen,
+  onDoorOpenChange,
+  ...wallProps
+}: StepControlsProps): ReactNode {
+  const { width, height } = useWindowDimensions();
+  const isNarrow = useIsNarrowWindow();
+  const hasPlan =
+    hasRenderer && width >= MIN_PLAN_WINDOW_POINTS.width && height >= MIN_PLAN_WINDOW_POINTS.height;
+
+  if (surface === 'ceiling') {
+    return (
+      <>
+        <LightsSwitch projectId={projectId} lightsOn={lightsOn} isIconOnly={isNarrow && !hasRenderer} />
+        <UploadPrintButton projectId={projectId} isIconOnly={isNarrow || !hasRenderer} />
+      </>
+    );
+  }
+  return (
+    <>
+      {surface === 'door' && hasRenderer && (
+        <OverlayButton
+          icon="code-outline"
+          label={isDoorOpen ? 'Close doors' : 'Open doors'}
+          onPress={() => onDoorOpenChange(!isDoorOpen)}
+        />
+      )}
+      {surface === 'wall' && (hasPlan ? <WallPlan {...wallProps} /> : <WallTargetButton {...wallProps} />)}
+      {hasRenderer && (
+        <LightsSwitch
+          key={surface}
+          isOptional
+          projectId={projectId}
+          lightsOn={lightsOn}
+          isIconOnly={isNarrow}
+        />
+      )}
+    </>
+  );
+}
