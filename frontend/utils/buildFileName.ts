@@ -6,6 +6,8 @@ const FALLBACK_BASE_NAME = 'Cabin';
  */
 export function buildFileName(title: string, extension: string): string {
   const baseName = title
+    // Joiners, soft hyphens and direction marks occur inside words, so they must not become spaces.
+    .replace(/\p{Cf}/gu, '')
     .normalize('NFC')
     .replace(/(?:[^\p{L}\p{M}\p{N}&'’(),._-]\p{M}*)+/gu, ' ')
     // A leading dot hides a file, and Windows refuses a trailing one.

@@ -9,6 +9,9 @@ test.each([
   ['Ho\u0302tel', 'Hôtel.pdf'],
   ['होटल की लॉबी', 'होटल की लॉबी.pdf'],
   ['\u202bمصعد الردهة\u202c', 'مصعد الردهة.pdf'],
+  ['ශ්\u200dරී', 'ශ්රී.pdf'],
+  ['خانه\u200cها', 'خانهها.pdf'],
+  ['Auf\u00adzug', 'Aufzug.pdf'],
   ['❤️ / 🛗', 'Cabin.pdf'],
 ])('the title %j gives the file name %j', (title, expected) => {
   expect(buildFileName(title, 'pdf')).toBe(expected);

@@ -37,12 +37,10 @@ export function CodeEntryScreen({ route, navigation }: ScreenProps<'CodeEntry'>)
     resetVerification();
   }
 
-  async function resendCode(): Promise<void> {
-    if (await sendCode(phone)) {
-      inputRef.current?.setValue('');
-      inputRef.current?.focus();
-      showToast("We've sent you a new code.");
-    }
+  function handleCodeResent(): void {
+    inputRef.current?.setValue('');
+    inputRef.current?.focus();
+    showToast("We've sent you a new code.");
   }
 
   return (
@@ -91,12 +89,12 @@ export function CodeEntryScreen({ route, navigation }: ScreenProps<'CodeEntry'>)
               variant={status === 'unusable' ? 'primary' : 'outlined'}
               isDisabled={waitSeconds > 0}
               isLoading={isSending}
-              onPress={() => void resendCode()}
+              onPress={() => sendCode(phone, { onSuccess: handleCodeResent })}
             />
           )}
           <FieldError message={resendError ? describeError(resendError) : undefined} />
         </View>
-        <NoConnectionBanner message="Connect to sign in." />
+        {status !== 'failed' && !resendError && <NoConnectionBanner message="Connect to sign in." />}
       </KeyboardAwareScrollView>
     </Screen>
   );

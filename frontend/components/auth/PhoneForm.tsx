@@ -30,12 +30,7 @@ export function PhoneForm({ onActionsLayout }: PhoneFormProps): ReactNode {
 
   return (
     <View style={styles.form}>
-      <PhoneField
-        value={input}
-        isInvalid={isPhoneInvalid}
-        onChange={changeInput}
-        onSubmit={() => void submitPhone()}
-      />
+      <PhoneField value={input} isInvalid={isPhoneInvalid} onChange={changeInput} onSubmit={submitPhone} />
       <View onLayout={({ nativeEvent }) => onActionsLayout(nativeEvent.layout.height)} style={styles.actions}>
         <FieldError
           message={
@@ -46,7 +41,7 @@ export function PhoneForm({ onActionsLayout }: PhoneFormProps): ReactNode {
           label={isRateLimited ? `Try again in ${formatWaitTime(waitSeconds)}` : 'Send code'}
           isLoading={isSending}
           isDisabled={isRateLimited}
-          onPress={() => void submitPhone()}
+          onPress={submitPhone}
           style={styles.button}
         />
       </View>

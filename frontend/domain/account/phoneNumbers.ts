@@ -9,11 +9,13 @@ import {
   type PhoneNumber,
 } from 'libphonenumber-js/mobile';
 import compact from 'lodash/compact';
+import range from 'lodash/range';
 import uniqBy from 'lodash/uniqBy';
 
 import { normalizeDigits } from '@/utils/normalizeDigits';
 
 const UNMASKED_DIGIT_COUNT = 4;
+const DIGITS = Array.from('0123456789');
 
 /** The state of the phone number field. `country` applies when `text` has no calling code. */
 export interface PhoneInput {
@@ -33,8 +35,13 @@ function replaceDoubleZero(characters: string): string {
 
 function parseMobileNumber(characters: string, country: CountryCode): PhoneNumber | undefined {
   const phone = parsePhoneNumberFromString(characters, country)?.number ?? '';
-  // Argentinians write mobile numbers without the 9 that E.164 requires.
-  return parsePhoneNumberFromString(phone.replace(/^\+54(?!9)/, '+549'));
+  return parsePhoneNumberFromString(
+    phone
+      // Argentinians write mobile numbers without the 9 that E.164 requires.
+      .replace(/^\+54(?!9)/, '+549')
+      // Mexico withdrew these mobile prefixes in 2019, but address books and messengers still show them.
+      .replace(/^\+52(1|04[45])(?=\d{10}$)/, '+52'),
+  );
 }
 
 /** Lists the mobile numbers that the input can mean. */
@@ -59,6 +66,23 @@ export function isPhoneInputAmbiguous(input: PhoneInput): boolean {
   return listValidNumbers(input).length > 1;
 }
 
+/** True if one more digit, at any position, would make the number valid. Brazil added a leading 9, for example. */
+export function isPhoneDigitMissing({ country, text }: PhoneInput): boolean {
+  const phoneNumber = parsePhoneNumberFromString(replaceDoubleZero(stripFormatting(text)), country);
+  if (!phoneNumber) {
+    return false;
+  }
+  const { countryCallingCode, nationalNumber } = phoneNumber;
+  return range(nationalNumber.length + 1).some((index) =>
+    DIGITS.some((digit) =>
+      parseMobileNumber(
+        `+${countryCallingCode}${nationalNumber.slice(0, index)}${digit}${nationalNumber.slice(index)}`,
+        country,
+      )?.isValid(),
+    ),
+  );
+}
+
 /** Formatting would restore a deleted bracket or space, so the digit before it is deleted too. */
 function extendSeparatorDeletion(previousText: string, editedText: string): string {
   const isSeparatorDeleted =
@@ -73,10 +97,25 @@ function extendSeparatorDeletion(previousText: string, editedText: string): stri
   return editedText.slice(0, deletionIndex).replace(/\d\D*$/, '') + editedText.slice(deletionIndex);
 }
 
+/** A pasted number that has a calling code, or is complete, replaces the text that was typed before it. */
+function resolvePaste({ country, text }: PhoneInput, editedText: string): string {
+  const pastedText = editedText.replace(text, '');
+  const isWholeNumber =
+    stripFormatting(pastedText).startsWith('+') ||
+    (findValidNumber({ country, text: pastedText }) && !findValidNumber({ country, text: editedText }));
+  return isWholeNumber ? pastedText : editedText;
+}
+
 /** Returns the field's state after a keystroke or a paste has changed its text to `editedText`. */
 export function editPhoneInput(previous: PhoneInput, editedText: string): PhoneInput {
-  const characters = stripFormatting(extendSeparatorDeletion(previous.text, editedText));
-  const phoneNumber = findValidNumber({ country: previous.country, text: characters });
+  const isKeystroke = Math.abs(editedText.length - previous.text.length) === 1;
+  const characters = stripFormatting(
+    isKeystroke ? extendSeparatorDeletion(previous.text, editedText) : resolvePaste(previous, editedText),
+  );
+  // Typed digits are never rewritten, since a valid number can be the start of a longer one.
+  const phoneNumber = isKeystroke
+    ? undefined
+    : findValidNumber({ country: previous.country, text: characters });
   const formatter = new AsYouType(previous.country);
   const text = formatter.input(characters);
   if (

@@ -1,13 +1,14 @@
+import { type UseMutateFunction, useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import { useSession } from '@/contexts/SessionContext';
 import { useCountdown } from '@/hooks/ui/useCountdown';
+import { createQueryClient } from '@/queries/queryClient';
 import { getApiError } from '@/services/errors';
 import type { CodeDelivery } from '@/types/api';
 
 interface CodeRequest {
-  /** Resolves to undefined after a failure, which `error` then holds. */
-  sendCode: (phone: string) => Promise<CodeDelivery | undefined>;
+  sendCode: UseMutateFunction<CodeDelivery, Error, string>;
   resetRequest: () => void;
   isSending: boolean;
   error: unknown;
@@ -18,38 +19,27 @@ interface CodeRequest {
 export function useCodeRequest(initialWaitSeconds = 0): CodeRequest {
   const { requestCode } = useSession();
   const { remainingSeconds, startCountdown } = useCountdown(initialWaitSeconds);
-  const [isSending, setIsSending] = useState(false);
-  const [error, setError] = useState<unknown>();
-
-  async function sendCode(phone: string): Promise<CodeDelivery | undefined> {
-    setIsSending(true);
-    setError(undefined);
-    try {
-      const delivery = await requestCode(phone);
-      startCountdown(delivery.resendAfterSeconds);
-      return delivery;
-    } catch (requestError) {
-      const retryAfterSeconds = getApiError(requestError)?.retryAfterSeconds;
-      if (retryAfterSeconds) {
-        startCountdown(retryAfterSeconds);
-      }
-      setError(requestError);
-      return undefined;
-    } finally {
-      setIsSending(false);
-    }
-  }
+  // No account, and so no query client, exists before sign-in.
+  const [queryClient] = useState(createQueryClient);
+  const { mutate, reset, isPending, error } = useMutation(
+    {
+      mutationFn: (phone: string) => requestCode(phone),
+      onSuccess: (delivery) => startCountdown(delivery.resendAfterSeconds),
+      onError: (requestError) => startCountdown(getApiError(requestError)?.retryAfterSeconds ?? 0),
+    },
+    queryClient,
+  );
 
   function resetRequest(): void {
-    setError(undefined);
+    reset();
     startCountdown(0);
   }
 
   const hasRateLimitEnded = Boolean(getApiError(error)?.retryAfterSeconds) && remainingSeconds === 0;
   return {
-    sendCode,
+    sendCode: mutate,
     resetRequest,
-    isSending,
+    isSending: isPending,
     error: hasRateLimitEnded ? undefined : error,
     waitSeconds: remainingSeconds,
   };

@@ -2,7 +2,13 @@ import { getLocales } from 'expo-localization';
 import { useState } from 'react';
 
 import { resolveCountryCode } from '@/domain/account/countries';
-import { isPhoneInputAmbiguous, parsePhoneInput, type PhoneInput } from '@/domain/account/phoneNumbers';
+import {
+  isPhoneDigitMissing,
+  isPhoneInputAmbiguous,
+  parsePhoneInput,
+  type PhoneInput,
+} from '@/domain/account/phoneNumbers';
+import { useIsOffline } from '@/hooks/network/useIsOffline';
 import { describeError, getApiError } from '@/services/errors';
 
 import { useCodeRequest } from './useCodeRequest';
@@ -12,7 +18,7 @@ interface PhoneForm {
   changeInput: (input: PhoneInput) => void;
   /** The E.164 number, or undefined while `input` is invalid. */
   phone: string | undefined;
-  submitPhone: () => Promise<void>;
+  submitPhone: () => void;
   isSending: boolean;
   isPhoneInvalid: boolean;
   errorMessage: string | undefined;
@@ -21,13 +27,17 @@ interface PhoneForm {
 }
 
 function describeInvalidPhone(input: PhoneInput): string {
-  return isPhoneInputAmbiguous(input)
-    ? 'That could be two different numbers. Start it with + and the country code.'
+  if (isPhoneInputAmbiguous(input)) {
+    return 'That could be two different numbers. Start it with + and the country code.';
+  }
+  return isPhoneDigitMissing(input)
+    ? 'A digit is missing. Check the number and try again.'
     : 'Enter a valid mobile number for this country.';
 }
 
 export function usePhoneForm(onCodeSent: (phone: string, resendAfterSeconds: number) => void): PhoneForm {
   const { sendCode, resetRequest, isSending, error, waitSeconds } = useCodeRequest();
+  const isOffline = useIsOffline();
   const [input, setInput] = useState<PhoneInput>(() => ({
     country: resolveCountryCode(getLocales()[0].regionCode),
     text: '',
@@ -35,7 +45,17 @@ export function usePhoneForm(onCodeSent: (phone: string, resendAfterSeconds: num
   const [isSubmitted, setIsSubmitted] = useState(false);
   const phone = parsePhoneInput(input);
   const isPhoneInvalid = (isSubmitted && !phone) || getApiError(error)?.code === 'phone_invalid';
-  const requestErrorMessage = error ? describeError(error) : undefined;
+
+  function describeFailure(): string | undefined {
+    if (isPhoneInvalid) {
+      return describeInvalidPhone(input);
+    }
+    if (!error) {
+      return undefined;
+    }
+    // The screen's banner already says that the phone is offline.
+    return isOffline ? 'No code was sent. Try again once you have a connection.' : describeError(error);
+  }
 
   function changeInput(nextInput: PhoneInput): void {
     setInput(nextInput);
@@ -43,16 +63,17 @@ export function usePhoneForm(onCodeSent: (phone: string, resendAfterSeconds: num
     resetRequest();
   }
 
-  async function submitPhone(): Promise<void> {
+  function submitPhone(): void {
     setIsSubmitted(true);
     if (!phone || isSending || waitSeconds > 0) {
       return;
     }
-    const delivery = await sendCode(phone);
-    if (delivery) {
-      resetRequest();
-      onCodeSent(phone, delivery.resendAfterSeconds);
-    }
+    sendCode(phone, {
+      onSuccess({ resendAfterSeconds }) {
+        resetRequest();
+        onCodeSent(phone, resendAfterSeconds);
+      },
+    });
   }
 
   return {
@@ -62,7 +83,7 @@ export function usePhoneForm(onCodeSent: (phone: string, resendAfterSeconds: num
     submitPhone,
     isSending,
     isPhoneInvalid,
-    errorMessage: isPhoneInvalid ? describeInvalidPhone(input) : requestErrorMessage,
+    errorMessage: describeFailure(),
     waitSeconds,
   };
 }

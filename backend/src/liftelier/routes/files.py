@@ -7,7 +7,6 @@ from liftelier.models.files import FilePurpose, StoredFile
 from liftelier.routes.authentication import get_current_identity
 from liftelier.routes.blueprint import Blueprint, get_creation_status
 from liftelier.schemas.files import NewFileSchema, StoredFileSchema
-from liftelier.services import database
 from liftelier.services.files import downloads, uploads
 from liftelier.services.files.uploads import NewFile
 
@@ -22,8 +21,6 @@ blueprint = Blueprint("files", __name__)
 def prepare_upload() -> None:
     if request.method == "POST":
         request.max_content_length = uploads.MAX_FILE_BYTES + MULTIPART_OVERHEAD_BYTES
-        # A slow upload must not hold the connection that authenticated it.
-        database.release_connection()
 
 
 @blueprint.post("/files")
