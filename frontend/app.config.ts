@@ -1,11 +1,17 @@
 import type { ConfigContext, ExpoConfig } from 'expo/config';
 import { z } from 'zod';
 
-/** Adds the server address to app.json. The build fails without an HTTPS address, so no release sends tokens in clear text. */
-export default function createConfig({ config }: ConfigContext): Partial<ExpoConfig> {
-  const apiUrl = z.url({ protocol: /^https$/ }).safeParse(process.env.API_URL);
-  if (!apiUrl.success) {
-    throw new Error(`API_URL must be an https:// address; received "${process.env.API_URL ?? ''}".`);
+function parseHttpsUrl(variableName: string, value = ''): string {
+  if (!z.url({ protocol: /^https$/ }).safeParse(value).success) {
+    throw new Error(`${variableName} must be an https:// address; received "${value}".`);
   }
-  return { ...config, extra: { ...config.extra, apiUrl: apiUrl.data.replace(/\/+$/, '') } };
+  return value.trim();
+}
+
+/** Adds the build's settings to app.json. Requiring HTTPS keeps a release from sending tokens in clear text. */
+export default function createConfig({ config }: ConfigContext): Partial<ExpoConfig> {
+  const apiUrl = parseHttpsUrl('API_URL', process.env.API_URL).replace(/\/+$/, '');
+  // Both stores refuse an app without this link.
+  const privacyPolicyUrl = parseHttpsUrl('PRIVACY_POLICY_URL', process.env.PRIVACY_POLICY_URL);
+  return { ...config, extra: { ...config.extra, apiUrl, privacyPolicyUrl } };
 }

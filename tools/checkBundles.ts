@@ -15,7 +15,11 @@ function exportBundles(): void {
     ['expo', 'export', '--no-bytecode', '--source-maps', '--output-dir', OUTPUT_DIRECTORY],
     {
       cwd: 'frontend',
-      env: { ...process.env, API_URL: 'https://api.example.com' },
+      env: {
+        ...process.env,
+        API_URL: 'https://api.example.com',
+        PRIVACY_POLICY_URL: 'https://example.com/privacy',
+      },
       stdio: ['ignore', 'ignore', 'inherit'],
     },
   );

@@ -11,7 +11,7 @@ const config: ExpoConfig = {
   userInterfaceStyle: 'automatic',
   experiments: releaseConfig.expo.experiments,
   web: { lang: 'en-GB', favicon: '../../frontend/assets/icons/splash-icon.png' },
-  extra: { apiPort: process.env.API_PORT ?? '8000' },
+  extra: { apiPort: process.env.API_PORT ?? '8000', privacyPolicyUrl: 'https://liftelier.example/privacy' },
 };
 
 export default config;

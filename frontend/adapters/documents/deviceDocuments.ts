@@ -22,13 +22,15 @@ function allocateExportFile(fileName: string): File {
 export const deviceDocuments: DocumentsAdapter = {
   async encodeJpeg(image, options) {
     const { dataUri, temporaryUri } = await renderJpeg(image, options);
-    new File(temporaryUri).delete();
+    deleteIfPresent(new File(temporaryUri));
     return dataUri;
   },
 
   async sharePdf({ html, pageSetup: { widthPt, heightPt, marginPt } }, fileName) {
-    const { uri } = await printToFileAsync({
+    const { uri, base64 } = await printToFileAsync({
       html,
+      // In Expo Go on Android, expo-file-system may not read the printed file.
+      base64: true,
       width: widthPt,
       height: heightPt,
       // Read by iOS only; Android takes the same margins from the document's `@page` rule.
@@ -38,7 +40,8 @@ export const deviceDocuments: DocumentsAdapter = {
     });
     // The receiver sees the file's name, and expo-print names it with a UUID.
     const file = allocateExportFile(fileName);
-    await new File(uri).move(file);
+    writeDataUri(file, `data:application/pdf;base64,${base64}`);
+    deleteIfPresent(new File(uri));
     await shareAsync(file.uri, { mimeType: 'application/pdf', dialogTitle: fileName });
   },
 

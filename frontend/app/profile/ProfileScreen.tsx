@@ -2,6 +2,7 @@ import Constants from 'expo-constants';
 import { type ReactNode, useState } from 'react';
 import { ScrollView } from 'react-native';
 
+import { PrivacyPolicyLink } from '@/components/PrivacyPolicyLink';
 import { DeleteAccountDialog } from '@/components/profile/DeleteAccountDialog';
 import { DisplayNameDialog } from '@/components/profile/DisplayNameDialog';
 import { PreferenceRow } from '@/components/profile/PreferenceRow';
@@ -68,6 +69,7 @@ export function ProfileScreen(): ReactNode {
             onPress={() => setOpenDialog('deleteAccount')}
           />
         </ListGroup>
+        <PrivacyPolicyLink />
         <Text variant="caption" color="onSurfaceMuted" align="center">
           Liftelier {Constants.expoConfig?.version}
         </Text>

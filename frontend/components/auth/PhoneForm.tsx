@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { PrivacyPolicyLink } from '@/components/PrivacyPolicyLink';
 import { Button } from '@/components/ui/Button';
 import { FieldError } from '@/components/ui/FieldError';
 import { Text } from '@/components/ui/Text';
@@ -52,6 +53,7 @@ export function PhoneForm({ onActionsLayout }: PhoneFormProps): ReactNode {
           New here? Signing in creates your account.
         </Text>
       )}
+      <PrivacyPolicyLink />
     </View>
   );
 }
@@ -60,5 +62,5 @@ const styles = StyleSheet.create({
   form: { gap: spacing.sm },
   actions: { gap: spacing.xs },
   button: { marginTop: spacing.sm },
-  footnote: { paddingVertical: spacing.sm },
+  footnote: { paddingTop: spacing.sm, marginBottom: -spacing.sm },
 });

@@ -73,14 +73,13 @@ export function isPhoneDigitMissing({ country, text }: PhoneInput): boolean {
     return false;
   }
   const { countryCallingCode, nationalNumber } = phoneNumber;
-  return range(nationalNumber.length + 1).some((index) =>
-    DIGITS.some((digit) =>
-      parseMobileNumber(
+  const candidates = range(nationalNumber.length + 1).flatMap((index) =>
+    DIGITS.map(
+      (digit) =>
         `+${countryCallingCode}${nationalNumber.slice(0, index)}${digit}${nationalNumber.slice(index)}`,
-        country,
-      )?.isValid(),
     ),
   );
+  return candidates.some((candidate) => parsePhoneInput({ country, text: candidate }) === candidate);
 }
 
 /** Formatting would restore a deleted bracket or space, so the digit before it is deleted too. */

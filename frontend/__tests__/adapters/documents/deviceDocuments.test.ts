@@ -26,7 +26,11 @@ function listSharedFiles() {
 }
 
 beforeEach(() => {
-  printToFileAsync.mockImplementation(async ({ html }) => ({ uri: writeCacheFile('printed.pdf', html).uri }));
+  // As in Expo Go on Android, the printed file itself is not accessible.
+  printToFileAsync.mockImplementation(async ({ html }) => ({
+    uri: 'file:///host/printed.pdf',
+    base64: btoa(html),
+  }));
 });
 
 describe('sharing', () => {
@@ -35,6 +39,7 @@ describe('sharing', () => {
 
     expect(printToFileAsync).toHaveBeenCalledWith({
       html: 'content',
+      base64: true,
       width: 595,
       height: 842,
       margins: { top: 36, right: 36, bottom: 36, left: 36 },
