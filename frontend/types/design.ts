@@ -6,6 +6,8 @@ export type CabinSize = Pick<
   'cabinWidthMm' | 'cabinDepthMm' | 'cabinHeightMm' | 'doorWidthMm' | 'doorHeightMm'
 >;
 
+export type FloorSize = Pick<CabinSize, 'cabinWidthMm' | 'cabinDepthMm'>;
+
 /** The walls other than the front, as seen from the front landing. */
 export type WallSide = Project['mirrorWall'];
 
@@ -70,6 +72,17 @@ export interface CabinDesign extends CabinSettings {
 }
 
 export type CameraPreset = 'entrance' | 'corner' | 'ceilingUp' | 'floor' | 'inside';
+
+/** Narrows a preset's view to one part of the cabin. */
+export interface CameraFraming {
+  zoom: number;
+  /** The height above the floor that is in the middle of the view. It defaults to the preset's. */
+  centerHeightMm?: number;
+  /** The part of the view's height that a header covers. The subject is centered in the rest. */
+  topInsetFraction: number;
+}
+
+export type DetailsSection = 'size' | 'entrances' | 'fittings' | 'notes';
 
 export type LengthUnits = 'millimeters' | 'inches';
 

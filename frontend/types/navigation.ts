@@ -2,7 +2,7 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { Surface } from './api';
-import type { CameraPreset, WallSide } from './design';
+import type { CameraPreset, DetailsSection, WallSide } from './design';
 import type { PreparedImage } from './images';
 
 export type TabParamList = {
@@ -20,7 +20,7 @@ export type StackParamList = {
   Wizard: { projectId: string; step?: number; walls?: WallSide[] };
   Visualizer: { projectId: string; preset?: CameraPreset };
   Summary: { projectId: string };
-  CabinDetails: { projectId: string };
+  CabinDetails: { projectId: string; section?: DetailsSection };
   Compare: { projectIds: [string, string] };
   /** Without `image`, the screen reframes the project's current print. */
   PrintFraming: { projectId: string; image?: PreparedImage };

@@ -8,16 +8,12 @@ import { layoutStyles } from '@/components/ui/layoutStyles';
 import { describeDesign } from '@/domain/design/describeDesign';
 import { useLiveView } from '@/hooks/scene/useLiveView';
 import { usePixelSize } from '@/hooks/ui/usePixelSize';
-import type { ViewState } from '@/scene/runtime/types';
-import type { CabinDesign, CameraPreset } from '@/types/design';
+import type { CameraView } from '@/scene/camera/viewPose';
 
 import { CabinPlaceholder } from './CabinPlaceholder';
 import { createCameraGesture } from './createCameraGesture';
 
-export interface LiveCabinOptions {
-  design: CabinDesign;
-  preset: CameraPreset;
-  facedWall?: ViewState['facedWall'];
+export interface LiveCabinOptions extends Omit<CameraView, 'size'> {
   isDoorOpen?: boolean;
   /** Enables drag and pinch. */
   isInteractive?: boolean;
@@ -29,6 +25,7 @@ export function LiveCabin({
   design,
   preset,
   facedWall,
+  framing,
   isDoorOpen = false,
   isInteractive = false,
   resetKey = 0,
@@ -39,8 +36,8 @@ export function LiveCabin({
   const [size, handleLayout] = usePixelSize();
   const isMotionReduced = useReducedMotion();
   const state = useMemo(
-    () => size && { design, preset, facedWall, isDoorOpen, resetKey, size, isMotionReduced },
-    [design, preset, facedWall, isDoorOpen, resetKey, size, isMotionReduced],
+    () => size && { design, preset, facedWall, framing, isDoorOpen, resetKey, size, isMotionReduced },
+    [design, preset, facedWall, framing, isDoorOpen, resetKey, size, isMotionReduced],
   );
   const { status, getControls } = useLiveView(gl, state, onFailure);
   const gesture = useMemo(

@@ -5,8 +5,7 @@ import { radii, spacing } from '@/config/theme';
 import { createThemedStyles } from '@/hooks/ui/createThemedStyles';
 import { useFontScale } from '@/hooks/ui/useFontScale';
 
-import { Icon } from './Icon';
-import { Spinner } from './Spinner';
+import { SelectionMarker } from './SelectionMarker';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -59,15 +58,7 @@ export function SelectableTile({
     >
       <View style={[styles.ring, isSelected && styles.selectedRing, { height }]}>
         <View style={styles.picture}>{children}</View>
-        {isSelected && (
-          <View style={styles.marker}>
-            {isLoading ? (
-              <Spinner color="onPrimary" />
-            ) : (
-              <Icon name="checkmark" size={16} color="onPrimary" />
-            )}
-          </View>
-        )}
+        {isSelected && <SelectionMarker isLoading={isLoading} />}
       </View>
       <Text variant="captionStrong" numberOfLines={LABEL_LINE_COUNT} style={styles.label}>
         {label}
@@ -98,17 +89,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderWidth: 1,
     borderColor: colors.divider,
     backgroundColor: colors.surfaceVariant,
-  },
-  marker: {
-    position: 'absolute',
-    top: spacing.sm,
-    right: spacing.sm,
-    width: 24,
-    height: 24,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.full,
-    backgroundColor: colors.primary,
   },
   label: {
     paddingTop: 2,

@@ -13,7 +13,7 @@ import { getWallWidthMm } from './wallGeometry';
 const CONTROL_PANEL_FALLBACKS: WallSide[] = ['right', 'left', 'rear'];
 const MIRROR_FALLBACKS: WallSide[] = ['rear', 'right', 'left'];
 /** Why a wall of each kind does not carry a fitting that was requested for it. */
-const OBSTACLES: Record<WallKind, string> = {
+export const WALL_OBSTACLES: Record<WallKind, string> = {
   entrance: 'is an entrance',
   glazed: 'is glass',
   paneled: 'has no room beside the control panel',
@@ -81,7 +81,7 @@ function resolveControlPanel(cabin: BuildableCabin): BuildableCabin {
   if (wall === requested) {
     return cabin;
   }
-  const message = `The control panel moved to the ${wall} wall, because the ${requested} wall ${OBSTACLES[cabin.wallKinds[requested]]}.`;
+  const message = `The control panel moved to the ${wall} wall, because the ${requested} wall ${WALL_OBSTACLES[cabin.wallKinds[requested]]}.`;
   return applyAdjustment(cabin, { controlPanelWall: wall }, { part: 'controlPanel', message });
 }
 
@@ -101,7 +101,7 @@ function resolveMirror(cabin: BuildableCabin): BuildableCabin {
   if (wall === requested) {
     return cabin;
   }
-  const message = `The mirror moved to the ${wall} wall, because the ${requested} wall ${OBSTACLES[cabin.wallKinds[requested]]}.`;
+  const message = `The mirror moved to the ${wall} wall, because the ${requested} wall ${WALL_OBSTACLES[cabin.wallKinds[requested]]}.`;
   return applyAdjustment(cabin, { mirrorWall: wall }, { part: 'mirror', message });
 }
 
@@ -112,7 +112,7 @@ function resolveHandrail(cabin: BuildableCabin, side: WallSide): BuildableCabin 
   }
   const handrailWalls = cabin.handrailWalls.filter((wall) => wall !== side);
   const handrailStyle = handrailWalls.length > 0 ? cabin.handrailStyle : 'none';
-  const message = `The ${side} wall has no handrail, because it ${OBSTACLES[isEntrance ? 'entrance' : 'paneled']}.`;
+  const message = `The ${side} wall has no handrail, because it ${WALL_OBSTACLES[isEntrance ? 'entrance' : 'paneled']}.`;
   return applyAdjustment(cabin, { handrailWalls, handrailStyle }, { part: 'handrail', message });
 }
 

@@ -1,4 +1,4 @@
-import type { CabinSize } from '@/types/design';
+import type { CabinSize, FloorSize } from '@/types/design';
 
 import { createRectangle, type Point, type Rectangle } from './shapes';
 import type { WallName } from './types';
@@ -8,7 +8,7 @@ export const SKIRTING_HEIGHT_MM = 90;
 export const DADO_HEIGHT_MM = 980;
 export const MIN_PANEL_WIDTH_MM = 120;
 
-export function getWallWidthMm(wall: WallName, size: CabinSize): number {
+export function getWallWidthMm(wall: WallName, size: FloorSize): number {
   return wall === 'front' || wall === 'rear' ? size.cabinWidthMm : size.cabinDepthMm;
 }
 
@@ -17,7 +17,7 @@ export function computeWallOutline(wall: WallName, size: CabinSize): Rectangle {
 }
 
 /** `x` is the elevation's, and `y` the distance from `wall` into the cabin. */
-export function convertWallToPlan(wall: WallName, { x, y }: Point, size: CabinSize): Point {
+export function convertWallToPlan(wall: WallName, { x, y }: Point, size: FloorSize): Point {
   switch (wall) {
     case 'left':
       return { x: y, y: x };

@@ -1,14 +1,10 @@
-import type { CabinDesign, CameraPreset } from '@/types/design';
 import type { PixelSize } from '@/types/graphics';
 
 import type { CameraPose } from '../camera/types';
+import type { CameraView } from '../camera/viewPose';
 
 /** What a live view shows once its animations have ended. */
-export interface ViewState {
-  design: CabinDesign;
-  preset: CameraPreset;
-  /** The side wall that an oblique preset faces. It defaults to the control panel's. */
-  facedWall?: 'left' | 'right';
+export interface ViewState extends CameraView {
   isDoorOpen: boolean;
   /** A new value returns the camera to `preset`. */
   resetKey: number;

@@ -1,19 +1,16 @@
 import isEqual from 'lodash/isEqual';
 import { MathUtils } from 'three';
 
-import { resolveCabin } from '@/domain/cabinLayout/resolveCabin';
-
 import { createAnimatedValue, easeInOut } from './animatedValue';
 import type { CameraGestureHandlers, Frame, ViewState } from './types';
 import { interpolatePose, orbitPose, zoomPose } from '../camera/motion';
-import { computePresetPose } from '../camera/presets';
 import type { CameraPose } from '../camera/types';
+import { computeViewPose } from '../camera/viewPose';
 
-const CAMERA_TRANSITION_MS = 650;
+export const CAMERA_TRANSITION_MS = 650;
 const DOOR_TRAVEL_MS = 1200;
 const INERTIA_MS = 700;
 const INERTIA_EASING_EXPONENT = 3;
-const YAW_SIGNS = { left: 1, right: -1 };
 
 export interface ViewMotion {
   controls: CameraGestureHandlers;
@@ -22,16 +19,11 @@ export interface ViewMotion {
   isAnimating(): boolean;
 }
 
-function computeStatePose({ preset, facedWall, design, size }: ViewState): CameraPose {
-  const pose = computePresetPose(preset, design.size, size.width / size.height, resolveCabin(design));
-  return facedWall ? { ...pose, yawRadians: YAW_SIGNS[facedWall] * Math.abs(pose.yawRadians) } : pose;
-}
-
 /** Moves the camera and the doors. Calls `onGesture` when the controls move the camera. */
 export function createViewMotion(initialState: ViewState, onGesture: () => void): ViewMotion {
   let state = initialState;
   // Gestures move `endPose`, so a drag during a transition cannot leave the camera between two presets.
-  const endPose = createAnimatedValue(computeStatePose(state));
+  const endPose = createAnimatedValue(computeViewPose(state));
   let startPose = endPose.getValue();
   const transitionFraction = createAnimatedValue(1);
   const doorOpenFraction = createAnimatedValue(Number(state.isDoorOpen));
@@ -46,12 +38,13 @@ export function createViewMotion(initialState: ViewState, onGesture: () => void)
   }
 
   function updateCamera(previousState: ViewState): void {
-    const pose = computeStatePose(state);
-    const previousPose = computeStatePose(previousState);
+    const pose = computeViewPose(state);
+    const previousPose = computeViewPose(previousState);
     // The yaw changes sign when the view turns to the opposite side wall.
     const isNewViewpoint =
       state.preset !== previousState.preset ||
       state.resetKey !== previousState.resetKey ||
+      !isEqual(state.framing, previousState.framing) ||
       pose.yawRadians * previousPose.yawRadians < 0;
     if (isNewViewpoint && !state.isMotionReduced) {
       startPose = getPose();
