@@ -4,7 +4,7 @@ import { MathUtils, type Vector2Tuple } from 'three';
 /** A polyline. y runs from -1 to 1, and a character's x from about -0.65 to 0.65. */
 export type Stroke = Vector2Tuple[];
 
-const ARC_SEGMENT_DEGREES = 22;
+const ARC_SEGMENT_DEGREES = 26;
 
 function createArc(
   [x, y]: Vector2Tuple,

@@ -1,3 +1,4 @@
+import memoize from 'lodash/memoize';
 import range from 'lodash/range';
 import { MathUtils, type Vector3Tuple } from 'three';
 
@@ -12,15 +13,14 @@ import {
 import type { ShapeWriter } from './partBuilder';
 import type { Profile, ProfilePoint } from './profiles';
 
-const FRONT_NORMAL: Vector3Tuple = [0, 0, 1];
-/** Keeps a circle's polygon within about 0.3 mm of the true curve. */
-const SEGMENTS_PER_ROOT_MM = 4;
-const LINE_CAP_FRACTION = 0.35;
+export const FRONT_NORMAL: Vector3Tuple = [0, 0, 1];
+/** Keeps a circle's polygon within about 0.5 mm of the true curve. */
+const SEGMENTS_PER_ROOT_MM = 3.2;
 
-/** A position on an outline, with the outward normal and the displacement per millimetre of inset. */
+/** A position on an outline, with the outward normal and the displacement per millimetre of outset. */
 interface OutlinePoint extends Point {
   normal: Point;
-  insetDirection: Point;
+  outsetDirection: Point;
 }
 
 export function listCorners({ left, bottom, right, top }: Rectangle): [Point, Point, Point, Point] {
@@ -32,35 +32,37 @@ export function listCorners({ left, bottom, right, top }: Rectangle): [Point, Po
   ];
 }
 
-function listCirclePoints({ x, y, radius }: Circle): OutlinePoint[] {
-  const segmentCount = Math.ceil(SEGMENTS_PER_ROOT_MM * Math.sqrt(radius));
-  return range(segmentCount + 1).map((index) => {
+/** Returns the outward normals of a circle's vertices; the last repeats the first. */
+const listCircleNormals = memoize((segmentCount: number): Point[] =>
+  range(segmentCount + 1).map((index) => {
     const angle = (2 * Math.PI * index) / segmentCount;
-    const normal = { x: Math.cos(angle), y: Math.sin(angle) };
-    const insetDirection = { x: -normal.x, y: -normal.y };
-    return { x: x + radius * normal.x, y: y + radius * normal.y, normal, insetDirection };
-  });
-}
+    return { x: Math.cos(angle), y: Math.sin(angle) };
+  }),
+);
 
-function addProfileVertex(writer: ShapeWriter, point: OutlinePoint, profilePoint: ProfilePoint): number {
-  const { insetMm, depthMm, tiltDegrees = 0, shade } = profilePoint;
-  const tilt = tiltDegrees * MathUtils.DEG2RAD;
-  const sine = Math.sin(tilt);
-  return writer.addVertex(
-    [point.x + point.insetDirection.x * insetMm, point.y + point.insetDirection.y * insetMm, depthMm],
-    [point.normal.x * sine, point.normal.y * sine, Math.cos(tilt)],
-    shade,
-  );
+function listCirclePoints({ x, y, radius }: Circle): OutlinePoint[] {
+  return listCircleNormals(Math.ceil(SEGMENTS_PER_ROOT_MM * Math.sqrt(radius))).map((normal) => ({
+    x: x + radius * normal.x,
+    y: y + radius * normal.y,
+    normal,
+    outsetDirection: normal,
+  }));
 }
 
 /** Sweeps `profile` along `path`, which runs counter-clockwise around the shape. */
 function addSweep(writer: ShapeWriter, path: OutlinePoint[], profile: Profile): void {
-  path.forEach((point, pathIndex) => {
-    profile.forEach((profilePoint, profileIndex) => {
-      const vertex = addProfileVertex(writer, point, profilePoint);
-      const previousVertex = vertex - profile.length;
+  profile.forEach(({ insetMm, depthMm, tiltDegrees = 0, shade }, profileIndex) => {
+    const sine = Math.sin(tiltDegrees * MathUtils.DEG2RAD);
+    const cosine = Math.cos(tiltDegrees * MathUtils.DEG2RAD);
+    path.forEach(({ x, y, normal, outsetDirection }, pathIndex) => {
+      const vertex = writer.addVertex(
+        [x - outsetDirection.x * insetMm, y - outsetDirection.y * insetMm, depthMm],
+        [normal.x * sine, normal.y * sine, cosine],
+        shade,
+      );
+      const outerVertex = vertex - path.length;
       if (pathIndex > 0 && profileIndex > 0) {
-        writer.addFace([previousVertex - 1, vertex - 1, vertex, previousVertex]);
+        writer.addFace([outerVertex - 1, outerVertex, vertex, vertex - 1]);
       }
     });
   });
@@ -85,8 +87,8 @@ export function addFrame(writer: ShapeWriter, outline: Rectangle, profile: Profi
   const center = getCenter(outline);
   const addSide = (points: Point[], normal: Point): void => {
     const path = points.map(({ x, y }) => {
-      const insetDirection = { x: Math.sign(center.x - x), y: Math.sign(center.y - y) };
-      return { x, y, normal, insetDirection };
+      const outsetDirection = { x: Math.sign(x - center.x), y: Math.sign(y - center.y) };
+      return { x, y, normal, outsetDirection };
     });
     addSweep(writer, path, profile);
   };
@@ -133,29 +135,11 @@ export function addDisc(writer: ShapeWriter, circle: Circle, depthMm: number): v
 /** Extrudes `profile` over the height of `outline`, with insets measured from its left edge. */
 export function addVerticalExtrusion(writer: ShapeWriter, outline: Rectangle, profile: Profile): void {
   const normal = { x: -1, y: 0 };
-  const insetDirection = { x: 1, y: 0 };
-  const path = [outline.top, outline.bottom].map((y) => ({ x: outline.left, y, normal, insetDirection }));
+  const path = [outline.top, outline.bottom].map((y) => ({
+    x: outline.left,
+    y,
+    normal,
+    outsetDirection: normal,
+  }));
   addSweep(writer, path, profile);
-}
-
-/** A straight line, slightly extended so that consecutive lines join without a notch. */
-export function addLine(
-  writer: ShapeWriter,
-  start: Point,
-  end: Point,
-  widthMm: number,
-  depthMm: number,
-): void {
-  const scale = widthMm / 2 / Math.hypot(end.x - start.x, end.y - start.y);
-  const alongX = (end.x - start.x) * scale;
-  const alongY = (end.y - start.y) * scale;
-  const capX = alongX * LINE_CAP_FRACTION;
-  const capY = alongY * LINE_CAP_FRACTION;
-  const corners = [
-    { x: start.x - capX + alongY, y: start.y - capY - alongX },
-    { x: end.x + capX + alongY, y: end.y + capY - alongX },
-    { x: end.x + capX - alongY, y: end.y + capY + alongX },
-    { x: start.x - capX - alongY, y: start.y - capY + alongX },
-  ];
-  addPolygon(writer, corners, depthMm);
 }

@@ -7,7 +7,6 @@ import type { BuildableCabin } from '@/domain/cabinLayout/types';
 import { SYMBOL_STROKES, type Stroke } from '../geometry/glyphs';
 import { addStrokes, listLabelStrokes } from '../geometry/lettering';
 import type { PartBuilder, ShapeWriter } from '../geometry/partBuilder';
-import { createBeadProfile } from '../geometry/profiles';
 import { addDisc, addPlane, addRing } from '../geometry/shapes';
 import type { MaterialSlot } from '../materials/slots';
 
@@ -27,7 +26,7 @@ const SIGN_AMBER: Vector3Tuple = [1.2, 0.55, 0.12];
 /** Separates stacked layers in a 16-bit depth buffer. */
 export const LAYER_SPACING_MM = 2;
 /** The fractions are of the button's radius. */
-const BUTTON = { bezelWidthFraction: 0.22, bezelHeightMm: 4, glyphHeightFraction: 0.78 };
+const BUTTON = { bezelWidthFraction: 0.22, bezelHeightMm: 4, faceOverlapMm: 0.6, glyphHeightFraction: 0.78 };
 /** Fractions of the digit height. */
 const INDICATOR = { arrowHeight: 0.55, arrowOffset: 0.75, labelOffset: 0.3, offsetPerCharacter: 0.2 };
 
@@ -44,12 +43,15 @@ export function getCurrentFloorLabel(cabin: BuildableCabin): string {
 export function addButton(plate: Faceplate, strokes: Stroke[], button: Circle, isLit: boolean): void {
   const bezelWriter = isLit ? getSignWriter(plate, SIGN_AMBER) : plate.builder.getWriter(plate.trimSlot);
   const bezelWidthMm = button.radius * BUTTON.bezelWidthFraction;
-  addRing(bezelWriter, button, createBeadProfile(bezelWidthMm, plate.depthMm, BUTTON.bezelHeightMm));
+  const faceDepthMm = plate.depthMm + BUTTON.bezelHeightMm;
+  addRing(bezelWriter, button, [
+    { insetMm: 0, depthMm: plate.depthMm, tiltDegrees: 70 },
+    { insetMm: bezelWidthMm, depthMm: faceDepthMm },
+  ]);
 
-  const faceDepthMm = plate.depthMm + LAYER_SPACING_MM;
   addDisc(
     getSignWriter(plate, SIGN_BLACK),
-    { ...button, radius: button.radius - bezelWidthMm / 2 },
+    { ...button, radius: button.radius - bezelWidthMm + BUTTON.faceOverlapMm },
     faceDepthMm,
   );
   const glyphWriter = getSignWriter(plate, isLit ? SIGN_AMBER : SIGN_WHITE);
