@@ -1,9 +1,9 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { type ReactElement, type ReactNode, useEffect, useMemo, useState } from 'react';
 
-import { type AccountServices, closeAccountServices, createAccountServices } from '@/session/accountServices';
+import { type AccountServices, createAccountServices } from '@/session/accountServices';
 import type { User } from '@/types/api';
-import { showToast } from '@/utils/showToast';
+import { createErrorLogger } from '@/utils/logger';
 
 import { useAdapters } from './AdaptersContext';
 import { createRequiredContext } from './createRequiredContext';
@@ -25,19 +25,12 @@ export { useAccount };
 /** Mount with `key={user.id}`. Renders `children` once the user's cache and queue have loaded. */
 export function AccountProvider({ user, children }: AccountProviderProps): ReactElement | null {
   const { storage } = useAdapters();
-  const { apiUrl, createTokenSource } = useSession();
+  const { apiUrl, createTokenSource, getEndReason } = useSession();
   const [loadedServices, setLoadedServices] = useState<AccountServices>();
   const userId = user.id;
 
   useEffect(() => {
-    const services = createAccountServices({
-      userId,
-      apiUrl,
-      tokens: createTokenSource(userId),
-      fileCache: storage.openFileCache(userId),
-      draftImageCache: storage.openFileCache(`${userId}-drafts`),
-      reportProblem: (message) => showToast(message, 'error'),
-    });
+    const services = createAccountServices({ userId, apiUrl, storage, tokens: createTokenSource(userId) });
     let isMounted = true;
     void Promise.all([services.sync.load(), services.ticketDrafts.load()]).then(() => {
       if (isMounted) {
@@ -47,9 +40,9 @@ export function AccountProvider({ user, children }: AccountProviderProps): React
     });
     return (): void => {
       isMounted = false;
-      void closeAccountServices(services);
+      services.close(getEndReason()).catch(createErrorLogger('Account data removal'));
     };
-  }, [apiUrl, createTokenSource, storage, userId]);
+  }, [apiUrl, createTokenSource, getEndReason, storage, userId]);
 
   const account = useMemo(() => loadedServices && { ...loadedServices, user }, [loadedServices, user]);
   if (!account) {

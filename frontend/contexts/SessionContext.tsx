@@ -1,3 +1,4 @@
+import { onlineManager } from '@tanstack/react-query';
 import { type ReactElement, type ReactNode, useEffect, useMemo } from 'react';
 import { useStore } from 'zustand';
 
@@ -25,13 +26,14 @@ export { useSession };
 export function SessionProvider({ apiUrl, children }: SessionProviderProps): ReactElement {
   const { storage } = useAdapters();
   const httpClient = useMemo(() => createHttpClient(apiUrl), [apiUrl]);
-  const manager = useMemo(() => createSessionManager(httpClient, storage.session), [httpClient, storage]);
+  const manager = useMemo(() => createSessionManager(httpClient, storage), [httpClient, storage]);
   const session = useStore(manager.store);
 
   useEffect(() => monitorConnectivity(httpClient.getUri({ url: '/health' })), [httpClient]);
 
   useEffect(() => {
     void manager.restore();
+    return onlineManager.subscribe(() => void manager.revokeEndedSessions());
   }, [manager]);
 
   const value = useMemo(() => ({ ...manager, apiUrl, session }), [manager, apiUrl, session]);

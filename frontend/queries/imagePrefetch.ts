@@ -1,10 +1,20 @@
+import NetInfo, { NetInfoStateType } from '@react-native-community/netinfo';
 import type { QueryClient } from '@tanstack/react-query';
 import difference from 'lodash/difference';
+import findLastIndex from 'lodash/findLastIndex';
 import intersection from 'lodash/intersection';
 
 import { createImageQuery, type ImageQueryDependencies, IMAGES_QUERY_KEY } from './imageQuery';
 
 type ImageServices = ImageQueryDependencies & { queryClient: QueryClient };
+
+const METERED_LIMIT_BYTES = 8_000_000;
+
+async function isNetworkMetered(): Promise<boolean> {
+  const { type, details } = await NetInfo.fetch();
+  // A phone's hotspot is expensive Wi-Fi.
+  return type !== NetInfoStateType.wifi || details.isConnectionExpensive;
+}
 
 function waitForImageLoads(queryClient: QueryClient): Promise<void> {
   return new Promise((resolve) => {
@@ -22,6 +32,7 @@ function waitForImageLoads(queryClient: QueryClient): Promise<void> {
 /**
  * Downloads the uncached `fileIds` in order. One download runs at a time, and none starts while a screen is
  * loading an image, so the prefetch does not compete with the visible cabin or a tapped option.
+ * On a metered network it stops at METERED_LIMIT_BYTES. Cached files count, so later runs add nothing.
  */
 export async function prefetchImages(
   services: ImageServices,
@@ -29,12 +40,20 @@ export async function prefetchImages(
   signal: AbortSignal,
 ): Promise<void> {
   const { fileCache, queryClient } = services;
-  for (const fileId of difference(fileIds, await fileCache.listKeys())) {
-    await waitForImageLoads(queryClient);
-    if (signal.aborted) {
-      return;
+  const cachedIds = new Set(await fileCache.listKeys());
+  const lastMissingIndex = findLastIndex(fileIds, (fileId) => !cachedIds.has(fileId));
+  let totalBytes = 0;
+  for (const fileId of fileIds.slice(0, lastMissingIndex + 1)) {
+    if (!cachedIds.has(fileId)) {
+      await waitForImageLoads(queryClient);
+      if (signal.aborted || (totalBytes >= METERED_LIMIT_BYTES && (await isNetworkMetered()))) {
+        return;
+      }
+      await queryClient.prefetchQuery(createImageQuery(services, fileId));
     }
-    await queryClient.prefetchQuery(createImageQuery(services, fileId));
+    if (totalBytes < METERED_LIMIT_BYTES) {
+      totalBytes += await fileCache.getSizeBytes(fileId);
+    }
   }
 }
 

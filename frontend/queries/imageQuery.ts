@@ -1,4 +1,5 @@
-import type { AxiosInstance } from 'axios';
+import { AxiosError, type AxiosInstance, isAxiosError } from 'axios';
+import debounce from 'lodash/debounce';
 
 import type { FileCache } from '@/adapters/storage/types';
 import { requireAccessToken, type TokenSource } from '@/services/apiClient';
@@ -7,6 +8,7 @@ import type { LocalImage } from '@/types/design';
 import { createErrorLogger, logError } from '@/utils/logger';
 
 export const IMAGES_QUERY_KEY = ['images'] as const;
+const STALL_TIMEOUT_MS = 15_000;
 
 export interface ImageQueryDependencies extends Pick<TokenSource, 'getAccessToken'> {
   apiClient: AxiosInstance;
@@ -19,17 +21,40 @@ interface ImageQuery {
   staleTime: number;
 }
 
-async function downloadImage(dependencies: ImageQueryDependencies, fileId: string): Promise<LocalImage> {
+/** Rejects with an axios timeout error after STALL_TIMEOUT_MS without progress. A slow download may take longer. */
+function downloadWithTimeout(dependencies: ImageQueryDependencies, fileId: string): Promise<LocalImage> {
   const { apiClient, fileCache } = dependencies;
-  const url = getFileUrl(apiClient, fileId);
+  const accessToken = requireAccessToken(dependencies);
+  const controller = new AbortController();
+
+  return new Promise((resolve, reject) => {
+    const restartTimer = debounce(() => {
+      reject(
+        new AxiosError(`File ${fileId} sent no bytes for ${STALL_TIMEOUT_MS} ms.`, AxiosError.ETIMEDOUT),
+      );
+      controller.abort();
+    }, STALL_TIMEOUT_MS);
+    restartTimer();
+    const options = { accessToken, signal: controller.signal, onProgress: restartTimer };
+    void fileCache
+      .download(fileId, getFileUrl(apiClient, fileId), options)
+      .then(resolve, reject)
+      .finally(restartTimer.cancel);
+  });
+}
+
+async function downloadImage(dependencies: ImageQueryDependencies, fileId: string): Promise<LocalImage> {
   try {
-    return await fileCache.download(fileId, url, requireAccessToken(dependencies));
+    return await downloadWithTimeout(dependencies, fileId);
   } catch (error) {
     logError('Image download', error);
+    if (isAxiosError(error) && error.code === AxiosError.ETIMEDOUT) {
+      throw error;
+    }
     // A native download bypasses axios and reports its status only as message text. This request refreshes
     // an expired token, or fails with an error that callers can classify.
-    await checkFileAccess(apiClient, fileId);
-    return fileCache.download(fileId, url, requireAccessToken(dependencies));
+    await checkFileAccess(dependencies.apiClient, fileId);
+    return downloadWithTimeout(dependencies, fileId);
   }
 }
 

@@ -10,8 +10,6 @@ const OFFLINE_MESSAGE = "You're offline. Check your connection and try again.";
 const UNREACHABLE_MESSAGE = "Liftelier isn't responding. Check your connection and try again.";
 const FALLBACK_MESSAGE = 'Something went wrong. Please try again.';
 const UNAVAILABLE_MESSAGE = 'Liftelier is having trouble right now. Please try again in a moment.';
-const DELETED_PRINT_MESSAGE =
-  "This project's ceiling print has been deleted. Choose a ceiling from the catalogue first.";
 
 const ERROR_MESSAGES: Record<ApiError['code'], string> = {
   bad_request: FALLBACK_MESSAGE,
@@ -62,9 +60,6 @@ export function getResponseStatus(error: unknown): number | undefined {
 
 /** Returns the message that the user sees for a failed request. */
 export function describeError(error: unknown): string {
-  if (hasFieldError(error, 'ceilingUploadId')) {
-    return DELETED_PRINT_MESSAGE;
-  }
   const apiError = getApiError(error);
   if (apiError) {
     return ERROR_MESSAGES[apiError.code] ?? FALLBACK_MESSAGE;

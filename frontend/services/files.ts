@@ -16,10 +16,13 @@ export async function checkFileAccess(client: AxiosInstance, fileId: string): Pr
 export async function uploadFile(
   client: AxiosInstance,
   filePart: UploadPart,
-  { purpose, projectId, onProgress, signal }: UploadOptions,
+  { id, purpose, projectId, onProgress, signal }: UploadOptions,
 ): Promise<StoredFile> {
   const form = new FormData();
   form.append('purpose', purpose);
+  if (id) {
+    form.append('id', id);
+  }
   if (projectId) {
     form.append('projectId', projectId);
   }

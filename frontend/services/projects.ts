@@ -1,4 +1,4 @@
-import type { AxiosInstance } from 'axios';
+import { type AxiosInstance, HttpStatusCode } from 'axios';
 import { z } from 'zod';
 
 import type { NewProject, Project, ProjectEdit } from '@/types/api';
@@ -6,10 +6,22 @@ import type { NewProject, Project, ProjectEdit } from '@/types/api';
 import { assertNoContent } from './httpClient';
 import { parseResponse, projectSchema } from './schemas';
 
-const projectListSchema = z.object({ items: z.array(projectSchema) });
+const projectListSchema = z.object({
+  items: z.array(projectSchema),
+  deletions: z.array(z.object({ id: z.string(), deletedAt: z.string().nullable() })),
+  version: z.string(),
+});
 
-export async function fetchProjects(client: AxiosInstance): Promise<Project[]> {
-  return parseResponse(await client.get('/projects'), projectListSchema).items;
+/** Resolves with undefined if the list still has `cachedVersion`. */
+export async function fetchProjectList(
+  client: AxiosInstance,
+  cachedVersion: string | null,
+): Promise<z.infer<typeof projectListSchema> | undefined> {
+  // A parameter and a 204 need no HTTP cache, unlike an ETag and a 304.
+  const response = await client.get('/projects', { params: { since: cachedVersion } });
+  return cachedVersion && response.status === HttpStatusCode.NoContent
+    ? undefined
+    : parseResponse(response, projectListSchema);
 }
 
 export async function createProject(client: AxiosInstance, newProject: NewProject): Promise<Project> {
@@ -24,6 +36,10 @@ export async function updateProject(
   return parseResponse(await client.patch(`/projects/${projectId}`, edit), projectSchema);
 }
 
-export async function deleteProject(client: AxiosInstance, projectId: string): Promise<void> {
-  assertNoContent(await client.delete(`/projects/${projectId}`));
+export async function deleteProject(
+  client: AxiosInstance,
+  projectId: string,
+  updatedAt: string,
+): Promise<void> {
+  assertNoContent(await client.delete(`/projects/${projectId}`, { params: { updatedAt } }));
 }

@@ -2,7 +2,7 @@ import type { AxiosResponse } from 'axios';
 import { z } from 'zod';
 
 import { parseProject } from '@/domain/projects/projectValues';
-import type { AuthSession, Project } from '@/types/api';
+import type { AuthSession, Project, User } from '@/types/api';
 
 import { createUnexpectedResponseError } from './httpClient';
 
@@ -17,13 +17,23 @@ export function createResourceSchema<Resource>(
   return z.custom<Resource>((value) => fieldsSchema.safeParse(value).success);
 }
 
-export const authSessionSchema = createResourceSchema<AuthSession>({
-  accessToken: z.string(),
-  refreshToken: z.string(),
-  user: z.object({ id: z.string(), phone: z.string() }),
+const timestampSchema = z.iso.datetime({ offset: true });
+
+/** Also reads a session that an earlier release stored, so every later field needs a default. */
+export const userSchema: z.ZodType<User> = z.object({
+  id: z.string(),
+  authSubject: z.string(),
+  phone: z.string(),
+  displayName: z.string().nullable(),
+  isStaff: z.boolean(),
+  createdAt: timestampSchema,
 });
 
-const timestampSchema = z.iso.datetime({ offset: true });
+export const authSessionSchema: z.ZodType<AuthSession> = z.object({
+  accessToken: z.string(),
+  refreshToken: z.string(),
+  user: userSchema,
+});
 
 export const projectSchema: z.ZodType<Project> = z
   .looseObject({
@@ -32,11 +42,15 @@ export const projectSchema: z.ZodType<Project> = z
     name: z.string(),
     createdAt: timestampSchema,
     updatedAt: timestampSchema,
+    groupTimestamps: z.record(z.string(), z.string()).default({}),
     // Present in the cache only. An updated app may recognize these values, so they are parsed again.
     unrecognizedValues: z.record(z.string(), z.unknown()).optional(),
   })
-  .transform(({ id, ownerId, createdAt, updatedAt, unrecognizedValues, ...values }) =>
-    parseProject({ id, ownerId, createdAt, updatedAt }, { ...values, ...unrecognizedValues }),
+  .transform(({ id, ownerId, createdAt, updatedAt, groupTimestamps, unrecognizedValues, ...values }) =>
+    parseProject(
+      { id, ownerId, createdAt, updatedAt, groupTimestamps },
+      { ...values, ...unrecognizedValues },
+    ),
   );
 
 export function parseResponse<Body>(response: AxiosResponse, schema: z.ZodType<Body>): Body {

@@ -1,13 +1,15 @@
 import type { QueryClient } from '@tanstack/react-query';
 import type { AxiosInstance } from 'axios';
 
-import type { FileCache } from '@/adapters/storage/types';
+import type { FileCache, StorageAdapter } from '@/adapters/storage/types';
 import { createQueryClient } from '@/queries/queryClient';
 import { createApiClient, type TokenSource } from '@/services/apiClient';
-import { clearCacheStorage } from '@/sync/cacheStorage';
+import { uploadFile } from '@/services/files';
 import { createProjectSync, type ProjectSync } from '@/sync/projectSync';
-import type { ReportProblem } from '@/sync/syncMessages';
+import { createErrorLogger } from '@/utils/logger';
 
+import { openDraftImageCache, removeAccountData, removeCachedData } from './accountData';
+import type { SessionEndReason } from './sessionManager';
 import { createTicketDrafts, type TicketDrafts } from './ticketDrafts';
 
 /** Everything that holds or sends one user's data. */
@@ -18,31 +20,49 @@ export interface AccountServices extends TokenSource {
   fileCache: FileCache;
   sync: ProjectSync;
   ticketDrafts: TicketDrafts;
+  /**
+   * Stops replay and removes the data that `endReason` ends. An expiry removes none: a restored backup also expires
+   * the session, and the cache then holds the only copy of newer work.
+   */
+  close(endReason: SessionEndReason | undefined): Promise<void>;
 }
 
 interface AccountDependencies {
   userId: string;
   apiUrl: string;
   tokens: TokenSource;
-  fileCache: FileCache;
-  /** Separate from `fileCache`, which a sign-out clears. */
-  draftImageCache: FileCache;
-  reportProblem: ReportProblem;
+  storage: StorageAdapter;
 }
 
-export function createAccountServices(dependencies: AccountDependencies): AccountServices {
-  const { userId, apiUrl, tokens, fileCache, reportProblem } = dependencies;
+export function createAccountServices({
+  userId,
+  apiUrl,
+  tokens,
+  storage,
+}: AccountDependencies): AccountServices {
   const apiClient = createApiClient(apiUrl, tokens);
   const queryClient = createQueryClient();
-  const sync = createProjectSync({ userId, apiClient, queryClient, reportProblem });
-  const ticketDrafts = createTicketDrafts(userId, dependencies.draftImageCache);
-  return { ...tokens, apiUrl, apiClient, queryClient, fileCache, sync, ticketDrafts };
-}
+  const fileCache = storage.openFileCache(userId);
+  const sync = createProjectSync({ userId, apiClient, queryClient, uploadCachedPrint });
+  const ticketDrafts = createTicketDrafts(userId, openDraftImageCache(storage, userId));
 
-/** Stops replay. If the session has ended, also removes the cache and the files; the queue and drafts stay. */
-export async function closeAccountServices(services: AccountServices): Promise<void> {
-  services.sync.stop();
-  if (services.getAccessToken() === null) {
-    await Promise.allSettled([clearCacheStorage(), services.fileCache.clear()]);
+  async function uploadCachedPrint(fileId: string): Promise<boolean> {
+    const image = await fileCache.find(fileId).catch(createErrorLogger('Cached print read'));
+    if (image) {
+      const filePart = await storage.createUploadPart({ uri: image.uri, mimeType: 'image/jpeg' });
+      await uploadFile(apiClient, filePart, { id: fileId, purpose: 'ceilingPrint' });
+    }
+    return image !== undefined;
   }
+
+  async function close(endReason: SessionEndReason | undefined): Promise<void> {
+    await sync.stop();
+    if (endReason === 'signOut') {
+      await removeCachedData(storage, userId);
+    } else if (endReason === 'accountDeletion') {
+      await removeAccountData(storage, userId);
+    }
+  }
+
+  return { ...tokens, apiUrl, apiClient, queryClient, fileCache, sync, ticketDrafts, close };
 }

@@ -31,7 +31,6 @@ export interface TicketDrafts {
   /** Replaces the draft `name` by the draft `newName`, which has `content` and a new id. */
   replace(name: string, newName: string, content: DraftContent): void;
   remove(name: string): void;
-  clear(): Promise<void>;
 }
 
 const draftsSchema = z.record(z.string(), ticketDraftSchema);
@@ -58,7 +57,7 @@ export function createTicketDrafts(userId: string, imageCache: FileCache): Ticke
     return draft;
   }
 
-  const stopSaving = store.subscribe(saveChanges);
+  store.subscribe(saveChanges);
 
   return {
     store,
@@ -75,11 +74,6 @@ export function createTicketDrafts(userId: string, imageCache: FileCache): Ticke
       if (drafts) {
         store.setState(drafts);
       }
-    },
-
-    async clear(): Promise<void> {
-      stopSaving();
-      await Promise.all([AsyncStorage.removeItem(storageKey), imageCache.clear()]);
     },
   };
 }

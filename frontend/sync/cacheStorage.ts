@@ -13,6 +13,12 @@ import { removeStorageKeys } from './storageKeys';
 
 const STORAGE_KEY_PREFIX = 'cache/';
 
+export interface CachedProjectList {
+  projects: Project[];
+  /** The server's version of exactly these projects, if it is known. */
+  version: string | null;
+}
+
 export interface CacheStorage<Data> {
   /** Resolves with undefined when the data is absent, incomplete or corrupt. */
   load(): Promise<Data | undefined>;
@@ -23,8 +29,9 @@ function getStorageKey(userId: string, name: string): string {
   return `${STORAGE_KEY_PREFIX}${userId}/v1/${name}`;
 }
 
-export function clearCacheStorage(): Promise<void> {
-  return removeStorageKeys(STORAGE_KEY_PREFIX);
+/** Without `userId`, clears every user's cache. */
+export function clearCacheStorage(userId?: string): Promise<void> {
+  return removeStorageKeys(userId ? getStorageKey(userId, '') : STORAGE_KEY_PREFIX);
 }
 
 export function createCatalogStorage(userId: string): CacheStorage<Catalog> {
@@ -39,24 +46,28 @@ export function createCatalogStorage(userId: string): CacheStorage<Catalog> {
  * Stores each project under its own key, and their ids under another. A confirmed edit then writes one small
  * value, and no value approaches the 2 MB that Android can read.
  */
-export function createProjectStorage(userId: string): CacheStorage<Project[]> {
+export function createProjectStorage(userId: string): CacheStorage<CachedProjectList> {
   const idsKey = getStorageKey(userId, 'projectIds');
+  const versionKey = getStorageKey(userId, 'projectListVersion');
   const getProjectKey = (projectId: string): string => getStorageKey(userId, `projects/${projectId}`);
   // Undefined while the stored content is unknown, so that the next save writes everything.
-  let storedProjects: Project[] | undefined;
+  let storedList: CachedProjectList | undefined;
 
   async function writeDifference(
-    projects: Project[],
-    previousProjects: Project[] | undefined,
+    { projects, version }: CachedProjectList,
+    previousList: CachedProjectList | undefined,
   ): Promise<void> {
-    const previousProjectsById = keyBy(previousProjects, 'id');
-    const previousIds = previousProjects?.map(({ id }) => id);
+    const previousProjectsById = keyBy(previousList?.projects, 'id');
+    const previousIds = previousList?.projects.map(({ id }) => id);
     const ids = projects.map(({ id }) => id);
     const entries = projects
       .filter((project) => !isEqual(project, previousProjectsById[project.id]))
       .map((project): [string, string] => [getProjectKey(project.id), JSON.stringify(project)]);
     if (!isEqual(ids, previousIds)) {
       entries.push([idsKey, JSON.stringify(ids)]);
+    }
+    if (version !== previousList?.version) {
+      entries.push([versionKey, JSON.stringify(version)]);
     }
     if (entries.length > 0) {
       await Promise.all([
@@ -67,26 +78,23 @@ export function createProjectStorage(userId: string): CacheStorage<Project[]> {
   }
 
   return {
-    async load(): Promise<Project[] | undefined> {
+    async load(): Promise<CachedProjectList | undefined> {
       const ids = parseJson(await AsyncStorage.getItem(idsKey), z.array(z.string()));
       if (!ids) {
         return undefined;
       }
+      const version = parseJson(await AsyncStorage.getItem(versionKey), z.string()) ?? null;
       const entries = await AsyncStorage.multiGet(ids.map(getProjectKey));
       const projects = entries.map(([, value]) => parseJson(value, projectSchema));
-      storedProjects = projects.every((project) => project !== undefined) ? projects : undefined;
-      return storedProjects;
+      storedList = projects.every((project) => project !== undefined) ? { projects, version } : undefined;
+      return storedList;
     },
 
-    async save(projects: Project[]): Promise<void> {
-      const previousProjects = storedProjects;
-      storedProjects = projects;
-      try {
-        await writeDifference(projects, previousProjects);
-      } catch (error) {
-        storedProjects = undefined;
-        throw error;
-      }
+    async save(list: CachedProjectList): Promise<void> {
+      const previousList = storedList;
+      storedList = undefined;
+      await writeDifference(list, previousList);
+      storedList = list;
     },
   };
 }

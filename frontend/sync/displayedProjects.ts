@@ -3,18 +3,21 @@ import orderBy from 'lodash/orderBy';
 
 import type { Project } from '@/types/api';
 
+import type { ConfirmedProjectsState } from './confirmedProjects';
 import { applyQueuedEdit, isContentEdit, type QueuedEdit } from './queuedEdit';
 
 /** The server's projects with the queued edits applied in order. */
 export interface DisplayedProjects {
   /** Newest first; undefined until a project list has been fetched or a project has been created. */
   projects: Project[] | undefined;
+  /** False until a project list has been fetched. */
+  isComplete: boolean;
   projectsById: ReadonlyMap<string, Project>;
   /** The projects with a queued edit other than a wizard step or a thumbnail. */
   unsyncedProjectIds: ReadonlySet<string>;
 }
 
-type ProjectsSelector = (confirmedProjects: Project[] | undefined, edits: QueuedEdit[]) => DisplayedProjects;
+type ProjectsSelector = (confirmed: ConfirmedProjectsState, edits: QueuedEdit[]) => DisplayedProjects;
 
 /**
  * Returns a memoized selector. It applies only the edits whose input changed, so a tap does not replay the
@@ -36,7 +39,7 @@ export function createDisplayedProjectsSelector(ownerId: string): ProjectsSelect
     return result.output;
   }
 
-  /** A refetch returns new objects for projects that moved in the list; this restores their identities. */
+  /** A refetch returns new objects for unchanged projects; this restores their identities. */
   function getCanonicalProject(project: Project): Project {
     let canonicalProject = canonicalProjects.get(project);
     if (!canonicalProject) {
@@ -47,9 +50,9 @@ export function createDisplayedProjectsSelector(ownerId: string): ProjectsSelect
     return canonicalProject;
   }
 
-  return (confirmedProjects, edits) => {
+  return (confirmed, edits) => {
     const projectsById = new Map(
-      confirmedProjects?.map((project) => [project.id, getCanonicalProject(project)]),
+      [...confirmed.projectsById].map(([id, project]) => [id, getCanonicalProject(project)]),
     );
     for (const edit of edits) {
       const project = applyEdit(projectsById.get(edit.projectId), edit);
@@ -63,7 +66,8 @@ export function createDisplayedProjectsSelector(ownerId: string): ProjectsSelect
 
     const projects = orderBy([...projectsById.values()], ({ updatedAt }) => Date.parse(updatedAt), 'desc');
     return {
-      projects: confirmedProjects || projects.length > 0 ? projects : undefined,
+      projects: confirmed.isComplete || projects.length > 0 ? projects : undefined,
+      isComplete: confirmed.isComplete,
       projectsById,
       unsyncedProjectIds: new Set(edits.filter(isContentEdit).map(({ projectId }) => projectId)),
     };

@@ -1,26 +1,29 @@
 import { randomUUID } from 'expo-crypto';
+import sortBy from 'lodash/sortBy';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { logError } from '@/utils/logger';
 
 import type { EditStorage } from './editStorage';
-import type { QueuedEdit } from './queuedEdit';
+import type { EditOperation, NewEdit, QueuedEdit } from './queuedEdit';
 import { type ReportProblem, STORAGE_FAILURE_MESSAGE, UNREADABLE_EDITS_MESSAGE } from './syncMessages';
 
 export interface EditQueue {
   store: StoreApi<{ edits: QueuedEdit[] }>;
   load(): Promise<void>;
-  /** Appends `newEdit`, advancing its timestamp if necessary so that it follows every earlier edit's. */
-  enqueue(newEdit: Omit<QueuedEdit, 'id'>): void;
+  /** Appends `newEdit`, advancing its timestamp if necessary so that it follows its project's earlier edits. */
+  enqueue(newEdit: NewEdit): void;
+  /** Adds `newEdits` in the order of their timestamps, which stay as they are. */
+  insert(newEdits: NewEdit[]): void;
+  listProjectEdits: (projectId: string) => QueuedEdit[];
+  hasOperation(projectId: string, type: EditOperation['type']): boolean;
   remove(shouldRemove: (edit: QueuedEdit) => boolean): void;
   /** Resolves once the current edits are stored, or the failure has been reported. */
-  save(): Promise<void>;
-  clear(): Promise<void>;
+  save: () => Promise<void>;
 }
 
 export function createEditQueue(storage: EditStorage, reportProblem: ReportProblem): EditQueue {
   const store = createStore<{ edits: QueuedEdit[] }>(() => ({ edits: [] }));
-  let lastTimestampMs = 0;
   let lastSave = Promise.resolve();
   let hasLastSaveFailed = false;
 
@@ -42,9 +45,22 @@ export function createEditQueue(storage: EditStorage, reportProblem: ReportProbl
     return lastSave;
   }
 
+  function listProjectEdits(projectId: string): QueuedEdit[] {
+    return store.getState().edits.filter((edit) => edit.projectId === projectId);
+  }
+
+  function updateEdits(getNextEdits: (edits: QueuedEdit[]) => QueuedEdit[]): void {
+    store.setState(({ edits }) => ({ edits: getNextEdits(edits) }));
+    void save();
+  }
+
   return {
     store,
     save,
+    listProjectEdits,
+    hasOperation: (projectId, type) =>
+      listProjectEdits(projectId).some((edit) => edit.operation.type === type),
+    remove: (shouldRemove) => updateEdits((edits) => edits.filter((edit) => !shouldRemove(edit))),
 
     async load(): Promise<void> {
       const { edits, hasUnreadableEdits } = await storage.load().catch((error: unknown) => {
@@ -54,26 +70,20 @@ export function createEditQueue(storage: EditStorage, reportProblem: ReportProbl
       if (hasUnreadableEdits) {
         reportProblem(UNREADABLE_EDITS_MESSAGE);
       }
-      lastTimestampMs = edits.at(-1)?.timestampMs ?? 0;
       store.setState({ edits });
     },
 
-    enqueue(newEdit: Omit<QueuedEdit, 'id'>): void {
-      lastTimestampMs = Math.max(newEdit.timestampMs, lastTimestampMs + 1);
-      const edit = { ...newEdit, id: randomUUID(), timestampMs: lastTimestampMs };
-      store.setState(({ edits }) => ({ edits: [...edits, edit] }));
-      void save();
+    enqueue(newEdit: NewEdit): void {
+      const previousTimestampMs = listProjectEdits(newEdit.projectId).at(-1)?.timestampMs ?? 0;
+      const timestampMs = Math.max(newEdit.timestampMs, previousTimestampMs + 1);
+      updateEdits((edits) => [...edits, { ...newEdit, id: randomUUID(), timestampMs }]);
     },
 
-    remove(shouldRemove: (edit: QueuedEdit) => boolean): void {
-      store.setState(({ edits }) => ({ edits: edits.filter((edit) => !shouldRemove(edit)) }));
-      void save();
-    },
-
-    async clear(): Promise<void> {
-      store.setState({ edits: [] });
-      await lastSave;
-      await storage.clear();
+    insert(newEdits: NewEdit[]): void {
+      if (newEdits.length > 0) {
+        const addedEdits = newEdits.map((newEdit) => ({ ...newEdit, id: randomUUID() }));
+        updateEdits((edits) => sortBy([...addedEdits, ...edits], 'timestampMs'));
+      }
     },
   };
 }

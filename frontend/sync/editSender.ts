@@ -1,49 +1,92 @@
 import type { AxiosInstance } from 'axios';
+import findLast from 'lodash/findLast';
+import omit from 'lodash/omit';
 
-import { getApiError } from '@/services/errors';
+import { expandToGroups, listAssignedFields, PROJECT_FIELDS } from '@/domain/projects/projectFields';
+import { listPrintIds } from '@/domain/projects/projectPrints';
+import { hasFieldError } from '@/services/errors';
 import { createProject, deleteProject, updateProject } from '@/services/projects';
 import type { Project } from '@/types/api';
+import type { ProjectChanges } from '@/types/design';
 
-import {
-  formatEditTimestamp,
-  type InitialProjectValues,
-  pickInitialValues,
-  type QueuedEdit,
-} from './queuedEdit';
+import { formatEditTimestamp, isContentEdit, type QueuedEdit } from './queuedEdit';
+import { describeOmittedChoice, type ReportProblem } from './syncMessages';
 
 /** Resolves with the server's project after `edit`, or with undefined after a delete. */
 export type EditSender = (edit: QueuedEdit) => Promise<Project | undefined>;
 
-export function createEditSender(
-  apiClient: AxiosInstance,
-  getDisplayedProject: (projectId: string) => Project | undefined,
-): EditSender {
-  async function sendCreate(edit: QueuedEdit, values: InitialProjectValues): Promise<Project> {
-    const identity = { id: edit.projectId, createdAt: formatEditTimestamp(edit) };
+/** Uploads this phone's copy of a print under its id. Resolves with false if the phone has no copy. */
+export type PrintUploader = (fileId: string) => Promise<boolean>;
+
+interface EditSenderDependencies {
+  apiClient: AxiosInstance;
+  listProjectEdits: (projectId: string) => QueuedEdit[];
+  uploadCachedPrint: PrintUploader;
+  reportProblem: ReportProblem;
+}
+
+export function createEditSender(dependencies: EditSenderDependencies): EditSender {
+  const { apiClient, listProjectEdits, uploadCachedPrint, reportProblem } = dependencies;
+
+  /** Repeats `request` while the server lacks a file or option: with the print uploaded, or without that group. */
+  async function sendValues(
+    edit: QueuedEdit,
+    values: ProjectChanges,
+    request: (values: ProjectChanges) => Promise<Project>,
+    uploadedIds: string[] = [],
+  ): Promise<Project> {
     try {
-      return await createProject(apiClient, { ...values, ...identity });
+      return await request(values);
     } catch (error) {
-      const project = getDisplayedProject(edit.projectId);
-      if (!project || getApiError(error)?.code !== 'validation_failed') {
+      const field = listAssignedFields(values).find(
+        (name) => name.endsWith('Id') && hasFieldError(error, name),
+      );
+      if (!field) {
         throw error;
       }
-      // A later edit may have replaced the refused value, such as a duplicate's print that no longer exists.
-      return createProject(apiClient, { ...pickInitialValues(project), ...identity });
+      const printId = listPrintIds(values).find((id) => id === values[field] && !uploadedIds.includes(id));
+      if (printId && (await uploadCachedPrint(printId))) {
+        return sendValues(edit, values, request, [...uploadedIds, printId]);
+      }
+      const project = await sendValues(edit, omit(values, expandToGroups([field])), request, uploadedIds);
+      if (PROJECT_FIELDS[field].kind === 'design') {
+        reportProblem(describeOmittedChoice(edit.projectName));
+      }
+      return project;
     }
+  }
+
+  /** The server restores a deleted project if this time is later than the deletion. */
+  function findLastUpdateTime(projectId: string): string | undefined {
+    const lastUpdate = findLast(
+      listProjectEdits(projectId),
+      (edit) => edit.operation.type === 'update' && isContentEdit(edit),
+    );
+    return lastUpdate && formatEditTimestamp(lastUpdate);
   }
 
   return async (edit) => {
     const { projectId, operation } = edit;
+    const timestamp = formatEditTimestamp(edit);
     switch (operation.type) {
-      case 'create':
-        return sendCreate(edit, operation.values);
+      case 'create': {
+        const { name } = operation.values;
+        const identity = {
+          id: projectId,
+          name,
+          createdAt: timestamp,
+          updatedAt: findLastUpdateTime(projectId),
+        };
+        return sendValues(edit, operation.values, (values) =>
+          createProject(apiClient, { ...values, ...identity }),
+        );
+      }
       case 'update':
-        return updateProject(apiClient, projectId, {
-          ...operation.changes,
-          updatedAt: formatEditTimestamp(edit),
-        });
+        return sendValues(edit, operation.changes, (changes) =>
+          updateProject(apiClient, projectId, { ...changes, updatedAt: timestamp }),
+        );
       case 'delete':
-        await deleteProject(apiClient, projectId);
+        await deleteProject(apiClient, projectId, timestamp);
         return undefined;
     }
   };

@@ -5,7 +5,7 @@ import sortBy from 'lodash/sortBy';
 import { parseJson } from '@/utils/parseJson';
 
 import { type QueuedEdit, queuedEditSchema } from './queuedEdit';
-import { listStorageKeys, removeStorageKeys } from './storageKeys';
+import { listStorageKeys } from './storageKeys';
 
 interface LoadedEdits {
   edits: QueuedEdit[];
@@ -17,8 +17,6 @@ export interface EditStorage {
   load(): Promise<LoadedEdits>;
   /** Writes the difference from the last successful load or save. Calls must not overlap. */
   save(edits: QueuedEdit[]): Promise<void>;
-  /** Removes the edits and their backups. */
-  clear(): Promise<void>;
 }
 
 /**
@@ -65,10 +63,6 @@ export function createEditStorage(userId: string): EditStorage {
         await AsyncStorage.multiRemove(removedEdits.map((edit) => editPrefix + edit.id));
       }
       storedEdits = edits;
-    },
-
-    async clear(): Promise<void> {
-      await removeStorageKeys(userPrefix);
     },
   };
 }

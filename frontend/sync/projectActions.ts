@@ -43,7 +43,8 @@ export function createProjectActions(dependencies: ProjectActionDependencies): P
 
   function enqueueOperation(project: Project, operation: EditOperation): void {
     // The server ignores an edit that is not newer than the value it replaces.
-    const timestampMs = Math.max(clock.getTimeMs(), Date.parse(project.updatedAt) + 1);
+    const knownTimes = [project.updatedAt, ...Object.values(project.groupTimestamps)];
+    const timestampMs = Math.max(clock.getTimeMs(), ...knownTimes.map((time) => Date.parse(time) + 1));
     queue.enqueue({ projectId: project.id, projectName: project.name, timestampMs, operation });
   }
 

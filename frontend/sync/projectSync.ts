@@ -2,19 +2,20 @@ import { focusManager, onlineManager, type QueryClient } from '@tanstack/react-q
 import { AxiosError, type AxiosInstance } from 'axios';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { CATALOG_QUERY_KEY, PROJECTS_QUERY_KEY } from '@/queries/queryClient';
+import { PROJECTS_QUERY_KEY } from '@/queries/queryClient';
 import type { Project } from '@/types/api';
 
 import { createCatalogStorage, createProjectStorage } from './cacheStorage';
+import { createCatalogCache } from './catalogCache';
+import { createConfirmedProjects } from './confirmedProjects';
 import { createDisplayedProjectsSelector, type DisplayedProjects } from './displayedProjects';
 import { createEditQueue, type EditQueue } from './editQueue';
-import { createEditSender } from './editSender';
+import { createEditSender, type PrintUploader } from './editSender';
 import { createEditStorage } from './editStorage';
-import { createPersistedQuery } from './persistedQuery';
+import { createNotices, type Notices } from './notices';
 import { createProjectActions, type ProjectActions } from './projectActions';
 import { createReplay, type Replay } from './replay';
 import { createServerClock } from './serverClock';
-import type { ReportProblem } from './syncMessages';
 
 /** One user's cached projects and catalog, edit queue and replay. */
 export interface ProjectSync {
@@ -22,10 +23,13 @@ export interface ProjectSync {
   actions: ProjectActions;
   queue: EditQueue;
   replay: Replay;
+  notices: Notices;
   /** Restores the stored state. Must resolve before `start` or any action is called. */
   load(): Promise<void>;
   start(): void;
-  stop(): void;
+  /** Resolves once nothing more is written to the cache. */
+  stop(): Promise<void>;
+  fetchProjects(): Promise<void>;
   /** Resolves once the server has the project, and rejects with the error that prevents it. */
   waitForCreate(projectId: string): Promise<void>;
 }
@@ -34,23 +38,25 @@ interface ProjectSyncDependencies {
   userId: string;
   apiClient: AxiosInstance;
   queryClient: QueryClient;
-  reportProblem: ReportProblem;
+  uploadCachedPrint: PrintUploader;
 }
 
 export function createProjectSync(dependencies: ProjectSyncDependencies): ProjectSync {
-  const { userId, apiClient, queryClient, reportProblem } = dependencies;
-  const confirmedProjects = createPersistedQuery(
-    queryClient,
-    PROJECTS_QUERY_KEY,
-    createProjectStorage(userId),
-  );
-  const catalog = createPersistedQuery(queryClient, CATALOG_QUERY_KEY, createCatalogStorage(userId));
+  const { userId, apiClient, queryClient, uploadCachedPrint } = dependencies;
+  const notices = createNotices(userId);
+  const reportProblem = notices.add;
   const clock = createServerClock(apiClient);
+  const catalogCache = createCatalogCache(queryClient, createCatalogStorage(userId));
   const queue = createEditQueue(createEditStorage(userId), reportProblem);
-  const sendEdit = createEditSender(apiClient, getProject);
-  const replay = createReplay({ sendEdit, queue, confirmedProjects, reportProblem });
+  const confirmedProjects = createConfirmedProjects(apiClient, createProjectStorage(userId), queue);
+  const { listProjectEdits } = queue;
+  const sendEdit = createEditSender({ apiClient, listProjectEdits, uploadCachedPrint, reportProblem });
+  const refetchProjects = (): void => void queryClient.invalidateQueries({ queryKey: PROJECTS_QUERY_KEY });
+  const replay = createReplay({ sendEdit, queue, confirmedProjects, refetchProjects, reportProblem });
   const selectDisplayedProjects = createDisplayedProjectsSelector(userId);
-  const displayedProjects = createStore(() => selectDisplayedProjects(undefined, []));
+  const displayedProjects = createStore(() =>
+    selectDisplayedProjects(confirmedProjects.store.getState(), []),
+  );
   let unsubscribeFunctions: (() => void)[] = [];
 
   function getProject(projectId: string): Project | undefined {
@@ -59,7 +65,7 @@ export function createProjectSync(dependencies: ProjectSyncDependencies): Projec
 
   function updateDisplayedProjects(): void {
     const { edits } = queue.store.getState();
-    displayedProjects.setState(selectDisplayedProjects(confirmedProjects.getData(), edits));
+    displayedProjects.setState(selectDisplayedProjects(confirmedProjects.store.getState(), edits));
   }
 
   function handleFocusChange(isFocused: boolean): void {
@@ -70,26 +76,25 @@ export function createProjectSync(dependencies: ProjectSyncDependencies): Projec
     }
   }
 
-  function hasQueuedCreate(projectId: string): boolean {
-    const { edits } = queue.store.getState();
-    return edits.some((edit) => edit.projectId === projectId && edit.operation.type === 'create');
-  }
-
   return {
     displayedProjects,
     queue,
     replay,
-    actions: createProjectActions({ queue, clock, getProject, getCatalog: () => catalog.getData() }),
+    notices,
+    fetchProjects: () => confirmedProjects.fetch(),
+    actions: createProjectActions({ queue, clock, getProject, getCatalog: catalogCache.getCatalog }),
 
     async load(): Promise<void> {
-      await Promise.all([confirmedProjects.restore(), catalog.restore(), queue.load(), clock.load()]);
+      // Loading the queue can add a notice.
+      await notices.load();
+      await Promise.all([confirmedProjects.load(), catalogCache.load(), queue.load(), clock.load()]);
       updateDisplayedProjects();
     },
 
     start(): void {
       unsubscribeFunctions = [
-        catalog.subscribe(),
-        confirmedProjects.subscribe(updateDisplayedProjects),
+        catalogCache.startSaving(),
+        confirmedProjects.store.subscribe(updateDisplayedProjects),
         queue.store.subscribe(updateDisplayedProjects),
         onlineManager.subscribe(() => void replay.retryImmediately()),
         focusManager.subscribe(handleFocusChange),
@@ -97,20 +102,21 @@ export function createProjectSync(dependencies: ProjectSyncDependencies): Projec
       replay.start();
     },
 
-    stop(): void {
+    stop(): Promise<void> {
       replay.stop();
       unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
+      return confirmedProjects.close();
     },
 
     async waitForCreate(projectId: string): Promise<void> {
-      if (hasQueuedCreate(projectId)) {
+      if (queue.hasOperation(projectId, 'create')) {
         await replay.retryImmediately();
       }
-      if (hasQueuedCreate(projectId)) {
-        const { createErrors, transientError } = replay.store.getState();
+      if (queue.hasOperation(projectId, 'create')) {
+        const { createErrors, transientErrors } = replay.store.getState();
         throw (
           createErrors[projectId] ??
-          transientError ??
+          transientErrors[projectId] ??
           new AxiosError(`Project ${projectId} cannot be created while offline.`, AxiosError.ERR_NETWORK)
         );
       }

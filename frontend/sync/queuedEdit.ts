@@ -8,7 +8,7 @@ import { getStoredValues, parseProject } from '@/domain/projects/projectValues';
 import type { NewProject, Project } from '@/types/api';
 import type { ProjectChanges } from '@/types/design';
 
-export type InitialProjectValues = Omit<NewProject, 'id' | 'createdAt'>;
+export type InitialProjectValues = Omit<NewProject, 'id' | 'createdAt' | 'updatedAt'>;
 
 const INITIAL_FIELDS = PROJECT_FIELD_NAMES.filter((name) => name !== 'status' && name !== 'thumbnailFileId');
 
@@ -25,10 +25,13 @@ export const queuedEditSchema = z.object({
   projectName: z.string(),
   timestampMs: z.number(),
   operation: operationSchema,
+  /** True for the repeat of an edit that the server has lost. */
+  isRecovery: z.boolean().optional(),
 });
 
 export type EditOperation = z.infer<typeof operationSchema>;
 export type QueuedEdit = z.infer<typeof queuedEditSchema>;
+export type NewEdit = Omit<QueuedEdit, 'id'>;
 
 export function pickInitialValues(project: Project): InitialProjectValues {
   return pick(getStoredValues(project), INITIAL_FIELDS);
@@ -38,14 +41,15 @@ export function formatEditTimestamp(edit: QueuedEdit): string {
   return new Date(edit.timestampMs).toISOString();
 }
 
-/** False for an edit that only records the wizard step or the thumbnail. */
+/** False for an edit of auxiliary fields only, such as the wizard step. */
 export function isContentEdit({ operation }: QueuedEdit): boolean {
   return operation.type !== 'update' || isContentChange(operation.changes);
 }
 
 function createDraftProject(edit: QueuedEdit, values: InitialProjectValues, ownerId: string): Project {
   const timestamp = formatEditTimestamp(edit);
-  return parseProject({ id: edit.projectId, ownerId, createdAt: timestamp, updatedAt: timestamp }, values);
+  const times = { createdAt: timestamp, updatedAt: timestamp, groupTimestamps: {} };
+  return parseProject({ id: edit.projectId, ownerId, ...times }, values);
 }
 
 /** Returns the project after `edit`. Undefined stands for a project that does not exist. */

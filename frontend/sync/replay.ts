@@ -2,35 +2,38 @@ import { onlineManager } from '@tanstack/react-query';
 import omit from 'lodash/omit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { listPrintIds } from '@/domain/projects/projectPrints';
 import { describeError } from '@/services/errors';
-import type { Project } from '@/types/api';
+import { createErrorLogger } from '@/utils/logger';
 
+import type { ConfirmedProjects } from './confirmedProjects';
 import type { EditQueue } from './editQueue';
 import type { EditSender } from './editSender';
-import type { PersistedQuery } from './persistedQuery';
 import { isContentEdit, type QueuedEdit } from './queuedEdit';
-import { classifyFailure, computeRetryDelayMs } from './retryPolicy';
+import { classifyFailure } from './retryPolicy';
+import { createRetryTimers } from './retryTimers';
 import {
   describeRejectedCreate,
+  describeRejectedDeletion,
   describeRejectedEdit,
   describeRemoteDeletion,
   type ReportProblem,
 } from './syncMessages';
 
 interface ReplayState {
-  /** The error of the last request while its edit awaits a retry, otherwise null. */
-  transientError: unknown;
+  /** The errors of requests that will be retried, by project id. */
+  transientErrors: Record<string, unknown>;
   /** The errors of creates that the server refused, by project id. Those projects' edits are not sent. */
   createErrors: Record<string, unknown>;
 }
 
-/** Sends queued edits in order, one request at a time. */
+/** Sends each project's queued edits in order, one request at a time. */
 export interface Replay {
   store: StoreApi<ReplayState>;
   start(): void;
   /** Ignores the response to a request in flight; its edit stays queued. */
   stop(): void;
-  /** Sends without waiting for the retry timer, and resolves when no further edit can be sent. */
+  /** Sends without waiting for the retry timers, and resolves when no further edit can be sent. */
   retryImmediately(): Promise<void>;
   retryRejectedCreates(): void;
 }
@@ -38,75 +41,99 @@ export interface Replay {
 interface ReplayDependencies {
   sendEdit: EditSender;
   queue: EditQueue;
-  confirmedProjects: PersistedQuery<Project[]>;
+  confirmedProjects: ConfirmedProjects;
+  refetchProjects: () => void;
   reportProblem: ReportProblem;
 }
 
-/** Keeps the order of `projects`, because the query cache shares unchanged items by index. */
-function upsertProject(projects: Project[], project: Project): Project[] {
-  return projects.some(({ id }) => id === project.id)
-    ? projects.map((existingProject) => (existingProject.id === project.id ? project : existingProject))
-    : [...projects, project];
-}
-
 export function createReplay(dependencies: ReplayDependencies): Replay {
-  const { sendEdit, queue, confirmedProjects, reportProblem } = dependencies;
-  const store = createStore<ReplayState>(() => ({ transientError: null, createErrors: {} }));
+  const { sendEdit, queue, confirmedProjects, refetchProjects, reportProblem } = dependencies;
+  const store = createStore<ReplayState>(() => ({ transientErrors: {}, createErrors: {} }));
+  const retryTimers = createRetryTimers(() => void replayEdits());
+  const editsNotFoundBefore = new WeakSet<QueuedEdit>();
   let isStarted = false;
   let isSending = false;
   let currentRun = Promise.resolve();
-  let failureCount = 0;
-  let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
-  function findNextEdit(): QueuedEdit | undefined {
-    if (!isStarted || retryTimer !== undefined || !onlineManager.isOnline()) {
-      return undefined;
-    }
-    const { createErrors } = store.getState();
-    const { edits } = queue.store.getState();
-    return edits.find((edit) => edit.operation.type === 'delete' || !(edit.projectId in createErrors));
+  /** Deleting a project deletes its prints, unless the server already has the duplicate that shares them. */
+  function hasUnsentDuplicate(projectId: string): boolean {
+    const printIds = listPrintIds(confirmedProjects.store.getState().projectsById.get(projectId) ?? {});
+    return queue.store
+      .getState()
+      .edits.some(
+        ({ projectId: otherId, operation }) =>
+          operation.type === 'create' &&
+          retryTimers.isRunning(otherId) &&
+          listPrintIds(operation.values).some((id) => printIds.includes(id)),
+      );
   }
 
-  // The cache is stored before the edit is removed, so the app can end at any point and still display it.
-  async function confirmEdit(edit: QueuedEdit, project: Project): Promise<void> {
-    await confirmedProjects.update((projects = []) => upsertProject(projects, project));
-    queue.remove(({ id }) => id === edit.id);
+  function canSend({ projectId, operation }: QueuedEdit): boolean {
+    const isBlocked =
+      operation.type === 'delete'
+        ? hasUnsentDuplicate(projectId)
+        : projectId in store.getState().createErrors;
+    return !isBlocked && !retryTimers.isRunning(projectId);
+  }
+
+  function findNextEdit(): QueuedEdit | undefined {
+    return isStarted && onlineManager.isOnline() ? queue.store.getState().edits.find(canSend) : undefined;
   }
 
   async function confirmDeletion(projectId: string): Promise<void> {
-    await confirmedProjects.update((projects) => projects?.filter(({ id }) => id !== projectId));
+    await confirmedProjects.remove(projectId);
     queue.remove((edit) => edit.projectId === projectId);
     // A deletion frees capacity for a create that exceeded the account's project limit.
     store.setState({ createErrors: {} });
   }
 
-  async function handleRejection(edit: QueuedEdit, error: unknown): Promise<void> {
-    const { projectId, projectName, operation } = edit;
-    const projectEdits = queue.store.getState().edits.filter((other) => other.projectId === projectId);
-    const isDeletedLocally = projectEdits.some((other) => other.operation.type === 'delete');
-
-    if (classifyFailure(error) === 'notFound') {
-      await confirmDeletion(projectId);
-      if (!isDeletedLocally && projectEdits.some(isContentEdit)) {
-        reportProblem(describeRemoteDeletion(projectName));
-      }
-    } else if (operation.type === 'create') {
-      store.setState(({ createErrors }) => ({ createErrors: { ...createErrors, [projectId]: error } }));
-      if (!isDeletedLocally) {
-        reportProblem(describeRejectedCreate(projectName, describeError(error)));
-      }
-    } else {
-      queue.remove(({ id }) => id === edit.id);
-      if (isContentEdit(edit)) {
-        reportProblem(describeRejectedEdit(projectName));
-      }
-    }
+  function scheduleRetry(projectId: string, error: unknown): void {
+    retryTimers.start(projectId, error);
+    store.setState(({ transientErrors }) => ({
+      transientErrors: { ...transientErrors, [projectId]: error },
+    }));
   }
 
-  function scheduleRetry(error: unknown): void {
-    failureCount += 1;
-    retryTimer = setTimeout(() => void retryImmediately(), computeRetryDelayMs(error, failureCount));
-    store.setState({ transientError: error });
+  /** Only a create tells an unknown project, which the server accepts, from a deleted one. */
+  async function handleNotFound(edit: QueuedEdit, error: unknown): Promise<void> {
+    const { projectId, projectName, operation } = edit;
+    const isDeletedLocally = queue.hasOperation(projectId, 'delete');
+    if (operation.type !== 'create' && !isDeletedLocally) {
+      await confirmedProjects.recover(projectId);
+      if (queue.hasOperation(projectId, 'create')) {
+        // Prevents a request loop if the server accepts the create and still refuses the edit.
+        if (editsNotFoundBefore.has(edit)) {
+          scheduleRetry(projectId, error);
+        }
+        editsNotFoundBefore.add(edit);
+        return;
+      }
+    }
+    const hasNewWork = queue
+      .listProjectEdits(projectId)
+      .some((other) => isContentEdit(other) && !other.isRecovery);
+    if (hasNewWork && !isDeletedLocally) {
+      reportProblem(describeRemoteDeletion(projectName));
+    }
+    await confirmDeletion(projectId);
+  }
+
+  function handleRejection(edit: QueuedEdit, error: unknown): void {
+    const { projectId, projectName, operation } = edit;
+    if (operation.type === 'create') {
+      store.setState(({ createErrors }) => ({ createErrors: { ...createErrors, [projectId]: error } }));
+      if (!queue.hasOperation(projectId, 'delete')) {
+        reportProblem(describeRejectedCreate(projectName, describeError(error)));
+      }
+      return;
+    }
+    queue.remove(({ id }) => id === edit.id);
+    if (operation.type === 'delete') {
+      reportProblem(describeRejectedDeletion(projectName));
+      refetchProjects();
+    } else if (isContentEdit(edit)) {
+      reportProblem(describeRejectedEdit(projectName));
+    }
   }
 
   async function replayEdit(edit: QueuedEdit): Promise<void> {
@@ -115,15 +142,19 @@ export function createReplay(dependencies: ReplayDependencies): Replay {
       return;
     }
     if (result.status === 'rejected' && classifyFailure(result.reason) === 'transient') {
-      scheduleRetry(result.reason);
+      scheduleRetry(edit.projectId, result.reason);
       return;
     }
-    failureCount = 0;
-    store.setState({ transientError: null });
-    if (result.status === 'rejected') {
-      await handleRejection(edit, result.reason);
+    retryTimers.resetFailureCount(edit.projectId);
+    store.setState(({ transientErrors }) => ({ transientErrors: omit(transientErrors, edit.projectId) }));
+    if (result.status === 'rejected' && classifyFailure(result.reason) === 'notFound') {
+      await handleNotFound(edit, result.reason);
+    } else if (result.status === 'rejected') {
+      handleRejection(edit, result.reason);
     } else if (result.value) {
-      await confirmEdit(edit, result.value);
+      // The cache is stored before the edit is removed, so the app can end at any point and still display it.
+      await confirmedProjects.set(result.value);
+      queue.remove(({ id }) => id === edit.id);
     } else {
       await confirmDeletion(edit.projectId);
     }
@@ -131,34 +162,28 @@ export function createReplay(dependencies: ReplayDependencies): Replay {
 
   async function drainQueue(): Promise<void> {
     isSending = true;
-    for (let edit = findNextEdit(); edit; edit = findNextEdit()) {
-      await replayEdit(edit);
+    try {
+      for (let edit = findNextEdit(); edit; edit = findNextEdit()) {
+        await replayEdit(edit);
+      }
+    } finally {
+      isSending = false;
     }
-    isSending = false;
-    confirmedProjects.resumeFetch();
   }
 
   function replayEdits(): Promise<void> {
     if (!isSending) {
-      currentRun = drainQueue();
+      currentRun = drainQueue().catch(createErrorLogger('Edit replay'));
     }
     return currentRun;
   }
 
   function retryImmediately(): Promise<void> {
-    clearTimeout(retryTimer);
-    retryTimer = undefined;
+    retryTimers.cancelAll();
     return replayEdits();
   }
 
-  queue.store.subscribe(({ edits }, { edits: previousEdits }) => {
-    const addedEdit = edits[previousEdits.length];
-    // A duplicate is refused once its source's print has been deleted. Another ceiling makes it valid.
-    if (addedEdit?.operation.type === 'update' && 'ceilingUploadId' in addedEdit.operation.changes) {
-      store.setState(({ createErrors }) => ({ createErrors: omit(createErrors, addedEdit.projectId) }));
-    }
-    void replayEdits();
-  });
+  queue.store.subscribe(() => void replayEdits());
 
   return {
     store,
@@ -171,7 +196,7 @@ export function createReplay(dependencies: ReplayDependencies): Replay {
 
     stop(): void {
       isStarted = false;
-      clearTimeout(retryTimer);
+      retryTimers.cancelAll();
     },
 
     retryRejectedCreates(): void {

@@ -17,3 +17,11 @@ export function describeRejectedEdit(projectName: string): string {
 export function describeRejectedCreate(projectName: string, reason: string): string {
   return `We couldn't sync “${projectName}”, so it is only on this phone. ${reason}`;
 }
+
+export function describeRejectedDeletion(projectName: string): string {
+  return `“${projectName}” wasn't deleted, because it was changed later on another device.`;
+}
+
+export function describeOmittedChoice(projectName: string): string {
+  return `A print or material chosen for “${projectName}” is no longer available. The rest was saved.`;
+}

@@ -1,4 +1,5 @@
 from functools import partial
+from uuid import uuid4
 
 from liftelier.models.projects import Project
 from liftelier.models.tickets import Ticket, TicketMessage
@@ -15,6 +16,19 @@ def test_deletion_revokes_tokens_on_every_device(client, create_client, user):
     assert response.status_code == 204
     assert tablet_client.get("/me").status_code == 401
     assert tablet_client.refresh_tokens(tablet_client.tokens.refresh_token).status_code == 401
+
+
+def test_status_tells_a_deleted_account_from_an_existing_or_unknown_one(
+    client, other_client, anonymous_client
+):
+    client.delete("/me")
+
+    statuses = [
+        anonymous_client.get(f"/accounts/{user_id}/status").json["isDeleted"]
+        for user_id in (client.user.id, other_client.user.id, uuid4())
+    ]
+
+    assert statuses == [True, False, False]
 
 
 def test_deletion_removes_projects_and_tickets(client, user):

@@ -66,6 +66,14 @@ def test_deselected_print_is_deleted_after_grace_period(client, project, print_i
     assert client.download_file(print_id).status_code == 404
 
 
+def test_saved_print_is_kept(client, project, print_id, run_cleanup_for):
+    edit_project(client, project.id, second=2, ceilingUploadId=None, savedPrintId=print_id)
+
+    run_cleanup_for(PAST_GRACE_PERIOD)
+
+    assert client.download_file(print_id).status_code == 200
+
+
 def test_grace_period_restarts_after_a_new_link(client, project, print_id, run_cleanup_for):
     edit_project(client, project.id, second=2, ceilingUploadId=None)
     run_cleanup_for(timedelta(days=1))

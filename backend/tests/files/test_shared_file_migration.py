@@ -87,3 +87,9 @@ def test_queued_edit_can_name_either_id(app, connection, insert_project_with_pri
     response = edit_project(client, project_id, ceilingUploadId=print_id)
 
     assert response.json["ceilingUploadId"] == str(print_id)
+
+
+def test_deselected_print_becomes_the_saved_print(connection, insert_project_with_print):
+    print_id = insert_project_with_print(is_selected=False)
+
+    assert upgrade_and_query(connection, "SELECT saved_print_id FROM projects") == [print_id]

@@ -19,6 +19,13 @@ def test_response_describes_the_stored_image(client):
     assert stored_file["sizeBytes"] == len(download.data)
 
 
+@pytest.mark.parametrize(("alpha", "expected"), [(255, False), (254, True)])
+def test_response_says_whether_transparency_was_flattened(client, alpha, expected):
+    content = encode_image(Image.new("RGBA", (8, 8), (0, 0, 0, alpha)), "PNG")
+
+    assert client.upload_file(content=content).json["wasFlattened"] is expected
+
+
 @pytest.mark.parametrize(
     "name", ["PHOTO.JPG", "photo", "", None, "photo.png", "photo.gif", "छत.jpg", "../../a.jpg"]
 )

@@ -61,6 +61,9 @@ def test_new_project_is_a_draft_with_defaults(client, user):
         "liftReference": "",
         "cabinCount": None,
         "landingDoorCount": None,
+        "savedPrintId": None,
+        "savedPrintTransform": None,
+        "groupTimestamps": {},
         "createdAt": format_timestamp(0),
         "updatedAt": format_timestamp(0),
     }
@@ -140,31 +143,3 @@ def test_staff_cannot_edit_linked_project(client, staff_client, project):
     client.create_ticket(projectId=project.id)
 
     assert edit_project(staff_client, project.id, name="Mine").status_code == 404
-
-
-def test_delete_removes_project_and_its_files(client, project, media_directory):
-    print_id = client.create_file("ceilingPrint", project_id=project.id)
-    client.create_file("projectThumbnail", project_id=project.id)
-
-    response = client.delete(f"/projects/{project.id}")
-
-    assert response.status_code == 204
-    assert list_projects(client) == []
-    assert client.download_file(print_id).status_code == 404
-    assert list(media_directory.iterdir()) == []
-
-
-def test_edit_of_deleted_project_is_not_found(client, project):
-    client.delete(f"/projects/{project.id}")
-
-    assert get_error(edit_project(client, project.id, name="Tower B")) == (404, "not_found")
-
-
-def test_repeated_create_does_not_restore_deleted_project(client):
-    project_id = create_project(client).json["id"]
-    client.delete(f"/projects/{project_id}")
-
-    response = create_project(client, id=project_id)
-
-    assert get_error(response) == (404, "not_found")
-    assert list_projects(client) == []

@@ -68,4 +68,7 @@ def test_fast_clock_with_repeats_gives_the_same_design(clock, client, surface_se
     merged_project = send_edits(client, surface_selections, future_edits + repeats)
 
     expected_project = send_edits(client, surface_selections, enumerate(edits, start=1))
-    assert merged_project | {"updatedAt": None} == expected_project | {"updatedAt": None}
+    assert merged_project | {"updatedAt": None, "groupTimestamps": None} == expected_project | {
+        "updatedAt": None,
+        "groupTimestamps": None,
+    }

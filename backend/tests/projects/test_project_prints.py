@@ -27,15 +27,16 @@ def test_deselected_print_can_be_selected_again(client, project, print_id):
     assert response.json["ceilingUploadId"] == print_id
 
 
-def test_other_users_print_is_refused(other_client, print_id):
+@pytest.mark.parametrize("field", ["ceilingUploadId", "savedPrintId"])
+def test_other_users_print_is_refused(other_client, print_id, field):
     other_project = ProjectFactory(owner=other_client.user)
 
     responses = [
-        create_project(other_client, ceilingUploadId=print_id),
-        edit_project(other_client, other_project.id, ceilingUploadId=print_id),
+        create_project(other_client, **{field: print_id}),
+        edit_project(other_client, other_project.id, **{field: print_id}),
     ]
 
-    assert [get_invalid_fields(response) for response in responses] == [{"ceilingUploadId"}] * 2
+    assert [get_invalid_fields(response) for response in responses] == [{field}] * 2
 
 
 def test_file_with_another_purpose_is_refused(client, project):

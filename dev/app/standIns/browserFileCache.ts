@@ -9,8 +9,8 @@ interface ImageRecord {
   height: number;
 }
 
-export async function fetchBlob(url: string, headers?: HeadersInit): Promise<Blob> {
-  const response = await fetch(url, { headers });
+export async function fetchBlob(url: string, options?: RequestInit): Promise<Blob> {
+  const response = await fetch(url, options);
   if (!response.ok) {
     throw new Error(`GET ${url} returned status ${response.status}.`);
   }
@@ -54,9 +54,11 @@ export function openBrowserFileCache(userId: string): FileCache {
       const record = await runRequest<ImageRecord | undefined>((store) => store.get(key));
       return record && createLocalImage(record);
     },
-    download: async (key, url, accessToken) =>
-      storeImage(key, await fetchBlob(url, { Authorization: `Bearer ${accessToken}` })),
+    download: async (key, url, { accessToken, signal }) =>
+      storeImage(key, await fetchBlob(url, { headers: { Authorization: `Bearer ${accessToken}` }, signal })),
     save: async (key, sourceUri) => storeImage(key, await fetchBlob(sourceUri)),
+    getSizeBytes: async (key) =>
+      (await runRequest<ImageRecord | undefined>((store) => store.get(key)))?.blob.size ?? 0,
     listKeys: async () => (await runRequest((store) => store.getAllKeys())).map(String),
     remove: (key) => runRequest((store) => store.delete(key)),
     clear: () => runRequest((store) => store.clear()),

@@ -1,15 +1,18 @@
-import type { StorageAdapter } from '@/adapters/storage/types';
+import type { SecretStorage, StorageAdapter } from '@/adapters/storage/types';
 
 import { fetchBlob, openBrowserFileCache } from './browserFileCache';
 
-const SESSION_KEY = 'session.v1';
+function openSecretStorage(key: string): SecretStorage {
+  return {
+    read: async () => localStorage.getItem(key),
+    write: async (value) => localStorage.setItem(key, value),
+    clear: async () => localStorage.removeItem(key),
+  };
+}
 
 export const browserStorage: StorageAdapter = {
-  session: {
-    read: async () => localStorage.getItem(SESSION_KEY),
-    write: async (serializedSession) => localStorage.setItem(SESSION_KEY, serializedSession),
-    clear: async () => localStorage.removeItem(SESSION_KEY),
-  },
+  session: openSecretStorage('session.v1'),
+  revocations: openSecretStorage('revocations.v1'),
   openFileCache: openBrowserFileCache,
   createUploadPart: ({ uri }) => fetchBlob(uri),
 };

@@ -48,6 +48,17 @@ test("a captive portal's answer is offline", async () => {
   expect(onlineManager.isOnline()).toBe(false);
 });
 
+test.each([
+  ['storage_unavailable', true],
+  ['database_unavailable', false],
+])('a server that reports %s is online: %s', async (code, expected) => {
+  fetchMock.mockResolvedValue({ status: 503, text: async () => JSON.stringify({ code }) });
+
+  await emitNetworkState({ isConnected: true });
+
+  expect(onlineManager.isOnline()).toBe(expected);
+});
+
 test('unknown reachability keeps the last result', async () => {
   await emitNetworkState({ isConnected: false });
   fetchMock.mockReturnValue(new Promise(() => {}));

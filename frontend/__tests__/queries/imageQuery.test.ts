@@ -5,6 +5,7 @@ import { API_URL, buildErrorResponse } from '@/__tests__/support/fakeApi';
 import { startFakeServer } from '@/__tests__/support/fakeServer';
 import { launchApp } from '@/__tests__/support/syncApp';
 import { createImageQuery } from '@/queries/imageQuery';
+import { delay } from '@/utils/promises';
 
 jest.useFakeTimers();
 
@@ -48,5 +49,32 @@ test('a download with an expired token is repeated with a refreshed token', asyn
 
   await loadImage();
 
-  expect(fileCache.download).toHaveBeenLastCalledWith('file-1', `${API_URL}/files/file-1`, 'refreshed');
+  expect(fileCache.download).toHaveBeenLastCalledWith(
+    'file-1',
+    `${API_URL}/files/file-1`,
+    expect.objectContaining({ accessToken: 'refreshed' }),
+  );
+});
+
+test('a download without progress is aborted after 15 s', async () => {
+  const { fileCache, loadImage } = await launchImageLoader();
+  fileCache.download.mockReturnValue(new Promise(() => {}));
+
+  const [result] = await Promise.allSettled([loadImage(), jest.advanceTimersByTimeAsync(15_000)]);
+
+  expect(result).toMatchObject({ reason: { code: 'ETIMEDOUT' } });
+  expect(fileCache.download.mock.calls.map(([, , { signal }]) => signal.aborted)).toEqual([true]);
+});
+
+test('a slow download that makes progress has no time limit', async () => {
+  const { fileCache, loadImage } = await launchImageLoader();
+  fileCache.download.mockImplementation(async (key, _url, { onProgress }) => {
+    await delay(10_000).then(onProgress);
+    await delay(10_000);
+    return fileCache.save(key, 'file:///print.jpg');
+  });
+
+  const [image] = await Promise.all([loadImage(), jest.advanceTimersByTimeAsync(20_000)]);
+
+  expect(image.uri).toContain('file-1');
 });

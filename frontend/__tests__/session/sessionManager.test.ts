@@ -18,8 +18,8 @@ async function restoreWithExpiredAccessToken() {
   server.on('GET /projects', ({ config }, forward) =>
     config.headers.Authorization === 'Bearer expired' ? buildErrorResponse(401, 'unauthorized') : forward(),
   );
-  const storage = createMemoryStorage().session;
-  await storage.write(JSON.stringify(buildAuthSession({ accessToken: 'expired' })));
+  const storage = createMemoryStorage();
+  await storage.session.write(JSON.stringify(buildAuthSession({ accessToken: 'expired' })));
   const manager = createSessionManager(createHttpClient(API_URL), storage);
   await manager.restore();
   const apiClient = createApiClient(API_URL, manager.createTokenSource(server.user.id));
@@ -64,7 +64,7 @@ describe('refresh', () => {
 
     await apiClient.get('/projects');
 
-    expect(await storage.read()).toBe(JSON.stringify(rotatedSession));
+    expect(JSON.parse(await storage.session.read())).toEqual(rotatedSession);
   });
 
   test.each([
@@ -91,7 +91,7 @@ describe('refresh', () => {
     releaseResponse();
     await flushPromises();
 
-    expect(manager.store.getState()).toEqual({ status: 'signedOut', isExpired: false });
+    expect(manager.store.getState()).toEqual({ status: 'signedOut', endReason: 'signOut' });
   });
 });
 
@@ -119,17 +119,39 @@ test('signing out works offline', async () => {
 
   await manager.signOut();
 
-  expect(await storage.read()).toBeNull();
+  expect(await storage.session.read()).toBeNull();
 });
 
 test('a token storage that throws on read leads to sign-in', async () => {
-  const storage = {
-    ...createMemoryStorage().session,
-    read: () => Promise.reject(new Error('Could not decrypt')),
-  };
+  const storage = createMemoryStorage();
+  jest.spyOn(storage.session, 'read').mockRejectedValue(new Error('Could not decrypt'));
   const manager = createSessionManager(createHttpClient(API_URL), storage);
 
   await manager.restore();
 
-  expect(manager.store.getState()).toEqual({ status: 'signedOut', isExpired: false });
+  expect(manager.store.getState()).toEqual({ status: 'signedOut' });
+});
+
+describe('user refresh', () => {
+  test("stores another phone's display name", async () => {
+    const { server, storage, manager, apiClient } = await restoreWithExpiredAccessToken();
+    server.on('GET /me', () => ({ data: buildUser({ displayName: 'Studio North' }) }));
+
+    await manager.refreshUser(apiClient);
+
+    expect(manager.store.getState()).toMatchObject({ user: { displayName: 'Studio North' } });
+    expect(await storage.session.read()).toContain('Studio North');
+  });
+
+  test('does not undo a name that was saved during its request', async () => {
+    const { server, manager, apiClient } = await restoreWithExpiredAccessToken();
+    const releaseResponse = holdNextResponse(server, 'GET /me');
+    const refresh = manager.refreshUser(apiClient);
+    await manager.updateUser(buildUser({ displayName: 'Newer' }));
+
+    releaseResponse();
+    await refresh;
+
+    expect(manager.store.getState()).toMatchObject({ user: { displayName: 'Newer' } });
+  });
 });

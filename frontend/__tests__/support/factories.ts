@@ -75,6 +75,7 @@ export function buildProject(overrides: Partial<Project> = {}): Project {
     name: 'Lobby A',
     createdAt: CREATED_AT,
     updatedAt: CREATED_AT,
+    groupTimestamps: {},
     ...overrides,
   };
 }

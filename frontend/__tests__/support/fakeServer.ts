@@ -1,12 +1,8 @@
-import { randomUUID } from 'node:crypto';
+import type { Catalog, Project, User } from '@/types/api';
 
-import pickBy from 'lodash/pickBy';
-
-import { applyProjectChanges, isContentChange } from '@/domain/projects/projectRules';
-import type { Catalog, NewProject, Project, ProjectEdit, User } from '@/types/api';
-
-import { buildAuthSession, buildCatalog, buildProject, buildUser } from './factories';
-import { buildErrorResponse, installFakeApi } from './fakeApi';
+import { buildAuthSession, buildCatalog, buildUser } from './factories';
+import { installFakeApi } from './fakeApi';
+import { createFakeProjectStore } from './fakeProjectStore';
 
 export interface ServerData {
   user?: User;
@@ -23,45 +19,26 @@ export function startFakeServer({
   catalog = buildCatalog(),
 }: ServerData = {}) {
   const api = installFakeApi();
-  const projectsById = new Map(projects.map((project) => [project.id, project]));
-  const fieldTimestamps = new Map<string, string>();
-
-  function createProject({ id = randomUUID(), ...values }: NewProject) {
-    if (!projectsById.has(id)) {
-      projectsById.set(id, buildProject({ ...values, id, ownerId: user.id, updatedAt: values.createdAt }));
-    }
-    return { data: projectsById.get(id) };
-  }
-
-  function updateProject(id: string, { updatedAt, ...changes }: ProjectEdit) {
-    const project = projectsById.get(id);
-    if (!project) {
-      return buildErrorResponse(404, 'not_found');
-    }
-    const newerChanges = pickBy(
-      changes,
-      (_value, field) => updatedAt > (fieldTimestamps.get(`${id}/${field}`) ?? project.createdAt),
-    );
-    Object.keys(newerChanges).forEach((field) => fieldTimestamps.set(`${id}/${field}`, updatedAt));
-    projectsById.set(id, {
-      ...applyProjectChanges(project, newerChanges),
-      ...(isContentChange(newerChanges) && { updatedAt }),
-    });
-    return { data: projectsById.get(id) };
-  }
+  const projectStore = createFakeProjectStore(user.id, projects);
+  let currentUser = user;
 
   api.on('POST /auth/request-code', () => ({ status: 202, data: { resendAfterSeconds: 60 } }));
   api.on('POST /auth/verify', () => ({ data: buildAuthSession({ user }) }));
   api.on('POST /auth/refresh', () => ({ data: buildAuthSession({ user }) }));
   api.on('POST /auth/logout', () => ({}));
-  api.on('PATCH /me', ({ body }) => ({ data: { ...user, ...body } }));
+  api.on('GET /accounts/:id/status', () => ({ data: { isDeleted: false } }));
+  api.on('GET /me', () => ({ data: currentUser }));
+  api.on('PATCH /me', ({ body }) => {
+    currentUser = { ...currentUser, ...body };
+    return { data: currentUser };
+  });
   api.on('DELETE /me', () => ({}));
   api.on('GET /catalog', () => ({ data: catalog }));
-  api.on('GET /projects', () => ({ data: { items: [...projectsById.values()] } }));
-  api.on('POST /projects', ({ body }) => createProject(body));
-  api.on('PATCH /projects/:id', ({ params, body }) => updateProject(params.id, body));
-  api.on('DELETE /projects/:id', ({ params }) =>
-    projectsById.delete(params.id) ? {} : buildErrorResponse(404, 'not_found'),
+  api.on('GET /projects', ({ query }) => projectStore.listProjects(query.since));
+  api.on('POST /projects', ({ body }) => projectStore.createProject(body));
+  api.on('PATCH /projects/:id', ({ params, body }) => projectStore.updateProject(params.id, body));
+  api.on('DELETE /projects/:id', ({ params, query }) =>
+    projectStore.deleteProject(params.id, query.updatedAt),
   );
   api.on('HEAD /files/:id', () => ({ status: 200 }));
   api.on('POST /files', () => {
@@ -72,5 +49,5 @@ export function startFakeServer({
     };
   });
 
-  return { ...api, user, projectsById };
+  return { ...api, ...projectStore, user };
 }

@@ -1,6 +1,6 @@
 import memoize from 'lodash/memoize';
 
-import type { FileCache, StorageAdapter } from '@/adapters/storage/types';
+import type { FileCache, SecretStorage, StorageAdapter } from '@/adapters/storage/types';
 import type { Adapters } from '@/adapters/types';
 import type { LocalImage } from '@/types/design';
 
@@ -23,24 +23,30 @@ function createMemoryFileCache(userId: string): FileCache {
       isNetworkConnected() ? storeImage(key) : Promise.reject(new Error('Download failed: offline.')),
     ),
     save: jest.fn(storeImage),
+    getSizeBytes: async (key) => (images.has(key) ? 500_000 : 0),
     listKeys: async () => [...images.keys()],
     remove: async (key) => void images.delete(key),
     clear: async () => images.clear(),
   };
 }
 
-export function createMemoryStorage(): StorageAdapter {
-  let storedSession: string | null = null;
+function createMemorySecretStorage(): SecretStorage {
+  let storedValue: string | null = null;
   return {
-    session: {
-      read: async () => storedSession,
-      async write(serializedSession) {
-        storedSession = serializedSession;
-      },
-      async clear() {
-        storedSession = null;
-      },
+    read: async () => storedValue,
+    async write(value) {
+      storedValue = value;
     },
+    async clear() {
+      storedValue = null;
+    },
+  };
+}
+
+export function createMemoryStorage(): StorageAdapter {
+  return {
+    session: createMemorySecretStorage(),
+    revocations: createMemorySecretStorage(),
     openFileCache: memoize(createMemoryFileCache),
     createUploadPart: async ({ uri, mimeType }) => ({ uri, name: 'image', type: mimeType }),
   };

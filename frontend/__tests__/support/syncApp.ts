@@ -1,9 +1,8 @@
-import { PROJECTS_QUERY_KEY } from '@/queries/queryClient';
+import type { StorageAdapter } from '@/adapters/storage/types';
 import { createHttpClient } from '@/services/httpClient';
-import { fetchProjects } from '@/services/projects';
-import { closeAccountServices, createAccountServices } from '@/session/accountServices';
+import { createAccountServices } from '@/session/accountServices';
 import { createSessionManager } from '@/session/sessionManager';
-import type { Project } from '@/types/api';
+import type { Project, User } from '@/types/api';
 
 import { buildAuthSession } from './factories';
 import { API_URL } from './fakeApi';
@@ -15,46 +14,42 @@ const closeFunctions: (() => Promise<void>)[] = [];
 
 afterEach(() => Promise.all(closeFunctions.splice(0).map((close) => close())));
 
-/** Starts the data layer of `server.user` without React, as a launch of the app does. Needs fake timers. */
-export async function launchApp(server: FakeServer) {
-  const userId = server.user.id;
-  const storage = createMemoryStorage();
-  const session = createSessionManager(createHttpClient(API_URL), storage.session);
-  await storage.session.write(JSON.stringify(buildAuthSession({ user: server.user })));
+interface LaunchOptions {
+  /** Stored data is keyed by user, so another id simulates another phone. */
+  user?: User;
+  storage?: StorageAdapter;
+}
+
+/** Starts the data layer without React, as a launch of the app does. Needs fake timers. */
+export async function launchApp(
+  server: FakeServer,
+  { user = server.user, storage = createMemoryStorage() }: LaunchOptions = {},
+) {
+  const session = createSessionManager(createHttpClient(API_URL), storage);
+  await storage.session.write(JSON.stringify(buildAuthSession({ user })));
   await session.restore();
 
-  const messages: string[] = [];
-  const services = createAccountServices({
-    userId,
-    apiUrl: API_URL,
-    tokens: session.createTokenSource(userId),
-    fileCache: storage.openFileCache(userId),
-    reportProblem: (message) => messages.push(message),
-  });
-  const { apiClient, queryClient, sync } = services;
-  const close = () => closeAccountServices(services);
+  const tokens = session.createTokenSource(user.id);
+  const services = createAccountServices({ userId: user.id, apiUrl: API_URL, tokens, storage });
+  const { sync } = services;
+  const close = () => services.close(session.getEndReason());
   closeFunctions.push(close);
-
-  async function refetchProjects() {
-    await queryClient.prefetchQuery({
-      queryKey: PROJECTS_QUERY_KEY,
-      queryFn: () => fetchProjects(apiClient),
-      staleTime: 0,
-    });
-  }
+  const refetchProjects = () => Promise.allSettled([sync.fetchProjects()]);
 
   await sync.load();
   sync.start();
   await flushPromises();
-  await refetchProjects();
+  void refetchProjects();
+  await flushPromises();
 
   return {
     ...sync.actions,
     services,
     session,
-    messages,
+    storage,
     close,
     refetchProjects,
+    getMessages: () => sync.notices.store.getState().messages,
     getProjects: () => sync.displayedProjects.getState().projects,
     getProject: (projectId: string) => sync.displayedProjects.getState().projectsById.get(projectId),
     getQueuedEdits: () => sync.queue.store.getState().edits,

@@ -90,7 +90,7 @@ test('a refetch preserves the identity of a project that moved in the list', asy
   const server = startFakeServer({ projects: [newerProject, olderProject] });
   const app = await launchApp(server);
   const displayedProject = app.getProject(olderProject.id);
-  server.projectsById.delete(newerProject.id);
+  server.deleteProject(newerProject.id);
 
   await app.refetchProjects();
 

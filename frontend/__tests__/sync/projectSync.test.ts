@@ -61,7 +61,12 @@ describe('cache', () => {
   });
 
   test('a cache that cannot be read is refetched', async () => {
-    jest.mocked(AsyncStorage.getItem).mockRejectedValueOnce(new Error('database is locked'));
+    await (await launchApp(startServer())).close();
+    // The first read is that of the notices.
+    jest
+      .mocked(AsyncStorage.getItem)
+      .mockResolvedValueOnce(null)
+      .mockRejectedValueOnce(new Error('database is locked'));
 
     const app = await launchApp(startServer());
 
@@ -97,7 +102,10 @@ describe('cache', () => {
     app.editProject(project.id, { name: 'Tower B' });
     await flushPromises();
 
-    expect(AsyncStorage.multiSet).toHaveBeenLastCalledWith([[CACHE_KEY, expect.stringContaining('Tower B')]]);
+    expect(AsyncStorage.multiSet).toHaveBeenLastCalledWith([
+      [CACHE_KEY, expect.stringContaining('Tower B')],
+      ['cache/user-1/v1/projectListVersion', 'null'],
+    ]);
   });
 
   test('a deleted project leaves the storage', async () => {
@@ -139,7 +147,7 @@ describe('queue storage', () => {
 
     expect(await AsyncStorage.getItem('queue/user-1/backup/v1/edit-0')).toBe('{"id":"edi');
     expect(await AsyncStorage.getItem('queue/user-1/v1/edit-0')).toBeNull();
-    expect(app.messages).toEqual([UNREADABLE_EDITS_MESSAGE]);
+    expect(app.getMessages()).toEqual([UNREADABLE_EDITS_MESSAGE]);
   });
 
   test('a version 1 edit beside an unreadable one is sent', async () => {
@@ -161,7 +169,7 @@ describe('queue storage', () => {
     await flushPromises();
 
     expect(await AsyncStorage.getItem('queue/user-1/v1/edit-1')).toBe(VERSION_1_EDIT);
-    expect(app.messages).toEqual([UNREADABLE_EDITS_MESSAGE]);
+    expect(app.getMessages()).toEqual([UNREADABLE_EDITS_MESSAGE]);
   });
 
   test('consecutive failed writes are reported once', async () => {
@@ -173,7 +181,7 @@ describe('queue storage', () => {
     app.editProject(project.id, { name: 'Tower C' });
     await flushPromises();
 
-    expect(app.messages).toEqual([STORAGE_FAILURE_MESSAGE]);
+    expect(app.getMessages()).toEqual([STORAGE_FAILURE_MESSAGE]);
   });
 
   test('a failed write is repeated when the app leaves the foreground', async () => {
@@ -213,20 +221,20 @@ describe('session expiry', () => {
     return app;
   }
 
-  test('a rejected refresh ends the session as expired and removes the cache', async () => {
+  test('a rejected refresh ends the session as expired and keeps the cache', async () => {
     const app = await expireSessionWithQueuedEdits();
 
-    expect(app.session.store.getState()).toEqual({ status: 'signedOut', isExpired: true });
-    expect(await AsyncStorage.getItem(CACHE_KEY)).toBeNull();
+    expect(app.session.store.getState()).toEqual({ status: 'signedOut', endReason: 'expiry' });
+    expect(await AsyncStorage.getItem(CACHE_KEY)).toContain('Lobby A');
   });
 
   test("the same user's next sign-in sends the edits", async () => {
     await expireSessionWithQueuedEdits();
-    const server = startFakeServer();
+    const server = startServer();
 
     await launchApp(server);
 
-    expect([...server.projectsById.values()]).toMatchObject([{ name: 'Tower B' }]);
+    expect([...server.projectsById.values()]).toMatchObject([{ name: 'Lobby A' }, { name: 'Tower B' }]);
   });
 
   test('another user neither sees nor sends the edits', async () => {

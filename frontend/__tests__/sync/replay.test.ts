@@ -28,6 +28,21 @@ describe('delivery', () => {
     expect(app.getQueuedEdits()).toEqual([]);
   });
 
+  test('replay continues after a listener has thrown', async () => {
+    const { server, app } = await launchWithProject(project);
+    const unsubscribe = app.services.sync.replay.store.subscribe(() => {
+      throw new Error('Listener failed.');
+    });
+    app.editProject(project.id, { name: 'Tower B' });
+    await flushPromises();
+    unsubscribe();
+
+    app.editProject(project.id, { name: 'Tower C' });
+    await flushPromises();
+
+    expect(server.projectsById.get(project.id)?.name).toBe('Tower C');
+  });
+
   test('only one request is in flight', async () => {
     const { server, app } = await launchWithProject(project);
     holdNextResponse(server, EDIT_ROUTE);
@@ -150,7 +165,7 @@ describe('transient failures', () => {
     await jest.runAllTimersAsync();
 
     expect(server.projectsById.get(project.id)?.name).toBe('Tower B');
-    expect(app.messages).toEqual([]);
+    expect(app.getMessages()).toEqual([]);
   });
 
   test("a captive portal's 200 does not confirm a delete", async () => {

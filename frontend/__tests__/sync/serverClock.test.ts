@@ -73,3 +73,18 @@ test('a clock within the tolerance of the Date header is not corrected', async (
 
   expect(app.getProject(project.id)?.updatedAt).toBe('2026-03-02T12:00:00.900Z');
 });
+
+test('edits after a fast clock is corrected and synchronised have the right time', async () => {
+  jest.setSystemTime(SERVER_TIME);
+  const app = await launchApp(startServerWithDateHeader());
+  onlineManager.setOnline(false);
+  jest.setSystemTime(addDays(SERVER_TIME, 1));
+  app.editProject(project.id, { name: 'Tower B' });
+  jest.setSystemTime(SERVER_TIME);
+  onlineManager.setOnline(true);
+  await jest.advanceTimersByTimeAsync(1000);
+
+  app.editProject(project.id, { name: 'Tower C' });
+
+  expect(app.getProject(project.id)?.updatedAt).toBe('2026-03-02T12:00:01.000Z');
+});

@@ -5,7 +5,7 @@ import { Image } from 'react-native';
 import type { LocalImage } from '@/types/design';
 
 import { deleteIfPresent, writeDataUri } from '../deviceFiles';
-import type { FileCache } from './types';
+import type { DownloadOptions, FileCache } from './types';
 
 // iOS appends ".png" to an image path without an extension. Decoders detect the format from the content.
 const FILE_EXTENSION = '.jpg';
@@ -46,9 +46,9 @@ export function openDeviceFileCache(userId: string): FileCache {
       return file.exists ? measureImage(file) : undefined;
     },
 
-    download(key: string, url: string, accessToken: string): Promise<LocalImage> {
+    download(key: string, url: string, { accessToken, ...options }: DownloadOptions): Promise<LocalImage> {
       const headers = { Authorization: `Bearer ${accessToken}` };
-      return storeImage(key, (file) => File.downloadFileAsync(url, file, { headers }));
+      return storeImage(key, (file) => File.downloadFileAsync(url, file, { headers, ...options }));
     },
 
     save(key: string, sourceUri: string): Promise<LocalImage> {
@@ -59,6 +59,11 @@ export function openDeviceFileCache(userId: string): FileCache {
           await new File(sourceUri).copy(file);
         }
       });
+    },
+
+    async getSizeBytes(key: string): Promise<number> {
+      const file = getFile(key);
+      return file.exists ? file.size : 0;
     },
 
     async listKeys(): Promise<string[]> {

@@ -1,11 +1,12 @@
 import type { UploadPart, UploadSource } from '@/types/files';
 
 import { openDeviceFileCache } from './deviceFileCache';
-import { deviceSessionStorage } from './deviceSessionStorage';
+import { openDeviceSecretStorage } from './deviceSecretStorage';
 import type { StorageAdapter } from './types';
 
 export const deviceStorage: StorageAdapter = {
-  session: deviceSessionStorage,
+  session: openDeviceSecretStorage('session.v1'),
+  revocations: openDeviceSecretStorage('revocations.v1'),
   openFileCache: openDeviceFileCache,
 
   async createUploadPart({ uri, mimeType }: UploadSource): Promise<UploadPart> {

@@ -1,27 +1,37 @@
 import type { LocalImage } from '@/types/design';
 import type { UploadPart, UploadSource } from '@/types/files';
 
-/** Holds the serialized auth session, which contains the tokens. */
-export interface SessionStorage {
+/** Holds one value that contains tokens. */
+export interface SecretStorage {
   read(): Promise<string | null>;
-  write(serializedSession: string): Promise<void>;
+  write(value: string): Promise<void>;
   clear(): Promise<void>;
+}
+
+export interface DownloadOptions {
+  accessToken: string;
+  signal: AbortSignal;
+  /** Called whenever bytes arrive. */
+  onProgress: () => void;
 }
 
 /** One user's images. A key is a file id. */
 export interface FileCache {
   find(key: string): Promise<LocalImage | undefined>;
   /** Stores nothing and rejects unless the response is a complete image. */
-  download(key: string, url: string, accessToken: string): Promise<LocalImage>;
+  download(key: string, url: string, options: DownloadOptions): Promise<LocalImage>;
   /** Copies the image at `sourceUri`, a local file or a base64 `data:` URI. */
   save(key: string, sourceUri: string): Promise<LocalImage>;
+  /** Resolves with 0 for an absent file. */
+  getSizeBytes(key: string): Promise<number>;
   listKeys(): Promise<string[]>;
   remove(key: string): Promise<void>;
   clear(): Promise<void>;
 }
 
 export interface StorageAdapter {
-  session: SessionStorage;
+  session: SecretStorage;
+  revocations: SecretStorage;
   openFileCache(userId: string): FileCache;
   createUploadPart(source: UploadSource): Promise<UploadPart>;
 }

@@ -7,12 +7,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { PhoneForm } from '@/components/auth/PhoneForm';
 import { SignInArtwork } from '@/components/auth/SignInArtwork';
-import { Banner } from '@/components/ui/Banner';
+import { SessionEndBanner } from '@/components/auth/SessionEndBanner';
 import { layoutStyles } from '@/components/ui/layoutStyles';
 import { NoConnectionBanner } from '@/components/ui/NoConnectionBanner';
 import { Text } from '@/components/ui/Text';
 import { radii, spacing } from '@/config/theme';
-import { useSession } from '@/contexts/SessionContext';
 import { createThemedStyles } from '@/hooks/ui/createThemedStyles';
 
 // `bottomOffset` is measured from the caret. This covers the rest of the field and a margin below the button.
@@ -21,7 +20,6 @@ const CARET_CLEARANCE_POINTS = 44;
 export function SignInScreen(): ReactNode {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
-  const { session } = useSession();
   const isFocused = useIsFocused();
   const [actionsHeight, setActionsHeight] = useState(0);
 
@@ -43,14 +41,7 @@ export function SignInScreen(): ReactNode {
               </Text>
               <Text color="onSurfaceVariant">{"We'll text you a six-digit code."}</Text>
             </View>
-            {session.status === 'signedOut' && session.isExpired && (
-              <Banner
-                tone="primary"
-                icon="time-outline"
-                title="Your session has expired."
-                message="Sign in again. Your changes are safe on this phone."
-              />
-            )}
+            <SessionEndBanner />
             <NoConnectionBanner message="Connect to sign in." />
             <PhoneForm onActionsLayout={setActionsHeight} />
           </View>

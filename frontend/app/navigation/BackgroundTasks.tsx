@@ -1,3 +1,4 @@
+import { useUserRefresh } from '@/hooks/account/useUserRefresh';
 import { useTemporaryFileCleanup } from '@/hooks/documents/useTemporaryFileCleanup';
 import { useImagePrefetch } from '@/hooks/images/useImagePrefetch';
 import { useLiveUpdates } from '@/hooks/network/useLiveUpdates';
@@ -7,5 +8,6 @@ export function BackgroundTasks(): null {
   useImagePrefetch();
   useLiveUpdates();
   useTemporaryFileCleanup();
+  useUserRefresh();
   return null;
 }

@@ -3,6 +3,7 @@ import { hideAsync as hideSplashScreen } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useMemo } from 'react';
 
+import { SyncNotices } from '@/components/projects/SyncNotices';
 import { AccountProvider } from '@/contexts/AccountContext';
 import { usePreferences } from '@/contexts/PreferencesContext';
 import { useSession } from '@/contexts/SessionContext';
@@ -40,6 +41,7 @@ export function RootNavigator(): ReactNode {
       {session.status === 'signedIn' ? (
         <AccountProvider key={session.user.id} user={session.user}>
           <SignedInNavigator />
+          <SyncNotices />
           <BackgroundTasks />
         </AccountProvider>
       ) : (

@@ -6,6 +6,7 @@ import { type StyleProp, View, type ViewStyle } from 'react-native';
 import { useTheme } from '@/contexts/ThemeContext';
 
 import { LiveCabin, type LiveCabinOptions } from './LiveCabin';
+import { MissingTextureNotice } from './MissingTextureNotice';
 import { SwatchBoard } from './SwatchBoard';
 
 interface CabinViewProps extends LiveCabinOptions {
@@ -33,6 +34,7 @@ export function CabinView({ onUnavailable, style, ...options }: CabinViewProps):
       {!hasFailed && isFocused && (
         <ErrorBoundary fallback={null} onError={handleFailure}>
           <LiveCabin {...options} onFailure={handleFailure} />
+          <MissingTextureNotice design={options.design} />
         </ErrorBoundary>
       )}
     </View>

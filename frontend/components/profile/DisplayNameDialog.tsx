@@ -16,14 +16,16 @@ const formSchema = z.object({ displayName: displayNameSchema });
 export function DisplayNameDialog({ isVisible, onClose }: ModalProps): ReactNode {
   const { user } = useAccount();
   const update = useUpdateDisplayName();
+  const values = { displayName: user.displayName ?? '' };
   const { control, formState, handleSubmit, reset, setFocus } = useForm({
     resolver: zodResolver(formSchema),
-    values: { displayName: user.displayName ?? '' },
+    values,
+    resetOptions: { keepDirtyValues: true },
   });
   const submitName = handleSubmit(({ displayName }) => update.mutate(displayName, { onSuccess: onClose }));
 
   function resetDialog(): void {
-    reset();
+    reset(values, { keepDirtyValues: false });
     update.reset();
   }
 

@@ -3,17 +3,18 @@ import uniq from 'lodash/uniq';
 
 import { listCatalogEntries } from '@/domain/design/designParts';
 import { resolveDesign } from '@/domain/design/resolveDesign';
+import { listPrintIds } from '@/domain/projects/projectPrints';
 import type { Catalog, Project } from '@/types/api';
 
 // An account can hold a thousand prints, which would delay the catalog's images for a long time.
 const HIGH_PRIORITY_PRINT_COUNT = 5;
 
-/** Lists the ids of the files that the app needs offline, most urgent first. `projects` is newest first. */
+/** Lists the ids of the files that the app needs offline, in order of priority. `projects` is newest first. */
 export function listOfflineFileIds(projects: Project[], catalog: Catalog): string[] {
   const finishesInUse = projects.flatMap((project) => listCatalogEntries(resolveDesign(project, catalog)));
   const availableFinishes = [...catalog.doorFinishes, ...catalog.options.filter(({ active }) => active)];
   const thumbnailOwners = [...finishesInUse, ...catalog.templates, ...availableFinishes];
-  const printFileIds = compact(projects.map(({ ceilingUploadId }) => ceilingUploadId));
+  const printFileIds = uniq(projects.flatMap(listPrintIds));
 
   return uniq(
     compact([

@@ -55,6 +55,13 @@ export const PROJECT_FIELDS: { [Name in ProjectFieldName]: ProjectField<Project[
   landingDoorCount: { kind: 'content', defaultValue: null, schema: z.number().nullable() },
   currentStep: { kind: 'auxiliary', defaultValue: 1, schema: z.number() },
   thumbnailFileId: { kind: 'auxiliary', defaultValue: null, schema: referenceSchema },
+  savedPrintId: { kind: 'auxiliary', group: 'savedPrint', defaultValue: null, schema: referenceSchema },
+  savedPrintTransform: {
+    kind: 'auxiliary',
+    group: 'savedPrint',
+    defaultValue: null,
+    schema: printTransformSchema.nullable(),
+  },
 
   cabinWidthMm: { kind: 'design', group: 'size', defaultValue: 1100, schema: z.number() },
   cabinDepthMm: { kind: 'design', group: 'size', defaultValue: 1400, schema: z.number() },

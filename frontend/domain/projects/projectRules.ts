@@ -18,6 +18,7 @@ import {
   PROJECT_FIELD_NAMES,
   PROJECT_FIELDS,
 } from './projectFields';
+import { resolveSavedPrint } from './projectPrints';
 import { assignProjectValues } from './projectValues';
 
 const MAX_PROJECT_NAME_LENGTH = 60;
@@ -90,7 +91,9 @@ export function normalizeProjectChanges(
   const definedChanges: ProjectChanges = omitBy(changes, isUndefined);
   // An edit can request only Complete; Draft follows from a design change, so it must never be sent.
   const currentValues = { ...project, status: project.status === 'Complete' ? project.status : undefined };
-  const nextValues = { ...currentValues, ...definedChanges, ...resolveCeiling(project, definedChanges) };
+  const ceiling = resolveCeiling(project, definedChanges);
+  const savedPrint = resolveSavedPrint(project, ceiling.ceilingUploadId);
+  const nextValues = { ...currentValues, ...definedChanges, ...ceiling, ...savedPrint };
   if (nextValues.doorOptionId !== project.doorOptionId || nextValues.doorFinish !== project.doorFinish) {
     // Passing only the requested finish makes a door change reset the finish.
     nextValues.doorFinish = resolveDoorFinish({ ...nextValues, doorFinish: changes.doorFinish }, catalog);

@@ -15,11 +15,7 @@ export function useUpdateDisplayName(): UseMutationResult<User, Error, string | 
 }
 
 export function useDeleteAccount(): UseMutationResult<void, Error, void> {
-  const { apiClient, sync, ticketDrafts } = useAccount();
-  const { signOut } = useSession();
-  return useMutation({
-    mutationFn: () => deleteAccount(apiClient),
-    // Signing out removes the cache and the files, but would keep the queue and the drafts.
-    onSuccess: () => Promise.all([sync.queue.clear(), ticketDrafts.clear()]).finally(signOut),
-  });
+  const { apiClient } = useAccount();
+  const { endDeletedSession } = useSession();
+  return useMutation({ mutationFn: () => deleteAccount(apiClient), onSuccess: endDeletedSession });
 }

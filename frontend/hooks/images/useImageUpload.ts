@@ -1,4 +1,5 @@
 import { useIsMutating, useMutation } from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
 import { useEffect, useRef, useState } from 'react';
 
 import type { StoredFile } from '@/types/api';
@@ -30,10 +31,19 @@ export function useImageUpload({ purpose, projectId, onUploaded }: ImageUploadOp
   const uploadFile = useFileUploader();
   const abortControllerRef = useRef<AbortController>(null);
   const [progress, setProgress] = useState(0);
+  const [fileIdsByUri] = useState(() => new Map<string, string>());
+
+  /** A retry repeats the id, so an upload whose response was lost is not stored twice. */
+  function getFileId({ uri }: PreparedImage): string {
+    const fileId = fileIdsByUri.get(uri) ?? randomUUID();
+    fileIdsByUri.set(uri, fileId);
+    return fileId;
+  }
+
   const { mutate, variables, isPending, error } = useMutation({
     mutationKey: UPLOAD_MUTATION_KEY,
     mutationFn: ({ image, signal }: { image: PreparedImage; signal: AbortSignal }) =>
-      uploadFile(image, { purpose, projectId, signal, onProgress: setProgress }),
+      uploadFile(image, { id: getFileId(image), purpose, projectId, signal, onProgress: setProgress }),
   });
 
   useEffect(() => () => abortControllerRef.current?.abort(), []);

@@ -7,12 +7,11 @@ import { useStore } from 'zustand';
 import { useAccount } from '@/contexts/AccountContext';
 import { type ManualRefresh, useManualRefresh } from '@/hooks/network/useManualRefresh';
 import { PROJECTS_QUERY_KEY } from '@/queries/queryClient';
-import { fetchProjects } from '@/services/projects';
 import type { ProjectActions } from '@/sync/projectActions';
 import type { Project } from '@/types/api';
 
 interface ProjectsResult extends ManualRefresh {
-  /** The displayed projects, newest first. */
+  /** The displayed projects, newest first. Before the first list arrives, those made here appear only beside `error`. */
   projects: Project[] | undefined;
   error: Error | null;
 }
@@ -26,9 +25,11 @@ export function useProjects(): ProjectsResult {
   const { sync } = useAccount();
   const { subscribe, getState } = sync.displayedProjects;
   const isFocused = useIsFocused();
-  const projects = useSyncExternalStore(isFocused ? subscribe : skipSubscription, () => getState().projects);
   // Unlike `error`, `failureReason` clears when a refetch starts, so no stale error shows after a reconnect.
   const { failureReason: error, refetch } = useProjectsQuery();
+  const projects = useSyncExternalStore(isFocused ? subscribe : skipSubscription, () =>
+    getState().isComplete || error ? getState().projects : undefined,
+  );
 
   const syncProjects = useCallback(() => {
     sync.replay.retryRejectedCreates();
@@ -48,12 +49,14 @@ export function useProjectActions(): ProjectActions {
   return useAccount().sync.actions;
 }
 
-/** Fetches the server's projects. They lack the queued edits; screens display `useProjects` instead. */
-export function useProjectsQuery({ shouldRefetchOnMount = false } = {}): UseQueryResult<Project[]> {
-  const { apiClient } = useAccount();
+/** Schedules the fetches of the project list and reports their state. Screens display `useProjects`. */
+export function useProjectsQuery({ shouldRefetchOnMount = false } = {}): UseQueryResult<null> {
+  const { sync } = useAccount();
   return useQuery({
     queryKey: PROJECTS_QUERY_KEY,
-    queryFn: () => fetchProjects(apiClient),
+    // A query must not resolve with undefined.
+    queryFn: () => sync.fetchProjects().then(() => null),
     refetchOnMount: shouldRefetchOnMount ? 'always' : true,
+    retryOnMount: shouldRefetchOnMount,
   });
 }

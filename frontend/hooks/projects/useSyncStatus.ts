@@ -11,7 +11,7 @@ export function useSyncStatus(projectId: string): SyncStatus {
   const isOffline = useIsOffline();
   const hasQueuedEdits = useStore(displayedProjects, (state) => state.unsyncedProjectIds.has(projectId));
   const isRejected = useStore(replay.store, ({ createErrors }) => projectId in createErrors);
-  const isAwaitingRetry = useStore(replay.store, ({ transientError }) => transientError !== null);
+  const isAwaitingRetry = useStore(replay.store, ({ transientErrors }) => projectId in transientErrors);
 
   if (!hasQueuedEdits) {
     return 'saved';

@@ -1,11 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
-import noop from 'lodash/noop';
 import { useEffect, useRef } from 'react';
 
 import { useFileUploader } from '@/hooks/images/useFileUploader';
 import { useIsOffline } from '@/hooks/network/useIsOffline';
 import type { Project } from '@/types/api';
 import type { Snapshot } from '@/types/graphics';
+import { createErrorLogger } from '@/utils/logger';
 
 import { useProjectActions } from './useProjects';
 import { useSyncStatus } from './useSyncStatus';
@@ -40,7 +40,7 @@ export function useThumbnailSync(
         uploadedRevision.current = revision;
         editProject(projectId, { thumbnailFileId: file.id });
       }
-    }, noop);
+    }, createErrorLogger('Thumbnail upload'));
     return () => abortController.abort();
   }, [shouldUpload, snapshot, projectId, updatedAt, uploadFile, editProject]);
 }

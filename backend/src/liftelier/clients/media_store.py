@@ -14,6 +14,15 @@ def get_path(file_id: UUID) -> Path:
     return get_config().media_directory / f"{file_id}.jpg"
 
 
+def is_writable() -> bool:
+    return os.access(get_config().media_directory, os.W_OK)
+
+
+def has_file(file_id: UUID) -> bool:
+    # Unlike Path.is_file, this does not raise for a stale mount.
+    return os.access(get_path(file_id), os.R_OK)
+
+
 def write_file(file_id: UUID, content: bytes) -> None:
     with get_path(file_id).open("wb") as file:
         file.write(content)

@@ -22,6 +22,14 @@ class User(Base):
         return str(self.id)
 
 
+class DeletedUser(Base):
+    """A tombstone, by which a phone tells a deleted account from one that a restored backup lacks."""
+
+    __tablename__ = "deleted_users"
+
+    id: Mapped[UUID] = mapped_column(primary_key=True)
+
+
 class SignInCode(Base):
     """The latest code that one client address requested for a phone."""
 

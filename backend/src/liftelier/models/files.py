@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ForeignKey
+from sqlalchemy import ForeignKey, false
 from sqlalchemy.orm import Mapped, mapped_column
 
 from liftelier.models.base import Base, DefaultNow, UuidPrimaryKey
@@ -35,6 +35,7 @@ class StoredFile(Base):
     width: Mapped[int]
     height: Mapped[int]
     size_bytes: Mapped[int]
+    was_flattened: Mapped[bool] = mapped_column(server_default=false())
     created_at: Mapped[DefaultNow]
     # When the cleanup task first found the file without a link.
     unlinked_at: Mapped[datetime | None]

@@ -1,3 +1,4 @@
+from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
@@ -108,6 +109,11 @@ class Project(Base):
     print_transform: Mapped[dict[str, float] | None] = define_field(
         FieldKind.DESIGN, JSON(none_as_null=True), group="ceiling"
     )
+    # The print that a catalog ceiling replaced, kept so that it can be selected again.
+    saved_print_id: Mapped[UUID | None] = define_file_field(FieldKind.AUXILIARY, group="saved_print")
+    saved_print_transform: Mapped[dict[str, float] | None] = define_field(
+        FieldKind.AUXILIARY, JSON(none_as_null=True), group="saved_print"
+    )
 
     trim_finish: Mapped[str | None] = define_field(FieldKind.DESIGN)
     handrail_style: Mapped[HandrailStyle] = define_field(FieldKind.DESIGN, default=HandrailStyle.ROUND)
@@ -127,9 +133,9 @@ class Project(Base):
     created_at: Mapped[DefaultNow]
     updated_at: Mapped[DefaultNow]
 
-    # The merge state; see project_merge. Deferred, because lists do not read it.
-    group_timestamps: Mapped[dict[str, str]] = mapped_column(JSON, default=dict, deferred_group="merge_state")
-    clamped_edit_hashes: Mapped[list[str]] = mapped_column(default=list, deferred_group="merge_state")
+    # The merge state; see project_merge.
+    group_timestamps: Mapped[dict[str, str]] = mapped_column(JSON, default=dict)
+    clamped_edit_hashes: Mapped[list[str]] = mapped_column(default=list)
 
     owner: Mapped[User] = relationship()
 
@@ -149,3 +155,5 @@ class DeletedProject(Base):
 
     id: Mapped[UUID] = mapped_column(primary_key=True)
     owner_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), index=True)
+    # A later edit restores the project. Null for a deletion without a time, which is final.
+    deleted_at: Mapped[datetime | None]

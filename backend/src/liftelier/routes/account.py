@@ -1,7 +1,9 @@
+from uuid import UUID
+
 from liftelier.models.accounts import User
-from liftelier.routes.authentication import get_current_identity
+from liftelier.routes.authentication import allow_anonymous, get_current_identity
 from liftelier.routes.blueprint import Blueprint
-from liftelier.schemas.accounts import UserChangesSchema, UserSchema
+from liftelier.schemas.accounts import AccountStatusSchema, UserChangesSchema, UserSchema
 from liftelier.services.accounts import identity, users
 
 blueprint = Blueprint("account", __name__)
@@ -27,3 +29,11 @@ def update_user(display_name: str | None) -> User:
 def delete_account() -> None:
     """Delete the caller's account with its projects, uploads and tickets."""
     users.delete_account(get_current_identity())
+
+
+@blueprint.get("/accounts/<uuid:user_id>/status")
+@allow_anonymous
+@blueprint.response(200, AccountStatusSchema)
+def get_account_status(user_id: UUID) -> users.AccountStatus:
+    """Tell a phone whose session has ended whether its account was deleted."""
+    return users.get_account_status(user_id)

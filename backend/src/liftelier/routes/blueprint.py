@@ -23,6 +23,12 @@ class RequestParser(FlaskParser):
             raise ApiError(HTTPStatus.UNPROCESSABLE_ENTITY, ErrorCode.VALIDATION_FAILED, message)
         return body
 
+    def load_querystring(self, req: Request, schema: Schema) -> Any:
+        """Accept a DELETE's parameters as a JSON body too. Ignoring a condition would delete too much."""
+        if req.method == "DELETE" and req.content_length:
+            return {**req.args.to_dict(), **self.load_json(req, schema)}
+        return super().load_querystring(req, schema)
+
     def load_files(self, req: Request, schema: Schema) -> Any:
         """Load text parts too, so that one schema describes the whole multipart body."""
         return {**req.form.to_dict(), **req.files.to_dict()}

@@ -1,22 +1,36 @@
+from datetime import datetime
 from http import HTTPStatus
 from uuid import UUID
+
+from flask import Response
 
 from liftelier.models.projects import Project
 from liftelier.routes.authentication import get_current_identity
 from liftelier.routes.blueprint import Blueprint, get_creation_status
-from liftelier.schemas.projects import NewProjectSchema, ProjectEditSchema, ProjectListSchema, ProjectSchema
-from liftelier.services.projects import project_lifecycle
+from liftelier.schemas.projects import (
+    NewProjectSchema,
+    ProjectDeletionSchema,
+    ProjectEditSchema,
+    ProjectListQuerySchema,
+    ProjectListSchema,
+    ProjectSchema,
+)
+from liftelier.services.projects import project_lifecycle, project_listing
 from liftelier.services.projects.project_inputs import NewProject, ProjectEdit
-from liftelier.services.projects.project_lifecycle import ProjectList
+from liftelier.services.projects.project_listing import ProjectList
 
 blueprint = Blueprint("projects", __name__)
 
 
 @blueprint.get("/projects")
+@blueprint.arguments(ProjectListQuerySchema(), location="query", as_kwargs=True)
 @blueprint.response(200, ProjectListSchema)
-def list_projects() -> ProjectList:
+@blueprint.alt_response(204, description="The list has not changed.", success=True)
+def list_projects(since: str | None = None) -> ProjectList | Response:
     """List the caller's projects, most recently updated first."""
-    return project_lifecycle.list_projects(get_current_identity())
+    return project_listing.list_projects(get_current_identity(), since) or Response(
+        status=HTTPStatus.NO_CONTENT
+    )
 
 
 @blueprint.post("/projects")
@@ -38,7 +52,8 @@ def edit_project(edit: ProjectEdit, project_id: UUID) -> Project:
 
 
 @blueprint.delete("/projects/<uuid:project_id>")
+@blueprint.arguments(ProjectDeletionSchema(), location="query", as_kwargs=True)
 @blueprint.response(204)
-def delete_project(project_id: UUID) -> None:
-    """Delete a project and its files."""
-    project_lifecycle.delete_project(get_current_identity(), project_id)
+def delete_project(project_id: UUID, updated_at: datetime | None = None) -> None:
+    """Delete a project and the files that nothing else links."""
+    project_lifecycle.delete_project(get_current_identity(), project_id, updated_at)

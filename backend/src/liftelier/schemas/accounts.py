@@ -17,6 +17,10 @@ class UserChangesSchema(CamelCaseSchema):
     display_name = Text(0, 60, required=True, allow_none=True, metadata={"description": "Blank is null."})
 
 
+class AccountStatusSchema(ResponseSchema):
+    is_deleted = fields.Boolean(metadata={"description": "False for an unknown id."})
+
+
 class CodeRequestSchema(CamelCaseSchema):
     phone = Text(1, 64, required=True, metadata={"description": "A mobile number with its country code."})
 

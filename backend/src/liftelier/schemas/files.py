@@ -43,3 +43,4 @@ class StoredFileSchema(ResponseSchema):
     height = fields.Integer()
     mime_type = fields.String()
     size_bytes = fields.Integer()
+    was_flattened = fields.Boolean(metadata={"description": "Transparent pixels were filled with white."})

@@ -1,4 +1,5 @@
 from dataclasses import asdict
+from datetime import datetime
 from typing import Any
 
 from marshmallow import ValidationError, fields, post_load, validate, validates_schema
@@ -35,6 +36,12 @@ FLOOR_LABEL_VALIDATORS = [
 def validate_unique_items(items: list[str]) -> None:
     if len(set(items)) < len(items):
         raise ValidationError("Must not repeat an item.")
+
+
+class GroupTimestamps(fields.Dict):
+    def _serialize(self, value: Any, *args: Any, **kwargs: Any) -> Any:
+        timestamps = {to_camel_case(group): datetime.fromisoformat(text) for group, text in value.items()}
+        return super()._serialize(timestamps, *args, **kwargs)
 
 
 class PrintTransformSchema(CamelCaseSchema):
@@ -132,6 +139,8 @@ class ProjectFieldsSchema(CabinSizeSchema, CabinSettingsSchema, JobDetailsSchema
     ceiling_option_id = fields.UUID(allow_none=True)
     ceiling_upload_id = fields.UUID(allow_none=True)
     print_transform = fields.Nested(PrintTransformSchema, allow_none=True)
+    saved_print_id = fields.UUID(allow_none=True, metadata={"description": "A print kept for later use."})
+    saved_print_transform = fields.Nested(PrintTransformSchema, allow_none=True)
     floor_option_id = fields.UUID(allow_none=True)
 
     @validates_schema
@@ -153,10 +162,16 @@ class NewProjectSchema(ProjectFieldsSchema):
     id = fields.UUID()
     name = Text(1, MAX_NAME_LENGTH, required=True)
     created_at = Timestamp()
+    updated_at = Timestamp(metadata={"description": "Restores the id of a project deleted before this time."})
 
     @post_load
     def build_new_project(self, values: dict[str, Any], **_kwargs: Any) -> NewProject:
-        return NewProject(id=values.pop("id", None), created_at=values.pop("created_at", None), values=values)
+        return NewProject(
+            id=values.pop("id", None),
+            created_at=values.pop("created_at", None),
+            updated_at=values.pop("updated_at", None),
+            values=values,
+        )
 
 
 class ProjectEditSchema(ProjectFieldsSchema):
@@ -190,7 +205,25 @@ class ProjectSchema(ProjectSummarySchema, ProjectFieldsSchema):
     owner_id = fields.UUID()
     created_at = Timestamp()
     updated_at = Timestamp()
+    group_timestamps = GroupTimestamps(
+        values=Timestamp(), metadata={"description": "The time of the winning edit of each edited group."}
+    )
+
+
+class ProjectDeletionSchema(CamelCaseSchema):
+    updated_at = Timestamp(metadata={"description": "The time of the deletion. A later edit prevents it."})
+
+
+class ProjectListQuerySchema(CamelCaseSchema):
+    since = fields.String(metadata={"description": "The version of the list that the caller has."})
+
+
+class DeletedProjectSchema(ResponseSchema):
+    id = fields.UUID()
+    deleted_at = Timestamp(allow_none=True, metadata={"description": "Null if no edit can restore it."})
 
 
 class ProjectListSchema(ResponseSchema):
     items = fields.List(fields.Nested(ProjectSchema))
+    deletions = fields.List(fields.Nested(DeletedProjectSchema), metadata={"description": "The last 1,000."})
+    version = fields.String()

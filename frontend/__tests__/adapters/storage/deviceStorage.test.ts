@@ -2,7 +2,6 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { File, Paths } from 'expo-file-system';
 import { Image } from 'react-native';
 
-import { deviceSessionStorage } from '@/adapters/storage/deviceSessionStorage';
 import { deviceStorage } from '@/adapters/storage/deviceStorage';
 
 const FILE_URL = 'https://api.liftelier.test/files/file-1';
@@ -16,6 +15,7 @@ jest.mock('expo-secure-store', () => ({
   deleteItemAsync: async (key: string) => mockKeychain.delete(key),
 }));
 
+const DOWNLOAD_OPTIONS = { accessToken: 'token', signal: new AbortController().signal, onProgress() {} };
 const fileCache = deviceStorage.openFileCache('user-1');
 const downloadFile = jest.spyOn(File, 'downloadFileAsync');
 const getImageSize = jest.spyOn(Image, 'getSize');
@@ -27,24 +27,28 @@ beforeEach(async () => {
 });
 
 test('downloads with the bearer token into the document directory', async () => {
-  const image = await fileCache.download('file-1', FILE_URL, 'token');
+  const image = await fileCache.download('file-1', FILE_URL, DOWNLOAD_OPTIONS);
 
   expect(image).toEqual({
     uri: `${Paths.document.uri}images/v1/user-1/file-1.jpg`,
     width: 1024,
     height: 512,
   });
-  expect(downloadFile.mock.lastCall?.[2]).toEqual({ headers: { Authorization: 'Bearer token' } });
+  expect(downloadFile.mock.lastCall?.[2]).toEqual({
+    headers: { Authorization: 'Bearer token' },
+    signal: DOWNLOAD_OPTIONS.signal,
+    onProgress: DOWNLOAD_OPTIONS.onProgress,
+  });
 });
 
 test('finds a file by its key after a restart', async () => {
-  const image = await fileCache.download('file-1', FILE_URL, 'token');
+  const image = await fileCache.download('file-1', FILE_URL, DOWNLOAD_OPTIONS);
 
   expect(await deviceStorage.openFileCache('user-1').find('file-1')).toEqual(image);
 });
 
 test("does not find another user's file", async () => {
-  await fileCache.download('file-1', FILE_URL, 'token');
+  await fileCache.download('file-1', FILE_URL, DOWNLOAD_OPTIONS);
 
   expect(await deviceStorage.openFileCache('user-2').find('file-1')).toBeUndefined();
 });
@@ -55,7 +59,7 @@ test('leaves no partial file after an interrupted download', async () => {
     throw new Error('unexpected end of stream');
   });
 
-  await expect(fileCache.download('file-1', FILE_URL, 'token')).rejects.toThrow('end of stream');
+  await expect(fileCache.download('file-1', FILE_URL, DOWNLOAD_OPTIONS)).rejects.toThrow('end of stream');
 
   expect(await fileCache.listKeys()).toEqual([]);
   expect(Paths.cache.list()).toEqual([]);
@@ -64,7 +68,7 @@ test('leaves no partial file after an interrupted download', async () => {
 test("does not store a captive portal's page", async () => {
   getImageSize.mockResolvedValue({ width: 0, height: 0 });
 
-  await expect(fileCache.download('file-1', FILE_URL, 'token')).rejects.toThrow('is not an image');
+  await expect(fileCache.download('file-1', FILE_URL, DOWNLOAD_OPTIONS)).rejects.toThrow('is not an image');
 
   expect(await fileCache.listKeys()).toEqual([]);
 });
@@ -93,23 +97,23 @@ test('clear removes every file', async () => {
 });
 
 describe('session storage', () => {
-  beforeEach(() => deviceSessionStorage.write('tokens'));
+  beforeEach(() => deviceStorage.session.write('tokens'));
 
   test('reads the session from SecureStore', async () => {
-    expect(await deviceSessionStorage.read()).toBe('tokens');
+    expect(await deviceStorage.session.read()).toBe('tokens');
     expect([...mockKeychain.values()]).toEqual(['tokens']);
   });
 
   test('discards a session that survived a reinstall', async () => {
     await AsyncStorage.clear();
 
-    expect(await deviceSessionStorage.read()).toBeNull();
+    expect(await deviceStorage.session.read()).toBeNull();
     expect(mockKeychain.size).toBe(0);
   });
 
   test('clear removes the session', async () => {
-    await deviceSessionStorage.clear();
+    await deviceStorage.session.clear();
 
-    expect(await deviceSessionStorage.read()).toBeNull();
+    expect(await deviceStorage.session.read()).toBeNull();
   });
 });

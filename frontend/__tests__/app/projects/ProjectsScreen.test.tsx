@@ -183,7 +183,7 @@ test('Retry loads a list that failed to load', async () => {
   const server = startFakeServer();
   server.on('GET /projects', () => buildErrorResponse(500, 'internal_error'));
   await renderScreen('Tabs', ProjectsScreen, { server });
-  server.on('GET /projects', () => ({ data: { items: [lobby] } }));
+  server.on('GET /projects', () => ({ data: { items: [lobby], deletions: [], version: '1' } }));
 
   await pressButton('Retry');
 

@@ -50,13 +50,14 @@ test("waits for the project's queued create", async () => {
 });
 
 test.each([
-  ['ceilingPrint', 'download'],
-  ['projectThumbnail', 'save'],
-])('caches a %s with fileCache.%s', async (purpose, method) => {
+  ['an opaque print', 'save', false],
+  ['a print that the server flattened', 'download', true],
+])('caches %s with fileCache.%s', async (_name, method, wasFlattened) => {
   const { server, adapters, uploadToNewProject } = await renderUploader();
+  server.on('POST /files', () => ({ data: { id: 'file-1', wasFlattened } }));
   const fileCache = adapters.storage.openFileCache(server.user.id);
 
-  await uploadToNewProject({ purpose });
+  await uploadToNewProject();
 
   expect(fileCache[method]).toHaveBeenCalledTimes(1);
   expect(await fileCache.listKeys()).toEqual(['file-1']);

@@ -1,3 +1,4 @@
+import NetInfo from '@react-native-community/netinfo';
 import { act } from '@testing-library/react-native';
 import times from 'lodash/times';
 
@@ -52,6 +53,23 @@ test('downloads all but five prints after the catalog', async () => {
   await renderSignedInHook(useImagePrefetch, { ...options, projects: printProjects });
 
   expect(listDownloads().slice(-2)).toEqual(['unused-texture', 'print-6']);
+});
+
+test.each([
+  ['mobile data', 'cellular', true, 16],
+  ['a hotspot', 'wifi', true, 16],
+  ['Wi-Fi', 'wifi', false, 32],
+])('two runs on %s download up to its limit', async (_name, type, isConnectionExpensive, expectedCount) => {
+  const { options, listDownloads } = prepareAccount();
+  jest.mocked(NetInfo.fetch).mockResolvedValue({ type, details: { isConnectionExpensive } });
+  const printProjects = times(30, (index) => buildProject({ ceilingUploadId: `print-${index}` }));
+  await renderSignedInHook(useImagePrefetch, { ...options, projects: printProjects });
+
+  await setOffline(true);
+  await setOffline(false);
+
+  // Each file has 500 kB.
+  expect(listDownloads()).toHaveLength(expectedCount);
 });
 
 test('skips a cached file', async () => {

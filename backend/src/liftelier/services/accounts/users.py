@@ -1,7 +1,10 @@
+from dataclasses import dataclass
+from uuid import UUID
+
 from sqlalchemy import delete, select
 
 from liftelier.errors import NotFoundError
-from liftelier.models.accounts import AuthSession, SignInCode, User
+from liftelier.models.accounts import AuthSession, DeletedUser, SignInCode, User
 from liftelier.models.base import db
 from liftelier.models.files import StoredFile
 from liftelier.models.projects import Project
@@ -12,6 +15,15 @@ from liftelier.services.accounts.phone_numbers import normalize_phone
 from liftelier.services.database import transaction
 from liftelier.services.files import file_storage
 from liftelier.services.tickets import ticket_threads
+
+
+@dataclass(frozen=True)
+class AccountStatus:
+    is_deleted: bool
+
+
+def get_account_status(user_id: UUID) -> AccountStatus:
+    return AccountStatus(is_deleted=db.session.get(DeletedUser, user_id) is not None)
 
 
 def get_or_create_user(phone: str) -> User:
@@ -53,6 +65,7 @@ def delete_account(identity: Identity) -> None:
     db.session.execute(delete(SignInCode).where(SignInCode.phone == user.phone))
     upload_ids = file_storage.list_file_ids(StoredFile.owner_id == user.id)
     db.session.delete(user)
+    db.session.add(DeletedUser(id=user.id))
     file_storage.delete_unlinked_files(StoredFile.id.in_(upload_ids))
 
 

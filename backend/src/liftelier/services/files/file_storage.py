@@ -19,6 +19,7 @@ from liftelier.services.files.images import EncodedImage
 
 # A smaller file counts as this size, so that the quota also bounds an account's rows and inodes.
 MIN_QUOTA_BYTES_PER_FILE = 32 * 1024
+MOUNT_CHECK_FILE_COUNT = 10
 
 logger = logging.getLogger(__name__)
 
@@ -43,6 +44,7 @@ def store_image(
         width=image.width,
         height=image.height,
         size_bytes=len(image.content),
+        was_flattened=image.was_flattened,
     )
     db.session.add(stored_file)
     # Inserted first, so that a duplicate `file_id` fails before it overwrites the other file's bytes.
@@ -52,10 +54,19 @@ def store_image(
         media_store.write_file(stored_file.id, image.content)
     except OSError as error:
         logger.error("Media write failed: %s", error)
-        raise ApiError(
-            HTTPStatus.SERVICE_UNAVAILABLE, ErrorCode.STORAGE_UNAVAILABLE, "The media store is not writable."
-        ) from error
+        raise _build_outage_error("The media directory is not writable.") from error
     return stored_file
+
+
+def check_media_store(*conditions: ColumnElement[bool]) -> None:
+    """Raise unless the media directory is writable and has some of the files that match `conditions`."""
+    if not media_store.is_writable():
+        raise _build_outage_error("The media directory is absent or not writable.")
+    # A lost mount leaves an empty, writable directory.
+    sample = select(StoredFile.id).where(*conditions).order_by(StoredFile.id).limit(MOUNT_CHECK_FILE_COUNT)
+    file_ids = db.session.scalars(sample).all()
+    if file_ids and not any(media_store.has_file(file_id) for file_id in file_ids):
+        raise _build_outage_error("The media directory lacks the database's files.")
 
 
 def delete_files(condition: ColumnElement[bool]) -> None:
@@ -78,6 +89,10 @@ def delete_newly_unlinked_files(owner_id: UUID) -> Iterator[None]:
 
 def list_file_ids(condition: ColumnElement[bool]) -> list[UUID]:
     return list(db.session.scalars(select(StoredFile.id).where(condition)))
+
+
+def _build_outage_error(message: str) -> ApiError:
+    return ApiError(HTTPStatus.SERVICE_UNAVAILABLE, ErrorCode.STORAGE_UNAVAILABLE, message)
 
 
 def _check_quota(owner_id: UUID, size_bytes: int) -> None:

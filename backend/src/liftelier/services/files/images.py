@@ -5,7 +5,7 @@ expo-gl ignores orientation and color profiles, so stored pixels are upright 8-b
 
 import struct
 from contextlib import suppress
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from http import HTTPStatus
 from io import BytesIO
 from typing import IO
@@ -43,6 +43,7 @@ class EncodedImage:
     content: bytes
     width: int
     height: int
+    was_flattened: bool = False
 
 
 def normalize_image(stream: IO[bytes], max_side_pixels: int) -> EncodedImage:
@@ -51,7 +52,7 @@ def normalize_image(stream: IO[bytes], max_side_pixels: int) -> EncodedImage:
         raise ApiError(HTTPStatus.UNSUPPORTED_MEDIA_TYPE, ErrorCode.IMAGE_TYPE_UNSUPPORTED, message)
     stream.seek(0)
     try:
-        return encode_jpeg(_decode_image(stream, max_side_pixels))
+        return _transcode_image(stream, max_side_pixels)
     except DECODING_ERRORS as error:
         raise InvalidFieldError(
             "file", "The image is truncated or corrupt.", ErrorCode.IMAGE_CORRUPT
@@ -65,7 +66,7 @@ def encode_jpeg(image: Image.Image) -> EncodedImage:
     return EncodedImage(buffer.getvalue(), image.width, image.height)
 
 
-def _decode_image(stream: IO[bytes], max_side_pixels: int) -> Image.Image:
+def _transcode_image(stream: IO[bytes], max_side_pixels: int) -> EncodedImage:
     # The JPEG plugin also opens multi-picture (MPO) files, at their first picture.
     image: Image.Image = Image.open(stream, formats=["JPEG", "PNG"])
     _check_dimensions(image)
@@ -79,10 +80,13 @@ def _decode_image(stream: IO[bytes], max_side_pixels: int) -> Image.Image:
 
     # Rebinding `image` frees each step's input, so at most two full-size copies exist at a time.
     image = _convert_to_eight_bits(image)
+    has_transparency = image.mode.endswith("A") and image.getchannel("A").getextrema() != (255, 255)
     image = _flatten_on_white(image)
     image = image.resize(target_size, Image.Resampling.LANCZOS)
     image = _convert_to_srgb(image, icc_profile)
-    return image if transposition is None else image.transpose(transposition)
+    if transposition is not None:
+        image = image.transpose(transposition)
+    return replace(encode_jpeg(image), was_flattened=has_transparency)
 
 
 def _check_dimensions(image: Image.Image) -> None:

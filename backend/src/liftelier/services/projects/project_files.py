@@ -9,10 +9,12 @@ from liftelier.models.projects import Project
 from liftelier.services.files import file_access, file_storage
 from liftelier.services.projects.project_inputs import FieldValues, get_id
 
+PRINT_FIELDS = ("ceiling_upload_id", "saved_print_id")
+
 
 def resolve_files(project: Project, changes: FieldValues) -> FieldValues:
     """Validate the file ids in `changes`, and return it without a thumbnail that no longer exists."""
-    validate_print(project.owner_id, changes)
+    validate_prints(project.owner_id, changes)
     resolved_changes = dict(changes)
     if thumbnail_id := get_id(changes, "thumbnail_file_id"):
         thumbnail = db.session.get(StoredFile, thumbnail_id)
@@ -32,9 +34,10 @@ def delete_unused_thumbnails(project: Project) -> None:
     )
 
 
-def validate_print(owner_id: UUID, changes: FieldValues) -> None:
-    if print_id := get_id(changes, "ceiling_upload_id"):
-        file_access.require_own_file(owner_id, print_id, FilePurpose.CEILING_PRINT, "ceiling_upload_id")
+def validate_prints(owner_id: UUID, values: FieldValues) -> None:
+    for field in PRINT_FIELDS:
+        if print_id := get_id(values, field):
+            file_access.require_own_file(owner_id, print_id, FilePurpose.CEILING_PRINT, field)
 
 
 def delete_project_with_files(project: Project) -> None:

@@ -11,6 +11,7 @@ class NewProject:
     values: FieldValues
     id: UUID | None = None
     created_at: datetime | None = None
+    updated_at: datetime | None = None
 
 
 @dataclass(frozen=True)

@@ -1,10 +1,8 @@
-from dataclasses import dataclass
-from datetime import UTC
+from datetime import UTC, datetime, timedelta
 from http import HTTPStatus
 from uuid import UUID, uuid4
 
-from sqlalchemy import bindparam, func, select
-from sqlalchemy.orm import undefer_group
+from sqlalchemy import func, select
 
 from liftelier.clock import get_current_time
 from liftelier.errors import ApiError, ErrorCode, NotFoundError
@@ -21,23 +19,8 @@ from liftelier.services.projects.project_options import resolve_options
 from liftelier.services.tickets import ticket_threads
 
 MAX_PROJECT_COUNT = 1000
-# Built once, since every edit runs it.
-LOCK_STATEMENT = (
-    select(Project)
-    .where(Project.id == bindparam("project_id"), Project.owner_id == bindparam("owner_id"))
-    .options(undefer_group("merge_state"))
-    .with_for_update()
-)
-
-
-@dataclass(frozen=True)
-class ProjectList:
-    items: list[Project]
-
-
-def list_projects(identity: Identity) -> ProjectList:
-    statement = select(Project).where(Project.owner_id == identity.user_id)
-    return ProjectList(list(db.session.scalars(statement.order_by(Project.updated_at.desc(), Project.id))))
+# Responses truncate times, and a delete may carry the project's own `updatedAt`.
+API_TIME_RESOLUTION = timedelta(milliseconds=1)
 
 
 @transaction()
@@ -49,10 +32,12 @@ def create_project(identity: Identity, new_project: NewProject) -> tuple[Project
         if project.owner_id != identity.user_id:
             raise NotFoundError("Project", project_id)
         return project, False
-    if db.session.get(DeletedProject, project_id):
-        raise NotFoundError("Project", project_id)
+    if tombstone := db.session.get(DeletedProject, project_id):
+        if tombstone.owner_id != identity.user_id or not _is_superseded(tombstone, new_project.updated_at):
+            raise NotFoundError("Project", project_id)
+        db.session.delete(tombstone)
     _check_project_limit(identity)
-    project_files.validate_print(identity.user_id, new_project.values)
+    project_files.validate_prints(identity.user_id, new_project.values)
 
     now = get_current_time()
     created_at = min(new_project.created_at or now, now).astimezone(UTC)
@@ -69,7 +54,7 @@ def create_project(identity: Identity, new_project: NewProject) -> tuple[Project
 
 @transaction()
 def edit_project(identity: Identity, project_id: UUID, edit: ProjectEdit) -> Project:
-    if edit.changes.get("ceiling_upload_id"):
+    if any(edit.changes.get(field) for field in project_files.PRINT_FIELDS):
         # Serializes the new link with the deletion of the print's other projects.
         lock_user(identity)
     project = lock_project(identity, project_id)
@@ -87,19 +72,29 @@ def edit_project(identity: Identity, project_id: UUID, edit: ProjectEdit) -> Pro
 
 
 @transaction()
-def delete_project(identity: Identity, project_id: UUID) -> None:
+def delete_project(identity: Identity, project_id: UUID, updated_at: datetime | None) -> None:
+    """Delete the project unless it was edited after `updated_at`."""
     lock_user(identity)
     project = lock_project(identity, project_id)
+    if updated_at and project.updated_at - updated_at >= API_TIME_RESOLUTION:
+        message = f"Project {project_id} was edited after updatedAt={updated_at.isoformat()}."
+        raise ApiError(HTTPStatus.CONFLICT, ErrorCode.CONFLICT, message)
     ticket_threads.emit_changes_after_commit(Ticket.project_id == project.id)
     project_files.delete_project_with_files(project)
-    db.session.add(DeletedProject(id=project.id, owner_id=project.owner_id))
+    deleted_at = min(updated_at, get_current_time()) if updated_at else None
+    db.session.add(DeletedProject(id=project.id, owner_id=project.owner_id, deleted_at=deleted_at))
 
 
 def lock_project(identity: Identity, project_id: UUID) -> Project:
-    project = db.session.scalar(LOCK_STATEMENT, {"project_id": project_id, "owner_id": identity.user_id})
+    statement = select(Project).where(Project.id == project_id, Project.owner_id == identity.user_id)
+    project = db.session.scalar(statement.with_for_update())
     if project is None:
         raise NotFoundError("Project", project_id)
     return project
+
+
+def _is_superseded(tombstone: DeletedProject, edit_time: datetime | None) -> bool:
+    return tombstone.deleted_at is not None and edit_time is not None and edit_time > tombstone.deleted_at
 
 
 def _check_project_limit(identity: Identity) -> None:

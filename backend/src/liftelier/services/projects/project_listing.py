@@ -1,0 +1,45 @@
+from dataclasses import dataclass
+
+from sqlalchemy import Text, cast, func, select
+
+from liftelier.models.base import db
+from liftelier.models.projects import DeletedProject, Project
+from liftelier.services.accounts.identity import Identity
+from liftelier.services.hashing import compute_hash
+
+# A phone that misses an older deletion sends the project again, and its tombstone refuses it.
+MAX_DELETION_COUNT = 1000
+
+
+@dataclass(frozen=True)
+class ProjectList:
+    items: list[Project]
+    deletions: list[DeletedProject]
+    version: str
+
+
+def list_projects(identity: Identity, since: str | None) -> ProjectList | None:
+    """Return the caller's projects, or None if `since` is still their version."""
+    # Read before the projects, so that a concurrent edit makes the version stale rather than the projects.
+    version = _compute_version(identity)
+    if version == since:
+        return None
+    projects = db.session.scalars(
+        select(Project)
+        .where(Project.owner_id == identity.user_id)
+        .order_by(Project.updated_at.desc(), Project.id)
+    ).all()
+    deletions = db.session.scalars(
+        select(DeletedProject)
+        .where(DeletedProject.owner_id == identity.user_id)
+        .order_by(DeletedProject.deleted_at.desc().nulls_last())
+        .limit(MAX_DELETION_COUNT)
+    ).all()
+    return ProjectList(list(projects), list(deletions), version)
+
+
+def _compute_version(identity: Identity) -> str:
+    """Hash the rows' content. A counter would repeat its values after a backup is restored."""
+    row_hash = func.md5(cast(Project.__table__.table_valued(), Text))
+    statement = select(row_hash).where(Project.owner_id == identity.user_id).order_by(Project.id)
+    return compute_hash("".join(db.session.scalars(statement)))

@@ -1,0 +1,58 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { MAX_OVERLAY_FONT_SCALE, radii, spacing } from '@/config/theme';
+import { useFailedImageIds } from '@/hooks/images/useStoredImage';
+import { createThemedStyles } from '@/hooks/ui/createThemedStyles';
+import { listTextureFileIds } from '@/scene/listTextureFileIds';
+import type { CabinDesign } from '@/types/design';
+
+/** Says that the live view shows a plain color in place of an image. The view retries by itself. */
+export function MissingTextureNotice({ design }: { design: CabinDesign }): ReactNode {
+  const styles = useStyles();
+  const failedIds = useFailedImageIds(listTextureFileIds(design));
+  if (failedIds.length === 0) {
+    return null;
+  }
+  const isOnlyPrintMissing = failedIds.every((fileId) => fileId === design.print?.fileId);
+
+  return (
+    <View style={styles.overlay}>
+      <View role="status" aria-live="polite" style={styles.notice}>
+        <Icon name="cloud-offline-outline" size={18} color="onOverlay" />
+        <Text
+          variant="captionStrong"
+          color="onOverlay"
+          maxFontSizeMultiplier={MAX_OVERLAY_FONT_SCALE}
+          style={styles.message}
+        >
+          {isOnlyPrintMissing ? "Your print hasn't loaded yet" : "Some finishes haven't loaded yet"}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  // Centered, because the screens put their buttons along the view's edges.
+  overlay: {
+    position: 'absolute',
+    inset: 0,
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: spacing.lg,
+    pointerEvents: 'none',
+  },
+  notice: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.control,
+    backgroundColor: colors.overlay,
+  },
+  message: { flexShrink: 1 },
+}));

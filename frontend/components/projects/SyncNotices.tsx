@@ -1,0 +1,42 @@
+import { type ReactNode, useEffect } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+
+import { FloatingBanner } from '@/components/ui/FloatingBanner';
+import { sizes, spacing } from '@/config/theme';
+import { useAccount } from '@/contexts/AccountContext';
+
+/** Shows the oldest notice of unsaved changes above every screen, until the user dismisses it. */
+export function SyncNotices(): ReactNode {
+  const { notices } = useAccount().sync;
+  const { messages } = useStore(notices.store);
+  const insets = useSafeAreaInsets();
+  const [message] = messages;
+
+  useEffect(() => {
+    if (message) {
+      AccessibilityInfo.announceForAccessibility(message);
+    }
+  }, [message]);
+
+  if (!message) {
+    return null;
+  }
+  return (
+    <View style={[styles.overlay, { marginTop: insets.top }]}>
+      <FloatingBanner
+        tone="warning"
+        icon="alert-circle"
+        title={messages.length > 1 ? `1 of ${messages.length}.` : undefined}
+        message={message}
+        action={{ label: 'Dismiss', onPress: () => notices.dismiss(message) }}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Below the header, whose buttons stay usable.
+  overlay: { position: 'absolute', top: sizes.touchTarget + spacing.lg, left: 0, right: 0 },
+});
