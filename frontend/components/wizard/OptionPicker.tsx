@@ -13,6 +13,7 @@ import { spacing } from '@/config/theme';
 import { SURFACE_LABELS } from '@/domain/design/designLabels';
 import { listSurfaceParts } from '@/domain/design/designParts';
 import { buildSelectionChanges, getSelectedOptionId, listActiveOptions } from '@/domain/design/wizardSteps';
+import { listPrintIds } from '@/domain/projects/projectPrints';
 import type { WallTarget } from '@/hooks/design/useWallTarget';
 import { useProjectActions } from '@/hooks/projects/useProjects';
 import type { Catalog, CatalogOption, Project, Surface } from '@/types/api';
@@ -60,7 +61,7 @@ export function OptionPicker({
 
   const selectedId = getSelectedOptionId(project, surface, wallTarget.walls);
   const retiredSelections = listRetiredSelections(design, surface);
-  const print = surface === 'ceiling' ? design.print : null;
+  const hasPrintTile = surface === 'ceiling' && listPrintIds(project).length > 0;
 
   const selectOption = useLatestCallback((option: CatalogOption) => {
     editProject(project.id, buildSelectionChanges(project, option, wallTarget.walls));
@@ -81,8 +82,8 @@ export function OptionPicker({
         onSelect={selectOption}
       />
     ));
-    return print
-      ? [<PrintTile {...size} key="print" project={project} print={print} />, ...optionTiles]
+    return hasPrintTile
+      ? [<PrintTile {...size} key="print" project={project} print={design.print} />, ...optionTiles]
       : optionTiles;
   }
 

@@ -8,14 +8,22 @@ import type { Project } from '@/types/api';
 import type { CeilingPrint } from '@/types/design';
 import type { Size } from '@/types/size';
 
+import { SavedPrintTile } from './SavedPrintTile';
+
 interface PrintTileProps extends Size {
   project: Project;
-  print: CeilingPrint;
+  print: CeilingPrint | null;
 }
 
+/** The print on the ceiling, or else the project's saved print. */
 export function PrintTile({ project, print, ...size }: PrintTileProps): ReactNode {
   const navigation = useNavigation();
 
+  if (!print) {
+    return (
+      project.savedPrintId && <SavedPrintTile {...size} project={project} fileId={project.savedPrintId} />
+    );
+  }
   return (
     <SelectableTile
       {...size}

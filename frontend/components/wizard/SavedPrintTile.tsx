@@ -1,11 +1,16 @@
 import { type ReactNode, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { FramedPrint } from '@/components/print/FramedPrint';
-import { ActionSheet, type SheetAction } from '@/components/ui/modals/ActionSheet';
+import { Icon } from '@/components/ui/Icon';
+import { Dialog } from '@/components/ui/modals/Dialog';
 import { SelectableTile } from '@/components/ui/SelectableTile';
+import { Touchable } from '@/components/ui/Touchable';
+import { radii, sizes, spacing } from '@/config/theme';
 import { NO_SAVED_PRINT } from '@/domain/projects/projectPrints';
 import { useProjectActions } from '@/hooks/projects/useProjects';
+import { createThemedStyles } from '@/hooks/ui/createThemedStyles';
+import { useDeferredAction } from '@/hooks/ui/useDeferredAction';
 import type { Project } from '@/types/api';
 import type { Size } from '@/types/size';
 
@@ -14,42 +19,62 @@ interface SavedPrintTileProps extends Size {
   fileId: string;
 }
 
-/** The print that a catalog ceiling replaced, with its framing. */
+/** The print that a catalog ceiling replaced. Selecting it restores its framing too. */
 export function SavedPrintTile({ project, fileId, ...size }: SavedPrintTileProps): ReactNode {
+  const styles = useStyles();
   const { editProject } = useProjectActions();
-  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const { deferAction, runDeferredAction } = useDeferredAction();
+  const [isDialogVisible, setIsDialogVisible] = useState(false);
   const transform = project.savedPrintTransform;
-  const actions: SheetAction[] = [
-    {
-      label: 'Use this print',
-      icon: 'image-outline',
-      onPress: () => editProject(project.id, { ceilingUploadId: fileId, printTransform: transform }),
-    },
-    {
-      label: 'Remove',
-      icon: 'trash-outline',
-      isDestructive: true,
-      onPress: () => editProject(project.id, NO_SAVED_PRINT),
-    },
-  ];
+
+  function confirmRemoval(): void {
+    // The edit unmounts this tile, and with it the dialog.
+    deferAction(() => editProject(project.id, NO_SAVED_PRINT));
+    setIsDialogVisible(false);
+  }
 
   return (
-    <>
+    <View>
       <SelectableTile
         {...size}
         label="Your print"
-        hint="Use or remove"
         isSelected={false}
-        onPress={() => setIsSheetVisible(true)}
+        onPress={() => editProject(project.id, { ceilingUploadId: fileId, printTransform: transform })}
       >
         <FramedPrint print={{ fileId, transform }} size={project} style={StyleSheet.absoluteFill} />
       </SelectableTile>
-      <ActionSheet
-        title="Your print"
-        actions={actions}
-        isVisible={isSheetVisible}
-        onClose={() => setIsSheetVisible(false)}
+      <Touchable
+        aria-label="Remove your print"
+        onPress={() => setIsDialogVisible(true)}
+        style={styles.removeButton}
+      >
+        <View style={styles.removeIcon}>
+          <Icon name="close" size={16} color="onOverlay" />
+        </View>
+      </Touchable>
+      <Dialog
+        title="Remove your print?"
+        message="To use it again, you'll need to upload and frame it again."
+        confirmLabel="Remove"
+        isDestructive
+        isVisible={isDialogVisible}
+        onConfirm={confirmRemoval}
+        onClose={() => setIsDialogVisible(false)}
+        onDismissed={runDeferredAction}
       />
-    </>
+    </View>
   );
 }
+
+const useStyles = createThemedStyles((colors) => ({
+  removeButton: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    alignItems: 'flex-end',
+    padding: spacing.sm,
+  },
+  removeIcon: { padding: spacing.xs, borderRadius: radii.full, backgroundColor: colors.overlay },
+}));
