@@ -3,7 +3,7 @@ import { expect, type Page, test } from '@playwright/test';
 
 import { sizes } from '@/config/theme';
 
-import { loadTours, runInBothThemes } from './support/tours';
+import { loadTours, prepareThemeChanges, runInBothThemes } from './support/tours';
 
 const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 // react-native-web removes the dialog role from a modal beneath another, and leaves its aria-modal.
@@ -37,6 +37,7 @@ function listSmallTargets(page: Page): Promise<(string | null)[]> {
 for (const [tourName, runTour] of Object.entries(loadTours())) {
   test(`${tourName}: every state meets WCAG AA and has 44-point targets`, async ({ page }) => {
     test.slow();
+    await prepareThemeChanges(page);
 
     await runTour(page, async (stateName) => {
       await runInBothThemes(page, async (theme) => {

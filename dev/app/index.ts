@@ -7,8 +7,12 @@ import { App } from '@/app/App';
 
 import { getDevApiUrl } from './getDevApiUrl';
 import { browserAdapters } from './standIns/browserAdapters';
+import { followBrowserTextSize } from './standIns/browserTextSize';
 
 const adapters = Platform.OS === 'web' ? browserAdapters : deviceAdapters;
 const apiUrl = getDevApiUrl();
 
+if (Platform.OS === 'web') {
+  followBrowserTextSize();
+}
 registerRootComponent(() => createElement(App, { adapters, apiUrl }));

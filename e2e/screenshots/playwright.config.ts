@@ -13,6 +13,11 @@ export default defineConfig({
       metadata: { safeAreaInsets: { top: 20 } },
     },
     {
+      name: 'large-text',
+      use: { viewport: { width: 320, height: 568 } },
+      metadata: { safeAreaInsets: { top: 20 }, fontSizePx: 32 },
+    },
+    {
       name: 'phone',
       use: { viewport: { width: 390, height: 844 } },
       metadata: { safeAreaInsets: { top: 47, bottom: 34 } },

@@ -17,6 +17,22 @@ export function loadTours(): ScreenTours {
   return Object.assign({}, ...tourGroups);
 }
 
+/**
+ * Chromium sends no change event to a media query whose `matches` was read since the change, as a render can do.
+ * A second query, which nothing reads, forwards the event.
+ */
+export async function prepareThemeChanges(page: Page): Promise<void> {
+  await page.addInitScript(() => {
+    const createQuery = window.matchMedia.bind(window);
+    window.matchMedia = (media) => {
+      const query = createQuery(media);
+      createQuery(media).onchange = ({ matches }) =>
+        query.dispatchEvent(new MediaQueryListEvent('change', { matches }));
+      return query;
+    };
+  });
+}
+
 /** Runs `inspectPage` in the dark and then the light theme. */
 export async function runInBothThemes(
   page: Page,

@@ -8,6 +8,7 @@ import { IconButton } from './IconButton';
 import { InlineIcon } from './InlineIcon';
 import { ThemedTextInput } from './ThemedTextInput';
 import { useInputStyles } from './useInputStyles';
+import { useIsLargeText } from './useIsLargeText';
 
 interface SearchFieldProps {
   label: string;
@@ -18,6 +19,7 @@ interface SearchFieldProps {
 export function SearchField({ label, value, onChangeText }: SearchFieldProps): ReactNode {
   const { colors } = useTheme();
   const styles = useInputStyles();
+  const isLargeText = useIsLargeText();
 
   return (
     <View style={[styles.box, { minHeight: sizes.touchTarget, borderColor: colors.divider }]}>
@@ -25,7 +27,7 @@ export function SearchField({ label, value, onChangeText }: SearchFieldProps): R
       <ThemedTextInput
         role="searchbox"
         aria-label={label}
-        placeholder={label}
+        placeholder={isLargeText ? 'Search' : label}
         autoCorrect={false}
         enterKeyHint="search"
         value={value}
