@@ -19,9 +19,10 @@ const CARET_CLEARANCE_POINTS = 44;
 
 export function SignInScreen(): ReactNode {
   const styles = useStyles();
-  const { bottom } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
   const isFocused = useIsFocused();
   const [actionsHeight, setActionsHeight] = useState(0);
+  const [isScrolled, setIsScrolled] = useState(false);
 
   return (
     <View role="main" style={styles.screen}>
@@ -29,6 +30,7 @@ export function SignInScreen(): ReactNode {
       <KeyboardAwareScrollView
         bottomOffset={actionsHeight + CARET_CLEARANCE_POINTS}
         bounces={false}
+        onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > 0)}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       >
@@ -47,6 +49,7 @@ export function SignInScreen(): ReactNode {
           </View>
         </View>
       </KeyboardAwareScrollView>
+      {isScrolled && <View style={[styles.statusBarCover, { height: top }]} />}
     </View>
   );
 }
@@ -54,6 +57,13 @@ export function SignInScreen(): ReactNode {
 const useStyles = createThemedStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.surface },
   content: { flexGrow: 1 },
+  statusBarCover: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
+    backgroundColor: colors.sceneBackground,
+  },
   sheet: {
     paddingTop: spacing.xxl,
     borderTopLeftRadius: radii.sheet,

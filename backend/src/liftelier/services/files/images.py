@@ -10,13 +10,15 @@ from http import HTTPStatus
 from io import BytesIO
 from typing import IO
 
-from PIL import ExifTags, Image, ImageCms
+from PIL import ExifTags, Image, ImageCms, PngImagePlugin
 
 from liftelier.errors import ApiError, ErrorCode, InvalidFieldError
 
-MAX_PIXEL_COUNT = 64_000_000
-# Only a baseline JPEG can be downscaled while it is decoded. Other images take up to 12 bytes a pixel.
-MAX_DECODED_PIXEL_COUNT = 4096 * 3072
+# Decoding takes up to 12 bytes a pixel. This admits the 12- and 13-megapixel photos of phone cameras.
+MAX_PIXEL_COUNT = 13_000_000
+# Each scan is a pass over the whole image. Encoders write about ten, and an appended video can mimic 200.
+MAX_JPEG_SCAN_COUNT = 250
+JPEG_SCAN_MARKER = b"\xff\xda"
 # JPEG's own limit. Resampling needs memory in proportion to a side's length, however thin the image.
 MAX_SOURCE_SIDE_PIXELS = 65_535
 JPEG_QUALITY = 88
@@ -36,6 +38,8 @@ TRANSPOSITIONS_BY_ORIENTATION = {
 
 # MAX_PIXEL_COUNT is stricter than Pillow's own limit, and its error can report the dimensions.
 Image.MAX_IMAGE_PIXELS = None
+# Pillow's default lets a PNG's compressed text chunks expand to 64 MiB.
+PngImagePlugin.MAX_TEXT_MEMORY = 8 * 1024 * 1024
 
 
 @dataclass(frozen=True)
@@ -70,6 +74,8 @@ def _transcode_image(stream: IO[bytes], max_side_pixels: int) -> EncodedImage:
     # The JPEG plugin also opens multi-picture (MPO) files, at their first picture.
     image: Image.Image = Image.open(stream, formats=["JPEG", "PNG"])
     _check_dimensions(image)
+    if image.format != "PNG":
+        _check_scan_count(stream)
     scale = min(1, max_side_pixels / max(image.size))
     target_size = (max(1, round(image.width * scale)), max(1, round(image.height * scale)))
     # Lets libjpeg decode a large photo at a half, a quarter or an eighth of its size.
@@ -90,14 +96,19 @@ def _transcode_image(stream: IO[bytes], max_side_pixels: int) -> EncodedImage:
 
 
 def _check_dimensions(image: Image.Image) -> None:
-    is_baseline_jpeg = image.format != "PNG" and "progressive" not in image.info
-    max_pixel_count = MAX_PIXEL_COUNT if is_baseline_jpeg else MAX_DECODED_PIXEL_COUNT
-    if image.width * image.height > max_pixel_count or max(image.size) > MAX_SOURCE_SIDE_PIXELS:
+    if image.width * image.height > MAX_PIXEL_COUNT or max(image.size) > MAX_SOURCE_SIDE_PIXELS:
         message = (
-            f"{image.width} x {image.height} exceeds this format's limit of {max_pixel_count} pixels"
+            f"{image.width} x {image.height} exceeds the limit of {MAX_PIXEL_COUNT} pixels"
             f" and {MAX_SOURCE_SIDE_PIXELS} on a side."
         )
         raise InvalidFieldError("file", message, ErrorCode.IMAGE_TOO_MANY_PIXELS)
+
+
+def _check_scan_count(stream: IO[bytes]) -> None:
+    stream.seek(0)
+    if stream.read().count(JPEG_SCAN_MARKER) > MAX_JPEG_SCAN_COUNT:
+        message = f"The JPEG has more than {MAX_JPEG_SCAN_COUNT} scans."
+        raise InvalidFieldError("file", message, ErrorCode.IMAGE_CORRUPT)
 
 
 def _convert_to_eight_bits(image: Image.Image) -> Image.Image:
