@@ -42,5 +42,6 @@ def upgrade() -> None:
 
 
 def downgrade() -> None:
+    op.execute("UPDATE projects SET mirror_style = 'HALF' WHERE mirror_style = 'FULL_WIDTH'")
     for name, *_ in [*REQUIRED_COLUMNS, *NULLABLE_COLUMNS]:
         op.drop_column("projects", name)
