@@ -18,6 +18,6 @@ export async function prepareImage(
   const image = await images.convertImage(file, selectUploadMimeType(file)).catch((error: unknown) => {
     throw new ImagePickError({ code: 'decodingFailed' }, { cause: error });
   });
-  validatePreparedImage(image, purpose);
+  validatePreparedImage(image, file, purpose);
   return image;
 }

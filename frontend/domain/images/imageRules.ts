@@ -48,12 +48,19 @@ export function validatePickedFile(file: PickedFile, source: ImageSource): void 
   }
 }
 
+/** Cropping helps only an image whose short side was long enough before downscaling. */
+function getShortSideProblem(image: Size, file: PickedFile): ImageProblem {
+  const { width, height } = file.width > 0 ? file : image;
+  return Math.min(width, height) < MIN_PRINT_SHORT_SIDE_PX
+    ? { code: 'tooSmall', width, height }
+    : { code: 'tooNarrow', width: image.width, height: image.height };
+}
+
 /** Checks the image that would be uploaded. Throws ImagePickError. */
-export function validatePreparedImage(image: PreparedImage, purpose: ImagePurpose): void {
+export function validatePreparedImage(image: PreparedImage, file: PickedFile, purpose: ImagePurpose): void {
   const { width, height, sizeBytes } = image;
   if (purpose === 'ceilingPrint' && Math.min(width, height) < MIN_PRINT_SHORT_SIDE_PX) {
-    const isAtMaximumSize = Math.max(width, height) === MAX_LONG_SIDE_PX;
-    throw new ImagePickError({ code: isAtMaximumSize ? 'tooNarrow' : 'tooSmall', width, height });
+    throw new ImagePickError(getShortSideProblem(image, file));
   }
   // Re-encoding can enlarge a PNG, for example one that had a palette.
   if (sizeBytes > MAX_FILE_BYTES) {

@@ -83,17 +83,20 @@ describe('a converted image', () => {
   });
 
   test.each([
-    ['with a short side of 511 px', { width: 511, height: 900 }, 'too small. It is 511 × 900 px.'],
-    [
-      'of a narrow panorama',
-      { width: 2048, height: 300 },
-      'too narrow. Sized for upload, it is 2048 × 300 px.',
-    ],
-    ['that grew above 10 MB', { sizeBytes: 1.2 * MAX_FILE_BYTES }, 'it is 12 MB and the limit is 10 MB'],
-  ])('%s is refused as a print', async (_description, imageOverrides, expectedText) => {
-    images.convertImage.mockResolvedValue(buildPreparedImage(imageOverrides));
+    [{ width: 511, height: 900 }, { width: 511, height: 900 }, 'too small. It is 511 × 900 px.'],
+    [{ width: 3000, height: 400 }, { width: 2048, height: 273 }, 'too small. It is 3000 × 400 px.'],
+    [{ width: 4096, height: 600 }, { width: 2048, height: 300 }, 'Crop its ends'],
+    [{ width: 0, height: 0 }, { width: 511, height: 900 }, 'too small. It is 511 × 900 px.'],
+  ])('picked as %j and converted to %j is refused as a print', async (fileSize, imageSize, expectedText) => {
+    images.convertImage.mockResolvedValue(buildPreparedImage(imageSize));
 
-    expect(await prepareFile().catch(getRefusalText)).toContain(expectedText);
+    expect(await prepareFile(fileSize).catch(getRefusalText)).toContain(expectedText);
+  });
+
+  test('that grew above 10 MB is refused', async () => {
+    images.convertImage.mockResolvedValue(buildPreparedImage({ sizeBytes: 1.2 * MAX_FILE_BYTES }));
+
+    expect(await prepareFile().catch(getRefusalText)).toContain('it is 12 MB and the limit is 10 MB');
   });
 
   test('has no minimum size as an attachment', async () => {
