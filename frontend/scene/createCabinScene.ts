@@ -19,7 +19,7 @@ import type { CameraPose } from './camera/types';
 import { applyLighting } from './lighting/applyLighting';
 import { listContactShadowParts } from './lighting/contactShadows';
 import type { RoomName } from './lighting/room';
-import { applyFinishes } from './materials/applyFinishes';
+import { applyFinishes, computeWallAliases } from './materials/applyFinishes';
 import { findPrintTexture } from './materials/ceilingFinishes';
 import { setLandingOpacity } from './materials/createMaterials';
 import type { TextureMap } from './materials/finish';
@@ -97,7 +97,7 @@ export function createCabinScene(renderer: WebGLRenderer): CabinScene {
     state = { ...sceneState, mirror, ambientColors: applyLighting(rooms, sceneState, mirror, lightTintMap) };
     applyFinishes(materials, state, textures, stoneTexture);
     const [landing, cabin] = partition(listFixedParts(state), (part) => part.group === 'landing');
-    cabinParts.update(cabin.concat(listContactShadowParts(state)));
+    cabinParts.update(cabin.concat(listContactShadowParts(state)), computeWallAliases(state.layout.cabin));
     pendingLandingParts = landing;
     updateDoorLeaves();
   }

@@ -57,8 +57,6 @@ export function createSceneGraph(renderer: WebGLRenderer): SceneGraph {
     // Downlights are reflected as analytic highlights; a capture would blur them into blotches.
     materials.downlight.visible = !isCapturePass;
     materials.glow.visible = !isCapturePass;
-    // In an elevation the shell shows only in the joints, where the clear color is as dark.
-    materials.shell.visible = !isCapturePass;
     // The mirror writes depth only, which preserves the mirror pass's pixels inside its outline.
     materials.mirror.colorWrite = isCapturePass;
     renderer.render(root, camera);

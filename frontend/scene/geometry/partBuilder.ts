@@ -28,11 +28,7 @@ export interface PartBuilder {
 
 type VertexLists = Record<keyof VertexData, number[]>;
 
-function createWriter(
-  { vertices, indices }: VertexLists,
-  style: ShapeStyle,
-  groupIndex: number,
-): ShapeWriter {
+function createWriter({ vertices, indices }: VertexLists, style: ShapeStyle): ShapeWriter {
   const { tint = [1, 1, 1], textureOrigin = { x: 0, y: 0 }, textureSeed = 0 } = style;
   // Indexed access: destructuring and spreading use iterators, which are slow without a JIT.
   return {
@@ -45,7 +41,7 @@ function createWriter(
         normal[0], normal[1], normal[2],
         textureX, position[1] - textureOrigin.y, textureSeed,
         tint[0] * shade, tint[1] * shade, tint[2] * shade,
-        groupIndex,
+        0, // placeVertexData sets the group index.
       );
       return vertices.length / VERTEX_STRIDE - 1;
     },
@@ -57,25 +53,20 @@ function createWriter(
   };
 }
 
-/** Collects the shapes that `build` writes by material slot. Every vertex carries `groupIndex`. */
-export function buildVertexData(
-  build: (builder: PartBuilder) => void,
-  groupIndex: number,
-): Map<MaterialSlot, VertexData> {
+/** Collects the shapes that `build` writes by material slot. */
+export function buildVertexData(build: (builder: PartBuilder) => void): [MaterialSlot, VertexData][] {
   const listsBySlot = new Map<MaterialSlot, VertexLists>();
   build({
     getWriter(slot, style = {}): ShapeWriter {
       const lists = listsBySlot.get(slot) ?? { vertices: [], indices: [] };
       listsBySlot.set(slot, lists);
-      return createWriter(lists, style, groupIndex);
+      return createWriter(lists, style);
     },
   });
-  return new Map(
-    [...listsBySlot].map(([slot, { vertices, indices }]) => [
-      slot,
-      { vertices: new Float32Array(vertices), indices: new Uint32Array(indices) },
-    ]),
-  );
+  return [...listsBySlot].map(([slot, { vertices, indices }]) => [
+    slot,
+    { vertices: new Float32Array(vertices), indices: new Uint32Array(indices) },
+  ]);
 }
 
 const GOLDEN_RATIO_FRACTION = 0.618034;

@@ -4,6 +4,7 @@ import {
   BufferGeometry,
   InterleavedBuffer,
   InterleavedBufferAttribute,
+  Vector3,
   type Matrix4,
 } from 'three';
 
@@ -18,31 +19,29 @@ export interface VertexData {
   indices: Uint32Array;
 }
 
-/** Transforms the attribute at `offset` in place. `w` is 1 for positions and 0 for directions. */
-function transformAttribute(vertices: Float32Array, offset: number, matrix: Matrix4, w: number): void {
-  // BufferAttribute.applyMatrix4 makes ten calls per vertex, which is slow without a JIT.
-  const [xx = 0, xy = 0, xz = 0, , yx = 0, yy = 0, yz = 0, , zx = 0, zy = 0, zz = 0] = matrix.elements;
-  const [originX = 0, originY = 0, originZ = 0] = matrix.elements.slice(12).map((element) => element * w);
-  for (let index = offset; index < vertices.length; index += VERTEX_STRIDE) {
-    const x = vertices[index] ?? 0;
-    const y = vertices[index + 1] ?? 0;
-    const z = vertices[index + 2] ?? 0;
-    vertices[index] = xx * x + yx * y + zx * z + originX;
-    vertices[index + 1] = xy * x + yy * y + zy * z + originY;
-    vertices[index + 2] = xz * x + yz * y + zz * z + originZ;
-  }
-}
-
 /** `placement` must scale uniformly. The normals are not normalized; the vertex shader does that. */
-export function transformVertexData({ vertices, indices }: VertexData, placement: Matrix4): VertexData {
-  const placedVertices = vertices.slice();
-  transformAttribute(placedVertices, 0, placement, 1);
-  transformAttribute(placedVertices, NORMAL_OFFSET, placement, 0);
+export function placeVertexData(data: VertexData, placement: Matrix4, groupIndex: number): VertexData {
+  const vertices = data.vertices.slice();
+  // BufferAttribute.applyMatrix4 makes ten calls per vertex, which is slow without a JIT.
+  const [xx = 0, xy = 0, xz = 0, , yx = 0, yy = 0, yz = 0, , zx = 0, zy = 0, zz = 0] = placement.elements;
+  function transformAttribute(offset: number, { x: originX, y: originY, z: originZ }: Vector3): void {
+    for (let index = offset; index < vertices.length; index += VERTEX_STRIDE) {
+      const x = vertices[index] ?? 0;
+      const y = vertices[index + 1] ?? 0;
+      const z = vertices[index + 2] ?? 0;
+      vertices[index] = xx * x + yx * y + zx * z + originX;
+      vertices[index + 1] = xy * x + yy * y + zy * z + originY;
+      vertices[index + 2] = xz * x + yz * y + zz * z + originZ;
+    }
+  }
+
+  transformAttribute(0, new Vector3().setFromMatrixPosition(placement));
+  transformAttribute(NORMAL_OFFSET, new Vector3());
+  for (let index = VERTEX_STRIDE - 1; index < vertices.length; index += VERTEX_STRIDE) {
+    vertices[index] = groupIndex;
+  }
   // A mirroring placement reverses the winding.
-  return {
-    vertices: placedVertices,
-    indices: placement.determinant() < 0 ? indices.slice().reverse() : indices,
-  };
+  return { vertices, indices: placement.determinant() < 0 ? data.indices.slice().reverse() : data.indices };
 }
 
 function concatenateVertexData(sources: VertexData[]): VertexData {

@@ -41,7 +41,7 @@ interface ShadowCasters extends Pick<WallLayout, 'mirror' | 'bumperRails'> {
 function getShadowWriter(builder: PartBuilder, { opacity }: ShadowStyle): ShapeWriter {
   // The overlay shader cubes the tint.
   const level = Math.cbrt(opacity);
-  return builder.getWriter('contactShadow', { tint: [level, level, level] });
+  return builder.getWriter('shadow', { tint: [level, level, level] });
 }
 
 function addShadow(builder: PartBuilder, caster: Rectangle, style: ShadowStyle): void {
@@ -91,6 +91,6 @@ export function listContactShadowParts({ layout, placements }: SceneState): Part
       brackets: handrails.flatMap((handrail) => handrail.brackets),
       plate: controlPanel && !controlPanel.isFlush ? controlPanel.outline : null,
     });
-    return { name: 'contactShadows', group: side, placement: placements[side], shape };
+    return { name: `${side}Shadows`, group: side, placement: placements[side], shape };
   });
 }

@@ -1,4 +1,5 @@
-import { Color, Matrix4, Vector3, type Texture, type Vector2Tuple, type Vector4Tuple } from 'three';
+import uniq from 'lodash/uniq';
+import { Color, Vector3, type Texture, type Vector2Tuple, type Vector4Tuple } from 'three';
 
 import { createUniformGroup, type UniformGroup } from '../materials/uniforms';
 import { definePackedStruct } from '../shaders/packedStruct';
@@ -21,6 +22,10 @@ export interface RoomValues {
   hasLightTint: boolean;
   downlightIntensity: number;
   downlightCount: number;
+  downlightColumnCount: number;
+  /** The x and z of the first downlight, and the grid's pitch along each. */
+  downlightOrigin: Vector2Tuple;
+  downlightPitch: Vector2Tuple;
   /** At the outer and the inner edge of a downlight's beam. */
   beamCosines: Vector2Tuple;
   areaLightRadiance: number;
@@ -36,7 +41,7 @@ export interface RoomValues {
 
 export interface RoomLighting extends Partial<RoomValues> {
   ambientColor: Color;
-  /** World x and z of at most eight downlights. */
+  /** World x and z. They must form an evenly spaced grid. */
   downlights: Vector2Tuple[];
 }
 
@@ -44,8 +49,6 @@ export interface RoomLighting extends Partial<RoomValues> {
 interface RoomUniforms {
   roomData: Float32Array;
   roomOpacity: number;
-  /** Two positions in each column; three.js skips an unchanged matrix, but uploads an array every time. */
-  downlightPairs: Matrix4;
   lightTintMap: Texture | null;
   captureMap: Texture | null;
   hasCapture: boolean;
@@ -66,6 +69,9 @@ export const ROOM_STRUCT = definePackedStruct<RoomValues>('room', {
   hasLightTint: false,
   downlightIntensity: 0,
   downlightCount: 0,
+  downlightColumnCount: 1,
+  downlightOrigin: [0, 0],
+  downlightPitch: [0, 0],
   beamCosines: [0.54, 0.76],
   areaLightRadiance: 0,
   areaLightBounds: [0, 0, 0, 0],
@@ -80,7 +86,6 @@ export function createRoomUniforms(): Room {
   return createUniformGroup<RoomUniforms>({
     roomData: ROOM_STRUCT.pack({}),
     roomOpacity: 1,
-    downlightPairs: new Matrix4(),
     lightTintMap: null,
     captureMap: null,
     hasCapture: false,
@@ -88,7 +93,15 @@ export function createRoomUniforms(): Room {
 }
 
 export function setRoomLighting(room: Room, { downlights, ...values }: RoomLighting): void {
-  const downlightPairs = new Matrix4();
-  Object.assign(downlightPairs.elements, downlights.flat());
-  room.set({ roomData: ROOM_STRUCT.pack({ ...values, downlightCount: downlights.length }), downlightPairs });
+  const columnXs = uniq(downlights.map(([x]) => x));
+  const [firstX = 0, secondX = 0] = columnXs;
+  const [firstZ = 0, secondZ = 0] = uniq(downlights.map(([, z]) => z));
+  const roomData = ROOM_STRUCT.pack({
+    ...values,
+    downlightCount: downlights.length,
+    downlightColumnCount: columnXs.length,
+    downlightOrigin: [firstX, firstZ],
+    downlightPitch: [secondX - firstX, secondZ - firstZ],
+  });
+  room.set({ roomData });
 }

@@ -1,6 +1,8 @@
 import { Box3, Color, Matrix3, type Texture } from 'three';
 
 import type { BuildableCabin } from '@/domain/cabinLayout/types';
+import { WALL_SIDES } from '@/domain/design/walls';
+import type { WallSide } from '@/types/design';
 
 import { listWorldCorners } from '../mirror';
 import { POCKET_MARGIN_MM } from '../parts/entrance';
@@ -18,7 +20,7 @@ import { createCeilingFinishes } from './ceilingFinishes';
 import type { Materials } from './createMaterials';
 import { createGray, FINISH_STRUCT, type Finish, type TextureMap } from './finish';
 import { MATERIAL_PRESETS } from './materialPresets';
-import { SLOT_NAMES, type MaterialSlot } from './slots';
+import { SLOT_NAMES, type MaterialSlot, type SlotAliases } from './slots';
 import { setUniforms } from './uniforms';
 
 const SATIN_STEEL: FinishSource = {
@@ -30,11 +32,9 @@ const SATIN_STEEL: FinishSource = {
 const METAL_TRIM = { metalness: 0.92, roughness: 0.2, neutrality: 0.7, bandStrength: 0.25, colorGain: 1.3 };
 const INLAY_STONE = { albedo: 0.016, veinContrast: 0.16, reflectance: 0.022, roughness: 0.25 };
 const CAPTURED_MIRROR_RADIANCE = { on: 0.6, off: 0.15 };
-const SHELL_COLOR = '#1B1B1D';
 const BACKDROP_COLOR = '#42434A';
 const LIGHTS_OFF_SURROUND_FACTOR = 0.35;
-const GROUND_SHADOW_OPACITY = 0.5;
-const CONTACT_SHADOW_OPACITY = { on: 1, off: 0.5 };
+const SHADOW_OPACITY = { on: 1, off: 0.6 };
 const BUMPER_RUBBER = { colorScale: createGray(0.03), roughness: 0.55, reflectance: 0.03 };
 const SECOND_LANDING_COLOR = '#B9B6B0';
 const LANDING_STONE = { widthMm: 1900, heightMm: 1100, wallColor: '#CFCDC9', floorColor: '#4E4D4C' };
@@ -132,13 +132,11 @@ function createFinishes(
     steel,
     glass: doorLeaf,
     mirror: createMirrorFinish(cabin),
-    signage: {},
-    shell: { colorScale: new Color(SHELL_COLOR).multiplyScalar(surroundFactor) },
+    unlit: {},
     backdrop: { colorScale: new Color(BACKDROP_COLOR).multiplyScalar(surroundFactor) },
-    groundShadow: { colorScale: createGray(0), overlayOpacity: GROUND_SHADOW_OPACITY },
-    contactShadow: {
+    shadow: {
       colorScale: createGray(0),
-      overlayOpacity: CONTACT_SHADOW_OPACITY[cabin.lightsOn ? 'on' : 'off'],
+      overlayOpacity: SHADOW_OPACITY[cabin.lightsOn ? 'on' : 'off'],
     },
     secondLanding: createStoneFinish(stoneTexture, SECOND_LANDING_COLOR),
     landingDoorFinish: doorFinish,
@@ -163,4 +161,11 @@ export function applyFinishes(
     const finishData = FINISH_STRUCT.pack({ ...finishes[slot], hasColorMap: colorMap !== null });
     setUniforms(materials[slot].uniforms, { finishData, colorMap, patternMap });
   }
+}
+
+/** Walls with the same option share the material of the first of them. */
+export function computeWallAliases({ walls }: BuildableCabin): SlotAliases {
+  const findSlot = (side: WallSide): MaterialSlot =>
+    `${WALL_SIDES.find((other) => walls[other] === walls[side]) ?? side}Wall`;
+  return { rearWall: findSlot('rear'), rightWall: findSlot('right') };
 }

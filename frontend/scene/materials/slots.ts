@@ -16,16 +16,12 @@ export const MATERIAL_SLOTS = {
   landingDoorLeaf: { program: 'lit', room: 'landing' },
   landingFloor: { program: 'lit', room: 'landing' },
   mirror: { program: 'unlit', room: 'cabin' },
-  signage: { program: 'unlit', room: 'cabin' },
-  downlight: { program: 'unlit', room: 'cabin' },
   trim: { program: 'lit', room: 'cabin' },
   bumperInsert: { program: 'lit', room: 'cabin' },
   trimSheet: { program: 'lit', room: 'cabin' },
   doorLeaf: { program: 'lit', room: 'cabin' },
   steel: { program: 'lit', room: 'cabin' },
   ceiling: { program: 'lit', room: 'cabin' },
-  diffuser: { program: 'unlit', room: 'cabin' },
-  print: { program: 'unlit', room: 'cabin' },
   leftWall: { program: 'lit', room: 'cabin' },
   rightWall: { program: 'lit', room: 'cabin' },
   rearWall: { program: 'lit', room: 'cabin' },
@@ -35,17 +31,22 @@ export const MATERIAL_SLOTS = {
   secondLanding: { program: 'unlit', room: 'cabin' },
   floorInlay: { program: 'lit', room: 'cabin' },
   floor: { program: 'lit', room: 'cabin' },
+  diffuser: { program: 'unlit', room: 'cabin' },
+  print: { program: 'unlit', room: 'cabin' },
+  downlight: { program: 'unlit', room: 'cabin' },
   lightStrip: { program: 'unlit', room: 'cabin' },
-  shell: { program: 'unlit', room: 'cabin' },
+  unlit: { program: 'unlit', room: 'cabin' },
   backdrop: { program: 'backdrop', room: 'cabin' },
-  groundShadow: { program: 'overlay', room: 'cabin' },
-  contactShadow: { program: 'overlay', room: 'cabin' },
+  shadow: { program: 'overlay', room: 'cabin' },
   glow: { program: 'overlay', room: 'cabin' },
   glass: { program: 'doorGlass', room: 'cabin' },
   landingGlass: { program: 'doorGlass', room: 'landing' },
 } satisfies Record<string, SlotDefinition>;
 
 export type MaterialSlot = keyof typeof MATERIAL_SLOTS;
+
+/** Slots that are drawn with another slot's material, and so in the same draw call. */
+export type SlotAliases = Partial<Record<MaterialSlot, MaterialSlot>>;
 
 export const SLOT_NAMES = Object.keys(MATERIAL_SLOTS) as MaterialSlot[];
 

@@ -38,7 +38,7 @@ function buildSheet(
 ): void {
   const { backingDepthMm, backingInsetMm, sheetDepthMm, sheetInsetMm } = MOUNTINGS[mounting];
   addPanel(
-    builder.getWriter('signage', { tint: SIGN_BLACK }),
+    builder.getWriter('unlit', { tint: SIGN_BLACK }),
     insetRectangle(outline, backingInsetMm),
     createSlabProfile(backingDepthMm, BACKING_THICKNESS_MM),
   );
@@ -52,12 +52,12 @@ function buildSheet(
 
 /** `display` and `buttons` are centred on x = 0. The top floor's button is lit. */
 function buildControls(builder: PartBuilder, { display, buttons, currentFloorLabel }: Controls): void {
-  const plate: Faceplate = { builder, unlitSlot: 'signage', trimSlot: 'trim', depthMm: 0 };
+  const plate: Faceplate = { builder, unlitSlot: 'unlit', trimSlot: 'trim', depthMm: 0 };
   addFloorIndicator(plate, display, currentFloorLabel, DIGIT_HEIGHT_MM);
   for (const index of range(GRILLE.slotCount)) {
     const center = { x: 0, y: GRILLE.bottomMm + index * GRILLE.pitchMm };
     const slot = createCenteredRectangle(center, GRILLE.slotWidthMm, GRILLE.slotHeightMm);
-    addPlane(builder.getWriter('signage', { tint: SIGN_BLACK }), slot, LAYER_SPACING_MM);
+    addPlane(builder.getWriter('unlit', { tint: SIGN_BLACK }), slot, LAYER_SPACING_MM);
   }
   for (const button of buttons) {
     const strokes =

@@ -14,7 +14,7 @@ import { createJointProfile, createSlabProfile, type Profile } from '../geometry
 import { addFrame, addPanel, addPlane } from '../geometry/shapes';
 import { LANDING_OFFSET_MM } from '../roomBounds';
 import { defineShape, type Part } from './part';
-import { extendIntoPlenum, REVEAL_DEPTH_MM } from './shell';
+import { extendIntoPlenum, getShellWriter, REVEAL_DEPTH_MM } from './shell';
 import { SHEET_BOW_RADIANS } from './wallPanels';
 
 /** The depth of the jambs on both sides of the door tracks. */
@@ -50,8 +50,8 @@ function buildEntranceWall(
       SHEET_BOW_RADIANS,
     );
   }
-  addFrame(builder.getWriter('shell'), extendIntoPlenum(wall.outline, wall.outline), JOINT_BACKING_PROFILE);
-  addFrame(builder.getWriter('shell'), insetRectangle(wall.opening, -POCKET_MARGIN_MM), POCKET_PROFILE);
+  addFrame(getShellWriter(builder), extendIntoPlenum(wall.outline, wall.outline), JOINT_BACKING_PROFILE);
+  addFrame(getShellWriter(builder), insetRectangle(wall.opening, -POCKET_MARGIN_MM), POCKET_PROFILE);
 }
 
 function buildSill(builder: PartBuilder, outline: Rectangle): void {

@@ -2,86 +2,97 @@ import { Mesh, type Matrix4, type Object3D } from 'three';
 
 import { computeGroupMask, PART_GROUPS, type Part, type PartGroup } from './part';
 import { buildVertexData } from '../geometry/partBuilder';
-import { createGeometry, transformVertexData, type VertexData } from '../geometry/vertexData';
+import { createGeometry, placeVertexData, type VertexData } from '../geometry/vertexData';
 import type { Materials } from '../materials/createMaterials';
-import { getRenderOrder, type MaterialSlot } from '../materials/slots';
+import { getRenderOrder, type MaterialSlot, type SlotAliases } from '../materials/slots';
+
+/** Several designs' worth, at about 40 kB a part, so that returning to a layout builds nothing. */
+const MAX_CACHED_PART_COUNT = 120;
 
 interface PartSet {
-  /** Makes the meshes match `parts`. Rebuilds only the changed shapes, and the meshes that contain them. */
-  update(parts: Part[]): void;
+  /** Makes the meshes match `parts`, replacing only those whose content has changed. */
+  update(parts: Part[], slotAliases?: SlotAliases): void;
 }
 
-interface BuiltPart {
+/** The geometry of one part in one material slot, in world coordinates. */
+interface Primitive {
+  slot: MaterialSlot;
   group: PartGroup;
-  placement: Matrix4;
-  localData: Map<MaterialSlot, VertexData>;
-  worldData: Map<MaterialSlot, VertexData>;
+  data: VertexData;
 }
 
-function buildPart({ group, placement, shape }: Part, cachedPart: BuiltPart | undefined): BuiltPart {
-  if (cachedPart?.placement.equals(placement)) {
-    return cachedPart;
-  }
-  const localData = cachedPart?.localData ?? buildVertexData(shape.build, PART_GROUPS.indexOf(group));
-  const worldData = new Map(
-    [...localData].map(([slot, data]) => [slot, transformVertexData(data, placement)]),
-  );
-  return { group, placement, localData, worldData };
+interface CachedPart extends Pick<Part, 'group' | 'placement'> {
+  localData: [MaterialSlot, VertexData][];
+  primitives: Primitive[];
 }
 
-/** Lists the slots of the parts that are in `parts` but not in `otherParts`. */
-function listUnmatchedSlots(
-  parts: Map<string, BuiltPart>,
-  otherParts: Map<string, BuiltPart>,
-): MaterialSlot[] {
-  const slots: MaterialSlot[] = [];
-  parts.forEach((part, key) => {
-    if (otherParts.get(key) !== part) {
-      slots.push(...part.worldData.keys());
+/** Returns a function that gives the same primitives for a part until its shape, placement or group changes. */
+function createPrimitiveCache(): (part: Part) => Primitive[] {
+  // Iteration order is least recently used first.
+  const cache = new Map<string, CachedPart>();
+
+  return ({ name, group, placement, shape }) => {
+    const key = name + shape.cacheKey;
+    let part = cache.get(key);
+    if (part?.group !== group || !part.placement.equals(placement)) {
+      const localData = part?.localData ?? buildVertexData(shape.build);
+      const groupIndex = PART_GROUPS.indexOf(group);
+      const primitives = localData.map(([slot, data]) => ({
+        slot,
+        group,
+        data: placeVertexData(data, placement, groupIndex),
+      }));
+      part = { group, placement, localData, primitives };
     }
-  });
-  return slots;
+    cache.delete(key);
+    cache.set(key, part);
+    if (cache.size > MAX_CACHED_PART_COUNT) {
+      const [oldestKey = key] = cache.keys();
+      cache.delete(oldestKey);
+    }
+    return part.primitives;
+  };
+}
+
+function createMesh(slot: MaterialSlot, primitives: Primitive[], materials: Materials): Mesh {
+  const mesh = new Mesh(createGeometry(primitives.map(({ data }) => data)), materials[slot]);
+  // three.js skips a mesh without a visible group; the vertex shader hides the groups within a mesh.
+  mesh.layers.mask = computeGroupMask(primitives.map(({ group }) => group));
+  mesh.renderOrder = getRenderOrder(slot);
+  mesh.frustumCulled = false;
+  return mesh;
+}
+
+function hasSameItems<Item>(items: Item[], otherItems: Item[] = []): boolean {
+  return items.length === otherItems.length && items.every((item, index) => item === otherItems[index]);
 }
 
 /** Keeps one mesh per material slot in `root`, because each draw call costs JavaScript time in every pass. */
 export function createPartSet(root: Object3D, materials: Materials): PartSet {
-  const meshesBySlot = new Map<MaterialSlot, Mesh>();
-  let partsByKey = new Map<string, BuiltPart>();
+  const listPrimitives = createPrimitiveCache();
+  const batches = new Map<MaterialSlot, { mesh: Mesh; primitives: Primitive[] }>();
 
-  function replaceMesh(slot: MaterialSlot): void {
-    meshesBySlot.get(slot)?.removeFromParent().geometry.dispose();
-    meshesBySlot.delete(slot);
-    const parts = [...partsByKey.values()].filter((part) => part.worldData.has(slot));
-    if (parts.length === 0) {
-      return;
-    }
-    const mesh = new Mesh(
-      createGeometry(parts.flatMap((part) => part.worldData.get(slot) ?? [])),
-      materials[slot],
-    );
-    // three.js skips a mesh without a visible group; the vertex shader hides the groups within a mesh.
-    mesh.layers.mask = computeGroupMask(parts.map((part) => part.group));
-    mesh.renderOrder = getRenderOrder(slot);
-    mesh.frustumCulled = false;
-    meshesBySlot.set(slot, mesh);
-    root.add(mesh);
+  function update(parts: Part[], slotAliases: SlotAliases = {}): void {
+    const primitivesBySlot = new Map<MaterialSlot, Primitive[]>();
+    parts.flatMap(listPrimitives).forEach((primitive) => {
+      const slot = slotAliases[primitive.slot] ?? primitive.slot;
+      primitivesBySlot.set(slot, (primitivesBySlot.get(slot) ?? []).concat(primitive));
+    });
+    batches.forEach(({ mesh, primitives }, slot) => {
+      if (!hasSameItems(primitives, primitivesBySlot.get(slot))) {
+        mesh.removeFromParent().geometry.dispose();
+        batches.delete(slot);
+      }
+    });
+    primitivesBySlot.forEach((primitives, slot) => {
+      if (!batches.has(slot)) {
+        const mesh = createMesh(slot, primitives, materials);
+        batches.set(slot, { mesh, primitives });
+        root.add(mesh);
+      }
+    });
+    root.children.sort((first, second) => first.renderOrder - second.renderOrder);
   }
 
-  return {
-    update(parts): void {
-      const previousParts = partsByKey;
-      partsByKey = new Map(
-        parts.map((part) => {
-          const key = part.group + part.name + part.shape.cacheKey;
-          return [key, buildPart(part, previousParts.get(key))];
-        }),
-      );
-      const changedSlots = new Set([
-        ...listUnmatchedSlots(previousParts, partsByKey),
-        ...listUnmatchedSlots(partsByKey, previousParts),
-      ]);
-      changedSlots.forEach(replaceMesh);
-      root.children.sort((first, second) => first.renderOrder - second.renderOrder);
-    },
-  };
+  return { update };
 }

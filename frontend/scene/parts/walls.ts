@@ -6,7 +6,7 @@ import type { WallLayout } from '@/domain/cabinLayout/types';
 import type { WallSide } from '@/types/design';
 
 import { defineShape, type Part, type PartShape } from './part';
-import { addShell, extendIntoPlenum, REVEAL_DEPTH_MM, SHELL_THICKNESS_MM } from './shell';
+import { addShell, extendIntoPlenum, getShellWriter, REVEAL_DEPTH_MM, SHELL_THICKNESS_MM } from './shell';
 import { JOINT_WIDTH_MM, PANEL_WRITERS, SHEET_BOW_RADIANS } from './wallPanels';
 import { computeTextureSeed, type PartBuilder } from '../geometry/partBuilder';
 import { createBeadProfile, createSlabProfile, type Profile } from '../geometry/profiles';
@@ -28,7 +28,7 @@ const FIRST_SEED_INDEX: Record<WallSide, number> = { rear: 0, left: 20, right: 6
 
 type WallInput<Field extends keyof WallLayout> = Pick<WallLayout, 'outline' | Field> & { side: WallSide };
 
-function addWallShell(builder: PartBuilder, outline: Rectangle): void {
+function buildWallShell(builder: PartBuilder, outline: Rectangle): void {
   addShell(builder, insetRectangle(extendIntoPlenum(outline, outline), -REVEAL_DEPTH_MM));
 }
 
@@ -38,7 +38,6 @@ function buildPaneledWall(
 ): void {
   const extend = (area: Rectangle): Rectangle => extendIntoPlenum(area, wall.outline);
   const textureOrigin = { x: getCenter(wall.outline).x, y: 0 };
-  addWallShell(builder, wall.outline);
   if (wall.skirting) {
     addPanel(
       builder.getWriter('trimSheet'),
@@ -60,7 +59,6 @@ function buildPaneledWall(
 /** One plain sheet without joints, which continues behind a mirror or a flush control panel. */
 function buildExistingWall(builder: PartBuilder, { side, outline }: WallInput<never>): void {
   const sheet = insetRectangle(extendIntoPlenum(outline, outline), -REVEAL_DEPTH_MM / 2);
-  addWallShell(builder, outline);
   addPanel(builder.getWriter(`${side}Wall`), sheet, [{ insetMm: 0, depthMm: -REVEAL_DEPTH_MM / 2 }]);
 }
 
@@ -70,7 +68,7 @@ function buildGlazedWall(builder: PartBuilder, wall: WallInput<'frame' | 'trimPa
     addPanel(writer, extendIntoPlenum(member, wall.outline), GLAZING_FRAME_PROFILE, SHEET_BOW_RADIANS);
   });
   for (const pane of wall.panes) {
-    addFrame(builder.getWriter('shell'), pane, GASKET_PROFILE);
+    addFrame(getShellWriter(builder), pane, GASKET_PROFILE);
     addPlane(builder.getWriter(`${wall.side}Glass`), pane, PANE_DEPTH_MM);
   }
 }
@@ -116,6 +114,12 @@ export function listCladdingParts(side: WallSide, wall: WallLayout, placement: M
   const mirrorShape = wall.mirror && defineShape(buildMirror, extendIntoPlenum(wall.mirror, wall.outline));
   return compact([
     { name: `${side}Wall`, group: side, placement, shape: defineCladdingShape(side, wall) },
+    wall.kind !== 'glazed' && {
+      name: `${side}Shell`,
+      group: side,
+      placement,
+      shape: defineShape(buildWallShell, wall.outline),
+    },
     mirrorShape && { name: 'mirror', group: side, placement, shape: mirrorShape },
   ]);
 }

@@ -1,7 +1,5 @@
 /** Direct and ambient light, and the lamps' highlights. Lengths are metres. */
 export const lightingFunctions = /* glsl */ `
-uniform mat4 downlightPairs;
-
 const float BEAM_SPILL = 0.1;
 const float LAMP_RADIUS_SQUARED = 0.08;
 const float LAMP_LOBE_SLOPE = 0.022;
@@ -85,9 +83,9 @@ vec2 computeDownlights(Surface surface) {
   vec3 alongGrain = cross(surface.crossGrainAxis, normal) / lobeSlopes.x;
   vec3 acrossGrain = cross(surface.grainAxis, normal) / lobeSlopes.y;
   vec2 total = vec2(0.0);
-  for (int index = 0; index < int(room.downlightCount); index++) {
-    vec4 pair = downlightPairs[index >> 1];
-    vec3 offset = vec3((index & 1) == 0 ? pair.xy : pair.zw, room.maxCorner.y).xzy - worldPosition;
+  for (float index = 0.5; index < room.downlightCount; index++) {
+    vec2 cell = floor(vec2(mod(index, room.downlightColumnCount), index / room.downlightColumnCount));
+    vec3 offset = vec3(room.downlightOrigin + cell * room.downlightPitch, room.maxCorner.y).xzy - worldPosition;
     float distanceSquared = dot(offset, offset);
     vec3 toLight = offset * inversesqrt(distanceSquared + 1e-6);
     float beam = (smoothstep(room.beamCosines.x, room.beamCosines.y, toLight.y) + BEAM_SPILL) * max(toLight.y, 0.0);
