@@ -13,8 +13,15 @@ from schemathesis.specs.openapi.checks import (
 )
 
 from dev.server.write_openapi import OPENAPI_PATH
-from tests.support.factories import MessageFactory, OptionFactory, TicketFactory, UserFactory
-from tests.support.projects import format_timestamp
+from tests.support.factories import (
+    DoorFinishFactory,
+    MessageFactory,
+    OptionFactory,
+    TemplateFactory,
+    TicketFactory,
+    UserFactory,
+)
+from tests.support.projects import create_project, format_timestamp
 from tests.support.responses import get_error
 
 CHECKS = [not_a_server_error, status_code_conformance, content_type_conformance, response_schema_conformance]
@@ -58,6 +65,9 @@ def path_parameters(client, user, project):
         "project_id": str(project.id),
         "ticket_id": str(MessageFactory(ticket=TicketFactory(owner=user, project=project)).ticket_id),
         "option_id": str(OptionFactory(texture_file_id=texture_id).id),
+        "material_id": str(OptionFactory(texture_file_id=texture_id, owner_id=user.id).id),
+        "finish_id": str(DoorFinishFactory().id),
+        "template_id": str(TemplateFactory().id),
         "file_id": texture_id,
     }
 
@@ -79,7 +89,23 @@ def valid_bodies(client, user, sms_sender, path_parameters):
         "PATCH /tickets/{ticket_id}/status": {"status": "Resolved"},
         "POST /staff/catalog": finish | option | {"textureFileId": path_parameters["file_id"]},
         "PATCH /staff/catalog/{option_id}": {},
+        "PUT /staff/catalog/{option_id}/position": {"beforeOptionId": None},
         "POST /staff/door-finishes": finish,
+        "PATCH /staff/door-finishes/{finish_id}": {},
+        "POST /staff/templates": {
+            "name": "Hotel",
+            "projectId": create_project(client, **TemplateFactory().design).json["id"],
+            "thumbnailFileId": path_parameters["file_id"],
+        },
+        "PATCH /staff/templates/{template_id}": {},
+        "POST /materials": finish | {"surface": "wall"},
+        "PATCH /materials/{material_id}": {},
+        "POST /textures": {
+            "photoFileId": client.create_file("materialPhoto"),
+            "corners": [[0, 0], [0.2, 0], [0.2, 0.2], [0, 0.2]],
+            "sampleWidthMm": 300,
+            "repeatMode": "tile",
+        },
     }
 
 

@@ -2,6 +2,7 @@ import numpy as np
 import pytest
 from PIL import Image
 
+from tests.support.images import has_no_seam
 from tools.textures.catalog import CATALOG_DIRECTORY, TEXTURE_DIRECTORY, read_base_colors
 from tools.textures.recipes import RECIPES
 
@@ -31,12 +32,7 @@ def test_starter_images_total_under_5_megabytes():
 
 @pytest.mark.parametrize("name", RECIPES)
 def test_opposite_edges_differ_no_more_than_adjacent_lines(name):
-    pixels = read_pixels(TEXTURE_DIRECTORY / f"{name}.jpg")
-
-    for lines in (pixels, pixels.swapaxes(0, 1)):
-        seam_difference = abs(lines[0] - lines[-1]).mean()
-        interior_differences = abs(np.diff(lines, axis=0)).mean(axis=(1, 2))
-        assert seam_difference <= 1.1 * interior_differences.max()
+    assert has_no_seam(read_pixels(TEXTURE_DIRECTORY / f"{name}.jpg"))
 
 
 # One inexpensive texture per technique: noise, distance fields, growth rings, Voronoi cells and paving.

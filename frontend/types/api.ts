@@ -8,13 +8,14 @@ export type CodeDelivery = Schemas['CodeDelivery'];
 export type User = Schemas['User'];
 export type StoredFile = Schemas['StoredFile'];
 
-export type Catalog = Schemas['Catalog'];
+export type Catalog = Omit<Schemas['Catalog'], 'templates'> & { templates: ProjectTemplate[] };
 export type CatalogOption = Schemas['CatalogOption'];
 export type CatalogOptionChanges = Schemas['CatalogOptionChanges'];
 export type NewCatalogOption = Schemas['NewCatalogOption'];
 export type DoorFinish = Schemas['DoorFinish'];
 export type NewDoorFinish = Schemas['NewDoorFinish'];
-export type ProjectTemplate = Schemas['ProjectTemplate'];
+/** Without the fields that repeat a value of `design`. */
+export type ProjectTemplate = Omit<Schemas['ProjectTemplate'], keyof Schemas['TemplateDesign']>;
 export type Surface = CatalogOption['surface'];
 export type Material = CatalogOption['material'];
 export type Layout = CatalogOption['layout'];

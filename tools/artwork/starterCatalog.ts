@@ -9,14 +9,15 @@ import type { CabinDesign, DesignValues } from '@/types/design';
 export const REPOSITORY_DIRECTORY = path.join(__dirname, '../..');
 const CATALOG_DIRECTORY = path.join(REPOSITORY_DIRECTORY, 'backend/src/liftelier/starter_catalog');
 
-type TemplateField =
-  'name' | 'thumbnail' | 'doorFinish' | `${'door' | 'wall' | 'rearWall' | 'ceiling' | 'floor'}OptionCode`;
 type StoredFields = 'id' | 'textureFileId' | 'thumbnailFileId';
 
 interface CatalogFile {
-  options: (Omit<CatalogOption, StoredFields> & { texture: string })[];
+  options: (Omit<CatalogOption, StoredFields | 'repeatMode'> & {
+    texture: string;
+    repeatMode?: CatalogOption['repeatMode'];
+  })[];
   doorFinishes: (Omit<DoorFinish, StoredFields> & { texture?: string | null })[];
-  templates: Record<TemplateField, string>[];
+  templates: { name: string; thumbnail: string; design: Partial<DesignValues> }[];
 }
 
 const resolvePath = (relativePath: string): string => path.join(CATALOG_DIRECTORY, relativePath);
@@ -28,11 +29,13 @@ export const starterCatalog: Catalog = {
   options: catalogFile.options.map((option) => ({
     ...option,
     id: option.code,
+    repeatMode: option.repeatMode ?? 'natural',
     textureFileId: resolvePath(option.texture),
     thumbnailFileId: '',
   })),
   doorFinishes: catalogFile.doorFinishes.map((finish) => ({
     ...finish,
+    id: finish.name,
     textureFileId: finish.texture ? resolvePath(finish.texture) : null,
     thumbnailFileId: '',
   })),
@@ -41,14 +44,7 @@ export const starterCatalog: Catalog = {
 
 export const starterTemplates = catalogFile.templates.map((template) => ({
   thumbnailPath: resolvePath(template.thumbnail),
-  values: {
-    doorOptionId: template.doorOptionCode,
-    doorFinish: template.doorFinish,
-    wallOptionId: template.wallOptionCode,
-    rearWallOptionId: template.rearWallOptionCode,
-    ceilingOptionId: template.ceilingOptionCode,
-    floorOptionId: template.floorOptionCode,
-  },
+  values: template.design,
 }));
 
 export function createDesign(values: Partial<DesignValues>): CabinDesign {

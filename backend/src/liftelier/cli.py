@@ -1,3 +1,6 @@
+import sys
+from collections import Counter
+from pathlib import Path
 from typing import Any
 
 import click
@@ -6,9 +9,15 @@ from flask.cli import AppGroup
 from sqlalchemy.exc import OperationalError, ProgrammingError
 
 from liftelier.errors import ApiError
+from liftelier.schemas.catalog_csv.reading import read_catalog_file
+from liftelier.schemas.catalog_csv.writing import write_catalog_file
 from liftelier.services import database
 from liftelier.services.accounts import users
-from liftelier.services.catalog import catalog_loading
+from liftelier.services.catalog import catalog_export, catalog_import, catalog_listing, catalog_loading
+from liftelier.services.catalog.catalog_import import CatalogFileError
+from liftelier.services.catalog.catalog_loading import Outcome
+
+CATALOG_FILE_NAME = "catalog.csv"
 
 
 class CommandGroup(AppGroup):
@@ -19,6 +28,8 @@ class CommandGroup(AppGroup):
             return super().invoke(ctx)
         except ApiError as error:
             raise click.ClickException(error.message) from error
+        except (CatalogFileError, OSError) as error:
+            raise click.ClickException(str(error)) from error
         except (OperationalError, ProgrammingError) as error:
             reason = str(error.orig).splitlines()[0]
             message = f"Cannot use the database; check DATABASE_URL and run `flask db upgrade` ({reason})."
@@ -44,8 +55,45 @@ def upgrade_database() -> None:
 
 @catalog_commands.command("load")
 def load_catalog() -> None:
-    """Add the missing entries of the starter catalog. Existing entries are not changed."""
-    click.echo(f"Added {catalog_loading.load_starter_catalog()} catalog entries.")
+    """Add and update the entries of the starter catalog. Staff's edits are kept."""
+    click.echo(f"Starter entries: {format_outcomes(catalog_loading.load_starter_catalog())}.")
+
+
+@catalog_commands.command("import")
+@click.argument("csv_file", type=click.Path(exists=True, dir_okay=False, path_type=Path))
+@click.option("--dry-run", "is_dry_run", is_flag=True, help="Validate the file and save nothing.")
+def import_catalog(csv_file: Path, is_dry_run: bool) -> None:
+    """Add the options in CSV_FILE, or update those with the same code."""
+    catalog_file = read_catalog_file(csv_file)
+    if catalog_file.ignored_columns:
+        click.echo(f"Ignoring the columns {', '.join(catalog_file.ignored_columns)}.", err=True)
+    with click.progressbar(
+        catalog_file.valid_rows, label="Importing options", show_pos=True, file=sys.stderr
+    ) as tracked_rows:
+        outcomes = catalog_import.import_options(tracked_rows, catalog_file.errors, is_dry_run=is_dry_run)
+    click.echo(f"Options: {format_outcomes(outcomes)}.")
+    if is_dry_run:
+        click.echo("Nothing was saved, because of --dry-run.")
+
+
+@catalog_commands.command("export")
+@click.argument("output_directory", type=click.Path(file_okay=False, path_type=Path))
+def export_catalog(output_directory: Path) -> None:
+    """Write catalog.csv and its textures to OUTPUT_DIRECTORY."""
+    csv_path = output_directory / CATALOG_FILE_NAME
+    if csv_path.exists():
+        raise click.ClickException(f"{csv_path} exists. Move it, or choose another directory.")
+    options = catalog_listing.list_options()
+    with click.progressbar(
+        options, label="Exporting options", show_pos=True, file=sys.stderr
+    ) as tracked_options:
+        rows = catalog_export.export_textures(tracked_options, output_directory)
+    write_catalog_file(csv_path, rows)
+    click.echo(f"Wrote {len(rows)} options to {csv_path}.")
+
+
+def format_outcomes(outcomes: Counter[Outcome]) -> str:
+    return ", ".join(f"{outcomes[outcome]} {outcome.name.lower()}" for outcome in Outcome)
 
 
 @staff_commands.command("grant")

@@ -37,6 +37,7 @@ class Config:
     trusted_proxy_count: int = 0
     storage_quota_bytes: int = 500 * BYTES_PER_MEGABYTE
     ticket_messages_per_hour: int = 100
+    textures_per_hour: int = 200
     sms_limits: SmsLimits = SmsLimits()
     # ISO 3166-1 codes. Empty means every geographic region.
     sms_regions: frozenset[str] = frozenset()

@@ -43,6 +43,7 @@ class SettingsSchema(Schema):
     TRUSTED_PROXY_COUNT = fields.Integer(required=True, validate=validate.Range(min=0))
     STORAGE_QUOTA_MB = build_positive_integer(Config.storage_quota_bytes // BYTES_PER_MEGABYTE)
     TICKET_MESSAGES_PER_HOUR = build_positive_integer(Config.ticket_messages_per_hour)
+    TEXTURES_PER_HOUR = build_positive_integer(Config.textures_per_hour)
 
     KANNEL_URL = fields.Url(required=True, schemes={"http", "https"}, require_tld=False)
     KANNEL_USERNAME = fields.String(required=True)
@@ -91,6 +92,7 @@ def build_config(settings: Mapping[str, Any]) -> Config:
         trusted_proxy_count=settings["TRUSTED_PROXY_COUNT"],
         storage_quota_bytes=settings["STORAGE_QUOTA_MB"] * BYTES_PER_MEGABYTE,
         ticket_messages_per_hour=settings["TICKET_MESSAGES_PER_HOUR"],
+        textures_per_hour=settings["TEXTURES_PER_HOUR"],
         sms_limits=SmsLimits(
             per_phone_per_minute=settings["SMS_LIMIT_PER_PHONE_PER_MINUTE"],
             per_phone_per_hour=settings["SMS_LIMIT_PER_PHONE_PER_HOUR"],

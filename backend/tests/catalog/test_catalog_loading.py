@@ -4,15 +4,6 @@ import pytest
 
 from tests.support.projects import create_project
 
-TEMPLATE_FIELDS = [
-    "doorOptionId",
-    "doorFinish",
-    "wallOptionId",
-    "rearWallOptionId",
-    "ceilingOptionId",
-    "floorOptionId",
-]
-
 
 @pytest.fixture
 def load_catalog(run_command, client):
@@ -44,10 +35,7 @@ def test_load_serves_the_whole_starter_catalog(client, load_catalog):
 def test_every_template_is_a_valid_project(client, load_catalog):
     templates = load_catalog()["templates"]
 
-    responses = [
-        create_project(client, **{field: template[field] for field in TEMPLATE_FIELDS})
-        for template in templates
-    ]
+    responses = [create_project(client, **template["design"]) for template in templates]
 
     assert {response.status_code for response in responses} == {201}
 
@@ -88,3 +76,24 @@ def test_template_with_retired_option_or_finish_is_hidden(
     remaining_templates = client.get("/catalog").json["templates"]
     assert template not in remaining_templates
     assert remaining_templates != []
+
+
+@pytest.mark.usefixtures("blank_thumbnails")
+def test_every_option_and_finish_has_a_description(load_catalog):
+    catalog = load_catalog()
+
+    assert [
+        entry["name"] for entry in catalog["options"] + catalog["doorFinishes"] if not entry["description"]
+    ] == []
+
+
+@pytest.mark.usefixtures("blank_thumbnails")
+def test_load_leaves_stale_only_the_thumbnails_that_show_an_edited_option(load_catalog, update_option):
+    floor_id = load_catalog()["templates"][0]["floorOptionId"]
+    update_option({"id": floor_id}, layout="medallion")
+
+    templates = load_catalog()["templates"]
+
+    assert [template["isThumbnailStale"] for template in templates] == [
+        template["floorOptionId"] == floor_id for template in templates
+    ]

@@ -4,7 +4,7 @@ from uuid import uuid4
 import pytest
 
 from tests.support.concurrency import run_in_parallel
-from tests.support.factories import DoorFinishFactory
+from tests.support.factories import DoorFinishFactory, DoorOptionFactory, OptionFactory
 from tests.support.images import create_image, decode_image, encode_image
 from tests.support.responses import get_error, get_invalid_fields
 
@@ -97,6 +97,9 @@ def test_parallel_creates_with_one_code_make_one_option(create_option):
         ("textureWidthMm", 9),
         ("textureWidthMm", 10_001),
         ("massKgPerM2", -1),
+        ("thicknessMm", 0),
+        ("priceBand", 5),
+        ("description", "A" * 501),
         ("finishes", ["Brass"]),
         ("textureFileId", "00000000-0000-4000-8000-000000000000"),
     ],
@@ -131,3 +134,48 @@ def test_door_needs_distinct_existing_finishes(create_option, values):
 
 def test_unknown_option_is_not_found(update_option):
     assert get_error(update_option({"id": uuid4()}, active=False)) == (404, "not_found")
+
+
+def test_repeated_creation_returns_the_same_option(create_option):
+    option = create_option(id=uuid4()).json
+
+    response = create_option(id=option["id"])
+
+    assert (response.status_code, response.json) == (200, option)
+
+
+def test_specifications_are_stored_and_cleared(create_option, update_option):
+    specifications = {"description": "Dark oak.", "thicknessMm": 0.8, "fireClass": "B-s1, d0", "priceBand": 3}
+    option = create_option(**specifications).json
+
+    cleared_option = update_option(
+        option, description=" ", thicknessMm=None, fireClass="", priceBand=None
+    ).json
+
+    assert specifications.items() <= option.items()
+    assert cleared_option == option | dict.fromkeys(specifications)
+
+
+def test_category_joins_one_that_differs_only_in_case(create_option):
+    create_option(code="A", category="Wood")
+
+    assert create_option(code="B", category="wood").json["category"] == "Wood"
+
+
+@pytest.mark.parametrize(
+    ("code", "before_code", "expected"), [("C", "A", "CAB"), ("A", "C", "BAC"), ("A", None, "BCA")]
+)
+def test_option_moves_in_front_of_another(staff_client, list_options, code, before_code, expected):
+    ids = {code: OptionFactory(code=code, sort_order=10).id for code in "ABC"}
+
+    staff_client.put(f"/staff/catalog/{ids[code]}/position", json={"beforeOptionId": ids.get(before_code)})
+
+    assert [option["code"] for option in list_options()] == list(expected)
+
+
+def test_option_cannot_move_among_another_surface(staff_client):
+    body = {"beforeOptionId": DoorOptionFactory().id}
+
+    response = staff_client.put(f"/staff/catalog/{OptionFactory().id}/position", json=body)
+
+    assert get_invalid_fields(response) == {"beforeOptionId"}

@@ -3,7 +3,14 @@ from sqlalchemy import func, select
 from sqlalchemy.orm import scoped_session, sessionmaker
 
 from liftelier.models.accounts import User
-from liftelier.models.catalog import LAYOUTS_BY_SURFACE, CatalogOption, DoorFinish, Material, Surface
+from liftelier.models.catalog import (
+    LAYOUTS_BY_SURFACE,
+    CatalogOption,
+    DoorFinish,
+    Material,
+    ProjectTemplate,
+    Surface,
+)
 from liftelier.models.files import FilePurpose, StoredFile
 from liftelier.models.projects import Project
 from liftelier.models.tickets import Ticket, TicketMessage, TicketType
@@ -72,6 +79,18 @@ class OptionFactory(CatalogEntryFactory):
 class DoorOptionFactory(OptionFactory):
     surface = Surface.DOOR
     finishes = factory.List(["Hairline steel", "Brass"])
+
+
+class TemplateFactory(ModelFactory):
+    class Meta:
+        model = ProjectTemplate
+
+    name = factory.Sequence(lambda index: f"Template {index}")
+    thumbnail_file_id = factory.LazyFunction(lambda: CatalogFileFactory().id)
+    design = factory.LazyFunction(
+        lambda: {f"{surface}OptionId": str(OptionFactory(surface=surface).id) for surface in Surface}
+    )
+    sort_order = 1
 
 
 class ProjectFactory(ModelFactory):

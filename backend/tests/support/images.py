@@ -1,5 +1,6 @@
 from io import BytesIO
 
+import numpy as np
 from PIL import Image
 
 # Top left, top right, bottom left, bottom right. Every rotation and reflection changes their order.
@@ -24,3 +25,12 @@ def decode_image(content):
 
 def read_quadrant_colors(image):
     return [image.getpixel((image.width * x // 4, image.height * y // 4)) for y in (1, 3) for x in (1, 3)]
+
+
+def has_no_seam(image):
+    """Return whether opposite edges differ at most 1.1 times as much as any two adjacent lines."""
+    pixels = np.asarray(image, dtype=float)
+    return all(
+        abs(lines[0] - lines[-1]).mean() <= 1.1 * abs(np.diff(lines, axis=0)).mean(axis=(1, 2)).max()
+        for lines in (pixels, pixels.swapaxes(0, 1))
+    )

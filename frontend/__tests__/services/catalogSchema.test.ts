@@ -44,3 +44,20 @@ test('an option of an unknown surface is omitted', () => {
 test('a catalog with a fallback loses its revision, so that an updated app fetches it again', () => {
   expect(parseWithOption({ material: 'cork' }).revision).not.toBe(buildCatalog().revision);
 });
+
+test("a template in an earlier version's cache gets a design", () => {
+  const design = { doorOptionId: 'door-1', doorFinish: 'Brass', rearWallOptionId: null };
+  const template = { id: 'template-1', name: 'Boardroom', thumbnailFileId: 'thumbnail', ...design };
+
+  expect(catalogSchema.parse({ ...buildCatalog(), templates: [template] }).templates[0].design).toEqual(
+    design,
+  );
+});
+
+test("a template's unknown design value is omitted", () => {
+  const templates = [buildTemplate({ design: { handrailStyle: 'oval', mirrorStyle: 'full' } })];
+
+  expect(catalogSchema.parse(buildCatalog({ templates })).templates[0].design).toEqual({
+    mirrorStyle: 'full',
+  });
+});

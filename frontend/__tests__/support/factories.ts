@@ -90,7 +90,14 @@ export function buildCatalogOption(overrides: Partial<CatalogOption> = {}): Cata
     thumbnailFileId: `${id}-thumbnail`,
     baseColor: '#8A8D91',
     textureWidthMm: 600,
+    repeatMode: 'natural',
+    isPlainColor: false,
+    ownerId: null,
+    description: null,
     massKgPerM2: 10,
+    thicknessMm: null,
+    fireClass: null,
+    priceBand: null,
     finishes: surface === 'door' ? ['Hairline steel', 'Brass'] : [],
     active: true,
     sortOrder: 0,
@@ -100,7 +107,10 @@ export function buildCatalogOption(overrides: Partial<CatalogOption> = {}): Cata
 
 export function buildDoorFinish(overrides: Partial<DoorFinish> = {}): DoorFinish {
   return {
+    id: `finish-${overrides.name ?? 'Hairline steel'}`,
     name: 'Hairline steel',
+    description: null,
+    active: true,
     baseColor: '#B8BCC0',
     material: 'brushedMetal',
     textureFileId: null,
@@ -180,11 +190,12 @@ export function buildCabinSize(
 /** Builds a template from the options of `buildCatalog()`. */
 export function buildTemplate(overrides: Partial<ProjectTemplate> = {}): ProjectTemplate {
   return {
-    ...ALL_SURFACES,
     id: 'template-1',
     name: 'Boardroom',
     thumbnailFileId: 'template-thumbnail',
-    rearWallOptionId: 'wall-2',
+    isThumbnailStale: false,
+    active: true,
+    design: { ...ALL_SURFACES, rearWallOptionId: 'wall-2' },
     ...overrides,
   };
 }

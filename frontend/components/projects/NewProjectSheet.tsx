@@ -5,7 +5,6 @@ import { CabinSizeFields } from '@/components/details/CabinSizeFields';
 import { Button } from '@/components/ui/Button';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { Sheet } from '@/components/ui/modals/Sheet';
-import { listAvailableTemplates, pickTemplateValues } from '@/domain/catalog/templates';
 import { DEFAULT_DESIGN_VALUES } from '@/domain/projects/projectRules';
 import { useCatalog } from '@/hooks/catalog/useCatalog';
 import { useCabinSizeForm } from '@/hooks/design/useCabinSizeForm';
@@ -30,13 +29,13 @@ export function NewProjectSheet({ isVisible, onClose }: NewProjectSheetProps): R
   const nameForm = useProjectNameForm(`Cabin ${formatDate(new Date())}`);
   const { form: sizeForm, enteredSize } = useCabinSizeForm(DEFAULT_DESIGN_VALUES);
   const [templateId, setTemplateId] = useState<string>();
-  const templates = catalog ? listAvailableTemplates(catalog) : [];
+  const templates = catalog?.templates ?? [];
   const template = templates.find(({ id }) => id === templateId);
 
   // Creating after the dismissal means that a double tap creates one project.
   function closeAndCreateProject(name: string, size: CabinSize): void {
     deferAction(() => {
-      const projectId = createProject({ name, ...size, ...(template && pickTemplateValues(template)) });
+      const projectId = createProject({ name, ...template?.design, ...size });
       navigation.navigate('Wizard', { projectId });
     });
     onClose();

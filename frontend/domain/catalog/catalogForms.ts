@@ -3,15 +3,7 @@ import omit from 'lodash/omit';
 import { z } from 'zod';
 
 import { formatLengthInput } from '@/domain/cabin/lengthInput';
-import type {
-  Catalog,
-  CatalogOption,
-  CatalogOptionChanges,
-  Layout,
-  Material,
-  NewDoorFinish,
-  Surface,
-} from '@/types/api';
+import type { Catalog, CatalogOption, Layout, Material, NewDoorFinish, Surface } from '@/types/api';
 import type { LengthUnits } from '@/types/design';
 
 import { LAYOUT_CHOICES, listSurfaceCategories, listSurfaceOptions } from './catalogChoices';
@@ -63,7 +55,7 @@ export interface DoorFinishInput extends AppearanceInput {
   name: string;
 }
 
-export type OptionValues = Required<CatalogOptionChanges>;
+export type OptionValues = Pick<CatalogOption, keyof OptionInput>;
 
 /** What the option form edits. `option` is absent for a new option. */
 export interface OptionTarget {

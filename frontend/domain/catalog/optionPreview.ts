@@ -5,7 +5,6 @@ import type { CabinDesign, LengthUnits } from '@/types/design';
 
 import { createTextureWidthSchema, hexColorSchema } from './catalogFields';
 import { type AppearanceInput, getInitialOptionValues, type OptionTarget } from './catalogForms';
-import { pickTemplateValues } from './templates';
 
 interface PreviewInput extends AppearanceInput {
   layout: Layout;
@@ -18,6 +17,13 @@ function buildDraftOption(target: OptionTarget, input: PreviewInput, units: Leng
   const initialValues = getInitialOptionValues(target);
 
   return {
+    ownerId: null,
+    description: null,
+    thicknessMm: null,
+    fireClass: null,
+    priceBand: null,
+    isPlainColor: false,
+    repeatMode: 'natural',
     ...initialValues,
     id: 'draft',
     surface: target.surface,
@@ -41,7 +47,7 @@ export function buildPreviewDesign(
 ): CabinDesign {
   const { catalog, surface } = target;
   const [template] = catalog.templates;
-  const values = { ...DEFAULT_DESIGN_VALUES, ...(template && pickTemplateValues(template)) };
+  const values = { ...DEFAULT_DESIGN_VALUES, ...template?.design };
   const draftOption = buildDraftOption(target, input, units);
   const design = resolveDesign(
     surface === 'door' ? { ...values, doorFinish: input.doorFinish } : values,

@@ -5,7 +5,18 @@ import flask_smorest
 from apispec import APISpec
 from flask import Flask, Response, request
 
-from liftelier.routes import account, auth, catalog, files, health, projects, staff, tickets
+from liftelier.routes import (
+    account,
+    auth,
+    catalog,
+    files,
+    health,
+    materials,
+    projects,
+    staff,
+    staff_catalog,
+    tickets,
+)
 from liftelier.routes.authentication import authenticate_request
 from liftelier.routes.error_handlers import register_error_handlers
 from liftelier.routes.request_logging import register_request_logging
@@ -32,7 +43,7 @@ def register_api(app: Flask) -> APISpec:
     )
     api = Api(app)
     api.spec.components.security_scheme("bearerAuth", {"type": "http", "scheme": "bearer"})
-    for module in (health, auth, account, catalog, projects, files, tickets, staff):
+    for module in (health, auth, account, catalog, materials, projects, files, tickets, staff, staff_catalog):
         api.register_blueprint(module.blueprint)
 
     register_request_logging(app)

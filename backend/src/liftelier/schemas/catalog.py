@@ -1,69 +1,141 @@
 from itertools import chain
+from typing import Any
+from uuid import uuid4
 
-from marshmallow import fields, validate
+from marshmallow import ValidationError, fields, post_load, validate, validates_schema
 
-from liftelier.models.catalog import LAYOUTS_BY_SURFACE, MAX_SORT_ORDER, Material, Surface
+from liftelier.models.catalog import LAYOUTS_BY_SURFACE, MAX_SORT_ORDER, Material, RepeatMode, Surface
 from liftelier.schemas.base import CamelCaseSchema, ResponseSchema
 from liftelier.schemas.fields import BoundedInteger, HexColor, StringEnum, Text
+from liftelier.schemas.templates import ProjectTemplateSchema
+from liftelier.services.catalog.catalog_inputs import (
+    FinishValues,
+    NewDoorFinish,
+    NewOption,
+    OptionEdit,
+    OptionValues,
+)
 
 MAX_NAME_LENGTH = 60
+MAX_SUPPLIER_REFERENCE_LENGTH = 40
 TEXTURE_WIDTH_RANGE_MM = (10, 10_000)
 
 
-class OptionFieldsSchema(CamelCaseSchema):
-    category = Text(1, 40, required=True)
-    name = Text(1, MAX_NAME_LENGTH, required=True)
-    code = Text(1, 20, required=True, metadata={"description": "Unique, ignoring letter case."})
-    texture_file_id = fields.UUID(required=True)
-    base_color = HexColor(required=True)
-    material = StringEnum(Material, required=True)
-    layout = fields.String(required=True, validate=validate.OneOf(list(chain(*LAYOUTS_BY_SURFACE.values()))))
-    texture_width_mm = BoundedInteger(*TEXTURE_WIDTH_RANGE_MM, required=True)
-    mass_kg_per_m2 = fields.Float(allow_none=True, validate=validate.Range(0, 500))
-    finishes = fields.List(
-        Text(1, MAX_NAME_LENGTH),
-        validate=validate.Length(max=50),
-        metadata={"description": "Door finish names: at least one for a door, otherwise empty."},
+class OptionalText(fields.Field[str | None]):
+    """Text that is null when it is empty."""
+
+    def __init__(self, max_length: int) -> None:
+        super().__init__(allow_none=True, metadata={"type": "string", "maxLength": max_length})
+        self.text_field = Text(0, max_length)
+
+    def _deserialize(self, value: Any, *args: Any, **kwargs: Any) -> str | None:
+        return self.text_field.deserialize(value) or None
+
+
+class FinishNames(fields.List[str]):
+    def __init__(self, description: str) -> None:
+        super().__init__(
+            Text(1, MAX_NAME_LENGTH), validate=validate.Length(max=50), metadata={"description": description}
+        )
+
+
+class FinishFieldsSchema(CamelCaseSchema):
+    description = OptionalText(500)
+    texture_file_id = fields.UUID(allow_none=True, metadata={"description": "Null for a plain color."})
+    texture_width_mm = BoundedInteger(*TEXTURE_WIDTH_RANGE_MM)
+    base_color = HexColor(
+        metadata={"description": "If omitted with a new texture, that texture's mean color."}
     )
+    material = StringEnum(Material)
     active = fields.Boolean()
+
+
+class MaterialFieldsSchema(FinishFieldsSchema):
+    """The fields that catalog options and own materials share."""
+
+    name = Text(1, MAX_NAME_LENGTH, required=True)
+    layout = fields.String(validate=validate.OneOf(list(chain(*LAYOUTS_BY_SURFACE.values()))))
+    repeat_mode = StringEnum(RepeatMode)
+    mass_kg_per_m2 = fields.Float(allow_none=True, validate=validate.Range(0, 500))
+    thickness_mm = fields.Float(allow_none=True, validate=validate.Range(0.1, 500))
+    fire_class = OptionalText(40)
+    price_band = BoundedInteger(1, 4, allow_none=True)
+
+
+class OptionFieldsSchema(MaterialFieldsSchema):
+    code = Text(1, 20, required=True, metadata={"description": "Unique, ignoring letter case."})
+    category = Text(1, 40)
+    finishes = FinishNames("Door finish names: at least one for a door, otherwise empty.")
     sort_order = BoundedInteger(0, MAX_SORT_ORDER)
+
+
+class NewCatalogOptionSchema(OptionFieldsSchema):
+    id = fields.UUID(load_default=uuid4)
+    surface = StringEnum(Surface, required=True)
+
+    @post_load
+    def build_new_option(self, values: dict[str, Any], **_kwargs: Any) -> NewOption:
+        return NewOption(values.pop("id"), values.pop("surface"), OptionValues(**values))
 
 
 class CatalogOptionChangesSchema(OptionFieldsSchema):
     """Loaded with `partial=True`."""
 
+    added_finishes = FinishNames("Appended to the door's current finishes.")
+    removed_finishes = FinishNames("Removed from the door's current finishes.")
 
-class NewCatalogOptionSchema(OptionFieldsSchema):
-    surface = StringEnum(Surface, required=True)
+    @validates_schema
+    def validate_finishes(self, values: dict[str, Any], **_kwargs: Any) -> None:
+        if "finishes" in values and values.keys() & {"added_finishes", "removed_finishes"}:
+            raise ValidationError({"finishes": ["Must be omitted with addedFinishes or removedFinishes."]})
+
+    @post_load
+    def build_edit(self, values: dict[str, Any], **_kwargs: Any) -> OptionEdit:
+        return OptionEdit(
+            added_finishes=values.pop("added_finishes", []),
+            removed_finishes=values.pop("removed_finishes", []),
+            values=OptionValues(**values),
+        )
 
 
-class CatalogOptionSchema(ResponseSchema, NewCatalogOptionSchema):
+class OptionPositionSchema(CamelCaseSchema):
+    before_option_id = fields.UUID(
+        required=True, allow_none=True, metadata={"description": "Null for the end."}
+    )
+
+
+class CatalogOptionSchema(ResponseSchema, OptionFieldsSchema):
     id = fields.UUID()
+    owner_id = fields.UUID(
+        allow_none=True, metadata={"description": "Null unless it is a designer's own material."}
+    )
+    surface = StringEnum(Surface)
+    code = Text(0, MAX_SUPPLIER_REFERENCE_LENGTH)
+    texture_file_id = fields.UUID(metadata={"description": "A uniform image if isPlainColor is true."})
+    is_plain_color = fields.Boolean()
     thumbnail_file_id = fields.UUID()
 
 
-class NewDoorFinishSchema(CamelCaseSchema):
+class NewDoorFinishSchema(FinishFieldsSchema):
+    id = fields.UUID(load_default=uuid4)
     name = Text(1, MAX_NAME_LENGTH, required=True, metadata={"description": "Unique, ignoring letter case."})
-    base_color = HexColor(required=True)
     material = StringEnum(Material, required=True)
-    texture_file_id = fields.UUID(allow_none=True)
-    texture_width_mm = BoundedInteger(*TEXTURE_WIDTH_RANGE_MM)
+
+    @post_load
+    def build_new_finish(self, values: dict[str, Any], **_kwargs: Any) -> NewDoorFinish:
+        return NewDoorFinish(values.pop("id"), values.pop("name"), FinishValues(**values))
 
 
-class DoorFinishSchema(ResponseSchema, NewDoorFinishSchema):
-    thumbnail_file_id = fields.UUID()
+class DoorFinishChangesSchema(FinishFieldsSchema):
+    @post_load
+    def build_values(self, values: dict[str, Any], **_kwargs: Any) -> FinishValues:
+        return FinishValues(**values)
 
 
-class ProjectTemplateSchema(ResponseSchema):
+class DoorFinishSchema(ResponseSchema, FinishFieldsSchema):
     id = fields.UUID()
-    name = fields.String()
+    name = Text(1, MAX_NAME_LENGTH)
     thumbnail_file_id = fields.UUID()
-    door_option_id = fields.UUID()
-    door_finish = fields.String()
-    wall_option_id = fields.UUID()
-    rear_wall_option_id = fields.UUID(allow_none=True)
-    ceiling_option_id = fields.UUID()
-    floor_option_id = fields.UUID()
 
 
 class CatalogQuerySchema(CamelCaseSchema):

@@ -1,1 +1,1 @@
-"""Catalog options, door finishes and templates."""
+"""Catalog options, door finishes, templates and designers' own materials."""

@@ -4,7 +4,7 @@ from uuid import UUID
 from sqlalchemy import select
 
 from liftelier.models.base import db
-from liftelier.models.catalog import SURFACES_BY_OPTION_FIELD, CatalogOption, DoorFinish, ProjectTemplate
+from liftelier.models.catalog import CatalogOption, DoorFinish, ProjectTemplate
 from liftelier.models.counters import Counter, CounterName
 
 
@@ -16,27 +16,46 @@ class Catalog:
     templates: list[ProjectTemplate]
 
 
+@dataclass(frozen=True)
+class TemplateList:
+    items: list[ProjectTemplate]
+
+
 def get_catalog_if_changed(known_revision: int | None) -> Catalog | None:
     # Read first: if an edit commits during this function, the older revision makes the app fetch again.
     revision = db.session.get_one(Counter, CounterName.CATALOG_REVISION).value
     if revision == known_revision:
         return None
-    templates = db.session.scalars(select(ProjectTemplate).order_by(ProjectTemplate.sort_order)).all()
-    options = list(
-        db.session.scalars(select(CatalogOption).order_by(CatalogOption.sort_order, CatalogOption.code))
-    )
+    options, finishes = list_options(), list_finishes()
+    templates = [
+        template
+        for template in list_templates().items
+        if template.active and has_available_parts(template, options, finishes)
+    ]
+    return Catalog(revision, options, finishes, templates)
+
+
+def list_options(owner_id: UUID | None = None) -> list[CatalogOption]:
+    """Return the catalog's options, or the own materials of `owner_id`. Retired ones are included."""
+    statement = select(CatalogOption).where(CatalogOption.owner_id == owner_id)
+    return list(db.session.scalars(statement.order_by(CatalogOption.sort_order, CatalogOption.code)))
+
+
+def list_finishes() -> list[DoorFinish]:
+    return list(db.session.scalars(select(DoorFinish).order_by(DoorFinish.name)))
+
+
+def list_templates() -> TemplateList:
+    statement = select(ProjectTemplate).order_by(ProjectTemplate.sort_order, ProjectTemplate.name)
+    return TemplateList(list(db.session.scalars(statement)))
+
+
+def has_available_parts(
+    template: ProjectTemplate, options: list[CatalogOption], finishes: list[DoorFinish]
+) -> bool:
     active_options = {option.id: option for option in options if option.active}
-    return Catalog(
-        revision=revision,
-        options=options,
-        door_finishes=list(db.session.scalars(select(DoorFinish).order_by(DoorFinish.name))),
-        templates=[template for template in templates if _is_available(template, active_options)],
-    )
-
-
-def _is_available(template: ProjectTemplate, active_options: dict[UUID, CatalogOption]) -> bool:
-    option_ids = {getattr(template, field) for field in SURFACES_BY_OPTION_FIELD} - {None}
-    return (
-        option_ids <= active_options.keys()
-        and template.door_finish in active_options[template.door_option_id].finishes
-    )
+    active_finish_names = {finish.name for finish in finishes if finish.active}
+    if template.option_ids - active_options.keys() or template.finish_names - active_finish_names:
+        return False
+    door = active_options[UUID(template.design["doorOptionId"])]
+    return template.design.get("doorFinish") in [None, *door.finishes]

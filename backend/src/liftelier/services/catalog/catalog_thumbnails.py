@@ -1,43 +1,61 @@
-from uuid import UUID
+"""Renders the thumbnail of an option or door finish, and invalidates those of the designs that use it."""
 
-from PIL import Image
+from sqlalchemy import ColumnElement, or_, select, update
 
-from liftelier.clients import media_store
 from liftelier.clients.image_pool import run_in_image_pool
-from liftelier.models.catalog import CatalogOption, DoorFinish
-from liftelier.models.files import FilePurpose
-from liftelier.services.files import file_storage
-from liftelier.services.files.images import encode_jpeg
+from liftelier.models.base import db
+from liftelier.models.catalog import (
+    FINISH_FIELDS,
+    SURFACES_BY_OPTION_FIELD,
+    CatalogOption,
+    DoorFinish,
+    ProjectTemplate,
+)
+from liftelier.models.projects import Project
+from liftelier.services.catalog.catalog_images import load_image, store_image
 from liftelier.services.thumbnails import render_finish_thumbnail, render_option_thumbnail
 
+TEXTURE_FIELDS = {"texture_file_id", "texture_width_mm", "base_color", "repeat_mode"}
+APPEARANCE_FIELDS = {*TEXTURE_FIELDS, "material", "layout"}
 
-def create_option_thumbnail(option: CatalogOption) -> UUID:
+
+def refresh_option_thumbnails(option: CatalogOption) -> None:
+    if option.thumbnail_file_id:
+        _clear_project_thumbnails(
+            or_(*(getattr(Project, field) == option.id for field in SURFACES_BY_OPTION_FIELD))
+        )
+        for template in db.session.scalars(select(ProjectTemplate)):
+            template.is_thumbnail_stale |= option.id in template.option_ids
     thumbnail = run_in_image_pool(
         render_option_thumbnail,
         surface=option.surface,
         layout=option.layout,
         material=option.material,
         base_color=option.base_color,
-        texture=_load_texture(option.texture_file_id),
+        texture=load_image(option.texture_file_id),
         texture_width_mm=option.texture_width_mm,
     )
-    return _store_thumbnail(thumbnail)
+    option.thumbnail_file_id = store_image(thumbnail, option.owner_id)
 
 
-def create_finish_thumbnail(finish: DoorFinish) -> UUID:
+def refresh_finish_thumbnails(finish: DoorFinish) -> None:
+    if finish.thumbnail_file_id:
+        _clear_project_thumbnails(or_(*(getattr(Project, field) == finish.name for field in FINISH_FIELDS)))
+        for template in db.session.scalars(select(ProjectTemplate)):
+            template.is_thumbnail_stale |= finish.name in template.finish_names
     thumbnail = run_in_image_pool(
         render_finish_thumbnail,
         material=finish.material,
         base_color=finish.base_color,
-        texture=_load_texture(finish.texture_file_id) if finish.texture_file_id else None,
+        texture=load_image(finish.texture_file_id) if finish.texture_file_id else None,
     )
-    return _store_thumbnail(thumbnail)
+    finish.thumbnail_file_id = store_image(thumbnail)
 
 
-def _load_texture(file_id: UUID) -> Image.Image:
-    with Image.open(media_store.get_path(file_id)) as texture:
-        return run_in_image_pool(texture.convert, "RGB")
-
-
-def _store_thumbnail(thumbnail: Image.Image) -> UUID:
-    return file_storage.store_image(run_in_image_pool(encode_jpeg, thumbnail), FilePurpose.CATALOG_TEXTURE).id
+def _clear_project_thumbnails(condition: ColumnElement[bool]) -> None:
+    """The app renders a new thumbnail for a project that has none."""
+    db.session.execute(
+        update(Project)
+        .where(condition, Project.thumbnail_file_id.is_not(None))
+        .values(thumbnail_file_id=None)
+    )

@@ -7,10 +7,12 @@ from sqlalchemy import ColumnElement, exists, or_, select
 
 from liftelier.errors import InvalidFieldError
 from liftelier.models.base import db
+from liftelier.models.catalog import CatalogOption
 from liftelier.models.files import FilePurpose, StoredFile
 from liftelier.models.projects import Project
-from liftelier.models.tickets import Ticket, TicketStatus
+from liftelier.models.tickets import Ticket
 from liftelier.services.accounts.identity import Identity
+from liftelier.services.projects.project_sharing import is_option_in_project, is_project_shared_by_ticket
 
 
 def find_readable_file(identity: Identity, file_id: UUID) -> StoredFile | None:
@@ -36,15 +38,26 @@ def _can_read(identity: Identity) -> ColumnElement[bool]:
         exists().where(Ticket.id == StoredFile.ticket_id, Ticket.owner_id == identity.user_id),
     ]
     if identity.is_staff:
-        conditions += [StoredFile.ticket_id.is_not(None), _is_in_project_of_open_ticket()]
+        conditions += [
+            StoredFile.ticket_id.is_not(None),
+            _is_in_project_of_open_ticket(),
+            _is_in_material_of_open_ticket(),
+        ]
     return or_(*conditions)
 
 
 def _is_in_project_of_open_ticket() -> ColumnElement[bool]:
     return exists().where(
         (Project.ceiling_upload_id == StoredFile.id) | (Project.thumbnail_file_id == StoredFile.id),
-        Ticket.project_id == Project.id,
-        Ticket.status != TicketStatus.CLOSED,
+        is_project_shared_by_ticket(),
+    )
+
+
+def _is_in_material_of_open_ticket() -> ColumnElement[bool]:
+    return exists().where(
+        (CatalogOption.texture_file_id == StoredFile.id) | (CatalogOption.thumbnail_file_id == StoredFile.id),
+        is_option_in_project(),
+        is_project_shared_by_ticket(),
     )
 
 

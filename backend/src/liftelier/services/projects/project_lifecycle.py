@@ -47,7 +47,7 @@ def create_project(identity: Identity, new_project: NewProject) -> tuple[Project
         "created_at": created_at,
         "updated_at": created_at,
     }
-    project = Project(**resolve_options(new_project.values) | server_values)
+    project = Project(**resolve_options(identity.user_id, new_project.values) | server_values)
     db.session.add(project)
     return project, True
 
@@ -62,7 +62,7 @@ def edit_project(identity: Identity, project_id: UUID, edit: ProjectEdit) -> Pro
     if edit_time is None:
         return project
     changes = project_merge.select_newer_changes(project, edit.changes, edit_time)
-    changes = project_files.resolve_files(project, resolve_options(changes))
+    changes = project_files.resolve_files(project, resolve_options(identity.user_id, changes))
 
     previous_thumbnail_id = project.thumbnail_file_id
     project_merge.apply_changes(project, changes, edit_time)

@@ -1,22 +1,19 @@
+from uuid import UUID
+
 from sqlalchemy import select
 
 from liftelier.errors import InvalidFieldError
 from liftelier.models.base import db
-from liftelier.models.catalog import SURFACES_BY_OPTION_FIELD, CatalogOption, DoorFinish, Surface
+from liftelier.models.catalog import SURFACES_BY_OPTION_FIELD, CatalogOption, DoorFinish
 from liftelier.services.projects.project_inputs import FieldValues, get_id
 
-SURFACES_BY_PROJECT_FIELD = SURFACES_BY_OPTION_FIELD | {
-    "left_wall_option_id": Surface.WALL,
-    "right_wall_option_id": Surface.WALL,
-}
 
-
-def resolve_options(changes: FieldValues) -> FieldValues:
+def resolve_options(owner_id: UUID, changes: FieldValues) -> FieldValues:
     """Validate the catalog references in `changes`, and default the door's finish.
 
     Retired options and finishes are accepted: offline edits, duplicates and undo still name them.
     """
-    options_by_field = _load_options(changes)
+    options_by_field = _load_options(owner_id, changes)
     trim_finish = changes.get("trim_finish")
     if trim_finish is not None and db.session.get(DoorFinish, trim_finish) is None:
         raise InvalidFieldError("trim_finish", f"{trim_finish} is not a door finish.")
@@ -25,17 +22,20 @@ def resolve_options(changes: FieldValues) -> FieldValues:
     return changes
 
 
-def _load_options(changes: FieldValues) -> dict[str, CatalogOption]:
-    """Return the option of each field that names one. It must belong to that field's surface."""
+def _load_options(owner_id: UUID, changes: FieldValues) -> dict[str, CatalogOption]:
+    """Return the option of each field that names one. It must have that surface and no other owner."""
     ids_by_field = {
-        field: option_id for field in SURFACES_BY_PROJECT_FIELD if (option_id := get_id(changes, field))
+        field: option_id for field in SURFACES_BY_OPTION_FIELD if (option_id := get_id(changes, field))
     }
     if not ids_by_field:
         return {}
-    options = db.session.scalars(select(CatalogOption).where(CatalogOption.id.in_(ids_by_field.values())))
+    is_selectable = CatalogOption.owner_id.is_(None) | (CatalogOption.owner_id == owner_id)
+    options = db.session.scalars(
+        select(CatalogOption).where(CatalogOption.id.in_(ids_by_field.values()), is_selectable)
+    )
     options_by_id = {option.id: option for option in options}
     for field, option_id in ids_by_field.items():
-        surface = SURFACES_BY_PROJECT_FIELD[field]
+        surface = SURFACES_BY_OPTION_FIELD[field]
         if option_id not in options_by_id or options_by_id[option_id].surface is not surface:
             raise InvalidFieldError(field, f"{option_id} is not a {surface} option.")
     return {field: options_by_id[option_id] for field, option_id in ids_by_field.items()}

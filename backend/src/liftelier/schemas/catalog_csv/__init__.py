@@ -1,0 +1,1 @@
+"""The CSV format of `flask catalog import` and `export`."""

@@ -1,0 +1,1 @@
+"""Converts photos of material samples to textures that tile."""
