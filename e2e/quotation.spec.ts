@@ -13,8 +13,7 @@ const DUPLICATE_NAME = 'Grand Hotel copy';
 async function designHotelLift(page) {
   await tapButton(page, 'New project');
   await page.getByRole('textbox', { name: 'Name' }).fill(PROJECT_NAME);
-  await page.getByRole('button', { name: 'Cabin size' }).click();
-  await page.getByRole('radio', { name: '1600 × 1400' }).click();
+  await page.getByRole('radio', { name: 'Office or hotel' }).click();
   await tapButton(page, 'Create project');
 
   await chooseOption(page, 'Centre opening, two panel');
@@ -28,6 +27,7 @@ async function designHotelLift(page) {
   await confirmPrint(page);
 
   await tapButton(page, 'Size & fittings');
+  await chooseOption(page, 'Fittings');
   await chooseOption(page, 'Flat');
   await tapButton(page, 'Save details');
   await finishFromCeilingStep(page);

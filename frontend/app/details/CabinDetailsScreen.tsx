@@ -7,5 +7,9 @@ import type { ScreenProps } from '@/types/navigation';
 
 export function CabinDetailsScreen({ route }: ScreenProps<'CabinDetails'>): ReactNode {
   const project = useProject(route.params.projectId);
-  return project ? <CabinDetails project={project} /> : <MissingProject />;
+  return project ? (
+    <CabinDetails project={project} initialSection={route.params.section ?? 'size'} />
+  ) : (
+    <MissingProject />
+  );
 }

@@ -6,13 +6,8 @@ import { Divider } from '@/components/ui/Divider';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/config/theme';
-import { usePreferences } from '@/contexts/PreferencesContext';
-import {
-  ACCESSIBILITY_DISCLAIMER,
-  buildAccessibilityChecklist,
-  STANDARD_NAMES,
-} from '@/domain/cabin/accessibility/checklist';
-import { resolveAccessibilityStandard } from '@/services/preferences';
+import { ACCESSIBILITY_DISCLAIMER, STANDARD_NAMES } from '@/domain/cabin/accessibility/checklist';
+import { useAccessibilityChecklist } from '@/hooks/design/useAccessibilityChecklist';
 import type { CabinDesign, DesignValues } from '@/types/design';
 
 import { ChecklistRow } from './ChecklistRow';
@@ -29,9 +24,7 @@ export interface ChecklistProps {
 }
 
 export function Checklist({ title, design, onChange }: ChecklistProps & { title: string }): ReactNode {
-  const { units } = usePreferences();
-  const standard = resolveAccessibilityStandard(design.accessibilityStandard);
-  const { standardName, items } = buildAccessibilityChecklist(design, standard, units);
+  const { standard, standardName, items } = useAccessibilityChecklist(design);
 
   return (
     <View>

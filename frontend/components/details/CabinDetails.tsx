@@ -1,46 +1,90 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { CabinFormLayout } from '@/components/cabin/CabinFormLayout';
+import { PreviewFormLayout, usePreviewHeight } from '@/components/cabin/PreviewFormLayout';
 import { Button } from '@/components/ui/Button';
-import { FormTextField } from '@/components/ui/FormTextField';
 import { useDiscardGuard } from '@/components/ui/modals/useDiscardGuard';
-import { Screen } from '@/components/ui/Screen';
-import { ScreenHeader } from '@/components/ui/ScreenHeader';
-import { MAX_NOTES_LENGTH } from '@/domain/projects/projectNotes';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { VisualizerHeader } from '@/components/visualizer/VisualizerHeader';
+import { sizes, spacing } from '@/config/theme';
+import { getFieldPart, getPartSection, SECTION_PARTS } from '@/domain/cabin/detailsView';
+import { resolveCabin } from '@/domain/cabinLayout/resolveCabin';
 import { useCabinDesign } from '@/hooks/design/useCabinDesign';
 import { useCabinDetailsDraft } from '@/hooks/design/useCabinDetailsDraft';
+import { createThemedStyles } from '@/hooks/ui/createThemedStyles';
 import type { Project } from '@/types/api';
+import type { Choice } from '@/types/choice';
+import type { DetailsSection } from '@/types/design';
 
-import { CabinSizeFields } from './CabinSizeFields';
-import { FittingFields } from './FittingFields';
+import { AdjustmentsButton } from './AdjustmentsButton';
+import { DetailsCabin } from './DetailsCabin';
+import { SectionFields } from './SectionFields';
 
-/** The size, fittings and notes in a sheet below a live preview. */
-export function CabinDetails({ project }: { project: Project }): ReactNode {
+const SECTION_CHOICES: Choice<DetailsSection>[] = [
+  { value: 'size', label: 'Size' },
+  { value: 'entrances', label: 'Entrances' },
+  { value: 'fittings', label: 'Fittings' },
+  { value: 'notes', label: 'Notes' },
+];
+
+interface CabinDetailsProps {
+  project: Project;
+  initialSection: DetailsSection;
+}
+
+/** Size & fittings: a draft of everything outside the four steps, in a sheet below a live preview. */
+export function CabinDetails({ project, initialSection }: CabinDetailsProps): ReactNode {
+  const styles = useStyles();
+  const headerHeight = useSafeAreaInsets().top + spacing.sm + sizes.touchTarget;
+  const previewHeight = usePreviewHeight(headerHeight);
+  const [part, setPart] = useState(SECTION_PARTS[initialSection]);
   const draft = useCabinDetailsDraft(project);
-  const design = useCabinDesign(draft.previewValues);
+  // The lights are on to show their color.
+  const design = useCabinDesign({ ...draft.values, lightsOn: true });
+  const adjustments = design ? resolveCabin(design).adjustments : [];
   const { discardDialog, leaveScreen } = useDiscardGuard(draft.hasUnsavedChanges);
 
+  function saveDetails(): void {
+    if (draft.firstInvalidField) {
+      setPart(getFieldPart(draft.firstInvalidField));
+      draft.showErrors(draft.firstInvalidField);
+      return;
+    }
+    draft.saveDraft();
+    leaveScreen();
+  }
+
   return (
-    <Screen>
-      <ScreenHeader title="Cabin details" exit="close" />
-      <CabinFormLayout
-        design={design}
-        preset="corner"
-        footer={<Button label="Save details" onPress={() => draft.saveDraft(leaveScreen)} />}
+    <View role="main" style={styles.screen}>
+      <View style={styles.header}>
+        <VisualizerHeader title="Size & fittings" action={null} />
+      </View>
+      <PreviewFormLayout
+        preview={
+          design && (
+            <DetailsCabin design={design} part={part} height={previewHeight} topInset={headerHeight} />
+          )
+        }
+        previewOverlay={adjustments.length > 0 && <AdjustmentsButton adjustments={adjustments} />}
+        topInset={headerHeight}
+        footer={<Button label="Save details" onPress={saveDetails} />}
       >
-        <CabinSizeFields {...draft.sizeForm} />
-        <FittingFields fittings={draft.previewValues} onChange={draft.changeFittings} />
-        <FormTextField
-          control={draft.notesForm.control}
-          name="notes"
-          label="Notes"
-          placeholder="Anything the manufacturer should know"
-          hint="Printed in the PDF."
-          characterLimit={MAX_NOTES_LENGTH}
-          multiline
+        <SegmentedControl
+          label="Section"
+          choices={SECTION_CHOICES}
+          value={getPartSection(part)}
+          isCompact
+          onChange={(section) => setPart(SECTION_PARTS[section])}
         />
-      </CabinFormLayout>
+        <SectionFields part={part} draft={draft} design={design} onEditPart={setPart} />
+      </PreviewFormLayout>
       {discardDialog}
-    </Screen>
+    </View>
   );
 }
+
+const useStyles = createThemedStyles((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.surface },
+  header: { position: 'absolute', width: '100%', zIndex: 1 },
+}));

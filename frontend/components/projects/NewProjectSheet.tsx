@@ -1,20 +1,23 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 
-import { CabinSizeFields } from '@/components/details/CabinSizeFields';
 import { Button } from '@/components/ui/Button';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { Sheet } from '@/components/ui/modals/Sheet';
-import { DEFAULT_DESIGN_VALUES } from '@/domain/projects/projectRules';
+import { usePreferences } from '@/contexts/PreferencesContext';
+import { type LiftTypeId, listLiftTypes } from '@/domain/cabin/sizePresets';
+import { getTemplateChanges } from '@/domain/design/templateChanges';
 import { useCatalog } from '@/hooks/catalog/useCatalog';
-import { useCabinSizeForm } from '@/hooks/design/useCabinSizeForm';
 import { useProjectNameForm } from '@/hooks/projects/useProjectNameForm';
 import { useProjectActions } from '@/hooks/projects/useProjects';
 import { useDeferredAction } from '@/hooks/ui/useDeferredAction';
-import type { CabinSize } from '@/types/design';
+import { useToday } from '@/hooks/ui/useToday';
 import { formatDate } from '@/utils/dates';
 
+import { LiftTypePicker } from './LiftTypePicker';
 import { TemplatePicker } from './TemplatePicker';
+
+const DEFAULT_LIFT_TYPE_ID: LiftTypeId = 'apartment';
 
 interface NewProjectSheetProps {
   isVisible: boolean;
@@ -26,29 +29,30 @@ export function NewProjectSheet({ isVisible, onClose }: NewProjectSheetProps): R
   const { catalog } = useCatalog();
   const { createProject } = useProjectActions();
   const { deferAction, runDeferredAction } = useDeferredAction();
-  const nameForm = useProjectNameForm(`Cabin ${formatDate(new Date())}`);
-  const { form: sizeForm, enteredSize } = useCabinSizeForm(DEFAULT_DESIGN_VALUES);
+  const nameForm = useProjectNameForm(`Cabin ${formatDate(useToday())}`);
+  const [liftTypeId, setLiftTypeId] = useState(DEFAULT_LIFT_TYPE_ID);
   const [templateId, setTemplateId] = useState<string>();
-  const templates = catalog?.templates ?? [];
-  const template = templates.find(({ id }) => id === templateId);
+  const liftTypes = listLiftTypes(usePreferences().units);
+  const liftType = liftTypes.find(({ id }) => id === liftTypeId);
+  const template = catalog?.templates.find(({ id }) => id === templateId);
 
   // Creating after the dismissal means that a double tap creates one project.
-  function closeAndCreateProject(name: string, size: CabinSize): void {
+  const submitForm = nameForm.handleSubmit(({ name }) => {
     deferAction(() => {
-      const projectId = createProject({ name, ...template?.design, ...size });
+      const projectId = createProject({
+        name,
+        ...(template && getTemplateChanges(template)),
+        ...liftType?.values,
+      });
       navigation.navigate('Wizard', { projectId });
     });
     onClose();
-  }
-
-  const submitForms = nameForm.handleSubmit(({ name }) =>
-    sizeForm.handleSubmit((size) => closeAndCreateProject(name, size))(),
-  );
+  });
 
   function handleDismissal(): void {
     runDeferredAction();
     nameForm.reset(undefined, { keepDirtyValues: false });
-    sizeForm.reset();
+    setLiftTypeId(DEFAULT_LIFT_TYPE_ID);
     setTemplateId(undefined);
   }
 
@@ -56,14 +60,14 @@ export function NewProjectSheet({ isVisible, onClose }: NewProjectSheetProps): R
     <Sheet
       title="New project"
       isVisible={isVisible}
-      hasUnsavedChanges={nameForm.formState.isDirty || sizeForm.formState.isDirty}
+      hasUnsavedChanges={nameForm.formState.isDirty}
       onClose={onClose}
       onDismissed={handleDismissal}
-      footer={<Button label="Create project" onPress={submitForms} />}
+      footer={<Button label="Create project" onPress={submitForm} />}
     >
       <FormTextField control={nameForm.control} name="name" label="Name" isClearable enterKeyHint="done" />
-      <CabinSizeFields form={sizeForm} enteredSize={enteredSize} isInitiallyCollapsed />
-      <TemplatePicker templates={templates} selectedId={template?.id} onSelect={setTemplateId} />
+      <LiftTypePicker liftTypes={liftTypes} selectedId={liftTypeId} onSelect={setLiftTypeId} />
+      <TemplatePicker label="Start from" hasBlankChoice selectedId={template?.id} onSelect={setTemplateId} />
     </Sheet>
   );
 }

@@ -7,6 +7,7 @@ import { useProjectActions } from '@/hooks/projects/useProjects';
 import type { Project } from '@/types/api';
 import { showToast } from '@/utils/showToast';
 
+import { ApplyTemplateSheet } from './ApplyTemplateSheet';
 import { CompareSheet } from './CompareSheet';
 import { RenameDialog } from './RenameDialog';
 
@@ -21,7 +22,7 @@ interface ProjectMenuProps {
 export function ProjectMenu({ project, isVisible, onClose, extraActions = [] }: ProjectMenuProps): ReactNode {
   const { deleteProject, duplicateProject } = useProjectActions();
   const { showProjectList } = useProjectNavigation();
-  const [openModal, setOpenModal] = useState<'rename' | 'compare' | 'delete' | null>(null);
+  const [openModal, setOpenModal] = useState<'rename' | 'template' | 'compare' | 'delete' | null>(null);
   const closeModal = (): void => setOpenModal(null);
 
   function showDuplicate(): void {
@@ -44,6 +45,7 @@ export function ProjectMenu({ project, isVisible, onClose, extraActions = [] }: 
       onBeforeDismiss: () => duplicateProject(project.id),
       onPress: showDuplicate,
     },
+    { label: 'Apply a template', icon: 'color-wand-outline', onPress: () => setOpenModal('template') },
     { label: 'Compare', icon: 'swap-horizontal-outline', onPress: () => setOpenModal('compare') },
     { label: 'Delete', icon: 'trash-outline', isDestructive: true, onPress: () => setOpenModal('delete') },
   ];
@@ -51,6 +53,7 @@ export function ProjectMenu({ project, isVisible, onClose, extraActions = [] }: 
   return (
     <>
       <ActionSheet title={project.name} actions={actions} isVisible={isVisible} onClose={onClose} />
+      <ApplyTemplateSheet project={project} isVisible={openModal === 'template'} onClose={closeModal} />
       <RenameDialog project={project} isVisible={openModal === 'rename'} onClose={closeModal} />
       <CompareSheet project={project} isVisible={openModal === 'compare'} onClose={closeModal} />
       <Dialog

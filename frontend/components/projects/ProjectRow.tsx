@@ -9,7 +9,7 @@ import { Text } from '@/components/ui/Text';
 import { useIsLargeText } from '@/components/ui/useIsLargeText';
 import { radii, spacing } from '@/config/theme';
 import { usePreferences } from '@/contexts/PreferencesContext';
-import { formatDimensions } from '@/domain/cabin/lengths';
+import { formatFloorSize } from '@/domain/cabin/cabinSize';
 import { useProjectNavigation } from '@/hooks/projects/useProjectNavigation';
 import { useSyncStatus } from '@/hooks/projects/useSyncStatus';
 import { useToday } from '@/hooks/ui/useToday';
@@ -38,7 +38,7 @@ function ProjectOverview({ project }: { project: Project }): ReactNode {
   const thumbnail = <ProjectThumbnail project={project} style={styles.thumbnail} />;
   const size = (
     <Text variant="caption" color="onSurfaceVariant">
-      {formatDimensions([project.cabinWidthMm, project.cabinDepthMm], units)}
+      {formatFloorSize(project, units)}
     </Text>
   );
   const statuses = (

@@ -2,37 +2,43 @@ import range from 'lodash/range';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { StoredImage } from '@/components/media/StoredImage';
+import { BlankCabinPictogram } from '@/components/pictograms/BlankCabinPictogram';
 import { Banner } from '@/components/ui/Banner';
 import { Field } from '@/components/ui/Field';
-import { Icon } from '@/components/ui/Icon';
 import { SelectableTile, TILE_INSET_POINTS } from '@/components/ui/SelectableTile';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { radii, spacing } from '@/config/theme';
 import { useCatalog } from '@/hooks/catalog/useCatalog';
 import { useFontScale } from '@/hooks/ui/useFontScale';
-import type { ProjectTemplate } from '@/types/api';
 
-const TILE_WIDTH_POINTS = 104;
-const TILE_HEIGHT_POINTS = 136;
+import { TemplatePicture } from './TemplatePicture';
+
+const TILE_WIDTH_POINTS = 98;
+const TILE_HEIGHT_POINTS = 124;
 // Wide enough for one word of a label at the largest text size.
 const MAX_TILE_SCALE = 1.5;
 const SKELETON_TILE_COUNT = 3;
 
 interface TemplatePickerProps {
-  templates: ProjectTemplate[];
-  /** Undefined selects the blank cabin. */
+  label: string;
+  /** Offers a blank cabin, whose id is undefined. */
+  hasBlankChoice?: boolean;
   selectedId: string | undefined;
   onSelect: (templateId: string | undefined) => void;
 }
 
-export function TemplatePicker({ templates, selectedId, onSelect }: TemplatePickerProps): ReactNode {
+export function TemplatePicker({
+  label,
+  hasBlankChoice = false,
+  selectedId,
+  onSelect,
+}: TemplatePickerProps): ReactNode {
   const tileScale = Math.min(useFontScale(), MAX_TILE_SCALE);
   const { catalog, error, refresh } = useCatalog();
   const tileSize = { width: TILE_WIDTH_POINTS * tileScale, height: TILE_HEIGHT_POINTS * tileScale };
 
   return (
-    <Field label="Start from">
+    <Field label={label}>
       {!catalog && error && (
         <Banner
           tone="error"
@@ -43,30 +49,32 @@ export function TemplatePicker({ templates, selectedId, onSelect }: TemplatePick
       )}
       <ScrollView
         role="radiogroup"
-        aria-label="Start from"
+        aria-label={label}
         horizontal
         keyboardShouldPersistTaps="handled"
         showsHorizontalScrollIndicator={false}
         style={styles.scroller}
         contentContainerStyle={styles.tiles}
       >
-        <SelectableTile
-          {...tileSize}
-          label="Blank cabin"
-          isSelected={selectedId === undefined}
-          onPress={() => onSelect(undefined)}
-        >
-          <Icon name="cube-outline" size={36} color="onSurfaceMuted" />
-        </SelectableTile>
-        {templates.map(({ id, name, thumbnailFileId }) => (
+        {hasBlankChoice && (
           <SelectableTile
             {...tileSize}
-            key={id}
-            label={name}
-            isSelected={id === selectedId}
-            onPress={() => onSelect(id)}
+            label="Blank"
+            isSelected={selectedId === undefined}
+            onPress={() => onSelect(undefined)}
           >
-            <StoredImage fileId={thumbnailFileId} style={StyleSheet.absoluteFill} />
+            <BlankCabinPictogram />
+          </SelectableTile>
+        )}
+        {catalog?.templates.map((template) => (
+          <SelectableTile
+            {...tileSize}
+            key={template.id}
+            label={template.name}
+            isSelected={template.id === selectedId}
+            onPress={() => onSelect(template.id)}
+          >
+            <TemplatePicture template={template} />
           </SelectableTile>
         ))}
         {!catalog && !error && (

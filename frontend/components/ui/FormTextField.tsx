@@ -1,11 +1,5 @@
 import type { ReactNode } from 'react';
-import {
-  type Control,
-  type FieldPath,
-  type FieldPathByValue,
-  type FieldValues,
-  useController,
-} from 'react-hook-form';
+import { type Control, type FieldPathByValue, type FieldValues, useController } from 'react-hook-form';
 
 import { TextField, type TextFieldProps } from './TextField';
 
@@ -15,21 +9,18 @@ interface FormTextFieldProps<Values extends FieldValues, Output> extends Omit<
 > {
   control: Control<Values, unknown, Output>;
   name: FieldPathByValue<Values, string>;
-  /** Another field whose error depends on this one's value. */
-  dependentName?: FieldPath<Values>;
 }
 
 /** A TextField bound to a react-hook-form field. */
 export function FormTextField<Values extends FieldValues, Output>({
   control,
   name,
-  dependentName,
   ...props
 }: FormTextFieldProps<Values, Output>): ReactNode {
   const {
     field: { ref, value, onChange, onBlur },
     fieldState,
-  } = useController({ control, name, rules: { deps: dependentName } });
+  } = useController({ control, name });
 
   return (
     <TextField

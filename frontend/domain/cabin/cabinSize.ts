@@ -2,7 +2,7 @@ import mapValues from 'lodash/mapValues';
 import { z } from 'zod';
 
 import { pickCabinSize } from '@/domain/design/resolveDesign';
-import type { CabinSize, LengthUnits } from '@/types/design';
+import type { CabinSize, FloorSize, LengthUnits } from '@/types/design';
 
 import { formatLengthInput, formatLengthRange, type LengthRange, parseLengthInRange } from './lengthInput';
 import { formatDimensions } from './lengths';
@@ -10,56 +10,13 @@ import { formatDimensions } from './lengths';
 /** The five size fields as typed. */
 export type CabinSizeInput = Record<keyof CabinSize, string>;
 
-export interface SizePreset {
-  name: string;
-  description: string;
-  /** A preset leaves both heights as they are. */
-  size: Pick<CabinSize, 'cabinWidthMm' | 'cabinDepthMm' | 'doorWidthMm'>;
-}
-
-export const SIZE_PRESETS: readonly SizePreset[] = [
-  {
-    name: 'Home',
-    description: 'Fits most houses',
-    size: { cabinWidthMm: 900, cabinDepthMm: 1200, doorWidthMm: 700 },
-  },
-  {
-    name: '6 persons',
-    description: '450 kg · One wheelchair',
-    size: { cabinWidthMm: 1000, cabinDepthMm: 1300, doorWidthMm: 800 },
-  },
-  {
-    name: '8 persons',
-    description: '630 kg · Wheelchair and companion',
-    size: { cabinWidthMm: 1100, cabinDepthMm: 1400, doorWidthMm: 900 },
-  },
-  {
-    name: '8 persons, wide',
-    description: '544 kg · Common in India',
-    size: { cabinWidthMm: 1300, cabinDepthMm: 1100, doorWidthMm: 800 },
-  },
-  {
-    name: '13 persons, deep',
-    description: '1000 kg · Takes a stretcher',
-    size: { cabinWidthMm: 1100, cabinDepthMm: 2100, doorWidthMm: 900 },
-  },
-  {
-    name: '13 persons, wide',
-    description: '1000 kg · A wheelchair can turn',
-    size: { cabinWidthMm: 1600, cabinDepthMm: 1400, doorWidthMm: 900 },
-  },
-  {
-    name: '17 persons',
-    description: '1275 kg · A wheelchair can turn',
-    size: { cabinWidthMm: 2000, cabinDepthMm: 1400, doorWidthMm: 1100 },
-  },
-  {
-    name: 'US passenger',
-    description: 'ADA minimum with a centred door',
-    // 80 × 51 in with a 42 in door. The standard's rounded 2030 and 1065 mm would display below its inch minimum.
-    size: { cabinWidthMm: 2032, cabinDepthMm: 1295, doorWidthMm: 1067 },
-  },
-];
+export const SIZE_FIELDS = [
+  'cabinWidthMm',
+  'cabinDepthMm',
+  'cabinHeightMm',
+  'doorWidthMm',
+  'doorHeightMm',
+] as const;
 
 const MIN_DOOR_CLEARANCE_MM = 100;
 
@@ -71,12 +28,9 @@ export const SIZE_RANGES: Record<keyof CabinSize, LengthRange> = {
   doorHeightMm: { minMm: 1900, maxMm: 2900 },
 };
 
-/** Finds the preset with the floor size of `size`; the door does not affect a cabin's capacity. */
-export function findSizePreset(size: CabinSize): SizePreset | undefined {
-  return SIZE_PRESETS.find(
-    (preset) =>
-      preset.size.cabinWidthMm === size.cabinWidthMm && preset.size.cabinDepthMm === size.cabinDepthMm,
-  );
+/** Formats width × depth. */
+export function formatFloorSize(size: FloorSize, units: LengthUnits): string {
+  return formatDimensions([size.cabinWidthMm, size.cabinDepthMm], units);
 }
 
 /** Formats width × depth × height. */

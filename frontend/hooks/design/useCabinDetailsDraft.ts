@@ -1,60 +1,104 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import isMatch from 'lodash/isMatch';
-import { useState } from 'react';
-import { useForm, type UseFormReturn, useWatch } from 'react-hook-form';
-import { z } from 'zod';
+import isEqual from 'lodash/isEqual';
+import omit from 'lodash/omit';
+import { useEffect, useRef, useState } from 'react';
+import type { TextInput } from 'react-native';
 
-import { projectNotesSchema } from '@/domain/projects/projectNotes';
+import { usePreferences } from '@/contexts/PreferencesContext';
+import { SIZE_FIELDS } from '@/domain/cabin/cabinSize';
+import {
+  DETAILS_FIELDS,
+  type DetailsField,
+  type DetailsInput,
+  formatSizeTexts,
+  parseDetails,
+  parseSizeTexts,
+} from '@/domain/cabin/detailsInput';
 import { useProjectActions } from '@/hooks/projects/useProjects';
 import type { Project } from '@/types/api';
-import type { DesignValues } from '@/types/design';
-import { normalizeText } from '@/utils/text';
+import type { DesignValues, LengthUnits } from '@/types/design';
 
-import { type CabinSizeForm, useCabinSizeForm } from './useCabinSizeForm';
-
-const notesResolver = zodResolver(z.object({ notes: projectNotesSchema }));
-
-interface CabinDetailsDraft {
-  /** The project with the draft's valid values applied, and with the lights on to show their color. */
-  previewValues: DesignValues;
-  sizeForm: CabinSizeForm;
-  notesForm: UseFormReturn<{ notes: string }>;
-  hasUnsavedChanges: boolean;
-  changeFittings: (changes: Partial<DesignValues>) => void;
-  /** Queues the draft as one edit, or focuses the first invalid field. */
-  saveDraft: (onSaved: () => void) => Promise<void>;
+interface DraftFieldProps {
+  value: string;
+  error: string | undefined;
+  onChangeText: (text: string) => void;
+  onBlur: () => void;
+  ref: (input: TextInput | null) => void;
 }
 
+export interface CabinDetailsDraft {
+  /** The project with the draft's valid values applied. */
+  values: DesignValues;
+  hasUnsavedChanges: boolean;
+  firstInvalidField: DetailsField | undefined;
+  getFieldProps: (field: DetailsField) => DraftFieldProps;
+  changeValues: (changes: Partial<DesignValues>) => void;
+  changeUnits: (units: LengthUnits) => void;
+  /** Shows every error, and focuses `field` once it is rendered. */
+  showErrors: (field: DetailsField) => void;
+  /** Queues the draft as one edit. */
+  saveDraft: () => void;
+}
+
+/**
+ * Holds only what the user has chosen or typed. Every other value follows `project`, so another phone's change
+ * neither replaces typed text nor is overwritten by the save.
+ */
 export function useCabinDetailsDraft(project: Project): CabinDetailsDraft {
+  const { units, setUnits } = usePreferences();
   const { editProject } = useProjectActions();
-  const sizeForm = useCabinSizeForm(project);
-  const notesForm = useForm({
-    resolver: notesResolver,
-    defaultValues: { notes: project.notes },
-    mode: 'onChange',
-  });
-  const [fittings, setFittings] = useState<Partial<DesignValues>>({});
+  const [choices, setChoices] = useState<Partial<DesignValues>>({});
+  const [typedTexts, setTypedTexts] = useState<Partial<DetailsInput>>({});
+  // While the user types, only the errors that were already shown; null shows them all.
+  const [reportedFields, setReportedFields] = useState<DetailsField[] | null>(null);
+  const [focusRequest, setFocusRequest] = useState<{ field: DetailsField }>();
+  const inputsRef = useRef(new Map<DetailsField, TextInput | null>());
 
-  const notes = normalizeText(useWatch({ control: notesForm.control, name: 'notes' }));
-  // Untouched notes stay out of the edit, so that it cannot overwrite notes written on another phone.
-  const changes = { ...fittings, ...sizeForm.enteredSize, ...(notesForm.formState.isDirty && { notes }) };
+  const { input, size, textChanges, errors } = parseDetails(project, typedTexts, units);
+  const invalidFields = DETAILS_FIELDS.filter((field) => field in errors);
 
-  async function saveDraft(onSaved: () => void): Promise<void> {
-    const isValid =
-      (await sizeForm.form.trigger(undefined, { shouldFocus: true })) &&
-      (await notesForm.trigger(undefined, { shouldFocus: true }));
-    if (isValid) {
-      editProject(project.id, changes);
-      onSaved();
+  const [lastValidSize, setLastValidSize] = useState(size);
+  if (size && !isEqual(size, lastValidSize)) {
+    setLastValidSize(size);
+  }
+  const changes = { ...choices, ...lastValidSize, ...textChanges };
+  const values = { ...project, ...changes };
+
+  useEffect(() => {
+    if (focusRequest) {
+      inputsRef.current.get(focusRequest.field)?.focus();
     }
+  }, [focusRequest]);
+
+  function changeTexts(texts: Partial<DetailsInput>): void {
+    setTypedTexts((currentTexts) => ({ ...currentTexts, ...texts }));
   }
 
   return {
-    previewValues: { ...project, ...changes, lightsOn: true },
-    sizeForm,
-    notesForm,
-    hasUnsavedChanges: !sizeForm.enteredSize || !isMatch(project, changes),
-    changeFittings: (fittingChanges) => setFittings({ ...fittings, ...fittingChanges }),
-    saveDraft,
+    values,
+    hasUnsavedChanges: invalidFields.length > 0 || !isEqual(values, project),
+    firstInvalidField: invalidFields[0],
+    getFieldProps: (field) => ({
+      value: input[field],
+      error: (reportedFields ?? invalidFields).includes(field) ? errors[field] : undefined,
+      onChangeText(text): void {
+        setReportedFields((reportedFields ?? invalidFields).filter((name) => name in errors));
+        changeTexts({ [field]: text });
+      },
+      onBlur: () => setReportedFields(null),
+      ref: (textInput) => void inputsRef.current.set(field, textInput),
+    }),
+    changeValues(changedValues): void {
+      setChoices((currentChoices) => ({ ...currentChoices, ...omit(changedValues, SIZE_FIELDS) }));
+      changeTexts(formatSizeTexts(changedValues, units));
+    },
+    changeUnits(nextUnits): void {
+      changeTexts(formatSizeTexts(parseSizeTexts(typedTexts, units), nextUnits));
+      setUnits(nextUnits);
+    },
+    showErrors(field): void {
+      setReportedFields(null);
+      setFocusRequest({ field });
+    },
+    saveDraft: () => editProject(project.id, changes),
   };
 }

@@ -1,96 +1,66 @@
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { ALL_SURFACES, buildProject } from '@/__tests__/support/factories';
 import { chooseOption, fillField, pressButton } from '@/__tests__/support/interactions';
-import { renderScreen } from '@/__tests__/support/renderSignedIn';
-import { CabinDetailsScreen } from '@/app/details/CabinDetailsScreen';
-import { CabinFormLayout } from '@/components/cabin/CabinFormLayout';
-import { savePreference } from '@/services/preferences';
+import { setOffline } from '@/__tests__/support/network';
+import { renderDetails } from '@/__tests__/support/renderDetails';
 
-const project = buildProject({ ...ALL_SURFACES, status: 'Complete', lightsOn: false });
+const NOTES_LABEL = 'Notes for the PDF';
 
-async function renderDetails(units = 'millimeters') {
-  await savePreference('units', units);
-  return renderScreen('CabinDetails', CabinDetailsScreen, {
-    params: { projectId: project.id },
-    projects: [project],
-  });
-}
-
-test('the size and the fittings are saved together', async () => {
-  const { server } = await renderDetails();
-
-  await fillField('Width', '1,600 mm');
+test('a save is one edit that holds only what was changed', async () => {
+  const { server, saveDetails } = await renderDetails({ section: 'fittings', units: 'inches' });
   await chooseOption('Flat');
-  await chooseOption('Full height');
-  await chooseOption('Right');
-  await chooseOption('Warm');
-  await pressButton('Save details');
+  await chooseOption('Notes');
+  await fillField(NOTES_LABEL, ' Match\0 the lobby. ');
 
-  expect(server.projectsById.get(project.id)).toMatchObject({
-    cabinWidthMm: 1600,
-    handrailStyle: 'flat',
-    mirrorStyle: 'full',
-    controlPanelSide: 'right',
-    colorTemperatureKelvin: 3000,
+  await saveDetails();
+
+  expect(server.findRequests('PATCH /projects/:id').map(({ body }) => body)).toEqual([
+    { handrailStyle: 'flat', notes: 'Match the lobby.', updatedAt: expect.any(String) },
+  ]);
+});
+
+test("another phone's change neither replaces typed text nor is overwritten", async () => {
+  const { server, project, saveDetails } = await renderDetails();
+  await fillField('Width', '1600');
+
+  server.projectsById.set(project.id, {
+    ...project,
+    cabinWidthMm: 1200,
+    cabinDepthMm: 2100,
+    notes: 'Theirs',
   });
-});
+  await setOffline(true);
+  await setOffline(false);
 
-test('notes saved while sizes show in inches leave the project Complete', async () => {
-  const { server } = await renderDetails('inches');
-
-  await fillField('Notes', ' Match the lobby. ');
-  await pressButton('Save details');
-
-  expect(server.projectsById.get(project.id)).toMatchObject({
-    notes: 'Match the lobby.',
-    status: 'Complete',
-  });
-});
-
-test('pasted notes are saved without the characters that the server refuses', async () => {
-  const { server } = await renderDetails();
-
-  await fillField('Notes', 'Match\0 the lobby.');
-  await pressButton('Save details');
-
-  expect(server.projectsById.get(project.id).notes).toBe('Match the lobby.');
-});
-
-test("the light color is previewed although the project's lights are off", async () => {
-  await renderDetails();
-
-  await chooseOption('Warm');
-
-  const { design } = screen.UNSAFE_getByType(CabinFormLayout).props;
-  expect(design).toMatchObject({ lightsOn: true, colorTemperatureKelvin: 3000 });
-});
-
-test('saving closes the screen without a question', async () => {
-  const { navigation } = await renderDetails();
-  await chooseOption('Flat');
-
-  await pressButton('Save details');
-
-  expect(navigation.getCurrentRoute().name).toBe('Tabs');
+  expect(await saveDetails()).toMatchObject({ cabinWidthMm: 1600, cabinDepthMm: 2100, notes: 'Theirs' });
 });
 
 test.each([
-  ['Door width', '1050', 'Enter 550 to 1000 mm to fit this cabin.'],
-  ['Notes', 'a'.repeat(1001), 'Use 1000 characters or fewer.'],
-])('an invalid %s is reported and nothing is saved', async (label, text, expected) => {
-  const { server } = await renderDetails();
-
+  ['size', 'Door width', '1050', 'Enter 550 to 1000 mm to fit this cabin.'],
+  ['notes', NOTES_LABEL, 'a'.repeat(1001), 'Use 1000 characters or fewer.'],
+])('Save returns to an error in the %s section and saves nothing', async (section, label, text, expected) => {
+  const { server, saveDetails } = await renderDetails({ section });
   await fillField(label, text);
-  await pressButton('Save details');
+  await chooseOption('Entrances');
+
+  await saveDetails();
 
   expect(screen.getByText(expected)).toBeVisible();
   expect(server.findRequests('PATCH /projects/:id')).toEqual([]);
 });
 
+test('saving closes the screen without a question', async () => {
+  const { navigation, saveDetails } = await renderDetails();
+  await fillField('Width', '1600');
+
+  await saveDetails();
+
+  expect(navigation.getCurrentRoute().name).toBe('Tabs');
+});
+
 test('closing with a change asks before discarding it', async () => {
   const { navigation } = await renderDetails();
-  await chooseOption('Flat');
+  await fillField('Width', '1600');
 
   await pressButton('Close');
 
@@ -98,36 +68,11 @@ test('closing with a change asks before discarding it', async () => {
   expect(navigation.getCurrentRoute().name).toBe('CabinDetails');
 });
 
-test('Discard closes the screen', async () => {
+test('closing after only a change of units asks nothing', async () => {
   const { navigation } = await renderDetails();
-  await chooseOption('Flat');
+  await chooseOption('ft, in');
+
   await pressButton('Close');
 
-  await pressButton('Discard');
-
   expect(navigation.getCurrentRoute().name).toBe('Tabs');
-});
-
-describe('a cabin too narrow for its door', () => {
-  const DOOR_ERROR = 'Enter 550 to 800 mm to fit this cabin.';
-
-  async function renderNarrowCabin() {
-    await renderDetails();
-    await fillField('Width', '900');
-    await fireEventAsync(screen.getByLabelText('Width'), 'blur');
-  }
-
-  test('is reported at the door width on leaving the field', async () => {
-    await renderNarrowCabin();
-
-    expect(screen.getByText(DOOR_ERROR)).toBeOnTheScreen();
-  });
-
-  test('is no longer reported once it is widened', async () => {
-    await renderNarrowCabin();
-
-    await fillField('Width', '1200');
-
-    expect(screen.queryByText(DOOR_ERROR)).toBeNull();
-  });
 });

@@ -1,14 +1,15 @@
 import { buildCabinSize } from '@/__tests__/support/factories';
-import {
-  createCabinSizeSchema,
-  findSizePreset,
-  formatCabinSizeInput,
-  SIZE_PRESETS,
-} from '@/domain/cabin/cabinSize';
+import { createCabinSizeSchema, formatCabinSizeInput } from '@/domain/cabin/cabinSize';
+import { listSizePresets, matchesPreset } from '@/domain/cabin/sizePresets';
 
+const SIZE_PRESETS = listSizePresets('millimeters');
 const DEFAULT_SIZE = buildCabinSize();
 const MIN_SIZE = buildCabinSize(700, 700, { cabinHeightMm: 2000, doorWidthMm: 550, doorHeightMm: 1900 });
 const MAX_SIZE = buildCabinSize(2400, 3100, { cabinHeightMm: 3000, doorWidthMm: 2300, doorHeightMm: 2900 });
+
+function findSizePreset(size) {
+  return SIZE_PRESETS.find((preset) => matchesPreset(size, preset));
+}
 
 function getFieldErrors(changes, units = 'millimeters') {
   const result = createCabinSizeSchema(units).safeParse({

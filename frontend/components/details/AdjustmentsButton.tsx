@@ -1,0 +1,63 @@
+import uniq from 'lodash/uniq';
+import { type ReactNode, useEffect, useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
+
+import { Banner } from '@/components/ui/Banner';
+import { Sheet } from '@/components/ui/modals/Sheet';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { MAX_OVERLAY_FONT_SCALE, radii, spacing } from '@/config/theme';
+import type { Adjustment } from '@/domain/cabinLayout/types';
+import { createThemedStyles } from '@/hooks/ui/createThemedStyles';
+
+const PART_NAMES: Record<Adjustment['part'], string> = {
+  secondEntrance: 'second door',
+  controlPanel: 'control panel',
+  mirror: 'mirror',
+  handrail: 'handrail',
+};
+
+/** A note over the 3D view that names the adjusted parts, and opens the reasons. */
+export function AdjustmentsButton({ adjustments }: { adjustments: Adjustment[] }): ReactNode {
+  const styles = useStyles();
+  const [isOpen, setIsOpen] = useState(false);
+  const summary = `Adjusted to fit: ${uniq(adjustments.map(({ part }) => PART_NAMES[part])).join(', ')}.`;
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(summary);
+  }, [summary]);
+
+  return (
+    <>
+      <Touchable onPress={() => setIsOpen(true)} style={styles.note}>
+        <Text variant="caption" color="onOverlay" maxFontSizeMultiplier={MAX_OVERLAY_FONT_SCALE}>
+          {summary}
+        </Text>
+        <Text variant="label" color="lamp" maxFontSizeMultiplier={MAX_OVERLAY_FONT_SCALE}>
+          See why
+        </Text>
+      </Touchable>
+      <Sheet title="Adjusted to fit" isVisible={isOpen} onClose={() => setIsOpen(false)}>
+        {adjustments.map(({ message }) => (
+          <Banner key={message} tone="primary" icon="information-circle-outline" message={message} />
+        ))}
+        <Text variant="caption" color="onSurfaceMuted">
+          Your own choices are kept, and return when the cause is removed.
+        </Text>
+      </Sheet>
+    </>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  note: {
+    position: 'absolute',
+    right: spacing.sm,
+    bottom: spacing.md,
+    maxWidth: '31%',
+    gap: 2,
+    padding: 10,
+    borderRadius: radii.control,
+    backgroundColor: colors.overlay,
+  },
+}));

@@ -1,0 +1,79 @@
+import type { ComponentType, ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { ChoiceTile } from '@/components/details/ChoiceTile';
+import type { SectionProps } from '@/components/details/types';
+import { Divider } from '@/components/ui/Divider';
+import { spacing } from '@/config/theme';
+import { type Fitting, FITTINGS } from '@/domain/cabin/detailsView';
+
+import { BumperRailFields } from './BumperRailFields';
+import { ControlPanelFields } from './ControlPanelFields';
+import type { DrawingName } from './fittingDrawings';
+import { FittingSwatch } from './FittingSwatch';
+import { HandrailFields } from './HandrailFields';
+import { LightFields } from './LightFields';
+import { MirrorFields } from './MirrorFields';
+import { TrimFields, TrimSwatch } from './TrimFields';
+
+const PANELS: Record<Fitting, { label: string; drawing?: DrawingName; Fields: ComponentType<SectionProps> }> =
+  {
+    trim: { label: 'Trim', Fields: TrimFields },
+    handrail: { label: 'Handrail', drawing: 'roundHandrail', Fields: HandrailFields },
+    mirror: { label: 'Mirror', drawing: 'halfMirror', Fields: MirrorFields },
+    bumperRails: { label: 'Bumpers', drawing: 'twoBumperRails', Fields: BumperRailFields },
+    controlPanel: { label: 'Controls', drawing: 'controlPlate', Fields: ControlPanelFields },
+    light: { label: 'Light', drawing: 'warmLight', Fields: LightFields },
+  };
+
+interface FittingsSectionProps extends SectionProps {
+  fitting: Fitting;
+  onEditPart: (fitting: Fitting) => void;
+}
+
+/** Shows the choices of one fitting at a time. */
+export function FittingsSection({ fitting, onEditPart, ...sectionProps }: FittingsSectionProps): ReactNode {
+  const { cabin } = sectionProps.layout;
+  const { Fields } = PANELS[fitting];
+
+  return (
+    <>
+      <ScrollView
+        role="radiogroup"
+        aria-label="Fitting"
+        horizontal
+        keyboardShouldPersistTaps="handled"
+        showsHorizontalScrollIndicator={false}
+        style={styles.scroller}
+        contentContainerStyle={styles.fittings}
+      >
+        {FITTINGS.map((name) => {
+          const { label, drawing } = PANELS[name];
+          return (
+            <ChoiceTile
+              key={name}
+              label={label}
+              variant="roundSwatch"
+              picture={
+                drawing ? (
+                  <FittingSwatch drawing={drawing} cabin={cabin} />
+                ) : (
+                  <TrimSwatch finish={cabin.trimFinish} />
+                )
+              }
+              isSelected={name === fitting}
+              onPress={() => onEditPart(name)}
+            />
+          );
+        })}
+      </ScrollView>
+      <Divider />
+      <Fields {...sectionProps} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  scroller: { flexGrow: 0, marginHorizontal: -spacing.lg, marginBottom: -spacing.xs },
+  fittings: { flexGrow: 1, justifyContent: 'space-between', gap: spacing.xs, paddingHorizontal: spacing.md },
+});

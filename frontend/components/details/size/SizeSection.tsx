@@ -1,0 +1,80 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { LengthField } from '@/components/lengths/LengthField';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { Text } from '@/components/ui/Text';
+import { spacing } from '@/config/theme';
+import { usePreferences } from '@/contexts/PreferencesContext';
+import type { CabinDetailsDraft } from '@/hooks/design/useCabinDetailsDraft';
+import { useFontScale } from '@/hooks/ui/useFontScale';
+import type { Choice } from '@/types/choice';
+import type { CabinDesign, CabinSize, LengthUnits } from '@/types/design';
+
+import { AccessibilityEntry } from './AccessibilityEntry';
+import { SizePresetPicker } from './SizePresetPicker';
+
+const MIN_FIELD_WIDTHS_POINTS: Record<LengthUnits, number> = { millimeters: 104, inches: 280 };
+
+const UNIT_CHOICES: Choice<LengthUnits>[] = [
+  { value: 'millimeters', label: 'mm' },
+  { value: 'inches', label: 'ft, in' },
+];
+
+const FIELD_ROWS: { name: keyof CabinSize; label: string }[][] = [
+  [
+    { name: 'cabinWidthMm', label: 'Width' },
+    { name: 'cabinDepthMm', label: 'Depth' },
+    { name: 'cabinHeightMm', label: 'Height' },
+  ],
+  [
+    { name: 'doorWidthMm', label: 'Door width' },
+    { name: 'doorHeightMm', label: 'Door height' },
+  ],
+];
+
+interface SizeSectionProps {
+  draft: CabinDetailsDraft;
+  /** Undefined while the catalog loads. */
+  design: CabinDesign | undefined;
+}
+
+export function SizeSection({ draft, design }: SizeSectionProps): ReactNode {
+  const { units } = usePreferences();
+  const flexBasis = MIN_FIELD_WIDTHS_POINTS[units] * useFontScale();
+
+  return (
+    <View style={styles.section}>
+      <SizePresetPicker size={draft.values} onSelect={draft.changeValues} />
+      {design && <AccessibilityEntry design={design} onChange={draft.changeValues} />}
+      <View style={[styles.row, styles.heading]}>
+        <Text role="heading" aria-level={2} variant="subtitle">
+          Inside the cabin
+        </Text>
+        <SegmentedControl
+          label="Units"
+          choices={UNIT_CHOICES}
+          value={units}
+          isCompact
+          onChange={draft.changeUnits}
+        />
+      </View>
+      {FIELD_ROWS.map((fields, rowIndex) => (
+        <View key={rowIndex} style={styles.row}>
+          {fields.map(({ name, label }) => (
+            <View key={name} style={[styles.field, { flexBasis }]}>
+              <LengthField label={label} {...draft.getFieldProps(name)} />
+            </View>
+          ))}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { gap: spacing.md },
+  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm, rowGap: spacing.md },
+  heading: { alignItems: 'center', justifyContent: 'space-between' },
+  field: { flexGrow: 1, flexShrink: 1 },
+});

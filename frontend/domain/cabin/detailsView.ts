@@ -1,0 +1,82 @@
+import type { BuildableCabin } from '@/domain/cabinLayout/types';
+import type { CameraFraming, CameraPreset, DetailsSection, WallSide } from '@/types/design';
+
+import type { DetailsField } from './detailsInput';
+
+export const FITTINGS = ['trim', 'handrail', 'mirror', 'bumperRails', 'controlPanel', 'light'] as const;
+export type Fitting = (typeof FITTINGS)[number];
+
+/** What the user is editing in Size & fittings. */
+export type EditedPart = 'size' | 'frontDoor' | 'secondEntrance' | Fitting | 'notes';
+
+interface DetailsView extends Omit<CameraFraming, 'topInsetFraction'> {
+  preset: CameraPreset;
+  facedWall?: 'left' | 'right';
+}
+
+/** The part that each section opens on. */
+export const SECTION_PARTS: Record<DetailsSection, EditedPart> = {
+  size: 'size',
+  entrances: 'secondEntrance',
+  fittings: 'handrail',
+  notes: 'notes',
+};
+
+export function getPartSection(part: EditedPart): DetailsSection {
+  if (part === 'frontDoor' || part === 'secondEntrance') {
+    return 'entrances';
+  }
+  return part === 'size' || part === 'notes' ? part : 'fittings';
+}
+
+export function getFieldPart(field: DetailsField): EditedPart {
+  if (field === 'floorLabels') {
+    return 'controlPanel';
+  }
+  return field === 'notes' ? 'notes' : 'size';
+}
+
+const WHOLE_CABIN: DetailsView = { preset: 'corner', zoom: 1 };
+
+/** The Corner view always shows the rear wall, so it needs to turn only if none of `walls` is in view. */
+function findFacedWall(
+  { controlPanelWall }: BuildableCabin,
+  walls: (WallSide | null)[],
+): DetailsView['facedWall'] {
+  return walls.includes(controlPanelWall)
+    ? undefined
+    : walls.find((wall) => wall === 'left' || wall === 'right');
+}
+
+/** Returns the camera's view of `part`, on the wall where the layout has put it. */
+export function getDetailsView(part: EditedPart, cabin: BuildableCabin): DetailsView {
+  const createCloseUp = (walls: WallSide[], centerHeightMm: number, zoom: number): DetailsView => ({
+    preset: 'corner',
+    facedWall: findFacedWall(cabin, walls),
+    centerHeightMm,
+    zoom,
+  });
+
+  switch (part) {
+    case 'size':
+      // The margin holds the dimension lines.
+      return { ...WHOLE_CABIN, zoom: 0.88 };
+    case 'frontDoor':
+      return { preset: 'entrance', zoom: 1.05 };
+    case 'secondEntrance':
+      return { ...WHOLE_CABIN, facedWall: findFacedWall(cabin, [cabin.secondEntranceWall]) };
+    case 'trim':
+      return createCloseUp([], 750, 1.7);
+    case 'handrail':
+      return createCloseUp(cabin.handrailWalls, 1000, 2.6);
+    case 'mirror':
+      return createCloseUp([cabin.mirrorWall], 1250, 1.4);
+    case 'bumperRails':
+      return createCloseUp([], 480, 2);
+    case 'controlPanel':
+      return createCloseUp([cabin.controlPanelWall], 1260, 2.4);
+    case 'light':
+    case 'notes':
+      return WHOLE_CABIN;
+  }
+}
