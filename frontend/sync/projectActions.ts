@@ -1,12 +1,8 @@
 import { randomUUID } from 'expo-crypto';
 import isEmpty from 'lodash/isEmpty';
 
-import {
-  createCopyName,
-  hasAllSurfaces,
-  normalizeProjectChanges,
-  resolveDoorFinish,
-} from '@/domain/projects/projectRules';
+import { createCopyName } from '@/domain/projects/copyName';
+import { hasAllSurfaces, normalizeProjectChanges, resolveDoorFinish } from '@/domain/projects/projectRules';
 import type { Catalog, Project } from '@/types/api';
 import type { ProjectChanges } from '@/types/design';
 
@@ -34,11 +30,12 @@ interface ProjectActionDependencies {
   queue: EditQueue;
   clock: ServerClock;
   getProject: (projectId: string) => Project | undefined;
+  listProjects: () => Project[];
   getCatalog: () => Catalog | undefined;
 }
 
 export function createProjectActions(dependencies: ProjectActionDependencies): ProjectActions {
-  const { queue, clock, getProject, getCatalog } = dependencies;
+  const { queue, clock, getProject, listProjects, getCatalog } = dependencies;
   const editListeners = new Set<EditListener>();
 
   function enqueueOperation(project: Project, operation: EditOperation): void {
@@ -97,7 +94,11 @@ export function createProjectActions(dependencies: ProjectActionDependencies): P
     if (!project) {
       throw new Error(`Cannot duplicate project ${projectId}: it does not exist.`);
     }
-    return createProject({ ...pickInitialValues(project), name: createCopyName(project.name) });
+    const existingNames = new Set(listProjects().map(({ name }) => name));
+    return createProject({
+      ...pickInitialValues(project),
+      name: createCopyName(project.name, existingNames),
+    });
   }
 
   return { createProject, editProject, subscribeToEdits, finishProject, deleteProject, duplicateProject };

@@ -82,7 +82,13 @@ export function createProjectSync(dependencies: ProjectSyncDependencies): Projec
     replay,
     notices,
     fetchProjects: () => confirmedProjects.fetch(),
-    actions: createProjectActions({ queue, clock, getProject, getCatalog: catalogCache.getCatalog }),
+    actions: createProjectActions({
+      queue,
+      clock,
+      getProject,
+      listProjects: () => [...displayedProjects.getState().projectsById.values()],
+      getCatalog: catalogCache.getCatalog,
+    }),
 
     async load(): Promise<void> {
       // Loading the queue can add a notice.

@@ -21,8 +21,7 @@ import {
 import { resolveSavedPrint } from './projectPrints';
 import { assignProjectValues } from './projectValues';
 
-const MAX_PROJECT_NAME_LENGTH = 60;
-const COPY_NAME_SUFFIX = ' copy';
+export const MAX_PROJECT_NAME_LENGTH = 60;
 
 export const projectNameSchema = createTextSchema(MAX_PROJECT_NAME_LENGTH).min(
   1,
@@ -48,11 +47,6 @@ export function hasAllSurfaces(values: DesignValues): boolean {
 /** False when `changes` holds only auxiliary fields, which do not advance `updatedAt`. */
 export function isContentChange(changes: ProjectChanges): boolean {
   return listAssignedFields(changes).some((name) => PROJECT_FIELDS[name].kind !== 'auxiliary');
-}
-
-export function createCopyName(name: string): string {
-  const codePoints = Array.from(name).slice(0, MAX_PROJECT_NAME_LENGTH - COPY_NAME_SUFFIX.length);
-  return codePoints.join('').trimEnd() + COPY_NAME_SUFFIX;
 }
 
 /** Defaults an absent `doorFinish` to the door's first. A given one is kept, even if staff have removed it. */

@@ -157,6 +157,15 @@ test('a duplicate made offline is listed as saved on this phone', async () => {
   expect(screen.getByRole('button', { name: 'Lobby A copy' })).toHaveTextContent(/Saved on this phone/);
 });
 
+test('a second duplicate gets a name of its own', async () => {
+  await renderProjects();
+  await runLobbyAction('Duplicate');
+
+  await runLobbyAction('Duplicate');
+
+  expect(screen.getByText('Lobby A copy 2')).toBeOnTheScreen();
+});
+
 test('Compare opens the two chosen projects', async () => {
   const { navigation } = await renderProjects();
   await runLobbyAction('Compare');
