@@ -11,7 +11,7 @@ const LAYERS = [
   ['session'],
   ['sync'],
   ['queries'],
-  ['services', 'adapters', 'scene', 'pdf'],
+  ['services', 'adapters', 'scene', 'documents'],
   ['domain'],
   ['utils'],
   ['config'],
@@ -64,7 +64,7 @@ const RAW_PRIMITIVE_RESTRICTION = {
 
 const FRAMEWORK_RESTRICTION = {
   regex: '^(@?react|@?expo|axios)',
-  message: 'scene, pdf and domain are free of React, Expo and axios.',
+  message: 'scene, documents and domain are free of React, Expo and axios.',
 };
 
 const TEST_FILES = ['frontend/__tests__/**', 'e2e/**'];
@@ -140,7 +140,7 @@ export default defineConfig([
     rules: { 'no-restricted-imports': ['error', { paths: PHONE_IMPORT_RESTRICTIONS }] },
   },
   {
-    files: ['frontend/{scene,pdf,domain}/**'],
+    files: ['frontend/{scene,documents,domain}/**'],
     rules: {
       'no-restricted-imports': [
         'error',

@@ -1,5 +1,6 @@
 /** Lengths are PostScript points, 72 to the inch. */
 export interface PageSetup {
+  paperName: string;
   widthPt: number;
   heightPt: number;
   marginPt: number;
@@ -20,7 +21,7 @@ export interface ImageRegion {
   rotationDegrees: number;
 }
 
-export type DocumentFormat = 'pdf' | 'print';
+export type DocumentFormat = 'pdf' | 'csv' | 'dxf' | 'print';
 
 export type ExportedFile = {
   fileName: string;

@@ -21,7 +21,7 @@ export type StackParamList = {
   Visualizer: { projectId: string; preset?: CameraPreset };
   Summary: { projectId: string };
   CabinDetails: { projectId: string; section?: DetailsSection };
-  Compare: { projectIds: [string, string] };
+  Compare: { projectIds: string[] };
   /** Without `image`, the screen reframes the project's current print. */
   PrintFraming: { projectId: string; image?: PreparedImage };
   NewTicket: { draftName: string } | undefined;

@@ -2,7 +2,7 @@ import noop from 'lodash/noop';
 
 import { renderJpeg } from '@/adapters/documents/renderJpeg';
 import type { DocumentsAdapter } from '@/adapters/documents/types';
-import { PX_PER_PT } from '@/pdf/pageSetup';
+import { PX_PER_PT } from '@/documents/pdf/pageSetup';
 import type { PageSetup } from '@/types/documents';
 
 import { showShareSheet } from './browserShareSheet';
@@ -13,8 +13,8 @@ const PAGE_GAP_PX = 24;
 function buildScreenStyle({ widthPt, marginPt }: PageSetup, frameWidthPx: number): string {
   const zoom = Math.min(1, frameWidthPx / (widthPt * PX_PER_PT + 2 * PAGE_GAP_PX));
   return `<style media="screen">
-    body { zoom: ${zoom}; width: ${widthPt}pt; margin: auto; }
-    .page { box-sizing: content-box; margin: ${PAGE_GAP_PX}px 0; padding: ${marginPt}pt; background: #fff; }
+    body { zoom: ${zoom}; margin: auto; }
+    .page { margin: calc(${2 * marginPt}pt + ${PAGE_GAP_PX}px) 0; background: #fff; box-shadow: 0 0 0 ${marginPt}pt #fff; }
   </style>`;
 }
 

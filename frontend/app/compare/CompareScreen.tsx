@@ -1,3 +1,4 @@
+import compact from 'lodash/compact';
 import type { ReactNode } from 'react';
 
 import { Comparison } from '@/components/compare/Comparison';
@@ -5,28 +6,36 @@ import { MissingProject } from '@/components/projects/MissingProject';
 import { DesignPlaceholder } from '@/components/summary/DesignPlaceholder';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
-import { useCabinDesign } from '@/hooks/design/useCabinDesign';
-import { useProject } from '@/hooks/projects/useProjects';
+import { resolveDesign } from '@/domain/design/resolveDesign';
+import { useCatalog } from '@/hooks/catalog/useCatalog';
+import { useProjects } from '@/hooks/projects/useProjects';
+import { resolveAccessibilityStandard } from '@/services/preferences';
 import type { ScreenProps } from '@/types/navigation';
 
 export function CompareScreen({ route }: ScreenProps<'Compare'>): ReactNode {
-  const [firstId, secondId] = route.params.projectIds;
-  const firstProject = useProject(firstId);
-  const secondProject = useProject(secondId);
-  const firstDesign = useCabinDesign(firstProject);
-  const secondDesign = useCabinDesign(secondProject);
+  const { projectIds } = route.params;
+  const { projects: allProjects = [] } = useProjects();
+  const { catalog } = useCatalog();
+  const projects = compact(projectIds.map((projectId) => allProjects.find(({ id }) => id === projectId)));
 
-  if (!firstProject || !secondProject) {
+  // One of three projects can be deleted and leave a comparison.
+  if (projects.length < 2) {
     return <MissingProject />;
   }
-  return (
-    <Screen>
-      <ScreenHeader title="Compare" />
-      {firstDesign && secondDesign ? (
-        <Comparison projects={[firstProject, secondProject]} designs={[firstDesign, secondDesign]} />
-      ) : (
+  if (!catalog) {
+    return (
+      <Screen>
+        <ScreenHeader title="Compare" />
         <DesignPlaceholder />
-      )}
-    </Screen>
-  );
+      </Screen>
+    );
+  }
+  const columns = projects.map((project) => ({
+    projectId: project.id,
+    projectName: project.name,
+    notes: project.notes,
+    design: resolveDesign(project, catalog),
+    accessibilityStandard: resolveAccessibilityStandard(project.accessibilityStandard),
+  }));
+  return <Comparison columns={columns} />;
 }

@@ -8,6 +8,7 @@ import { useSnapshot } from '@/hooks/scene/useSnapshot';
 import { createThemedStyles } from '@/hooks/ui/createThemedStyles';
 import { usePixelSize } from '@/hooks/ui/usePixelSize';
 import type { CabinDesign, CameraPreset } from '@/types/design';
+import type { PixelSize } from '@/types/graphics';
 
 import { CabinPlaceholder } from './CabinPlaceholder';
 import { SwatchBoard } from './SwatchBoard';
@@ -15,6 +16,8 @@ import { SwatchBoard } from './SwatchBoard';
 interface CabinSnapshotProps {
   design: CabinDesign;
   preset: CameraPreset;
+  /** The size to render at, for a picture that a document reuses. By default it is the size on screen. */
+  pixelSize?: PixelSize;
   /** Gives the picture its size. */
   style?: StyleProp<ViewStyle>;
   /** Controls over the picture. They are left out when swatches replace it. */
@@ -22,9 +25,10 @@ interface CabinSnapshotProps {
 }
 
 /** A still picture of the cabin with its lights on. */
-export function CabinSnapshot({ design, preset, style, children }: CabinSnapshotProps): ReactNode {
+export function CabinSnapshot({ design, preset, pixelSize, style, children }: CabinSnapshotProps): ReactNode {
   const styles = useStyles();
-  const [size, handleLayout] = usePixelSize();
+  const [layoutSize, handleLayout] = usePixelSize();
+  const size = pixelSize ?? layoutSize;
   const { snapshot, isError } = useSnapshot(design, size && { preset, ...size });
   const hasFailed = isError && !snapshot;
 

@@ -5,7 +5,7 @@ import { layoutStyles } from '@/components/ui/layoutStyles';
 import { Text } from '@/components/ui/Text';
 import { radii, sizes, spacing } from '@/config/theme';
 import { describeDesign } from '@/domain/design/describeDesign';
-import type { SurfaceRow } from '@/domain/quotation/finishSchedule';
+import type { SurfaceChoice } from '@/domain/quotation/surfaceChoices';
 import { createThemedStyles } from '@/hooks/ui/createThemedStyles';
 import type { CabinDesign } from '@/types/design';
 
@@ -31,7 +31,7 @@ export function SwatchBoard({ design, hasOverlayButtons = false }: SwatchBoardPr
   const isWide = width >= MIN_WIDE_LAYOUT_WIDTH_POINTS;
   const isTall = height >= MIN_TWO_ROW_HEIGHT_POINTS;
 
-  function renderCaption({ part, label, name, finish }: SurfaceRow): ReactNode {
+  function renderCaption({ part, label, name, finish }: SurfaceChoice): ReactNode {
     return (
       <View style={[styles.caption, !isTall && styles.compactCaption]}>
         <Text {...TEXT_PROPS} variant="captionStrong" style={!isTall && styles.compactLabel}>

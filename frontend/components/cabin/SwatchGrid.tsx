@@ -4,8 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { SurfaceSwatch } from '@/components/summary/SurfaceSwatch';
 import { layoutStyles } from '@/components/ui/layoutStyles';
-import { listSurfaces } from '@/domain/design/describeDesign';
-import type { SurfaceRow } from '@/domain/quotation/finishSchedule';
+import { listSurfaceChoices, type SurfaceChoice } from '@/domain/quotation/surfaceChoices';
 import type { CabinDesign } from '@/types/design';
 
 interface SwatchGridProps {
@@ -13,7 +12,7 @@ interface SwatchGridProps {
   rowCount?: number;
   gap?: number;
   borderRadius?: number;
-  renderCaption?: (surface: SurfaceRow) => ReactNode;
+  renderCaption?: (surface: SurfaceChoice) => ReactNode;
 }
 
 /** Fills its parent with one flat sample per surface. */
@@ -24,7 +23,7 @@ export function SwatchGrid({
   borderRadius = 0,
   renderCaption,
 }: SwatchGridProps): ReactNode {
-  const surfaces = listSurfaces(design);
+  const surfaces = listSurfaceChoices(design);
 
   return (
     <View style={[layoutStyles.fill, { gap }]}>

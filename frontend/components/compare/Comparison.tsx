@@ -1,95 +1,121 @@
+import { useNavigation } from '@react-navigation/native';
 import partition from 'lodash/partition';
-import type { ReactNode } from 'react';
+import without from 'lodash/without';
+import { type ReactNode, useState } from 'react';
 import { ScrollView, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { CabinSnapshot } from '@/components/cabin/CabinSnapshot';
+import { CompareSheet } from '@/components/projects/CompareSheet';
+import { IconButton } from '@/components/ui/IconButton';
 import { layoutStyles } from '@/components/ui/layoutStyles';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { Text } from '@/components/ui/Text';
 import { useIsLargeText } from '@/components/ui/useIsLargeText';
-import { radii, spacing } from '@/config/theme';
+import { MAX_HEADER_FONT_SCALE, spacing } from '@/config/theme';
 import { usePreferences } from '@/contexts/PreferencesContext';
-import { compareDesigns, type ComparisonRow } from '@/domain/quotation/comparison';
+import {
+  compareDesigns,
+  findCommonSize,
+  listMasses,
+  MAX_COMPARED_DESIGN_COUNT,
+} from '@/domain/quotation/comparison';
 import { createThemedStyles } from '@/hooks/ui/createThemedStyles';
-import type { Project } from '@/types/api';
-import type { CabinDesign } from '@/types/design';
 
-import { ComparisonRowView } from './ComparisonRowView';
+import { ColumnPicture } from './ColumnPicture';
+import { ComparisonSection } from './ComparisonSection';
 import { ProjectColumnHeader } from './ProjectColumnHeader';
+import type { ComparisonColumn } from './types';
 
 const COLUMN_HEADERS_INDEX = 1;
-
-interface ComparisonProps {
-  projects: [Project, Project];
-  designs: [CabinDesign, CabinDesign];
-}
 
 function formatDifferenceCount(count: number): string {
   return count === 1 ? '1 difference' : `${count} differences`;
 }
 
-export function Comparison({ projects, designs }: ComparisonProps): ReactNode {
+export function Comparison({ columns }: { columns: ComparisonColumn[] }): ReactNode {
   const styles = useStyles();
-  const { bottom } = useSafeAreaInsets();
+  const navigation = useNavigation();
+  const [isPickerVisible, setIsPickerVisible] = useState(false);
   // With large text the cells are stacked, and each names its project.
-  const hasColumns = !useIsLargeText();
-  const { units } = usePreferences();
-  const rows = compareDesigns(designs, units);
+  const isStacked = useIsLargeText();
+  const rows = compareDesigns(columns, usePreferences().units);
   const [differentRows, equalRows] = partition(rows, (row) => row.isDifferent);
+  const commonSize = findCommonSize(rows);
+  const masses = listMasses(rows);
+  const projectIds = columns.map(({ projectId }) => projectId);
+  const isFull = columns.length === MAX_COMPARED_DESIGN_COUNT;
+  const equalTitle = isFull ? 'The same in all three' : 'The same in both';
 
-  function renderSection(title: string, sectionRows: ComparisonRow[]): ReactNode {
-    return (
-      sectionRows.length > 0 && (
-        <View style={styles.section}>
-          <Text
-            role="heading"
-            aria-level={2}
-            variant="label"
-            color="onSurfaceVariant"
-            style={styles.sectionTitle}
-          >
-            {title}
-          </Text>
-          {sectionRows.map((row) => (
-            <ComparisonRowView key={row.label} row={row} designs={designs} projects={projects} />
-          ))}
-        </View>
-      )
-    );
+  function removeProject(projectId: string): void {
+    navigation.navigate('Compare', { projectIds: without(projectIds, projectId) });
   }
 
   return (
-    <ScrollView
-      stickyHeaderIndices={hasColumns ? [COLUMN_HEADERS_INDEX] : []}
-      contentContainerStyle={[layoutStyles.column, { paddingBottom: bottom }]}
-    >
-      <View style={styles.columns}>
-        <CabinSnapshot design={designs[0]} preset="corner" style={styles.snapshot} />
-        <CabinSnapshot design={designs[1]} preset="corner" style={styles.snapshot} />
-      </View>
-      {/* A sticky header moves its child's style to a wrapper, so the row needs a view of its own. */}
-      <View style={styles.stickyHeader}>
+    <Screen>
+      <ScreenHeader
+        title="Compare"
+        subtitle={
+          commonSize && (
+            <Text
+              variant="caption"
+              color="onSurfaceMuted"
+              align="center"
+              maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+            >
+              {`${isFull ? 'All' : 'Both'} ${commonSize}`}
+            </Text>
+          )
+        }
+        action={
+          !isFull && (
+            <IconButton icon="add" label="Add a third design" onPress={() => setIsPickerVisible(true)} />
+          )
+        }
+      />
+      <ScrollView
+        stickyHeaderIndices={isStacked ? [] : [COLUMN_HEADERS_INDEX]}
+        contentContainerStyle={layoutStyles.column}
+      >
         <View style={styles.columns}>
-          <ProjectColumnHeader project={projects[0]} />
-          <ProjectColumnHeader project={projects[1]} />
+          {columns.map((column, index) => (
+            <ColumnPicture
+              key={column.projectId}
+              column={column}
+              number={index + 1}
+              onRemove={isFull ? (): void => removeProject(column.projectId) : undefined}
+            />
+          ))}
         </View>
-      </View>
-      {renderSection(formatDifferenceCount(differentRows.length), differentRows)}
-      {renderSection(differentRows.length > 0 ? 'The same in both' : 'No differences', equalRows)}
-    </ScrollView>
+        {/* A sticky header moves its child's style to a wrapper, so the row needs a view of its own. */}
+        <View style={styles.stickyHeader}>
+          <View style={[styles.columns, isStacked && styles.stack]}>
+            {columns.map((column, index) => (
+              <ProjectColumnHeader key={column.projectId} column={column} mass={masses[index]} />
+            ))}
+          </View>
+        </View>
+        <ComparisonSection
+          title={formatDifferenceCount(differentRows.length)}
+          rows={differentRows}
+          columns={columns}
+        />
+        <ComparisonSection
+          title={differentRows.length > 0 ? equalTitle : 'No differences'}
+          rows={equalRows}
+          columns={columns}
+        />
+      </ScrollView>
+      <CompareSheet
+        projectIds={projectIds}
+        isVisible={isPickerVisible}
+        onClose={() => setIsPickerVisible(false)}
+      />
+    </Screen>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  columns: { flexDirection: 'row', gap: spacing.sm, paddingHorizontal: spacing.lg },
-  snapshot: { flex: 1, aspectRatio: 3 / 4, borderRadius: radii.card },
-  stickyHeader: {
-    marginBottom: spacing.sm,
-    paddingVertical: spacing.xs,
-    borderBottomWidth: 1,
-    borderBottomColor: colors.divider,
-    backgroundColor: colors.background,
-  },
-  section: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
-  sectionTitle: { paddingTop: spacing.xs, paddingHorizontal: spacing.xs },
+  columns: { flexDirection: 'row', gap: spacing.sm, paddingHorizontal: spacing.lg + spacing.xs },
+  stack: { flexDirection: 'column' },
+  stickyHeader: { paddingVertical: spacing.sm, backgroundColor: colors.background },
 }));

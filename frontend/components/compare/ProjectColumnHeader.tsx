@@ -1,44 +1,49 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { Icon } from '@/components/ui/Icon';
+import { InlineIcon } from '@/components/ui/InlineIcon';
+import { layoutStyles } from '@/components/ui/layoutStyles';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { MAX_HEADER_FONT_SCALE, sizes, spacing } from '@/config/theme';
-import type { Project } from '@/types/api';
+import { useIsLargeText } from '@/components/ui/useIsLargeText';
+import { sizes } from '@/config/theme';
+
+import type { ComparisonColumn } from './types';
+
+interface ProjectColumnHeaderProps {
+  column: ComparisonColumn;
+  mass: string | undefined;
+}
 
 /** Names a column of the comparison, and opens that project's Summary. */
-export function ProjectColumnHeader({ project }: { project: Project }): ReactNode {
+export function ProjectColumnHeader({
+  column: { projectId, projectName },
+  mass,
+}: ProjectColumnHeaderProps): ReactNode {
   const navigation = useNavigation();
+  const isStacked = useIsLargeText();
 
   return (
     <Touchable
-      aria-label={`Summary of ${project.name}`}
-      onPress={() => navigation.navigate('Summary', { projectId: project.id })}
-      style={styles.header}
+      aria-label={`Summary of ${projectName}`}
+      onPress={() => navigation.navigate('Summary', { projectId })}
+      style={[styles.header, !isStacked && layoutStyles.fill]}
     >
-      <Text
-        variant="subtitle"
-        numberOfLines={3}
-        maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
-        style={styles.name}
-      >
-        {project.name}
+      <Text variant="label" numberOfLines={3}>
+        {projectName}
       </Text>
-      <Icon name="chevron-forward" size={16} color="onSurfaceMuted" />
+      <View style={styles.caption}>
+        <Text variant="caption" color="onSurfaceMuted">
+          {mass}
+        </Text>
+        <InlineIcon name="chevron-forward" size={13} color="onSurfaceMuted" />
+      </View>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  header: {
-    flex: 1,
-    minHeight: sizes.touchTarget,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.xs,
-    padding: spacing.xs,
-  },
-  name: { flexShrink: 1, fontSize: 16, lineHeight: 20 },
+  header: { minHeight: sizes.touchTarget },
+  caption: { flexDirection: 'row', alignItems: 'center', gap: 2 },
 });

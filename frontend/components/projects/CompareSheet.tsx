@@ -17,22 +17,23 @@ import { matchesSearchQuery } from '@/utils/text';
 import { NoMatchingProjects } from './NoMatchingProjects';
 
 interface CompareSheetProps {
-  project: Project;
+  /** The projects that are already in the comparison. */
+  projectIds: string[];
   isVisible: boolean;
   onClose: () => void;
 }
 
-/** Asks for the project to compare `project` with. */
-export function CompareSheet({ project, isVisible, onClose }: CompareSheetProps): ReactNode {
+/** Asks for one more project to compare, and shows the comparison. */
+export function CompareSheet({ projectIds, isVisible, onClose }: CompareSheetProps): ReactNode {
   const today = useToday();
   const navigation = useNavigation();
   const { projects = [] } = useProjects();
-  const otherProjects = projects.filter(({ id }) => id !== project.id);
+  const otherProjects = projects.filter(({ id }) => !projectIds.includes(id));
   const sheetProps = { title: 'Compare with', isVisible, onClose };
 
   function openComparison(otherProject: Project): void {
     onClose();
-    navigation.navigate('Compare', { projectIds: [project.id, otherProject.id] });
+    navigation.navigate('Compare', { projectIds: [...projectIds, otherProject.id] });
   }
 
   if (otherProjects.length === 0) {
@@ -40,8 +41,8 @@ export function CompareSheet({ project, isVisible, onClose }: CompareSheetProps)
       <Sheet {...sheetProps}>
         <StateMessage
           icon="copy-outline"
-          title="Nothing to compare yet"
-          message="Duplicate this project and change a finish, then see the two side by side."
+          title={projectIds.length > 1 ? 'No other projects' : 'Nothing to compare yet'}
+          message="Duplicate a project and change a finish, then see them side by side."
         />
       </Sheet>
     );

@@ -55,7 +55,7 @@ export function ProjectMenu({ project, isVisible, onClose, extraActions = [] }: 
       <ActionSheet title={project.name} actions={actions} isVisible={isVisible} onClose={onClose} />
       <ApplyTemplateSheet project={project} isVisible={openModal === 'template'} onClose={closeModal} />
       <RenameDialog project={project} isVisible={openModal === 'rename'} onClose={closeModal} />
-      <CompareSheet project={project} isVisible={openModal === 'compare'} onClose={closeModal} />
+      <CompareSheet projectIds={[project.id]} isVisible={openModal === 'compare'} onClose={closeModal} />
       <Dialog
         title="Delete this project?"
         message={`“${project.name}” and any prints uploaded to it will be deleted. This can't be undone.`}

@@ -4,12 +4,12 @@ import { type StyleProp, View, type ViewStyle } from 'react-native';
 import { StoredImage } from '@/components/media/StoredImage';
 import { FramedPrint } from '@/components/print/FramedPrint';
 import { Icon } from '@/components/ui/Icon';
-import type { SurfaceRow } from '@/domain/quotation/finishSchedule';
+import type { SurfaceChoice } from '@/domain/quotation/surfaceChoices';
 import { createThemedStyles } from '@/hooks/ui/createThemedStyles';
 import type { CabinDesign } from '@/types/design';
 
 interface SurfaceSwatchProps {
-  row: SurfaceRow;
+  row: SurfaceChoice;
   design: CabinDesign;
   /** Gives the swatch its size and corner radius. */
   style: StyleProp<ViewStyle>;

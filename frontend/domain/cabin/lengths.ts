@@ -15,7 +15,7 @@ export function convertInchesToMm(inches: number): number {
 }
 
 /** Rounds to the nearest sixteenth of an inch. */
-function convertMmToInches(lengthMm: number): number {
+export function convertMmToInches(lengthMm: number): number {
   return Math.round((lengthMm / MM_PER_INCH) * SIXTEENTHS_PER_INCH) / SIXTEENTHS_PER_INCH;
 }
 

@@ -60,7 +60,7 @@ const SURFACE_PARTS: readonly SurfacePart[] = [
   defineSurfacePart('floor', 'Floors'),
 ];
 
-const FITTING_PARTS: readonly DesignPart<FittingPartId>[] = [
+export const FITTING_PARTS: readonly DesignPart<FittingPartId>[] = [
   { id: 'handrail', label: 'Handrail', isPresent: ({ handrailStyle }) => handrailStyle !== 'none' },
   { id: 'bumperRail', label: 'Bumper rails', isPresent: ({ bumperRailCount }) => bumperRailCount > 0 },
   { id: 'mirror', label: 'Mirror', isPresent: ({ mirrorStyle }) => mirrorStyle !== 'none' },

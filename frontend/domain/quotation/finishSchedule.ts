@@ -1,158 +1,88 @@
-import { formatDimensions } from '@/domain/cabin/lengths';
 import { computeCabinLayout } from '@/domain/cabinLayout/computeCabinLayout';
-import { getHeight, getWidth } from '@/domain/cabinLayout/shapes';
 import type { CabinLayout } from '@/domain/cabinLayout/types';
-import {
-  CONTROL_PANEL_SIDE_LABELS,
-  FINISH_LABELS,
-  HANDRAIL_LABELS,
-  MIRROR_LABELS,
-  SURFACE_LABELS,
-  SURFACE_STEPS,
-} from '@/domain/design/designLabels';
-import type { CatalogOption, Surface } from '@/types/api';
+import type { PartId } from '@/domain/design/designParts';
 import type { CabinDesign, LengthUnits } from '@/types/design';
 
-import { type CabinAreas, computeAreasM2, listHandrailLengthsMm } from './quantities';
+import { type FittingChoice, listFittingChoices } from './fittingChoices';
+import { computeAreaM2 } from './quantities';
+import { listRegions } from './regions';
+import { specifyFitting, specifySurface } from './specifications';
+import { listSurfaceChoices, type SurfaceChoice } from './surfaceChoices';
 
-export type SchedulePart = Surface | 'rearWall' | 'handrail' | 'mirror' | 'controlPanel' | 'trim';
-
-export interface Swatch {
-  /** Displayed when there is no image, or until it has loaded. */
-  color: string;
-  fileId: string | null;
-}
-
-export interface ScheduleRow {
-  part: SchedulePart;
-  label: string;
-  name: string;
-  finish: string | null;
-  swatch: Swatch | null;
-  areaM2: number | null;
-  /** Set for a fitting that the design leaves out. */
-  isOmitted?: boolean;
-}
-
-export interface SurfaceRow extends ScheduleRow {
-  step: number;
-  code: string | null;
+interface RowFields {
+  /** The letter that marks the row's parts in the drawings. */
+  key: string;
+  parts: PartId[];
+  specification: string;
+  /** 0 for a surface that is kept, and for a fitting that is mounted in front of a surface. */
   areaM2: number;
-  /** Null without a selection, for a custom print, and for an option that has no mass figure. */
-  massKg: number | null;
-  isSelected: boolean;
-  isDiscontinued: boolean;
-  isCustomPrint: boolean;
 }
+
+export interface SurfaceRow extends SurfaceChoice, RowFields {
+  /** Null unless an option with a mass figure is to be fitted. */
+  massKg: number | null;
+}
+
+export type FittingRow = FittingChoice & RowFields;
+export type ScheduleRow = SurfaceRow | FittingRow;
 
 export interface FinishSchedule {
+  layout: CabinLayout;
   surfaces: SurfaceRow[];
-  fittings: ScheduleRow[];
-  /** The letter that marks each part in the drawings. An omitted fitting has none. */
-  keys: Partial<Record<SchedulePart, string>>;
+  fittings: FittingRow[];
 }
 
-const KEY_LETTERS = 'ABCDEFGHJ'; // Drawings skip I, which reads as a 1.
-const MIRROR_SWATCH: Swatch = { color: '#CFE6F7', fileId: null };
-const OMITTED_FITTING = { name: 'None', finish: null, swatch: null, areaM2: null, isOmitted: true };
+// Drawings skip I and O, which read as digits.
+const KEY_LETTERS = 'ABCDEFGHJKLMNPQRSTUVWXYZ';
 
-function getSwatch(source: Pick<CatalogOption, 'baseColor' | 'thumbnailFileId'> | null): Swatch | null {
-  return source && { color: source.baseColor, fileId: source.thumbnailFileId };
+/** Returns A to Z for the first values of `index`, then AA, AB and so on. */
+export function formatKey(index: number): string {
+  const prefix = index < KEY_LETTERS.length ? '' : formatKey(Math.floor(index / KEY_LETTERS.length) - 1);
+  return prefix + KEY_LETTERS.charAt(index % KEY_LETTERS.length);
 }
 
-function getDoorFinishFields({ doorFinish }: CabinDesign): Pick<ScheduleRow, 'finish' | 'swatch'> {
-  return { finish: doorFinish?.name ?? null, swatch: getSwatch(doorFinish) };
-}
-
-function buildSurfaceRow(surface: Surface, option: CatalogOption | null, areaM2: number): SurfaceRow {
-  const massKgPerM2 = option?.massKgPerM2 ?? null;
-  return {
-    part: surface,
-    step: SURFACE_STEPS[surface],
-    label: SURFACE_LABELS[surface],
-    name: option?.name ?? 'Not selected',
-    code: option && option.code,
-    finish: option && FINISH_LABELS[option.material],
-    swatch: getSwatch(option),
-    areaM2,
-    massKg: massKgPerM2 === null ? null : massKgPerM2 * areaM2,
-    isSelected: option !== null,
-    isDiscontinued: option?.active === false,
-    isCustomPrint: false,
-  };
-}
-
-function listSurfaceRows(design: CabinDesign, areas: CabinAreas, hasRearWallRow: boolean): SurfaceRow[] {
-  const ceilingRow = buildSurfaceRow('ceiling', design.ceiling, areas.ceiling);
-  const wallRows: SurfaceRow[] = hasRearWallRow
-    ? [
-        { ...buildSurfaceRow('wall', design.walls.left, areas.sideWalls), label: 'Side walls' },
-        {
-          ...buildSurfaceRow('wall', design.walls.rear, areas.rearWall),
-          part: 'rearWall',
-          label: 'Rear wall',
-        },
-      ]
-    : [buildSurfaceRow('wall', design.walls.left, areas.sideWalls + areas.rearWall)];
-
-  return [
-    { ...buildSurfaceRow('door', design.door, areas.door), ...getDoorFinishFields(design) },
-    ...wallRows,
-    design.print
-      ? { ...ceilingRow, name: 'Custom print', finish: 'Backlit', isSelected: true, isCustomPrint: true }
-      : ceilingRow,
-    buildSurfaceRow('floor', design.floor, areas.floor),
-  ];
-}
-
-function listFittingRows(
-  design: CabinDesign,
-  layout: CabinLayout,
-  areas: CabinAreas,
-  units: LengthUnits,
-): ScheduleRow[] {
-  const metalFields = { ...getDoorFinishFields(design), areaM2: null };
-  const handrailLengths = formatDimensions(listHandrailLengthsMm(layout), units, ' + ');
-  const handrailFields = design.handrailStyle !== 'none' && {
-    ...metalFields,
-    name: `${HANDRAIL_LABELS[design.handrailStyle]}, ${handrailLengths}`,
-  };
-  const { mirror } = layout.walls.rear;
-  const mirrorFields = mirror && {
-    name: `${MIRROR_LABELS[design.mirrorStyle]}, ${formatDimensions([getWidth(mirror), getHeight(mirror)], units)}`,
-    finish: FINISH_LABELS.mirror,
-    swatch: MIRROR_SWATCH,
-    areaM2: areas.mirror,
-  };
-  const controlPanelName = `${CONTROL_PANEL_SIDE_LABELS[design.controlPanelSide]} wall`;
-  const trimName = design.print ? 'Front wall, skirting, print surround' : 'Front wall and skirting';
-
-  return [
-    { part: 'handrail', label: 'Handrail', ...(handrailFields || OMITTED_FITTING) },
-    { part: 'mirror', label: 'Mirror', ...(mirrorFields ?? OMITTED_FITTING) },
-    { part: 'controlPanel', label: 'Control panel', ...metalFields, name: controlPanelName },
-    { part: 'trim', label: 'Trim', ...metalFields, name: trimName, areaM2: areas.trim },
-  ];
-}
-
-export function hasSeparateRearWall({ walls }: CabinDesign): boolean {
-  return walls.rear?.id !== walls.left?.id;
-}
-
-/** The single source of the rows in the Summary, the comparison and the PDF. */
-export function buildFinishSchedule(
-  design: CabinDesign,
-  units: LengthUnits,
-  { hasRearWallRow = hasSeparateRearWall(design) } = {},
-): FinishSchedule {
+/** The single source of the rows in the Summary and the documents. */
+export function buildFinishSchedule(design: CabinDesign, units: LengthUnits): FinishSchedule {
   const layout = computeCabinLayout(design);
-  const areas = computeAreasM2(layout, { hasCustomPrint: design.print !== null });
-  const surfaces = listSurfaceRows(design, areas, hasRearWallRow);
-  const fittings = listFittingRows(design, layout, areas, units);
-  const keyedRows = [...surfaces, ...fittings].filter((row) => !row.isOmitted);
-  return {
-    surfaces,
-    fittings,
-    keys: Object.fromEntries(keyedRows.map((row, index) => [row.part, KEY_LETTERS.charAt(index)])),
-  };
+  const regions = listRegions(layout);
+
+  const surfaces = listSurfaceChoices(design).map((choice, index): SurfaceRow => {
+    const parts =
+      choice.surface === 'wall' ? choice.walls.map((wall) => `${wall}Wall` as const) : [choice.part];
+    const areaM2 = computeAreaM2(regions, parts);
+    const massKgPerM2 = choice.isExisting ? null : (choice.option?.massKgPerM2 ?? null);
+    return {
+      ...choice,
+      key: formatKey(index),
+      parts,
+      specification: specifySurface(choice, layout, units),
+      areaM2,
+      massKg: massKgPerM2 === null ? null : massKgPerM2 * areaM2,
+    };
+  });
+  const fittings = listFittingChoices(layout.cabin).map((choice, index) => ({
+    ...choice,
+    key: formatKey(surfaces.length + index),
+    parts: [choice.part],
+    specification: specifyFitting(choice.part, layout, units),
+    areaM2: computeAreaM2(regions, [choice.part]),
+  }));
+  return { layout, surfaces, fittings };
+}
+
+export function listScheduleRows({ surfaces, fittings }: FinishSchedule): ScheduleRow[] {
+  return [...surfaces, ...fittings];
+}
+
+export function getScheduleRow(schedule: FinishSchedule, part: PartId): ScheduleRow {
+  const row = listScheduleRows(schedule).find(({ parts }) => parts.includes(part));
+  if (!row) {
+    throw new Error(`The schedule has no row for part "${part}".`);
+  }
+  return row;
+}
+
+/** Returns the material of a row in a few words, for a caption or a key. */
+export function getMaterialName({ part, name, finish }: ScheduleRow): string {
+  return (part === 'door' || part === 'trim') && finish ? finish : name;
 }

@@ -1,4 +1,5 @@
 import type { LengthUnits } from '@/types/design';
+import { formatList } from '@/utils/formatList';
 
 import type { SurfaceRow } from './finishSchedule';
 import { formatTotalMass } from './quantities';
@@ -12,8 +13,10 @@ export interface MassEstimate {
 
 export function estimateFinishMass(surfaces: SurfaceRow[], units: LengthUnits): MassEstimate {
   const massesKg = surfaces.flatMap((row) => row.massKg ?? []);
-  const excludedLabels = surfaces.filter((row) => row.massKg === null).map((row) => row.label.toLowerCase());
-  const exclusions = `${[...excludedLabels, 'fittings'].join(', ')} and trim`;
+  const excludedLabels = surfaces
+    .filter((row) => row.massKg === null)
+    .map(({ label, isExisting }) => `${isExisting ? 'existing ' : ''}${label.toLowerCase()}`);
+  const exclusions = formatList([...excludedLabels, 'fittings', 'trim']);
   return {
     total: massesKg.length > 0 ? formatTotalMass(massesKg, units) : null,
     note: `Not included: ${exclusions}. Finishes affect the lift’s balance, so confirm the total with your lift supplier.`,

@@ -1,57 +1,31 @@
-import compact from 'lodash/compact';
 import sumBy from 'lodash/sumBy';
 
-import { getArea, type Rectangle } from '@/domain/cabinLayout/shapes';
-import type { CabinLayout } from '@/domain/cabinLayout/types';
+import { getArea } from '@/domain/cabinLayout/shapes';
+import type { PartId } from '@/domain/design/designParts';
 import type { LengthUnits } from '@/types/design';
 
-/** Visible areas in square metres. Together they cover the cabin's six faces exactly once. */
-export interface CabinAreas {
-  door: number;
-  sideWalls: number;
-  rearWall: number;
-  ceiling: number;
-  floor: number;
-  mirror: number;
-  /** The front wall around the door, the skirting, and the ceiling around a custom print. */
-  trim: number;
-}
+import type { Region } from './regions';
 
-const MM2_PER_M2 = 1_000_000;
+export const MM2_PER_M2 = 1_000_000;
+export const AREA_SYMBOLS: Record<LengthUnits, string> = { millimeters: 'm²', inches: 'ft²' };
 const M2_PER_SQUARE_FOOT = 0.09290304;
 const KG_PER_POUND = 0.45359237;
 
-function sumAreasM2(rectangles: (Rectangle | null)[]): number {
-  return sumBy(compact(rectangles), getArea) / MM2_PER_M2;
+/** Sums the area that `parts` cover. A region that is kept as it is adds none. */
+export function computeAreaM2(regions: Region[], parts: PartId[]): number {
+  const newRegions = regions.filter(({ part, status }) => parts.includes(part) && status !== 'existing');
+  return sumBy(newRegions, ({ outline }) => getArea(outline)) / MM2_PER_M2;
 }
 
-export function computeAreasM2(
-  { walls, ceiling, floor }: CabinLayout,
-  { hasCustomPrint = false } = {},
-): CabinAreas {
-  const ceilingM2 = sumAreasM2(hasCustomPrint ? ceiling.lightPanels : [ceiling.outline]);
-  const printSurroundM2 = sumAreasM2([ceiling.outline]) - ceilingM2;
-  const skirtings = Object.values(walls).map((wall) => wall.skirting);
-  return {
-    door: sumAreasM2([walls.front.entrance?.opening ?? null]),
-    sideWalls: sumAreasM2([...walls.left.panels, ...walls.right.panels]),
-    rearWall: sumAreasM2(walls.rear.panels),
-    ceiling: ceilingM2,
-    floor: sumAreasM2([floor.outline]),
-    mirror: sumAreasM2([walls.rear.mirror]),
-    trim: sumAreasM2([...walls.front.trimPanels, ...skirtings]) + printSurroundM2,
-  };
-}
-
-/** Lists one length for each wall that has a handrail: left, rear, right. */
-export function listHandrailLengthsMm({ walls }: CabinLayout): number[] {
-  return Object.values(walls).flatMap((wall) => wall.handrails.map((handrail) => handrail.lengthMm));
-}
-
-export function formatSurfaceArea(areaM2: number, units: LengthUnits): string {
+/** Formats without a unit. `metricDecimals` applies to square metres; square feet take one fewer. */
+export function formatAreaValue(areaM2: number, units: LengthUnits, metricDecimals = 2): string {
   return units === 'millimeters'
-    ? `${areaM2.toFixed(2)} m²`
-    : `${(areaM2 / M2_PER_SQUARE_FOOT).toFixed(1)} ft²`;
+    ? areaM2.toFixed(metricDecimals)
+    : (areaM2 / M2_PER_SQUARE_FOOT).toFixed(metricDecimals - 1);
+}
+
+export function formatSurfaceArea(areaM2: number, units: LengthUnits, metricDecimals?: number): string {
+  return `${formatAreaValue(areaM2, units, metricDecimals)} ${AREA_SYMBOLS[units]}`;
 }
 
 /** Rounds each mass before adding, so that a total equals the sum of the rows displayed above it. */

@@ -1,20 +1,29 @@
-import { parseISO } from 'date-fns/parseISO';
 import { getLocales } from 'expo-localization';
 
-import { useAdapters } from '@/contexts/AdaptersContext';
-import { useImageLoader } from '@/hooks/images/useImageLoader';
-import { buildProjectDocument } from '@/pdf/buildProjectDocument';
-import { getPageSetup } from '@/pdf/pageSetup';
+import { buildDxf } from '@/documents/buildDxf';
+import { buildPanelCsv } from '@/documents/buildPanelCsv';
+import { buildRevisionFileName } from '@/documents/documentText';
+import { buildIssueSet } from '@/documents/pdf/buildIssueSet';
+import { buildIssueSetImageRequest } from '@/documents/pdf/documentImages';
+import { getPageSetup } from '@/documents/pdf/pageSetup';
+import { ExportRefusedError } from '@/domain/quotation/exportRefusedError';
 import type { DocumentRecord } from '@/types/documentRecord';
 import type { DocumentFormat, ExportedFile } from '@/types/documents';
-import { buildFileName } from '@/utils/buildFileName';
 
 import { useDocumentImageLoader } from './useDocumentImageLoader';
 import { isSameTarget, type ShareTarget, useFileShare } from './useFileShare';
 
 const FAILURE_MESSAGES: Record<DocumentFormat, string> = {
   pdf: "We couldn't export the PDF. Check that your phone has free space, then try again.",
+  csv: "We couldn't export the panel schedule. Check that your phone has free space, then try again.",
+  dxf: "We couldn't export the drawings. Check that your phone has free space, then try again.",
   print: "We couldn't export the print. Check that your phone has free space, then try again.",
+};
+
+const TEXT_FORMATS = {
+  csv: { buildText: buildPanelCsv, mimeType: 'text/csv' },
+  // The registered type, image/vnd.dxf, makes Android's apps treat the file as a photograph.
+  dxf: { buildText: buildDxf, mimeType: 'application/dxf' },
 };
 
 interface DocumentExportRequest extends ShareTarget<DocumentFormat> {
@@ -30,38 +39,40 @@ interface DocumentExport {
 }
 
 export function useDocumentExport(): DocumentExport {
-  const { documents } = useAdapters();
-  const loadImage = useImageLoader();
-  const loadDocumentImages = useDocumentImageLoader();
+  const { loadDocumentImages, loadWholePrint } = useDocumentImageLoader();
   const { startShare, pendingShares } = useFileShare(FAILURE_MESSAGES);
 
-  async function buildFile(format: DocumentFormat, record: DocumentRecord): Promise<ExportedFile> {
-    const { projectName: name, notes, design, designer, units } = record.content;
-    if (format === 'print' && design.print) {
-      const dataUri = await documents.encodeJpeg(await loadImage(design.print.fileId), {
-        maxSidePx: Infinity,
-      });
-      return { type: 'jpeg', dataUri, fileName: buildFileName(name, 'jpg') };
+  async function buildPdfFile(record: DocumentRecord): Promise<ExportedFile> {
+    const { images, warning } = await loadDocumentImages(buildIssueSetImageRequest(record.content));
+    const document = buildIssueSet(record, images, getPageSetup(getLocales()[0].regionCode));
+    return { type: 'pdf', document, warning, fileName: buildRevisionFileName(record, 'pdf') };
+  }
+
+  async function buildPrintFile(record: DocumentRecord): Promise<ExportedFile> {
+    const { print } = record.content.design;
+    if (!print) {
+      throw new ExportRefusedError('This design has no ceiling print.');
     }
-    const pageSetup = getPageSetup(getLocales()[0].regionCode);
-    const images = await loadDocumentImages(design, pageSetup);
-    const date = parseISO(record.issueDate);
     return {
-      type: 'pdf',
-      document: buildProjectDocument({
-        project: { name, notes },
-        design,
-        designer,
-        date,
-        units,
-        pageSetup,
-        images,
-      }),
-      fileName: buildFileName(name, 'pdf'),
-      warning:
-        images.viewUris.length === 0
-          ? "That PDF has no 3D views, because this phone couldn't draw them."
-          : undefined,
+      type: 'jpeg',
+      dataUri: await loadWholePrint(print),
+      fileName: buildRevisionFileName(record, 'jpg'),
+    };
+  }
+
+  async function buildFile(format: DocumentFormat, record: DocumentRecord): Promise<ExportedFile> {
+    if (format === 'pdf') {
+      return buildPdfFile(record);
+    }
+    if (format === 'print') {
+      return buildPrintFile(record);
+    }
+    const { buildText, mimeType } = TEXT_FORMATS[format];
+    return {
+      type: 'text',
+      text: buildText(record),
+      mimeType,
+      fileName: buildRevisionFileName(record, format),
     };
   }
 

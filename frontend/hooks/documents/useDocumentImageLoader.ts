@@ -1,66 +1,103 @@
 import zipObject from 'lodash/zipObject';
 
 import { useAdapters } from '@/contexts/AdaptersContext';
-import { assertAllTexturesLoaded, MissingImageError } from '@/domain/images/missingImageError';
-import { useImageLoader } from '@/hooks/images/useImageLoader';
-import { useSnapshotRenderer } from '@/hooks/scene/useSnapshotRenderer';
 import {
   computePrintRegion,
-  listDocumentViews,
-  listSwatchFileIds,
-  PRINT_MAX_SIDE_PX,
-  SWATCH_MAX_SIDE_PX,
-} from '@/pdf/documentImages';
-import type { DocumentImages, FramedPrintImage } from '@/pdf/types';
-import type { CabinDesign } from '@/types/design';
-import type { PageSetup } from '@/types/documents';
+  computeSampleRegion,
+  type ImageRequest,
+  LOGO_MAX_SIDE_PX,
+  SAMPLE_MAX_SIDE_PX,
+} from '@/documents/pdf/documentImages';
+import type { DocumentImages, FramedPrintImage } from '@/documents/pdf/types';
+import { assertAllTexturesLoaded, MissingImageError } from '@/domain/images/missingImageError';
+import { useImageLoader } from '@/hooks/images/useImageLoader';
+import { useSnapshotLoader } from '@/hooks/scene/useSnapshot';
+import type { CeilingPrint, LocalImage } from '@/types/design';
 import { createErrorLogger } from '@/utils/logger';
 
-/**
- * Returns a function that gathers a PDF's images. It omits an unavailable swatch, and the views when there is
- * no GPU. It rejects with MissingImageError when the print or a view's texture cannot be loaded.
- */
-export function useDocumentImageLoader(): (
-  design: CabinDesign,
-  pageSetup: PageSetup,
-) => Promise<DocumentImages> {
+const NO_VIEW_WARNING = "That PDF has no 3D view, because this phone couldn't draw it.";
+const MISSING_PICTURE_WARNING =
+  "That PDF is missing a logo or material picture that isn't on your phone yet. Connect to the internet and export it again.";
+
+interface LoadedImages {
+  images: DocumentImages;
+  /** Tells the user which pictures are missing. */
+  warning: string | undefined;
+}
+
+interface DocumentImageLoader {
+  /** Rejects with MissingImageError if the print or a texture of the 3D view cannot be loaded. */
+  loadDocumentImages: (request: ImageRequest) => Promise<LoadedImages>;
+  /** Returns the whole stored image as a JPEG `data:` URI, or rejects with MissingImageError. */
+  loadWholePrint: (print: CeilingPrint) => Promise<string>;
+}
+
+export function useDocumentImageLoader(): DocumentImageLoader {
   const { documents } = useAdapters();
   const loadImage = useImageLoader();
-  const renderSnapshots = useSnapshotRenderer();
+  const loadSnapshot = useSnapshotLoader();
 
-  async function loadSwatch(fileId: string): Promise<string> {
-    return documents.encodeJpeg(await loadImage(fileId), { maxSidePx: SWATCH_MAX_SIDE_PX });
+  function loadPrintImage({ fileId }: CeilingPrint): Promise<LocalImage> {
+    return loadImage(fileId).catch((error: unknown) => {
+      throw new MissingImageError(`Loading the print ${fileId} failed.`, { cause: error });
+    });
   }
 
-  async function loadPrint({ print, size }: CabinDesign): Promise<FramedPrintImage | undefined> {
+  async function loadFramedPrint({
+    design: { print, size },
+    printMaxSidePx,
+  }: ImageRequest): Promise<FramedPrintImage | undefined> {
     if (!print) {
       return undefined;
     }
-    const image = await loadImage(print.fileId).catch((error: unknown) => {
-      throw new MissingImageError(`Loading the print ${print.fileId} failed.`, { cause: error });
-    });
+    const image = await loadPrintImage(print);
     const region = computePrintRegion(image, size, print.transform);
     return {
-      region,
-      uri: await documents.encodeJpeg(image, { maxSidePx: PRINT_MAX_SIDE_PX, region }),
-      swatchUri: await documents.encodeJpeg(image, { maxSidePx: SWATCH_MAX_SIDE_PX, region }),
+      storedSize: image,
+      uri: await documents.encodeJpeg(image, { maxSidePx: printMaxSidePx, region }),
     };
   }
 
-  return async (design, pageSetup) => {
-    const swatchFileIds = listSwatchFileIds(design);
-    const [views, print, swatchUris] = await Promise.all([
-      renderSnapshots(design, listDocumentViews(pageSetup)).catch(() => []),
-      loadPrint(design),
+  async function loadSample(fileId: string): Promise<string> {
+    const image = await loadImage(fileId);
+    return documents.encodeJpeg(image, { maxSidePx: SAMPLE_MAX_SIDE_PX, region: computeSampleRegion(image) });
+  }
+
+  async function loadLogo(fileId: string | null): Promise<string | undefined> {
+    return fileId
+      ? documents.encodeJpeg(await loadImage(fileId), { maxSidePx: LOGO_MAX_SIDE_PX })
+      : undefined;
+  }
+
+  async function loadDocumentImages(request: ImageRequest): Promise<LoadedImages> {
+    const { design, company, view, sampleFileIds } = request;
+    const [snapshot, print, logoUri, sampleUris] = await Promise.all([
+      loadSnapshot(design, view).catch(createErrorLogger('Document view rendering')),
+      loadFramedPrint(request),
+      loadLogo(company.logoFileId).catch(createErrorLogger('Logo loading')),
       Promise.all(
-        swatchFileIds.map((fileId) => loadSwatch(fileId).catch(createErrorLogger('Swatch loading'))),
+        sampleFileIds.map((fileId) => loadSample(fileId).catch(createErrorLogger('Sample loading'))),
       ),
     ]);
-    views.forEach(assertAllTexturesLoaded);
+    if (snapshot) {
+      assertAllTexturesLoaded(snapshot);
+    }
+    const isPictureMissing = sampleUris.includes(undefined) || (company.logoFileId !== null && !logoUri);
+    const pictureWarning = isPictureMissing ? MISSING_PICTURE_WARNING : undefined;
     return {
-      viewUris: views.map((view) => view.uri),
-      print,
-      swatchUrisByFileId: zipObject(swatchFileIds, swatchUris),
+      images: {
+        viewUri: snapshot?.uri,
+        print,
+        logoUri,
+        sampleUrisByFileId: zipObject(sampleFileIds, sampleUris),
+      },
+      warning: snapshot ? pictureWarning : NO_VIEW_WARNING,
     };
+  }
+
+  return {
+    loadDocumentImages,
+    loadWholePrint: async (print) =>
+      documents.encodeJpeg(await loadPrintImage(print), { maxSidePx: Infinity }),
   };
 }

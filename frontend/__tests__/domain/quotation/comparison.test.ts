@@ -1,3 +1,4 @@
+import { buildDocumentContent } from '@/__tests__/support/documentFactories';
 import {
   buildCabinSize,
   buildCatalogOption,
@@ -8,8 +9,15 @@ import {
 import { DEFAULT_PRINT_TRANSFORM } from '@/domain/images/printFraming';
 import { compareDesigns } from '@/domain/quotation/comparison';
 
-function listDifferentLabels(firstOverrides, secondOverrides) {
-  return compareDesigns([buildDesign(firstOverrides), buildDesign(secondOverrides)], 'millimeters')
+function compare(...designOverrides) {
+  const contents = designOverrides.map(({ notes = '', ...overrides }) =>
+    buildDocumentContent({ notes, design: buildDesign(overrides) }),
+  );
+  return compareDesigns(contents, 'millimeters');
+}
+
+function listDifferentLabels(...designOverrides) {
+  return compare(...designOverrides)
     .filter((row) => row.isDifferent)
     .map((row) => row.label);
 }
@@ -21,7 +29,25 @@ function buildPrintCeiling(fileId, transform = null) {
 test.each([
   ['the lights switch', { lightsOn: false }, []],
   ['the floor', { floor: buildCatalogOption({ surface: 'floor', code: 'FL-09' }) }, ['Floors']],
-  ['the door finish', { doorFinish: buildDoorFinish({ name: 'Brass' }) }, ['Doors']],
+  [
+    'the door finish',
+    { doorFinish: buildDoorFinish({ name: 'Brass' }) },
+    ['Doors', 'Handrail', 'Control panel', 'Trim'],
+  ],
+  [
+    'the trim finish',
+    { trimFinish: buildDoorFinish({ name: 'Brass' }) },
+    ['Handrail', 'Control panel', 'Trim'],
+  ],
+  ['the notes', { notes: 'Send samples.' }, ['Notes']],
+  ['the door position', { doorPosition: 'left' }, ['Door opening']],
+  ['the hand of a centre-opening door', { doorHand: 'right' }, []],
+  ['the panel layout', { wallLayout: 'grid' }, ['Panel layout']],
+  ['the handrail walls', { handrailWalls: ['rear'] }, ['Handrail']],
+  ['the bumper rails', { bumperRailCount: 2 }, ['Bumper rails']],
+  ['the mirror wall', { mirrorWall: 'right' }, ['Mirror', 'Estimated finish mass']],
+  ['the control panel', { controlPanelStyle: 'fullHeight' }, ['Control panel', 'Estimated finish mass']],
+  ['the floor labels', { floorLabels: ['G', '1'] }, ['Floor labels']],
   [
     'the rear wall',
     { walls: buildWallsWithRear(buildCatalogOption({ name: 'Oak', code: 'WL-02' })) },
@@ -32,7 +58,7 @@ test.each([
   [
     'the size',
     { size: buildCabinSize(1600, 1400) },
-    ['Cabin size', 'Estimated finish mass', 'Wheelchair access'],
+    ['Cabin size', 'Estimated finish mass', 'Accessibility'],
   ],
 ])('changing %s marks only the rows that it affects', (_name, overrides, expected) => {
   expect(listDifferentLabels({}, overrides)).toEqual(expected);
@@ -54,4 +80,26 @@ test('another print image is a difference', () => {
   const labels = listDifferentLabels(buildPrintCeiling('sky'), buildPrintCeiling('forest'));
 
   expect(labels).toEqual(['Ceiling']);
+});
+
+test('the hand of a swing door is a difference', () => {
+  const door = buildCatalogOption({ surface: 'door', layout: 'swing' });
+
+  expect(listDifferentLabels({ door, doorHand: 'left' }, { door, doorHand: 'right' })).toEqual([
+    'Door opening',
+  ]);
+});
+
+test('a wall that is an entrance in one design has a row of its own', () => {
+  const row = compare({}, { secondEntranceWall: 'rear' }).find(({ label }) => label === 'Rear wall');
+
+  expect(row.cells.map(({ value }) => value)).toEqual(['Walnut', 'Entrance']);
+});
+
+test('a row differs if only the third design does', () => {
+  expect(listDifferentLabels({}, {}, { handrailStyle: 'flat' })).toEqual(['Handrail']);
+});
+
+test('a fitting that no design has gets no row', () => {
+  expect(compare({}, {}).map(({ label }) => label)).not.toContain('Bumper rails');
 });

@@ -1,12 +1,9 @@
+import mapValues from 'lodash/mapValues';
+
 import { buildCabinSize, buildDesign } from '@/__tests__/support/factories';
 import { computeCabinLayout } from '@/domain/cabinLayout/computeCabinLayout';
-import {
-  computeAreasM2,
-  formatSurfaceArea,
-  formatMass,
-  formatTotalMass,
-  listHandrailLengthsMm,
-} from '@/domain/quotation/quantities';
+import { computeAreaM2, formatSurfaceArea, formatMass, formatTotalMass } from '@/domain/quotation/quantities';
+import { listRegions } from '@/domain/quotation/regions';
 
 // Calculated from the overall dimensions, not from panels: the skirting is 0.09 m high, and a mirror spans
 // 54% of the rear wall from 0.98 m (half) or from the skirting (full) to the ceiling.
@@ -57,13 +54,13 @@ test.each([
     },
   },
 ])('the areas of the $name match a separate calculation', ({ design, expected }) => {
-  expect(computeAreasM2(computeCabinLayout(buildDesign(design)))).toEqual(expected);
-});
+  const regions = listRegions(computeCabinLayout(buildDesign(design)));
 
-test('a wall too short for a handrail contributes no length', () => {
-  const layout = computeCabinLayout(buildDesign({ size: buildCabinSize(800, 700, { doorWidthMm: 600 }) }));
+  const areasM2 = mapValues(expected, (_area, part) =>
+    computeAreaM2(regions, part === 'sideWalls' ? ['leftWall', 'rightWall'] : [part]),
+  );
 
-  expect(listHandrailLengthsMm(layout)).toEqual([643, 543]);
+  expect(areasM2).toEqual(expected);
 });
 
 test.each([
