@@ -11,20 +11,9 @@ from liftelier.models.accounts import User
 from liftelier.models.base import db
 from liftelier.services.database import build_alembic_config
 from tests.support.projects import edit_project
+from tests.support.revision_0002 import INSERT_PROJECT, INSERT_USER
 
 OWNER_ID = uuid4()
-INSERT_USER = "INSERT INTO users VALUES (:owner_id, '+12122000000', NULL, false, now())"
-INSERT_PROJECT = """
-    INSERT INTO projects (
-        id, owner_id, name, notes, status, current_step, lights_on, ceiling_upload_id, cabin_width_mm,
-        cabin_depth_mm, cabin_height_mm, door_width_mm, door_height_mm, handrail_style, mirror_style,
-        control_panel_side, color_temperature_kelvin, created_at, updated_at, group_timestamps,
-        clamped_edit_hashes
-    ) VALUES (
-        :project_id, :owner_id, 'Lobby A', '', 'DRAFT', 3, true, :selected_id, 1100, 1400, 2300, 900, 2000,
-        'ROUND', 'HALF', 'LEFT', 4000, '2025-01-01', '2025-01-01', '{}', '[]'
-    )
-"""
 INSERT_PRINT = """
     INSERT INTO files (
         id, purpose, owner_id, project_id, source_file_id, width, height, size_bytes, created_at

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { OverlayButton } from '@/components/ui/OverlayButton';
@@ -16,11 +16,7 @@ interface CabinControlsProps extends StepControlsProps {
 }
 
 /** Two rows of buttons over the wizard's 3D view, or one row above the swatches that replace it. */
-export const CabinControls = memo(function CabinControls({
-  cameraPreset,
-  history,
-  ...stepProps
-}: CabinControlsProps): ReactNode {
+export function CabinControls({ cameraPreset, history, ...stepProps }: CabinControlsProps): ReactNode {
   const navigation = useNavigation();
   const { projectId, hasRenderer } = stepProps;
 
@@ -50,7 +46,7 @@ export const CabinControls = memo(function CabinControls({
       </View>
     </>
   );
-});
+}
 
 const styles = StyleSheet.create({
   row: {

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
 
 import { OverlayButton } from '@/components/ui/OverlayButton';
 import type { WallTarget } from '@/hooks/design/useWallTarget';
@@ -12,13 +11,11 @@ import { useIsNarrowWindow } from './useIsNarrowWindow';
 import { WallPlan } from './WallPlan';
 import { WallTargetButton } from './WallTargetButton';
 
-// In a smaller window, the plan would cover the cabin.
-const MIN_PLAN_WINDOW_POINTS = { width: 360, height: 660 };
-
 export interface StepControlsProps {
   projectId: string;
   surface: Surface;
   hasRenderer: boolean;
+  hasWallPlan: boolean;
   lightsOn: boolean;
   isDoorOpen: boolean;
   onDoorOpenChange: (isDoorOpen: boolean) => void;
@@ -31,15 +28,13 @@ export function StepControls({
   projectId,
   surface,
   hasRenderer,
+  hasWallPlan,
   lightsOn,
   isDoorOpen,
   onDoorOpenChange,
   ...wallProps
 }: StepControlsProps): ReactNode {
-  const { width, height } = useWindowDimensions();
   const isNarrow = useIsNarrowWindow();
-  const hasPlan =
-    hasRenderer && width >= MIN_PLAN_WINDOW_POINTS.width && height >= MIN_PLAN_WINDOW_POINTS.height;
 
   if (surface === 'ceiling') {
     return (
@@ -58,7 +53,8 @@ export function StepControls({
           onPress={() => onDoorOpenChange(!isDoorOpen)}
         />
       )}
-      {surface === 'wall' && (hasPlan ? <WallPlan {...wallProps} /> : <WallTargetButton {...wallProps} />)}
+      {surface === 'wall' &&
+        (hasWallPlan ? <WallPlan {...wallProps} /> : <WallTargetButton {...wallProps} />)}
       {hasRenderer && (
         <LightsSwitch
           key={surface}

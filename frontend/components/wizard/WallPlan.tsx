@@ -10,6 +10,7 @@ import type { WallTarget } from '@/hooks/design/useWallTarget';
 import { createThemedStyles } from '@/hooks/ui/createThemedStyles';
 import type { WallSide } from '@/types/design';
 
+export const WALL_PLAN_WIDTH_POINTS = 3 * sizes.touchTarget;
 const WALL_LENGTH_POINTS = 56;
 const WALL_THICKNESS_POINTS = 26;
 const ALL_BUTTON_SIZE_POINTS = 40;

@@ -6,6 +6,7 @@ import { spacing } from '@/config/theme';
 import { describeWalls, listFinishedWalls } from '@/domain/design/walls';
 import type { CabinDesign, WallLayoutName, WallSide } from '@/types/design';
 
+import { SWATCH_SIZE_POINTS } from './SwatchButton';
 import { WallLayoutPicker } from './WallLayoutPicker';
 
 interface WallsRowProps {
@@ -48,4 +49,5 @@ export function WallsRow({ design, onSelectWalls, onSelectLayout }: WallsRowProp
   );
 }
 
-const styles = StyleSheet.create({ notice: { marginHorizontal: spacing.lg } });
+// The height of the layouts, so that the 3D view is not resized when they replace the notice.
+const styles = StyleSheet.create({ notice: { minHeight: SWATCH_SIZE_POINTS, marginHorizontal: spacing.lg } });

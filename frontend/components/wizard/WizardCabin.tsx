@@ -1,5 +1,5 @@
 import { type ReactNode, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { CabinView } from '@/components/cabin/CabinView';
 import { SwatchBoard } from '@/components/cabin/SwatchBoard';
@@ -10,7 +10,11 @@ import { createThemedStyles } from '@/hooks/ui/createThemedStyles';
 import type { CabinDesign } from '@/types/design';
 
 import { CabinControls } from './CabinControls';
+import { WALL_PLAN_WIDTH_POINTS } from './WallPlan';
 import { PANEL_OVERLAP_POINTS } from './WizardPanel';
+
+// A smaller window has no room for the cabin beside the plan.
+const MIN_PLAN_WINDOW_POINTS = { width: 360, height: 660 };
 
 interface WizardCabinProps {
   projectId: string;
@@ -37,6 +41,10 @@ export function WizardCabin({
   const styles = useStyles();
   const [isDoorOpen, setIsDoorOpen] = useState(false);
   const [hasRenderer, setHasRenderer] = useState(true);
+  const { width, height } = useWindowDimensions();
+  const hasRoomForPlan = width >= MIN_PLAN_WINDOW_POINTS.width && height >= MIN_PLAN_WINDOW_POINTS.height;
+  const hasWallPlan = surface === 'wall' && hasRenderer && hasRoomForPlan;
+  const planFraming = { zoom: 1, topInsetFraction: 0, leftInsetFraction: WALL_PLAN_WIDTH_POINTS / width };
 
   return (
     <View style={styles.container}>
@@ -45,6 +53,7 @@ export function WizardCabin({
           design={design}
           preset={cameraPreset}
           facedWall={surface === 'wall' ? findFacedWall(wallTarget) : undefined}
+          framing={hasWallPlan ? planFraming : undefined}
           isDoorOpen={surface === 'door' && isDoorOpen}
           isInteractive
           onUnavailable={() => setHasRenderer(false)}
@@ -57,6 +66,7 @@ export function WizardCabin({
         cameraPreset={cameraPreset}
         history={history}
         hasRenderer={hasRenderer}
+        hasWallPlan={hasWallPlan}
         lightsOn={design.lightsOn}
         isDoorOpen={isDoorOpen}
         onDoorOpenChange={setIsDoorOpen}

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import { SyncStatusLabel } from '@/components/projects/SyncStatusLabel';
 import { Icon } from '@/components/ui/Icon';
@@ -43,13 +43,7 @@ function SizeAndFittingsButton({ projectId }: { projectId: string }): ReactNode 
   );
 }
 
-export const WizardHeader = memo(function WizardHeader({
-  projectId,
-  name,
-}: {
-  projectId: string;
-  name: string;
-}): ReactNode {
+export function WizardHeader({ projectId, name }: { projectId: string; name: string }): ReactNode {
   return (
     <ScreenHeader
       exit="close"
@@ -59,7 +53,7 @@ export const WizardHeader = memo(function WizardHeader({
       action={<SizeAndFittingsButton projectId={projectId} />}
     />
   );
-});
+}
 
 const useStyles = createThemedStyles((colors) => ({
   button: {

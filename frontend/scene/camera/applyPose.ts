@@ -41,9 +41,17 @@ export function applyPose(
   const cabinClearance = computeCabinBounds(size).distanceToPoint(camera.position);
   const clearance =
     pose.landingFraction > 0 ? Math.min(cabinClearance, LANDING_CLEARANCE_METERS) : cabinClearance;
-  const cornerRayLength = Math.hypot(1, halfFovTangent * aspect, halfFovTangent + Math.abs(shiftTangent));
+  const sideTangent = halfFovTangent * aspect * (1 + 2 * Math.abs(pose.shiftXFraction));
+  const cornerRayLength = Math.hypot(1, sideTangent, halfFovTangent + Math.abs(shiftTangent));
   camera.near = (clearance * NEAR_PLANE_SAFETY_FACTOR) / cornerRayLength;
   camera.far = FAR_PLANE_METERS;
   camera.fov = 2 * MathUtils.radToDeg(Math.atan(halfFovTangent));
-  camera.setViewOffset(aspect, 1, 0, -shiftTangent / (2 * halfFovTangent), aspect, 1);
+  camera.setViewOffset(
+    aspect,
+    1,
+    -pose.shiftXFraction * aspect,
+    -shiftTangent / (2 * halfFovTangent),
+    aspect,
+    1,
+  );
 }

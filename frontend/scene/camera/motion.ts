@@ -47,6 +47,7 @@ export function interpolatePose(start: CameraPose, end: CameraPose, fraction: nu
     tiltFraction: interpolateField('tiltFraction'),
     halfFovTangent: interpolateField('halfFovTangent'),
     zoom: interpolateField('zoom'),
+    shiftXFraction: interpolateField('shiftXFraction'),
     landingFraction: interpolateField('landingFraction'),
   };
 }

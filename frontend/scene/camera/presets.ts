@@ -49,6 +49,7 @@ const MIN_EYE_HEIGHT_METERS = 0.35;
 const MIN_SUBJECT_OFFSET_METERS = 0.8;
 
 const CUTAWAY_POSE = {
+  shiftXFraction: 0,
   focusXMeters: 0,
   focusZMeters: 0,
   yawRadians: 0,
@@ -74,6 +75,7 @@ function computeEntrancePose(
   const halfWidth = (size.doorWidthMm * METERS_PER_MM) / 2 + ENTRANCE.sideMarginMeters;
   return {
     focusHeightMeters: top - halfHeight,
+    shiftXFraction: 0,
     focusXMeters: (landing.min.x + landing.max.x) / 2,
     focusZMeters: landing.min.z,
     yawRadians: ENTRANCE.yawRadians,

@@ -3,7 +3,7 @@ export interface Interval {
   max: number;
 }
 
-/** An orbit about a focus point, which always projects to the centre of the view. */
+/** An orbit about a focus point, which projects to the centre of the view unless `shiftXFraction` moves it. */
 export interface CameraPose {
   focusHeightMeters: number;
   focusXMeters: number;
@@ -18,6 +18,8 @@ export interface CameraPose {
   /** Tangent of half the vertical field of view at zoom 1. */
   halfFovTangent: number;
   zoom: number;
+  /** Shifts the picture to the right by this fraction of the view's width. */
+  shiftXFraction: number;
   /** 0 shows the cut-away cabin, 1 the landing; values between cross-fade. */
   landingFraction: number;
   /** null allows full turns. */

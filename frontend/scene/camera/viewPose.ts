@@ -21,17 +21,28 @@ export interface CameraView {
 /** Changes only the lens, so the eye stays clear of the walls. */
 function applyFraming(
   pose: CameraPose,
-  { zoom, centerHeightMm, topInsetFraction }: CameraFraming,
+  { zoom, centerHeightMm, topInsetFraction, leftInsetFraction = 0 }: CameraFraming,
 ): CameraPose {
   const halfFovTangent = pose.halfFovTangent / (zoom * (1 - topInsetFraction));
   const centerHeightMeters =
     centerHeightMm === undefined ? pose.focusHeightMeters : centerHeightMm * METERS_PER_MM;
   const insetShiftMeters = topInsetFraction * halfFovTangent * pose.distanceMeters;
-  return { ...pose, halfFovTangent, focusHeightMeters: centerHeightMeters + insetShiftMeters };
+  return {
+    ...pose,
+    halfFovTangent,
+    focusHeightMeters: centerHeightMeters + insetShiftMeters,
+    shiftXFraction: leftInsetFraction / 2,
+  };
 }
 
 export function computeViewPose({ design, preset, facedWall, framing, size }: CameraView): CameraPose {
-  const presetPose = computePresetPose(preset, design.size, size.width / size.height, resolveCabin(design));
+  const uncoveredWidth = size.width * (1 - (framing?.leftInsetFraction ?? 0));
+  const presetPose = computePresetPose(
+    preset,
+    design.size,
+    uncoveredWidth / size.height,
+    resolveCabin(design),
+  );
   const pose = framing ? applyFraming(presetPose, framing) : presetPose;
   return facedWall ? { ...pose, yawRadians: YAW_SIGNS[facedWall] * Math.abs(pose.yawRadians) } : pose;
 }

@@ -39,7 +39,9 @@ function computeScissor(mirror: Mirror, { worldToClip, size }: View): Box2 {
 
 /** Returns the length, per unit of depth, of the longest ray in the camera's frustum. */
 function computeMaxRayLength({ projectionMatrixInverse, near }: PerspectiveCamera): number {
-  const lengths = [-1, 1].map((y) => new Vector3(1, y, -1).applyMatrix4(projectionMatrixInverse).length());
+  const lengths = [-1, 1].flatMap((x) =>
+    [-1, 1].map((y) => new Vector3(x, y, -1).applyMatrix4(projectionMatrixInverse).length()),
+  );
   return Math.max(...lengths) / near;
 }
 
