@@ -14,7 +14,7 @@ interface SubmittedShader {
 function collectShaders(): SubmittedShader[] {
   const gl = createFakeGlContext();
   const renderer = createFakeRenderer(gl);
-  createCabinScene(renderer);
+  createCabinScene(renderer).linkPrograms();
   createResampler(renderer);
   const shaderTypes = gl.calls.filter(({ name }) => name === 'createShader').map(({ args }) => args[0]);
   return gl.calls

@@ -36,6 +36,8 @@ import { createSceneGraph, type SceneGraph } from './sceneGraph';
 import { createSceneState, type SceneState } from './sceneState';
 
 interface CabinScene {
+  /** Links every program now. Without this call, each is linked by the first frame that uses it. */
+  linkPrograms(): void;
   /** A file missing from `textures` shows its base color. The caller owns the textures. */
   setDesign(design: CabinDesign, textures: TextureMap): void;
   /** 0 is closed and 1 open. */
@@ -54,11 +56,12 @@ interface DrawnState extends SceneState {
   ambientColors: Record<RoomName, Color>;
 }
 
-/** Links the programs of materials that the first design may not use, such as glass. */
 function linkPrograms({ renderer, materials }: SceneGraph, camera: PerspectiveCamera): void {
   const geometry = new BufferGeometry();
   const meshes = Object.values(materials).map((material) => new Mesh(geometry, material));
   renderer.compile(new Group().add(...meshes), camera);
+  // three.js would otherwise query each program at its first use, with calls that block on expo-gl.
+  renderer.info.programs?.forEach((program) => program.getUniforms());
 }
 
 function hasDoorWindow({ layout }: SceneState): boolean {
@@ -81,7 +84,6 @@ export function createCabinScene(renderer: WebGLRenderer): CabinScene {
   let hasChangedSinceCapture = false;
   let doorOpenFraction = 0;
   let state: DrawnState | undefined;
-  linkPrograms(graph, camera);
 
   function updateDoorLeaves(): void {
     if (state) {
@@ -174,5 +176,5 @@ export function createCabinScene(renderer: WebGLRenderer): CabinScene {
     graph.renderPass({ worldToClip, eyePosition: camera.position, visibleGroups });
   }
 
-  return { setDesign, setDoorOpenFraction, invalidateReflections, render };
+  return { linkPrograms: () => linkPrograms(graph, camera), setDesign, setDoorOpenFraction, invalidateReflections, render };
 }

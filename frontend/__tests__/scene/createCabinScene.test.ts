@@ -23,6 +23,7 @@ function setUpScene() {
   const gl = createFakeGlContext();
   const renderer = createFakeRenderer(gl);
   const scene = createCabinScene(renderer);
+  scene.linkPrograms();
   const texture = createTexture({ width: 512, height: 1024 });
 
   function setDesign(design: CabinDesign) {

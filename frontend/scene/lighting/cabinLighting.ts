@@ -27,19 +27,21 @@ const LIGHTING_SCHEMES: Record<CeilingStyle, LightingScheme> = {
   fourDownlights: { ambient: 0.56, downlight: 0.85, area: 0.4 },
   sixDownlights: { ambient: 0.56, downlight: 0.62, area: 0.4 },
   pinSpots: { ambient: 0.36, downlight: 0.85, beamCosines: [0.8, 0.9] },
-  fullLightPanel: { ambient: 0.86, area: 1.7 },
+  fullLightPanel: { ambient: 0.8, area: 1.7 },
   framedLightPanel: { ambient: 0.68, area: 7 },
-  cove: { ambient: 0.66, area: 0.25, cove: 16 },
+  cove: { ambient: 0.62, area: 0.25, cove: 22 },
   linearStrips: { ambient: 0.66, area: 3.6 },
   haloRing: { ambient: 0.7, area: 5.4 },
   backlitScreen: { ambient: 0.68, area: 2.2 },
-  starlight: { ambient: 0.44, area: 0.2, cove: 13 },
-  backlitPrint: { ambient: 0.8, area: 2.6 },
+  starlight: { ambient: 0.44, area: 0.2, cove: 16 },
+  backlitPrint: { ambient: 0.76, area: 2.6 },
 };
 
 const REFERENCE_AREA_MM2 = 1100 * 1400;
+/** The ambient light that walls of albedo 1 add. */
+const INTERREFLECTION_GAIN = 0.25;
 const AMBIENT_NEUTRALITY = 0.3;
-const FLOOR_BOUNCE = { intensity: 0.5, floorColorWeight: 0.4 };
+const FLOOR_BOUNCE = { intensity: 0.95, floorColorWeight: 0.4 };
 /** A ceiling without a luminous surface scatters light from its body, inset by this distance. */
 const SCATTER_INSET_MM = 120;
 /** Reduces the cove's radiance as the walls' albedo rises, so that pale walls are not overexposed. */
@@ -105,7 +107,7 @@ export function computeCabinLighting(layout: CabinLayout): RoomLighting {
   );
   return {
     ambientColor: getLampColor(cabin, AMBIENT_NEUTRALITY)
-      .multiplyScalar(ambient)
+      .multiplyScalar(ambient * (1 + INTERREFLECTION_GAIN * wallColor.g))
       .add(computeDaylight(layout)),
     wallColor,
     floorBounceColor: floorColor.multiply(lampColor).multiplyScalar(FLOOR_BOUNCE.intensity),

@@ -5,7 +5,7 @@ import { METERS_PER_MM } from '../units';
 import type { RoomLighting } from './room';
 
 const AMBIENT_COLOR: Vector3Tuple = [0.5, 0.49, 0.48];
-const FLOOR_BOUNCE_COLOR: Vector3Tuple = [0.1, 0.1, 0.09];
+const FLOOR_BOUNCE_COLOR: Vector3Tuple = [0.25, 0.25, 0.23];
 const LAMP_COLOR: Vector3Tuple = [1, 0.95, 0.87];
 const WALL_COLOR: Vector3Tuple = [0.5, 0.49, 0.47];
 const LAMP_LEVELS = { downlightIntensity: 0.8, areaLightRadiance: 1.9 };

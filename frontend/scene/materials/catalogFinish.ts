@@ -8,7 +8,7 @@ import { createGray, type Finish, type TextureMap } from './finish';
 import { MATERIAL_PRESETS } from './materialPresets';
 
 /** A catalog option or a door finish. */
-export type FinishSource = Pick<DoorFinish, 'baseColor' | 'material' | 'textureFileId' | 'textureWidthMm'>;
+export type FinishSource = Pick<DoorFinish, 'baseColor' | 'material' | 'textureFileId' | 'textureWidthMm'> & Partial<Pick<CatalogOption, 'repeatMode'>>;
 
 const UNSELECTED_COLOR = '#B4B5B7';
 /** Above the base color's darkest sRGB channel; the lower level ignores JPEG noise. */
@@ -24,7 +24,7 @@ const GRAZING_REFLECTANCE = 0.8;
 const FLOOR_GRAZING_REFLECTANCE = 0.3;
 const MIN_TEXEL_LEVEL = 0.01;
 const SATIN_TEXTURE_CONTRAST = 0.4;
-const WALL_BAND_FACTOR = 0.65;
+const WALL_BAND_FACTOR = 0.75;
 const MAX_HANDRAIL_REFLECTION_ROUGHNESS = 0.3;
 const MAX_GLOSSY_ROUGHNESS = 0.1;
 /**
@@ -107,6 +107,7 @@ export function createCatalogFinish(source: FinishSource | null, textures: Textu
     ...values,
     ...(source.material === 'etchedMetal' && createEtchedPattern(source, texture)),
     colorMap: texture,
+    seedWeight: (source.repeatMode ?? 'natural') === 'natural' ? values.seedWeight : 0,
     colorScale: createGray(gain),
     meanTexelLevel: Math.max(baseColor.g, MIN_TEXEL_LEVEL),
     mapTransform: new Matrix3()

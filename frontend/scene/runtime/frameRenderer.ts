@@ -21,6 +21,7 @@ export function createFrameRenderer(renderer: WebGLRenderer): FrameRenderer {
   const isMultisampled = gl.getParameter(gl.SAMPLES) > 1;
   const scene = createCabinScene(renderer);
   const resampler = createResampler(renderer);
+  scene.linkPrograms();
   let isFirstFrame = true;
 
   function computeRenderSize(size: PixelSize, quality: FrameQuality): PixelSize {

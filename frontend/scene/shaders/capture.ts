@@ -24,7 +24,8 @@ vec4 intersectBox(vec3 origin, vec3 direction, vec3 minCorner, vec3 maxCorner) {
 }
 
 float computeCaptureLevel(float blurWidth) {
-  return log2(min(1.0 + CAPTURE_SIZE * blurWidth / room.maxCorner.y, MAX_BLUR_TEXELS));
+  float meanSideLength = dot(room.maxCorner - room.minCorner, vec3(1.0 / 3.0));
+  return log2(clamp(CAPTURE_SIZE * blurWidth / meanSideLength, 1.0, MAX_BLUR_TEXELS));
 }
 
 // The color is encoded as decodeCapture expects. On a wall, alpha is 0 where a handrail covers it.

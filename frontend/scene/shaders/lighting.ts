@@ -3,15 +3,16 @@ export const lightingFunctions = /* glsl */ `
 const float BEAM_SPILL = 0.1;
 const float LAMP_RADIUS_SQUARED = 0.08;
 const float LAMP_LOBE_SLOPE = 0.022;
-const float HIGHLIGHT_ENERGY = 0.3;
-const float MAX_HIGHLIGHT = 25.0;
+const float HIGHLIGHT_ENERGY = 0.55;
+const float MAX_HIGHLIGHT = 50.0;
 const float EMITTER_RECESS = 0.03; // Of the cove and the area light, above the ceiling's face.
 const float COVE_WASH_STRETCH = 1.7; // Lengthens the wash, as the light scattered inside a real cove does.
 // A narrower lobe resolves the shape of strips and rings, which the capture has and one rectangle has not.
 const vec2 AREA_HIGHLIGHT_SLOPES = vec2(0.01, 0.09);
 // Ambient light that favors one direction separates adjoining walls of the same finish.
 const float AMBIENT_DIRECTIONALITY = 0.16;
-const float FLOOR_AMBIENT_GAIN = 0.3;
+const float AMBIENT_GRADIENT = 0.3; // From the foot of a wall to its top.
+const vec2 FACING_AMBIENT_GAINS = vec2(0.24, -0.25); // Of a surface that faces up, and down.
 const float WALL_BOUNCE = 0.55;
 
 struct Lighting {
@@ -102,8 +103,10 @@ vec2 computeDownlights(Surface surface) {
 }
 
 vec3 computeAmbientLight(vec3 normal, float visibility) {
-  float gain = 1.0 + AMBIENT_DIRECTIONALITY * abs(normal.z) + FLOOR_AMBIENT_GAIN * max(normal.y, 0.0);
-  vec3 unoccluded = room.ambientColor * gain + room.floorBounceColor * max(-normal.y, 0.0);
+  vec2 facing = max(vec2(normal.y, -normal.y), 0.0);
+  float wallGradient = AMBIENT_GRADIENT * (worldPosition.y / room.maxCorner.y - 0.5) * (1.0 - abs(normal.y));
+  float gain = 1.0 + wallGradient + AMBIENT_DIRECTIONALITY * abs(normal.z) + dot(FACING_AMBIENT_GAINS, facing);
+  vec3 unoccluded = room.ambientColor * gain + room.floorBounceColor * facing.y * visibility * visibility;
   return unoccluded * mix(WALL_BOUNCE * room.wallColor, vec3(1.0), visibility);
 }
 

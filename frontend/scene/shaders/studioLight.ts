@@ -1,14 +1,16 @@
 /** Non-physical terms that stand in for a photographer's lights, without which a uniform cabin looks matt. */
 export const studioLightFunctions = /* glsl */ `
-const float METAL_DESATURATION = 0.55;
-const float METAL_FILL_LIGHT = 0.34;
+const float METAL_DESATURATION = 0.62;
+const float METAL_FILL_LIGHT = 0.3;
 const float BAND_DISTANCE = 0.8; // Metres from the surface to the virtual lights; sets the bands' parallax.
 const float FINE_BAND_FREQUENCY = 16.4;
 const vec2 BAND_AMPLITUDES = vec2(-1.25, 3.0); // The fine bands scale with brushSlope.
 const float HORIZONTAL_BAND_SCALE = 0.55;
-const float TUBE_BAND_STRENGTH = 0.7;
-const float METAL_ELEVATION_GAIN = 0.5;
-const vec2 METAL_SATURATION_GAINS = vec2(0.45, -0.1); // In dark and in bright reflections.
+const float TUBE_BAND_STRENGTH = 0.82;
+const float ELEVATION_CONTRAST = 0.45;
+const float HORIZON_CONTRAST = 0.55;
+const float HORIZON_WIDTH_PER_SLOPE = 7.0; // Metres.
+const vec2 METAL_SATURATION_GAINS = vec2(0.3, -0.3); // In dark and in bright reflections.
 const float MAX_POLISHED_ROUGHNESS = 0.3;
 const float CONTACT_GAIN = 2.0;
 const float CONTACT_RANGE = 0.8; // Metres.
@@ -21,13 +23,22 @@ vec2 computeStudioPosition(Surface surface) {
   return abs(surface.normal.x) > abs(surface.normal.z) ? point.zy : point.xy;
 }
 
+// Returns the logarithm of a gain that darkens the floor's reflection and brightens that of the upper walls.
+float computeHorizon(Surface surface) {
+  vec3 ray = surface.reflectedRay;
+  float wallDistance = intersectBox(clampToRoom(worldPosition), vec3(ray.x, 0.0, ray.z), room.minCorner, room.maxCorner).w;
+  float width = HORIZON_WIDTH_PER_SLOPE * surface.lobeSlopes.x;
+  float wallFraction = smoothstep(-width, width, worldPosition.y + ray.y * wallDistance);
+  return (HORIZON_CONTRAST * (wallFraction - 0.7) + ELEVATION_CONTRAST * ray.y) * abs(surface.grainAxis.y);
+}
+
 float computeMetalContrast(Surface surface, vec2 studioPosition) {
   vec2 phases = vec2(dot(finish.bandFrequencies, studioPosition), FINE_BAND_FREQUENCY * studioPosition.x);
   float sheetBands = finish.bandStrength * dot(BAND_AMPLITUDES * vec2(1.0, finish.brushSlope), cos(phases));
-  float elevation = METAL_ELEVATION_GAIN * finish.neutrality * surface.reflectedRay.y * abs(surface.grainAxis.y);
+  float horizon = finish.neutrality * computeHorizon(surface);
   // Zero on faces that are aligned with the room.
   float tubeBands = -TUBE_BAND_STRENGTH * sin(FULL_TURN * surface.normal.y) * (1.0 - smoothstep(0.1, 0.28, surface.lobeSlopes.x));
-  return (1.0 + tubeBands) * exp(surface.metalness * (isCapturePass ? 0.5 * sheetBands : sheetBands + elevation));
+  return (1.0 + tubeBands) * exp(surface.metalness * (isCapturePass ? 0.5 * sheetBands : sheetBands + horizon));
 }
 
 vec3 adjustMetalReflection(vec3 reflection, vec3 neutralLight, Surface surface, vec2 studioPosition) {

@@ -49,6 +49,16 @@ test('one repeat covers textureWidthMm, and the height that the aspect ratio giv
   expect(new Vector3(500, 1000, 0).applyMatrix3(mapTransform)).toEqual(new Vector3(1, 1, 0));
 });
 
+test.each([
+  ['natural', 1],
+  ['pattern', 0],
+  ['tile', 0],
+] as const)("a %s texture gives each panel's offset a weight of %d", (repeatMode, expectedWeight) => {
+  const finish = createCatalogFinish({ ...OPTION, material: 'wood', repeatMode }, TEXTURES);
+
+  expect(finish.seedWeight).toBe(expectedWeight);
+});
+
 test('a polished stone floor exaggerates its reflection', () => {
   const finish = createFloorFinish({ ...OPTION, material: 'polishedStone' }, TEXTURES);
 
