@@ -176,5 +176,11 @@ export function createCabinScene(renderer: WebGLRenderer): CabinScene {
     graph.renderPass({ worldToClip, eyePosition: camera.position, visibleGroups });
   }
 
-  return { linkPrograms: () => linkPrograms(graph, camera), setDesign, setDoorOpenFraction, invalidateReflections, render };
+  return {
+    linkPrograms: () => linkPrograms(graph, camera),
+    setDesign,
+    setDoorOpenFraction,
+    invalidateReflections,
+    render,
+  };
 }

@@ -29,7 +29,7 @@ const LIGHTING_SCHEMES: Record<CeilingStyle, LightingScheme> = {
   pinSpots: { ambient: 0.36, downlight: 0.85, beamCosines: [0.8, 0.9] },
   fullLightPanel: { ambient: 0.8, area: 1.7 },
   framedLightPanel: { ambient: 0.68, area: 7 },
-  cove: { ambient: 0.62, area: 0.25, cove: 22 },
+  cove: { ambient: 0.62, area: 0.25, cove: 20 },
   linearStrips: { ambient: 0.66, area: 3.6 },
   haloRing: { ambient: 0.7, area: 5.4 },
   backlitScreen: { ambient: 0.68, area: 2.2 },
@@ -41,7 +41,7 @@ const REFERENCE_AREA_MM2 = 1100 * 1400;
 /** The ambient light that walls of albedo 1 add. */
 const INTERREFLECTION_GAIN = 0.25;
 const AMBIENT_NEUTRALITY = 0.3;
-const FLOOR_BOUNCE = { intensity: 0.95, floorColorWeight: 0.4 };
+const FLOOR_BOUNCE = { intensity: 1, floorColorWeight: 0.4 };
 /** A ceiling without a luminous surface scatters light from its body, inset by this distance. */
 const SCATTER_INSET_MM = 120;
 /** Reduces the cove's radiance as the walls' albedo rises, so that pale walls are not overexposed. */

@@ -50,6 +50,11 @@ function createTrimFinish(source: FinishSource): Partial<Finish> {
   return { ...metal, colorScale: finish.colorScale?.multiplyScalar(colorGain) };
 }
 
+/** Doors and trim take more of the cabin's color than walls, which mostly reflect themselves. */
+function reduceNeutrality({ neutrality = 0, ...finish }: Partial<Finish>): Partial<Finish> {
+  return { ...finish, neutrality: neutrality * METAL_TRIM.neutrality };
+}
+
 /** The negative of the floor's texture: its dark veins become pale veins in black stone. */
 function createInlayFinish({ floor }: BuildableCabin, floorFinish: Partial<Finish>): Partial<Finish> {
   const { albedo, veinContrast, ...polish } = INLAY_STONE;
@@ -125,8 +130,8 @@ function createFinishes(
     rightGlass: createGlassWallFinish(cabin.walls.right),
     floor,
     floorInlay: createInlayFinish(cabin, floor),
-    doorLeaf,
-    trimSheet: createSheetFinish(cabin.trimFinish, textures),
+    doorLeaf: reduceNeutrality(doorLeaf),
+    trimSheet: reduceNeutrality(createSheetFinish(cabin.trimFinish, textures)),
     trim: createTrimFinish(cabin.trimFinish ?? SATIN_STEEL),
     bumperInsert: BUMPER_RUBBER,
     steel,

@@ -8,7 +8,8 @@ import { createGray, type Finish, type TextureMap } from './finish';
 import { MATERIAL_PRESETS } from './materialPresets';
 
 /** A catalog option or a door finish. */
-export type FinishSource = Pick<DoorFinish, 'baseColor' | 'material' | 'textureFileId' | 'textureWidthMm'> & Partial<Pick<CatalogOption, 'repeatMode'>>;
+export type FinishSource = Pick<DoorFinish, 'baseColor' | 'material' | 'textureFileId' | 'textureWidthMm'> &
+  Partial<Pick<CatalogOption, 'repeatMode'>>;
 
 const UNSELECTED_COLOR = '#B4B5B7';
 /** Above the base color's darkest sRGB channel; the lower level ignores JPEG noise. */

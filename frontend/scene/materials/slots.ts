@@ -9,13 +9,13 @@ export interface SlotDefinition {
 
 /** In drawing order: surfaces come before those they cover, whose fragments the depth test then rejects. */
 export const MATERIAL_SLOTS = {
+  mirror: { program: 'unlit', room: 'cabin' },
   landingSteel: { program: 'lit', room: 'landing' },
   landingDoorFinish: { program: 'lit', room: 'landing' },
   landingUnlit: { program: 'unlit', room: 'landing' },
   landingWall: { program: 'lit', room: 'landing' },
   landingDoorLeaf: { program: 'lit', room: 'landing' },
   landingFloor: { program: 'lit', room: 'landing' },
-  mirror: { program: 'unlit', room: 'cabin' },
   trim: { program: 'lit', room: 'cabin' },
   bumperInsert: { program: 'lit', room: 'cabin' },
   trimSheet: { program: 'lit', room: 'cabin' },

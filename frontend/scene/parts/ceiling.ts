@@ -102,7 +102,7 @@ function addCoveLight(builder: PartBuilder, { outline, body }: CeilingLayout): v
   // The strip continues behind the body, so that no dark gap shows from a low angle.
   const hiddenArea = insetRectangle(body, 2 * PLENUM_HEIGHT_MM);
   for (const strip of subtractRectangle(outline, hiddenArea)) {
-    addPlane(builder.getWriter('lightStrip'), strip, 2 * LAMP_DEPTH_MM - PLENUM_HEIGHT_MM);
+    addPlane(builder.getWriter('lightStrip'), strip, 3 * LAMP_DEPTH_MM - PLENUM_HEIGHT_MM);
   }
 }
 

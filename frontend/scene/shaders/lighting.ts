@@ -7,12 +7,13 @@ const float HIGHLIGHT_ENERGY = 0.55;
 const float MAX_HIGHLIGHT = 50.0;
 const float EMITTER_RECESS = 0.03; // Of the cove and the area light, above the ceiling's face.
 const float COVE_WASH_STRETCH = 1.7; // Lengthens the wash, as the light scattered inside a real cove does.
+const float METAL_COVE_FACTOR = 0.4; // At the physical 1, the transom of a pale metal door is overexposed.
 // A narrower lobe resolves the shape of strips and rings, which the capture has and one rectangle has not.
 const vec2 AREA_HIGHLIGHT_SLOPES = vec2(0.01, 0.09);
 // Ambient light that favors one direction separates adjoining walls of the same finish.
 const float AMBIENT_DIRECTIONALITY = 0.16;
 const float AMBIENT_GRADIENT = 0.3; // From the foot of a wall to its top.
-const vec2 FACING_AMBIENT_GAINS = vec2(0.24, -0.25); // Of a surface that faces up, and down.
+const vec2 FACING_AMBIENT_GAINS = vec2(0.24, -0.1); // Of a surface that faces up, and down.
 const float WALL_BOUNCE = 0.55;
 
 struct Lighting {
@@ -75,7 +76,7 @@ vec2 computeCoveLight(Surface surface, Footprint footprint, float height) {
   float washHeight = height / COVE_WASH_STRETCH;
   float formFactor = dot(surface.normal, computeFormFactors(outline, washHeight) - computeFormFactors(body, washHeight));
   float highlight = integrateFootprint(footprint, outline) - integrateFootprint(footprint, body);
-  return room.coveRadiance * vec2(max(formFactor, 0.0), highlight);
+  return room.coveRadiance * mix(1.0, METAL_COVE_FACTOR, surface.metalness) * vec2(max(formFactor, 0.0), highlight);
 }
 
 vec2 computeDownlights(Surface surface) {

@@ -1,7 +1,8 @@
 /** Non-physical terms that stand in for a photographer's lights, without which a uniform cabin looks matt. */
 export const studioLightFunctions = /* glsl */ `
 const float METAL_DESATURATION = 0.62;
-const float METAL_FILL_LIGHT = 0.3;
+const float METAL_FILL_LIGHT = 0.26;
+const float MAX_FILL_LIGHT = 3.0; // Relative to the ambient light.
 const float BAND_DISTANCE = 0.8; // Metres from the surface to the virtual lights; sets the bands' parallax.
 const float FINE_BAND_FREQUENCY = 16.4;
 const vec2 BAND_AMPLITUDES = vec2(-1.25, 3.0); // The fine bands scale with brushSlope.
@@ -9,7 +10,7 @@ const float HORIZONTAL_BAND_SCALE = 0.55;
 const float TUBE_BAND_STRENGTH = 0.82;
 const float ELEVATION_CONTRAST = 0.45;
 const float HORIZON_CONTRAST = 0.55;
-const float HORIZON_WIDTH_PER_SLOPE = 7.0; // Metres.
+const float HORIZON_WIDTH_PER_SLOPE = 5.0; // Metres.
 const vec2 METAL_SATURATION_GAINS = vec2(0.3, -0.3); // In dark and in bright reflections.
 const float MAX_POLISHED_ROUGHNESS = 0.3;
 const float CONTACT_GAIN = 2.0;
@@ -29,7 +30,7 @@ float computeHorizon(Surface surface) {
   float wallDistance = intersectBox(clampToRoom(worldPosition), vec3(ray.x, 0.0, ray.z), room.minCorner, room.maxCorner).w;
   float width = HORIZON_WIDTH_PER_SLOPE * surface.lobeSlopes.x;
   float wallFraction = smoothstep(-width, width, worldPosition.y + ray.y * wallDistance);
-  return (HORIZON_CONTRAST * (wallFraction - 0.7) + ELEVATION_CONTRAST * ray.y) * abs(surface.grainAxis.y);
+  return (HORIZON_CONTRAST * (wallFraction - 0.9) + ELEVATION_CONTRAST * ray.y) * abs(surface.grainAxis.y);
 }
 
 float computeMetalContrast(Surface surface, vec2 studioPosition) {
@@ -43,7 +44,7 @@ float computeMetalContrast(Surface surface, vec2 studioPosition) {
 
 vec3 adjustMetalReflection(vec3 reflection, vec3 neutralLight, Surface surface, vec2 studioPosition) {
   reflection = mix(reflection, vec3(dot(reflection, LUMINANCE_WEIGHTS)), METAL_DESATURATION * finish.neutrality);
-  reflection = mix(reflection, neutralLight, METAL_FILL_LIGHT * finish.neutrality);
+  reflection = mix(reflection, min(neutralLight, MAX_FILL_LIGHT * room.ambientColor), METAL_FILL_LIGHT * finish.neutrality);
   float contrast = computeMetalContrast(surface, studioPosition);
   // Repeated reflection deepens the color of a metal's dark parts.
   vec3 hue = surface.albedo / max(surface.albedo.r, max(surface.albedo.g, surface.albedo.b));
