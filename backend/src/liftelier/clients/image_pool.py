@@ -10,7 +10,7 @@ from flask import Flask, current_app
 
 from liftelier.config import Config
 
-# Decoding the largest upload takes up to 150 MB, so a worker decodes one image at a time.
+# Decoding the largest upload takes up to 150 MB, so a pool processes one image at a time.
 THREAD_COUNT = 1
 
 Parameters = ParamSpec("Parameters")

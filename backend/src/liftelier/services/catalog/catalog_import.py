@@ -55,7 +55,7 @@ class InvalidRowsError(CatalogFileError):
 
 
 class DryRunRollbackError(Exception):
-    pass
+    """Rolls back the transaction of a dry run, which also deletes the files that it stored."""
 
 
 class TextureImporter:

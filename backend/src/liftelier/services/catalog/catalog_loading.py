@@ -25,6 +25,7 @@ from liftelier.models.catalog import (
     Surface,
 )
 from liftelier.models.files import FilePurpose
+from liftelier.services.catalog.catalog_images import load_image
 from liftelier.services.catalog.catalog_revision import start_revision
 from liftelier.services.catalog.catalog_thumbnails import (
     APPEARANCE_FIELDS,
@@ -90,7 +91,7 @@ def _load_option(entry: StarterEntry, index: int, import_image: ImageImporter) -
     if "finishes" in changed_fields:
         option.finishes = [name for name in option.finishes if db.session.get_one(DoorFinish, name).active]
     if changed_fields & APPEARANCE_FIELDS:
-        refresh_option_thumbnails(option)
+        refresh_option_thumbnails(option, load_image(option.texture_file_id))
     return _save_row(option, changed_fields)
 
 

@@ -1,5 +1,6 @@
 """Renders the thumbnail of an option or door finish, and invalidates those of the designs that use it."""
 
+from PIL import Image
 from sqlalchemy import ColumnElement, or_, select, update
 
 from liftelier.clients.image_pool import run_in_image_pool
@@ -19,7 +20,7 @@ TEXTURE_FIELDS = {"texture_file_id", "texture_width_mm", "base_color", "repeat_m
 APPEARANCE_FIELDS = {*TEXTURE_FIELDS, "material", "layout"}
 
 
-def refresh_option_thumbnails(option: CatalogOption) -> None:
+def refresh_option_thumbnails(option: CatalogOption, texture: Image.Image) -> None:
     if option.thumbnail_file_id:
         _clear_project_thumbnails(
             or_(*(getattr(Project, field) == option.id for field in SURFACES_BY_OPTION_FIELD))
@@ -32,7 +33,7 @@ def refresh_option_thumbnails(option: CatalogOption) -> None:
         layout=option.layout,
         material=option.material,
         base_color=option.base_color,
-        texture=load_image(option.texture_file_id),
+        texture=texture,
         texture_width_mm=option.texture_width_mm,
     )
     option.thumbnail_file_id = store_image(thumbnail, option.owner_id)

@@ -6,6 +6,7 @@ from uuid import UUID
 from PIL import Image
 from sqlalchemy import func, select
 
+from liftelier.clients.image_pool import run_in_image_pool
 from liftelier.errors import ErrorCode, InvalidFieldError
 from liftelier.models.base import db
 from liftelier.models.catalog import (
@@ -20,6 +21,7 @@ from liftelier.models.catalog import (
 from liftelier.services.catalog import catalog_images
 from liftelier.services.catalog.catalog_inputs import UNSET, NewOption, OptionValues, assign_values
 from liftelier.services.catalog.catalog_thumbnails import APPEARANCE_FIELDS, refresh_option_thumbnails
+from liftelier.services.textures.color import compute_mean_color
 
 # Leaves room to insert an option between two others.
 SORT_ORDER_STEP = 10
@@ -68,7 +70,11 @@ def save_option(option: CatalogOption, values: OptionValues) -> set[str]:
         values = replace(values, category=_match_category(option, values.category))
     changed_fields = assign_values(option, _resolve_texture(option, values))
     if changed_fields & APPEARANCE_FIELDS:
-        refresh_option_thumbnails(option)
+        texture = catalog_images.load_image(option.texture_file_id)
+        has_new_texture = "texture_file_id" in changed_fields and not option.is_plain_color
+        if has_new_texture and values.base_color is UNSET and option.surface is not Surface.DOOR:
+            option.base_color = run_in_image_pool(compute_mean_color, texture)
+        refresh_option_thumbnails(option, texture)
     db.session.add(option)
     return changed_fields
 
@@ -130,12 +136,10 @@ def _match_category(option: CatalogOption, category: str) -> str:
 
 
 def _resolve_texture(option: CatalogOption, values: OptionValues) -> OptionValues:
-    """Derive the color of a new texture, or the texture of a new plain color. Sets `is_plain_color`."""
+    """Set `option.is_plain_color`, and return `values` with a generated texture for a new plain color."""
     texture_id = values.texture_file_id
     if isinstance(texture_id, UUID) and texture_id != option.texture_file_id:
         option.is_plain_color = False
-        if values.base_color is UNSET and option.surface is not Surface.DOOR:
-            return replace(values, base_color=catalog_images.compute_base_color(texture_id))
         return values
 
     color = option.base_color if values.base_color is UNSET else values.base_color
