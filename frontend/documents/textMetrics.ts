@@ -1,3 +1,4 @@
+import memoize from 'lodash/memoize';
 import sumBy from 'lodash/sumBy';
 
 /*
@@ -12,12 +13,13 @@ const GLYPH_WIDTHS_EM: [RegExp, number][] = [
   [/[0-9×+]/, 0.67],
   [/[!-~]/, 0.77],
 ];
-// Chinese glyphs are a full em wide, and emoji more.
+// Chinese glyphs are a full em wide. An emoji is wider, but counts as two code units.
 const OTHER_GLYPH_WIDTH_EM = 1.05;
 
-function getGlyphWidthEm(character: string): number {
-  return GLYPH_WIDTHS_EM.find(([pattern]) => pattern.test(character))?.[1] ?? OTHER_GLYPH_WIDTH_EM;
-}
+const getGlyphWidthEm = memoize(
+  (character: string): number =>
+    GLYPH_WIDTHS_EM.find(([pattern]) => pattern.test(character))?.[1] ?? OTHER_GLYPH_WIDTH_EM,
+);
 
 /** The result has the unit of `fontSize`. */
 export function estimateTextWidth(text: string, fontSize: number): number {

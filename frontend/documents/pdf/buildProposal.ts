@@ -33,7 +33,7 @@ export interface ProposalOption {
 // The title, the mass, the "Chosen" boxes, the footnote and the signature lines.
 const FIXED_HEIGHT_PX = 310;
 // The pictures shrink further to list a surface than to list any other difference.
-const MIN_PICTURE_HEIGHTS_PX = { surface: 120, other: 280 };
+const MIN_PICTURE_HEIGHTS_PX = { surface: 120, other: 190 };
 const COLUMN_GAP_PX = 14;
 const CELL = { fontSizePx: 10, lineHeightPx: 13, swatchWidthPx: 40, spacingPx: 24 };
 const NAME = { fontSizePx: 14, lineHeightPx: 18 };

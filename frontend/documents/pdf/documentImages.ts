@@ -4,7 +4,7 @@ import uniq from 'lodash/uniq';
 import { COMPARISON_VIEW, INTERIOR_VIEW } from '@/config/graphics';
 import { computePrintPanel } from '@/domain/cabinLayout/ceiling';
 import { computePrintCrop, type PrintCrop } from '@/domain/images/printFraming';
-import { listSurfaceChoices, type SurfaceChoice } from '@/domain/quotation/surfaceChoices';
+import { isSupplied, listSurfaceChoices, type SurfaceChoice } from '@/domain/quotation/surfaceChoices';
 import type { Material, PrintTransform } from '@/types/api';
 import type { CabinSize } from '@/types/design';
 import type { DocumentContent } from '@/types/documentRecord';
@@ -46,7 +46,10 @@ export function getSampleFileId({ surface, option, swatch }: SurfaceChoice): str
 }
 
 export function buildIssueSetImageRequest({ design, company }: DocumentContent): ImageRequest {
-  const fileIds = [...listSurfaceChoices(design).map(getSampleFileId), design.trimFinish?.thumbnailFileId];
+  const fileIds = [
+    ...listSurfaceChoices(design).filter(isSupplied).map(getSampleFileId),
+    design.trimFinish?.thumbnailFileId,
+  ];
   return {
     design,
     company,

@@ -15,7 +15,7 @@ import type { Layout } from '@/types/api';
 import type { LengthUnits } from '@/types/design';
 import { formatList } from '@/utils/formatList';
 
-import type { SurfaceChoice } from './surfaceChoices';
+import { isSupplied, type SurfaceChoice } from './surfaceChoices';
 
 /** A false or absent clause is omitted. */
 type Clause = string | false | null | undefined;
@@ -60,10 +60,10 @@ function listDoorClauses({ cabin, walls }: CabinLayout, units: LengthUnits): Cla
 
 /** Returns the sizes and other particulars that a manufacturer needs for a surface. */
 export function specifySurface(choice: SurfaceChoice, layout: CabinLayout, units: LengthUnits): string {
-  const { surface, option, walls, isSelected, isExisting } = choice;
+  const { surface, option, walls } = choice;
   const { wallKinds, wallLayout, colorTemperatureKelvin: kelvin } = layout.cabin;
   const doorClauses = surface === 'door' ? listDoorClauses(layout, units) : [];
-  if (!isSelected || isExisting) {
+  if (!isSupplied(choice)) {
     return joinClauses(doorClauses);
   }
   return joinClauses([
@@ -82,7 +82,7 @@ function listHandrailClauses({ cabin, walls }: CabinLayout, units: LengthUnits):
     cabin.handrailStyle === 'round'
       ? `Ø${formatLength(round.heightMm, units)}`
       : formatDimensions([flat.heightMm, flat.depthMm], units),
-    `${formatDimensions(lengthsMm, units, ' + ')} long`,
+    `${formatDimensions(lengthsMm, units, ' + ')} with bends`,
   ];
 }
 

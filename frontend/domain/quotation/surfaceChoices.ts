@@ -42,6 +42,11 @@ export function getSwatch(
   return source && { color: source.baseColor, fileId: source.thumbnailFileId };
 }
 
+/** Tests whether a new material is to be fitted. */
+export function isSupplied({ isSelected, isExisting }: SurfaceChoice): boolean {
+  return isSelected && !isExisting;
+}
+
 function describeOption({ id, label, surface }: SurfacePart, option: CatalogOption | null): SurfaceChoice {
   const status = getSelectionStatus(option);
   const product = status === 'selected' ? option : null;

@@ -77,9 +77,7 @@ function renderDraftNote({ schedule }: IssueSet): Content {
   const labels = schedule.surfaces.filter((row) => !row.isSelected).map(({ label }) => label.toLowerCase());
   return (
     labels.length > 0 &&
-    html`<p class="caption">
-      Still to be chosen: ${formatList(labels)}. The picture has placeholders for them.
-    </p>`
+    html`<p class="caption">Still to be chosen: ${formatList(labels)}. The picture shows them plain.</p>`
   );
 }
 

@@ -30,7 +30,7 @@ type Sheet = SheetItem[][];
 /** Only these scales are on a scale rule. A larger one is used if it needs no more sheets than its limit. */
 const PREFERRED_SCALES = [
   { denominator: 20, maxSheetCount: 2 },
-  { denominator: 25, maxSheetCount: 5 },
+  { denominator: 25, maxSheetCount: 4 },
 ];
 const SMALLEST_SCALE_DENOMINATOR = 50;
 const SHEET_INSET_PX = 10;

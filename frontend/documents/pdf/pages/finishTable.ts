@@ -2,6 +2,7 @@ import compact from 'lodash/compact';
 
 import type { FittingRow, SurfaceRow } from '@/domain/quotation/finishSchedule';
 import { formatMass, formatSurfaceArea } from '@/domain/quotation/quantities';
+import { isSupplied } from '@/domain/quotation/surfaceChoices';
 import type { LengthUnits } from '@/types/design';
 
 import { NO_VALUE } from '../elements';
@@ -39,12 +40,11 @@ function buildCommonCells(row: SurfaceRow | FittingRow, units: LengthUnits): Tab
 }
 
 function buildSurfaceCells(row: SurfaceRow, units: LengthUnits): TableRow {
-  const isSupplied = row.isSelected && !row.isExisting;
   return {
     ...buildCommonCells(row, units),
     part: { text: row.label, className: 'strong', note: `Step ${row.step}` },
     code: row.code ?? NO_VALUE,
-    fireClass: isSupplied ? row.option?.fireClass || 'To confirm' : NO_VALUE,
+    fireClass: isSupplied(row) ? row.option?.fireClass || 'To confirm' : NO_VALUE,
     print: row.isCustomPrint ? 'Yes' : 'No',
     mass: row.massKg === null ? NO_VALUE : formatMass(row.massKg, units),
   };

@@ -9,6 +9,7 @@ import {
   type SurfaceRow,
 } from '@/domain/quotation/finishSchedule';
 import { estimateFinishMass } from '@/domain/quotation/massEstimate';
+import { isSupplied } from '@/domain/quotation/surfaceChoices';
 
 import { getSampleFileId } from '../documentImages';
 import { NO_VALUE, renderKey, renderSwatch } from '../elements';
@@ -36,26 +37,28 @@ function renderTile(row: ScheduleRow, uri: string | undefined): Markup {
   </figure>`;
 }
 
-/** The main wall finish has a column of its own, beside two rows of the other materials. */
-function buildBoard({ schedule, images, record }: IssueSet): Section {
+/** Renders a tile for each material that is to be supplied, the walls first. */
+function renderTiles({ schedule, images, record }: IssueSet): Markup[] {
   const { trimFinish, doorFinish } = record.content.design;
   const getUri = (row: SurfaceRow): string | undefined =>
     row.isCustomPrint ? images.print?.uri : images.sampleUrisByFileId[getSampleFileId(row) ?? ''];
-  const [mainTile, ...otherTiles] = compact([
-    ...sortBy(schedule.surfaces, ({ surface }) => surface !== 'wall').map((row) =>
-      renderTile(row, getUri(row)),
-    ),
+  const rows = sortBy(schedule.surfaces.filter(isSupplied), ({ surface }) => surface !== 'wall');
+  return compact([
+    ...rows.map((row) => renderTile(row, getUri(row))),
     trimFinish &&
       trimFinish.name !== doorFinish?.name &&
       renderTile(getScheduleRow(schedule, 'trim'), images.sampleUrisByFileId[trimFinish.thumbnailFileId]),
   ]);
+}
+
+/** The first tile has a column of its own, beside two rows of the others. */
+function buildBoard([mainTile, ...otherTiles]: Markup[]): Section {
   const rows = chunk(otherTiles, Math.ceil(otherTiles.length / 2)).map(
     (tiles) => html`<div class="tiles">${tiles}</div>`,
   );
   return createPlainSection({
     markup: html`<div class="board">
-      ${mainTile}
-      <div class="rows">${rows}</div>
+      ${mainTile} ${rows.length > 0 && html`<div class="rows">${rows}</div>`}
     </div>`,
     heightPx: MIN_BOARD_HEIGHT_PX,
   });
@@ -79,8 +82,11 @@ function buildMassTotal({ schedule: { surfaces }, record }: IssueSet): Section {
 export function createMaterialsPages(issueSet: IssueSet): PageRenderer[] {
   const createPages = (sections: Section[]): PageRenderer[] =>
     createTitledPages(issueSet, 'Materials', sections);
-  const board = buildBoard(issueSet);
+  const tiles = renderTiles(issueSet);
+  const boardSections = tiles.length > 0 ? [buildBoard(tiles)] : [];
   const scheduleSections = [buildFinishTable(issueSet), buildMassTotal(issueSet)];
-  const sharedPages = createPages([board, ...scheduleSections]);
-  return sharedPages.length === 1 ? sharedPages : [...createPages([board]), ...createPages(scheduleSections)];
+  const sharedPages = createPages([...boardSections, ...scheduleSections]);
+  return sharedPages.length === 1
+    ? sharedPages
+    : [...createPages(boardSections), ...createPages(scheduleSections)];
 }
