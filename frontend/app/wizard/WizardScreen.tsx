@@ -4,11 +4,11 @@ import { MissingProject } from '@/components/projects/MissingProject';
 import { Wizard } from '@/components/wizard/Wizard';
 import { WALL_SIDES } from '@/domain/design/walls';
 import { findStep, WIZARD_STEPS } from '@/domain/design/wizardSteps';
-import { useProject } from '@/hooks/projects/useProjects';
+import { useEditableProject } from '@/hooks/projects/useProjects';
 import type { ScreenProps } from '@/types/navigation';
 
 export function WizardScreen({ route }: ScreenProps<'Wizard'>): ReactNode {
-  const project = useProject(route.params.projectId);
+  const project = useEditableProject(route.params.projectId);
   if (!project) {
     return <MissingProject />;
   }

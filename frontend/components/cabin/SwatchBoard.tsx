@@ -14,7 +14,8 @@ import { SwatchGrid } from './SwatchGrid';
 const NOTICE = "3D view isn't available on this phone.";
 const MIN_WIDE_LAYOUT_WIDTH_POINTS = 260;
 const MIN_HEIGHT_POINTS = 104;
-const MIN_TWO_ROW_HEIGHT_POINTS = 320;
+const MIN_TWO_ROW_HEIGHT_POINTS = 270;
+const OVERLAY_INSET_POINTS = sizes.touchTarget + spacing.xxl;
 // The view has a fixed size; its accessibility label has the same text in full.
 const TEXT_PROPS = { align: 'center', maxFontSizeMultiplier: 1.2 } as const;
 
@@ -29,12 +30,12 @@ export function SwatchBoard({ design, hasOverlayButtons = false }: SwatchBoardPr
   const styles = useStyles();
   const [{ width, height }, setLayout] = useState({ width: 0, height: 0 });
   const isWide = width >= MIN_WIDE_LAYOUT_WIDTH_POINTS;
-  const isTall = height >= MIN_TWO_ROW_HEIGHT_POINTS;
+  const isTall = height - (hasOverlayButtons ? OVERLAY_INSET_POINTS : 0) >= MIN_TWO_ROW_HEIGHT_POINTS;
 
   function renderCaption({ part, label, name, finish }: SurfaceChoice): ReactNode {
     return (
       <View style={[styles.caption, !isTall && styles.compactCaption]}>
-        <Text {...TEXT_PROPS} variant="captionStrong" style={!isTall && styles.compactLabel}>
+        <Text {...TEXT_PROPS} variant="captionStrong" {...(!isTall && { maxFontSizeMultiplier: 1 })} style={!isTall && styles.compactLabel}>
           {label}
         </Text>
         {isTall && (
@@ -85,7 +86,7 @@ const useStyles = createThemedStyles((colors) => ({
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
   },
-  insetBoard: { paddingBottom: sizes.touchTarget + spacing.xxl },
+  insetBoard: { paddingBottom: OVERLAY_INSET_POINTS },
   insetNotice: { minHeight: sizes.touchTarget, justifyContent: 'center', marginHorizontal: sizes.control },
   caption: { padding: spacing.xs, backgroundColor: colors.surface },
   // Up to six captions share a 320-point width.

@@ -13,10 +13,11 @@ import { spacing } from '@/config/theme';
 import { SURFACE_LABELS } from '@/domain/design/designLabels';
 import { listSurfaceParts } from '@/domain/design/designParts';
 import { buildSelectionChanges, getSelectedOptionId, listActiveOptions } from '@/domain/design/wizardSteps';
+import type { EditableProject } from '@/domain/projects/projectFields';
 import { listPrintIds } from '@/domain/projects/projectPrints';
 import type { WallTarget } from '@/hooks/design/useWallTarget';
 import { useProjectActions } from '@/hooks/projects/useProjects';
-import type { Catalog, CatalogOption, Project, Surface } from '@/types/api';
+import type { Catalog, CatalogOption, Surface } from '@/types/api';
 import type { CabinDesign, WallLayoutName } from '@/types/design';
 import type { Size } from '@/types/size';
 
@@ -31,7 +32,7 @@ import { WallsRow } from './WallsRow';
 const DOOR_TILE_HEIGHT_POINTS = 96;
 
 interface OptionPickerProps {
-  project: Project;
+  project: EditableProject;
   design: CabinDesign;
   catalog: Catalog;
   surface: Surface;
@@ -75,8 +76,9 @@ export function OptionPicker({
   function renderTiles(size: Size): ReactNode[] {
     const optionTiles = visibleOptions.map((option) => (
       <OptionTile
-        {...size}
         key={option.id}
+        width={size.width}
+        height={size.height}
         option={option}
         isSelected={option.id === selectedId}
         onSelect={selectOption}

@@ -20,14 +20,16 @@ export const OptionTile = memo(function OptionTile({
   option,
   isSelected,
   onSelect,
-  ...size
+  width,
+  height,
 }: OptionTileProps): ReactNode {
   const texture = useStoredImage(isSelected ? option.textureFileId : null);
-  const isUncropped = option.surface === 'door' && size.width / size.height > MAX_CROPPED_DOOR_ASPECT;
+  const isUncropped = option.surface === 'door' && width / height > MAX_CROPPED_DOOR_ASPECT;
 
   return (
     <SelectableTile
-      {...size}
+      width={width}
+      height={height}
       label={option.name}
       isSelected={isSelected}
       isLoading={texture.isLoading}

@@ -4,14 +4,14 @@ import { StyleSheet } from 'react-native';
 
 import { FramedPrint } from '@/components/print/FramedPrint';
 import { SelectableTile } from '@/components/ui/SelectableTile';
-import type { Project } from '@/types/api';
+import type { EditableProject } from '@/domain/projects/projectFields';
 import type { CeilingPrint } from '@/types/design';
 import type { Size } from '@/types/size';
 
 import { SavedPrintTile } from './SavedPrintTile';
 
 interface PrintTileProps extends Size {
-  project: Project;
+  project: EditableProject;
   print: CeilingPrint | null;
 }
 

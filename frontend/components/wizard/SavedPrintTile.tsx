@@ -7,15 +7,15 @@ import { Dialog } from '@/components/ui/modals/Dialog';
 import { SelectableTile } from '@/components/ui/SelectableTile';
 import { Touchable } from '@/components/ui/Touchable';
 import { radii, sizes, spacing } from '@/config/theme';
+import type { EditableProject } from '@/domain/projects/projectFields';
 import { NO_SAVED_PRINT } from '@/domain/projects/projectPrints';
 import { useProjectActions } from '@/hooks/projects/useProjects';
 import { createThemedStyles } from '@/hooks/ui/createThemedStyles';
 import { useDeferredAction } from '@/hooks/ui/useDeferredAction';
-import type { Project } from '@/types/api';
 import type { Size } from '@/types/size';
 
 interface SavedPrintTileProps extends Size {
-  project: Project;
+  project: EditableProject;
   fileId: string;
 }
 

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { OverlayButton } from '@/components/ui/OverlayButton';
-import { spacing } from '@/config/theme';
+import { sizes, spacing } from '@/config/theme';
 import type { DesignHistory } from '@/hooks/design/useDesignHistory';
 
 export function UndoButtons({ canUndo, canRedo, undoChange, redoChange }: DesignHistory): ReactNode {
@@ -23,4 +23,6 @@ export function UndoButtons({ canUndo, canRedo, undoChange, redoChange }: Design
   );
 }
 
-const styles = StyleSheet.create({ buttons: { flexDirection: 'row', gap: spacing.sm } });
+const styles = StyleSheet.create({
+  buttons: { minHeight: sizes.touchTarget, flexDirection: 'row', gap: spacing.sm },
+});

@@ -11,6 +11,7 @@ import {
   hasSelection,
   type WizardStep,
 } from '@/domain/design/wizardSteps';
+import type { EditableProject } from '@/domain/projects/projectFields';
 import { useCatalog } from '@/hooks/catalog/useCatalog';
 import { useCabinDesign } from '@/hooks/design/useCabinDesign';
 import { useDesignHistory } from '@/hooks/design/useDesignHistory';
@@ -18,7 +19,6 @@ import { useWallTarget } from '@/hooks/design/useWallTarget';
 import { useProjectActions } from '@/hooks/projects/useProjects';
 import { useTextureLookup } from '@/hooks/scene/useTextureLookup';
 import { useAndroidBackButton } from '@/hooks/ui/useAndroidBackButton';
-import type { Project } from '@/types/api';
 import type { ProjectChanges, WallSide } from '@/types/design';
 import { showToast } from '@/utils/showToast';
 
@@ -32,7 +32,7 @@ import { WizardPanel } from './WizardPanel';
 import { WizardPlaceholder } from './WizardPlaceholder';
 
 interface WizardProps {
-  project: Project;
+  project: EditableProject;
   initialStep: WizardStep;
   initialWalls: readonly WallSide[];
 }
@@ -44,6 +44,8 @@ export function Wizard({ project, initialStep, initialWalls }: WizardProps): Rea
   const design = useCabinDesign(project);
   useTextureLookup(catalog);
   const [step, setStep] = useState(initialStep);
+  // Remounts the options after an undo, which scrolls to the restored selection.
+  const [revertCount, setRevertCount] = useState(0);
   const wallTarget = useWallTarget(project.secondEntranceWall, initialWalls);
   const canContinue = hasSelection(project, step.surface);
   const previousStep = findStep(step.number - 1);
@@ -58,6 +60,7 @@ export function Wizard({ project, initialStep, initialWalls }: WizardProps): Rea
     const changedStep = findChangedStep(changes);
     if (changedStep) {
       openStep(changedStep);
+      setRevertCount(revertCount + 1);
     } else {
       showToast('Size & fittings changed back.');
     }
@@ -97,7 +100,7 @@ export function Wizard({ project, initialStep, initialWalls }: WizardProps): Rea
           />
           <WizardPanel>
             <OptionPicker
-              key={step.surface}
+              key={`${step.surface}/${revertCount}`}
               project={project}
               design={design}
               catalog={catalog}

@@ -5,13 +5,13 @@ import omit from 'lodash/omit';
 import pick from 'lodash/pick';
 
 import {
+  type EditableProject,
   expandToGroups,
   listAssignedFields,
   PROJECT_FIELDS,
   type ProjectFieldName,
 } from '@/domain/projects/projectFields';
 import { getStoredValues } from '@/domain/projects/projectValues';
-import type { Project } from '@/types/api';
 import type { DesignValues } from '@/types/design';
 
 type DesignChanges = Partial<DesignValues>;
@@ -36,7 +36,7 @@ interface Reversal {
 export const EMPTY_HISTORY: EditHistory = { undo: [], redo: [] };
 
 /** Lists the fields of each design group in which `values` differs from `project`. */
-function listDifferingFields(project: Project, values: DesignChanges): ProjectFieldName[] {
+function listDifferingFields(project: EditableProject, values: DesignChanges): ProjectFieldName[] {
   const storedValues = getStoredValues(project);
   const otherValues = { ...storedValues, ...values };
   return expandToGroups(
@@ -46,34 +46,42 @@ function listDifferingFields(project: Project, values: DesignChanges): ProjectFi
   );
 }
 
-function createRecordedEdit(project: Project, changes: DesignChanges): RecordedEdit {
+function createRecordedEdit(project: EditableProject, changes: DesignChanges): RecordedEdit {
   const fields = listDifferingFields(project, changes);
   return { valuesBefore: pick(getStoredValues(project), fields), valuesAfter: pick(changes, fields) };
 }
 
 /** Leaves out each group that another phone has changed since the edit. */
-function invertEdit(project: Project, { valuesBefore, valuesAfter }: RecordedEdit): DesignChanges {
+function invertEdit(project: EditableProject, { valuesBefore, valuesAfter }: RecordedEdit): DesignChanges {
   return omit(valuesBefore, listDifferingFields(project, valuesAfter));
 }
 
-function findLastEffectiveIndex(edits: RecordedEdit[], project: Project): number {
+function findLastEffectiveIndex(edits: RecordedEdit[], project: EditableProject): number {
   return findLastIndex(edits, (edit) => !isEmpty(invertEdit(project, edit)));
 }
 
 /** Records normalized `changes`, if they change the design. `project` is the state before them. */
-export function recordEdit(history: EditHistory, project: Project, changes: DesignChanges): EditHistory {
+export function recordEdit(
+  history: EditHistory,
+  project: EditableProject,
+  changes: DesignChanges,
+): EditHistory {
   const edit = createRecordedEdit(project, changes);
   return isEmpty(edit.valuesAfter) ? history : { undo: [...history.undo, edit], redo: [] };
 }
 
-export function canRevertEdit(history: EditHistory, project: Project, direction: HistoryDirection): boolean {
+export function canRevertEdit(
+  history: EditHistory,
+  project: EditableProject,
+  direction: HistoryDirection,
+): boolean {
   return findLastEffectiveIndex(history[direction], project) >= 0;
 }
 
 /** Reverts the latest edit that still has an effect on `project`. Returns undefined if there is none. */
 export function revertEdit(
   history: EditHistory,
-  project: Project,
+  project: EditableProject,
   direction: HistoryDirection,
 ): Reversal | undefined {
   const edits = history[direction];

@@ -7,6 +7,8 @@ import type { ProjectChanges } from '@/types/design';
 
 export type ProjectFieldName = keyof ProjectChanges;
 export type ProjectValues = Pick<Project, ProjectFieldName>;
+/** A project without its owner and timestamps. */
+export type EditableProject = ProjectValues & Pick<Project, 'id' | 'unrecognizedValues'>;
 
 /**
  * What an edit of a field changes besides its value:

@@ -1,9 +1,12 @@
 import isEmpty from 'lodash/isEmpty';
+import pick from 'lodash/pick';
 
 import type { Project } from '@/types/api';
 
 import {
   DEFAULT_PROJECT_VALUES,
+  type EditableProject,
+  expandToGroups,
   listAssignedFields,
   PROJECT_FIELDS,
   type ProjectFieldName,
@@ -46,6 +49,11 @@ export function parseProject(
 }
 
 /** Returns the values as the server stores them. Any value that is copied into a request must come from here. */
-export function getStoredValues(project: Project): ProjectValues {
+export function getStoredValues(project: EditableProject): ProjectValues {
   return { ...project, ...project.unrecognizedValues };
+}
+
+/** Adds the default of each field that `values` lacks from a group, since the server accepts whole groups only. */
+export function completeGroups<Values extends Partial<ProjectValues>>(values: Values): Values {
+  return { ...pick(DEFAULT_PROJECT_VALUES, expandToGroups(listAssignedFields(values))), ...values };
 }

@@ -8,8 +8,8 @@ import {
   recordEdit,
   revertEdit,
 } from '@/domain/design/editHistory';
+import type { EditableProject } from '@/domain/projects/projectFields';
 import { useProjectActions } from '@/hooks/projects/useProjects';
-import type { Project } from '@/types/api';
 import type { ProjectChanges } from '@/types/design';
 
 export interface DesignHistory {
@@ -21,7 +21,7 @@ export interface DesignHistory {
 
 /** Records this phone's design edits of `project`, from any screen, for as long as the caller is mounted. */
 export function useDesignHistory(
-  project: Project,
+  project: EditableProject,
   onRevert: (changes: ProjectChanges) => void,
 ): DesignHistory {
   const { editProject, subscribeToEdits } = useProjectActions();

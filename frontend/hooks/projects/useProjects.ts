@@ -1,14 +1,17 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import noop from 'lodash/noop';
-import { useCallback, useSyncExternalStore } from 'react';
+import isEqual from 'lodash/isEqual';
+import { useCallback, useRef } from 'react';
 import { useStore } from 'zustand';
 
 import { useAccount } from '@/contexts/AccountContext';
+import { type EditableProject, PROJECT_FIELD_NAMES } from '@/domain/projects/projectFields';
 import { type ManualRefresh, useManualRefresh } from '@/hooks/network/useManualRefresh';
+import { useStoreWhileFocused } from '@/hooks/ui/useStoreWhileFocused';
 import { PROJECTS_QUERY_KEY } from '@/queries/queryClient';
 import type { ProjectActions } from '@/sync/projectActions';
 import type { Project } from '@/types/api';
+
+const EDITABLE_PROJECT_KEYS = ['id', 'unrecognizedValues', ...PROJECT_FIELD_NAMES] as const;
 
 interface ProjectsResult extends ManualRefresh {
   /** The displayed projects, newest first. Before the first list arrives, those made here appear only beside `error`. */
@@ -16,19 +19,12 @@ interface ProjectsResult extends ManualRefresh {
   error: Error | null;
 }
 
-function skipSubscription(): () => void {
-  return noop;
-}
-
-/** Follows changes only while the screen is focused, so a tap in the wizard does not render the list beneath. */
 export function useProjects(): ProjectsResult {
   const { sync } = useAccount();
-  const { subscribe, getState } = sync.displayedProjects;
-  const isFocused = useIsFocused();
   // Unlike `error`, `failureReason` clears when a refetch starts, so no stale error shows after a reconnect.
   const { failureReason: error, refetch } = useProjectsQuery();
-  const projects = useSyncExternalStore(isFocused ? subscribe : skipSubscription, () =>
-    getState().isComplete || error ? getState().projects : undefined,
+  const projects = useStoreWhileFocused(sync.displayedProjects, (state) =>
+    state.isComplete || error ? state.projects : undefined,
   );
 
   const syncProjects = useCallback(() => {
@@ -43,6 +39,20 @@ export function useProjects(): ProjectsResult {
 export function useProject(projectId: string): Project | undefined {
   const { sync } = useAccount();
   return useStore(sync.displayedProjects, (state) => state.projectsById.get(projectId));
+}
+
+/** Like `useProject`, but the server's confirmation of an edit, which changes only timestamps, renders nothing. */
+export function useEditableProject(projectId: string): EditableProject | undefined {
+  const { sync } = useAccount();
+  const lastProjectRef = useRef<EditableProject>(undefined);
+
+  return useStore(sync.displayedProjects, (state) => {
+    const project = state.projectsById.get(projectId);
+    if (!EDITABLE_PROJECT_KEYS.every((key) => isEqual(project?.[key], lastProjectRef.current?.[key]))) {
+      lastProjectRef.current = project;
+    }
+    return lastProjectRef.current;
+  });
 }
 
 export function useProjectActions(): ProjectActions {

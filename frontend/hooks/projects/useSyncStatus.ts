@@ -2,6 +2,7 @@ import { useStore } from 'zustand';
 
 import { useAccount } from '@/contexts/AccountContext';
 import { useIsOffline } from '@/hooks/network/useIsOffline';
+import { useStoreWhileFocused } from '@/hooks/ui/useStoreWhileFocused';
 import { isContentEdit } from '@/sync/queuedEdit';
 
 export type SyncStatus = 'saved' | 'saving' | 'savedLocally' | 'rejected';
@@ -9,7 +10,9 @@ export type SyncStatus = 'saved' | 'saving' | 'savedLocally' | 'rejected';
 export function useSyncStatus(projectId: string): SyncStatus {
   const { displayedProjects, replay } = useAccount().sync;
   const isOffline = useIsOffline();
-  const hasQueuedEdits = useStore(displayedProjects, (state) => state.unsyncedProjectIds.has(projectId));
+  const hasQueuedEdits = useStoreWhileFocused(displayedProjects, (state) =>
+    state.unsyncedProjectIds.has(projectId),
+  );
   const isRejected = useStore(replay.store, ({ createErrors }) => projectId in createErrors);
   const isAwaitingRetry = useStore(replay.store, ({ transientErrors }) => projectId in transientErrors);
 
