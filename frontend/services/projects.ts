@@ -1,6 +1,7 @@
 import { type AxiosInstance, HttpStatusCode } from 'axios';
 import { z } from 'zod';
 
+import { completeGroups } from '@/domain/projects/projectValues';
 import type { NewProject, Project, ProjectEdit } from '@/types/api';
 
 import { assertNoContent } from './httpClient';
@@ -25,7 +26,7 @@ export async function fetchProjectList(
 }
 
 export async function createProject(client: AxiosInstance, newProject: NewProject): Promise<Project> {
-  return parseResponse(await client.post('/projects', newProject), projectSchema);
+  return parseResponse(await client.post('/projects', completeGroups(newProject)), projectSchema);
 }
 
 export async function updateProject(

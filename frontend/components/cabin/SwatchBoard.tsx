@@ -35,7 +35,12 @@ export function SwatchBoard({ design, hasOverlayButtons = false }: SwatchBoardPr
   function renderCaption({ part, label, name, finish }: SurfaceChoice): ReactNode {
     return (
       <View style={[styles.caption, !isTall && styles.compactCaption]}>
-        <Text {...TEXT_PROPS} variant="captionStrong" {...(!isTall && { maxFontSizeMultiplier: 1 })} style={!isTall && styles.compactLabel}>
+        <Text
+          {...TEXT_PROPS}
+          variant="captionStrong"
+          {...(!isTall && { maxFontSizeMultiplier: 1 })}
+          style={!isTall && styles.compactLabel}
+        >
           {label}
         </Text>
         {isTall && (
