@@ -8,7 +8,7 @@ import { layoutStyles } from '@/components/ui/layoutStyles';
 import { radii, spacing } from '@/config/theme';
 import { createThemedStyles } from '@/hooks/ui/createThemedStyles';
 
-const PREVIEW_WINDOW_FRACTION = 0.34;
+const PREVIEW_WINDOW_FRACTION = 0.31;
 const MIN_SHEET_HEIGHT_POINTS = 150;
 
 interface PreviewFormLayoutProps {

@@ -2,13 +2,14 @@ import uniq from 'lodash/uniq';
 import { type ReactNode, useEffect, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
-import { Banner } from '@/components/ui/Banner';
 import { Sheet } from '@/components/ui/modals/Sheet';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { MAX_OVERLAY_FONT_SCALE, radii, spacing } from '@/config/theme';
 import type { Adjustment } from '@/domain/cabinLayout/types';
 import { createThemedStyles } from '@/hooks/ui/createThemedStyles';
+
+import { AdjustmentList } from './AdjustmentList';
 
 const PART_NAMES: Record<Adjustment['part'], string> = {
   secondEntrance: 'second door',
@@ -38,9 +39,7 @@ export function AdjustmentsButton({ adjustments }: { adjustments: Adjustment[] }
         </Text>
       </Touchable>
       <Sheet title="Adjusted to fit" isVisible={isOpen} onClose={() => setIsOpen(false)}>
-        {adjustments.map(({ message }) => (
-          <Banner key={message} tone="primary" icon="information-circle-outline" message={message} />
-        ))}
+        <AdjustmentList adjustments={adjustments} />
         <Text variant="caption" color="onSurfaceMuted">
           Your own choices are kept, and return when the cause is removed.
         </Text>

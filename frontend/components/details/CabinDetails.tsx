@@ -42,7 +42,8 @@ export function CabinDetails({ project, initialSection }: CabinDetailsProps): Re
   const draft = useCabinDetailsDraft(project);
   // The lights are on to show their color.
   const design = useCabinDesign({ ...draft.values, lightsOn: true });
-  const adjustments = design ? resolveCabin(design).adjustments : [];
+  // The note would cover the dimension lines, so the Size section lists the adjustments itself.
+  const adjustments = design && part !== 'size' ? resolveCabin(design).adjustments : [];
   const { discardDialog, leaveScreen } = useDiscardGuard(draft.hasUnsavedChanges);
 
   function saveDetails(): void {

@@ -73,14 +73,14 @@ const useStyles = createThemedStyles((colors) => ({
   frame: { borderWidth: 2, borderColor: 'transparent' },
   selectedFrame: { borderColor: colors.primary },
   pictogram: {
-    height: 52,
+    height: 48,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.control,
     backgroundColor: colors.surfaceVariant,
   },
   selectedPictogram: { backgroundColor: colors.primaryContainer },
-  swatch: { height: 88, marginHorizontal: -spacing.xs, padding: 2, borderRadius: radii.control + spacing.xs },
+  swatch: { height: 80, marginHorizontal: -spacing.xs, padding: 2, borderRadius: radii.control + spacing.xs },
   roundSwatch: { width: 56, height: 56, alignSelf: 'center', padding: 2, borderRadius: radii.full },
   picture: {
     flex: 1,

@@ -1,5 +1,6 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useId, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { createStore, useStore } from 'zustand';
 
 import { Field } from '@/components/ui/Field';
 import { Text } from '@/components/ui/Text';
@@ -23,6 +24,9 @@ const INPUTS = [
   { part: 'inches', suffix: 'in', flex: 3 },
 ] as const;
 
+// The fraction keys stay with the field that was focused last, because moving the focus to a key blurs the input.
+const lastFocusedFieldId = createStore<string | null>(() => null);
+
 function formatConversion(text: string): string | undefined {
   const parsed = parseLength(text, 'inches');
   return parsed.isValid
@@ -40,10 +44,17 @@ export function FeetAndInchesField({
 }: LengthFieldProps): ReactNode {
   const inputStyles = useInputStyles();
   const [focusedPart, setFocusedPart] = useState<keyof FeetAndInches>();
+  const fieldId = useId();
+  const hasFractionKeys = useStore(lastFocusedFieldId, (id) => id === fieldId);
   const texts = splitFeetAndInches(value);
 
   function changePart(part: keyof FeetAndInches, text: string): void {
     onChangeText(replaceLengthPart(value, part, text));
+  }
+
+  function handleFocus(part: keyof FeetAndInches): void {
+    setFocusedPart(part);
+    lastFocusedFieldId.setState(fieldId);
   }
 
   function handleBlur(): void {
@@ -71,7 +82,7 @@ export function FeetAndInchesField({
               inputMode="decimal"
               selectTextOnFocus
               onChangeText={(text) => changePart(part, text)}
-              onFocus={() => setFocusedPart(part)}
+              onFocus={() => handleFocus(part)}
               onBlur={handleBlur}
             />
             <Text variant="caption" color="onSurfaceMuted" style={inputStyles.suffix}>
@@ -80,7 +91,7 @@ export function FeetAndInchesField({
           </View>
         ))}
       </View>
-      {focusedPart && (
+      {hasFractionKeys && (
         <FractionKeys onPress={(fraction) => changePart('inches', toggleFraction(texts.inches, fraction))} />
       )}
     </Field>

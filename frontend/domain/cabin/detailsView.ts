@@ -68,13 +68,13 @@ export function getDetailsView(part: EditedPart, cabin: BuildableCabin): Details
     case 'trim':
       return createCloseUp([], 750, 1.7);
     case 'handrail':
-      return createCloseUp(cabin.handrailWalls, 1000, 2.6);
+      return createCloseUp(cabin.handrailWalls, 1000, 2.9);
     case 'mirror':
-      return createCloseUp([cabin.mirrorWall], 1250, 1.4);
+      return createCloseUp([cabin.mirrorWall], 1450, 2);
     case 'bumperRails':
       return createCloseUp([], 480, 2);
     case 'controlPanel':
-      return createCloseUp([cabin.controlPanelWall], 1260, 2.4);
+      return createCloseUp([cabin.controlPanelWall], 1260, 2.7);
     case 'light':
     case 'notes':
       return WHOLE_CABIN;

@@ -1,5 +1,5 @@
 import type { ComponentType, ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { ChoiceTile } from '@/components/details/ChoiceTile';
 import type { SectionProps } from '@/components/details/types';
@@ -37,7 +37,7 @@ export function FittingsSection({ fitting, onEditPart, ...sectionProps }: Fittin
   const { Fields } = PANELS[fitting];
 
   return (
-    <>
+    <View style={styles.section}>
       <ScrollView
         role="radiogroup"
         aria-label="Fitting"
@@ -69,11 +69,12 @@ export function FittingsSection({ fitting, onEditPart, ...sectionProps }: Fittin
       </ScrollView>
       <Divider />
       <Fields {...sectionProps} />
-    </>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  section: { gap: spacing.md, marginTop: -spacing.xs },
   scroller: { flexGrow: 0, marginHorizontal: -spacing.lg, marginBottom: -spacing.xs },
   fittings: { flexGrow: 1, justifyContent: 'space-between', gap: spacing.xs, paddingHorizontal: spacing.md },
 });

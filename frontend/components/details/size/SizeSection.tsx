@@ -1,11 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { AdjustmentList } from '@/components/details/AdjustmentList';
 import { LengthField } from '@/components/lengths/LengthField';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/config/theme';
 import { usePreferences } from '@/contexts/PreferencesContext';
+import { resolveCabin } from '@/domain/cabinLayout/resolveCabin';
 import type { CabinDetailsDraft } from '@/hooks/design/useCabinDetailsDraft';
 import { useFontScale } from '@/hooks/ui/useFontScale';
 import type { Choice } from '@/types/choice';
@@ -46,7 +48,6 @@ export function SizeSection({ draft, design }: SizeSectionProps): ReactNode {
   return (
     <View style={styles.section}>
       <SizePresetPicker size={draft.values} onSelect={draft.changeValues} />
-      {design && <AccessibilityEntry design={design} onChange={draft.changeValues} />}
       <View style={[styles.row, styles.heading]}>
         <Text role="heading" aria-level={2} variant="subtitle">
           Inside the cabin
@@ -68,6 +69,8 @@ export function SizeSection({ draft, design }: SizeSectionProps): ReactNode {
           ))}
         </View>
       ))}
+      {design && <AccessibilityEntry design={design} onChange={draft.changeValues} />}
+      {design && <AdjustmentList adjustments={resolveCabin(design).adjustments} />}
     </View>
   );
 }
@@ -75,6 +78,6 @@ export function SizeSection({ draft, design }: SizeSectionProps): ReactNode {
 const styles = StyleSheet.create({
   section: { gap: spacing.md },
   row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm, rowGap: spacing.md },
-  heading: { alignItems: 'center', justifyContent: 'space-between' },
+  heading: { alignItems: 'center', justifyContent: 'space-between', marginBottom: -spacing.sm },
   field: { flexGrow: 1, flexShrink: 1 },
 });
