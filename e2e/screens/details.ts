@@ -40,9 +40,12 @@ export const detailsTours: ScreenTours = {
     await chooseTile(page, 'Second entrance', 'Rear');
     await captureState('details-entrances');
     await chooseTile(page, 'Second entrance', 'None');
+    await chooseTile(page, 'Front door position', 'Left');
+    await page.getByText('This door style opens from the centre').scrollIntoViewIfNeeded();
+    await captureState('details-front-door');
 
     await chooseOption(page, 'Fittings');
-    for (const fitting of ['Trim', 'Handrail', 'Mirror', 'Bumpers', 'Light']) {
+    for (const fitting of ['Trim', 'Handrail', 'Mirror', 'Bumpers']) {
       await chooseTile(page, 'Fitting', fitting);
       await captureState(`details-${fitting.toLowerCase()}`);
     }
