@@ -27,7 +27,7 @@ export function SegmentedControl<Value>({
 }: SegmentedControlProps<Value>): ReactNode {
   const styles = useStyles();
   const minRowWidth = choices.length * MIN_SEGMENT_WIDTH_POINTS * useFontScale();
-  const isRow = !isCompact && minRowWidth <= useWindowDimensions().width - 2 * spacing.xl;
+  const isRow = minRowWidth <= useWindowDimensions().width - 2 * spacing.xl && !isCompact;
 
   return (
     <View
