@@ -23,6 +23,7 @@ from tests.support.factories import (
 )
 from tests.support.projects import create_project, format_timestamp
 from tests.support.responses import get_error
+from tests.support.revisions import build_revision, create_revision
 
 CHECKS = [not_a_server_error, status_code_conformance, content_type_conformance, response_schema_conformance]
 SCHEMATHESIS_CONFIG = {
@@ -69,6 +70,7 @@ def path_parameters(client, user, project):
         "finish_id": str(DoorFinishFactory().id),
         "template_id": str(TemplateFactory().id),
         "file_id": texture_id,
+        "revision_id": create_revision(client, project.id)["id"],
     }
 
 
@@ -84,6 +86,11 @@ def valid_bodies(client, user, sms_sender, path_parameters):
         "PATCH /me": {"displayName": "Asha"},
         "POST /projects": {"name": "Lobby A"},
         "PATCH /projects/{project_id}": {"updatedAt": format_timestamp(1)},
+        "POST /projects/{project_id}/revisions": build_revision(),
+        "POST /quote-requests": {"revisionId": path_parameters["revision_id"], "body": "Please quote."},
+        "POST /tickets/{ticket_id}/read": {
+            "messageId": client.post_message(path_parameters["ticket_id"]).json["id"]
+        },
         "POST /tickets": {"type": "Support", "subject": "Export fails", "description": "The PDF is blank."},
         "POST /tickets/{ticket_id}/messages": {"body": "It happened again."},
         "PATCH /tickets/{ticket_id}/status": {"status": "Resolved"},

@@ -1,4 +1,4 @@
-import { expect, type Page } from '@playwright/test';
+import { expect } from '@playwright/test';
 
 import type { AuthSession, Catalog } from '@/types/api';
 
@@ -8,7 +8,7 @@ import { disableWebGl, waitForCabin } from '../support/cabin';
 import { holdRequests } from '../support/heldRequests';
 import { fetchStoredFile } from '../support/prints';
 import { signIn } from '../support/signIn';
-import { openNewSummary, openSeededSummary, seedPrint } from '../support/summary';
+import { openNewSummary, openSeededSummary, scrollToHeading, seedPrint } from '../support/summary';
 import { runProjectAction, tapButton } from '../support/wizard';
 
 const HOTEL_SIZE = {
@@ -24,12 +24,6 @@ async function downloadSkyArtwork(session: AuthSession): Promise<Buffer> {
   const id = options.find((option) => option.layout === 'backlitPrint')?.textureFileId;
   const response = await fetchStoredFile(session, { id });
   return Buffer.from(await response.arrayBuffer());
-}
-
-async function scrollToHeading(page: Page, name: string): Promise<void> {
-  await page
-    .getByRole('heading', { name })
-    .evaluate((heading) => heading.scrollIntoView({ block: 'center' }));
 }
 
 export const summaryTours: ScreenTours = {
@@ -69,9 +63,9 @@ export const summaryTours: ScreenTours = {
     await openSeededSummary(page, project.name);
     await waitForCabin(page);
     await captureState('summary-long-name');
-    await scrollToHeading(page, 'Cabin details');
+    await scrollToHeading(page, 'Size & fittings');
     await captureState('summary-print');
-    await scrollToHeading(page, 'Wheelchair access');
+    await scrollToHeading(page, 'Accessibility');
     await captureState('summary-guidance');
   },
 

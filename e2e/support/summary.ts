@@ -30,11 +30,17 @@ export async function seedPrint(session: AuthSession, project: Project, image: B
 export async function openSeededSummary(page: Page, projectName: string): Promise<void> {
   await page.reload();
   await openProject(page, projectName);
-  await expect(page.getByRole('heading', { name: 'Summary' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Request a quote' })).toBeVisible();
 }
 
 /** Signs in as a new user and opens the Summary of a Complete project with `values`. */
 export async function openNewSummary(page: Page, values: NewProject): Promise<void> {
   await seedCompleteProject(await signIn(page), values);
   await openSeededSummary(page, values.name);
+}
+
+export async function scrollToHeading(page: Page, name: string): Promise<void> {
+  await page
+    .getByRole('heading', { name })
+    .evaluate((heading) => heading.scrollIntoView({ block: 'center' }));
 }

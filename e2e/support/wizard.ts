@@ -49,7 +49,7 @@ export async function finishFromCeilingStep(page: Page): Promise<void> {
   await tapButton(page, 'Next');
   await chooseOption(page, 'White marble');
   await tapButton(page, 'Finish');
-  await expect(page.getByRole('heading', { name: 'Summary' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Request a quote' })).toBeVisible();
 }
 
 /** Opens a row of My Projects: the wizard for a Draft, the Summary for a Complete project. */

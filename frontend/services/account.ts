@@ -1,7 +1,7 @@
 import type { AxiosInstance } from 'axios';
 import { z } from 'zod';
 
-import type { User } from '@/types/api';
+import type { User, UserChanges } from '@/types/api';
 
 import { assertNoContent } from './httpClient';
 import { parseResponse, userSchema } from './schemas';
@@ -17,8 +17,8 @@ export async function fetchIsAccountDeleted(client: AxiosInstance, userId: strin
   return parseResponse(await client.get(`/accounts/${userId}/status`), accountStatusSchema).isDeleted;
 }
 
-export async function updateDisplayName(client: AxiosInstance, displayName: string | null): Promise<User> {
-  return (await client.patch<User>('/me', { displayName })).data;
+export async function updateProfile(client: AxiosInstance, changes: UserChanges): Promise<User> {
+  return parseResponse(await client.patch('/me', changes), userSchema);
 }
 
 export async function deleteAccount(client: AxiosInstance): Promise<void> {

@@ -2,6 +2,7 @@ import { onlineManager } from '@tanstack/react-query';
 import { AxiosError, isAxiosError } from 'axios';
 import { z } from 'zod';
 
+import { REVISION_LIMIT_MESSAGE } from '@/domain/revisions/revisionLimit';
 import type { ApiError } from '@/types/api';
 
 import { createResourceSchema } from './schemas';
@@ -33,6 +34,7 @@ const ERROR_MESSAGES: Record<ApiError['code'], string> = {
   phone_region_unsupported: "We can't send codes to this country or network. Try another mobile number.",
   project_limit_reached: "You've reached the project limit. Delete a project you no longer need.",
   rate_limited: 'Too many requests. Wait a moment and try again.',
+  revision_limit_reached: REVISION_LIMIT_MESSAGE,
   sample_too_narrow: 'That sample is too narrow. Its long side can be at most 8 times its short side.',
   sample_too_small: 'The marked area is too small. Move the corners apart or take a closer photo.',
   sms_unavailable: "We couldn't send the code. Please try again in a moment.",

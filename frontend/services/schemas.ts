@@ -25,6 +25,11 @@ export const userSchema: z.ZodType<User> = z.object({
   authSubject: z.string(),
   phone: z.string(),
   displayName: z.string().nullable(),
+  companyName: z.string().default(''),
+  companyEmail: z.string().default(''),
+  companyPhone: z.string().default(''),
+  companyAddress: z.string().default(''),
+  logoFileId: z.string().nullable().default(null),
   isStaff: z.boolean(),
   createdAt: timestampSchema,
 });
@@ -43,14 +48,16 @@ export const projectSchema: z.ZodType<Project> = z
     createdAt: timestampSchema,
     updatedAt: timestampSchema,
     groupTimestamps: z.record(z.string(), z.string()).default({}),
+    revisionCount: z.number().default(0),
     // Present in the cache only. An updated app may recognize these values, so they are parsed again.
     unrecognizedValues: z.record(z.string(), z.unknown()).optional(),
   })
-  .transform(({ id, ownerId, createdAt, updatedAt, groupTimestamps, unrecognizedValues, ...values }) =>
-    parseProject(
-      { id, ownerId, createdAt, updatedAt, groupTimestamps },
-      { ...values, ...unrecognizedValues },
-    ),
+  .transform(
+    ({ id, ownerId, createdAt, updatedAt, groupTimestamps, revisionCount, unrecognizedValues, ...values }) =>
+      parseProject(
+        { id, ownerId, createdAt, updatedAt, groupTimestamps, revisionCount },
+        { ...values, ...unrecognizedValues },
+      ),
   );
 
 export function parseResponse<Body>(response: AxiosResponse, schema: z.ZodType<Body>): Body {

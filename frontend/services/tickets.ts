@@ -3,6 +3,7 @@ import { z } from 'zod';
 
 import type { TicketFilter, TicketRole, TicketStatus } from '@/domain/tickets/tickets';
 import type {
+  CatalogOption,
   NewTicket,
   NewTicketMessage,
   TicketDetail,
@@ -11,8 +12,10 @@ import type {
   TicketPage,
   UnreadCounts,
 } from '@/types/api';
+import type { NewQuoteRequest } from '@/types/revisions';
 
-import { createResourceSchema, parseResponse } from './schemas';
+import { optionSchema } from './catalogSchema';
+import { createResourceSchema, parseResponse, projectSchema } from './schemas';
 
 /** The caller's own tickets, or the staff queue, which can be filtered. */
 export interface TicketListScope extends TicketFilter {
@@ -20,7 +23,11 @@ export interface TicketListScope extends TicketFilter {
 }
 
 const pageSchema = createResourceSchema<TicketPage>({ items: z.array(z.unknown()) });
-const ticketSchema = createResourceSchema<TicketDetail>({ id: z.string(), messages: z.array(z.unknown()) });
+const ticketSchema = createResourceSchema<TicketDetail>({
+  id: z.string(),
+  messages: z.array(z.unknown()),
+}).transform((ticket) => ({ ...ticket, project: projectSchema.nullable().parse(ticket.project) }));
+const materialListSchema = z.object({ items: z.array(optionSchema) });
 const messageSchema = createResourceSchema<TicketMessage>({ id: z.string(), body: z.string() });
 const messagePageSchema = createResourceSchema<TicketMessagePage>({ items: z.array(z.unknown()) });
 const unreadCountsSchema = createResourceSchema<UnreadCounts>({ ownCount: z.number() });
@@ -49,6 +56,14 @@ export async function fetchMessagePage(
   );
 }
 
+/** Staff only: the designer's own materials in the ticket's linked project. */
+export async function fetchTicketMaterials(
+  client: AxiosInstance,
+  ticketId: string,
+): Promise<CatalogOption[]> {
+  return parseResponse(await client.get(`/staff/tickets/${ticketId}/materials`), materialListSchema).items;
+}
+
 export async function fetchUnreadCounts(client: AxiosInstance): Promise<UnreadCounts> {
   return parseResponse(await client.get('/tickets/unread'), unreadCountsSchema);
 }
@@ -71,6 +86,10 @@ export async function createTicketMessage(
   newMessage: NewTicketMessage,
 ): Promise<TicketMessage> {
   return parseResponse(await client.post(`/tickets/${ticketId}/messages`, newMessage), messageSchema);
+}
+
+export async function requestQuote(client: AxiosInstance, request: NewQuoteRequest): Promise<TicketMessage> {
+  return parseResponse(await client.post('/quote-requests', request), messageSchema);
 }
 
 export async function updateTicketStatus(

@@ -5,8 +5,10 @@ import keyBy from 'lodash/keyBy';
 import { z } from 'zod';
 
 import { catalogSchema } from '@/services/catalogSchema';
+import { revisionListSchema } from '@/services/revisions';
 import { projectSchema } from '@/services/schemas';
 import type { Catalog, Project } from '@/types/api';
+import type { RevisionList } from '@/types/revisions';
 import { parseJson } from '@/utils/parseJson';
 
 import { removeStorageKeys } from './storageKeys';
@@ -34,12 +36,19 @@ export function clearCacheStorage(userId?: string): Promise<void> {
   return removeStorageKeys(userId ? getStorageKey(userId, '') : STORAGE_KEY_PREFIX);
 }
 
-export function createCatalogStorage(userId: string): CacheStorage<Catalog> {
-  const key = getStorageKey(userId, 'catalog');
+function createJsonStorage<Data>(key: string, schema: z.ZodType<Data>): CacheStorage<Data> {
   return {
-    load: async () => parseJson(await AsyncStorage.getItem(key), catalogSchema),
-    save: (catalog) => AsyncStorage.setItem(key, JSON.stringify(catalog)),
+    load: async () => parseJson(await AsyncStorage.getItem(key), schema),
+    save: (data) => AsyncStorage.setItem(key, JSON.stringify(data)),
   };
+}
+
+export function createCatalogStorage(userId: string): CacheStorage<Catalog> {
+  return createJsonStorage(getStorageKey(userId, 'catalog'), catalogSchema);
+}
+
+export function createRevisionStorage(userId: string): CacheStorage<RevisionList[]> {
+  return createJsonStorage(getStorageKey(userId, 'revisions'), z.array(revisionListSchema));
 }
 
 /**

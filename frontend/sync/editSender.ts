@@ -6,13 +6,15 @@ import { expandToGroups, listAssignedFields, PROJECT_FIELDS } from '@/domain/pro
 import { listPrintIds } from '@/domain/projects/projectPrints';
 import { hasFieldError } from '@/services/errors';
 import { createProject, deleteProject, updateProject } from '@/services/projects';
+import { createRevision } from '@/services/revisions';
 import type { Project } from '@/types/api';
 import type { ProjectChanges } from '@/types/design';
 
 import { formatEditTimestamp, isContentEdit, type QueuedEdit } from './queuedEdit';
+import type { RevisionCache } from './revisionCache';
 import { describeOmittedChoice, type ReportProblem } from './syncMessages';
 
-/** Resolves with the server's project after `edit`, or with undefined after a delete. */
+/** Resolves with the server's project after `edit`, or with undefined after a delete or a revision. */
 export type EditSender = (edit: QueuedEdit) => Promise<Project | undefined>;
 
 /** Uploads this phone's copy of a print under its id. Resolves with false if the phone has no copy. */
@@ -22,11 +24,12 @@ interface EditSenderDependencies {
   apiClient: AxiosInstance;
   listProjectEdits: (projectId: string) => QueuedEdit[];
   uploadCachedPrint: PrintUploader;
+  revisionCache: RevisionCache;
   reportProblem: ReportProblem;
 }
 
 export function createEditSender(dependencies: EditSenderDependencies): EditSender {
-  const { apiClient, listProjectEdits, uploadCachedPrint, reportProblem } = dependencies;
+  const { apiClient, listProjectEdits, uploadCachedPrint, revisionCache, reportProblem } = dependencies;
 
   /** Repeats `request` while the server lacks a file or option: with the print uploaded, or without that group. */
   async function sendValues(
@@ -85,6 +88,9 @@ export function createEditSender(dependencies: EditSenderDependencies): EditSend
         return sendValues(edit, operation.changes, (changes) =>
           updateProject(apiClient, projectId, { ...changes, updatedAt: timestamp }),
         );
+      case 'addRevision':
+        await revisionCache.add(await createRevision(apiClient, operation.revision));
+        return undefined;
       case 'delete':
         await deleteProject(apiClient, projectId, timestamp);
         return undefined;

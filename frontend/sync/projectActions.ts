@@ -5,6 +5,7 @@ import { createCopyName } from '@/domain/projects/copyName';
 import { hasAllSurfaces, normalizeProjectChanges, resolveDoorFinish } from '@/domain/projects/projectRules';
 import type { Catalog, Project } from '@/types/api';
 import type { ProjectChanges } from '@/types/design';
+import type { Revision } from '@/types/revisions';
 
 import type { EditQueue } from './editQueue';
 import { type EditOperation, type InitialProjectValues, pickInitialValues } from './queuedEdit';
@@ -21,6 +22,7 @@ export interface ProjectActions {
   /** Calls `listener` after each edit made on this phone, until the returned function is called. */
   subscribeToEdits: (listener: EditListener) => () => void;
   finishProject: (projectId: string) => void;
+  addRevision: (revision: Revision) => void;
   deleteProject: (projectId: string) => void;
   /** Returns the copy's id. */
   duplicateProject: (projectId: string) => string;
@@ -82,6 +84,13 @@ export function createProjectActions(dependencies: ProjectActionDependencies): P
     }
   }
 
+  function addRevision(revision: Revision): void {
+    const project = getProject(revision.projectId);
+    if (project) {
+      enqueueOperation(project, { type: 'addRevision', revision });
+    }
+  }
+
   function deleteProject(projectId: string): void {
     const project = getProject(projectId);
     if (project) {
@@ -101,5 +110,13 @@ export function createProjectActions(dependencies: ProjectActionDependencies): P
     });
   }
 
-  return { createProject, editProject, subscribeToEdits, finishProject, deleteProject, duplicateProject };
+  return {
+    createProject,
+    editProject,
+    subscribeToEdits,
+    finishProject,
+    addRevision,
+    deleteProject,
+    duplicateProject,
+  };
 }

@@ -5,7 +5,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { PROJECTS_QUERY_KEY } from '@/queries/queryClient';
 import type { Project } from '@/types/api';
 
-import { createCatalogStorage, createProjectStorage } from './cacheStorage';
+import { createCatalogStorage, createProjectStorage, createRevisionStorage } from './cacheStorage';
 import { createCatalogCache } from './catalogCache';
 import { createConfirmedProjects } from './confirmedProjects';
 import { createDisplayedProjectsSelector, type DisplayedProjects } from './displayedProjects';
@@ -14,7 +14,9 @@ import { createEditSender, type PrintUploader } from './editSender';
 import { createEditStorage } from './editStorage';
 import { createNotices, type Notices } from './notices';
 import { createProjectActions, type ProjectActions } from './projectActions';
+import type { EditOperation } from './queuedEdit';
 import { createReplay, type Replay } from './replay';
+import { createRevisionCache } from './revisionCache';
 import { createServerClock } from './serverClock';
 
 /** One user's cached projects and catalog, edit queue and replay. */
@@ -32,6 +34,8 @@ export interface ProjectSync {
   fetchProjects(): Promise<void>;
   /** Resolves once the server has the project, and rejects with the error that prevents it. */
   waitForCreate(projectId: string): Promise<void>;
+  /** Like `waitForCreate`, for the project's queued revisions. */
+  waitForRevisions(projectId: string): Promise<void>;
 }
 
 interface ProjectSyncDependencies {
@@ -47,12 +51,26 @@ export function createProjectSync(dependencies: ProjectSyncDependencies): Projec
   const reportProblem = notices.add;
   const clock = createServerClock(apiClient);
   const catalogCache = createCatalogCache(queryClient, createCatalogStorage(userId));
+  const revisionCache = createRevisionCache(queryClient, createRevisionStorage(userId));
   const queue = createEditQueue(createEditStorage(userId), reportProblem);
   const confirmedProjects = createConfirmedProjects(apiClient, createProjectStorage(userId), queue);
   const { listProjectEdits } = queue;
-  const sendEdit = createEditSender({ apiClient, listProjectEdits, uploadCachedPrint, reportProblem });
+  const sendEdit = createEditSender({
+    apiClient,
+    listProjectEdits,
+    uploadCachedPrint,
+    revisionCache,
+    reportProblem,
+  });
   const refetchProjects = (): void => void queryClient.invalidateQueries({ queryKey: PROJECTS_QUERY_KEY });
   const replay = createReplay({ sendEdit, queue, confirmedProjects, refetchProjects, reportProblem });
+  const actions = createProjectActions({
+    queue,
+    clock,
+    getProject,
+    listProjects: () => [...displayedProjects.getState().projectsById.values()],
+    getCatalog: catalogCache.getCatalog,
+  });
   const selectDisplayedProjects = createDisplayedProjectsSelector(userId);
   const displayedProjects = createStore(() =>
     selectDisplayedProjects(confirmedProjects.store.getState(), []),
@@ -76,30 +94,50 @@ export function createProjectSync(dependencies: ProjectSyncDependencies): Projec
     }
   }
 
+  async function waitForOperation(projectId: string, type: EditOperation['type']): Promise<void> {
+    if (queue.hasOperation(projectId, type)) {
+      await replay.retryImmediately();
+    }
+    if (queue.hasOperation(projectId, type)) {
+      const { createErrors, transientErrors } = replay.store.getState();
+      throw (
+        createErrors[projectId] ??
+        transientErrors[projectId] ??
+        new AxiosError(
+          `Operation ${type} of project ${projectId} cannot be sent offline.`,
+          AxiosError.ERR_NETWORK,
+        )
+      );
+    }
+  }
+
   return {
     displayedProjects,
     queue,
     replay,
     notices,
     fetchProjects: () => confirmedProjects.fetch(),
-    actions: createProjectActions({
-      queue,
-      clock,
-      getProject,
-      listProjects: () => [...displayedProjects.getState().projectsById.values()],
-      getCatalog: catalogCache.getCatalog,
-    }),
+    actions,
+    waitForCreate: (projectId) => waitForOperation(projectId, 'create'),
+    waitForRevisions: (projectId) => waitForOperation(projectId, 'addRevision'),
 
     async load(): Promise<void> {
       // Loading the queue can add a notice.
       await notices.load();
-      await Promise.all([confirmedProjects.load(), catalogCache.load(), queue.load(), clock.load()]);
+      await Promise.all([
+        confirmedProjects.load(),
+        catalogCache.load(),
+        revisionCache.load(),
+        queue.load(),
+        clock.load(),
+      ]);
       updateDisplayedProjects();
     },
 
     start(): void {
       unsubscribeFunctions = [
         catalogCache.startSaving(),
+        revisionCache.startSaving(actions.addRevision),
         confirmedProjects.store.subscribe(updateDisplayedProjects),
         queue.store.subscribe(updateDisplayedProjects),
         onlineManager.subscribe(() => void replay.retryImmediately()),
@@ -112,20 +150,6 @@ export function createProjectSync(dependencies: ProjectSyncDependencies): Projec
       replay.stop();
       unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
       return confirmedProjects.close();
-    },
-
-    async waitForCreate(projectId: string): Promise<void> {
-      if (queue.hasOperation(projectId, 'create')) {
-        await replay.retryImmediately();
-      }
-      if (queue.hasOperation(projectId, 'create')) {
-        const { createErrors, transientErrors } = replay.store.getState();
-        throw (
-          createErrors[projectId] ??
-          transientErrors[projectId] ??
-          new AxiosError(`Project ${projectId} cannot be created while offline.`, AxiosError.ERR_NETWORK)
-        );
-      }
     },
   };
 }

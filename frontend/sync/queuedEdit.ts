@@ -5,8 +5,10 @@ import { z } from 'zod';
 import { PROJECT_FIELD_NAMES } from '@/domain/projects/projectFields';
 import { applyProjectChanges, isContentChange } from '@/domain/projects/projectRules';
 import { getStoredValues, parseProject } from '@/domain/projects/projectValues';
+import { revisionSchema } from '@/services/revisions';
 import type { NewProject, Project } from '@/types/api';
 import type { ProjectChanges } from '@/types/design';
+import type { Revision } from '@/types/revisions';
 
 export type InitialProjectValues = Omit<NewProject, 'id' | 'createdAt' | 'updatedAt'>;
 
@@ -15,6 +17,7 @@ const INITIAL_FIELDS = PROJECT_FIELD_NAMES.filter((name) => name !== 'status' &&
 const operationSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('create'), values: z.custom<InitialProjectValues>(isPlainObject) }),
   z.object({ type: z.literal('update'), changes: z.custom<ProjectChanges>(isPlainObject) }),
+  z.object({ type: z.literal('addRevision'), revision: revisionSchema }),
   z.object({ type: z.literal('delete') }),
 ]);
 
@@ -46,10 +49,14 @@ export function isContentEdit({ operation }: QueuedEdit): boolean {
   return operation.type !== 'update' || isContentChange(operation.changes);
 }
 
+export function listQueuedRevisions(edits: QueuedEdit[]): Revision[] {
+  return edits.flatMap(({ operation }) => (operation.type === 'addRevision' ? operation.revision : []));
+}
+
 function createDraftProject(edit: QueuedEdit, values: InitialProjectValues, ownerId: string): Project {
   const timestamp = formatEditTimestamp(edit);
   const times = { createdAt: timestamp, updatedAt: timestamp, groupTimestamps: {} };
-  return parseProject({ id: edit.projectId, ownerId, ...times }, values);
+  return parseProject({ id: edit.projectId, ownerId, revisionCount: 0, ...times }, values);
 }
 
 /** Returns the project after `edit`. Undefined stands for a project that does not exist. */
@@ -69,6 +76,8 @@ export function applyQueuedEdit(
           updatedAt: isContentEdit(edit) ? formatEditTimestamp(edit) : project.updatedAt,
         }
       );
+    case 'addRevision':
+      return project;
     case 'delete':
       return undefined;
   }

@@ -16,6 +16,7 @@ import {
   describeRejectedCreate,
   describeRejectedDeletion,
   describeRejectedEdit,
+  describeRejectedRevision,
   describeRemoteDeletion,
   type ReportProblem,
 } from './syncMessages';
@@ -131,6 +132,8 @@ export function createReplay(dependencies: ReplayDependencies): Replay {
     if (operation.type === 'delete') {
       reportProblem(describeRejectedDeletion(projectName));
       refetchProjects();
+    } else if (operation.type === 'addRevision') {
+      reportProblem(describeRejectedRevision(projectName, operation.revision.letter, describeError(error)));
     } else if (isContentEdit(edit)) {
       reportProblem(describeRejectedEdit(projectName));
     }
@@ -151,12 +154,14 @@ export function createReplay(dependencies: ReplayDependencies): Replay {
       await handleNotFound(edit, result.reason);
     } else if (result.status === 'rejected') {
       handleRejection(edit, result.reason);
-    } else if (result.value) {
-      // The cache is stored before the edit is removed, so the app can end at any point and still display it.
-      await confirmedProjects.set(result.value);
-      queue.remove(({ id }) => id === edit.id);
-    } else {
+    } else if (edit.operation.type === 'delete') {
       await confirmDeletion(edit.projectId);
+    } else {
+      // The cache is stored before the edit is removed, so the app can end at any point and still display it.
+      if (result.value) {
+        await confirmedProjects.set(result.value);
+      }
+      queue.remove(({ id }) => id === edit.id);
     }
   }
 

@@ -18,6 +18,10 @@ export function describeRejectedCreate(projectName: string, reason: string): str
   return `We couldn't sync “${projectName}”, so it is only on this phone. ${reason}`;
 }
 
+export function describeRejectedRevision(projectName: string, letter: string, reason: string): string {
+  return `Revision ${letter} of “${projectName}” wasn't saved, so keep the file that you exported. ${reason}`;
+}
+
 export function describeRejectedDeletion(projectName: string): string {
   return `“${projectName}” wasn't deleted, because it was changed later on another device.`;
 }

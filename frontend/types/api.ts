@@ -6,6 +6,7 @@ export type ApiError = Schemas['ApiError'];
 export type AuthSession = Schemas['AuthSession'];
 export type CodeDelivery = Schemas['CodeDelivery'];
 export type User = Schemas['User'];
+export type UserChanges = Schemas['UserChanges'];
 export type StoredFile = Schemas['StoredFile'];
 
 export type Catalog = Omit<Schemas['Catalog'], 'templates'> & { templates: ProjectTemplate[] };

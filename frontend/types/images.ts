@@ -3,7 +3,7 @@ import type { LocalImage } from './design';
 export type ImageSource = 'gallery' | 'camera';
 
 /** The upload purposes for which the user picks an image. */
-export type ImagePurpose = 'ceilingPrint' | 'ticketAttachment' | 'catalogTexture';
+export type ImagePurpose = 'ceilingPrint' | 'ticketAttachment' | 'companyLogo' | 'catalogTexture';
 
 /** A file as the system picker returned it. `width` and `height` are 0 when the picker could not read them. */
 export interface PickedFile extends LocalImage {

@@ -18,8 +18,13 @@ export type StackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   /** `step` is from 1 to 4 and defaults to the project's current step. `walls` defaults to all. */
   Wizard: { projectId: string; step?: number; walls?: WallSide[] };
-  Visualizer: { projectId: string; preset?: CameraPreset };
+  Visualizer: ({ projectId: string } | { revisionId: string }) & { preset?: CameraPreset };
   Summary: { projectId: string };
+  JobDetails: { projectId: string };
+  /** With `previousRevisionId`, the screen lists the changes since that revision. */
+  Revision: { revisionId: string; previousRevisionId?: string };
+  QuoteRequest: { projectId: string };
+  CompanyDetails: undefined;
   CabinDetails: { projectId: string; section?: DetailsSection };
   Compare: { projectIds: string[] };
   /** Without `image`, the screen reframes the project's current print. */

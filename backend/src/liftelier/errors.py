@@ -17,6 +17,7 @@ class ErrorCode(StrEnum):
     CONFLICT = auto()
     TICKET_CLOSED = auto()
     PROJECT_LIMIT_REACHED = auto()
+    REVISION_LIMIT_REACHED = auto()
     STORAGE_QUOTA_EXCEEDED = auto()
     MATERIAL_LIMIT_REACHED = auto()
     PAYLOAD_TOO_LARGE = auto()

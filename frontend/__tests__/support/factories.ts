@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { EMPTY_COMPANY } from '@/domain/account/companyDetails';
 import { resolveDesign } from '@/domain/design/resolveDesign';
 import { DEFAULT_PROJECT_VALUES } from '@/domain/projects/projectFields';
 import type { QueuedEdit } from '@/sync/queuedEdit';
@@ -52,6 +53,7 @@ export const ALL_SURFACES = {
 
 export function buildUser(overrides: Partial<User> = {}): User {
   return {
+    ...EMPTY_COMPANY,
     id: 'user-1',
     authSubject: 'subject-1',
     phone: '+12025550123',
@@ -76,6 +78,7 @@ export function buildProject(overrides: Partial<Project> = {}): Project {
     createdAt: CREATED_AT,
     updatedAt: CREATED_AT,
     groupTimestamps: {},
+    revisionCount: 0,
     ...overrides,
   };
 }

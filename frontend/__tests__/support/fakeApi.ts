@@ -37,6 +37,12 @@ export function failWithNetworkError({ config }: FakeRequest): never {
   throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
 }
 
+/** Lets the server process the request, and then fails it. */
+export async function loseResponse(request: FakeRequest, forward: () => Promise<FakeResponse>) {
+  await forward();
+  return failWithNetworkError(request);
+}
+
 function matchRoute(pattern: string, route: string) {
   return new RegExp(`^${pattern.replace(/:(\w+)/g, '(?<$1>[^/]+)')}$`).exec(route);
 }

@@ -21,6 +21,8 @@ export function buildMessage(overrides: Partial<TicketMessage> = {}): TicketMess
     isStaff: false,
     body: 'My client would like fluted walnut.',
     attachmentFileIds: [],
+    revision: null,
+    revisionChanges: [],
     createdAt: CREATED_AT,
     ...overrides,
   };
@@ -61,6 +63,7 @@ export function startTicketServer(tickets: TicketDetail[], serverData: ServerDat
   server.on('GET /tickets/:id', ({ params }) =>
     findTicket(params.id) ? { data: findTicket(params.id) } : buildErrorResponse(404, 'not_found'),
   );
+  server.on('GET /staff/tickets/:id/materials', () => ({ data: { items: [] } }));
   server.on('GET /tickets/unread', () => ({
     data: { ownCount: filter(tickets, 'isUnread').length, queueCount: 0 },
   }));

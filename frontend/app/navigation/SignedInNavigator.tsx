@@ -4,7 +4,11 @@ import type { ReactNode } from 'react';
 import { CompareScreen } from '@/app/compare/CompareScreen';
 import { CabinDetailsScreen } from '@/app/details/CabinDetailsScreen';
 import { PrintFramingScreen } from '@/app/print/PrintFramingScreen';
+import { CompanyDetailsScreen } from '@/app/profile/CompanyDetailsScreen';
+import { QuoteRequestScreen } from '@/app/revisions/QuoteRequestScreen';
+import { RevisionScreen } from '@/app/revisions/RevisionScreen';
 import { CatalogOptionScreen } from '@/app/staff/CatalogOptionScreen';
+import { JobDetailsScreen } from '@/app/summary/JobDetailsScreen';
 import { SummaryScreen } from '@/app/summary/SummaryScreen';
 import { NewTicketScreen } from '@/app/support/NewTicketScreen';
 import { TicketScreen } from '@/app/support/TicketScreen';
@@ -25,6 +29,10 @@ export function SignedInNavigator(): ReactNode {
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen name="Summary" component={SummaryScreen} />
+      <Stack.Screen name="CompanyDetails" component={CompanyDetailsScreen} />
+      <Stack.Screen name="JobDetails" component={JobDetailsScreen} />
+      <Stack.Screen name="Revision" component={RevisionScreen} />
+      <Stack.Screen name="QuoteRequest" component={QuoteRequestScreen} />
       <Stack.Screen name="Compare" component={CompareScreen} />
       <Stack.Screen name="NewTicket" component={NewTicketScreen} />
       <Stack.Screen name="Ticket" component={TicketScreen} />

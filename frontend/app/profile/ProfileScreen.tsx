@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import Constants from 'expo-constants';
 import { type ReactNode, useState } from 'react';
 import { ScrollView } from 'react-native';
@@ -33,6 +34,7 @@ const UNIT_CHOICES: Choice<LengthUnits>[] = [
 ];
 
 export function ProfileScreen(): ReactNode {
+  const navigation = useNavigation();
   const { user } = useAccount();
   const { appearance, units, setAppearance, setUnits } = usePreferences();
   const [openDialog, setOpenDialog] = useState<'displayName' | 'signOut' | 'deleteAccount' | null>(null);
@@ -44,6 +46,15 @@ export function ProfileScreen(): ReactNode {
       <ScrollView contentContainerStyle={layoutStyles.scrollContent}>
         <NoConnectionBanner message="Account changes need a connection." />
         <ProfileSummary user={user} onEditName={() => setOpenDialog('displayName')} />
+        <ListGroup>
+          <ListRow
+            title="Company details"
+            subtitle={user.companyName || 'Your name and logo on documents'}
+            icon="business-outline"
+            hasChevron
+            onPress={() => navigation.navigate('CompanyDetails')}
+          />
+        </ListGroup>
         <ListGroup>
           <PreferenceRow
             label="Appearance"

@@ -1,27 +1,18 @@
 import { StackActions } from '@react-navigation/native';
-import { type ReactNode, useEffect, useRef, useState } from 'react';
+import { type ReactNode, useEffect, useRef } from 'react';
 import { Controller } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
-import {
-  KeyboardAwareScrollView,
-  type KeyboardAwareScrollViewRef,
-  KeyboardStickyView,
-} from 'react-native-keyboard-controller';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { AttachmentsField } from '@/components/support/AttachmentsField';
 import { LinkedProjectField } from '@/components/support/LinkedProjectField';
 import { Button } from '@/components/ui/Button';
 import { Field } from '@/components/ui/Field';
 import { FieldError } from '@/components/ui/FieldError';
-import { Footer } from '@/components/ui/Footer';
+import { FormScreen } from '@/components/ui/FormScreen';
 import { FormTextField } from '@/components/ui/FormTextField';
-import { layoutStyles } from '@/components/ui/layoutStyles';
 import { useDiscardGuard } from '@/components/ui/modals/useDiscardGuard';
 import { NoConnectionBanner } from '@/components/ui/NoConnectionBanner';
-import { Screen } from '@/components/ui/Screen';
-import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
-import { spacing } from '@/config/theme';
 import {
   MAX_MESSAGE_LENGTH,
   MAX_SUBJECT_LENGTH,
@@ -29,7 +20,6 @@ import {
   type TicketType,
 } from '@/domain/tickets/tickets';
 import { useTicketForm } from '@/hooks/tickets/useTicketForm';
-import { useFooterInset } from '@/hooks/ui/useFooterInset';
 import type { Choice } from '@/types/choice';
 import type { ScreenProps } from '@/types/navigation';
 
@@ -41,8 +31,6 @@ const TYPE_CHOICES: Choice<TicketType>[] = [
 export function NewTicketScreen({ route }: ScreenProps<'NewTicket'>): ReactNode {
   const { control, attachmentDraft, submitTicket, isSending, hasUnsavedChanges, discardDraft, errorMessage } =
     useTicketForm(route.params?.draftName);
-  const footerInset = useFooterInset();
-  const [footerHeight, setFooterHeight] = useState(0);
   const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
   const isBlockedByUpload = errorMessage !== null && attachmentDraft.uploadErrorMessage !== undefined;
   const { discardDialog, leaveScreen } = useDiscardGuard(hasUnsavedChanges, discardDraft);
@@ -55,58 +43,12 @@ export function NewTicketScreen({ route }: ScreenProps<'NewTicket'>): ReactNode 
   }, [isBlockedByUpload]);
 
   return (
-    <Screen>
-      <ScreenHeader title="New ticket" exit="close" />
-      <KeyboardAwareScrollView
-        ref={scrollViewRef}
-        bottomOffset={footerHeight - footerInset + spacing.xxxl}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[layoutStyles.scrollContent, styles.fields]}
-      >
-        <NoConnectionBanner message="Tickets need a connection." />
-        <Field label="Type">
-          <Controller
-            control={control}
-            name="type"
-            render={({ field }) => (
-              <SegmentedControl
-                label="Type"
-                choices={TYPE_CHOICES}
-                value={field.value}
-                onChange={field.onChange}
-              />
-            )}
-          />
-        </Field>
-        <FormTextField
-          control={control}
-          name="subject"
-          label="Subject"
-          placeholder="A short summary"
-          characterLimit={MAX_SUBJECT_LENGTH}
-          readOnly={isSending}
-        />
-        <FormTextField
-          control={control}
-          name="description"
-          label="Description"
-          placeholder="Tell us more"
-          characterLimit={MAX_MESSAGE_LENGTH}
-          readOnly={isSending}
-          multiline
-        />
-        <Controller
-          control={control}
-          name="projectId"
-          render={({ field }) => <LinkedProjectField projectId={field.value} onChange={field.onChange} />}
-        />
-        <AttachmentsField draft={attachmentDraft} isSending={isSending} />
-      </KeyboardAwareScrollView>
-      <KeyboardStickyView
-        offset={{ opened: footerInset }}
-        onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
-      >
-        <Footer>
+    <FormScreen
+      title="New ticket"
+      scrollViewRef={scrollViewRef}
+      discardDialog={discardDialog}
+      footer={
+        <>
           {!attachmentDraft.uploadErrorMessage && <FieldError message={errorMessage} />}
           <Button
             label={errorMessage ? 'Retry' : 'Send ticket'}
@@ -115,11 +57,47 @@ export function NewTicketScreen({ route }: ScreenProps<'NewTicket'>): ReactNode 
               submitTicket((ticketId) => leaveScreen(StackActions.replace('Ticket', { ticketId })))
             }
           />
-        </Footer>
-      </KeyboardStickyView>
-      {discardDialog}
-    </Screen>
+        </>
+      }
+    >
+      <NoConnectionBanner message="Tickets need a connection." />
+      <Field label="Type">
+        <Controller
+          control={control}
+          name="type"
+          render={({ field }) => (
+            <SegmentedControl
+              label="Type"
+              choices={TYPE_CHOICES}
+              value={field.value}
+              onChange={field.onChange}
+            />
+          )}
+        />
+      </Field>
+      <FormTextField
+        control={control}
+        name="subject"
+        label="Subject"
+        placeholder="A short summary"
+        characterLimit={MAX_SUBJECT_LENGTH}
+        readOnly={isSending}
+      />
+      <FormTextField
+        control={control}
+        name="description"
+        label="Description"
+        placeholder="Tell us more"
+        characterLimit={MAX_MESSAGE_LENGTH}
+        readOnly={isSending}
+        multiline
+      />
+      <Controller
+        control={control}
+        name="projectId"
+        render={({ field }) => <LinkedProjectField projectId={field.value} onChange={field.onChange} />}
+      />
+      <AttachmentsField draft={attachmentDraft} isSending={isSending} />
+    </FormScreen>
   );
 }
-
-const styles = StyleSheet.create({ fields: { gap: spacing.lg, paddingTop: spacing.xs } });

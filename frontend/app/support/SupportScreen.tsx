@@ -25,7 +25,7 @@ export function SupportScreen(): ReactNode {
           <StateMessage
             icon="chatbubbles-outline"
             title="No tickets yet"
-            message="Ask a question or suggest a feature, and follow our replies here."
+            message="Ask a question or suggest a feature. Our replies, and those to your quote requests, arrive here."
             action={{ label: 'Open a ticket', icon: 'add', onPress: openNewTicket }}
           />
         }

@@ -20,12 +20,21 @@ interface CabinSnapshotProps {
   pixelSize?: PixelSize;
   /** Gives the picture its size. */
   style?: StyleProp<ViewStyle>;
+  /** Added to `style` when swatches replace the picture. */
+  fallbackStyle?: StyleProp<ViewStyle>;
   /** Controls over the picture. They are left out when swatches replace it. */
   children?: ReactNode;
 }
 
 /** A still picture of the cabin with its lights on. */
-export function CabinSnapshot({ design, preset, pixelSize, style, children }: CabinSnapshotProps): ReactNode {
+export function CabinSnapshot({
+  design,
+  preset,
+  pixelSize,
+  style,
+  fallbackStyle,
+  children,
+}: CabinSnapshotProps): ReactNode {
   const styles = useStyles();
   const [layoutSize, handleLayout] = usePixelSize();
   const size = pixelSize ?? layoutSize;
@@ -33,7 +42,7 @@ export function CabinSnapshot({ design, preset, pixelSize, style, children }: Ca
   const hasFailed = isError && !snapshot;
 
   return (
-    <View onLayout={handleLayout} style={[styles.frame, style]}>
+    <View onLayout={handleLayout} style={[styles.frame, style, hasFailed && fallbackStyle]}>
       {hasFailed ? (
         <SwatchBoard design={design} />
       ) : (

@@ -13,6 +13,7 @@ import { ImageProblemNotice } from './ImageProblemNotice';
 
 const TITLES: Record<ImagePurpose, string> = {
   ceilingPrint: 'Upload print',
+  companyLogo: 'Upload logo',
   ticketAttachment: 'Add an image',
   catalogTexture: 'Upload texture',
 };

@@ -8,21 +8,21 @@ import { FormDialog } from '@/components/ui/modals/FormDialog';
 import type { ModalProps } from '@/components/ui/modals/ModalLayer';
 import { useAccount } from '@/contexts/AccountContext';
 import { displayNameSchema } from '@/domain/account/displayName';
-import { useUpdateDisplayName } from '@/hooks/account/useAccountMutations';
+import { useUpdateProfile } from '@/hooks/account/useAccountMutations';
 import { describeError } from '@/services/errors';
 
 const formSchema = z.object({ displayName: displayNameSchema });
 
 export function DisplayNameDialog({ isVisible, onClose }: ModalProps): ReactNode {
   const { user } = useAccount();
-  const update = useUpdateDisplayName();
+  const update = useUpdateProfile();
   const values = { displayName: user.displayName ?? '' };
   const { control, formState, handleSubmit, reset, setFocus } = useForm({
     resolver: zodResolver(formSchema),
     values,
     resetOptions: { keepDirtyValues: true },
   });
-  const submitName = handleSubmit(({ displayName }) => update.mutate(displayName, { onSuccess: onClose }));
+  const submitName = handleSubmit((values) => update.mutate(values, { onSuccess: onClose }));
 
   function resetDialog(): void {
     reset(values, { keepDirtyValues: false });

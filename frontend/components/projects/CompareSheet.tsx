@@ -8,11 +8,11 @@ import { SearchSheet } from '@/components/ui/modals/SearchSheet';
 import { Sheet } from '@/components/ui/modals/Sheet';
 import { StateMessage } from '@/components/ui/StateMessage';
 import { radii } from '@/config/theme';
+import { matchesProjectQuery } from '@/domain/projects/jobDetails';
 import { useProjects } from '@/hooks/projects/useProjects';
 import { useToday } from '@/hooks/ui/useToday';
 import type { Project } from '@/types/api';
 import { formatRecentTime } from '@/utils/dates';
-import { matchesSearchQuery } from '@/utils/text';
 
 import { NoMatchingProjects } from './NoMatchingProjects';
 
@@ -51,7 +51,7 @@ export function CompareSheet({ projectIds, isVisible, onClose }: CompareSheetPro
     <SearchSheet
       {...sheetProps}
       searchLabel="Search projects"
-      findItems={(query) => otherProjects.filter(({ name }) => matchesSearchQuery(name, query))}
+      findItems={(query) => otherProjects.filter((project) => matchesProjectQuery(project, query))}
       noResults={<NoMatchingProjects />}
       renderItem={(otherProject) => (
         <ListRow

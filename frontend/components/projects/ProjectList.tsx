@@ -6,9 +6,9 @@ import { type RefreshControlProps, StyleSheet, View } from 'react-native';
 import type { SheetAction } from '@/components/ui/modals/ActionSheet';
 import { SearchField } from '@/components/ui/SearchField';
 import { spacing } from '@/config/theme';
-import { usePdfExport } from '@/hooks/documents/usePdfExport';
+import { matchesProjectQuery } from '@/domain/projects/jobDetails';
+import { useProjectExport } from '@/hooks/revisions/useProjectExport';
 import type { Project } from '@/types/api';
-import { matchesSearchQuery } from '@/utils/text';
 
 import { NewProjectCard } from './NewProjectCard';
 import { NoMatchingProjects } from './NoMatchingProjects';
@@ -23,7 +23,7 @@ interface ProjectListProps {
 
 export function ProjectList({ projects, refreshControl, onCreate }: ProjectListProps): ReactNode {
   const navigation = useNavigation();
-  const { exportPdf, exportingProjectId } = usePdfExport();
+  const { exportProject, exportingProjectIds } = useProjectExport();
   const [query, setQuery] = useState('');
   // The id outlives the open menu, because the menu's dialogs appear after it closes.
   const [menuProjectId, setMenuProjectId] = useState<string>();
@@ -54,7 +54,7 @@ export function ProjectList({ projects, refreshControl, onCreate }: ProjectListP
         icon: 'reader-outline',
         onPress: () => navigation.navigate('Summary', params),
       },
-      { label: 'Export PDF', icon: 'share-outline', onPress: () => exportPdf(project) },
+      { label: 'Export PDF', icon: 'share-outline', onPress: () => exportProject(project, 'pdf') },
     ];
   }
 
@@ -65,10 +65,14 @@ export function ProjectList({ projects, refreshControl, onCreate }: ProjectListP
       </View>
       <FlashList
         ref={listRef}
-        data={isSearching ? projects.filter(({ name }) => matchesSearchQuery(name, query)) : projects}
+        data={isSearching ? projects.filter((project) => matchesProjectQuery(project, query)) : projects}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => (
-          <ProjectRow project={item} isExporting={item.id === exportingProjectId} onOpenMenu={openMenu} />
+          <ProjectRow
+            project={item}
+            isExporting={exportingProjectIds.includes(item.id)}
+            onOpenMenu={openMenu}
+          />
         )}
         ListHeaderComponent={isSearching ? null : <NewProjectCard onPress={onCreate} />}
         ListEmptyComponent={<NoMatchingProjects onClearSearch={() => setQuery('')} />}

@@ -1,7 +1,6 @@
 import { type ReactNode, useState } from 'react';
 
 import { ActionSheet, type SheetAction } from '@/components/ui/modals/ActionSheet';
-import { Dialog } from '@/components/ui/modals/Dialog';
 import { useProjectNavigation } from '@/hooks/projects/useProjectNavigation';
 import { useProjectActions } from '@/hooks/projects/useProjects';
 import type { Project } from '@/types/api';
@@ -9,6 +8,7 @@ import { showToast } from '@/utils/showToast';
 
 import { ApplyTemplateSheet } from './ApplyTemplateSheet';
 import { CompareSheet } from './CompareSheet';
+import { DeleteProjectDialog } from './DeleteProjectDialog';
 import { RenameDialog } from './RenameDialog';
 
 interface ProjectMenuProps {
@@ -56,11 +56,8 @@ export function ProjectMenu({ project, isVisible, onClose, extraActions = [] }: 
       <ApplyTemplateSheet project={project} isVisible={openModal === 'template'} onClose={closeModal} />
       <RenameDialog project={project} isVisible={openModal === 'rename'} onClose={closeModal} />
       <CompareSheet projectIds={[project.id]} isVisible={openModal === 'compare'} onClose={closeModal} />
-      <Dialog
-        title="Delete this project?"
-        message={`“${project.name}” and any prints uploaded to it will be deleted. This can't be undone.`}
-        confirmLabel="Delete project"
-        isDestructive
+      <DeleteProjectDialog
+        project={project}
         isVisible={openModal === 'delete'}
         onConfirm={confirmDeletion}
         onClose={closeModal}

@@ -14,9 +14,10 @@ const SKELETON_ROW_COUNT = 4;
 export function DesignPlaceholder(): ReactNode {
   const { error, refresh } = useCatalog();
 
-  if (error) {
-    return <CatalogErrorState error={error} onRetry={refresh} />;
-  }
+  return error ? <CatalogErrorState error={error} onRetry={refresh} /> : <DesignSkeleton />;
+}
+
+export function DesignSkeleton(): ReactNode {
   return (
     <View
       accessible

@@ -18,7 +18,7 @@ interface PrintCardProps {
   print: CeilingPrint;
   size: CabinSize;
   units: LengthUnits;
-  onEdit: () => void;
+  onEdit?: () => void;
 }
 
 export function PrintCard({ print, size, units, onEdit }: PrintCardProps): ReactNode {
@@ -27,7 +27,7 @@ export function PrintCard({ print, size, units, onEdit }: PrintCardProps): React
   const printSize = { width: widthMm * pointsPerMm, height: depthMm * pointsPerMm };
 
   return (
-    <SummaryCard title="Ceiling print" icon="image-outline" onEdit={onEdit}>
+    <SummaryCard title="Ceiling print" onEdit={onEdit}>
       <Text variant="caption" color="onSurfaceMuted" align="center">
         Door side
       </Text>

@@ -1,67 +1,76 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { ScrollView } from 'react-native';
 
-import { layoutStyles } from '@/components/ui/layoutStyles';
-import { NoConnectionBanner } from '@/components/ui/NoConnectionBanner';
+import { AccessibilityCard } from '@/components/accessibility/AccessibilityCard';
+import { Banner } from '@/components/ui/Banner';
+import { ListGroup } from '@/components/ui/ListGroup';
+import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
 import { usePreferences } from '@/contexts/PreferencesContext';
 import { listCabinDetails } from '@/domain/cabin/cabinDetails';
-import { buildFinishSchedule } from '@/domain/quotation/finishSchedule';
-import type { Project } from '@/types/api';
-import type { CabinDesign } from '@/types/design';
+import { buildFinishSchedule, type SurfaceRow } from '@/domain/quotation/finishSchedule';
+import type { ProjectChanges } from '@/types/design';
+import type { DocumentContent } from '@/types/documentRecord';
 
+import { JobCard } from './JobCard';
 import { MassCard } from './MassCard';
 import { PrintCard } from './PrintCard';
 import { SummaryCard } from './SummaryCard';
-import { SummaryHero } from './SummaryHero';
 import { SurfaceList } from './SurfaceList';
 import { ValueRow } from './ValueRow';
-import { WheelchairCard } from './WheelchairCard';
 
-export function SummaryContent({ project, design }: { project: Project; design: CabinDesign }): ReactNode {
-  const navigation = useNavigation();
+export interface SummaryActions {
+  editStep: (row: SurfaceRow) => void;
+  editPrint: () => void;
+  editJob: () => void;
+  editFittings: () => void;
+  editNotes: () => void;
+  applyChanges: (changes: ProjectChanges) => void;
+}
+
+interface SummaryContentProps {
+  content: DocumentContent;
+  /** Without them, the content is read-only. */
+  actions?: SummaryActions;
+}
+
+/** The cards that specify a project or a revision. */
+export function SummaryContent({ content: { design, job, notes }, actions }: SummaryContentProps): ReactNode {
   const { units } = usePreferences();
-  const { surfaces } = buildFinishSchedule(design, units);
-  const projectId = project.id;
-  const notes = project.notes.trim();
-  const openCabinDetails = (): void => navigation.navigate('CabinDetails', { projectId });
+  const { surfaces, layout } = buildFinishSchedule(design, units);
 
   return (
-    <ScrollView contentContainerStyle={layoutStyles.scrollContent}>
-      <NoConnectionBanner message="You can still edit and export." />
-      <SummaryHero project={project} design={design} units={units} />
-      <SurfaceList
-        surfaces={surfaces}
-        design={design}
-        onEditStep={({ step, part }) =>
-          navigation.navigate('Wizard', {
-            projectId,
-            step,
-            walls: part === 'rearWall' ? ['rear'] : undefined,
-          })
-        }
-      />
+    <>
+      <SurfaceList surfaces={surfaces} design={design} onEditStep={actions?.editStep} />
       {design.print && (
-        <PrintCard
-          print={design.print}
-          size={design.size}
-          units={units}
-          onEdit={() => navigation.navigate('PrintFraming', { projectId })}
-        />
+        <PrintCard print={design.print} size={design.size} units={units} onEdit={actions?.editPrint} />
       )}
-      <SummaryCard title="Cabin details" icon="options-outline" onEdit={openCabinDetails}>
+      <SummaryCard title="Size & fittings" onEdit={actions?.editFittings}>
         {listCabinDetails(design, units).map((detail) => (
           <ValueRow key={detail.label} {...detail} />
         ))}
+        {layout.cabin.adjustments.map(({ message }) => (
+          <Banner key={message} tone="warning" icon="information-circle-outline" message={message} />
+        ))}
       </SummaryCard>
+      <JobCard job={job} onEdit={actions?.editJob} />
+      <AccessibilityCard design={design} onChange={actions?.applyChanges} />
       <MassCard surfaces={surfaces} units={units} />
-      <WheelchairCard design={design} units={units} />
-      <SummaryCard title="Notes" icon="document-text-outline" onEdit={openCabinDetails}>
-        <Text color={notes ? 'onSurface' : 'onSurfaceMuted'}>
-          {notes || 'Add notes for your client or manufacturer. They appear in the PDF.'}
-        </Text>
-      </SummaryCard>
-    </ScrollView>
+      {notes !== '' && (
+        <SummaryCard title="Notes" onEdit={actions?.editNotes}>
+          <Text selectable>{notes}</Text>
+        </SummaryCard>
+      )}
+      {notes === '' && actions && (
+        <ListGroup>
+          <ListRow
+            icon="document-text-outline"
+            title="Add notes"
+            subtitle="For your client or manufacturer"
+            hasChevron
+            onPress={actions.editNotes}
+          />
+        </ListGroup>
+      )}
+    </>
   );
 }

@@ -19,7 +19,7 @@ const MIN_TEXT_WIDTH_POINTS = 110;
 interface SurfaceListProps {
   surfaces: SurfaceRow[];
   design: CabinDesign;
-  onEditStep: (row: SurfaceRow) => void;
+  onEditStep?: (row: SurfaceRow) => void;
 }
 
 export function SurfaceList({ surfaces, design, onEditStep }: SurfaceListProps): ReactNode {
@@ -50,11 +50,13 @@ export function SurfaceList({ surfaces, design, onEditStep }: SurfaceListProps):
               {row.isDiscontinued && <Badge label="Discontinued" tone="warning" />}
             </View>
           </View>
-          <TextButton
-            label="Edit step"
-            accessibilityLabel={`Edit step: ${row.label}`}
-            onPress={() => onEditStep(row)}
-          />
+          {onEditStep && (
+            <TextButton
+              label="Edit step"
+              accessibilityLabel={`Edit step: ${row.label}`}
+              onPress={() => onEditStep(row)}
+            />
+          )}
         </View>
       ))}
     </ListGroup>

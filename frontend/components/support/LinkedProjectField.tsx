@@ -9,14 +9,21 @@ import { SearchSheet } from '@/components/ui/modals/SearchSheet';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useInputStyles } from '@/components/ui/useInputStyles';
+import { matchesProjectQuery } from '@/domain/projects/jobDetails';
 import { useProjects, useProjectsQuery } from '@/hooks/projects/useProjects';
 import { useToday } from '@/hooks/ui/useToday';
 import { formatRecentTime } from '@/utils/dates';
-import { matchesSearchQuery } from '@/utils/text';
 
 import { LinkedProjectThumbnail } from './LinkedProjectThumbnail';
 
-const NO_PROJECT = { id: null, name: 'No project', thumbnailFileId: null, updatedAt: undefined };
+const NO_PROJECT = {
+  id: null,
+  name: 'No project',
+  clientName: '',
+  siteAddress: '',
+  thumbnailFileId: null,
+  updatedAt: undefined,
+};
 
 interface LinkedProjectFieldProps {
   projectId: string | null;
@@ -58,7 +65,7 @@ export function LinkedProjectField({ projectId, onChange }: LinkedProjectFieldPr
         isVisible={isChoosing}
         onClose={() => setIsChoosing(false)}
         searchLabel="Search projects"
-        findItems={(query) => choices.filter(({ name }) => matchesSearchQuery(name, query))}
+        findItems={(query) => choices.filter((choice) => matchesProjectQuery(choice, query))}
         renderItem={({ id, name, thumbnailFileId, updatedAt }) => (
           <ListRow
             leading={<LinkedProjectThumbnail fileId={thumbnailFileId} />}

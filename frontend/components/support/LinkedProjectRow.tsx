@@ -53,6 +53,7 @@ export function LinkedProjectRow({ ticket, viewerRole }: LinkedProjectRowProps):
         onPress={showDesign}
       />
       <LinkedProjectSheet
+        ticketId={ticket.id}
         project={project}
         isVisible={isDesignVisible}
         onClose={() => setIsDesignVisible(false)}

@@ -6,6 +6,7 @@ import { CabinSnapshot } from '@/components/cabin/CabinSnapshot';
 import { DesignPlaceholder } from '@/components/summary/DesignPlaceholder';
 import { SurfaceSwatch } from '@/components/summary/SurfaceSwatch';
 import { ValueRow } from '@/components/summary/ValueRow';
+import { ErrorState } from '@/components/ui/ErrorState';
 import { Field } from '@/components/ui/Field';
 import { ListRow } from '@/components/ui/ListRow';
 import type { ModalProps } from '@/components/ui/modals/ModalLayer';
@@ -17,20 +18,29 @@ import { usePreferences } from '@/contexts/PreferencesContext';
 import { listCabinDetails } from '@/domain/cabin/cabinDetails';
 import { CAMERA_PRESET_CHOICES } from '@/domain/design/designLabels';
 import { buildFinishSchedule } from '@/domain/quotation/finishSchedule';
-import { useCabinDesign } from '@/hooks/design/useCabinDesign';
+import { useLinkedDesign } from '@/hooks/tickets/useLinkedDesign';
 import type { Project } from '@/types/api';
 import type { CameraPreset } from '@/types/design';
 
 // A small phone's sheet has room for three segments.
 const VIEW_CHOICES = CAMERA_PRESET_CHOICES.filter(({ value }) => value !== 'inside');
 
-function ProjectDesign({ project }: { project: Project }): ReactNode {
+interface LinkedProjectProps {
+  ticketId: string;
+  project: Project;
+}
+
+function ProjectDesign({ ticketId, project }: LinkedProjectProps): ReactNode {
   const { units } = usePreferences();
-  const design = useCabinDesign(project);
+  const { design, error, retry } = useLinkedDesign(ticketId, project);
   const [preset, setPreset] = useState<CameraPreset>('corner');
 
   if (!design) {
-    return <DesignPlaceholder />;
+    return error ? (
+      <ErrorState title="We couldn't load this design" error={error} onRetry={retry} />
+    ) : (
+      <DesignPlaceholder />
+    );
   }
   return (
     <>
@@ -48,7 +58,7 @@ function ProjectDesign({ project }: { project: Project }): ReactNode {
           />
         ))}
       </View>
-      <Field label="Cabin details">
+      <Field label="Size & fittings">
         {listCabinDetails(design, units).map((detail) => (
           <ValueRow key={detail.label} {...detail} />
         ))}
@@ -63,10 +73,14 @@ function ProjectDesign({ project }: { project: Project }): ReactNode {
 }
 
 /** An agent's read-only view of the project that a ticket links. */
-export function LinkedProjectSheet({ project, ...modalProps }: ModalProps & { project: Project }): ReactNode {
+export function LinkedProjectSheet({
+  ticketId,
+  project,
+  ...modalProps
+}: ModalProps & LinkedProjectProps): ReactNode {
   return (
     <Sheet {...modalProps} title={project.name}>
-      <ProjectDesign project={project} />
+      <ProjectDesign ticketId={ticketId} project={project} />
     </Sheet>
   );
 }

@@ -1,4 +1,5 @@
 import { isSameDay } from 'date-fns/isSameDay';
+import findLast from 'lodash/findLast';
 import upperFirst from 'lodash/upperFirst';
 import { type ReactNode, useLayoutEffect, useRef } from 'react';
 import { type NativeScrollEvent, ScrollView, StyleSheet, View } from 'react-native';
@@ -65,6 +66,10 @@ export function MessageThread({ ticket, header, onScroll }: MessageThreadProps):
     return isStaff ? 'Support' : getRequesterName(ticket.requester);
   }
 
+  function findPreviousRevisionId(messageIndex: number): string | undefined {
+    return findLast(messages.slice(0, messageIndex), 'revision')?.revision?.id;
+  }
+
   return (
     <ScrollView
       ref={scrollViewRef}
@@ -94,7 +99,11 @@ export function MessageThread({ ticket, header, onScroll }: MessageThreadProps):
                 {upperFirst(formatRecentDay(message.createdAt, today))}
               </Text>
             )}
-            <MessageBubble message={message} authorName={getAuthorName(message)} />
+            <MessageBubble
+              message={message}
+              authorName={getAuthorName(message)}
+              previousRevisionId={message.revision ? findPreviousRevisionId(index) : undefined}
+            />
           </View>
         );
       })}

@@ -21,6 +21,7 @@ import { UnreadDot } from './UnreadDot';
 const TYPE_TILES = {
   Support: { icon: 'help-buoy-outline', tone: 'primary' },
   FeatureRequest: { icon: 'bulb-outline', tone: 'tertiary' },
+  QuoteRequest: { icon: 'receipt-outline', tone: 'success' },
 } as const;
 
 function QueueDetail({ icon, text }: { icon: IconName; text: string }): ReactNode {

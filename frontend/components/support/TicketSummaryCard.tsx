@@ -32,7 +32,9 @@ export function TicketSummaryCard({
 }: TicketSummaryCardProps): ReactNode {
   const { requester } = ticket;
   const isAgent = viewerRole === 'agent';
-  const hasProjectRow = ticket.projectId !== null || ticket.isProjectDeleted;
+  // Staff get a quote request's revisions, and never its live project.
+  const isProjectPrivate = isAgent && ticket.type === 'QuoteRequest';
+  const hasProjectRow = (ticket.projectId !== null && !isProjectPrivate) || ticket.isProjectDeleted;
 
   return (
     <Card testID="ticket-summary" style={styles.card}>

@@ -7,25 +7,33 @@ import { CabinView } from '@/components/cabin/CabinView';
 import { PrintPickerSheet } from '@/components/print/PrintPickerSheet';
 import { OverlayButton } from '@/components/ui/OverlayButton';
 import { spacing } from '@/config/theme';
-import { useProjectActions } from '@/hooks/projects/useProjects';
 import { createThemedStyles } from '@/hooks/ui/createThemedStyles';
-import type { Project } from '@/types/api';
 import type { CabinDesign, CameraPreset } from '@/types/design';
 
 import { PresetBar } from './PresetBar';
 import { VisualizerHeader } from './VisualizerHeader';
 
 interface VisualizerProps {
-  project: Project;
+  title: string;
   /** undefined while the catalog loads. */
   design: CabinDesign | undefined;
   initialPreset: CameraPreset;
+  lightsOn: boolean;
+  onLightsChange: (lightsOn: boolean) => void;
+  /** The project that takes an uploaded print. Absent for a revision, which is read-only. */
+  projectId?: string;
 }
 
-export function Visualizer({ project, design, initialPreset }: VisualizerProps): ReactNode {
+export function Visualizer({
+  title,
+  design,
+  initialPreset,
+  lightsOn,
+  onLightsChange,
+  projectId,
+}: VisualizerProps): ReactNode {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
-  const { editProject } = useProjectActions();
   const [camera, setCamera] = useState({ preset: initialPreset, resetKey: 0 });
   const [isDoorOpen, setIsDoorOpen] = useState(false);
   const [hasRenderer, setHasRenderer] = useState(true);
@@ -61,7 +69,7 @@ export function Visualizer({ project, design, initialPreset }: VisualizerProps):
         <CabinPlaceholder />
       )}
       <VisualizerHeader
-        title={project.name}
+        title={title}
         action={
           hasRenderer && (
             <OverlayButton
@@ -78,11 +86,11 @@ export function Visualizer({ project, design, initialPreset }: VisualizerProps):
           <>
             <OverlayButton
               isIconOnly
-              icon={project.lightsOn ? 'bulb' : 'bulb-outline'}
-              iconColor={project.lightsOn ? 'lamp' : 'onOverlay'}
+              icon={lightsOn ? 'bulb' : 'bulb-outline'}
+              iconColor={lightsOn ? 'lamp' : 'onOverlay'}
               label="Lights"
-              isChecked={project.lightsOn}
-              onPress={() => editProject(project.id, { lightsOn: !project.lightsOn })}
+              isChecked={lightsOn}
+              onPress={() => onLightsChange(!lightsOn)}
             />
             <OverlayButton
               isIconOnly
@@ -93,23 +101,27 @@ export function Visualizer({ project, design, initialPreset }: VisualizerProps):
             />
           </>
         )}
-        <OverlayButton
-          isIconOnly={hasRenderer}
-          icon="cloud-upload-outline"
-          label="Upload ceiling print"
-          onPress={pickPrint}
-        />
+        {projectId !== undefined && (
+          <OverlayButton
+            isIconOnly={hasRenderer}
+            icon="cloud-upload-outline"
+            label="Upload ceiling print"
+            onPress={pickPrint}
+          />
+        )}
       </View>
       {hasRenderer && (
         <View style={styles.presets}>
           <PresetBar value={camera.preset} onSelect={moveCamera} />
         </View>
       )}
-      <PrintPickerSheet
-        projectId={project.id}
-        isVisible={isPickingPrint}
-        onClose={() => setIsPickingPrint(false)}
-      />
+      {projectId !== undefined && (
+        <PrintPickerSheet
+          projectId={projectId}
+          isVisible={isPickingPrint}
+          onClose={() => setIsPickingPrint(false)}
+        />
+      )}
     </View>
   );
 }

@@ -22,6 +22,7 @@ export const MAX_MESSAGE_LENGTH = 2000;
 export const MAX_ATTACHMENT_COUNT = 3;
 
 export const TICKET_TYPE_LABELS: Record<TicketType, string> = {
+  QuoteRequest: 'Quote request',
   Support: 'Support',
   FeatureRequest: 'Feature request',
 };

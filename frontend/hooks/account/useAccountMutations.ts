@@ -2,14 +2,14 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
 import { useAccount } from '@/contexts/AccountContext';
 import { useSession } from '@/contexts/SessionContext';
-import { deleteAccount, updateDisplayName } from '@/services/account';
-import type { User } from '@/types/api';
+import { deleteAccount, updateProfile } from '@/services/account';
+import type { User, UserChanges } from '@/types/api';
 
-export function useUpdateDisplayName(): UseMutationResult<User, Error, string | null> {
+export function useUpdateProfile(): UseMutationResult<User, Error, UserChanges> {
   const { apiClient } = useAccount();
   const { updateUser } = useSession();
   return useMutation({
-    mutationFn: (displayName) => updateDisplayName(apiClient, displayName),
+    mutationFn: (changes) => updateProfile(apiClient, changes),
     onSuccess: (user) => updateUser(user),
   });
 }

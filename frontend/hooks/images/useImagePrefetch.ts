@@ -1,11 +1,14 @@
+import compact from 'lodash/compact';
 import { useEffect } from 'react';
 
 import { useAccount } from '@/contexts/AccountContext';
 import { listOfflineFileIds } from '@/domain/images/offlineFiles';
+import { listContentFileIds } from '@/domain/revisions/revisionContent';
 import { useCatalog } from '@/hooks/catalog/useCatalog';
 import { useIsOffline } from '@/hooks/network/useIsOffline';
 import { useProjectsQuery } from '@/hooks/projects/useProjects';
 import { prefetchImages, pruneImages } from '@/queries/imagePrefetch';
+import { listQueuedRevisions } from '@/sync/queuedEdit';
 import { createErrorLogger } from '@/utils/logger';
 
 /** Keeps the file cache ready for offline use, after each fetch of the projects. Mount it once. */
@@ -21,7 +24,14 @@ export function useImagePrefetch(): void {
       return undefined;
     }
     const controller = new AbortController();
-    const fileIds = listOfflineFileIds(account.sync.displayedProjects.getState().projects ?? [], catalog);
+    const { user, sync } = account;
+    const fileIds = compact([
+      user.logoFileId,
+      ...listOfflineFileIds(sync.displayedProjects.getState().projects ?? [], catalog),
+      ...listQueuedRevisions(sync.queue.store.getState().edits).flatMap(({ content }) =>
+        listContentFileIds(content),
+      ),
+    ]);
     // A file that fails here is downloaded on demand, or by the next run.
     pruneImages(account, fileIds)
       .then(() => prefetchImages(account, fileIds, controller.signal))

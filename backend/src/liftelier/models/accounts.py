@@ -13,6 +13,11 @@ class User(Base):
     id: Mapped[UuidPrimaryKey]
     phone: Mapped[str] = mapped_column(unique=True)
     display_name: Mapped[str | None]
+    company_name: Mapped[str] = mapped_column(default="", server_default="")
+    company_email: Mapped[str] = mapped_column(default="", server_default="")
+    company_phone: Mapped[str] = mapped_column(default="", server_default="")
+    company_address: Mapped[str] = mapped_column(default="", server_default="")
+    logo_file_id: Mapped[UUID | None] = mapped_column(ForeignKey("files.id", use_alter=True), index=True)
     is_staff: Mapped[bool] = mapped_column(default=False)
     created_at: Mapped[DefaultNow]
 

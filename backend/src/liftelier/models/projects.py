@@ -130,6 +130,7 @@ class Project(Base):
     floor_labels: Mapped[list[str] | None] = define_field(FieldKind.DESIGN, JSON(none_as_null=True))
     color_temperature_kelvin: Mapped[int] = define_field(FieldKind.DESIGN, default=4000)
 
+    revision_count: Mapped[int] = mapped_column(default=0, server_default="0")
     created_at: Mapped[DefaultNow]
     updated_at: Mapped[DefaultNow]
 

@@ -2,16 +2,19 @@ from enum import StrEnum
 from uuid import UUID
 
 from sqlalchemy import ForeignKey, Index, false
+from sqlalchemy.ext.hybrid import hybrid_property
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from liftelier.models.accounts import User
 from liftelier.models.base import Base, DefaultNow, UuidPrimaryKey
 from liftelier.models.projects import Project
+from liftelier.models.revisions import Revision
 
 
 class TicketType(StrEnum):
     SUPPORT = "Support"
     FEATURE_REQUEST = "FeatureRequest"
+    QUOTE_REQUEST = "QuoteRequest"
 
 
 class TicketStatus(StrEnum):
@@ -48,13 +51,15 @@ class Ticket(Base):
 
     owner: Mapped[User] = relationship()
     project: Mapped[Project | None] = relationship()
-    messages: Mapped[list["TicketMessage"]] = relationship(
-        back_populates="ticket", order_by="TicketMessage.created_at", passive_deletes=True
-    )
 
     @property
     def is_project_deleted(self) -> bool:
         return self.was_project_linked and self.project_id is None
+
+    @hybrid_property
+    def is_project_shared(self) -> bool:
+        """Whether staff may read the live project. A quote request shares only its revisions."""
+        return (self.status != TicketStatus.CLOSED) & (self.type != TicketType.QUOTE_REQUEST)
 
 
 class TicketMessage(Base):
@@ -67,8 +72,13 @@ class TicketMessage(Base):
     is_staff: Mapped[bool]
     body: Mapped[str]
     attachment_file_ids: Mapped[list[str]] = mapped_column(default=list)
+    revision_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("revisions.id", ondelete="SET NULL"), index=True
+    )
+    revision_changes: Mapped[list[str]] = mapped_column(default=list, server_default="[]")
     # Committed with the message, so that its support mail outlives an outage of Redis or SMTP.
     is_mail_pending: Mapped[bool] = mapped_column(server_default=false(), index=True)
     created_at: Mapped[DefaultNow]
 
-    ticket: Mapped[Ticket] = relationship(back_populates="messages")
+    ticket: Mapped[Ticket] = relationship()
+    revision: Mapped[Revision | None] = relationship()

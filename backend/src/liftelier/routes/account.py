@@ -17,11 +17,11 @@ def get_user() -> User:
 
 
 @blueprint.patch("/me")
-@blueprint.arguments(UserChangesSchema(), as_kwargs=True)
+@blueprint.arguments(UserChangesSchema())
 @blueprint.response(200, UserSchema)
-def update_user(display_name: str | None) -> User:
-    """Set the caller's display name."""
-    return users.set_display_name(get_current_identity(), display_name)
+def update_user(changes: users.ProfileChanges) -> User:
+    """Set the caller's display name or company details. An omitted field keeps its value."""
+    return users.update_profile(get_current_identity(), changes)
 
 
 @blueprint.delete("/me")

@@ -13,6 +13,7 @@ from liftelier.routes import (
     health,
     materials,
     projects,
+    revisions,
     staff,
     staff_catalog,
     tickets,
@@ -43,7 +44,19 @@ def register_api(app: Flask) -> APISpec:
     )
     api = Api(app)
     api.spec.components.security_scheme("bearerAuth", {"type": "http", "scheme": "bearer"})
-    for module in (health, auth, account, catalog, materials, projects, files, tickets, staff, staff_catalog):
+    for module in (
+        health,
+        auth,
+        account,
+        catalog,
+        materials,
+        projects,
+        revisions,
+        files,
+        tickets,
+        staff,
+        staff_catalog,
+    ):
         api.register_blueprint(module.blueprint)
 
     register_request_logging(app)

@@ -1,10 +1,28 @@
-from marshmallow import fields, validate
+from typing import Any
+
+from marshmallow import fields, validate, validates
 
 from liftelier.schemas.base import CamelCaseSchema, ResponseSchema
 from liftelier.schemas.fields import Text, Timestamp
 
+EMAIL_VALIDATOR = validate.Regexp(
+    r"^([^\s@]+@[^\s@]+\.[^\s@]+)?$", error="Must be an email address or empty."
+)
 
-class UserSchema(ResponseSchema):
+
+class CompanyDetailsSchema(CamelCaseSchema):
+    company_name = Text(0, 80)
+    company_email = Text(0, 100, metadata={"description": "An email address, or empty."})
+    company_phone = Text(0, 40)
+    company_address = Text(0, 200)
+    logo_file_id = fields.UUID(allow_none=True)
+
+    @validates("company_email")
+    def validate_email(self, email: str, **_kwargs: Any) -> None:
+        EMAIL_VALIDATOR(email)
+
+
+class UserSchema(ResponseSchema, CompanyDetailsSchema):
     id = fields.UUID()
     auth_subject = fields.String()
     phone = fields.String()
@@ -13,8 +31,8 @@ class UserSchema(ResponseSchema):
     created_at = Timestamp()
 
 
-class UserChangesSchema(CamelCaseSchema):
-    display_name = Text(0, 60, required=True, allow_none=True, metadata={"description": "Blank is null."})
+class UserChangesSchema(CompanyDetailsSchema):
+    display_name = Text(0, 60, allow_none=True, metadata={"description": "Blank is null."})
 
 
 class AccountStatusSchema(ResponseSchema):

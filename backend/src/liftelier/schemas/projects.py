@@ -203,6 +203,7 @@ class ProjectSummarySchema(ResponseSchema, CabinSizeSchema):
 
 class ProjectSchema(ProjectSummarySchema, ProjectFieldsSchema):
     owner_id = fields.UUID()
+    revision_count = fields.Integer()
     created_at = Timestamp()
     updated_at = Timestamp()
     group_timestamps = GroupTimestamps(

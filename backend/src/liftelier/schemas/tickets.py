@@ -2,12 +2,14 @@ from datetime import UTC, datetime
 from typing import Any
 from uuid import UUID
 
-from marshmallow import ValidationError, fields, post_load, validate
+from marshmallow import ValidationError, fields, post_load, validate, validates
 
 from liftelier.models.tickets import TicketStatus, TicketType
 from liftelier.schemas.base import CamelCaseSchema, ResponseSchema
 from liftelier.schemas.fields import StringEnum, Text, Timestamp
 from liftelier.schemas.projects import ProjectSchema, ProjectSummarySchema
+from liftelier.schemas.revisions import ChangeList, RevisionSchema
+from liftelier.services.revisions.quote_requests import NewQuoteRequest
 from liftelier.services.tickets.paging import Cursor
 from liftelier.services.tickets.ticket_threads import NewMessage, NewTicket
 
@@ -50,6 +52,11 @@ class NewTicketSchema(SubmissionSchema):
     description = Text(10, MAX_BODY_LENGTH, required=True, metadata={"description": "The first message."})
     project_id = fields.UUID(allow_none=True)
 
+    @validates("type")
+    def validate_type(self, ticket_type: TicketType, **_kwargs: Any) -> None:
+        if ticket_type is TicketType.QUOTE_REQUEST:
+            raise ValidationError("POST /quote-requests opens a ticket of this type.")
+
     @post_load
     def build_new_ticket(self, values: dict[str, Any], **_kwargs: Any) -> NewTicket:
         return NewTicket(**values)
@@ -61,6 +68,17 @@ class NewTicketMessageSchema(SubmissionSchema):
     @post_load
     def build_new_message(self, values: dict[str, Any], **_kwargs: Any) -> NewMessage:
         return NewMessage(**values)
+
+
+class NewQuoteRequestSchema(CamelCaseSchema):
+    id = fields.UUID(metadata={"description": "The message's id, so that a retry creates no duplicate."})
+    revision_id = fields.UUID(required=True)
+    body = Text(1, MAX_BODY_LENGTH, required=True)
+    revision_changes = ChangeList(metadata={"description": "Since the last revision sent in the ticket."})
+
+    @post_load
+    def build_request(self, values: dict[str, Any], **_kwargs: Any) -> NewQuoteRequest:
+        return NewQuoteRequest(**values)
 
 
 class TicketStatusChangeSchema(CamelCaseSchema):
@@ -83,6 +101,8 @@ class TicketMessageSchema(ResponseSchema):
     is_staff = fields.Boolean(metadata={"description": "False for every message of the ticket's owner."})
     body = fields.String()
     attachment_file_ids = fields.List(fields.UUID())
+    revision = fields.Nested(RevisionSchema, allow_none=True)
+    revision_changes = fields.List(fields.String())
     created_at = Timestamp()
 
 

@@ -1,13 +1,14 @@
 import { act, fireEventAsync, screen } from '@testing-library/react-native';
 import { ScrollView } from 'react-native';
 
-import { ALL_SURFACES, buildProject } from '@/__tests__/support/factories';
+import { ALL_SURFACES, buildCatalogOption, buildProject } from '@/__tests__/support/factories';
 import { buildErrorResponse, failWithNetworkError } from '@/__tests__/support/fakeApi';
 import { holdNextRequest } from '@/__tests__/support/heldRequests';
 import { buildPreparedImage, createFakeImages } from '@/__tests__/support/imageFixtures';
 import { attachImage, chooseOption, fillField, pressButton } from '@/__tests__/support/interactions';
 import { createMemoryStorage } from '@/__tests__/support/memoryAdapters';
 import { renderScreen } from '@/__tests__/support/renderSignedIn';
+import { buildRevision } from '@/__tests__/support/revisionFactories';
 import { buildMessage, buildTicket, STAFF_USER, startTicketServer } from '@/__tests__/support/ticketServer';
 import { TicketScreen } from '@/app/support/TicketScreen';
 
@@ -262,6 +263,28 @@ describe('staff', () => {
 
     expect(screen.getByText('Black marble')).toBeOnTheScreen();
     expect(navigation.getCurrentRoute().name).toBe('Ticket');
+  });
+
+  test("see the designer's own material in the linked project", async () => {
+    const { server } = await renderTicketAsStaff(
+      buildTicket({ project: buildProject({ wallOptionId: 'own-1' }) }),
+    );
+    const material = buildCatalogOption({ id: 'own-1', name: 'Lobby marble', ownerId: 'user-1' });
+    server.on('GET /staff/tickets/:id/materials', () => ({ data: { items: [material] } }));
+
+    await pressButton(/View design/);
+
+    expect(screen.getByText(/Lobby marble/)).toBeOnTheScreen();
+  });
+
+  test('open a sent revision beside the one sent before it', async () => {
+    const revisions = [buildRevision({ id: 'first' }), null, buildRevision({ id: 'third', letter: 'C' })];
+    const messages = revisions.map((revision) => buildMessage({ revision }));
+    const { navigation } = await renderTicketAsStaff(buildTicket({ type: 'QuoteRequest', messages }));
+
+    await pressButton('Open revision C');
+
+    expect(navigation.getCurrentRoute().params).toEqual({ revisionId: 'third', previousRevisionId: 'first' });
   });
 
   test('see an edit made after they opened the ticket', async () => {

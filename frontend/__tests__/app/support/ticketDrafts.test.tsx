@@ -1,7 +1,7 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { screen } from '@testing-library/react-native';
 
-import { buildErrorResponse, failWithNetworkError } from '@/__tests__/support/fakeApi';
+import { buildErrorResponse, failWithNetworkError, loseResponse } from '@/__tests__/support/fakeApi';
 import { createFakeImages } from '@/__tests__/support/imageFixtures';
 import { attachImage, fillField, pressButton } from '@/__tests__/support/interactions';
 import { createMemoryStorage } from '@/__tests__/support/memoryAdapters';
@@ -36,11 +36,6 @@ async function startApp(tickets = [buildTicket()]) {
   }
   await renderApp();
   return { server, storage, tickets, restartApp };
-}
-
-async function loseResponse(request, forward) {
-  await forward();
-  failWithNetworkError(request);
 }
 
 async function openThread() {

@@ -1,4 +1,5 @@
 from dataclasses import dataclass
+from typing import TypedDict
 from uuid import UUID
 
 from sqlalchemy import delete, select
@@ -6,14 +7,14 @@ from sqlalchemy import delete, select
 from liftelier.errors import NotFoundError
 from liftelier.models.accounts import AuthSession, DeletedUser, SignInCode, User
 from liftelier.models.base import db
-from liftelier.models.files import StoredFile
+from liftelier.models.files import FilePurpose, StoredFile
 from liftelier.models.projects import Project
 from liftelier.models.tickets import Ticket
 from liftelier.services.accounts import auth_sessions
 from liftelier.services.accounts.identity import Identity, lock_user
 from liftelier.services.accounts.phone_numbers import normalize_phone
 from liftelier.services.database import transaction
-from liftelier.services.files import file_storage
+from liftelier.services.files import file_access, file_storage
 from liftelier.services.tickets import ticket_threads
 
 
@@ -26,6 +27,15 @@ def get_account_status(user_id: UUID) -> AccountStatus:
     return AccountStatus(is_deleted=db.session.get(DeletedUser, user_id) is not None)
 
 
+class ProfileChanges(TypedDict, total=False):
+    display_name: str | None
+    company_name: str
+    company_email: str
+    company_phone: str
+    company_address: str
+    logo_file_id: UUID | None
+
+
 def get_or_create_user(phone: str) -> User:
     user = _find_user(phone) or User(phone=phone)
     db.session.add(user)
@@ -34,9 +44,13 @@ def get_or_create_user(phone: str) -> User:
 
 
 @transaction()
-def set_display_name(identity: Identity, display_name: str | None) -> User:
+def update_profile(identity: Identity, changes: ProfileChanges) -> User:
     user = lock_user(identity)
-    user.display_name = display_name or None
+    if logo_file_id := changes.get("logo_file_id"):
+        file_access.require_own_file(user.id, logo_file_id, FilePurpose.COMPANY_LOGO, "logo_file_id")
+    for name, value in changes.items():
+        setattr(user, name, value)
+    user.display_name = user.display_name or None
     return user
 
 

@@ -10,19 +10,25 @@ from liftelier.models.base import db
 from liftelier.models.catalog import CatalogOption
 from liftelier.models.files import FilePurpose, StoredFile
 from liftelier.models.projects import Project
+from liftelier.models.revisions import Revision, RevisionFile
 from liftelier.models.tickets import Ticket
 from liftelier.services.accounts.identity import Identity
 from liftelier.services.projects.project_sharing import is_option_in_project, is_project_shared_by_ticket
+
+PRINTABLE_PURPOSES = (FilePurpose.CEILING_PRINT, FilePurpose.COMPANY_LOGO, FilePurpose.MATERIAL_TEXTURE)
 
 
 def find_readable_file(identity: Identity, file_id: UUID) -> StoredFile | None:
     return db.session.scalar(select(StoredFile).where(StoredFile.id == file_id, _can_read(identity)))
 
 
-def require_readable_files(identity: Identity, file_ids: Collection[UUID], field_name: str) -> None:
-    """Raise unless the caller can read every file, and lock them against deletion."""
-    if missing_ids := set(file_ids) - _lock_files(file_ids, _can_read(identity)):
-        raise InvalidFieldError(field_name, f"{min(missing_ids)} is not a file that the caller can read.")
+def require_printable_files(owner_id: UUID, file_ids: Collection[UUID], field_name: str) -> None:
+    """Raise unless each file is the catalog's or a design image of `owner_id`. Lock them against deletion."""
+    is_own = (StoredFile.owner_id == owner_id) & StoredFile.purpose.in_(PRINTABLE_PURPOSES)
+    is_printable = is_own | (StoredFile.purpose == FilePurpose.CATALOG_TEXTURE)
+    if refused_ids := set(file_ids) - _lock_files(file_ids, is_printable):
+        message = f"{min(refused_ids)} is neither a catalog file nor the caller's print, logo or material."
+        raise InvalidFieldError(field_name, message)
 
 
 def require_own_file(owner_id: UUID, file_id: UUID, purpose: FilePurpose, field_name: str) -> None:
@@ -42,6 +48,7 @@ def _can_read(identity: Identity) -> ColumnElement[bool]:
             StoredFile.ticket_id.is_not(None),
             _is_in_project_of_open_ticket(),
             _is_in_material_of_open_ticket(),
+            _is_in_sent_revision(),
         ]
     return or_(*conditions)
 
@@ -58,6 +65,14 @@ def _is_in_material_of_open_ticket() -> ColumnElement[bool]:
         (CatalogOption.texture_file_id == StoredFile.id) | (CatalogOption.thumbnail_file_id == StoredFile.id),
         is_option_in_project(),
         is_project_shared_by_ticket(),
+    )
+
+
+def _is_in_sent_revision() -> ColumnElement[bool]:
+    return exists().where(
+        RevisionFile.file_id == StoredFile.id,
+        RevisionFile.revision_id == Revision.id,
+        Revision.ticket_id.is_not(None),
     )
 
 

@@ -4,11 +4,11 @@ from sqlalchemy import ColumnElement, and_
 
 from liftelier.models.catalog import SURFACES_BY_OPTION_FIELD, CatalogOption
 from liftelier.models.projects import Project
-from liftelier.models.tickets import Ticket, TicketStatus
+from liftelier.models.tickets import Ticket
 
 
 def is_project_shared_by_ticket() -> ColumnElement[bool]:
-    return and_(Ticket.project_id == Project.id, Ticket.status != TicketStatus.CLOSED)
+    return and_(Ticket.project_id == Project.id, Ticket.is_project_shared)
 
 
 def is_option_in_project() -> ColumnElement[bool]:

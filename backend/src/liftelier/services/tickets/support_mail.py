@@ -8,10 +8,10 @@ from liftelier.clients.task_queue import TaskName, enqueue_task
 from liftelier.clock import get_current_time
 from liftelier.config import get_config
 from liftelier.models.base import db
-from liftelier.models.tickets import TicketMessage, TicketType
+from liftelier.models.tickets import TicketMessage
 from liftelier.services.database import transaction
+from liftelier.services.tickets.support_mail_text import format_body, format_subject
 
-TYPE_LABELS = {TicketType.SUPPORT: "Support", TicketType.FEATURE_REQUEST: "Feature request"}
 # Ends the retries of a mail that the SMTP server will never accept.
 RETRY_PERIOD = timedelta(days=5)
 
@@ -21,7 +21,7 @@ def send_notification(message_id: UUID) -> None:
     """Mail a user's message to support, unless it is deleted, mailed, or being mailed by another worker."""
     message = db.session.get(TicketMessage, message_id, with_for_update={"skip_locked": True})
     if message and message.is_mail_pending:
-        _send_message(message)
+        send_mail(get_config().support_email, format_subject(message), format_body(message))
         message.is_mail_pending = False
 
 
@@ -33,21 +33,3 @@ def enqueue_pending_notifications() -> None:
     )
     for message_id in db.session.scalars(statement):
         enqueue_task(TaskName.SEND_SUPPORT_MAIL, str(message_id))
-
-
-def _send_message(message: TicketMessage) -> None:
-    ticket = message.ticket
-    event_label = "New ticket" if message is ticket.messages[0] else "New reply"
-    body_lines = [
-        f"From: {ticket.owner.display_name or 'Designer'} (phone ending {ticket.owner.phone[-4:]})",
-        f"Type: {TYPE_LABELS[ticket.type]}",
-        f"Ticket: {ticket.id}",
-        f"Images: {len(message.attachment_file_ids)}",
-        "",
-        message.body,
-        "",
-        "Reply from the Staff tab in Liftelier.",
-    ]
-    send_mail(
-        get_config().support_email, f"[Liftelier] {event_label}: {ticket.subject}", "\n".join(body_lines)
-    )

@@ -1,6 +1,9 @@
+from uuid import UUID
+
 from sqlalchemy import ColumnElement, select
 from sqlalchemy.orm import joinedload
 
+from liftelier.models.base import db
 from liftelier.models.tickets import Ticket, TicketStatus, TicketType
 from liftelier.services.accounts.identity import Identity
 from liftelier.services.tickets.paging import Cursor, Page, load_page
@@ -18,6 +21,15 @@ def list_all_tickets(
 ) -> Page[TicketView]:
     filters = [(Ticket.status, status), (Ticket.type, ticket_type)]
     return _list_tickets(identity, [column == value for column, value in filters if value], cursor)
+
+
+def find_open_quote_request(project_id: UUID, *, should_lock: bool = False) -> Ticket | None:
+    statement = select(Ticket).where(
+        Ticket.project_id == project_id,
+        Ticket.type == TicketType.QUOTE_REQUEST,
+        Ticket.status != TicketStatus.CLOSED,
+    )
+    return db.session.scalar(statement.with_for_update() if should_lock else statement)
 
 
 def _list_tickets(

@@ -62,7 +62,7 @@ def create_ticket(identity: Identity, new_ticket: NewTicket) -> tuple[TicketView
     first_message = NewMessage(
         body=new_ticket.description, attachment_file_ids=new_ticket.attachment_file_ids
     )
-    _append_message(identity, ticket, first_message)
+    append_message(identity, ticket, first_message)
     return TicketView(ticket, identity), True
 
 
@@ -77,7 +77,7 @@ def add_message(identity: Identity, ticket_id: UUID, new_message: NewMessage) ->
             raise InvalidFieldError("id", "Another message has this id.", ErrorCode.DUPLICATE_VALUE)
         return message, False
     _require_not_closed(ticket)
-    return _append_message(identity, ticket, new_message), True
+    return append_message(identity, ticket, new_message), True
 
 
 @transaction()
@@ -94,25 +94,7 @@ def set_status(identity: Identity, ticket_id: UUID, status: TicketStatus) -> Tic
     return TicketView(ticket, identity)
 
 
-def emit_changes_after_commit(condition: ColumnElement[bool]) -> None:
-    """Report a change to each ticket matching `condition`, such as the deletion of its project."""
-    for ticket_id, owner_id in db.session.execute(select(Ticket.id, Ticket.owner_id).where(condition)):
-        run_after_commit(events.emit_ticket_changed, ticket_id, owner_id)
-
-
-def _get_linked_project(identity: Identity, project_id: UUID) -> Project:
-    project = db.session.get(Project, project_id, with_for_update={"read": True})
-    if project is None or project.owner_id != identity.user_id:
-        raise NotFoundError("Project", project_id)
-    return project
-
-
-def _require_not_closed(ticket: Ticket) -> None:
-    if ticket.status is TicketStatus.CLOSED:
-        raise ApiError(HTTPStatus.CONFLICT, ErrorCode.TICKET_CLOSED, f"Ticket {ticket.id} is closed.")
-
-
-def _append_message(identity: Identity, ticket: Ticket, new_message: NewMessage) -> TicketMessage:
+def append_message(identity: Identity, ticket: Ticket, new_message: NewMessage) -> TicketMessage:
     file_ids = list(dict.fromkeys(new_message.attachment_file_ids))
     for file_id in file_ids:
         _attach_file(identity, ticket, file_id)
@@ -139,6 +121,24 @@ def _append_message(identity: Identity, ticket: Ticket, new_message: NewMessage)
     else:
         ticket.is_unread_by_owner = True
     return message
+
+
+def emit_changes_after_commit(condition: ColumnElement[bool]) -> None:
+    """Report a change to each ticket matching `condition`, such as the deletion of its project."""
+    for ticket_id, owner_id in db.session.execute(select(Ticket.id, Ticket.owner_id).where(condition)):
+        run_after_commit(events.emit_ticket_changed, ticket_id, owner_id)
+
+
+def _get_linked_project(identity: Identity, project_id: UUID) -> Project:
+    project = db.session.get(Project, project_id, with_for_update={"read": True})
+    if project is None or project.owner_id != identity.user_id:
+        raise NotFoundError("Project", project_id)
+    return project
+
+
+def _require_not_closed(ticket: Ticket) -> None:
+    if ticket.status is TicketStatus.CLOSED:
+        raise ApiError(HTTPStatus.CONFLICT, ErrorCode.TICKET_CLOSED, f"Ticket {ticket.id} is closed.")
 
 
 def _attach_file(identity: Identity, ticket: Ticket, file_id: UUID) -> None:

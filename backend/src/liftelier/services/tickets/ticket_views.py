@@ -6,11 +6,12 @@ from typing import Any
 from uuid import UUID
 
 from sqlalchemy import select
+from sqlalchemy.orm import joinedload
 
 from liftelier.errors import NotFoundError
 from liftelier.models.base import db
 from liftelier.models.projects import Project
-from liftelier.models.tickets import Ticket, TicketMessage, TicketStatus
+from liftelier.models.tickets import Ticket, TicketMessage
 from liftelier.services.accounts.identity import Identity
 from liftelier.services.tickets.paging import Cursor, Page, load_page
 
@@ -37,7 +38,7 @@ class TicketView:
 
     @property
     def project(self) -> Project | None:
-        return self.ticket.project if self.is_own or self.ticket.status is not TicketStatus.CLOSED else None
+        return self.ticket.project if self.is_own or self.ticket.is_project_shared else None
 
     @property
     def messages(self) -> list[TicketMessage]:
@@ -68,5 +69,9 @@ def list_messages(identity: Identity, ticket_id: UUID, cursor: Cursor | None) ->
 
 
 def _load_message_page(ticket: Ticket, cursor: Cursor | None) -> Page[TicketMessage]:
-    statement = select(TicketMessage).where(TicketMessage.ticket_id == ticket.id)
+    statement = (
+        select(TicketMessage)
+        .where(TicketMessage.ticket_id == ticket.id)
+        .options(joinedload(TicketMessage.revision))
+    )
     return load_page(statement, (TicketMessage.created_at, TicketMessage.id), cursor, MESSAGE_PAGE_SIZE)

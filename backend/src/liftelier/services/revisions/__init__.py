@@ -1,0 +1,1 @@
+"""Frozen records of a project, and the quote requests that carry them."""

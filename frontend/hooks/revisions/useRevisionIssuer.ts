@@ -1,0 +1,47 @@
+import { randomUUID } from 'expo-crypto';
+
+import { useAccount } from '@/contexts/AccountContext';
+import {
+  buildHistory,
+  buildNextRevision,
+  EMPTY_REVISION_LIST,
+  findCurrentRevision,
+  type RevisionHistory,
+} from '@/domain/revisions/revisionHistory';
+import { createCatalogQuery } from '@/queries/catalogQuery';
+import { createRevisionListQuery, getRevisionListQueryKey } from '@/queries/revisionQueries';
+import { listQueuedRevisions } from '@/sync/queuedEdit';
+import type { Project } from '@/types/api';
+import type { Revision, RevisionList } from '@/types/revisions';
+
+import { useContentBuilder } from './useContentBuilder';
+
+type RevisionIssuer = (project: Project, reason: Revision['reason']) => Promise<Revision>;
+
+/** The issuer resolves with the project's newest revision, after queueing a new one if anything printed changed. */
+export function useRevisionIssuer(): RevisionIssuer {
+  const { apiClient, queryClient, sync } = useAccount();
+  const buildContent = useContentBuilder();
+
+  function getHistory({ id, revisionCount }: Project): RevisionHistory {
+    const list = queryClient.getQueryData<RevisionList>(getRevisionListQueryKey(id)) ?? EMPTY_REVISION_LIST;
+    return buildHistory(list, listQueuedRevisions(sync.queue.listProjectEdits(id)), revisionCount);
+  }
+
+  return async (project, reason) => {
+    const content = buildContent(project, await queryClient.ensureQueryData(createCatalogQuery(apiClient)));
+    if (getHistory(project).unfetchedCount > 0) {
+      await queryClient.prefetchQuery(createRevisionListQuery(apiClient, project.id));
+    }
+    // Nothing is awaited from here on, so that concurrent exports share one revision.
+    const history = getHistory(project);
+    const currentRevision = findCurrentRevision(history, content);
+    if (currentRevision) {
+      return currentRevision;
+    }
+    const request = { id: randomUUID(), projectId: project.id, reason, content, date: new Date() };
+    const revision = buildNextRevision(history, request);
+    sync.actions.addRevision(revision);
+    return revision;
+  };
+}
