@@ -27,7 +27,7 @@ def test_load_serves_the_whole_starter_catalog(client, load_catalog):
         "ceiling": 13,
         "floor": 19,
     }
-    assert (len(catalog["doorFinishes"]), len(catalog["templates"])) == (11, 6)
+    assert (len(catalog["doorFinishes"]), len(catalog["templates"])) == (11, 8)
     assert {client.download_file(file_id).status_code for file_id in file_ids} == {200}
 
 

@@ -28,7 +28,7 @@ interface ButtonGrid {
   widthMm: number;
 }
 
-export interface ControlPanelPosition extends Span {
+interface ControlPanelPosition extends Span {
   /** The full-height strip that the wall's joints and mirror must leave free; null if none is needed. */
   bay: Span | null;
 }

@@ -5,7 +5,7 @@ import type { PathPoint, Point } from '@/domain/cabinLayout/shapes';
 import type { ShapeWriter } from './partBuilder';
 
 /** A point of a tube's cross-section: x toward the viewer and y up, from the centre line. */
-export interface SectionPoint extends Point {
+interface SectionPoint extends Point {
   normal: Point;
 }
 
