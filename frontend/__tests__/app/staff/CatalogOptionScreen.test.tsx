@@ -13,6 +13,8 @@ import { CabinView } from '@/components/cabin/CabinView';
 jest.mock('@/components/cabin/CabinView', () => ({ CabinView: jest.fn(() => null) }));
 jest.mock('@/utils/showToast');
 
+jest.mock('expo-localization', () => ({ getLocales: () => [{ regionCode: 'GB' }] }));
+
 const getPreviewDesign = () => CabinView.mock.lastCall[0].design;
 const getRequestBodies = (server, route) => server.findRequests(route).map(({ body }) => body);
 
