@@ -1,10 +1,13 @@
 import { expect, test } from '@playwright/test';
 
+import { COMPARISON_VIEW } from '@/config/graphics';
+
+import { seedCompleteProject } from './support/api';
 import { disableWebGl } from './support/cabin';
-import { exportPdf } from './support/pdf';
+import { exportPdf, readSharedPdf } from './support/pdf';
 import { confirmPrint, pickPrint } from './support/prints';
 import { signIn } from './support/signIn';
-import { openNewSummary } from './support/summary';
+import { openNewSummary, openSeededSummary } from './support/summary';
 import { chooseOption, finishFromCeilingStep, openProject, selectWall, tapButton } from './support/wizard';
 
 const PROJECT_NAME = 'Grand Hotel';
@@ -68,4 +71,18 @@ test('a duplicate with another floor differs only in its floor and its mass', as
   await expect(page.getByRole('heading', { name: '2 differences' })).toBeVisible();
   await expect(page.getByRole('group', { name: 'Floors' })).toHaveText(/Herringbone oak.*Bordered marble/s);
   await expect(page.getByRole('group', { name: 'Estimated finish mass' })).toBeVisible();
+});
+
+test('a comparison is exported as one page with a picture of each design', async ({ page }) => {
+  const session = await signIn(page);
+  await seedCompleteProject(session, { name: 'Steel', doorFinish: 'Hairline stainless' });
+  await seedCompleteProject(session, { name: PROJECT_NAME });
+  await openSeededSummary(page, PROJECT_NAME);
+  await openComparison(page, 'Steel');
+
+  await tapButton(page, 'Export proposal');
+
+  const { pageTexts, images } = await readSharedPdf(page);
+  expect(pageTexts).toEqual([expect.stringMatching(/Grand Hotel .* Steel .* Chosen Chosen/)]);
+  expect(images.filter(({ height }) => height === COMPARISON_VIEW.height)).toHaveLength(2);
 });

@@ -37,6 +37,13 @@ export const summaryTours: ScreenTours = {
       wallOptionId: optionIds['WL-13'],
       floorOptionId: optionIds['FL-11'],
     });
+    await seedCompleteProject(session, {
+      name: 'Steel and marble',
+      ...HOTEL_SIZE,
+      doorFinish: 'Hairline stainless',
+      wallOptionId: optionIds['WL-01'],
+      rearWallOptionId: optionIds['WL-26'],
+    });
     await openSeededSummary(page, 'Lobby A');
     await waitForCabin(page);
     await captureState('summary');
@@ -47,7 +54,13 @@ export const summaryTours: ScreenTours = {
     await expect(page.getByRole('heading', { name: '3 differences' })).toBeVisible();
     await waitForCabin(page);
     await captureState('compare');
-    await scrollToHeading(page, 'The same in both');
+
+    await tapButton(page, 'Add a third design');
+    await page.getByRole('dialog').getByRole('button', { name: 'Steel and marble' }).click();
+    await expect(page.getByRole('dialog')).toBeHidden();
+    await waitForCabin(page);
+    await captureState('compare-three');
+    await scrollToHeading(page, 'The same in all three');
     await captureState('compare-rows');
   },
 

@@ -6,16 +6,17 @@ import { MissingProject } from '@/components/projects/MissingProject';
 import { DesignPlaceholder } from '@/components/summary/DesignPlaceholder';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
-import { resolveDesign } from '@/domain/design/resolveDesign';
+import { resolveContent } from '@/domain/revisions/revisionContent';
 import { useCatalog } from '@/hooks/catalog/useCatalog';
 import { useProjects } from '@/hooks/projects/useProjects';
-import { resolveAccessibilityStandard } from '@/services/preferences';
+import { useContentBuilder } from '@/hooks/revisions/useContentBuilder';
 import type { ScreenProps } from '@/types/navigation';
 
 export function CompareScreen({ route }: ScreenProps<'Compare'>): ReactNode {
   const { projectIds } = route.params;
   const { projects: allProjects = [] } = useProjects();
   const { catalog } = useCatalog();
+  const buildContent = useContentBuilder();
   const projects = compact(projectIds.map((projectId) => allProjects.find(({ id }) => id === projectId)));
 
   // One of three projects can be deleted and leave a comparison.
@@ -32,10 +33,7 @@ export function CompareScreen({ route }: ScreenProps<'Compare'>): ReactNode {
   }
   const columns = projects.map((project) => ({
     projectId: project.id,
-    projectName: project.name,
-    notes: project.notes,
-    design: resolveDesign(project, catalog),
-    accessibilityStandard: resolveAccessibilityStandard(project.accessibilityStandard),
+    ...resolveContent(buildContent(project, catalog)),
   }));
   return <Comparison columns={columns} />;
 }

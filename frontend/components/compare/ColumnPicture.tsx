@@ -10,10 +10,10 @@ import { COMPARISON_VIEW } from '@/config/graphics';
 import { MAX_OVERLAY_FONT_SCALE, radii, sizes } from '@/config/theme';
 import { createThemedStyles } from '@/hooks/ui/createThemedStyles';
 
-import type { ComparisonColumn } from './types';
+import type { ComparedProject } from '@/hooks/documents/useProposalExport';
 
 interface ColumnPictureProps {
-  column: ComparisonColumn;
+  column: ComparedProject;
   /** The design's option number in the proposal. */
   number: number;
   onRemove?: () => void;

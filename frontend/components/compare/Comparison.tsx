@@ -5,6 +5,8 @@ import { type ReactNode, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { CompareSheet } from '@/components/projects/CompareSheet';
+import { Button } from '@/components/ui/Button';
+import { Footer } from '@/components/ui/Footer';
 import { IconButton } from '@/components/ui/IconButton';
 import { layoutStyles } from '@/components/ui/layoutStyles';
 import { Screen } from '@/components/ui/Screen';
@@ -24,7 +26,7 @@ import { createThemedStyles } from '@/hooks/ui/createThemedStyles';
 import { ColumnPicture } from './ColumnPicture';
 import { ComparisonSection } from './ComparisonSection';
 import { ProjectColumnHeader } from './ProjectColumnHeader';
-import type { ComparisonColumn } from './types';
+import { type ComparedProject, useProposalExport } from '@/hooks/documents/useProposalExport';
 
 const COLUMN_HEADERS_INDEX = 1;
 
@@ -32,10 +34,11 @@ function formatDifferenceCount(count: number): string {
   return count === 1 ? '1 difference' : `${count} differences`;
 }
 
-export function Comparison({ columns }: { columns: ComparisonColumn[] }): ReactNode {
+export function Comparison({ columns }: { columns: ComparedProject[] }): ReactNode {
   const styles = useStyles();
   const navigation = useNavigation();
   const [isPickerVisible, setIsPickerVisible] = useState(false);
+  const { exportProposal, isExporting } = useProposalExport(columns);
   // With large text the cells are stacked, and each names its project.
   const isStacked = useIsLargeText();
   const rows = compareDesigns(columns, usePreferences().units);
@@ -105,6 +108,14 @@ export function Comparison({ columns }: { columns: ComparisonColumn[] }): ReactN
           columns={columns}
         />
       </ScrollView>
+      <Footer>
+        <Button
+          label="Export proposal"
+          icon="share-outline"
+          isLoading={isExporting}
+          onPress={exportProposal}
+        />
+      </Footer>
       <CompareSheet
         projectIds={projectIds}
         isVisible={isPickerVisible}

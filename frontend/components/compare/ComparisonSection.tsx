@@ -11,20 +11,20 @@ import { useIsLargeText } from '@/components/ui/useIsLargeText';
 import { radii, spacing } from '@/config/theme';
 import { type ComparisonCell, type ComparisonRow, describeCell } from '@/domain/quotation/comparison';
 
-import type { ComparisonColumn } from './types';
+import type { ComparedProject } from '@/hooks/documents/useProposalExport';
 
 interface RowProps {
   row: ComparisonRow;
-  columns: ComparisonColumn[];
+  columns: ComparedProject[];
 }
 
 interface ComparisonSectionProps {
   title: string;
   rows: ComparisonRow[];
-  columns: ComparisonColumn[];
+  columns: ComparedProject[];
 }
 
-function Cell({ cell, column }: { cell: ComparisonCell; column: ComparisonColumn }): ReactNode {
+function Cell({ cell, column }: { cell: ComparisonCell; column: ComparedProject }): ReactNode {
   const isStacked = useIsLargeText();
   const { value, finish, surface, isDiscontinued } = cell;
   const caption = compact([surface?.code, finish]).join(' · ');

@@ -9,10 +9,10 @@ import { Touchable } from '@/components/ui/Touchable';
 import { useIsLargeText } from '@/components/ui/useIsLargeText';
 import { sizes } from '@/config/theme';
 
-import type { ComparisonColumn } from './types';
+import type { ComparedProject } from '@/hooks/documents/useProposalExport';
 
 interface ProjectColumnHeaderProps {
-  column: ComparisonColumn;
+  column: ComparedProject;
   mass: string | undefined;
 }
 

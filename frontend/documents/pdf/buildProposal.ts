@@ -99,18 +99,17 @@ function renderHeading(options: ProposalOption[], rows: ComparisonRow[], date: D
 
 /** Builds one page on which a client chooses between two or three designs. */
 export function buildProposal(
-  options: [ProposalOption, ...ProposalOption[]],
+  options: ProposalOption[],
   date: Date,
   pageSetup: PageSetup,
 ): PrintableDocument {
-  const [
-    {
-      content: { company, units },
-      images: { logoUri },
-    },
-  ] = options;
+  const [firstOption] = options;
+  if (!firstOption) {
+    throw new RangeError('options must not be empty.');
+  }
+  const { company, units } = firstOption.content;
   const { widthPx, heightPx } = computeTextArea(pageSetup);
-  const letterhead = buildLetterhead(company, logoUri);
+  const letterhead = buildLetterhead(company, firstOption.images.logoUri);
   const allRows = compareDesigns(
     options.map(({ content }) => content),
     units,

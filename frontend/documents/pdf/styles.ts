@@ -135,6 +135,7 @@ const SVG_CSS = `
 const PRINT_CSS = `
   .print { display: flex; flex: 1; flex-direction: column; align-items: center; justify-content: center; gap: 8px;
     font-size: 11px; font-weight: 600; }
+  .print-facts { display: grid; grid-template-columns: 3fr 4fr 2fr; }
   .print img { outline: 1px solid ${outline}; }`;
 
 const CLOSING_CSS = `

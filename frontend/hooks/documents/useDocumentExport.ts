@@ -1,15 +1,13 @@
-import { getLocales } from 'expo-localization';
-
 import { buildDxf } from '@/documents/buildDxf';
 import { buildPanelCsv } from '@/documents/buildPanelCsv';
 import { buildRevisionFileName } from '@/documents/documentText';
 import { buildIssueSet } from '@/documents/pdf/buildIssueSet';
 import { buildIssueSetImageRequest } from '@/documents/pdf/documentImages';
-import { getPageSetup } from '@/documents/pdf/pageSetup';
 import { ExportRefusedError } from '@/domain/quotation/exportRefusedError';
 import type { DocumentRecord } from '@/types/documentRecord';
 import type { DocumentFormat, ExportedFile } from '@/types/documents';
 
+import { getDevicePageSetup } from './getDevicePageSetup';
 import { useDocumentImageLoader } from './useDocumentImageLoader';
 import { isSameTarget, type ShareTarget, useFileShare } from './useFileShare';
 
@@ -44,7 +42,7 @@ export function useDocumentExport(): DocumentExport {
 
   async function buildPdfFile(record: DocumentRecord): Promise<ExportedFile> {
     const { images, warning } = await loadDocumentImages(buildIssueSetImageRequest(record.content));
-    const document = buildIssueSet(record, images, getPageSetup(getLocales()[0].regionCode));
+    const document = buildIssueSet(record, images, getDevicePageSetup());
     return { type: 'pdf', document, warning, fileName: buildRevisionFileName(record, 'pdf') };
   }
 

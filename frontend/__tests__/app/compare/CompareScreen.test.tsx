@@ -80,3 +80,13 @@ test('one of three designs can be removed', async () => {
 
   expect(screen.getByRole('heading', { name: 'No differences' })).toBeVisible();
 });
+
+test('the designs are exported as a proposal', async () => {
+  const { adapters } = await renderComparison({}, {}, ['first', 'second', 'third']);
+
+  await pressButton('Export proposal');
+
+  const [{ html }, fileName] = adapters.documents.sharePdf.mock.lastCall;
+  expect(html).toMatch(/Lobby A.*Lobby B.*Lobby C/s);
+  expect(fileName).toBe('Lobby A proposal.pdf');
+});

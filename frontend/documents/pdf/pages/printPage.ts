@@ -49,15 +49,15 @@ export function createPrintPage(issueSet: IssueSet, { uri, storedSize }: FramedP
       />
       <span class="muted">Rear wall</span>
     </figure>
-    <dl class="facts">
-      ${renderDefinition('Key', getScheduleRow(issueSet.schedule, 'ceiling').key)}
+    <dl class="facts print-facts">
       ${renderDefinition('Panel (W × D)', formatDimensions([panel.widthMm, panel.depthMm], units))}
       ${renderDefinition('Crop, as fractions of the image', formatCrop(crop))}
       ${renderDefinition('Then rotate', crop.rotationDegrees === 0 ? 'No' : `${crop.rotationDegrees}° clockwise`)}
     </dl>
-    <dl class="facts">
+    <dl class="facts print-facts">
       ${renderDefinition('Stored copy', `${formatPixelSize(storedSize)}, ${storedPpi} ppi at full size`)}
       ${renderDefinition(`Original needed for ${PRODUCTION_PRINT_PPI} ppi`, formatPixelSize(computeProductionSize(storedSize, crop, panel)))}
+      ${renderDefinition('Key', getScheduleRow(issueSet.schedule, 'ceiling').key)}
     </dl>
     <p class="callout">
       The stored copy is for reference. Ask the designer for the original image, and apply this crop to it.

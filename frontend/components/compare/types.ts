@@ -1,6 +1,0 @@
-import type { ComparedContent } from '@/domain/quotation/comparison';
-
-export interface ComparisonColumn extends ComparedContent {
-  projectId: string;
-  projectName: string;
-}
