@@ -5,8 +5,11 @@ import { renameOffline, signInWithProject } from './support/account';
 import { sendApiRequest, getOptionIdsByCode, listProjects, seedCompleteProject } from './support/api';
 import { captureCabinPixels, computePixelDifference, disableWebGl } from './support/cabin';
 import { API_URL } from './support/environment';
+import { createTestImage } from './support/images';
 import { disconnectApi, dropNextResponse, reconnectApi, waitForPrefetch } from './support/network';
+import { fetchStoredFile } from './support/prints';
 import { signIn } from './support/signIn';
+import { seedPrint } from './support/summary';
 import {
   advanceToCeilingStep,
   chooseOption,
@@ -16,7 +19,7 @@ import {
   runProjectAction,
   tapButton,
 } from './support/wizard';
-import type { AuthSession } from '../frontend/types/api';
+import type { AuthSession, Project } from '../frontend/types/api';
 
 const DOOR_NAME = 'Centre opening, two panel';
 
@@ -151,10 +154,11 @@ test.describe('replay', () => {
 
 test.describe('two phones', () => {
   let session: AuthSession;
+  let project: Project;
 
   test.beforeEach(async ({ page, otherPage }) => {
     await disableWebGl(page);
-    ({ session } = await signInWithProject(page, 'Lobby A'));
+    ({ session, project } = await signInWithProject(page, 'Lobby A'));
     await signIn(otherPage, session.user.phone);
   });
 
@@ -197,11 +201,25 @@ test.describe('two phones', () => {
     await expect(page.getByText('No projects yet')).toBeVisible();
   });
 
+  test('an edit after a deletion restores the project with its print', async ({ page }) => {
+    const print = await seedPrint(session, project, await createTestImage().jpeg().toBuffer());
+    await page.reload();
+    await waitForPrefetch(page, session);
+    await page.context().setOffline(true);
+    await sendApiRequest(session, 'DELETE', `/projects/${project.id}?updatedAt=${new Date().toISOString()}`);
+    await renameOffline(page, 'Lobby A', 'Tower B');
+
+    await reconnectAndSync(page);
+
+    expect(await listProjects(session)).toMatchObject([{ name: 'Tower B', ceilingUploadId: print.id }]);
+    expect((await fetchStoredFile(session, print)).status).toBe(200);
+  });
+
   for (const [skew, offsetDays] of Object.entries({ fast: 1, slow: -1 })) {
     test.describe(`when one clock is a day ${skew}`, () => {
       test.beforeEach(async ({ page }) => {
         await page.clock.setSystemTime(addDays(new Date(), offsetDays));
-        await Promise.all([page.waitForResponse(`${API_URL}/projects`), page.reload()]);
+        await Promise.all([page.waitForResponse(`${API_URL}/projects*`), page.reload()]);
       });
 
       test('its later edits win, in order', async ({ page, otherPage }) => {

@@ -9,7 +9,7 @@ import { REPOSITORY_DIRECTORY } from '../support/environment';
 import { holdRequests } from '../support/heldRequests';
 import { createTestFile, pickImage } from '../support/images';
 import { confirmPrint, openCeilingStep, waitForPreview } from '../support/prints';
-import { tapButton } from '../support/wizard';
+import { chooseOption, tapButton } from '../support/wizard';
 
 const SKY_IMAGE_PATH = path.join(
   REPOSITORY_DIRECTORY,
@@ -45,5 +45,9 @@ export const printTours: ScreenTours = {
     await confirmPrint(page, 'Retry');
     await waitForCabin(page);
     await captureState('print-applied');
+
+    await chooseOption(page, 'Four downlights');
+    await waitForCabin(page);
+    await captureState('print-saved');
   },
 };

@@ -183,6 +183,17 @@ describe('the upload', () => {
     expect(getSavedProject().printTransform.rotationDegrees).toBe(90);
   });
 
+  test('repeats its file id on Retry, so a lost response stores no second file', async () => {
+    const { server } = await renderNewPrint();
+    server.once('POST /files', () => buildErrorResponse(500, 'internal_error'));
+    await pressButton('Use');
+
+    await pressButton('Retry');
+
+    const [firstId, secondId] = server.findRequests('POST /files').map(({ body }) => body.getAll('id')[0]);
+    expect([firstId, secondId]).toEqual([expect.any(String), firstId]);
+  });
+
   test('fails with "You\'re offline" without a connection', async () => {
     await renderNewPrint();
     await setOffline(true);
