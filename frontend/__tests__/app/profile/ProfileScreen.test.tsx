@@ -153,7 +153,10 @@ describe('sign out', () => {
 
     await pressButton('Sign out');
 
-    expect(await AsyncStorage.getAllKeys()).toEqual([expect.stringMatching(/^queue\//)]);
+    expect(await AsyncStorage.getAllKeys()).toEqual([
+      expect.stringMatching(/^queue\//),
+      'phoneNumber/user-1/v1',
+    ]);
     expect(await fileCache.listKeys()).toEqual([]);
   });
 });
