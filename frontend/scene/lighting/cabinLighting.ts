@@ -28,12 +28,12 @@ const LIGHTING_SCHEMES: Record<CeilingStyle, LightingScheme> = {
   sixDownlights: { ambient: 0.56, downlight: 0.62, area: 0.4 },
   pinSpots: { ambient: 0.36, downlight: 0.85, beamCosines: [0.8, 0.9] },
   fullLightPanel: { ambient: 0.8, area: 1.7 },
-  framedLightPanel: { ambient: 0.68, area: 7 },
-  cove: { ambient: 0.62, area: 0.25, cove: 20 },
-  linearStrips: { ambient: 0.66, area: 3.6 },
-  haloRing: { ambient: 0.7, area: 5.4 },
+  framedLightPanel: { ambient: 0.68, area: 8 },
+  cove: { ambient: 0.62, area: 0.4, cove: 20 },
+  linearStrips: { ambient: 0.66, area: 3.9 },
+  haloRing: { ambient: 0.7, area: 6.2 },
   backlitScreen: { ambient: 0.68, area: 2.2 },
-  starlight: { ambient: 0.44, area: 0.2, cove: 16 },
+  starlight: { ambient: 0.48, area: 0.4, cove: 16 },
   backlitPrint: { ambient: 0.76, area: 2.6 },
 };
 

@@ -36,7 +36,7 @@ export function createResampler(renderer: WebGLRenderer): Resampler {
   });
   const quad = new Mesh(new PlaneGeometry(2, 2), material);
   quad.frustumCulled = false;
-  // Linking now keeps the stall out of the first gesture.
+  // Otherwise the first resampled frame would block on linking.
   renderer.compile(quad, camera);
 
   return {

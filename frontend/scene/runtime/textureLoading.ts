@@ -11,7 +11,7 @@ interface TextureLoadingOptions {
   fileIds: string[];
   cache: TextureCache;
   loadSource: TextureSourceLoader;
-  /** Called each time the cached textures of `fileIds` are worth a frame. A retry does not count as loading. */
+  /** Called with true if loading exceeds PLACEHOLDER_DELAY_MS, and with false when it ends or a retry succeeds. */
   onProgress(isLoading: boolean): void;
 }
 

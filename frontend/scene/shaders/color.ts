@@ -37,7 +37,8 @@ uniform vec3 radianceScale;
 
 const float COMPRESSION_START = 0.72;
 const float HEADROOM = 1.0 - COMPRESSION_START;
-const float OVEREXPOSURE_CROSSTALK = 0.12;
+const float OVEREXPOSURE_CROSSTALK = 0.2;
+const float PER_CHANNEL_WEIGHT = 0.65;
 
 // A fit of the sRGB power curve, within half an 8-bit step; square roots are cheaper than pow().
 vec3 encodeSrgb(vec3 color) {
@@ -45,12 +46,14 @@ vec3 encodeSrgb(vec3 color) {
   return max(0.84026 * squareRoot + 0.29264 * sqrt(squareRoot) - 0.05795 * color - 0.0756, 0.0);
 }
 
-// The identity below COMPRESSION_START, so that finishes keep their colors. Above it, each channel follows the
-// shoulder of Khronos PBR Neutral separately, as in a camera: at constant hue, overexposed brown looks pink.
+// The identity below COMPRESSION_START, so that finishes keep their colors, then the shoulder of Khronos PBR
+// Neutral. It is partly applied per channel, as in a camera: at constant hue, overexposed brown looks pink.
 vec3 applyToneMapping(vec3 color) {
-  color += OVEREXPOSURE_CROSSTALK * max(max(color.r, max(color.g, color.b)) - 1.0, 0.0);
-  vec3 excess = max(color - COMPRESSION_START, 0.0);
-  return min(color, COMPRESSION_START) + HEADROOM * excess / (excess + HEADROOM);
+  vec4 levels = vec4(color, max(max(color.r, color.g), max(color.b, COMPRESSION_START))); // The peak is in w.
+  levels += OVEREXPOSURE_CROSSTALK * max(levels.w - 1.0, 0.0);
+  vec4 excess = max(levels - COMPRESSION_START, 0.0);
+  vec4 compressed = min(levels, COMPRESSION_START) + HEADROOM * excess / (excess + HEADROOM);
+  return mix(levels.rgb * compressed.w / levels.w, compressed.rgb, PER_CHANNEL_WEIGHT);
 }
 
 vec3 encodeOutput(vec3 radiance) {
