@@ -44,6 +44,7 @@ export const revisionTours: ScreenTours = {
     await tapButton(page, 'Add logo');
     await pickImage(page, await createTestFile('logo.png', sharp(Buffer.from(TRANSPARENT_LOGO))));
     await expect(page.getByRole('img', { name: 'Company logo' }).locator('img')).toBeVisible();
+    await page.getByText('How it looks').evaluate((caption) => caption.scrollIntoView({ block: 'end' }));
     await captureState('company-details');
     await tapButton(page, 'Save');
     await tapButton(page, 'Send');
@@ -76,5 +77,9 @@ export const revisionTours: ScreenTours = {
     await page.getByRole('dialog').getByRole('button', { name: 'Restore' }).click();
     await scrollToHeading(page, 'Revisions');
     await captureState('summary-revisions');
+    await tapButton(page, 'Project actions');
+    await tapButton(page, 'Delete');
+    await expect(page.getByText('It has an open quote request.')).toBeVisible();
+    await captureState('delete-with-quote-request');
   },
 };

@@ -127,6 +127,7 @@ export const supportTours: ScreenTours = {
     const { session, project } = await signInWithTickets(page);
     await openTab(page, 'Support');
     await expectText(page, 'Awaiting your reply');
+    await expect(page.getByRole('tab', { name: 'Support, 1 unread' })).toBeVisible();
     await captureState('support');
 
     const failTicketRequest = await holdRequests(page, '/tickets/*');
@@ -159,6 +160,7 @@ export const supportTours: ScreenTours = {
     await captureState('ticket-closed');
 
     await tapButton(page, 'Go back');
+    await expect(page.getByRole('tab', { name: 'Support', exact: true })).toBeVisible();
     await page.context().setOffline(true);
     await expectText(page, 'Tickets need a connection.');
     await captureState('support-offline');

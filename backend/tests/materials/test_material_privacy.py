@@ -2,6 +2,7 @@ import pytest
 
 from tests.support.projects import create_project, edit_project
 from tests.support.responses import get_error, get_invalid_fields
+from tests.support.revisions import create_revision, request_quote
 
 
 @pytest.fixture(params=["other_client", "staff_client"])
@@ -85,3 +86,18 @@ def test_staffs_access_ends_when_the_ticket_closes(client, staff_client, materia
 
     assert staff_client.get(f"/staff/tickets/{ticket_id}/materials").json["items"] == []
     assert staff_client.download_file(material["textureFileId"]).status_code == 404
+
+
+def test_quote_request_shares_only_the_materials_of_its_revision(
+    client, staff_client, create_material, material
+):
+    later_material = create_material(client).json
+    project = create_project(client, wallOptionId=later_material["id"]).json
+
+    ticket_id = request_quote(client, create_revision(client, project["id"], options=[material])).json[
+        "ticketId"
+    ]
+
+    assert staff_client.download_file(material["textureFileId"]).status_code == 200
+    assert staff_client.download_file(later_material["textureFileId"]).status_code == 404
+    assert staff_client.get(f"/staff/tickets/{ticket_id}/materials").json["items"] == []

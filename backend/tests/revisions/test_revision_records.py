@@ -5,6 +5,7 @@ from uuid import uuid4
 import pytest
 
 from liftelier.models.revisions import Revision
+from liftelier.schemas.revisions import FrozenDoorFinishSchema, FrozenOptionSchema
 from tests.support.concurrency import run_in_parallel
 from tests.support.factories import DoorFinishFactory, OptionFactory, ProjectFactory, count_rows
 from tests.support.projects import list_projects
@@ -22,6 +23,16 @@ def test_content_is_returned_as_it_was_sent(client, project):
     revision_id = create_revision(client, project.id, content=content)["id"]
 
     assert client.get(f"/revisions/{revision_id}").json["content"] == content
+
+
+@pytest.mark.usefixtures("blank_thumbnails")
+def test_every_starter_entry_can_be_frozen(client, run_command):
+    run_command("catalog", "load")
+    catalog = client.get("/catalog").json
+
+    assert catalog["options"]
+    assert FrozenOptionSchema(many=True).validate(catalog["options"]) == {}
+    assert FrozenDoorFinishSchema(many=True).validate(catalog["doorFinishes"]) == {}
 
 
 def test_list_is_in_letter_order_with_the_content_of_the_newest_only(client, project):

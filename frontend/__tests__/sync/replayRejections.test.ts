@@ -1,5 +1,6 @@
 import { buildProject } from '@/__tests__/support/factories';
 import { buildErrorResponse } from '@/__tests__/support/fakeApi';
+import { buildRevision } from '@/__tests__/support/revisionFactories';
 import { launchWithProject } from '@/__tests__/support/syncApp';
 import { flushPromises } from '@/__tests__/support/timers';
 
@@ -30,6 +31,18 @@ describe('rejections', () => {
     await flushPromises();
 
     expect(app.getQueuedEdits()).toEqual([]);
+  });
+
+  test('a rejected revision is reported with the reason, and blocks no edit', async () => {
+    const { server, app } = await launchWithProject(project);
+    server.on('POST /projects/:id/revisions', () => buildErrorResponse(409, 'revision_limit_reached'));
+
+    app.addRevision(buildRevision({ projectId: project.id }));
+    app.editProject(project.id, { name: 'Tower B' });
+    await flushPromises();
+
+    expect(app.getQueuedEdits()).toEqual([]);
+    expect(app.getMessages()).toEqual([expect.stringMatching(/^Revision A of “Lobby A”.*200 revisions/)]);
   });
 
   test('a rejected thumbnail produces no message', async () => {

@@ -77,6 +77,6 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.surface,
   },
   selectedIndicator: { backgroundColor: colors.primaryContainer },
-  unreadDot: { position: 'absolute', top: 0, right: 6 },
+  unreadDot: { position: 'absolute', top: 0, right: 6, backgroundColor: colors.error },
   label: { fontSize: 11 },
 }));

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { type Control, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 
-import walnutCabin from '@/assets/artwork/cabin-walnut.jpg';
+import sampleCabin from '@/assets/artwork/sign-in.jpg';
 import { StoredImage } from '@/components/media/StoredImage';
 import { Text } from '@/components/ui/Text';
 import { cardShadow, lightColors, radii, spacing } from '@/config/theme';
@@ -58,7 +58,7 @@ export function LetterheadPreview({ control }: { control: Control<CompanyFormVal
           <Text variant="title" allowFontScaling={false} style={styles.title}>
             Your project
           </Text>
-          <Image source={walnutCabin} contentPosition="top" accessibilityLabel="" style={styles.picture} />
+          <Image source={sampleCabin} contentPosition="top" accessibilityLabel="" style={styles.picture} />
         </View>
       </View>
       <Text variant="caption" color="onSurfaceMuted" align="center">

@@ -1,3 +1,4 @@
+import compact from 'lodash/compact';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -36,6 +37,12 @@ function ProjectOverview({ project }: { project: Project }): ReactNode {
   const isLargeText = useIsLargeText();
 
   const thumbnail = <ProjectThumbnail project={project} style={styles.thumbnail} />;
+  const job = compact([project.clientName, project.siteAddress]).join(' · ');
+  const jobLine = job !== '' && (
+    <Text variant="caption" color="onSurfaceVariant" numberOfLines={isLargeText ? 3 : 1}>
+      {job}
+    </Text>
+  );
   const size = (
     <Text variant="caption" color="onSurfaceVariant">
       {formatFloorSize(project, units)}
@@ -63,6 +70,7 @@ function ProjectOverview({ project }: { project: Project }): ReactNode {
         <Text variant="subtitle" numberOfLines={4} style={styles.name}>
           {project.name}
         </Text>
+        {jobLine}
         <View style={styles.thumbnailRow}>
           {thumbnail}
           <View style={styles.stack}>
@@ -82,6 +90,7 @@ function ProjectOverview({ project }: { project: Project }): ReactNode {
           <Text variant="subtitle" numberOfLines={2} style={styles.name}>
             {project.name}
           </Text>
+          {jobLine}
           {size}
         </View>
         {statuses}

@@ -14,11 +14,11 @@ import { radii, spacing } from '@/config/theme';
 import { usePreferences } from '@/contexts/PreferencesContext';
 import { type ComparisonCell, describeCell } from '@/domain/quotation/comparison';
 import { buildFinishSchedule } from '@/domain/quotation/finishSchedule';
-import { estimateFinishMass } from '@/domain/quotation/massEstimate';
+import { estimateFinishMass, isMassPartial } from '@/domain/quotation/massEstimate';
 import { listChanges, type RevisionChange } from '@/domain/quotation/revisionChanges';
 import { resolveContent } from '@/domain/revisions/revisionContent';
 import { useRevision } from '@/hooks/revisions/useRevisions';
-import type { CabinDesign } from '@/types/design';
+import type { CabinDesign, LengthUnits } from '@/types/design';
 import type { DocumentContent } from '@/types/documentRecord';
 
 import { SectionHeading } from './SectionHeading';
@@ -67,6 +67,15 @@ function ChangeRow({ change: { label, before, after }, previousDesign, design }:
   );
 }
 
+function describeMass(design: CabinDesign, units: LengthUnits): string {
+  const { surfaces } = buildFinishSchedule(design, units);
+  const { total } = estimateFinishMass(surfaces, units);
+  if (total === null) {
+    return 'No figure';
+  }
+  return isMassPartial(surfaces) ? `${total} (partial)` : total;
+}
+
 interface RevisionChangesProps {
   content: DocumentContent;
   previousRevisionId: string;
@@ -91,10 +100,8 @@ export function RevisionChanges({ content, previousRevisionId }: RevisionChanges
   }
   const previousContent = resolveContent(previousRevision.content);
   const changes = listChanges(previousContent, content);
-  const [previousMass, mass] = [previousContent, content].map(
-    ({ design }) =>
-      estimateFinishMass(buildFinishSchedule(design, units).surfaces, units).total ?? 'No figure',
-  );
+  const previousMass = describeMass(previousContent.design, units);
+  const mass = describeMass(content.design, units);
 
   return (
     changes.length > 0 && (

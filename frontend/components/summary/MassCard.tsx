@@ -6,7 +6,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/modals/Sheet';
 import { Text } from '@/components/ui/Text';
 import type { SurfaceRow } from '@/domain/quotation/finishSchedule';
-import { estimateFinishMass } from '@/domain/quotation/massEstimate';
+import { estimateFinishMass, isMassPartial } from '@/domain/quotation/massEstimate';
 import { formatSurfaceArea, formatMass } from '@/domain/quotation/quantities';
 import type { LengthUnits } from '@/types/design';
 
@@ -15,7 +15,6 @@ import { ValueRow } from './ValueRow';
 export function MassCard({ surfaces, units }: { surfaces: SurfaceRow[]; units: LengthUnits }): ReactNode {
   const [isBreakdownVisible, setIsBreakdownVisible] = useState(false);
   const { total, note } = estimateFinishMass(surfaces, units);
-  const isPartial = surfaces.some(({ massKg, isExisting }) => massKg === null && !isExisting);
 
   if (total === null) {
     return null;
@@ -25,7 +24,7 @@ export function MassCard({ surfaces, units }: { surfaces: SurfaceRow[]; units: L
       <ListGroup>
         <ListRow
           title="Finish mass"
-          subtitle={isPartial ? 'Partial estimate for one cabin' : 'Estimate for one cabin'}
+          subtitle={isMassPartial(surfaces) ? 'Partial estimate for one cabin' : 'Estimate for one cabin'}
           badge={<Text variant="title">{total}</Text>}
           hasChevron
           onPress={() => setIsBreakdownVisible(true)}

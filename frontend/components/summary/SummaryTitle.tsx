@@ -5,6 +5,9 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/config/theme';
 
+// A longer name would take three lines as a headline.
+const MAX_HEADLINE_LENGTH = 30;
+
 interface SummaryTitleProps {
   title: string;
   details: (string | null | undefined)[];
@@ -15,7 +18,11 @@ export function SummaryTitle({ title, details, badge }: SummaryTitleProps): Reac
   return (
     <View style={styles.row}>
       <View style={styles.texts}>
-        <Text role="heading" aria-level={2} variant="headline">
+        <Text
+          role="heading"
+          aria-level={2}
+          variant={title.length > MAX_HEADLINE_LENGTH ? 'title' : 'headline'}
+        >
           {title}
         </Text>
         <Text variant="caption" color="onSurfaceMuted">

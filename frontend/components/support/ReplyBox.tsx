@@ -56,9 +56,7 @@ export function ReplyBox({ ticket, viewerRole, hasRefreshFailed, onRefresh }: Re
         />
       );
     }
-    return (
-      <TicketConnectionBanner hasRefreshFailed={hasRefreshFailed} onRetry={onRefresh} style={styles.notice} />
-    );
+    return null;
   }
 
   return (
@@ -69,6 +67,13 @@ export function ReplyBox({ ticket, viewerRole, hasRefreshFailed, onRefresh }: Re
         style={styles.noticeArea}
         contentContainerStyle={layoutStyles.column}
       >
+        {(isClosed || !sendError) && (
+          <TicketConnectionBanner
+            hasRefreshFailed={hasRefreshFailed}
+            onRetry={onRefresh}
+            style={styles.notice}
+          />
+        )}
         {renderNotice()}
       </ScrollView>
       <Footer>

@@ -22,3 +22,8 @@ export function estimateFinishMass(surfaces: SurfaceRow[], units: LengthUnits): 
     note: `Not included: ${exclusions}. Finishes affect the lift’s balance, so confirm the total with your lift supplier.`,
   };
 }
+
+/** Tests whether a surface that is to be supplied has no mass figure, so that the total is too low. */
+export function isMassPartial(surfaces: SurfaceRow[]): boolean {
+  return surfaces.some(({ massKg, isExisting }) => massKg === null && !isExisting);
+}

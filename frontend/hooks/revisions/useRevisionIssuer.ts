@@ -1,6 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 
 import { useAccount } from '@/contexts/AccountContext';
+import { ExportRefusedError } from '@/domain/quotation/exportRefusedError';
 import {
   buildHistory,
   buildNextRevision,
@@ -29,6 +30,11 @@ export function useRevisionIssuer(): RevisionIssuer {
   }
 
   return async (project, reason) => {
+    if (project.unrecognizedValues) {
+      throw new ExportRefusedError(
+        'This project has a choice that only a newer version can show. Update Liftelier first.',
+      );
+    }
     const content = buildContent(project, await queryClient.ensureQueryData(createCatalogQuery(apiClient)));
     if (getHistory(project).unfetchedCount > 0) {
       await queryClient.prefetchQuery(createRevisionListQuery(apiClient, project.id));

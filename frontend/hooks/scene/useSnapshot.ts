@@ -37,7 +37,7 @@ function evictOldSnapshots(cache: QueryCache): void {
 
 function getCacheOptions(design: CabinDesign | undefined, view: SnapshotView | undefined): CacheOptions {
   return {
-    queryKey: [...SNAPSHOTS_QUERY_KEY, { ...design, lightsOn: true }, view],
+    queryKey: [...SNAPSHOTS_QUERY_KEY, { ...design, lightsOn: true, accessibilityStandard: null }, view],
     staleTime: (query) => (query.state.data?.[0]?.hasAllTextures ? Infinity : 0),
   };
 }

@@ -62,6 +62,23 @@ test('search ignores case and accents', async () => {
   expect(screen.queryByText('Lobby A')).toBeNull();
 });
 
+test('search finds a project by its client, which the row shows', async () => {
+  await renderProjects([lobby, { ...hotel, clientName: 'Harbour Ltd' }]);
+
+  await fillField('Search projects', 'harbour');
+
+  expect(screen.getByText('Harbour Ltd')).toBeOnTheScreen();
+  expect(screen.queryByText('Lobby A')).toBeNull();
+});
+
+test("Export PDF in a row's menu creates a revision", async () => {
+  const { server } = await renderProjects();
+
+  await runLobbyAction('Export PDF');
+
+  expect(server.findRequests('POST /projects/:id/revisions')[0].body.letter).toBe('A');
+});
+
 test('a search without matches says so', async () => {
   await renderProjects();
 

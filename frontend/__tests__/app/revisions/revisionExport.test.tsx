@@ -112,6 +112,15 @@ test('a project with 200 revisions is refused with the reason', async () => {
   expect(adapters.documents.sharePdf).not.toHaveBeenCalled();
 });
 
+test("a project with a newer version's value is not exported with a substitute", async () => {
+  const { adapters } = await renderSummary(startServer([], { mirrorStyle: 'oval' }));
+
+  await pressButton('Export PDF');
+
+  expect(screen.getByText(/Update Liftelier first/)).toBeOnTheScreen();
+  expect(adapters.documents.sharePdf).not.toHaveBeenCalled();
+});
+
 test.each([
   ['the designer', buildUser({ companyName: 'Renamed Ltd', logoFileId: 'logo-2' })],
   ['staff', STAFF_USER],
