@@ -2,7 +2,7 @@ import range from 'lodash/range';
 import { MathUtils } from 'three';
 
 /** A point of the cross-section that is swept around a rectangle or circle. */
-export interface ProfilePoint {
+interface ProfilePoint {
   /** Distance inward from the outline. */
   insetMm: number;
   /** Distance in front of the surface. */

@@ -11,7 +11,7 @@ import {
 } from '@/domain/cabinLayout/shapes';
 
 import type { ShapeWriter } from './partBuilder';
-import type { Profile, ProfilePoint } from './profiles';
+import type { Profile } from './profiles';
 
 export const FRONT_NORMAL: Vector3Tuple = [0, 0, 1];
 /** Keeps a circle's polygon within about 0.5 mm of the true curve. */
