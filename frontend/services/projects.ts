@@ -40,7 +40,7 @@ export async function updateProject(
 export async function deleteProject(
   client: AxiosInstance,
   projectId: string,
-  updatedAt: string,
+  params: { updatedAt: string; lastSeenAt?: string },
 ): Promise<void> {
-  assertNoContent(await client.delete(`/projects/${projectId}`, { params: { updatedAt } }));
+  assertNoContent(await client.delete(`/projects/${projectId}`, { params }));
 }

@@ -1,14 +1,16 @@
-import type { AxiosInstance } from 'axios';
+import { type AxiosInstance, HttpStatusCode } from 'axios';
 import findLast from 'lodash/findLast';
 import omit from 'lodash/omit';
 
 import { expandToGroups, listAssignedFields, PROJECT_FIELDS } from '@/domain/projects/projectFields';
 import { listPrintIds } from '@/domain/projects/projectPrints';
-import { hasFieldError } from '@/services/errors';
+import { getResponseStatus, hasFieldError } from '@/services/errors';
+import { checkFileAccess } from '@/services/files';
 import { createProject, deleteProject, updateProject } from '@/services/projects';
 import { createRevision } from '@/services/revisions';
 import type { Project } from '@/types/api';
 import type { ProjectChanges } from '@/types/design';
+import type { Revision } from '@/types/revisions';
 
 import { formatEditTimestamp, isContentEdit, type QueuedEdit } from './queuedEdit';
 import type { RevisionCache } from './revisionCache';
@@ -59,6 +61,19 @@ export function createEditSender(dependencies: EditSenderDependencies): EditSend
     }
   }
 
+  /** The server would accept a revision without its deleted print, and never link it later. */
+  async function sendRevision(revision: Revision): Promise<void> {
+    const printId = revision.content.project.ceilingUploadId;
+    if (printId) {
+      await checkFileAccess(apiClient, printId).catch((error: unknown) =>
+        getResponseStatus(error) === HttpStatusCode.NotFound
+          ? uploadCachedPrint(printId)
+          : Promise.reject(error),
+      );
+    }
+    await revisionCache.add(await createRevision(apiClient, revision));
+  }
+
   /** The server restores a deleted project if this time is later than the deletion. */
   function findLastUpdateTime(projectId: string): string | undefined {
     const lastUpdate = findLast(
@@ -89,10 +104,10 @@ export function createEditSender(dependencies: EditSenderDependencies): EditSend
           updateProject(apiClient, projectId, { ...changes, updatedAt: timestamp }),
         );
       case 'addRevision':
-        await revisionCache.add(await createRevision(apiClient, operation.revision));
+        await sendRevision(operation.revision);
         return undefined;
       case 'delete':
-        await deleteProject(apiClient, projectId, timestamp);
+        await deleteProject(apiClient, projectId, { updatedAt: timestamp, lastSeenAt: operation.lastSeenAt });
         return undefined;
     }
   };

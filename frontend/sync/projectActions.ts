@@ -94,7 +94,7 @@ export function createProjectActions(dependencies: ProjectActionDependencies): P
   function deleteProject(projectId: string): void {
     const project = getProject(projectId);
     if (project) {
-      enqueueOperation(project, { type: 'delete' });
+      enqueueOperation(project, { type: 'delete', lastSeenAt: project.updatedAt });
     }
   }
 

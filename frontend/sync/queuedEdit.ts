@@ -18,7 +18,7 @@ const operationSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('create'), values: z.custom<InitialProjectValues>(isPlainObject) }),
   z.object({ type: z.literal('update'), changes: z.custom<ProjectChanges>(isPlainObject) }),
   z.object({ type: z.literal('addRevision'), revision: revisionSchema }),
-  z.object({ type: z.literal('delete') }),
+  z.object({ type: z.literal('delete'), lastSeenAt: z.string().optional() }),
 ]);
 
 export const queuedEditSchema = z.object({

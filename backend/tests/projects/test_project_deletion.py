@@ -53,6 +53,14 @@ def test_deletion_not_older_than_the_last_edit_succeeds(client, project, second)
     assert delete_project(client, project.id, second=second).status_code == 204
 
 
+@pytest.mark.parametrize(("seen_second", "expected_status"), [(10, 409), (20, 204)])
+def test_deletion_from_a_fast_clock_overrides_only_seen_edits(client, project, seen_second, expected_status):
+    edit_project(client, project.id, second=20, name="Tower B")
+    times = {"updatedAt": "2999-01-01T00:00:00Z", "lastSeenAt": format_timestamp(seen_second)}
+
+    assert client.delete(f"/projects/{project.id}", query_string=times).status_code == expected_status
+
+
 def test_later_wizard_step_does_not_prevent_deletion(client, project):
     edit_project(client, project.id, second=20, currentStep=3)
 

@@ -17,6 +17,7 @@ import { buildProject } from './factories';
 import { buildErrorResponse } from './fakeApi';
 
 const DESIGN_FIELDS = PROJECT_FIELD_NAMES.filter((name) => PROJECT_FIELDS[name].kind === 'design');
+const CLOCK_TOLERANCE_MS = 60_000;
 const NOT_FOUND = buildErrorResponse(404, 'not_found');
 
 const formatTime = (timeMs: number) => new Date(timeMs).toISOString();
@@ -93,7 +94,8 @@ export function createFakeProjectStore(ownerId: string, projects: Project[]) {
     return { data: projectsById.get(id) };
   }
 
-  function deleteProject(id: string, updatedAt?: string) {
+  function deleteProject(id: string, requestedAt?: string, lastSeenAt = requestedAt) {
+    const updatedAt = Date.parse(requestedAt) > Date.now() + CLOCK_TOLERANCE_MS ? lastSeenAt : requestedAt;
     const project = projectsById.get(id);
     if (!project) {
       return NOT_FOUND;

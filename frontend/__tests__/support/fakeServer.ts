@@ -38,7 +38,7 @@ export function startFakeServer({
   api.on('POST /projects', ({ body }) => projectStore.createProject(body));
   api.on('PATCH /projects/:id', ({ params, body }) => projectStore.updateProject(params.id, body));
   api.on('DELETE /projects/:id', ({ params, query }) =>
-    projectStore.deleteProject(params.id, query.updatedAt),
+    projectStore.deleteProject(params.id, query.updatedAt, query.lastSeenAt),
   );
   api.on('HEAD /files/:id', () => ({ status: 200 }));
   api.on('POST /files', () => {

@@ -1,4 +1,5 @@
 import { onlineManager } from '@tanstack/react-query';
+import { addHours } from 'date-fns/addHours';
 
 import { buildProject } from '@/__tests__/support/factories';
 import { buildErrorResponse, failWithNetworkError } from '@/__tests__/support/fakeApi';
@@ -26,6 +27,21 @@ test("another phone's later edit keeps a project that was deleted offline, with 
   expect(app.getMessages()).toEqual([
     "“Lobby A” wasn't deleted, because it was changed later on another device.",
   ]);
+});
+
+test("a deletion under a fast clock does not override another phone's later edit", async () => {
+  const { server, app } = await launchWithProject(project);
+  const startTimeMs = Date.now();
+  onlineManager.setOnline(false);
+  jest.setSystemTime(addHours(startTimeMs, 6));
+  app.deleteProject(project.id);
+  jest.setSystemTime(startTimeMs + 1000);
+  server.updateProject(project.id, { notes: 'Later', updatedAt: formatTimeFromNow(0) });
+
+  onlineManager.setOnline(true);
+  await flushPromises();
+
+  expect(server.projectsById.has(project.id)).toBe(true);
 });
 
 test("an edit after another phone's deletion restores the whole project", async () => {

@@ -1,4 +1,3 @@
-from datetime import datetime
 from http import HTTPStatus
 from uuid import UUID
 
@@ -16,7 +15,7 @@ from liftelier.schemas.projects import (
     ProjectSchema,
 )
 from liftelier.services.projects import project_lifecycle, project_listing
-from liftelier.services.projects.project_inputs import NewProject, ProjectEdit
+from liftelier.services.projects.project_inputs import NewProject, ProjectDeletion, ProjectEdit
 from liftelier.services.projects.project_listing import ProjectList
 
 blueprint = Blueprint("projects", __name__)
@@ -52,8 +51,8 @@ def edit_project(edit: ProjectEdit, project_id: UUID) -> Project:
 
 
 @blueprint.delete("/projects/<uuid:project_id>")
-@blueprint.arguments(ProjectDeletionSchema(), location="query", as_kwargs=True)
+@blueprint.arguments(ProjectDeletionSchema(), location="query")
 @blueprint.response(204)
-def delete_project(project_id: UUID, updated_at: datetime | None = None) -> None:
+def delete_project(deletion: ProjectDeletion, project_id: UUID) -> None:
     """Delete a project and the files that nothing else links."""
-    project_lifecycle.delete_project(get_current_identity(), project_id, updated_at)
+    project_lifecycle.delete_project(get_current_identity(), project_id, deletion)

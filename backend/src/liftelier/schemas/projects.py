@@ -21,7 +21,7 @@ from liftelier.models.projects import (
 from liftelier.naming import to_camel_case
 from liftelier.schemas.base import CamelCaseSchema, ResponseSchema
 from liftelier.schemas.fields import BoundedInteger, StringEnum, Text, Timestamp
-from liftelier.services.projects.project_inputs import NewProject, ProjectEdit
+from liftelier.services.projects.project_inputs import NewProject, ProjectDeletion, ProjectEdit
 
 MAX_NAME_LENGTH = 60
 MIN_DOOR_MARGIN_MM = 100
@@ -213,6 +213,13 @@ class ProjectSchema(ProjectSummarySchema, ProjectFieldsSchema):
 
 class ProjectDeletionSchema(CamelCaseSchema):
     updated_at = Timestamp(metadata={"description": "The time of the deletion. A later edit prevents it."})
+    last_seen_at = Timestamp(
+        metadata={"description": "The project's updatedAt as the caller saw it. Replaces a future updatedAt."}
+    )
+
+    @post_load
+    def build_deletion(self, values: dict[str, Any], **_kwargs: Any) -> ProjectDeletion:
+        return ProjectDeletion(**values)
 
 
 class ProjectListQuerySchema(CamelCaseSchema):

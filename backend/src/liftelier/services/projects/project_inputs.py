@@ -20,6 +20,12 @@ class ProjectEdit:
     changes: FieldValues
 
 
+@dataclass(frozen=True)
+class ProjectDeletion:
+    updated_at: datetime | None = None
+    last_seen_at: datetime | None = None
+
+
 def get_id(values: FieldValues, field: str) -> UUID | None:
     """Return the id that `values` assigns to `field`, or None if it is absent or cleared."""
     value = values.get(field)

@@ -14,7 +14,7 @@ from liftelier.services.accounts.identity import Identity, lock_user
 from liftelier.services.database import transaction
 from liftelier.services.files import file_storage
 from liftelier.services.projects import project_files, project_merge
-from liftelier.services.projects.project_inputs import NewProject, ProjectEdit
+from liftelier.services.projects.project_inputs import NewProject, ProjectDeletion, ProjectEdit
 from liftelier.services.projects.project_options import resolve_options
 from liftelier.services.tickets import ticket_threads
 
@@ -72,10 +72,11 @@ def edit_project(identity: Identity, project_id: UUID, edit: ProjectEdit) -> Pro
 
 
 @transaction()
-def delete_project(identity: Identity, project_id: UUID, updated_at: datetime | None) -> None:
-    """Delete the project unless it was edited after `updated_at`."""
+def delete_project(identity: Identity, project_id: UUID, deletion: ProjectDeletion) -> None:
+    """Delete the project unless it was edited after `deletion`."""
     lock_user(identity)
     project = lock_project(identity, project_id)
+    updated_at = project_merge.resolve_deletion_time(deletion)
     if updated_at and project.updated_at - updated_at >= API_TIME_RESOLUTION:
         message = f"Project {project_id} was edited after updatedAt={updated_at.isoformat()}."
         raise ApiError(HTTPStatus.CONFLICT, ErrorCode.CONFLICT, message)

@@ -6,7 +6,7 @@ from liftelier.clock import get_current_time
 from liftelier.models.project_fields import FieldKind
 from liftelier.models.projects import PROJECT_FIELDS, Project, ProjectStatus, WallSide
 from liftelier.services.hashing import compute_hash
-from liftelier.services.projects.project_inputs import FieldValues, ProjectEdit
+from liftelier.services.projects.project_inputs import FieldValues, ProjectDeletion, ProjectEdit
 
 STATUS_GROUP = PROJECT_FIELDS["status"].group
 THUMBNAIL_GROUP = PROJECT_FIELDS["thumbnail_file_id"].group
@@ -15,6 +15,7 @@ AUXILIARY_GROUPS = {field.group for field in PROJECT_FIELDS.values() if field.ki
 # A phone repeats only its latest request, so a short history is enough.
 CLAMPED_EDIT_HISTORY_LENGTH = 50
 EDIT_HASH_LENGTH = 16
+CLOCK_TOLERANCE = timedelta(minutes=1)
 
 
 def resolve_edit_time(project: Project, edit: ProjectEdit) -> datetime | None:
@@ -32,6 +33,15 @@ def resolve_edit_time(project: Project, edit: ProjectEdit) -> datetime | None:
     project.clamped_edit_hashes = [*project.clamped_edit_hashes, edit_hash][-CLAMPED_EDIT_HISTORY_LENGTH:]
     # Consecutive clamped edits keep their order even if the server's clock does not advance between them.
     return max(now, _get_latest_time(project, set(project.group_timestamps)) + timedelta.resolution)
+
+
+def resolve_deletion_time(deletion: ProjectDeletion) -> datetime | None:
+    """Return the time at which the deletion counts, or None if it is unconditional.
+
+    A fast clock does not tell whether the deletion followed other edits, so it overrides only those seen.
+    """
+    is_clock_fast = deletion.updated_at and deletion.updated_at > get_current_time() + CLOCK_TOLERANCE
+    return deletion.last_seen_at if is_clock_fast and deletion.last_seen_at else deletion.updated_at
 
 
 def select_newer_changes(project: Project, changes: FieldValues, edit_time: datetime) -> FieldValues:
