@@ -21,7 +21,7 @@ interface DetailsCabinProps {
 export function DetailsCabin({ design, part, height, topInset }: DetailsCabinProps): ReactNode {
   const { width } = useWindowDimensions();
   const [hasRenderer, setHasRenderer] = useState(true);
-  const { preset, facedWall, ...partFraming } = getDetailsView(part, resolveCabin(design));
+  const { preset, facedWall, isDoorOpen, ...partFraming } = getDetailsView(part, resolveCabin(design));
   const view = {
     design,
     preset,
@@ -34,6 +34,7 @@ export function DetailsCabin({ design, part, height, topInset }: DetailsCabinPro
       {/* The dimension lines are drawn for a fixed camera. */}
       <CabinView
         {...view}
+        isDoorOpen={isDoorOpen}
         isInteractive={part !== 'size'}
         onUnavailable={() => setHasRenderer(false)}
         style={layoutStyles.fill}

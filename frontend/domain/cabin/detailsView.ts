@@ -12,6 +12,7 @@ export type EditedPart = 'size' | 'frontDoor' | 'secondEntrance' | Fitting | 'no
 interface DetailsView extends Omit<CameraFraming, 'topInsetFraction'> {
   preset: CameraPreset;
   facedWall?: 'left' | 'right';
+  isDoorOpen?: boolean;
 }
 
 /** The part that each section opens on. */
@@ -60,9 +61,10 @@ export function getDetailsView(part: EditedPart, cabin: BuildableCabin): Details
   switch (part) {
     case 'size':
       // The margin holds the dimension lines.
-      return { ...WHOLE_CABIN, zoom: 0.88 };
+      return { ...WHOLE_CABIN, zoom: 0.85 };
     case 'frontDoor':
-      return { preset: 'entrance', zoom: 1.05 };
+      // The view follows the door, so its position shows only in the cabin behind it.
+      return { preset: 'entrance', isDoorOpen: true, zoom: 1.05 };
     case 'secondEntrance':
       return { ...WHOLE_CABIN, facedWall: findFacedWall(cabin, [cabin.secondEntranceWall]) };
     case 'trim':

@@ -13,7 +13,7 @@ import { type CabinLayout, type EntranceLayout, WALL_NAMES, type WallName } from
 import { createThemedStyles } from '@/hooks/ui/createThemedStyles';
 import type { CabinSize } from '@/types/design';
 
-const PLAN_SIZE_POINTS = 88;
+const PLAN_SIZE_POINTS = 80;
 const PLAN_MARGIN_POINTS = 18;
 const LEAF_STROKE_POINTS = 3.5;
 const ARROW_POINTS = { offset: 11, halfLength: 7, head: 3.5 };

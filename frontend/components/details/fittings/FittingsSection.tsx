@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { ChoiceTile } from '@/components/details/ChoiceTile';
 import type { SectionProps } from '@/components/details/types';
 import { Divider } from '@/components/ui/Divider';
+import { useIsLargeText } from '@/components/ui/useIsLargeText';
 import { spacing } from '@/config/theme';
 import { type Fitting, FITTINGS } from '@/domain/cabin/detailsView';
 
@@ -33,6 +34,7 @@ interface FittingsSectionProps extends SectionProps {
 
 /** Shows the choices of one fitting at a time. */
 export function FittingsSection({ fitting, onEditPart, ...sectionProps }: FittingsSectionProps): ReactNode {
+  const isLargeText = useIsLargeText();
   const { cabin } = sectionProps.layout;
   const { Fields } = PANELS[fitting];
 
@@ -45,7 +47,7 @@ export function FittingsSection({ fitting, onEditPart, ...sectionProps }: Fittin
         keyboardShouldPersistTaps="handled"
         showsHorizontalScrollIndicator={false}
         style={styles.scroller}
-        contentContainerStyle={styles.fittings}
+        contentContainerStyle={[styles.fittings, isLargeText && { gap: spacing.lg }]}
       >
         {FITTINGS.map((name) => {
           const { label, drawing } = PANELS[name];

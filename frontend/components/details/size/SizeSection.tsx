@@ -78,6 +78,6 @@ export function SizeSection({ draft, design }: SizeSectionProps): ReactNode {
 const styles = StyleSheet.create({
   section: { gap: spacing.md },
   row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm, rowGap: spacing.md },
-  heading: { alignItems: 'center', justifyContent: 'space-between', marginBottom: -spacing.sm },
+  heading: { alignItems: 'center', justifyContent: 'space-between', marginBottom: -spacing.xs },
   field: { flexGrow: 1, flexShrink: 1 },
 });
