@@ -12,6 +12,7 @@ def connect_to_memory() -> sqlite3.Connection:
     # isolation_level=None disables the driver's implicit transactions in favor of begin_transaction.
     connection = sqlite3.connect(":memory:", check_same_thread=False, isolation_level=None)
     connection.execute("PRAGMA foreign_keys=ON")
+    connection.create_function("pg_try_advisory_xact_lock", 1, lambda _key: True)
     return connection
 
 

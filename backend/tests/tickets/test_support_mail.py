@@ -101,6 +101,28 @@ def test_duplicate_tasks_send_one_mail(ticket_from_broker_outage, run_task, sent
     assert len(sent_mail) == 1
 
 
+@pytest.mark.usefixtures("ticket_from_broker_outage")
+def test_mail_is_not_repeated_while_its_acknowledgement_is_awaited(run_task):
+    retry_mail = partial(run_task, "enqueue_pending_mail")
+
+    with patch.object(
+        VerifiedConnection, "send", side_effect=lambda _: run_in_parallel([retry_mail])
+    ) as send:
+        retry_mail()
+
+    assert send.call_count == 1
+
+
+@pytest.mark.usefixtures("ticket_from_broker_outage")
+def test_account_can_be_deleted_while_its_mail_is_being_sent(client, run_task):
+    delete_account = partial(client.delete, "/me")
+
+    with patch.object(VerifiedConnection, "send", side_effect=lambda _: run_in_parallel([delete_account])):
+        run_task("enqueue_pending_mail")
+
+    assert client.get("/me").status_code == 401
+
+
 def test_deleted_message_sends_no_mail(run_task, sent_mail):
     run_task("send_support_mail", str(uuid4()))
 

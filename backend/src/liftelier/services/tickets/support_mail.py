@@ -1,7 +1,7 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import func, select, update
 
 from liftelier.clients.mail import send_mail
 from liftelier.clients.task_queue import TaskName, enqueue_task
@@ -19,10 +19,12 @@ RETRY_PERIOD = timedelta(days=5)
 @transaction()
 def send_notification(message_id: UUID) -> None:
     """Mail a user's message to support, unless it is deleted, mailed, or being mailed by another worker."""
-    message = db.session.get(TicketMessage, message_id, with_for_update={"skip_locked": True})
+    if not _try_lock_delivery(message_id):
+        return
+    message = db.session.get(TicketMessage, message_id)
     if message and message.is_mail_pending:
         send_mail(get_config().support_email, format_subject(message), format_body(message))
-        message.is_mail_pending = False
+        db.session.execute(update(TicketMessage).filter_by(id=message_id).values(is_mail_pending=False))
 
 
 def enqueue_pending_notifications() -> None:
@@ -33,3 +35,9 @@ def enqueue_pending_notifications() -> None:
     )
     for message_id in db.session.scalars(statement):
         enqueue_task(TaskName.SEND_SUPPORT_MAIL, str(message_id))
+
+
+def _try_lock_delivery(message_id: UUID) -> bool:
+    """Take an advisory lock. A row lock would make an account's deletion wait for a slow mail server."""
+    lock_key = int.from_bytes(message_id.bytes[:8], signed=True)
+    return bool(db.session.scalar(select(func.pg_try_advisory_xact_lock(lock_key))))
