@@ -3,7 +3,8 @@ import type { LocalImage } from './design';
 export type ImageSource = 'gallery' | 'camera';
 
 /** The upload purposes for which the user picks an image. */
-export type ImagePurpose = 'ceilingPrint' | 'ticketAttachment' | 'companyLogo' | 'catalogTexture';
+export type ImagePurpose =
+  'ceilingPrint' | 'ticketAttachment' | 'companyLogo' | 'catalogTexture' | 'materialPhoto';
 
 /** A file as the system picker returned it. `width` and `height` are 0 when the picker could not read them. */
 export interface PickedFile extends LocalImage {

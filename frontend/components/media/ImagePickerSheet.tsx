@@ -16,6 +16,7 @@ const TITLES: Record<ImagePurpose, string> = {
   companyLogo: 'Upload logo',
   ticketAttachment: 'Add an image',
   catalogTexture: 'Upload texture',
+  materialPhoto: 'Photo of your sample',
 };
 
 interface ImagePickerSheetProps {
