@@ -97,7 +97,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderBottomColor: lightColors.onSurface,
   },
   name: { flex: 1, lineHeight: 16, color: lightColors.onSurface },
-  contact: { maxWidth: '42%', fontSize: 9, lineHeight: 12, color: lightColors.onSurfaceVariant },
+  contact: { maxWidth: '48%', fontSize: 8, lineHeight: 11, color: lightColors.onSurfaceVariant },
   title: { color: lightColors.onSurface },
   picture: { height: 80 },
 }));

@@ -62,8 +62,8 @@ const styles = StyleSheet.create({
   overview: { gap: spacing.md },
   row: { flexDirection: 'row' },
   picture: { height: 172, borderRadius: radii.control },
-  narrowPicture: { width: '40%' },
+  narrowPicture: { width: '37%' },
   texts: { flexShrink: 1, justifyContent: 'center', gap: spacing.xs },
-  swatches: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs, marginTop: spacing.xs },
-  swatch: { width: 32, height: 32, borderRadius: radii.small },
+  swatches: { flexDirection: 'row', gap: spacing.xs, marginTop: spacing.xs },
+  swatch: { width: 32, flexShrink: 1, aspectRatio: 1, borderRadius: radii.small },
 });

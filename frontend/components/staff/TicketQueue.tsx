@@ -55,4 +55,4 @@ export function TicketQueue({ filter, onFilterChange }: TicketQueueProps): React
   );
 }
 
-const styles = StyleSheet.create({ filter: { paddingBottom: spacing.sm } });
+const styles = StyleSheet.create({ filter: { gap: 2, paddingBottom: spacing.sm } });

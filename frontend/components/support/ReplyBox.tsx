@@ -50,7 +50,7 @@ export function ReplyBox({ ticket, viewerRole, hasRefreshFailed, onRefresh }: Re
           tone="error"
           icon="alert-circle"
           title="Not sent."
-          message={isOffline ? "You're offline. Your reply is kept here." : describeError(sendError)}
+          message={isOffline ? "You're offline." : describeError(sendError)}
           action={draft.isValid ? { label: 'Retry', onPress: draft.sendReply } : undefined}
           style={styles.notice}
         />

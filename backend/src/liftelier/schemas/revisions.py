@@ -36,8 +36,8 @@ class JsonDocument(fields.Nested):
     def _deserialize(self, *args: Any, **kwargs: Any) -> Any:
         return convert_to_json(super()._deserialize(*args, **kwargs))
 
-    def _serialize(self, nested_obj: Any, *args: Any, **kwargs: Any) -> Any:
-        return nested_obj
+    def _serialize(self, value: Any, attr: str | None, obj: Any, **kwargs: Any) -> Any:
+        return value
 
 
 class ChangeList(fields.List[str]):

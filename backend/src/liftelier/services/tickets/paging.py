@@ -27,7 +27,7 @@ class Page(Generic[Item]):
 
 
 def load_page(
-    statement: Select[tuple[Item]],
+    statement: Select[Item],
     sort_columns: tuple[InstrumentedAttribute[datetime], InstrumentedAttribute[UUID]],
     cursor: Cursor | None,
     page_size: int,
