@@ -86,6 +86,9 @@ export interface CameraFraming {
 
 export type DetailsSection = 'size' | 'entrances' | 'fittings' | 'notes';
 
+/** A panel of the Fittings section. */
+export type Fitting = 'trim' | 'handrail' | 'mirror' | 'bumperRail' | 'controlPanel' | 'light';
+
 export type LengthUnits = 'millimeters' | 'inches';
 
 /** An image readable without the network, with its exact size in pixels. */

@@ -2,7 +2,7 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { Surface } from './api';
-import type { CameraPreset, DetailsSection, WallSide } from './design';
+import type { CameraPreset, DetailsSection, Fitting, WallSide } from './design';
 import type { PreparedImage } from './images';
 
 export type TabParamList = {
@@ -16,8 +16,11 @@ export type StackParamList = {
   SignIn: undefined;
   CodeEntry: { phone: string; resendAfterSeconds: number };
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
-  /** `step` is from 1 to 4 and defaults to the project's current step. `walls` defaults to all. */
-  Wizard: { projectId: string; step?: number; walls?: WallSide[] };
+  /**
+   * `step` is from 1 to 4 and defaults to the project's current step. `walls` defaults to all.
+   * With `isSingleStep`, "Done" returns to the previous screen.
+   */
+  Wizard: { projectId: string; step?: number; walls?: WallSide[]; isSingleStep?: boolean };
   Visualizer: ({ projectId: string } | { revisionId: string }) & { preset?: CameraPreset };
   Summary: { projectId: string };
   JobDetails: { projectId: string };
@@ -25,7 +28,8 @@ export type StackParamList = {
   Revision: { revisionId: string; previousRevisionId?: string };
   QuoteRequest: { projectId: string };
   CompanyDetails: undefined;
-  CabinDetails: { projectId: string; section?: DetailsSection };
+  /** `fitting` opens the Fittings section on that panel. */
+  CabinDetails: { projectId: string; section?: DetailsSection; fitting?: Fitting };
   Compare: { projectIds: string[] };
   /** Without `image`, the screen reframes the project's current print. */
   PrintFraming: { projectId: string; image?: PreparedImage };

@@ -19,6 +19,7 @@ export function WizardScreen({ route }: ScreenProps<'Wizard'>): ReactNode {
       project={project}
       initialStep={initialStep}
       initialWalls={route.params.walls ?? WALL_SIDES}
+      isSingleStep={route.params.isSingleStep ?? false}
     />
   );
 }

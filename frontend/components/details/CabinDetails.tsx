@@ -8,7 +8,7 @@ import { useDiscardGuard } from '@/components/ui/modals/useDiscardGuard';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { VisualizerHeader } from '@/components/visualizer/VisualizerHeader';
 import { sizes, spacing } from '@/config/theme';
-import { getFieldPart, getPartSection, SECTION_PARTS } from '@/domain/cabin/detailsView';
+import { type EditedPart, getFieldPart, getPartSection, SECTION_PARTS } from '@/domain/cabin/detailsView';
 import { resolveCabin } from '@/domain/cabinLayout/resolveCabin';
 import { useCabinDesign } from '@/hooks/design/useCabinDesign';
 import { useCabinDetailsDraft } from '@/hooks/design/useCabinDetailsDraft';
@@ -30,15 +30,15 @@ const SECTION_CHOICES: Choice<DetailsSection>[] = [
 
 interface CabinDetailsProps {
   project: Project;
-  initialSection: DetailsSection;
+  initialPart: EditedPart;
 }
 
 /** Size & fittings: a draft of everything outside the four steps, in a sheet below a live preview. */
-export function CabinDetails({ project, initialSection }: CabinDetailsProps): ReactNode {
+export function CabinDetails({ project, initialPart }: CabinDetailsProps): ReactNode {
   const styles = useStyles();
   const headerHeight = useSafeAreaInsets().top + spacing.sm + sizes.touchTarget;
   const previewHeight = usePreviewHeight(headerHeight);
-  const [part, setPart] = useState(SECTION_PARTS[initialSection]);
+  const [part, setPart] = useState(initialPart);
   const draft = useCabinDetailsDraft(project);
   // The lights are on to show their color.
   const design = useCabinDesign({ ...draft.values, lightsOn: true });

@@ -2,6 +2,8 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import useLatestCallback from 'use-latest-callback';
 
+import { Button } from '@/components/ui/Button';
+import { Footer } from '@/components/ui/Footer';
 import { Screen } from '@/components/ui/Screen';
 import { SURFACE_LABELS } from '@/domain/design/designLabels';
 import {
@@ -35,9 +37,11 @@ interface WizardProps {
   project: EditableProject;
   initialStep: WizardStep;
   initialWalls: readonly WallSide[];
+  /** Offers only `initialStep`, and then returns to the previous screen. */
+  isSingleStep: boolean;
 }
 
-export function Wizard({ project, initialStep, initialWalls }: WizardProps): ReactNode {
+export function Wizard({ project, initialStep, initialWalls, isSingleStep }: WizardProps): ReactNode {
   const navigation = useNavigation();
   const { editProject, finishProject } = useProjectActions();
   const { catalog, error, refresh } = useCatalog();
@@ -48,7 +52,7 @@ export function Wizard({ project, initialStep, initialWalls }: WizardProps): Rea
   const [revertCount, setRevertCount] = useState(0);
   const wallTarget = useWallTarget(project.secondEntranceWall, initialWalls);
   const canContinue = hasSelection(project, step.surface);
-  const previousStep = findStep(step.number - 1);
+  const previousStep = isSingleStep ? undefined : findStep(step.number - 1);
   const nextStep = findStep(step.number + 1);
 
   const openStep = useLatestCallback((targetStep: WizardStep) => {
@@ -88,7 +92,7 @@ export function Wizard({ project, initialStep, initialWalls }: WizardProps): Rea
   return (
     <Screen>
       <WizardHeader projectId={project.id} name={project.name} />
-      <StepBar values={project} currentStep={step} onOpenStep={openStep} />
+      {!isSingleStep && <StepBar values={project} currentStep={step} onOpenStep={openStep} />}
       {catalog && design ? (
         <WizardBody>
           <WizardCabin
@@ -107,13 +111,19 @@ export function Wizard({ project, initialStep, initialWalls }: WizardProps): Rea
               surface={step.surface}
               wallTarget={wallTarget}
             />
-            <WizardFooter
-              key={step.number}
-              isLastStep={!nextStep}
-              canContinue={canContinue}
-              onBack={openPreviousStep}
-              onContinue={goForward}
-            />
+            {isSingleStep ? (
+              <Footer hasDivider={false}>
+                <Button label="Done" trailingIcon="checkmark" onPress={() => navigation.goBack()} />
+              </Footer>
+            ) : (
+              <WizardFooter
+                key={step.number}
+                isLastStep={!nextStep}
+                canContinue={canContinue}
+                onBack={openPreviousStep}
+                onContinue={goForward}
+              />
+            )}
           </WizardPanel>
         </WizardBody>
       ) : (

@@ -1,10 +1,16 @@
 import type { BuildableCabin } from '@/domain/cabinLayout/types';
-import type { CameraFraming, CameraPreset, DetailsSection, WallSide } from '@/types/design';
+import type { CameraFraming, CameraPreset, DetailsSection, Fitting, WallSide } from '@/types/design';
 
 import type { DetailsField } from './detailsInput';
 
-export const FITTINGS = ['trim', 'handrail', 'mirror', 'bumperRails', 'controlPanel', 'light'] as const;
-export type Fitting = (typeof FITTINGS)[number];
+export const FITTINGS: readonly Fitting[] = [
+  'trim',
+  'handrail',
+  'mirror',
+  'bumperRail',
+  'controlPanel',
+  'light',
+];
 
 /** What the user is editing in Size & fittings. */
 export type EditedPart = 'size' | 'frontDoor' | 'secondEntrance' | Fitting | 'notes';
@@ -73,7 +79,7 @@ export function getDetailsView(part: EditedPart, cabin: BuildableCabin): Details
       return createCloseUp(cabin.handrailWalls, 1000, 2.9);
     case 'mirror':
       return createCloseUp([cabin.mirrorWall], 1450, 2);
-    case 'bumperRails':
+    case 'bumperRail':
       return createCloseUp([], 480, 2);
     case 'controlPanel':
       return createCloseUp([cabin.controlPanelWall], 1260, 2.7);

@@ -6,7 +6,8 @@ import type { SectionProps } from '@/components/details/types';
 import { Divider } from '@/components/ui/Divider';
 import { useIsLargeText } from '@/components/ui/useIsLargeText';
 import { spacing } from '@/config/theme';
-import { type Fitting, FITTINGS } from '@/domain/cabin/detailsView';
+import { FITTINGS } from '@/domain/cabin/detailsView';
+import type { Fitting } from '@/types/design';
 
 import { BumperRailFields } from './BumperRailFields';
 import { ControlPanelFields } from './ControlPanelFields';
@@ -22,7 +23,7 @@ const PANELS: Record<Fitting, { label: string; drawing?: DrawingName; Fields: Co
     trim: { label: 'Trim', Fields: TrimFields },
     handrail: { label: 'Handrail', drawing: 'roundHandrail', Fields: HandrailFields },
     mirror: { label: 'Mirror', drawing: 'halfMirror', Fields: MirrorFields },
-    bumperRails: { label: 'Bumpers', drawing: 'twoBumperRails', Fields: BumperRailFields },
+    bumperRail: { label: 'Bumpers', drawing: 'twoBumperRails', Fields: BumperRailFields },
     controlPanel: { label: 'Controls', drawing: 'controlPlate', Fields: ControlPanelFields },
     light: { label: 'Light', drawing: 'warmLight', Fields: LightFields },
   };
