@@ -47,8 +47,8 @@ interface CabinScene {
    * previous reflections, which is much faster. Each room is captured by the first frame that shows it.
    */
   invalidateReflections(): void;
-  /** Draws to `target`, or to the screen. Draws nothing before the first `setDesign`. */
-  render(pose: CameraPose, target?: WebGLRenderTarget | null): void;
+  /** Draws to `target`, or to the screen, once there is a design. A draft has less detailed reflections. */
+  render(pose: CameraPose, target?: WebGLRenderTarget | null, isDraft?: boolean): void;
 }
 
 interface DrawnState extends SceneState {
@@ -130,7 +130,7 @@ export function createCabinScene(renderer: WebGLRenderer): CabinScene {
     }
   }
 
-  function render(pose: CameraPose, target: WebGLRenderTarget | null = null): void {
+  function render(pose: CameraPose, target: WebGLRenderTarget | null = null, isDraft = false): void {
     if (!state) {
       return;
     }
@@ -165,7 +165,7 @@ export function createCabinScene(renderer: WebGLRenderer): CabinScene {
         (group) => group !== layout.cabin.mirrorWall,
       );
       setLandingOpacity(materials, rooms, 1);
-      renderMirrorPass(graph, mirror, { camera, worldToClip, size }, mirroredGroups);
+      renderMirrorPass(graph, mirror, { camera, worldToClip, size, isDraft }, mirroredGroups);
     }
 
     const visibleGroups =
@@ -173,7 +173,7 @@ export function createCabinScene(renderer: WebGLRenderer): CabinScene {
         ? listCutawayGroups(camera.position, bounds.cabin, hasLanding)
         : listRoomGroups(hasCabin, hasLanding);
     setLandingOpacity(materials, rooms, hasLanding ? landingOpacity : 1);
-    graph.renderPass({ worldToClip, eyePosition: camera.position, visibleGroups });
+    graph.renderPass({ worldToClip, eyePosition: camera.position, visibleGroups, isDraft });
   }
 
   return {

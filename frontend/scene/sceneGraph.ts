@@ -13,6 +13,8 @@ interface Pass {
   /** Multiplies the radiance before it is encoded. */
   radianceScale?: Color;
   isCapturePass?: boolean;
+  /** Takes fewer samples of the capture. */
+  isDraft?: boolean;
 }
 
 export interface SceneGraph {
@@ -39,6 +41,7 @@ export function createSceneGraph(renderer: WebGLRenderer): SceneGraph {
     eyePosition: new Vector3(),
     radianceScale: UNIT_SCALE,
     isCapturePass: false,
+    isDraft: false,
     visibleGroupMask: 0,
   });
   const materials = createMaterials(passUniforms.uniforms, rooms);
@@ -50,10 +53,17 @@ export function createSceneGraph(renderer: WebGLRenderer): SceneGraph {
       visibleGroups,
       radianceScale = UNIT_SCALE,
       isCapturePass = false,
+      isDraft = false,
     } = pass;
     camera.projectionMatrix = worldToClip;
     camera.layers.mask = computeGroupMask(visibleGroups);
-    passUniforms.set({ eyePosition, radianceScale, isCapturePass, visibleGroupMask: camera.layers.mask });
+    passUniforms.set({
+      eyePosition,
+      radianceScale,
+      isCapturePass,
+      isDraft,
+      visibleGroupMask: camera.layers.mask,
+    });
     // Downlights are reflected as analytic highlights; a capture would blur them into blotches.
     materials.downlight.visible = !isCapturePass;
     materials.glow.visible = !isCapturePass;

@@ -81,7 +81,7 @@ export const FINISH_STRUCT = definePackedStruct<FinishValues>('finish', {
   waviness: 0,
   neutrality: 0,
   bandStrength: 0,
-  bandFrequencies: [6.6, 0],
+  bandFrequencies: [6.2, 0],
   viewSlopeBias: 0,
   reflectionContrast: 0,
   sheenStrength: 0,

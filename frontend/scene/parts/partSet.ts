@@ -1,4 +1,4 @@
-import { Mesh, type Matrix4, type Object3D } from 'three';
+import { Mesh, type Object3D } from 'three';
 
 import { computeGroupMask, PART_GROUPS, type Part, type PartGroup } from './part';
 import { buildVertexData } from '../geometry/partBuilder';

@@ -22,6 +22,7 @@ interface View {
   worldToClip: Matrix4;
   /** In pixels. */
   size: Vector2;
+  isDraft: boolean;
 }
 
 /** Returns the pixels that `mirror` can cover: the whole viewport if it is partly behind the eye. */
@@ -72,7 +73,13 @@ export function renderMirrorPass(
   renderer.setScissorTest(true);
   // The reflection reverses the winding of every triangle.
   renderer.state.setCullFace(CullFaceFront);
-  renderPass({ worldToClip, eyePosition, visibleGroups, radianceScale: MIRROR_REFLECTANCE });
+  renderPass({
+    worldToClip,
+    eyePosition,
+    visibleGroups,
+    radianceScale: MIRROR_REFLECTANCE,
+    isDraft: view.isDraft,
+  });
   renderer.state.setCullFace(CullFaceBack);
   renderer.clearDepth();
   renderer.setScissorTest(false);

@@ -1,4 +1,4 @@
-import type { Texture, WebGLRenderer } from 'three';
+import type { Texture, WebGLRenderer, WebGLRenderTarget } from 'three';
 
 import type { CabinDesign } from '@/types/design';
 import type { PixelSize } from '@/types/graphics';
@@ -41,10 +41,12 @@ export function createFrameRenderer(renderer: WebGLRenderer): FrameRenderer {
       }
       isFirstFrame = false;
       const renderSize = computeRenderSize(size, quality);
+      const draw = (target: WebGLRenderTarget | null): void =>
+        scene.render(pose, target, quality === 'draft');
       if (renderSize.width === size.width) {
-        scene.render(pose);
+        draw(null);
       } else {
-        resampler.render(renderSize, (target) => scene.render(pose, target), null);
+        resampler.render(renderSize, draw, null);
       }
     },
   };

@@ -11,6 +11,8 @@ interface FrameSchedulerOptions {
 
 export interface FrameScheduler {
   requestFrame(): void;
+  /** Draws at once if the last frame was final, which saves the wait for the next display refresh. */
+  requestImmediateFrame(): void;
   /** Cancels the scheduled frame and ignores later requests. */
   dispose(): void;
 }
@@ -22,10 +24,12 @@ export function createFrameScheduler({
   drawFrame,
 }: FrameSchedulerOptions): FrameScheduler {
   let isDraftScheduled = false;
+  let isIdle = false;
   let isDisposed = false;
   let finalFrameTimer: ReturnType<typeof setTimeout> | undefined;
 
   function drawFinalFrame(): void {
+    isIdle = true;
     if (canDraw()) {
       drawFrame('final');
     }
@@ -47,10 +51,20 @@ export function createFrameScheduler({
   }
 
   function requestFrame(): void {
+    isIdle = false;
     clearTimeout(finalFrameTimer);
     if (!isDraftScheduled) {
       isDraftScheduled = true;
       requestAnimationFrame(drawDraftFrame);
+    }
+  }
+
+  function requestImmediateFrame(): void {
+    if (isIdle) {
+      isIdle = false;
+      drawDraftFrame();
+    } else {
+      requestFrame();
     }
   }
 
@@ -59,5 +73,5 @@ export function createFrameScheduler({
     clearTimeout(finalFrameTimer);
   }
 
-  return { requestFrame, dispose };
+  return { requestFrame, requestImmediateFrame, dispose };
 }

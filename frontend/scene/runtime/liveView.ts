@@ -61,7 +61,7 @@ export function createLiveView({
         isLoadingTextures = isLoading;
         hasDesign = true;
         pendingDesign = design;
-        scheduler.requestFrame();
+        scheduler.requestImmediateFrame();
       },
     });
   }

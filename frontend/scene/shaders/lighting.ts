@@ -7,7 +7,7 @@ const float HIGHLIGHT_ENERGY = 0.55;
 const float MAX_HIGHLIGHT = 50.0;
 const float EMITTER_RECESS = 0.03; // Of the cove and the area light, above the ceiling's face.
 const float COVE_WASH_STRETCH = 1.7; // Lengthens the wash, as the light scattered inside a real cove does.
-const float METAL_COVE_FACTOR = 0.4; // At the physical 1, the transom of a pale metal door is overexposed.
+const vec2 METAL_COVE_FACTORS = vec2(0.7, 0.4); // At 1, the transom of a pale metal door is overexposed.
 // A narrower lobe resolves the shape of strips and rings, which the capture has and one rectangle has not.
 const vec2 AREA_HIGHLIGHT_SLOPES = vec2(0.01, 0.09);
 // Ambient light that favors one direction separates adjoining walls of the same finish.
@@ -76,7 +76,7 @@ vec2 computeCoveLight(Surface surface, Footprint footprint, float height) {
   float washHeight = height / COVE_WASH_STRETCH;
   float formFactor = dot(surface.normal, computeFormFactors(outline, washHeight) - computeFormFactors(body, washHeight));
   float highlight = integrateFootprint(footprint, outline) - integrateFootprint(footprint, body);
-  return room.coveRadiance * mix(1.0, METAL_COVE_FACTOR, surface.metalness) * vec2(max(formFactor, 0.0), highlight);
+  return room.coveRadiance * mix(vec2(1.0), METAL_COVE_FACTORS, surface.metalness) * vec2(max(formFactor, 0.0), highlight);
 }
 
 vec2 computeDownlights(Surface surface) {

@@ -42,11 +42,15 @@ ${reflectionFunctions}
 ${studioLightFunctions}
 
 const float UNCAPTURED_ROOM_ALBEDO = 0.8;
+const float MAX_DRAFT_REFLECTION_ROUGHNESS = 0.35;
 
 vec3 computeReflection(Surface surface, Lighting lighting, RoomHit hit) {
   vec3 neutralLight = UNCAPTURED_ROOM_ALBEDO * lighting.irradiance;
   vec3 reflection = neutralLight;
-  if (hasCapture && finish.reflectance + finish.metalness > 0.0) {
+  bool isFaint = finish.metalness == 0.0 && finish.roughness > MAX_DRAFT_REFLECTION_ROUGHNESS;
+  if (isDraft && isFaint) {
+    reflection = room.wallColor * lighting.irradiance;
+  } else if (hasCapture && finish.reflectance + finish.metalness > 0.0) {
     reflection = addHandrailReflection(sampleRoom(surface, hit), surface);
   }
   return addStudioLight(reflection, neutralLight, surface) * mix(1.0, lighting.visibility, surface.roughness);

@@ -4,6 +4,8 @@ import { METERS_PER_MM } from '../units';
 
 /** The room as a surface reflects it, without the lamps' highlights. Lengths are metres. */
 export const reflectionFunctions = /* glsl */ `
+uniform bool isDraft;
+
 const float MAX_MIRROR_ROUGHNESS = 0.05;
 const int MAX_BOUNCE_COUNT = 3;
 const float MIRROR_REFLECTANCE = 0.86;
@@ -43,10 +45,12 @@ RoomHit traceRoom(vec3 direction) {
 }
 
 // The mip level blurs by the lobe's width along the grain; two more samples widen it across the grain.
+// A draft takes one sample, at the mean of the two widths.
 vec3 sampleRoom(Surface surface, RoomHit hit) {
-  float level = computeCaptureLevel(BLUR_WIDTH_PER_SLOPE * surface.lobeSlopes.x * (hit.rayLength + MIN_BLUR_RAY_LENGTH));
+  float slope = isDraft ? sqrt(surface.lobeSlopes.x * surface.lobeSlopes.y) : surface.lobeSlopes.x;
+  float level = computeCaptureLevel(BLUR_WIDTH_PER_SLOPE * slope * (hit.rayLength + MIN_BLUR_RAY_LENGTH));
   vec3 texel = sampleCapture(hit.position, level).rgb;
-  if (finish.brushSlope > 0.0) {
+  if (finish.brushSlope > 0.0 && !isDraft) {
     vec3 offset = BRUSH_SAMPLE_SPACING * hit.rayLength * surface.crossGrainSpread;
     texel = (texel + sampleCapture(hit.position - offset, level).rgb + sampleCapture(hit.position + offset, level).rgb) / 3.0;
   }

@@ -1,7 +1,7 @@
 /** Non-physical terms that stand in for a photographer's lights, without which a uniform cabin looks matt. */
 export const studioLightFunctions = /* glsl */ `
 const float METAL_DESATURATION = 0.62;
-const float METAL_FILL_LIGHT = 0.26;
+const float METAL_FILL_LIGHT = 0.28;
 const float MAX_FILL_LIGHT = 3.0; // Relative to the ambient light.
 const float BAND_DISTANCE = 0.8; // Metres from the surface to the virtual lights; sets the bands' parallax.
 const float FINE_BAND_FREQUENCY = 16.4;
@@ -10,18 +10,20 @@ const float HORIZONTAL_BAND_SCALE = 0.55;
 const float TUBE_BAND_STRENGTH = 0.82;
 const float ELEVATION_CONTRAST = 0.45;
 const float HORIZON_CONTRAST = 0.55;
+const float MEAN_WALL_FRACTION = 0.72;
 const float HORIZON_WIDTH_PER_SLOPE = 5.0; // Metres.
-const vec2 METAL_SATURATION_GAINS = vec2(0.3, -0.3); // In dark and in bright reflections.
+const vec2 METAL_SATURATION_GAINS = vec2(0.28, -0.42); // In dark and in bright reflections.
 const float MAX_POLISHED_ROUGHNESS = 0.3;
 const float CONTACT_GAIN = 2.0;
 const float CONTACT_RANGE = 0.8; // Metres.
-const vec2 SHEEN_FREQUENCIES = vec2(2.6, 1.4);
+const vec2 SHEEN_FREQUENCIES = vec2(3.1, -1.7);
 
 // Returns the horizontal and vertical position, in metres, at which the reflected ray meets the virtual lights.
 vec2 computeStudioPosition(Surface surface) {
   vec3 point = worldPosition + BAND_DISTANCE * surface.reflectedRay - 0.5 * (room.minCorner + room.maxCorner);
   if (abs(surface.normal.y) > 0.99) return HORIZONTAL_BAND_SCALE * point.xz;
-  return abs(surface.normal.x) > abs(surface.normal.z) ? point.zy : point.xy;
+  vec2 rightward = -round(surface.crossGrainAxis.xz);
+  return vec2(dot(point.xz, rightward), point.y);
 }
 
 // Returns the logarithm of a gain that darkens the floor's reflection and brightens that of the upper walls.
@@ -30,7 +32,7 @@ float computeHorizon(Surface surface) {
   float wallDistance = intersectBox(clampToRoom(worldPosition), vec3(ray.x, 0.0, ray.z), room.minCorner, room.maxCorner).w;
   float width = HORIZON_WIDTH_PER_SLOPE * surface.lobeSlopes.x;
   float wallFraction = smoothstep(-width, width, worldPosition.y + ray.y * wallDistance);
-  return (HORIZON_CONTRAST * (wallFraction - 0.9) + ELEVATION_CONTRAST * ray.y) * abs(surface.grainAxis.y);
+  return (HORIZON_CONTRAST * (wallFraction - MEAN_WALL_FRACTION) + ELEVATION_CONTRAST * ray.y) * abs(surface.grainAxis.y);
 }
 
 float computeMetalContrast(Surface surface, vec2 studioPosition) {

@@ -181,8 +181,8 @@ describe('context lifecycle', () => {
   test('a second context replaces the first', async () => {
     const { setProps } = await renderCabinView();
     const firstGl = await deliverContext();
-    const firstCallCount = firstGl.calls.length;
     await setProps({ design: buildFloorDesign('slate') });
+    const firstCallCount = firstGl.calls.length;
 
     const secondGl = await deliverContext();
 
