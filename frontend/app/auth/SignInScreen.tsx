@@ -6,8 +6,8 @@ import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { PhoneForm } from '@/components/auth/PhoneForm';
-import { SignInArtwork } from '@/components/auth/SignInArtwork';
 import { SessionEndBanner } from '@/components/auth/SessionEndBanner';
+import { SignInArtwork } from '@/components/auth/SignInArtwork';
 import { layoutStyles } from '@/components/ui/layoutStyles';
 import { NoConnectionBanner } from '@/components/ui/NoConnectionBanner';
 import { Text } from '@/components/ui/Text';

@@ -21,12 +21,12 @@ import {
   listMasses,
   MAX_COMPARED_DESIGN_COUNT,
 } from '@/domain/quotation/comparison';
+import { type ComparedProject, useProposalExport } from '@/hooks/documents/useProposalExport';
 import { createThemedStyles } from '@/hooks/ui/createThemedStyles';
 
 import { ColumnPicture } from './ColumnPicture';
 import { ComparisonSection } from './ComparisonSection';
 import { ProjectColumnHeader } from './ProjectColumnHeader';
-import { type ComparedProject, useProposalExport } from '@/hooks/documents/useProposalExport';
 
 const COLUMN_HEADERS_INDEX = 1;
 
