@@ -6,7 +6,7 @@ from contextlib import contextmanager
 from http import HTTPStatus
 from uuid import UUID, uuid4
 
-from sqlalchemy import ColumnElement, delete, func, select
+from sqlalchemy import ColumnElement, case, delete, func, select
 
 from liftelier.clients import media_store
 from liftelier.config import get_config
@@ -97,7 +97,8 @@ def _build_outage_error(message: str) -> ApiError:
 
 def _check_quota(owner_id: UUID, size_bytes: int) -> None:
     added_bytes = max(size_bytes, MIN_QUOTA_BYTES_PER_FILE)
-    counted_bytes = func.greatest(StoredFile.size_bytes, MIN_QUOTA_BYTES_PER_FILE)
+    is_tiny = StoredFile.size_bytes < MIN_QUOTA_BYTES_PER_FILE
+    counted_bytes = case((is_tiny, MIN_QUOTA_BYTES_PER_FILE), else_=StoredFile.size_bytes)
     used_bytes = db.session.scalar(select(func.sum(counted_bytes)).where(StoredFile.owner_id == owner_id))
     quota_bytes = get_config().storage_quota_bytes
     if (used_bytes or 0) + added_bytes > quota_bytes:

@@ -1,6 +1,6 @@
 from dataclasses import dataclass
 
-from sqlalchemy import Text, cast, func, select
+from sqlalchemy import Text, cast, select
 
 from liftelier.models.base import db
 from liftelier.models.projects import DeletedProject, Project
@@ -40,6 +40,7 @@ def list_projects(identity: Identity, since: str | None) -> ProjectList | None:
 
 def _compute_version(identity: Identity) -> str:
     """Hash the rows' content. A counter would repeat its values after a backup is restored."""
-    row_hash = func.md5(cast(Project.__table__.table_valued(), Text))
-    statement = select(row_hash).where(Project.owner_id == identity.user_id).order_by(Project.id)
-    return compute_hash("".join(db.session.scalars(statement)))
+    # Text needs no conversion to Python values.
+    columns = [cast(column, Text) for column in Project.__table__.columns]
+    statement = select(*columns).where(Project.owner_id == identity.user_id).order_by(Project.id)
+    return compute_hash(repr([tuple(row) for row in db.session.execute(statement)]))
