@@ -26,11 +26,15 @@ class ProjectField:
 
 
 def define_field(
-    kind: FieldKind, *column_arguments: ForeignKey | JSON, group: str | None = None, default: object = None
+    kind: FieldKind,
+    column_argument: ForeignKey | JSON | None = None,
+    *,
+    group: str | None = None,
+    default: object = None,
 ) -> MappedColumn[Any]:
     """Return a column that edits can set. Without `group`, it is a group of its own, named after it."""
     return mapped_column(
-        *column_arguments, default=default, info={"kind": kind, "group": group, "default": default}
+        column_argument, default=default, info={"kind": kind, "group": group, "default": default}
     )
 
 

@@ -47,11 +47,15 @@ class HexColor(fields.String):
         )
 
 
+def format_timestamp(value: datetime) -> str:
+    return value.isoformat(timespec="milliseconds").replace("+00:00", "Z")
+
+
 class Timestamp(fields.AwareDateTime):
     """ISO 8601, written as JavaScript's `toISOString` does so that the app can compare strings."""
 
     def _serialize(self, value: datetime | None, *args: Any, **kwargs: Any) -> str | None:
-        return value.isoformat(timespec="milliseconds").replace("+00:00", "Z") if value else None
+        return format_timestamp(value) if value else None
 
     def _deserialize(self, value: Any, *args: Any, **kwargs: Any) -> datetime:
         timestamp = super()._deserialize(value, *args, **kwargs)

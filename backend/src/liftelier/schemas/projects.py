@@ -20,7 +20,7 @@ from liftelier.models.projects import (
 )
 from liftelier.naming import to_camel_case
 from liftelier.schemas.base import CamelCaseSchema, ResponseSchema
-from liftelier.schemas.fields import BoundedInteger, StringEnum, Text, Timestamp
+from liftelier.schemas.fields import BoundedInteger, StringEnum, Text, Timestamp, format_timestamp
 from liftelier.services.projects.project_inputs import NewProject, ProjectDeletion, ProjectEdit
 
 MAX_NAME_LENGTH = 60
@@ -40,8 +40,10 @@ def validate_unique_items(items: list[str]) -> None:
 
 class GroupTimestamps(fields.Dict):
     def _serialize(self, value: Any, *args: Any, **kwargs: Any) -> Any:
-        timestamps = {to_camel_case(group): datetime.fromisoformat(text) for group, text in value.items()}
-        return super()._serialize(timestamps, *args, **kwargs)
+        return {
+            to_camel_case(group): format_timestamp(datetime.fromisoformat(text))
+            for group, text in value.items()
+        }
 
 
 class PrintTransformSchema(CamelCaseSchema):

@@ -1,13 +1,16 @@
 """Add a project's entrances, walls, fittings and job details."""
 
+from typing import Any
+
 import sqlalchemy as sa
 from alembic import op
+from sqlalchemy.types import TypeEngine
 
 revision = "0003"
 down_revision = "0002"
 
 # Each value reproduces the design of an existing project. An enum is stored as its member's name.
-REQUIRED_COLUMNS = [
+REQUIRED_COLUMNS: list[tuple[str, TypeEngine[Any], str]] = [
     ("client_name", sa.Text(), ""),
     ("site_address", sa.Text(), ""),
     ("lift_reference", sa.Text(), ""),
@@ -18,7 +21,7 @@ REQUIRED_COLUMNS = [
     ("bumper_rail_count", sa.Integer(), "0"),
     ("control_panel_style", sa.String(32), "PLATE"),
 ]
-NULLABLE_COLUMNS = [
+NULLABLE_COLUMNS: list[tuple[str, TypeEngine[Any]]] = [
     ("accessibility_standard", sa.String(32)),
     ("cabin_count", sa.Integer()),
     ("landing_door_count", sa.Integer()),
@@ -43,5 +46,7 @@ def upgrade() -> None:
 
 def downgrade() -> None:
     op.execute("UPDATE projects SET mirror_style = 'HALF' WHERE mirror_style = 'FULL_WIDTH'")
-    for name, *_ in [*REQUIRED_COLUMNS, *NULLABLE_COLUMNS]:
+    for name, _column_type, _value in REQUIRED_COLUMNS:
+        op.drop_column("projects", name)
+    for name, _column_type in NULLABLE_COLUMNS:
         op.drop_column("projects", name)
