@@ -73,6 +73,11 @@ export function useCabinDetailsDraft(project: Project): CabinDetailsDraft {
     setTypedTexts((currentTexts) => ({ ...currentTexts, ...texts }));
   }
 
+  function changeValues(changedValues: Partial<DesignValues>): void {
+    setChoices((currentChoices) => ({ ...currentChoices, ...omit(changedValues, SIZE_FIELDS) }));
+    changeTexts(formatSizeTexts(changedValues, units));
+  }
+
   return {
     values,
     hasUnsavedChanges: invalidFields.length > 0 || !isEqual(values, project),
@@ -87,10 +92,7 @@ export function useCabinDetailsDraft(project: Project): CabinDetailsDraft {
       onBlur: () => setReportedFields(null),
       ref: (textInput) => void inputsRef.current.set(field, textInput),
     }),
-    changeValues(changedValues): void {
-      setChoices((currentChoices) => ({ ...currentChoices, ...omit(changedValues, SIZE_FIELDS) }));
-      changeTexts(formatSizeTexts(changedValues, units));
-    },
+    changeValues,
     changeUnits(nextUnits): void {
       changeTexts(formatSizeTexts(parseSizeTexts(typedTexts, units), nextUnits));
       setUnits(nextUnits);

@@ -1,4 +1,4 @@
-import { type ReactNode, useRef } from 'react';
+import { memo, type ReactNode, useRef } from 'react';
 import { type LayoutChangeEvent, ScrollView, StyleSheet } from 'react-native';
 
 import { PlanPictogram } from '@/components/pictograms/PlanPictogram';
@@ -6,13 +6,46 @@ import { ChoiceCard } from '@/components/ui/ChoiceCard';
 import { spacing } from '@/config/theme';
 import { usePreferences } from '@/contexts/PreferencesContext';
 import { formatFloorSize } from '@/domain/cabin/cabinSize';
-import { listSizePresets, matchesPreset, type PresetSize } from '@/domain/cabin/sizePresets';
+import { listSizePresets, matchesPreset, type PresetSize, type SizePreset } from '@/domain/cabin/sizePresets';
 import type { CabinSize } from '@/types/design';
 
 const MIN_MM_PER_POINT = 40;
 const MAX_PLAN_DEPTH_POINTS = 44;
 // Part of the previous card stays in view, to show that the row scrolls.
 const SCROLL_MARGIN_POINTS = 88;
+
+interface PresetCardProps {
+  preset: SizePreset;
+  isSelected: boolean;
+  onSelect: (size: PresetSize) => void;
+  onSelectedLayout: (event: LayoutChangeEvent) => void;
+}
+
+const PresetCard = memo(function PresetCard({
+  preset: { name, load, size },
+  isSelected,
+  onSelect,
+  onSelectedLayout,
+}: PresetCardProps): ReactNode {
+  const { units } = usePreferences();
+
+  return (
+    <ChoiceCard
+      label={name}
+      description={load ?? formatFloorSize(size, units)}
+      isSelected={isSelected}
+      onPress={() => onSelect(size)}
+      onLayout={(event) => isSelected && onSelectedLayout(event)}
+      style={styles.card}
+    >
+      <PlanPictogram
+        size={size}
+        mmPerPoint={Math.max(size.cabinDepthMm / MAX_PLAN_DEPTH_POINTS, MIN_MM_PER_POINT)}
+        wallColor={isSelected ? 'primary' : 'onSurfaceVariant'}
+      />
+    </ChoiceCard>
+  );
+});
 
 interface SizePresetPickerProps {
   size: CabinSize;
@@ -41,33 +74,16 @@ export function SizePresetPicker({ size, onSelect }: SizePresetPickerProps): Rea
       style={styles.scroller}
       contentContainerStyle={styles.cards}
     >
-      {listSizePresets(units).map((preset) => {
-        const isSelected = matchesPreset(size, preset);
-        return (
-          <ChoiceCard
-            key={preset.name}
-            label={preset.name}
-            description={preset.load ?? formatFloorSize(preset.size, units)}
-            isSelected={isSelected}
-            onPress={() => onSelect(preset.size)}
-            onLayout={(event) => isSelected && scrollToCard(event)}
-            style={styles.card}
-          >
-            <PresetPlan size={preset.size} isSelected={isSelected} />
-          </ChoiceCard>
-        );
-      })}
+      {listSizePresets(units).map((preset) => (
+        <PresetCard
+          key={preset.name}
+          preset={preset}
+          isSelected={matchesPreset(size, preset)}
+          onSelect={onSelect}
+          onSelectedLayout={scrollToCard}
+        />
+      ))}
     </ScrollView>
-  );
-}
-
-function PresetPlan({ size, isSelected }: { size: PresetSize; isSelected: boolean }): ReactNode {
-  return (
-    <PlanPictogram
-      size={size}
-      mmPerPoint={Math.max(size.cabinDepthMm / MAX_PLAN_DEPTH_POINTS, MIN_MM_PER_POINT)}
-      wallColor={isSelected ? 'primary' : 'onSurfaceVariant'}
-    />
   );
 }
 
