@@ -55,6 +55,8 @@ const optionListSchema = z
   )
   .pipe(z.array(optionSchema));
 
+export const materialListSchema = z.object({ items: optionListSchema });
+
 export const doorFinishSchema: z.ZodType<DoorFinish> = appearanceSchema.extend({
   id: z.string().default(''),
   textureFileId: z.string().nullable(),

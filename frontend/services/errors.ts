@@ -2,6 +2,7 @@ import { onlineManager } from '@tanstack/react-query';
 import { AxiosError, isAxiosError } from 'axios';
 import { z } from 'zod';
 
+import { MATERIAL_LIMIT_MESSAGE } from '@/domain/materials/ownMaterials';
 import { REVISION_LIMIT_MESSAGE } from '@/domain/revisions/revisionLimit';
 import type { ApiError } from '@/types/api';
 
@@ -27,7 +28,7 @@ const ERROR_MESSAGES: Record<ApiError['code'], string> = {
   image_too_small: 'That image is too small to print. Choose a larger one.',
   image_type_unsupported: 'Choose a JPEG or PNG image.',
   internal_error: UNAVAILABLE_MESSAGE,
-  material_limit_reached: "You've reached the limit of 200 samples. Remove one you no longer need.",
+  material_limit_reached: MATERIAL_LIMIT_MESSAGE,
   not_found: 'This is no longer available. It may have been deleted.',
   payload_too_large: 'That file is larger than 10 MB. Choose a smaller one.',
   phone_invalid: 'Enter a valid mobile number.',

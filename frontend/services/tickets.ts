@@ -14,7 +14,7 @@ import type {
 } from '@/types/api';
 import type { NewQuoteRequest } from '@/types/revisions';
 
-import { optionSchema } from './catalogSchema';
+import { materialListSchema } from './catalogSchema';
 import { createResourceSchema, parseResponse, projectSchema } from './schemas';
 
 /** The caller's own tickets, or the staff queue, which can be filtered. */
@@ -27,7 +27,6 @@ const ticketSchema = createResourceSchema<TicketDetail>({
   id: z.string(),
   messages: z.array(z.unknown()),
 }).transform((ticket) => ({ ...ticket, project: projectSchema.nullable().parse(ticket.project) }));
-const materialListSchema = z.object({ items: z.array(optionSchema) });
 const messageSchema = createResourceSchema<TicketMessage>({ id: z.string(), body: z.string() });
 const messagePageSchema = createResourceSchema<TicketMessagePage>({ items: z.array(z.unknown()) });
 const unreadCountsSchema = createResourceSchema<UnreadCounts>({ ownCount: z.number() });

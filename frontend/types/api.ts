@@ -13,6 +13,8 @@ export type Catalog = Omit<Schemas['Catalog'], 'templates'> & { templates: Proje
 export type CatalogOption = Schemas['CatalogOption'];
 export type CatalogOptionChanges = Schemas['CatalogOptionChanges'];
 export type NewCatalogOption = Schemas['NewCatalogOption'];
+export type NewMaterial = Schemas['NewMaterial'];
+export type MaterialChanges = Schemas['MaterialChanges'];
 export type DoorFinish = Schemas['DoorFinish'];
 export type NewDoorFinish = Schemas['NewDoorFinish'];
 /** Without the fields that repeat a value of `design`. */

@@ -1,25 +1,29 @@
-import type { Catalog, Project, User } from '@/types/api';
+import type { Catalog, CatalogOption, Project, User } from '@/types/api';
 
 import { buildAuthSession, buildCatalog, buildUser } from './factories';
 import { installFakeApi } from './fakeApi';
 import { createFakeProjectStore } from './fakeProjectStore';
+import { addMaterialRoutes } from './materialRoutes';
 
 export interface ServerData {
   user?: User;
   projects?: Project[];
   catalog?: Catalog;
+  materials?: CatalogOption[];
 }
 
 export type FakeServer = ReturnType<typeof startFakeServer>;
 
-/** Installs a fake API with working account, catalog, project and file routes. */
+/** Installs a fake API with working account, catalog, material, project and file routes. */
 export function startFakeServer({
   user = buildUser(),
   projects = [],
   catalog = buildCatalog(),
+  materials = [],
 }: ServerData = {}) {
   const api = installFakeApi();
   const projectStore = createFakeProjectStore(user.id, projects);
+  const materialsById = addMaterialRoutes(api, user.id, materials);
   let currentUser = user;
 
   api.on('POST /auth/request-code', () => ({ status: 202, data: { resendAfterSeconds: 60 } }));
@@ -49,5 +53,5 @@ export function startFakeServer({
     };
   });
 
-  return { ...api, ...projectStore, user };
+  return { ...api, ...projectStore, materialsById, user };
 }

@@ -37,6 +37,7 @@ const ROUTE_NAMES: RouteName[] = [
   'CabinDetails',
   'Compare',
   'PrintFraming',
+  'OwnSample',
   'NewTicket',
   'Ticket',
   'CatalogOption',

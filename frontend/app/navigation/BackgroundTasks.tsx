@@ -1,6 +1,7 @@
 import { useUserRefresh } from '@/hooks/account/useUserRefresh';
 import { useTemporaryFileCleanup } from '@/hooks/documents/useTemporaryFileCleanup';
 import { useImagePrefetch } from '@/hooks/images/useImagePrefetch';
+import { useUnknownOptionRefresh } from '@/hooks/materials/useUnknownOptionRefresh';
 import { useLiveUpdates } from '@/hooks/network/useLiveUpdates';
 
 /** Runs the work that lasts while a user is signed in, without rendering the navigator again. */
@@ -8,6 +9,7 @@ export function BackgroundTasks(): null {
   useImagePrefetch();
   useLiveUpdates();
   useTemporaryFileCleanup();
+  useUnknownOptionRefresh();
   useUserRefresh();
   return null;
 }

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 
 import { CompareScreen } from '@/app/compare/CompareScreen';
 import { CabinDetailsScreen } from '@/app/details/CabinDetailsScreen';
+import { OwnSampleScreen } from '@/app/materials/OwnSampleScreen';
 import { PrintFramingScreen } from '@/app/print/PrintFramingScreen';
 import { CompanyDetailsScreen } from '@/app/profile/CompanyDetailsScreen';
 import { QuoteRequestScreen } from '@/app/revisions/QuoteRequestScreen';
@@ -42,6 +43,7 @@ export function SignedInNavigator(): ReactNode {
         <Stack.Screen name="CabinDetails" component={CabinDetailsScreen} />
         <Stack.Screen name="Visualizer" component={VisualizerScreen} />
         <Stack.Screen name="PrintFraming" component={PrintFramingScreen} />
+        <Stack.Screen name="OwnSample" component={OwnSampleScreen} />
       </Stack.Group>
     </Stack.Navigator>
   );

@@ -27,7 +27,8 @@ interface SelectableTileProps {
   /** The size of the picture with its ring; the label is below it. */
   width: number;
   height: number;
-  isSelected: boolean;
+  /** Without it, the tile is a plain button. */
+  isSelected?: boolean;
   isLoading?: boolean;
   onPress: () => void;
 }
@@ -48,7 +49,7 @@ export function SelectableTile({
 
   return (
     <Touchable
-      role="radio"
+      role={isSelected === undefined ? 'button' : 'radio'}
       aria-label={label}
       accessibilityHint={hint}
       aria-checked={isSelected}

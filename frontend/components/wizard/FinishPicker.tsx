@@ -1,6 +1,8 @@
-import { memo, type ReactNode } from 'react';
+import { memo, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { AboutSheet } from '@/components/about/AboutSheet';
+import { ScaledSwatch } from '@/components/about/ScaledSwatch';
 import { StoredImage } from '@/components/media/StoredImage';
 import { Spinner } from '@/components/ui/Spinner';
 import { radii } from '@/config/theme';
@@ -63,6 +65,8 @@ export function FinishPicker({
   selectedName,
   onSelect,
 }: FinishPickerProps): ReactNode {
+  const [isAboutVisible, setIsAboutVisible] = useState(false);
+
   if (!door) {
     return <SwatchRow {...ROW_LABELS} caption="Choose a door style to see its finishes" />;
   }
@@ -70,22 +74,35 @@ export function FinishPicker({
     return <SwatchRow {...ROW_LABELS} caption="The doors keep their present finish" />;
   }
   const finishes = door.finishes.flatMap((name) => catalogFinishes.filter((finish) => finish.name === name));
+  const selectedFinish = catalogFinishes.find((finish) => finish.name === selectedName);
 
   return (
-    <SwatchRow
-      {...ROW_LABELS}
-      caption={selectedName}
-      selectedIndex={finishes.findIndex((finish) => finish.name === selectedName)}
-    >
-      {finishes.map((finish) => (
-        <FinishSwatch
-          key={finish.name}
-          finish={finish}
-          isSelected={finish.name === selectedName}
-          onSelect={onSelect}
+    <>
+      <SwatchRow
+        {...ROW_LABELS}
+        caption={selectedName}
+        selectedIndex={finishes.findIndex((finish) => finish.name === selectedName)}
+        onOpenAbout={selectedFinish && ((): void => setIsAboutVisible(true))}
+      >
+        {finishes.map((finish) => (
+          <FinishSwatch
+            key={finish.name}
+            finish={finish}
+            isSelected={finish.name === selectedName}
+            onSelect={onSelect}
+          />
+        ))}
+      </SwatchRow>
+      {selectedFinish && (
+        <AboutSheet
+          name={selectedFinish.name}
+          description={selectedFinish.description}
+          picture={<ScaledSwatch source={selectedFinish} />}
+          isVisible={isAboutVisible}
+          onClose={() => setIsAboutVisible(false)}
         />
-      ))}
-    </SwatchRow>
+      )}
+    </>
   );
 }
 

@@ -1,18 +1,17 @@
+import { useNavigation } from '@react-navigation/native';
 import compact from 'lodash/compact';
 import uniq from 'lodash/uniq';
-import uniqBy from 'lodash/uniqBy';
 import { type ReactNode, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 
-import { Badge } from '@/components/ui/Badge';
+import { OptionSheet } from '@/components/about/OptionSheet';
 import { Banner } from '@/components/ui/Banner';
 import { layoutStyles } from '@/components/ui/layoutStyles';
-import { Text } from '@/components/ui/Text';
 import { spacing } from '@/config/theme';
 import { SURFACE_LABELS } from '@/domain/design/designLabels';
-import { listSurfaceParts } from '@/domain/design/designParts';
 import { buildSelectionChanges, getSelectedOptionId, listActiveOptions } from '@/domain/design/wizardSteps';
+import { canAddMaterial, isMaterialSurface, MATERIAL_LIMIT_MESSAGE } from '@/domain/materials/ownMaterials';
 import type { EditableProject } from '@/domain/projects/projectFields';
 import { listPrintIds } from '@/domain/projects/projectPrints';
 import type { WallTarget } from '@/hooks/design/useWallTarget';
@@ -20,12 +19,15 @@ import { useProjectActions } from '@/hooks/projects/useProjects';
 import type { Catalog, CatalogOption, Surface } from '@/types/api';
 import type { CabinDesign, WallLayoutName } from '@/types/design';
 import type { Size } from '@/types/size';
+import { showToast } from '@/utils/showToast';
 
 import { CategoryChips } from './CategoryChips';
 import { FinishPicker } from './FinishPicker';
 import { OptionGrid } from './OptionGrid';
 import { OptionTile } from './OptionTile';
 import { PrintTile } from './PrintTile';
+import { RetiredSelections } from './RetiredSelections';
+import { SampleTile } from './SampleTile';
 import { WallsRow } from './WallsRow';
 
 // A door's thumbnail is upright, so it needs a taller tile than a texture does.
@@ -39,11 +41,6 @@ interface OptionPickerProps {
   wallTarget: WallTarget;
 }
 
-function listRetiredSelections(design: CabinDesign, surface: Surface): CatalogOption[] {
-  const selections = compact(listSurfaceParts(design).map((part) => part.getOption(design)));
-  return uniqBy(selections, 'id').filter((option) => option.surface === surface && !option.active);
-}
-
 /** The categories and options of one step. */
 export function OptionPicker({
   project,
@@ -52,17 +49,21 @@ export function OptionPicker({
   surface,
   wallTarget,
 }: OptionPickerProps): ReactNode {
+  const navigation = useNavigation();
   const { editProject } = useProjectActions();
   const options = useMemo(() => listActiveOptions(catalog, surface), [catalog, surface]);
   const categories = useMemo(() => uniq(options.map((option) => option.category)), [options]);
   const [chosenCategory, setChosenCategory] = useState<string>();
+  const [about, setAbout] = useState({ optionId: '', isVisible: false });
   // Staff can retire the last option of a category while it is chosen.
   const category = categories.find((name) => name === chosenCategory);
   const visibleOptions = options.filter((option) => category === undefined || option.category === category);
 
   const selectedId = getSelectedOptionId(project, surface, wallTarget.walls);
-  const retiredSelections = listRetiredSelections(design, surface);
   const hasPrintTile = surface === 'ceiling' && listPrintIds(project).length > 0;
+  const hasSampleTile = isMaterialSurface(surface);
+  const leadingTileCount = hasPrintTile || hasSampleTile ? 1 : 0;
+  const aboutOption = catalog.options.find(({ id }) => id === about.optionId);
 
   const selectOption = useLatestCallback((option: CatalogOption) => {
     editProject(project.id, buildSelectionChanges(project, option, wallTarget.walls));
@@ -72,6 +73,17 @@ export function OptionPicker({
     editProject(project.id, { wallLayout }),
   );
   const selectFinish = useLatestCallback((doorFinish: string) => editProject(project.id, { doorFinish }));
+  const openAbout = useLatestCallback(({ id }: CatalogOption) => setAbout({ optionId: id, isVisible: true }));
+  const addSample = useLatestCallback(() => {
+    if (!canAddMaterial(catalog)) {
+      showToast(MATERIAL_LIMIT_MESSAGE, 'error');
+    } else if (isMaterialSurface(surface)) {
+      navigation.navigate('OwnSample', { projectId: project.id, surface, walls: wallTarget.walls });
+      wallTarget.endSelection();
+      // Another category would hide the new sample.
+      setChosenCategory(undefined);
+    }
+  });
 
   function renderTiles(size: Size): ReactNode[] {
     const optionTiles = visibleOptions.map((option) => (
@@ -82,11 +94,14 @@ export function OptionPicker({
         option={option}
         isSelected={option.id === selectedId}
         onSelect={selectOption}
+        onOpenAbout={openAbout}
       />
     ));
-    return hasPrintTile
-      ? [<PrintTile {...size} key="print" project={project} print={design.print} />, ...optionTiles]
-      : optionTiles;
+    return compact([
+      hasPrintTile && <PrintTile {...size} key="print" project={project} print={design.print} />,
+      hasSampleTile && <SampleTile {...size} key="sample" onPress={addSample} />,
+      ...optionTiles,
+    ]);
   }
 
   return (
@@ -101,17 +116,12 @@ export function OptionPicker({
           style={styles.notice}
         />
       )}
-      {retiredSelections.map(({ id, name }) => (
-        <View key={id} style={[styles.notice, styles.retiredSelection]}>
-          <Text variant="captionStrong">{name}</Text>
-          <Badge label="Discontinued" tone="warning" />
-        </View>
-      ))}
+      <RetiredSelections design={design} surface={surface} />
       <OptionGrid
         label={SURFACE_LABELS[surface]}
         preferredTileHeight={surface === 'door' ? DOOR_TILE_HEIGHT_POINTS : undefined}
-        scrollKey={wallTarget.walls.join()}
-        selectedIndex={visibleOptions.findIndex((option) => option.id === selectedId)}
+        scrollKey={[...wallTarget.walls, options.length].join()}
+        selectedIndex={leadingTileCount + visibleOptions.findIndex((option) => option.id === selectedId)}
         renderTiles={renderTiles}
       />
       {surface === 'door' && (
@@ -125,6 +135,15 @@ export function OptionPicker({
       {surface === 'wall' && (
         <WallsRow design={design} onSelectWalls={wallTarget.selectWalls} onSelectLayout={selectLayout} />
       )}
+      {aboutOption && (
+        <OptionSheet
+          key={aboutOption.id}
+          option={aboutOption}
+          design={design}
+          isVisible={about.isVisible}
+          onClose={() => setAbout({ ...about, isVisible: false })}
+        />
+      )}
     </View>
   );
 }
@@ -132,5 +151,4 @@ export function OptionPicker({
 const styles = StyleSheet.create({
   picker: { flexGrow: 1, gap: spacing.xs },
   notice: { marginHorizontal: spacing.lg },
-  retiredSelection: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
 });

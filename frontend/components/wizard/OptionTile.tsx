@@ -1,11 +1,14 @@
 import { memo, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { StoredImage } from '@/components/media/StoredImage';
 import { SelectableTile } from '@/components/ui/SelectableTile';
+import { isOwnMaterial } from '@/domain/materials/ownMaterials';
 import { useStoredImage } from '@/hooks/images/useStoredImage';
 import type { CatalogOption } from '@/types/api';
 import type { Size } from '@/types/size';
+
+import { AboutButton } from './AboutButton';
 
 // A wider crop of a door's thumbnail no longer looks like a door.
 const MAX_CROPPED_DOOR_ASPECT = 1.5;
@@ -14,33 +17,47 @@ interface OptionTileProps extends Size {
   option: CatalogOption;
   isSelected: boolean;
   onSelect: (option: CatalogOption) => void;
+  onOpenAbout: (option: CatalogOption) => void;
 }
 
 export const OptionTile = memo(function OptionTile({
   option,
   isSelected,
   onSelect,
+  onOpenAbout,
   width,
   height,
 }: OptionTileProps): ReactNode {
   const texture = useStoredImage(isSelected ? option.textureFileId : null);
   const isUncropped = option.surface === 'door' && width / height > MAX_CROPPED_DOOR_ASPECT;
+  // An own material is renamed and removed there, which must not need a change of the design.
+  const hasAboutButton = isSelected || isOwnMaterial(option);
 
   return (
-    <SelectableTile
-      width={width}
-      height={height}
-      label={option.name}
-      isSelected={isSelected}
-      isLoading={texture.isLoading}
-      onPress={() => onSelect(option)}
-    >
-      <StoredImage
-        fileId={option.thumbnailFileId}
-        contentFit={isUncropped ? 'contain' : 'cover'}
-        placeholderColor={option.baseColor}
-        style={StyleSheet.absoluteFill}
-      />
-    </SelectableTile>
+    <View>
+      <SelectableTile
+        width={width}
+        height={height}
+        label={option.name}
+        isSelected={isSelected}
+        isLoading={texture.isLoading}
+        onPress={() => onSelect(option)}
+      >
+        <StoredImage
+          fileId={option.thumbnailFileId}
+          contentFit={isUncropped ? 'contain' : 'cover'}
+          placeholderColor={option.baseColor}
+          style={StyleSheet.absoluteFill}
+        />
+      </SelectableTile>
+      {hasAboutButton && (
+        <AboutButton
+          optionName={option.name}
+          pictureHeight={height}
+          isIconOnly={!isSelected}
+          onPress={() => onOpenAbout(option)}
+        />
+      )}
+    </View>
   );
 });

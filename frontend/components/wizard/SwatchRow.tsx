@@ -1,7 +1,9 @@
 import { type PropsWithChildren, type ReactNode, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
 import { spacing } from '@/config/theme';
 import { useFontScale } from '@/hooks/ui/useFontScale';
 
@@ -19,6 +21,8 @@ interface SwatchRowProps {
   caption: string;
   /** The swatch that the row opens on. */
   selectedIndex?: number;
+  /** Makes the title a button that describes the selected swatch. */
+  onOpenAbout?: () => void;
 }
 
 /** A step's secondary choice, below its options. */
@@ -27,6 +31,7 @@ export function SwatchRow({
   label,
   caption,
   selectedIndex = 0,
+  onOpenAbout,
   children,
 }: PropsWithChildren<SwatchRowProps>): ReactNode {
   const scrollViewRef = useRef<ScrollView>(null);
@@ -39,21 +44,35 @@ export function SwatchRow({
     });
   }
 
-  return (
-    <View style={styles.row}>
-      <View style={[styles.title, { width: children ? titleWidth : '100%' }]}>
+  const titleStyle = [styles.title, { width: children ? titleWidth : '100%' } as const];
+  const titleTexts = (
+    <>
+      <View style={styles.titleLine}>
         <Text variant="caption" color="onSurfaceMuted" maxFontSizeMultiplier={MAX_TITLE_SCALE}>
           {title}
         </Text>
-        <Text
-          variant="captionStrong"
-          numberOfLines={2}
-          maxFontSizeMultiplier={MAX_TITLE_SCALE}
-          style={styles.caption}
-        >
-          {caption}
-        </Text>
+        {onOpenAbout && <Icon name="information-circle-outline" size={16} color="primary" />}
       </View>
+      <Text
+        variant="captionStrong"
+        numberOfLines={2}
+        maxFontSizeMultiplier={MAX_TITLE_SCALE}
+        style={styles.caption}
+      >
+        {caption}
+      </Text>
+    </>
+  );
+
+  return (
+    <View style={styles.row}>
+      {onOpenAbout ? (
+        <Touchable aria-label={`About ${caption}`} onPress={onOpenAbout} style={titleStyle}>
+          {titleTexts}
+        </Touchable>
+      ) : (
+        <View style={titleStyle}>{titleTexts}</View>
+      )}
       {children && (
         <ScrollView
           ref={scrollViewRef}
@@ -78,7 +97,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     paddingLeft: spacing.lg,
   },
-  title: { paddingRight: spacing.xs },
+  title: { minHeight: SWATCH_SIZE_POINTS, justifyContent: 'center', paddingRight: spacing.xs },
+  titleLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   caption: { lineHeight: 15 },
   swatches: { paddingRight: spacing.md },
 });

@@ -86,10 +86,10 @@ export function getTextureHint(surface: Surface, layout: Layout): string {
   return 'An evenly lit image that repeats without a seam.';
 }
 
-/** Lists the options of `surface` in display order, retired ones included. */
+/** Lists the options of `surface` in display order, retired ones included and own materials excluded. */
 export function listSurfaceOptions(catalog: Catalog, surface: Surface): CatalogOption[] {
   return sortBy(
-    catalog.options.filter((option) => option.surface === surface),
+    catalog.options.filter((option) => option.surface === surface && option.ownerId === null),
     'sortOrder',
   );
 }

@@ -41,3 +41,9 @@ export function describeWalls(sides: readonly WallSide[]): string {
   }
   return capitalize(`${sides.join(' and ')} ${sides.length === 1 ? 'wall' : 'walls'}`);
 }
+
+/** Returns the side wall that is in `sides` without the other. The Corner view hides one, and turns to this. */
+export function findSingleSideWall(sides: readonly WallSide[]): 'left' | 'right' | undefined {
+  const sideWalls = sides.filter((side) => side !== 'rear');
+  return sideWalls.length === 1 ? sideWalls[0] : undefined;
+}

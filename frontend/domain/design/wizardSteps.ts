@@ -1,4 +1,5 @@
 import { listSurfaceOptions } from '@/domain/catalog/catalogChoices';
+import { listOwnMaterials } from '@/domain/materials/ownMaterials';
 import type { Catalog, CatalogOption, Surface } from '@/types/api';
 import type { CameraPreset, DesignValues, ProjectChanges, WallSide } from '@/types/design';
 
@@ -48,9 +49,12 @@ export function findFirstIncompleteStep(values: DesignValues): WizardStep | unde
   return WIZARD_STEPS.find((step) => !hasSelection(values, step.surface));
 }
 
-/** Lists the options that can be chosen for `surface`, in the order that staff set. */
+/** Lists the options that can be chosen for `surface`: own materials, then the order that staff set. */
 export function listActiveOptions(catalog: Catalog, surface: Surface): CatalogOption[] {
-  return listSurfaceOptions(catalog, surface).filter((option) => option.active);
+  return [
+    ...listOwnMaterials(catalog).filter((material) => material.surface === surface),
+    ...listSurfaceOptions(catalog, surface).filter((option) => option.active),
+  ];
 }
 
 /** For the Walls step, returns the option that `targetWalls` share, or null if they differ. */

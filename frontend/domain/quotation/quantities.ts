@@ -37,3 +37,9 @@ export function formatTotalMass(massesKg: number[], units: LengthUnits): string 
 export function formatMass(massKg: number, units: LengthUnits): string {
   return formatTotalMass([massKg], units);
 }
+
+export function formatMassPerArea(massKgPerM2: number, units: LengthUnits): string {
+  const massLbPerFt2 = (massKgPerM2 / KG_PER_POUND) * M2_PER_SQUARE_FOOT;
+  const mass = units === 'millimeters' ? `${massKgPerM2} kg` : `${massLbPerFt2.toFixed(1)} lb`;
+  return `${mass}/${AREA_SYMBOLS[units]}`;
+}

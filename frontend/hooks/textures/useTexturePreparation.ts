@@ -1,7 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useQuery } from '@tanstack/react-query';
 import isEqual from 'lodash/isEqual';
-import { useState } from 'react';
 import { type Control, useForm, useWatch } from 'react-hook-form';
 import { useDebounce } from 'use-debounce';
 
@@ -12,6 +11,7 @@ import {
   getDefaultSettingsInput,
   type TextureSettingsInput,
 } from '@/domain/textures/textureSettings';
+import { useLastDefined } from '@/hooks/ui/useLastDefined';
 import { createTextureQuery } from '@/queries/textureQuery';
 import type { PreparedTexture, TextureSettings } from '@/types/textures';
 
@@ -52,10 +52,7 @@ export function useTexturePreparation(): TexturePreparation {
     createTextureQuery(account, marking.markedPhoto, debouncedSettings),
   );
   // Unlike `placeholderData`, this also outlasts a failed request.
-  const [texture, setTexture] = useState(data);
-  if (data && data !== texture) {
-    setTexture(data);
-  }
+  const texture = useLastDefined(data);
 
   return {
     marking,

@@ -3,13 +3,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { AdjustmentList } from '@/components/details/AdjustmentList';
 import { LengthField } from '@/components/lengths/LengthField';
+import { FieldRow } from '@/components/ui/FieldRow';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/config/theme';
 import { usePreferences } from '@/contexts/PreferencesContext';
 import { resolveCabin } from '@/domain/cabinLayout/resolveCabin';
 import type { CabinDetailsDraft } from '@/hooks/design/useCabinDetailsDraft';
-import { useFontScale } from '@/hooks/ui/useFontScale';
 import type { Choice } from '@/types/choice';
 import type { CabinDesign, CabinSize, LengthUnits } from '@/types/design';
 
@@ -43,12 +43,11 @@ interface SizeSectionProps {
 
 export function SizeSection({ draft, design }: SizeSectionProps): ReactNode {
   const { units } = usePreferences();
-  const flexBasis = MIN_FIELD_WIDTHS_POINTS[units] * useFontScale();
 
   return (
     <View style={styles.section}>
       <SizePresetPicker size={draft.values} onSelect={draft.changeValues} />
-      <View style={[styles.row, styles.heading]}>
+      <View style={styles.heading}>
         <Text role="heading" aria-level={2} variant="subtitle">
           Inside the cabin
         </Text>
@@ -61,13 +60,11 @@ export function SizeSection({ draft, design }: SizeSectionProps): ReactNode {
         />
       </View>
       {FIELD_ROWS.map((fields, rowIndex) => (
-        <View key={rowIndex} style={styles.row}>
+        <FieldRow key={rowIndex} minFieldWidth={MIN_FIELD_WIDTHS_POINTS[units]}>
           {fields.map(({ name, label }) => (
-            <View key={name} style={[styles.field, { flexBasis }]}>
-              <LengthField label={label} {...draft.getFieldProps(name)} />
-            </View>
+            <LengthField key={name} label={label} {...draft.getFieldProps(name)} />
           ))}
-        </View>
+        </FieldRow>
       ))}
       {design && <AccessibilityEntry design={design} onChange={draft.changeValues} />}
       {design && <AdjustmentList adjustments={resolveCabin(design).adjustments} />}
@@ -77,7 +74,12 @@ export function SizeSection({ draft, design }: SizeSectionProps): ReactNode {
 
 const styles = StyleSheet.create({
   section: { gap: spacing.md },
-  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm, rowGap: spacing.md },
-  heading: { alignItems: 'center', justifyContent: 'space-between', marginBottom: -spacing.xs },
-  field: { flexGrow: 1, flexShrink: 1 },
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: spacing.sm,
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    marginBottom: -spacing.xs,
+  },
 });

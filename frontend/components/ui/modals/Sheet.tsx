@@ -13,6 +13,8 @@ import { useSheetBottomPadding } from './useSheetBottomPadding';
 
 interface SheetProps extends ModalProps {
   title: string;
+  /** Fills an edge-to-edge frame above the title. */
+  picture?: ReactNode;
   /** Stays visible below the scrolling content and above the keyboard. */
   footer?: ReactNode;
   /** Fills the screen's height and leaves scrolling and margins to the children, such as a FlashList. */
@@ -25,6 +27,7 @@ interface SheetProps extends ModalProps {
 
 export function Sheet({
   title,
+  picture,
   footer,
   isFullHeight = false,
   hasUnsavedChanges = false,
@@ -43,7 +46,7 @@ export function Sheet({
       onClose={requestClose}
       style={[styles.layer, { paddingTop: top + spacing.md }]}
     >
-      <SheetPanel title={title} isFullHeight={isFullHeight} onClose={requestClose}>
+      <SheetPanel title={title} picture={picture} isFullHeight={isFullHeight} onClose={requestClose}>
         {isFullHeight ? (
           children
         ) : (

@@ -10,12 +10,15 @@ import { Text } from '@/components/ui/Text';
 import { radii, spacing } from '@/config/theme';
 import { createThemedStyles } from '@/hooks/ui/createThemedStyles';
 
+import { SheetPicture } from './SheetPicture';
+
 const ENTRY_OFFSET_POINTS = 120;
 const CLOSING_DRAG_POINTS = 80;
 const SLIDE_SPRING = { duration: 220, dampingRatio: 1 };
 
 interface SheetPanelProps {
   title: string;
+  picture?: ReactNode;
   isFullHeight: boolean;
   onClose: () => void;
 }
@@ -23,6 +26,7 @@ interface SheetPanelProps {
 /** The surface of a Sheet. It slides in, and closes when its header is dragged down. */
 export function SheetPanel({
   title,
+  picture,
   isFullHeight,
   onClose,
   children,
@@ -49,12 +53,16 @@ export function SheetPanel({
     <Animated.View style={[layoutStyles.column, styles.panel, isFullHeight && layoutStyles.fill, slideStyle]}>
       <GestureDetector gesture={dragGesture}>
         <View collapsable={false}>
-          <View style={styles.handle} />
+          {picture ? (
+            <SheetPicture onClose={onClose}>{picture}</SheetPicture>
+          ) : (
+            <View style={styles.handle} />
+          )}
           <View style={styles.titleRow}>
             <Text role="heading" variant="title" numberOfLines={2} style={styles.title}>
               {title}
             </Text>
-            <IconButton icon="close" label="Dismiss" variant="muted" onPress={onClose} />
+            {!picture && <IconButton icon="close" label="Dismiss" variant="muted" onPress={onClose} />}
           </View>
         </View>
       </GestureDetector>
