@@ -1,7 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
-import type { Surface } from './api';
+import type { NewMaterial, Surface } from './api';
 import type { CameraPreset, DetailsSection, Fitting, WallSide } from './design';
 import type { PreparedImage } from './images';
 
@@ -33,6 +33,8 @@ export type StackParamList = {
   Compare: { projectIds: string[] };
   /** Without `image`, the screen reframes the project's current print. */
   PrintFraming: { projectId: string; image?: PreparedImage };
+  /** `walls` is ignored for a floor. */
+  OwnSample: { projectId: string; surface: NewMaterial['surface']; walls: WallSide[] };
   NewTicket: { draftName: string } | undefined;
   Ticket: { ticketId: string };
   CatalogOption: { surface: Surface; optionId?: string };

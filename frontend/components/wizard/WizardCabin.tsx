@@ -3,6 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { CabinView } from '@/components/cabin/CabinView';
 import { SwatchBoard } from '@/components/cabin/SwatchBoard';
+import { findSingleSideWall } from '@/domain/design/walls';
 import type { WizardStep } from '@/domain/design/wizardSteps';
 import type { DesignHistory } from '@/hooks/design/useDesignHistory';
 import type { WallTarget } from '@/hooks/design/useWallTarget';
@@ -22,12 +23,6 @@ interface WizardCabinProps {
   step: WizardStep;
   history: DesignHistory;
   wallTarget: WallTarget;
-}
-
-/** The Corner view hides one side wall, so it turns to a side wall that is selected without the other. */
-function findFacedWall({ walls }: WallTarget): 'left' | 'right' | undefined {
-  const sideWalls = walls.filter((side) => side !== 'rear');
-  return sideWalls.length === 1 ? sideWalls[0] : undefined;
 }
 
 /** The live 3D view with the current step's controls over it. */
@@ -52,7 +47,7 @@ export function WizardCabin({
         <CabinView
           design={design}
           preset={cameraPreset}
-          facedWall={surface === 'wall' ? findFacedWall(wallTarget) : undefined}
+          facedWall={surface === 'wall' ? findSingleSideWall(wallTarget.walls) : undefined}
           framing={hasWallPlan ? planFraming : undefined}
           isDoorOpen={surface === 'door' && isDoorOpen}
           isInteractive
