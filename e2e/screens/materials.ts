@@ -34,7 +34,7 @@ export const materialTours: ScreenTours = {
     await page.getByRole('textbox', { name: 'Supplier reference' }).fill('EX-2041');
     await tapButton(page, 'Use on all walls');
     await tapButton(page, 'About Lobby marble');
-    await expect(page.getByText('EX-2041')).toBeVisible();
+    await expect(page.getByRole('dialog').getByText('EX-2041')).toBeVisible();
     await captureState('about-sample');
   },
 };

@@ -12,7 +12,7 @@ import {
 import { useStableValue } from '@/hooks/ui/useStableValue';
 
 const VIEWS = {
-  wall: { preset: 'corner', zoom: 2, centerHeightMm: 1000 },
+  wall: { preset: 'corner', zoom: 2.9, centerHeightMm: 850 },
   floor: { preset: 'floor', zoom: 1 },
 } as const;
 

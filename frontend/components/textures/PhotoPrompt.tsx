@@ -20,7 +20,7 @@ const TIPS: { icon: IconName; title: string; subtitle: string }[] = [
     title: 'Use soft daylight',
     subtitle: 'Shadows and glare show in the cabin.',
   },
-  { icon: 'grid-outline', title: 'Has it a pattern?', subtitle: 'Show at least two repeats of it.' },
+  { icon: 'grid-outline', title: 'Is it patterned?', subtitle: 'Show at least two repeats of it.' },
 ];
 
 export function PhotoPrompt({ onPicked }: { onPicked: (photo: PreparedImage) => void }): ReactNode {

@@ -18,14 +18,13 @@ export function SampleSizeFields({ preparation }: { preparation: TexturePreparat
 
   return (
     <FieldRow minFieldWidth={MIN_FIELD_WIDTHS_POINTS[units]}>
-      <FormLengthField control={control} name="sampleWidthMm" label="Real width" hint="Along its top edge" />
+      <FormLengthField control={control} name="sampleWidthMm" label="Real width" annotation="Top edge" />
       <FormLengthField
         control={control}
         name="sampleHeightMm"
         label="Height"
-        annotation="Optional"
-        hint={
-          texture && isHeightEstimated ? `About ${formatLength(texture.sampleHeightMm, units)}` : undefined
+        annotation={
+          texture && isHeightEstimated ? `About ${formatLength(texture.sampleHeightMm, units)}` : 'Optional'
         }
       />
     </FieldRow>

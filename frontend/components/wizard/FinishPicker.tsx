@@ -80,6 +80,7 @@ export function FinishPicker({
     <>
       <SwatchRow
         {...ROW_LABELS}
+        title={door.finishes.includes(selectedName) ? ROW_LABELS.title : 'Discontinued'}
         caption={selectedName}
         selectedIndex={finishes.findIndex((finish) => finish.name === selectedName)}
         onOpenAbout={selectedFinish && ((): void => setIsAboutVisible(true))}

@@ -23,7 +23,12 @@ export function SheetPicture({ onClose, children }: PropsWithChildren<{ onClose:
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  frame: { overflow: 'hidden', borderTopLeftRadius: radii.sheet, borderTopRightRadius: radii.sheet },
+  frame: {
+    marginBottom: spacing.md,
+    overflow: 'hidden',
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+  },
   handle: {
     position: 'absolute',
     top: 10,
