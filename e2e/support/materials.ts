@@ -30,7 +30,7 @@ export async function pickSamplePhoto(page: Page): Promise<void> {
 }
 
 export async function waitForTexture(page: Page): Promise<void> {
-  await expect(page.getByRole('button', { name: 'Corners' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Adjust corners' })).toBeVisible();
   await expect(page.getByLabel('Updating the preview')).toBeHidden();
   await waitForCabin(page);
 }

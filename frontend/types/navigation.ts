@@ -33,8 +33,8 @@ export type StackParamList = {
   Compare: { projectIds: string[] };
   /** Without `image`, the screen reframes the project's current print. */
   PrintFraming: { projectId: string; image?: PreparedImage };
-  /** `walls` is ignored for a floor. */
-  OwnSample: { projectId: string; surface: NewMaterial['surface']; walls: WallSide[] };
+  /** `walls` is ignored for a floor. Without `photo`, the screen asks for one. */
+  OwnSample: { projectId: string; surface: NewMaterial['surface']; walls: WallSide[]; photo?: PreparedImage };
   NewTicket: { draftName: string } | undefined;
   Ticket: { ticketId: string };
   CatalogOption: { surface: Surface; optionId?: string };

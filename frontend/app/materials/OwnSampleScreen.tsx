@@ -10,7 +10,7 @@ import { useEditableProject } from '@/hooks/projects/useProjects';
 import type { ScreenProps } from '@/types/navigation';
 
 export function OwnSampleScreen({ route }: ScreenProps<'OwnSample'>): ReactNode {
-  const { projectId, surface, walls } = route.params;
+  const { projectId, surface, walls, photo } = route.params;
   const project = useEditableProject(projectId);
   const { catalog, error, refresh } = useCatalog();
 
@@ -25,5 +25,5 @@ export function OwnSampleScreen({ route }: ScreenProps<'OwnSample'>): ReactNode 
       </Screen>
     );
   }
-  return <MaterialEditor target={{ project, catalog, surface, walls }} />;
+  return <MaterialEditor target={{ project, catalog, surface, walls }} initialPhoto={photo} />;
 }

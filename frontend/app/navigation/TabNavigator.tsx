@@ -6,7 +6,7 @@ import { ProjectsScreen } from '@/app/projects/ProjectsScreen';
 import { StaffScreen } from '@/app/staff/StaffScreen';
 import { SupportScreen } from '@/app/support/SupportScreen';
 import { useAccount } from '@/contexts/AccountContext';
-import { usePrintPickRecovery } from '@/hooks/images/usePrintPickRecovery';
+import { usePickRecovery } from '@/hooks/images/usePickRecovery';
 import type { TabParamList } from '@/types/navigation';
 
 import { TabBar } from './TabBar';
@@ -15,7 +15,7 @@ const Tab = createBottomTabNavigator<TabParamList>();
 
 export function TabNavigator(): ReactNode {
   const { user } = useAccount();
-  usePrintPickRecovery();
+  usePickRecovery();
 
   return (
     <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>

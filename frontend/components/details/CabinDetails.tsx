@@ -1,18 +1,14 @@
 import { type ReactNode, useState } from 'react';
-import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { PreviewFormLayout, usePreviewHeight } from '@/components/cabin/PreviewFormLayout';
+import { PreviewScreen, usePreviewHeaderHeight } from '@/components/cabin/PreviewScreen';
 import { Button } from '@/components/ui/Button';
 import { useDiscardGuard } from '@/components/ui/modals/useDiscardGuard';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
-import { VisualizerHeader } from '@/components/visualizer/VisualizerHeader';
-import { sizes, spacing } from '@/config/theme';
 import { type EditedPart, getFieldPart, getPartSection, SECTION_PARTS } from '@/domain/cabin/detailsView';
 import { resolveCabin } from '@/domain/cabinLayout/resolveCabin';
 import { useCabinDesign } from '@/hooks/design/useCabinDesign';
 import { useCabinDetailsDraft } from '@/hooks/design/useCabinDetailsDraft';
-import { createThemedStyles } from '@/hooks/ui/createThemedStyles';
 import type { Project } from '@/types/api';
 import type { Choice } from '@/types/choice';
 import type { DetailsSection } from '@/types/design';
@@ -35,8 +31,7 @@ interface CabinDetailsProps {
 
 /** Size & fittings: a draft of everything outside the four steps, in a sheet below a live preview. */
 export function CabinDetails({ project, initialPart }: CabinDetailsProps): ReactNode {
-  const styles = useStyles();
-  const headerHeight = useSafeAreaInsets().top + spacing.sm + sizes.touchTarget;
+  const headerHeight = usePreviewHeaderHeight();
   const previewHeight = usePreviewHeight(headerHeight);
   const [part, setPart] = useState(initialPart);
   const draft = useCabinDetailsDraft(project);
@@ -57,10 +52,7 @@ export function CabinDetails({ project, initialPart }: CabinDetailsProps): React
   }
 
   return (
-    <View role="main" style={styles.screen}>
-      <View style={styles.header}>
-        <VisualizerHeader title="Size & fittings" action={null} />
-      </View>
+    <PreviewScreen title="Size & fittings">
       <PreviewFormLayout
         preview={
           design && (
@@ -81,11 +73,6 @@ export function CabinDetails({ project, initialPart }: CabinDetailsProps): React
         <SectionFields part={part} draft={draft} design={design} onEditPart={setPart} />
       </PreviewFormLayout>
       {discardDialog}
-    </View>
+    </PreviewScreen>
   );
 }
-
-const useStyles = createThemedStyles((colors) => ({
-  screen: { flex: 1, backgroundColor: colors.surface },
-  header: { position: 'absolute', width: '100%', zIndex: 1 },
-}));

@@ -90,6 +90,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.divider,
   },
   roundPicture: { borderRadius: radii.full },
-  label: { marginTop: 2, fontSize: 12, lineHeight: 16 },
+  label: { marginTop: 2, marginHorizontal: -spacing.xs, fontSize: 12, lineHeight: 16 },
   disabled: { opacity: 0.4 },
 }));

@@ -1,17 +1,13 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { PreviewFormLayout } from '@/components/cabin/PreviewFormLayout';
+import { PreviewScreen, usePreviewHeaderHeight } from '@/components/cabin/PreviewScreen';
 import { CorrectionFields } from '@/components/textures/CorrectionFields';
 import { RepeatField } from '@/components/textures/RepeatField';
 import { SampleSizeFields } from '@/components/textures/SampleSizeFields';
 import { TextureStatus } from '@/components/textures/TextureStatus';
 import { NoConnectionBanner } from '@/components/ui/NoConnectionBanner';
 import { OverlayButton } from '@/components/ui/OverlayButton';
-import { VisualizerHeader } from '@/components/visualizer/VisualizerHeader';
-import { sizes, spacing } from '@/config/theme';
-import { createThemedStyles } from '@/hooks/ui/createThemedStyles';
 import { useAndroidBackButton } from '@/hooks/ui/useAndroidBackButton';
 
 import { KindField } from './KindField';
@@ -21,20 +17,16 @@ import type { MaterialFormProps } from './types';
 
 /** The second step of a photographed sample: its settings, below the live cabin. */
 export function TextureForm({ target, draft, footer }: MaterialFormProps): ReactNode {
-  const styles = useStyles();
-  const headerHeight = useSafeAreaInsets().top + spacing.sm + sizes.touchTarget;
+  const headerHeight = usePreviewHeaderHeight();
   const { preparation, appearance } = draft;
   const { resumeMarking } = preparation.marking;
   useAndroidBackButton(resumeMarking);
 
   return (
-    <View role="main" style={styles.screen}>
-      <View style={styles.header}>
-        <VisualizerHeader
-          title="Your sample"
-          action={<OverlayButton icon="crop-outline" label="Corners" onPress={resumeMarking} />}
-        />
-      </View>
+    <PreviewScreen
+      title="Your sample"
+      action={<OverlayButton isIconOnly icon="crop-outline" label="Adjust corners" onPress={resumeMarking} />}
+    >
       <PreviewFormLayout
         preview={<MaterialCabin target={target} appearance={appearance} topInset={headerHeight} />}
         previewOverlay={<TextureStatus preparation={preparation} />}
@@ -48,11 +40,6 @@ export function TextureForm({ target, draft, footer }: MaterialFormProps): React
         <LabelFields />
         <CorrectionFields preparation={preparation} />
       </PreviewFormLayout>
-    </View>
+    </PreviewScreen>
   );
 }
-
-const useStyles = createThemedStyles((colors) => ({
-  screen: { flex: 1, backgroundColor: colors.surface },
-  header: { position: 'absolute', width: '100%', zIndex: 1 },
-}));

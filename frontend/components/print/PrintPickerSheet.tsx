@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import { ImagePickerSheet } from '@/components/media/ImagePickerSheet';
-import { usePrintPickRecord } from '@/hooks/images/usePrintPickRecovery';
+import { usePickRecord } from '@/hooks/images/usePickRecovery';
 
 interface PrintPickerSheetProps {
   projectId: string;
@@ -13,7 +13,7 @@ interface PrintPickerSheetProps {
 /** Picks a ceiling print and opens the screen that frames, uploads and applies it. */
 export function PrintPickerSheet({ projectId, isVisible, onClose }: PrintPickerSheetProps): ReactNode {
   const navigation = useNavigation();
-  usePrintPickRecord(projectId, isVisible);
+  usePickRecord({ projectId, surface: 'ceiling' }, isVisible);
 
   return (
     <ImagePickerSheet

@@ -81,7 +81,7 @@ describe('a photographed sample', () => {
     const { listTextureRequests } = await renderSettings();
     await fillField('Real width', '450');
 
-    await pressButton('Corners');
+    await pressButton('Adjust corners');
     await pressButton('Move left');
     await pressButton('Next');
     await advanceTime(DEBOUNCE_MS);

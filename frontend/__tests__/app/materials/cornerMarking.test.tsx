@@ -4,7 +4,7 @@ import { isWorkletFunction } from 'react-native-worklets';
 
 import { buildErrorResponse, failWithNetworkError } from '@/__tests__/support/fakeApi';
 import { holdNextRequest } from '@/__tests__/support/heldRequests';
-import { buildPickedFile, TEXT_HEADER } from '@/__tests__/support/imageFixtures';
+import { buildPickedFile, buildPreparedImage, TEXT_HEADER } from '@/__tests__/support/imageFixtures';
 import { chooseOption, pressButton } from '@/__tests__/support/interactions';
 import { pickPhoto, renderOwnSample } from '@/__tests__/support/renderOwnSample';
 import { findNearestCorner, moveCorner } from '@/domain/textures/sampleCorners';
@@ -99,4 +99,12 @@ test('leaving with a photo asks first', async () => {
   await pressButton('Close');
 
   expect(screen.getByText('Discard changes?')).toBeOnTheScreen();
+});
+
+test('a photo that the screen is opened with is uploaded and can be marked', async () => {
+  const { listTextureRequests } = await renderOwnSample({ photo: buildPreparedImage() });
+
+  await pressButton('Next');
+
+  expect(listTextureRequests()).toMatchObject([{ photoFileId: 'file-1' }]);
 });

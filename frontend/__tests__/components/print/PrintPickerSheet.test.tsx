@@ -9,7 +9,7 @@ import { setOffline } from '@/__tests__/support/network';
 import { flushUpdates, renderScreen } from '@/__tests__/support/renderSignedIn';
 import { PrintPickerSheet } from '@/components/print/PrintPickerSheet';
 import { ImagePickError } from '@/domain/images/imageRules';
-import { loadPrintPickProjectId } from '@/services/printPickRecord';
+import { loadPickTarget } from '@/services/pickRecord';
 
 jest.mock('expo-linking', () => ({ openSettings: jest.fn() }));
 
@@ -119,7 +119,7 @@ describe('while an image is being prepared', () => {
 test('the project is recorded for recovery while the sheet is open', async () => {
   await renderPicker();
 
-  expect(await loadPrintPickProjectId('user-1')).toBe('project-1');
+  expect(await loadPickTarget('user-1')).toEqual({ projectId: 'project-1', surface: 'ceiling' });
 });
 
 test('closing the sheet removes the recovery record', async () => {
@@ -127,5 +127,5 @@ test('closing the sheet removes the recovery record', async () => {
 
   await pressButton('Dismiss');
 
-  expect(await loadPrintPickProjectId('user-1')).toBeNull();
+  expect(await loadPickTarget('user-1')).toBeUndefined();
 });

@@ -1,10 +1,12 @@
 import { buildPickedFile, buildPreparedImage, createFakeImages } from '@/__tests__/support/imageFixtures';
 import { renderScreen } from '@/__tests__/support/renderSignedIn';
-import { usePrintPickRecovery } from '@/hooks/images/usePrintPickRecovery';
-import { loadPrintPickProjectId, savePrintPickProjectId } from '@/services/printPickRecord';
+import { usePickRecovery } from '@/hooks/images/usePickRecovery';
+import { loadPickTarget, savePickTarget } from '@/services/pickRecord';
 import { showToast } from '@/utils/showToast';
 
 jest.mock('@/utils/showToast');
+
+const CEILING_TARGET = { projectId: 'project-1', surface: 'ceiling' };
 
 let images;
 
@@ -14,7 +16,7 @@ beforeEach(() => {
 });
 
 function FirstScreen() {
-  usePrintPickRecovery();
+  usePickRecovery();
   return null;
 }
 
@@ -24,7 +26,7 @@ async function startApp() {
 }
 
 test("an interrupted capture opens on its project's framing screen, above the ceiling step", async () => {
-  await savePrintPickProjectId('user-1', 'project-1');
+  await savePickTarget('user-1', CEILING_TARGET);
 
   const routes = await startApp();
 
@@ -35,20 +37,32 @@ test("an interrupted capture opens on its project's framing screen, above the ce
   ]);
 });
 
+test('an interrupted photo of a sample opens in Your sample, above its step', async () => {
+  const target = { projectId: 'project-1', surface: 'wall', walls: ['rear'] };
+  await savePickTarget('user-1', target);
+
+  const routes = await startApp();
+
+  expect(routes.slice(1)).toMatchObject([
+    { name: 'Wizard', params: { projectId: 'project-1', step: 2 } },
+    { name: 'OwnSample', params: { ...target, photo: buildPreparedImage() } },
+  ]);
+});
+
 test("another user's interrupted capture is not opened", async () => {
-  await savePrintPickProjectId('user-2', 'project-1');
+  await savePickTarget('user-2', CEILING_TARGET);
 
   expect(await startApp()).toHaveLength(1);
 });
 
 test('a record without a capture is discarded', async () => {
-  await savePrintPickProjectId('user-1', 'project-1');
+  await savePickTarget('user-1', CEILING_TARGET);
   images.getInterruptedPick.mockResolvedValue(null);
 
   const routes = await startApp();
 
   expect(routes).toHaveLength(1);
-  expect(await loadPrintPickProjectId('user-1')).toBeNull();
+  expect(await loadPickTarget('user-1')).toBeUndefined();
 });
 
 test('earlier picks are deleted when there is nothing to recover', async () => {
@@ -58,7 +72,7 @@ test('earlier picks are deleted when there is nothing to recover', async () => {
 });
 
 test('a recovered capture is not deleted', async () => {
-  await savePrintPickProjectId('user-1', 'project-1');
+  await savePickTarget('user-1', CEILING_TARGET);
 
   await startApp();
 
@@ -66,7 +80,7 @@ test('a recovered capture is not deleted', async () => {
 });
 
 test('a capture that cannot be decoded is reported', async () => {
-  await savePrintPickProjectId('user-1', 'project-1');
+  await savePickTarget('user-1', CEILING_TARGET);
   images.convertImage.mockRejectedValue(new Error('Decoding failed.'));
 
   await startApp();
