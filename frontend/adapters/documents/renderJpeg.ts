@@ -4,12 +4,13 @@ import type { LocalImage } from '@/types/design';
 
 import type { JpegOptions } from './types';
 
-const JPEG_QUALITY = 0.8;
+const DEFAULT_QUALITY = 0.8;
 
 /** Crops, downscales and encodes `image`. The caller deletes `temporaryUri`, which the manipulator always writes. */
 export async function renderJpeg(
   image: LocalImage,
   { maxSidePx, region }: JpegOptions,
+  quality = DEFAULT_QUALITY,
 ): Promise<{ dataUri: string; temporaryUri: string }> {
   const context = ImageManipulator.manipulate(image.uri);
   const { width, height } = region ?? image;
@@ -27,7 +28,7 @@ export async function renderJpeg(
   // Decoded bitmaps are native memory, which would otherwise be held until a garbage collection.
   const bitmap = await context.renderAsync().finally(() => context.release());
   const { uri, base64 } = await bitmap
-    .saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY, base64: true })
+    .saveAsync({ format: SaveFormat.JPEG, compress: quality, base64: true })
     .finally(() => bitmap.release());
   return { dataUri: `data:image/jpeg;base64,${base64}`, temporaryUri: uri };
 }

@@ -35,12 +35,7 @@ async function createOffscreenContext(): Promise<OffscreenContext> {
       format: 'jpeg',
       compress: quality,
     });
-    const file = new File(localUri);
-    try {
-      return `data:image/jpeg;base64,${await file.base64()}`;
-    } finally {
-      file.delete();
-    }
+    return localUri;
   }
 
   async function destroy(): Promise<void> {
@@ -50,4 +45,5 @@ async function createOffscreenContext(): Promise<OffscreenContext> {
   return { gl, captureJpeg, destroy };
 }
 
+/** Its snapshots are files; see `addSnapshotInlining`. */
 export const deviceGraphics: GraphicsAdapter = { loadTextureSource, createOffscreenContext };
