@@ -1,12 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
+import omit from 'lodash/omit';
 import { type ReactNode, useState } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { Sheet } from '@/components/ui/modals/Sheet';
 import { usePreferences } from '@/contexts/PreferencesContext';
+import { SIZE_FIELDS } from '@/domain/cabin/cabinSize';
 import { type LiftTypeId, listLiftTypes } from '@/domain/cabin/sizePresets';
-import { getTemplateChanges } from '@/domain/design/templateChanges';
 import { useCatalog } from '@/hooks/catalog/useCatalog';
 import { useProjectNameForm } from '@/hooks/projects/useProjectNameForm';
 import { useProjectActions } from '@/hooks/projects/useProjects';
@@ -41,7 +42,7 @@ export function NewProjectSheet({ isVisible, onClose }: NewProjectSheetProps): R
     deferAction(() => {
       const projectId = createProject({
         name,
-        ...(template && getTemplateChanges(template)),
+        ...omit(template?.design, SIZE_FIELDS),
         ...liftType?.values,
       });
       navigation.navigate('Wizard', { projectId });

@@ -50,11 +50,6 @@ export const MIRROR_LABELS: Record<Project['mirrorStyle'], string> = {
   fullWidth: 'Full width',
 };
 
-export const CONTROL_PANEL_SIDE_LABELS: Record<Project['controlPanelSide'], string> = {
-  left: 'Left',
-  right: 'Right',
-};
-
 export const LIGHT_COLOR_LABELS: Record<Project['colorTemperatureKelvin'], string> = {
   3000: 'Warm',
   4000: 'Neutral',

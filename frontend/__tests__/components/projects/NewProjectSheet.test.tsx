@@ -48,6 +48,19 @@ test('a template sets every surface', async () => {
   expect(listSavedProjects()).toMatchObject([{ ...ALL_SURFACES, rearWallOptionId: 'wall-2' }]);
 });
 
+test("the type of lift replaces a template's size, and nothing else of it", async () => {
+  const template = buildTemplate({
+    design: { ...ALL_SURFACES, cabinHeightMm: 2600, controlPanelSide: 'right' },
+  });
+  const server = startFakeServer({ catalog: buildCatalog({ templates: [template] }) });
+  const { listSavedProjects } = await openSheet('millimeters', server);
+
+  await chooseOption(template.name);
+  await pressButton('Create project');
+
+  expect(listSavedProjects()).toMatchObject([{ cabinHeightMm: 2300, controlPanelSide: 'right' }]);
+});
+
 test('templates show progress until the catalog has loaded', async () => {
   const server = startFakeServer();
   server.on('GET /catalog', () => new Promise(() => {}));
