@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect } from 'react';
+import { type ReactNode, use, useEffect, useRef } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { typography } from '@/config/theme';
@@ -6,10 +6,21 @@ import { useFontScale } from '@/hooks/ui/useFontScale';
 
 import { InlineIcon } from './InlineIcon';
 import { Text } from './Text';
+import { ErrorViewsContext } from './useScrollToError';
 
 /** An inline error that screen readers announce. Renders nothing without a message. */
 export function FieldError({ message }: { message?: string | null }): ReactNode {
   const lineHeight = typography.caption.lineHeight * useFontScale();
+  const errorViews = use(ErrorViewsContext);
+  const viewRef = useRef<View>(null);
+
+  useEffect(() => {
+    const view = viewRef.current;
+    if (message && view) {
+      errorViews?.add(view);
+      return () => void errorViews?.delete(view);
+    }
+  }, [errorViews, message]);
 
   useEffect(() => {
     if (message) {
@@ -21,7 +32,7 @@ export function FieldError({ message }: { message?: string | null }): ReactNode 
     return null;
   }
   return (
-    <View accessible role="alert" style={styles.row}>
+    <View ref={viewRef} accessible role="alert" style={styles.row}>
       <View style={[styles.icon, { height: lineHeight }]}>
         <InlineIcon name="alert-circle" size={18} color="error" />
       </View>

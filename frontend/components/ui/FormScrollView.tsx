@@ -1,6 +1,8 @@
 import { type ReactNode, type RefObject, useEffect, useRef } from 'react';
 import { Keyboard, ScrollView, type ScrollViewProps, TextInput, type View } from 'react-native';
 
+import { ErrorViewsContext, useScrollToError } from './useScrollToError';
+
 // Keeps the field's label in view.
 const MARGIN_ABOVE_INPUT_POINTS = 48;
 
@@ -8,6 +10,7 @@ const MARGIN_ABOVE_INPUT_POINTS = 48;
 export function FormScrollView(props: ScrollViewProps): ReactNode {
   const scrollViewRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null) as RefObject<View>;
+  const errorViews = useScrollToError(scrollViewRef, contentRef);
 
   useEffect(() => {
     const subscription = Keyboard.addListener('keyboardDidShow', () => {
@@ -20,11 +23,13 @@ export function FormScrollView(props: ScrollViewProps): ReactNode {
   }, []);
 
   return (
-    <ScrollView
-      ref={scrollViewRef}
-      innerViewRef={contentRef}
-      keyboardShouldPersistTaps="handled"
-      {...props}
-    />
+    <ErrorViewsContext value={errorViews}>
+      <ScrollView
+        ref={scrollViewRef}
+        innerViewRef={contentRef}
+        keyboardShouldPersistTaps="handled"
+        {...props}
+      />
+    </ErrorViewsContext>
   );
 }

@@ -17,6 +17,8 @@ interface ScreenHeaderProps {
   title?: string;
   subtitle?: ReactNode;
   exit?: keyof typeof EXIT_BUTTONS;
+  /** Defaults to leaving the screen. */
+  onExit?: () => void;
   /** A button at the end of the header. */
   action?: ReactNode;
   /** False beside an action that is wider than the exit button. */
@@ -28,6 +30,7 @@ export function ScreenHeader({
   title,
   subtitle,
   exit = 'back',
+  onExit,
   action,
   isTitleCentered = true,
 }: ScreenHeaderProps): ReactNode {
@@ -35,7 +38,7 @@ export function ScreenHeader({
 
   return (
     <View style={[layoutStyles.column, styles.header]}>
-      <IconButton {...EXIT_BUTTONS[exit]} onPress={() => navigation.goBack()} />
+      <IconButton {...EXIT_BUTTONS[exit]} onPress={onExit ?? (() => navigation.goBack())} />
       <View style={styles.titles}>
         {title !== undefined && (
           <Text
