@@ -16,7 +16,9 @@ export const CategoryChips = memo(function CategoryChips({
 }: CategoryChipsProps): ReactNode {
   const choices = [
     { value: undefined, label: 'All' },
-    ...categories.map((name) => ({ value: name, label: name })),
+    ...categories
+      .filter((name) => name.toLowerCase() !== 'all')
+      .map((name) => ({ value: name, label: name })),
   ];
 
   return (

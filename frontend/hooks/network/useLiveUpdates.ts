@@ -2,7 +2,7 @@ import { focusManager } from '@tanstack/react-query';
 import { useEffect, useSyncExternalStore } from 'react';
 
 import { useAccount } from '@/contexts/AccountContext';
-import { CATALOG_QUERY_KEY } from '@/queries/queryClient';
+import { CATALOG_QUERY_KEY, PROJECTS_QUERY_KEY } from '@/queries/queryClient';
 import { invalidateTickets } from '@/queries/ticketQueries';
 import { subscribeToLiveUpdates } from '@/services/liveUpdates';
 
@@ -30,7 +30,11 @@ export function useLiveUpdates(): void {
           invalidateCatalog();
         },
         onTicketChanged: (ticketId) => invalidateTickets(queryClient, ticketId),
-        onCatalogChanged: invalidateCatalog,
+        onCatalogChanged(): void {
+          invalidateCatalog();
+          // A change of an option's appearance clears the thumbnails of the projects that use it.
+          void queryClient.invalidateQueries({ queryKey: PROJECTS_QUERY_KEY });
+        },
       },
     );
   }, [apiUrl, getAccessToken, queryClient, refreshSession, shouldConnect]);

@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 
+import { useCurrentCatalogRevision } from '@/hooks/catalog/useCurrentCatalogRevision';
 import { useFileUploader } from '@/hooks/images/useFileUploader';
 import { useIsOffline } from '@/hooks/network/useIsOffline';
 import type { Project } from '@/types/api';
@@ -20,12 +21,14 @@ export function useThumbnailSync(
   const isFocused = useIsFocused();
   const isOffline = useIsOffline();
   const isSaved = useSyncStatus(projectId) === 'saved';
-  const shouldUpload = thumbnailFileId === null && isFocused && isSaved && !isOffline;
+  const catalogRevision = useCurrentCatalogRevision();
+  const isUpToDate = isSaved && catalogRevision !== undefined;
+  const shouldUpload = thumbnailFileId === null && isFocused && isUpToDate && !isOffline;
   // Prevents a loop of uploads if the server discards the edit.
   const uploadedRevision = useRef<string>(null);
 
   useEffect(() => {
-    const revision = `${projectId} ${updatedAt}`;
+    const revision = `${projectId} ${updatedAt} ${catalogRevision}`;
     if (!shouldUpload || !snapshot?.hasAllTextures || uploadedRevision.current === revision) {
       return;
     }
@@ -42,5 +45,5 @@ export function useThumbnailSync(
       }
     }, createErrorLogger('Thumbnail upload'));
     return () => abortController.abort();
-  }, [shouldUpload, snapshot, projectId, updatedAt, uploadFile, editProject]);
+  }, [shouldUpload, snapshot, projectId, updatedAt, catalogRevision, uploadFile, editProject]);
 }

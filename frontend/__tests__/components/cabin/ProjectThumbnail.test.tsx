@@ -6,7 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { useProjectActions, useProjects } from '@/hooks/projects/useProjects';
 
 import { setAppState } from '../../support/appState';
-import { ALL_SURFACES, buildProject } from '../../support/factories';
+import { ALL_SURFACES, buildCatalog, buildProject } from '../../support/factories';
 import { buildErrorResponse } from '../../support/fakeApi';
 import { createFakeGraphics, getSnapshotUri } from '../../support/fakeGraphics';
 import { pressButton } from '../../support/interactions';
@@ -129,6 +129,30 @@ test('a thumbnail that the server refuses to attach is uploaded only once', asyn
   await waitForRenderAndUpload();
 
   expect(server.findRequests('POST /files')).toHaveLength(1);
+});
+
+test('a thumbnail that a catalog change cleared is stored again', async () => {
+  const { server } = await renderThumbnail(null);
+  await waitForRenderAndUpload();
+  await setOffline(true);
+  server.on('GET /catalog', () => ({ data: buildCatalog({ revision: 2 }) }));
+  server.projectsById.get(PROJECT_ID).thumbnailFileId = null;
+
+  await setOffline(false);
+  await waitForRenderAndUpload();
+
+  expect(server.projectsById.get(PROJECT_ID).thumbnailFileId).toBe('file-2');
+});
+
+test('a thumbnail is not stored while the catalog may be outdated', async () => {
+  const { server } = await renderThumbnail(null);
+  await setOffline(true);
+  server.on('GET /catalog', () => buildErrorResponse(500, 'internal_error'));
+
+  await setOffline(false);
+  await waitForRenderAndUpload();
+
+  expect(server.findRequests('POST /files')).toEqual([]);
 });
 
 test('without a GPU the thumbnail shows a swatch per surface', async () => {
