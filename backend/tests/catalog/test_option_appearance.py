@@ -21,6 +21,18 @@ def test_omitted_color_is_the_textures_mean_in_linear_light(staff_client):
     assert option["baseColor"] == "#BCBCBC"
 
 
+def test_color_of_an_upload_is_available_before_it_is_saved(staff_client, upload_texture):
+    response = staff_client.get(f"/staff/textures/{upload_texture('#505050')}/color")
+
+    assert response.json == {"baseColor": "#505050"}
+
+
+def test_color_of_a_private_file_is_not_found(staff_client):
+    photo_id = staff_client.create_file("materialPhoto")
+
+    assert staff_client.get(f"/staff/textures/{photo_id}/color").status_code == 404
+
+
 def test_replacing_the_texture_replaces_the_color(create_option, update_option, upload_texture):
     option = create_option(baseColor="#6B4F3A").json
 

@@ -13,6 +13,7 @@ from liftelier.schemas.catalog import (
     NewCatalogOptionSchema,
     NewDoorFinishSchema,
     OptionPositionSchema,
+    TextureColorSchema,
 )
 from liftelier.schemas.templates import (
     NewTemplateSchema,
@@ -20,7 +21,13 @@ from liftelier.schemas.templates import (
     TemplateChangesSchema,
     TemplateListSchema,
 )
-from liftelier.services.catalog import catalog_listing, finish_editing, option_editing, template_editing
+from liftelier.services.catalog import (
+    catalog_images,
+    catalog_listing,
+    finish_editing,
+    option_editing,
+    template_editing,
+)
 from liftelier.services.catalog.catalog_inputs import (
     FinishValues,
     NewDoorFinish,
@@ -59,6 +66,13 @@ def edit_option(edit: OptionEdit, option_id: UUID) -> CatalogOption:
 def move_option(option_id: UUID, before_option_id: UUID | None) -> None:
     """Move a catalog option among the options of its surface."""
     option_editing.move_option(option_id, before_option_id)
+
+
+@blueprint.get("/staff/textures/<uuid:file_id>/color")
+@blueprint.response(200, TextureColorSchema)
+def get_texture_color(file_id: UUID) -> dict[str, str]:
+    """Compute the base color that an option would get from an uploaded catalogTexture."""
+    return {"base_color": catalog_images.compute_upload_color(file_id)}
 
 
 @blueprint.post("/staff/door-finishes")

@@ -138,6 +138,10 @@ class DoorFinishSchema(ResponseSchema, FinishFieldsSchema):
     thumbnail_file_id = fields.UUID()
 
 
+class TextureColorSchema(ResponseSchema):
+    base_color = HexColor()
+
+
 class CatalogQuerySchema(CamelCaseSchema):
     since = fields.Integer(load_default=None, metadata={"description": "The revision that the caller has."})
 

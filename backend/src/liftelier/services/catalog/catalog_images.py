@@ -6,7 +6,7 @@ from PIL import Image
 
 from liftelier.clients import media_store
 from liftelier.clients.image_pool import run_in_image_pool
-from liftelier.errors import InvalidFieldError
+from liftelier.errors import InvalidFieldError, NotFoundError
 from liftelier.models.base import db
 from liftelier.models.files import FilePurpose, StoredFile
 from liftelier.services.accounts.identity import Identity
@@ -27,6 +27,13 @@ def store_image(image: Image.Image, owner_id: UUID | None = None) -> UUID:
 
 def compute_base_color(texture_file_id: UUID) -> str:
     return run_in_image_pool(compute_mean_color, load_image(texture_file_id))
+
+
+def compute_upload_color(file_id: UUID) -> str:
+    stored_file = db.session.get(StoredFile, file_id)
+    if stored_file is None or stored_file.purpose is not FilePurpose.CATALOG_TEXTURE:
+        raise NotFoundError("Catalog texture", file_id)
+    return compute_base_color(file_id)
 
 
 def publish_image(identity: Identity, file_id: UUID, field_name: str) -> UUID:
