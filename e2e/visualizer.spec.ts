@@ -11,7 +11,7 @@ import {
 } from './support/cabin';
 import { signIn } from './support/signIn';
 import { openNewSummary } from './support/summary';
-import { dragCabin, openVisualizer, pinchCabin } from './support/visualizer';
+import { dragCabin, openVisualizer, pinchCabin, tapRearWall } from './support/visualizer';
 import {
   advanceToCeilingStep,
   chooseOption,
@@ -39,7 +39,7 @@ test.describe('visualizer', () => {
   test('each preset shows another picture', async ({ page }) => {
     const pictures = [initialPixels];
 
-    for (const preset of ['Entrance', 'Corner', 'Ceiling-up']) {
+    for (const preset of ['Entrance', 'Corner', 'Ceiling-up', 'Stand inside']) {
       await chooseOption(page, preset);
       const pixels = await captureCabinPixels(page);
 
@@ -73,6 +73,25 @@ test.describe('visualizer', () => {
     await tapButton(page, 'Open doors');
 
     await pollDifference(page, closedPixels).toBeGreaterThan(MIN_VISIBLE_DIFFERENCE);
+  });
+
+  test('a tapped wall is changed, and the view returns as it was', async ({ page }) => {
+    await pinchCabin(page, 100, 130);
+    await tapRearWall(page);
+    const zoomedPixels = await captureCabinPixels(page);
+
+    await tapButton(page, 'Change');
+    await tapButton(page, 'Done');
+    await pollDifference(page, zoomedPixels).toBeLessThan(MAX_NOISE_DIFFERENCE);
+    await tapRearWall(page);
+    await tapButton(page, 'Change');
+    await page.getByRole('radio', { name: 'Deep blue' }).click();
+    await tapButton(page, 'Done');
+    await waitForCabin(page);
+    await tapRearWall(page);
+
+    expect(computePixelDifference(zoomedPixels, initialPixels)).toBeGreaterThan(MIN_VISIBLE_DIFFERENCE);
+    await expect(page.getByRole('status').filter({ hasText: 'Rear wall' })).toContainText('Deep blue');
   });
 
   test.describe('with animations', () => {

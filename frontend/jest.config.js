@@ -14,7 +14,7 @@ const TRANSFORMED_PACKAGE_PREFIXES = [
 
 // These tests import neither React Native nor Expo, so they need no platform preset.
 const PLATFORM_FREE_TESTS =
-  '/__tests__/(appConfig|(domain|documents|utils|scene/(camera|lighting|materials|runtime))/.*)\\.test\\.ts$';
+  '/__tests__/(appConfig|(domain|documents|utils|scene/(camera|figures|lighting|materials|picking|runtime))/.*)\\.test\\.ts$';
 
 // The tests of code that branches on the platform. Every other one runs under the iOS preset only.
 const ANDROID_TESTS = ['CabinView', 'deviceImagePicker', 'WizardScreen'];

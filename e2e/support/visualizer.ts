@@ -16,12 +16,20 @@ export async function openVisualizer(page: Page): Promise<void> {
   await waitForCabin(page);
 }
 
+function getCabinBounds(page: Page): Promise<DOMRect> {
+  return locateCabin(page).evaluate((element) => element.getBoundingClientRect().toJSON());
+}
+
+/** Taps between the handrail and the skirting, in the Inside view. */
+export async function tapRearWall(page: Page): Promise<void> {
+  const { width, height } = await getCabinBounds(page);
+  await locateCabin(page).click({ position: { x: 0.6 * width, y: height / 2 + 0.25 * width } });
+}
+
 /** `listOffsets` gives each finger's offset from the centre of the view, for a progress from 0 to 1. */
 async function performTouchGesture(page: Page, listOffsets: (progress: number) => Point[]): Promise<void> {
-  const center = await locateCabin(page).evaluate((element) => {
-    const { x, y, width, height } = element.getBoundingClientRect();
-    return { x: x + width / 2, y: y + height / 2 };
-  });
+  const { left, top, width, height } = await getCabinBounds(page);
+  const center = { x: left + width / 2, y: top + height / 2 };
   const devTools = await page.context().newCDPSession(page);
   for (let step = 0; step <= GESTURE_STEP_COUNT; step++) {
     await devTools.send('Input.dispatchTouchEvent', {

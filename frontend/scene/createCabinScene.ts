@@ -12,10 +12,11 @@ import {
   type WebGLRenderTarget,
 } from 'three';
 
-import type { CabinDesign } from '@/types/design';
+import type { CameraPose } from '@/types/camera';
+import type { CabinDesign, ScaleFigure } from '@/types/design';
 
 import { applyPose, computeLandingOpacity } from './camera/applyPose';
-import type { CameraPose } from './camera/types';
+import { createFigureLayer } from './figures/figureLayer';
 import { applyLighting } from './lighting/applyLighting';
 import { listContactShadowParts } from './lighting/contactShadows';
 import type { RoomName } from './lighting/room';
@@ -42,6 +43,7 @@ interface CabinScene {
   setDesign(design: CabinDesign, textures: TextureMap): void;
   /** 0 is closed and 1 open. */
   setDoorOpenFraction(fraction: number): void;
+  setFigure(figure: ScaleFigure | undefined): void;
   /**
    * Brings the reflections up to date with the design and the door. Until it is called, frames reuse the
    * previous reflections, which is much faster. Each room is captured by the first frame that shows it.
@@ -78,6 +80,7 @@ export function createCabinScene(renderer: WebGLRenderer): CabinScene {
   const cabinParts = createPartSet(root, materials);
   const landingParts = createPartSet(root, materials);
   const doorLeaves = createPartSet(root, materials);
+  const figureLayer = createFigureLayer(graph);
   const renderCapture = createCapturePass(graph);
   const pendingCaptures = new Set<RoomName>();
   let pendingLandingParts: Part[] | null = null;
@@ -101,6 +104,7 @@ export function createCabinScene(renderer: WebGLRenderer): CabinScene {
     const [landing, cabin] = partition(listFixedParts(state), (part) => part.group === 'landing');
     cabinParts.update(cabin.concat(listContactShadowParts(state)), computeWallAliases(state.layout.cabin));
     pendingLandingParts = landing;
+    figureLayer.setState(state);
     updateDoorLeaves();
   }
 
@@ -161,17 +165,19 @@ export function createCabinScene(renderer: WebGLRenderer): CabinScene {
     renderer.setRenderTarget(target);
     renderer.clear();
     if (mirror && hasCabin) {
-      const mirroredGroups = listRoomGroups(true, isDoorSeeThrough).filter(
-        (group) => group !== layout.cabin.mirrorWall,
-      );
+      const mirroredGroups = listRoomGroups(true, isDoorSeeThrough)
+        .concat('figure')
+        .filter((group) => group !== layout.cabin.mirrorWall);
       setLandingOpacity(materials, rooms, 1);
       renderMirrorPass(graph, mirror, { camera, worldToClip, size, isDraft }, mirroredGroups);
     }
 
-    const visibleGroups =
+    const roomGroups =
       landingOpacity < 1
         ? listCutawayGroups(camera.position, bounds.cabin, hasLanding)
         : listRoomGroups(hasCabin, hasLanding);
+    const hasFigure = hasCabin && figureLayer.isVisibleFrom(camera.position);
+    const visibleGroups = hasFigure ? roomGroups.concat('figure') : roomGroups;
     setLandingOpacity(materials, rooms, hasLanding ? landingOpacity : 1);
     graph.renderPass({ worldToClip, eyePosition: camera.position, visibleGroups, isDraft });
   }
@@ -180,6 +186,7 @@ export function createCabinScene(renderer: WebGLRenderer): CabinScene {
     linkPrograms: () => linkPrograms(graph, camera),
     setDesign,
     setDoorOpenFraction,
+    setFigure: figureLayer.setFigure,
     invalidateReflections,
     render,
   };

@@ -71,7 +71,11 @@ export interface CabinDesign extends CabinSettings {
   floor: CatalogOption | null;
 }
 
-export type CameraPreset = 'entrance' | 'corner' | 'ceilingUp' | 'floor' | 'inside';
+/** `inside` looks in through the hidden front wall; only `standing` has its eye in the cabin. */
+export type CameraPreset = 'entrance' | 'corner' | 'ceilingUp' | 'floor' | 'inside' | 'standing';
+
+/** A model that stands in the cabin to show its size. */
+export type ScaleFigure = 'person' | 'wheelchair';
 
 /** Narrows a preset's view to one part of the cabin. */
 export interface CameraFraming {

@@ -1,6 +1,7 @@
 import type { WebGLRenderer } from 'three';
 
-import type { CameraPreset, LocalImage } from './design';
+import type { CameraPose } from './camera';
+import type { CameraFraming, CameraPreset, LocalImage, ScaleFigure } from './design';
 import type { Size } from './size';
 
 export type PixelSize = Size;
@@ -12,6 +13,11 @@ export type TextureSourceLoader = (fileId: string) => Promise<TextureSource>;
 
 export interface SnapshotView extends PixelSize {
   preset: CameraPreset;
+  framing?: CameraFraming;
+  /** Replaces the pose of `preset`. */
+  pose?: CameraPose;
+  isDoorOpen?: boolean;
+  figure?: ScaleFigure;
 }
 
 /** A rendered picture; `uri` is a JPEG `data:` URI. */

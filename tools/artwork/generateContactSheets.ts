@@ -5,7 +5,7 @@ import path from 'node:path';
 import { MathUtils } from 'three';
 
 import type { CatalogOption, Surface } from '@/types/api';
-import type { CabinSize, CameraPreset, DesignValues } from '@/types/design';
+import type { CabinSize, CameraPreset, DesignValues, ScaleFigure } from '@/types/design';
 
 import { withCabinRenderer } from './cabinRenderer';
 import { renderContactSheet, type Cell, type ContactSheet } from './contactSheet';
@@ -16,7 +16,8 @@ import { REPOSITORY_DIRECTORY, starterCatalog } from './starterCatalog';
 const OUTPUT_DIRECTORY = path.join(REPOSITORY_DIRECTORY, 'output/contact-sheets');
 const PORTRAIT_CELL = { width: 270, height: 360 };
 const SQUARE_CELL = { width: 300, height: 292 };
-const PRESETS: CameraPreset[] = ['entrance', 'corner', 'inside', 'ceilingUp', 'floor'];
+const PRESETS: CameraPreset[] = ['entrance', 'corner', 'inside', 'ceilingUp', 'floor', 'standing'];
+const FIGURES: ScaleFigure[] = ['person', 'wheelchair'];
 const COMBINATION_COUNT = 20;
 const COMBINATION_SEED = 7;
 /** Plain pale walls show each ceiling's light best. */
@@ -105,6 +106,13 @@ const SHEETS: Record<string, ContactSheet> = {
   floors: { cellSize: SQUARE_CELL, columnCount: 5, cells: listOptionCells('floor', 'floor', STEEL_CABIN) },
   'lights-on': { cellSize: PORTRAIT_CELL, columnCount: 7, cells: listCombinationCells(true) },
   'lights-off': { cellSize: PORTRAIT_CELL, columnCount: 7, cells: listCombinationCells(false) },
+  figures: {
+    cellSize: { width: 360, height: 560 },
+    columnCount: PRESETS.length,
+    cells: FIGURES.flatMap((figure) =>
+      PRESETS.map((preset) => ({ label: preset, preset, figure, doorOpenFraction: 1, values: WALNUT_CABIN })),
+    ),
+  },
   sizes: {
     cellSize: SQUARE_CELL,
     columnCount: PRESETS.length,

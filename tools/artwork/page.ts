@@ -2,7 +2,7 @@
 import memoize from 'lodash/memoize';
 import { WebGLRenderer, type Texture } from 'three';
 
-import { computeSnapshotPose } from '@/scene/camera/presets';
+import { computeViewPose } from '@/scene/camera/viewPose';
 import { createCabinScene } from '@/scene/createCabinScene';
 import { listTextureFileIds } from '@/scene/listTextureFileIds';
 import { createTexture } from '@/scene/runtime/createTexture';
@@ -21,9 +21,10 @@ window.renderCabin = async (request): Promise<string> => {
   const textures = new Map(await Promise.all(listTextureFileIds(request.design).map(loadTextureEntry)));
   renderer.setSize(request.width, request.height);
   scene.setDesign(request.design, textures);
+  scene.setFigure(request.figure);
   scene.setDoorOpenFraction(request.doorOpenFraction ?? 0);
   scene.invalidateReflections();
-  const presetPose = computeSnapshotPose(request.preset, request.design, request.width / request.height);
+  const presetPose = computeViewPose({ ...request, size: request });
   scene.render({ ...presetPose, ...request.pose });
   return renderer.domElement.toDataURL();
 };

@@ -1,5 +1,5 @@
-import type { CameraPose } from '@/scene/camera/types';
-import type { CabinDesign, CameraPreset } from '@/types/design';
+import type { CameraPose } from '@/types/camera';
+import type { CabinDesign, CameraPreset, ScaleFigure } from '@/types/design';
 import type { PixelSize } from '@/types/graphics';
 
 export interface RenderRequest extends PixelSize {
@@ -9,6 +9,7 @@ export interface RenderRequest extends PixelSize {
   /** Overrides values of the preset's pose. */
   pose?: Partial<CameraPose>;
   doorOpenFraction?: number;
+  figure?: ScaleFigure;
 }
 
 declare global {

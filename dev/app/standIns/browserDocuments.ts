@@ -1,5 +1,6 @@
 import noop from 'lodash/noop';
 
+import { captureView } from '@/adapters/documents/captureView';
 import { renderJpeg } from '@/adapters/documents/renderJpeg';
 import type { DocumentsAdapter } from '@/adapters/documents/types';
 import { PX_PER_PT } from '@/documents/pdf/pageSetup';
@@ -24,6 +25,9 @@ export const browserDocuments: DocumentsAdapter = {
     URL.revokeObjectURL(temporaryUri);
     return dataUri;
   },
+
+  // In a browser, react-native-view-shot redraws the element on a canvas.
+  captureView,
 
   // A page cannot write a PDF itself; the browser's print dialog saves one from the same HTML as on a phone.
   sharePdf({ html, pageSetup }, fileName) {

@@ -147,6 +147,31 @@ describe('budgets', () => {
   });
 });
 
+describe('scale figures', () => {
+  test.each(['linkProgram', 'generateMipmap'])('showing a figure calls no %s', (name) => {
+    const { scene, renderDesign, countCallsDuring } = setUpScene();
+    renderDesign(buildDesign());
+
+    scene.setFigure('wheelchair');
+    scene.invalidateReflections();
+
+    expect(countCallsDuring(name, () => scene.render(CORNER_POSE))).toBe(0);
+  });
+
+  test('a figure costs draw calls only while it is shown', () => {
+    const { scene, renderDesign, countCallsDuring } = setUpScene();
+    renderDesign(buildDesign());
+
+    const [countBefore, countWithFigure, countAfter] = [undefined, 'person', undefined].map((figure) => {
+      scene.setFigure(figure);
+      return countCallsDuring('drawElements', () => scene.render(CORNER_POSE));
+    });
+
+    expect(countWithFigure).toBeGreaterThan(countBefore);
+    expect(countAfter).toBe(countBefore);
+  });
+});
+
 // A capture ends by generating the mipmaps of its cube map.
 describe('reflections', () => {
   test('a change is drawn without waiting for a capture', () => {

@@ -2,7 +2,8 @@ import fc from 'fast-check';
 import { PerspectiveCamera, type Vector3 } from 'three';
 
 import { applyPose } from '@/scene/camera/applyPose';
-import type { CameraPose } from '@/scene/camera/types';
+import { orbitPose, zoomPose } from '@/scene/camera/motion';
+import type { CameraPose } from '@/types/camera';
 import type { CabinSize, CameraPreset } from '@/types/design';
 
 import { cabinSizeArbitrary } from './designArbitraries';
@@ -12,13 +13,34 @@ interface View {
   aspect: number;
 }
 
-export const presetArbitrary = fc.constantFrom<CameraPreset>(
+/** The presets whose eye is outside the cabin. */
+export const orbitPresetArbitrary = fc.constantFrom<CameraPreset>(
   'entrance',
   'corner',
   'inside',
   'ceilingUp',
   'floor',
 );
+
+export const presetArbitrary = fc.oneof(orbitPresetArbitrary, fc.constant<CameraPreset>('standing'));
+
+export const gesturesArbitrary = fc.array(
+  fc.record({
+    deltaX: fc.integer({ min: -2000, max: 2000 }),
+    deltaY: fc.integer({ min: -2000, max: 2000 }),
+    scale: fc.double({ min: 0.01, max: 100, noNaN: true }),
+  }),
+  { maxLength: 4 },
+);
+
+export const fractionArbitrary = fc.integer({ min: 0, max: 10 }).map((tenths) => tenths / 10);
+
+export function applyGestures(pose: CameraPose, gestures: Record<'deltaX' | 'deltaY' | 'scale', number>[]) {
+  return gestures.reduce(
+    (movedPose, { deltaX, deltaY, scale }) => zoomPose(orbitPose(movedPose, deltaX, deltaY), scale),
+    pose,
+  );
+}
 
 export const viewArbitrary: fc.Arbitrary<View> = fc.record({
   size: cabinSizeArbitrary,

@@ -8,6 +8,8 @@ import { isNetworkConnected } from './network';
 
 export type AdapterOverrides = { [Group in keyof Adapters]?: Partial<Adapters[Group]> };
 
+export const CAPTURED_VIEW_URI = `data:image/jpeg;base64,${btoa('captured view')}`;
+
 function createMemoryFileCache(userId: string): FileCache {
   const images = new Map<string, LocalImage>();
 
@@ -76,6 +78,7 @@ export function createMemoryAdapters(overrides: AdapterOverrides = {}): Adapters
     },
     documents: {
       encodeJpeg: jest.fn(async ({ uri }) => `data:image/jpeg;base64,${btoa(uri)}`),
+      captureView: jest.fn().mockResolvedValue(CAPTURED_VIEW_URI),
       sharePdf: jest.fn().mockResolvedValue(undefined),
       shareJpeg: jest.fn().mockResolvedValue(undefined),
       shareText: jest.fn().mockResolvedValue(undefined),

@@ -5,6 +5,7 @@ import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 
 import { deleteIfPresent, writeDataUri } from '../deviceFiles';
+import { captureView } from './captureView';
 import { renderJpeg } from './renderJpeg';
 import type { DocumentsAdapter } from './types';
 
@@ -25,6 +26,8 @@ export const deviceDocuments: DocumentsAdapter = {
     deleteIfPresent(new File(temporaryUri));
     return dataUri;
   },
+
+  captureView,
 
   async sharePdf({ html, pageSetup: { widthPt, heightPt, marginPt } }, fileName) {
     const { uri, base64 } = await printToFileAsync({

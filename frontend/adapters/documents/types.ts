@@ -1,3 +1,5 @@
+import type { View } from 'react-native';
+
 import type { LocalImage } from '@/types/design';
 import type { ImageRegion, PrintableDocument } from '@/types/documents';
 
@@ -10,6 +12,8 @@ export interface JpegOptions {
 export interface DocumentsAdapter {
   /** Returns a JPEG `data:` URI, the only kind of image that the print engines load on both platforms. */
   encodeJpeg(image: LocalImage, options: JpegOptions): Promise<string>;
+  /** Returns a JPEG `data:` URI of a mounted view, at the screen's pixel density. */
+  captureView(view: View): Promise<string>;
   /** Resolves when the share sheet closes. On Android it rejects while another share sheet is open. */
   sharePdf(document: PrintableDocument, fileName: string): Promise<void>;
   /** Shares a JPEG `data:` URI as a file, and settles like `sharePdf`. */

@@ -7,7 +7,7 @@ import { describeDesign } from '@/domain/design/describeDesign';
 import { useSnapshot } from '@/hooks/scene/useSnapshot';
 import { createThemedStyles } from '@/hooks/ui/createThemedStyles';
 import { usePixelSize } from '@/hooks/ui/usePixelSize';
-import type { CabinDesign, CameraPreset } from '@/types/design';
+import type { CabinDesign, CameraFraming, CameraPreset } from '@/types/design';
 import type { PixelSize } from '@/types/graphics';
 
 import { CabinPlaceholder } from './CabinPlaceholder';
@@ -16,33 +16,23 @@ import { SwatchBoard } from './SwatchBoard';
 interface CabinSnapshotProps {
   design: CabinDesign;
   preset: CameraPreset;
+  framing?: CameraFraming;
   /** The size to render at, for a picture that a document reuses. By default it is the size on screen. */
   pixelSize?: PixelSize;
   /** Gives the picture its size. */
   style?: StyleProp<ViewStyle>;
-  /** Added to `style` when swatches replace the picture. */
-  fallbackStyle?: StyleProp<ViewStyle>;
-  /** Controls over the picture. They are left out when swatches replace it. */
-  children?: ReactNode;
 }
 
 /** A still picture of the cabin with its lights on. */
-export function CabinSnapshot({
-  design,
-  preset,
-  pixelSize,
-  style,
-  fallbackStyle,
-  children,
-}: CabinSnapshotProps): ReactNode {
+export function CabinSnapshot({ design, preset, framing, pixelSize, style }: CabinSnapshotProps): ReactNode {
   const styles = useStyles();
   const [layoutSize, handleLayout] = usePixelSize();
   const size = pixelSize ?? layoutSize;
-  const { snapshot, isError } = useSnapshot(design, size && { preset, ...size });
+  const { snapshot, isError } = useSnapshot(design, size && { preset, framing, ...size });
   const hasFailed = isError && !snapshot;
 
   return (
-    <View onLayout={handleLayout} style={[styles.frame, style, hasFailed && fallbackStyle]}>
+    <View onLayout={handleLayout} style={[styles.frame, style]}>
       {hasFailed ? (
         <SwatchBoard design={design} />
       ) : (
@@ -65,7 +55,6 @@ export function CabinSnapshot({
           )}
         </View>
       )}
-      {!hasFailed && children}
     </View>
   );
 }

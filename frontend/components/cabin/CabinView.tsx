@@ -1,15 +1,23 @@
 import { useIsFocused } from '@react-navigation/native';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, type Ref, useImperativeHandle, useRef, useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 
 import { useTheme } from '@/contexts/ThemeContext';
+import type { LiveView } from '@/scene/runtime/liveView';
+import type { Viewpoint } from '@/scene/runtime/types';
 
 import { LiveCabin, type LiveCabinOptions } from './LiveCabin';
 import { MissingTextureNotice } from './MissingTextureNotice';
 import { SwatchBoard } from './SwatchBoard';
 
+export interface CabinViewHandle {
+  /** Returns undefined until the view has a GL context. */
+  getViewpoint(): Viewpoint | undefined;
+}
+
 interface CabinViewProps extends LiveCabinOptions {
+  ref?: Ref<CabinViewHandle>;
   /** Called when the renderer has failed and swatches are shown instead. */
   onUnavailable?: () => void;
   /** Gives the view its size. */
@@ -17,10 +25,13 @@ interface CabinViewProps extends LiveCabinOptions {
 }
 
 /** The live 3D cabin. It holds a GL context only while its screen is focused, so one exists at a time. */
-export function CabinView({ onUnavailable, style, ...options }: CabinViewProps): ReactNode {
+export function CabinView({ ref, onUnavailable, style, ...options }: CabinViewProps): ReactNode {
   const { colors } = useTheme();
   const isFocused = useIsFocused();
   const [hasFailed, setHasFailed] = useState(false);
+  // Outlives LiveCabin, so that the camera is where it was when the screen regains the focus.
+  const viewRef = useRef<LiveView>(null);
+  useImperativeHandle(ref, () => ({ getViewpoint: () => viewRef.current?.getViewpoint() }), []);
 
   function handleFailure(error: unknown): void {
     console.warn('The 3D renderer failed; showing swatches instead.', error);
@@ -33,7 +44,7 @@ export function CabinView({ onUnavailable, style, ...options }: CabinViewProps):
       {hasFailed && <SwatchBoard design={options.design} hasOverlayButtons />}
       {!hasFailed && isFocused && (
         <ErrorBoundary fallback={null} onError={handleFailure}>
-          <LiveCabin {...options} onFailure={handleFailure} />
+          <LiveCabin {...options} viewRef={viewRef} onFailure={handleFailure} />
           <MissingTextureNotice design={options.design} />
         </ErrorBoundary>
       )}

@@ -1,5 +1,5 @@
 import { type ExpoWebGLRenderingContext, GLView } from 'expo-gl';
-import { type ReactNode, useMemo, useState } from 'react';
+import { type ReactNode, type RefObject, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -9,16 +9,22 @@ import { describeDesign } from '@/domain/design/describeDesign';
 import { useLiveView } from '@/hooks/scene/useLiveView';
 import { usePixelSize } from '@/hooks/ui/usePixelSize';
 import type { CameraView } from '@/scene/camera/viewPose';
+import type { LiveView } from '@/scene/runtime/liveView';
+import type { ScaleFigure } from '@/types/design';
 
 import { CabinPlaceholder } from './CabinPlaceholder';
-import { createCameraGesture } from './createCameraGesture';
+import { type CabinGestureOptions, useCabinGestures } from './useCabinGestures';
 
-export interface LiveCabinOptions extends Omit<CameraView, 'size'> {
+export interface LiveCabinOptions extends Omit<CameraView, 'size'>, CabinGestureOptions {
   isDoorOpen?: boolean;
-  /** Enables drag and pinch. */
-  isInteractive?: boolean;
+  figure?: ScaleFigure;
   /** A new value returns the camera to `preset`. */
   resetKey?: number;
+}
+
+interface LiveCabinProps extends LiveCabinOptions {
+  viewRef: RefObject<LiveView | null>;
+  onFailure: (error: unknown) => void;
 }
 
 export function LiveCabin({
@@ -27,23 +33,22 @@ export function LiveCabin({
   facedWall,
   framing,
   isDoorOpen = false,
-  isInteractive = false,
+  figure,
   resetKey = 0,
+  viewRef,
   onFailure,
-}: LiveCabinOptions & { onFailure: (error: unknown) => void }): ReactNode {
+  ...gestureOptions
+}: LiveCabinProps): ReactNode {
   const [gl, setGl] = useState<ExpoWebGLRenderingContext>();
   // gl.drawingBufferWidth keeps its first value when the view is resized.
   const [size, handleLayout] = usePixelSize();
   const isMotionReduced = useReducedMotion();
   const state = useMemo(
-    () => size && { design, preset, facedWall, framing, isDoorOpen, resetKey, size, isMotionReduced },
-    [design, preset, facedWall, framing, isDoorOpen, resetKey, size, isMotionReduced],
+    () => size && { design, preset, facedWall, framing, isDoorOpen, figure, resetKey, size, isMotionReduced },
+    [design, preset, facedWall, framing, isDoorOpen, figure, resetKey, size, isMotionReduced],
   );
-  const { status, getControls } = useLiveView(gl, state, onFailure);
-  const gesture = useMemo(
-    () => createCameraGesture(getControls, isInteractive),
-    [getControls, isInteractive],
-  );
+  const status = useLiveView(gl, state, onFailure, viewRef);
+  const { gesture, accessibilityProps } = useCabinGestures(viewRef, gestureOptions);
   const description = useMemo(
     () =>
       `${describeDesign(design)} Lights ${design.lightsOn ? 'on' : 'off'}, doors ${isDoorOpen ? 'open' : 'closed'}.`,
@@ -57,6 +62,7 @@ export function LiveCabin({
         role="img"
         aria-label={`3D view of the cabin. ${description}`}
         aria-busy={status !== 'settled'}
+        {...accessibilityProps}
         style={layoutStyles.fill}
       >
         <GLView onContextCreate={setGl} onLayout={handleLayout} style={layoutStyles.fill} />

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { TileField } from '@/components/details/TileField';
-import { useIsNarrowWindow } from '@/components/wizard/useIsNarrowWindow';
+import { useIsNarrowWindow } from '@/components/ui/useIsNarrowWindow';
 import { KIND_CHOICES, type MaterialKind } from '@/domain/materials/materialForm';
 import type { MaterialAppearance } from '@/domain/materials/materialPreview';
 import type { MaterialSurface } from '@/domain/materials/ownMaterials';

@@ -36,7 +36,7 @@ export function ProjectVisualizer({
   }
   return (
     <Visualizer
-      title={project.name}
+      subject={project}
       design={design}
       initialPreset={initialPreset}
       lightsOn={project.lightsOn}

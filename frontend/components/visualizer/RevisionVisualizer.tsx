@@ -13,14 +13,14 @@ export function RevisionVisualizer({
   revision: Revision;
   initialPreset: CameraPreset;
 }): ReactNode {
-  const { letter, content } = revision;
+  const { id, letter, content } = revision;
   const [lightsOn, setLightsOn] = useState(true);
   // A new identity renders a frame.
   const design = useMemo(() => ({ ...resolveContent(content).design, lightsOn }), [content, lightsOn]);
 
   return (
     <Visualizer
-      title={`Revision ${letter} · ${content.project.name}`}
+      subject={{ id, name: `Revision ${letter} · ${content.project.name}` }}
       design={design}
       initialPreset={initialPreset}
       lightsOn={lightsOn}

@@ -1,31 +1,43 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CabinPlaceholder } from '@/components/cabin/CabinPlaceholder';
-import { CabinView } from '@/components/cabin/CabinView';
+import { CabinView, type CabinViewHandle } from '@/components/cabin/CabinView';
+import { SharePictureButton } from '@/components/cabin/SharePictureButton';
 import { PrintPickerSheet } from '@/components/print/PrintPickerSheet';
 import { OverlayButton } from '@/components/ui/OverlayButton';
+import { useIsNarrowWindow } from '@/components/ui/useIsNarrowWindow';
 import { spacing } from '@/config/theme';
+import type { ShareSubject } from '@/hooks/documents/useSnapshotShare';
 import { createThemedStyles } from '@/hooks/ui/createThemedStyles';
-import type { CabinDesign, CameraPreset } from '@/types/design';
+import type { CabinDesign, CameraPreset, ScaleFigure } from '@/types/design';
+import type { SnapshotView } from '@/types/graphics';
 
-import { PresetBar } from './PresetBar';
+import { FigurePicker } from './FigurePicker';
+import { PartCallout } from './PartCallout';
+import { PartSheet } from './PartSheet';
+import { SceneTools } from './SceneTools';
+import { usePartEditor } from './usePartEditor';
+import { useVisualizerView } from './useVisualizerView';
+import { ViewBar } from './ViewBar';
+import { ViewHint } from './ViewHint';
 import { VisualizerHeader } from './VisualizerHeader';
 
 interface VisualizerProps {
-  title: string;
+  /** Its name is the title. */
+  subject: ShareSubject;
   /** undefined while the catalog loads. */
   design: CabinDesign | undefined;
   initialPreset: CameraPreset;
   lightsOn: boolean;
   onLightsChange: (lightsOn: boolean) => void;
-  /** The project that takes an uploaded print. Absent for a revision, which is read-only. */
+  /** The project that takes changes and an uploaded print. Absent for a revision, which is read-only. */
   projectId?: string;
 }
 
 export function Visualizer({
-  title,
+  subject,
   design,
   initialPreset,
   lightsOn,
@@ -34,24 +46,31 @@ export function Visualizer({
 }: VisualizerProps): ReactNode {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
-  const [camera, setCamera] = useState({ preset: initialPreset, resetKey: 0 });
-  const [isDoorOpen, setIsDoorOpen] = useState(false);
+  const isNarrow = useIsNarrowWindow();
+  const cabinRef = useRef<CabinViewHandle>(null);
+  const { camera, isDoorOpen, selection, ...view } = useVisualizerView(design, initialPreset);
+  const changePart = usePartEditor(projectId, view.clearSelection);
+  const [figure, setFigure] = useState<ScaleFigure>();
   const [hasRenderer, setHasRenderer] = useState(true);
-  const [isPickingPrint, setIsPickingPrint] = useState(false);
-
-  function moveCamera(preset: CameraPreset): void {
-    setCamera({ preset, resetKey: camera.resetKey + 1 });
-  }
-
-  function toggleDoors(): void {
-    setIsDoorOpen(!isDoorOpen);
-    // The other presets look through the hidden front wall, so they do not show the doors.
-    setCamera({ ...camera, preset: 'entrance' });
-  }
+  const [openSheet, setOpenSheet] = useState<'parts' | 'print' | null>(null);
+  const closeSheet = (): void => setOpenSheet(null);
 
   function pickPrint(): void {
-    setIsPickingPrint(true);
-    setCamera({ ...camera, preset: 'ceilingUp' });
+    setOpenSheet('print');
+    view.moveCamera('ceilingUp');
+  }
+
+  function getSharedView(): SnapshotView | undefined {
+    const viewpoint = cabinRef.current?.getViewpoint();
+    return (
+      viewpoint && {
+        ...viewpoint.state.size,
+        pose: viewpoint.pose,
+        preset: camera.preset,
+        isDoorOpen,
+        figure,
+      }
+    );
   }
 
   return (
@@ -59,68 +78,76 @@ export function Visualizer({
       {design ? (
         <CabinView
           {...camera}
+          ref={cabinRef}
           design={design}
           isDoorOpen={isDoorOpen}
+          figure={figure}
           isInteractive
+          onTap={view.selectPart}
+          onMoveStart={view.clearSelection}
           onUnavailable={() => setHasRenderer(false)}
           style={StyleSheet.absoluteFill}
         />
       ) : (
         <CabinPlaceholder />
       )}
+      {selection && <PartCallout {...selection} onChange={changePart} />}
       <VisualizerHeader
-        title={title}
+        title={subject.name}
         action={
-          hasRenderer && (
-            <OverlayButton
-              isIconOnly
-              icon="refresh"
-              label="Reset view"
-              onPress={() => moveCamera(camera.preset)}
+          hasRenderer &&
+          design && (
+            <SharePictureButton
+              subject={subject}
+              design={design}
+              getView={getSharedView}
+              isIconOnly={isNarrow}
             />
           )
         }
       />
-      <View style={styles.tools}>
-        {hasRenderer && (
-          <>
-            <OverlayButton
-              isIconOnly
-              icon={lightsOn ? 'bulb' : 'bulb-outline'}
-              iconColor={lightsOn ? 'lamp' : 'onOverlay'}
-              label="Lights"
-              isChecked={lightsOn}
-              onPress={() => onLightsChange(!lightsOn)}
-            />
-            <OverlayButton
-              isIconOnly
-              icon="code-outline"
-              iconColor={isDoorOpen ? 'lamp' : 'onOverlay'}
-              label={isDoorOpen ? 'Close doors' : 'Open doors'}
-              onPress={toggleDoors}
-            />
-          </>
+      <View style={styles.toolRow}>
+        {hasRenderer && design && (figure || !view.hasUsedGesture) && (
+          <ViewHint design={design} figure={figure} />
         )}
-        {projectId !== undefined && (
-          <OverlayButton
-            isIconOnly={hasRenderer}
-            icon="cloud-upload-outline"
-            label="Upload ceiling print"
-            onPress={pickPrint}
-          />
-        )}
+        <View style={styles.tools}>
+          {hasRenderer && (
+            <SceneTools
+              lightsOn={lightsOn}
+              onLightsChange={onLightsChange}
+              isDoorOpen={isDoorOpen}
+              onToggleDoors={view.toggleDoors}
+              onReset={() => view.moveCamera(camera.preset)}
+              onListParts={() => setOpenSheet('parts')}
+            />
+          )}
+          {projectId !== undefined && (
+            <OverlayButton
+              isIconOnly={hasRenderer}
+              icon="cloud-upload-outline"
+              label="Upload ceiling print"
+              onPress={pickPrint}
+            />
+          )}
+        </View>
       </View>
       {hasRenderer && (
-        <View style={styles.presets}>
-          <PresetBar value={camera.preset} onSelect={moveCamera} />
-        </View>
+        <ViewBar
+          preset={camera.preset}
+          onSelect={view.moveCamera}
+          figurePicker={<FigurePicker value={figure} onChange={setFigure} />}
+        />
+      )}
+      {design && (
+        <PartSheet
+          design={design}
+          isVisible={openSheet === 'parts'}
+          onClose={closeSheet}
+          onChange={changePart}
+        />
       )}
       {projectId !== undefined && (
-        <PrintPickerSheet
-          projectId={projectId}
-          isVisible={isPickingPrint}
-          onClose={() => setIsPickingPrint(false)}
-        />
+        <PrintPickerSheet projectId={projectId} isVisible={openSheet === 'print'} onClose={closeSheet} />
       )}
     </View>
   );
@@ -128,6 +155,14 @@ export function Visualizer({
 
 const useStyles = createThemedStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.sceneBackground },
-  tools: { marginTop: 'auto', marginEnd: spacing.lg, alignSelf: 'flex-end', gap: spacing.md },
-  presets: { marginTop: spacing.lg, paddingHorizontal: spacing.lg },
+  toolRow: {
+    marginTop: 'auto',
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+    pointerEvents: 'box-none',
+  },
+  tools: { marginStart: 'auto', gap: spacing.sm },
 }));

@@ -30,14 +30,13 @@ export function VisualizerHeader({ title, action }: { title: string; action: Rea
         role="heading"
         variant="subtitle"
         color="onOverlay"
-        align="center"
         numberOfLines={1}
         maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
         style={layoutStyles.fill}
       >
         {title}
       </Text>
-      <View style={styles.action}>{action}</View>
+      {action}
     </View>
   );
 }
@@ -45,5 +44,4 @@ export function VisualizerHeader({ title, action }: { title: string; action: Rea
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingHorizontal: spacing.lg },
   scrim: { bottom: -sizes.control, pointerEvents: 'none' },
-  action: { minWidth: sizes.touchTarget },
 });

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 
 import { OverlayButton } from '@/components/ui/OverlayButton';
+import { useIsNarrowWindow } from '@/components/ui/useIsNarrowWindow';
 import type { WallTarget } from '@/hooks/design/useWallTarget';
 import type { Surface } from '@/types/api';
 import type { WallSide } from '@/types/design';
 
 import { LightsSwitch } from './LightsSwitch';
 import { UploadPrintButton } from './UploadPrintButton';
-import { useIsNarrowWindow } from './useIsNarrowWindow';
 import { WallPlan } from './WallPlan';
 import { WallTargetButton } from './WallTargetButton';
 

@@ -3,11 +3,12 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { CabinView } from '@/components/cabin/CabinView';
 import { SwatchBoard } from '@/components/cabin/SwatchBoard';
-import { findSingleSideWall } from '@/domain/design/walls';
+import { findSingleSideWall, listFinishedWalls } from '@/domain/design/walls';
 import type { WizardStep } from '@/domain/design/wizardSteps';
 import type { DesignHistory } from '@/hooks/design/useDesignHistory';
 import type { WallTarget } from '@/hooks/design/useWallTarget';
 import { createThemedStyles } from '@/hooks/ui/createThemedStyles';
+import type { PickedPart } from '@/scene/picking/pickPart';
 import type { CabinDesign } from '@/types/design';
 
 import { CabinControls } from './CabinControls';
@@ -41,6 +42,13 @@ export function WizardCabin({
   const hasWallPlan = surface === 'wall' && hasRenderer && hasRoomForPlan;
   const planFraming = { zoom: 1, topInsetFraction: 0, leftInsetFraction: WALL_PLAN_WIDTH_POINTS / width };
 
+  function selectTappedWall(pickedPart: PickedPart | null): void {
+    const side = listFinishedWalls(design).find((wall) => wall === pickedPart?.side);
+    if (side) {
+      wallTarget.selectWalls([side]);
+    }
+  }
+
   return (
     <View style={styles.container}>
       {hasRenderer && (
@@ -51,6 +59,7 @@ export function WizardCabin({
           framing={hasWallPlan ? planFraming : undefined}
           isDoorOpen={surface === 'door' && isDoorOpen}
           isInteractive
+          onTap={surface === 'wall' ? selectTappedWall : undefined}
           onUnavailable={() => setHasRenderer(false)}
           style={StyleSheet.absoluteFill}
         />

@@ -6,11 +6,10 @@ import { Icon } from '@/components/ui/Icon';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { useIsNarrowWindow } from '@/components/ui/useIsNarrowWindow';
 import { radii, sizes, spacing } from '@/config/theme';
 import { useSyncStatus } from '@/hooks/projects/useSyncStatus';
 import { createThemedStyles } from '@/hooks/ui/createThemedStyles';
-
-import { useIsNarrowWindow } from './useIsNarrowWindow';
 
 // Larger text would leave no room for the project's name.
 const MAX_BUTTON_LABEL_SCALE = 1.2;

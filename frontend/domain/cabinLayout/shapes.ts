@@ -61,6 +61,10 @@ export function insetRectangle({ left, bottom, right, top }: Rectangle, insetMm:
   return createRectangle(left + insetMm, bottom + insetMm, right - insetMm, top - insetMm);
 }
 
+export function containsPoint({ left, bottom, right, top }: Rectangle, { x, y }: Point): boolean {
+  return x >= left && x <= right && y >= bottom && y <= top;
+}
+
 /** Rectangles that only share an edge do not overlap. */
 export function hasOverlap(first: Rectangle, second: Rectangle): boolean {
   return (

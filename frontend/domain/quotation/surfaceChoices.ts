@@ -71,7 +71,7 @@ function describeOption({ id, label, surface }: SurfacePart, option: CatalogOpti
   };
 }
 
-function describeSurface(part: SurfacePart, design: CabinDesign): SurfaceChoice {
+export function describeSurface(part: SurfacePart, design: CabinDesign): SurfaceChoice {
   const { door, doorFinish, print } = design;
   if (part.id === 'ceiling' && print) {
     const printFields = { name: 'Custom print', finish: 'Backlit', isSelected: true, isCustomPrint: true };

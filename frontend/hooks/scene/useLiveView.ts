@@ -1,20 +1,17 @@
 import type { ExpoWebGLRenderingContext } from 'expo-gl';
 import debounce from 'lodash/debounce';
-import { useCallback, useEffect, useEffectEvent, useRef, useState } from 'react';
+import { type RefObject, useEffect, useEffectEvent, useState } from 'react';
 
 import { isAppActive, subscribeToActivation } from '@/adapters/graphics/appState';
 import { createViewContext, isContextDestroyed } from '@/adapters/graphics/viewContext';
 import { CONTEXT_TIMEOUT_MS } from '@/config/graphics';
 import { createLiveView, type LiveView } from '@/scene/runtime/liveView';
-import type { CameraGestureHandlers, ViewState } from '@/scene/runtime/types';
+import type { ViewState } from '@/scene/runtime/types';
 
 import { useTextureSourceLoader } from './useTextureSourceLoader';
 
-interface LiveViewBinding {
-  /** `loading` until the first frame; `settled` once `state` is fully drawn and nothing moves. */
-  status: 'loading' | 'drawing' | 'settled';
-  getControls: () => CameraGestureHandlers | undefined;
-}
+/** `loading` until the first frame; `settled` once the state is fully drawn and nothing moves. */
+type LiveViewStatus = 'loading' | 'drawing' | 'settled';
 
 function useContextTimeout(hasContext: boolean, onTimeout: () => void): void {
   const handleTimeout = useEffectEvent(onTimeout);
@@ -34,14 +31,14 @@ function useContextTimeout(hasContext: boolean, onTimeout: () => void): void {
   }, [hasContext]);
 }
 
-/** Draws `state` on `gl`. Each new context gets a new renderer, and work for the previous one is discarded. */
+/** Draws `state` on `gl`. Each new context gets a new view in `viewRef`, which keeps the previous one's camera. */
 export function useLiveView(
   gl: ExpoWebGLRenderingContext | undefined,
   state: ViewState | undefined,
   onFailure: (error: unknown) => void,
-): LiveViewBinding {
+  viewRef: RefObject<LiveView | null>,
+): LiveViewStatus {
   const loadSource = useTextureSourceLoader();
-  const viewRef = useRef<LiveView>(null);
   const [drawnContext, setDrawnContext] = useState<ExpoWebGLRenderingContext | null>(null);
   const [settledState, setSettledState] = useState<ViewState | null>(null);
   const hasState = state !== undefined;
@@ -62,6 +59,7 @@ export function useLiveView(
     const view = createLiveView({
       context: createViewContext(gl),
       initialState,
+      previousViewpoint: viewRef.current?.getViewpoint(),
       loadSource,
       onFrame(frameState, isSettled): void {
         setDrawnContext(gl);
@@ -83,18 +81,16 @@ export function useLiveView(
       unsubscribe();
       view.dispose();
     };
-  }, [gl, hasState, loadSource]);
+  }, [gl, hasState, loadSource, viewRef]);
 
   useEffect(() => {
     if (state) {
       viewRef.current?.setState(state);
     }
-  }, [state]);
-
-  const getControls = useCallback(() => viewRef.current?.controls, []);
+  }, [state, viewRef]);
 
   if (drawnContext !== gl) {
-    return { status: 'loading', getControls };
+    return 'loading';
   }
-  return { status: settledState === state ? 'settled' : 'drawing', getControls };
+  return settledState === state ? 'settled' : 'drawing';
 }

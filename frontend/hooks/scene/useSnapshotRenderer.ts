@@ -14,7 +14,7 @@ import { useTextureSourceLoader } from './useTextureSourceLoader';
 type RenderSnapshots = (
   design: CabinDesign,
   views: SnapshotView[],
-  options?: SnapshotOptions,
+  options?: SnapshotOptions & { lightsOn?: boolean },
 ) => Promise<Snapshot[]>;
 
 // All screens share one queue, so that at most one offscreen context exists.
@@ -26,14 +26,14 @@ const getSnapshotQueue = memoize((graphics: GraphicsAdapter) =>
   }),
 );
 
-/** Returns a function that renders still pictures with the lights on, and rejects when there is no GPU. */
+/** Returns a function that renders still pictures, by default with the lights on. It rejects without a GPU. */
 export function useSnapshotRenderer(): RenderSnapshots {
   const queue = getSnapshotQueue(useAdapters().graphics);
   const loadSource = useTextureSourceLoader();
 
   return useCallback(
-    (design, views, options) =>
-      queue.renderSnapshots({ design: { ...design, lightsOn: true }, views, loadSource, ...options }),
+    (design, views, { lightsOn = true, ...options } = {}) =>
+      queue.renderSnapshots({ design: { ...design, lightsOn }, views, loadSource, ...options }),
     [queue, loadSource],
   );
 }

@@ -1,18 +1,32 @@
 import { MathUtils } from 'three';
 
-import type { CameraPose, Interval } from './types';
+import type { CameraPose, Interval } from '@/types/camera';
 
 const FULL_TURN_RADIANS = 2 * Math.PI;
 const YAW_RADIANS_PER_POINT = 0.008;
 const EYE_METERS_PER_POINT = 0.006;
 const ZOOM_LIMITS: Interval = { min: 0.8, max: 3 };
+const TURN_RADIANS_PER_POINT = 0.005;
+const PITCH_LIMITS_RADIANS: Interval = { min: MathUtils.degToRad(-60), max: MathUtils.degToRad(85) };
 
 function clampToInterval(value: number, interval: Interval | null): number {
   return interval ? MathUtils.clamp(value, interval.min, interval.max) : value;
 }
 
+function turnStandingPose(pose: CameraPose, deltaXPoints: number, deltaYPoints: number): CameraPose {
+  const radiansPerPoint = TURN_RADIANS_PER_POINT / pose.zoom;
+  return {
+    ...pose,
+    yawRadians: pose.yawRadians + deltaXPoints * radiansPerPoint,
+    pitchRadians: clampToInterval(pose.pitchRadians + deltaYPoints * radiansPerPoint, PITCH_LIMITS_RADIANS),
+  };
+}
+
 /** Applies a drag, in screen points with y downward. The cabin follows the finger. */
 export function orbitPose(pose: CameraPose, deltaXPoints: number, deltaYPoints: number): CameraPose {
+  if (pose.standingPathMeters) {
+    return turnStandingPose(pose, deltaXPoints, deltaYPoints);
+  }
   const yawRadians = pose.yawRadians - deltaXPoints * YAW_RADIANS_PER_POINT;
   const eyeHeightMeters = pose.eyeHeightMeters + deltaYPoints * EYE_METERS_PER_POINT;
   return {
@@ -32,8 +46,13 @@ export function interpolatePose(start: CameraPose, end: CameraPose, fraction: nu
   if (fraction >= 1) {
     return end;
   }
-  const interpolateField = (field: Exclude<keyof CameraPose, `${string}Limits${string}`>): number =>
-    MathUtils.lerp(start[field], end[field], fraction);
+  // The eye cannot enter or leave the cabin without crossing a wall, so the view cuts and then zooms in.
+  if (Boolean(start.standingPathMeters) !== Boolean(end.standingPathMeters)) {
+    return { ...end, zoom: MathUtils.lerp(ZOOM_LIMITS.min, end.zoom, fraction) };
+  }
+  const interpolateField = (
+    field: Exclude<keyof CameraPose, `${string}${'Limits' | 'Path'}${string}`>,
+  ): number => MathUtils.lerp(start[field], end[field], fraction);
   const yawChange =
     MathUtils.euclideanModulo(end.yawRadians - start.yawRadians + Math.PI, FULL_TURN_RADIANS) - Math.PI;
   return {
@@ -44,6 +63,7 @@ export function interpolatePose(start: CameraPose, end: CameraPose, fraction: nu
     yawRadians: start.yawRadians + yawChange * fraction,
     distanceMeters: interpolateField('distanceMeters'),
     eyeHeightMeters: interpolateField('eyeHeightMeters'),
+    pitchRadians: interpolateField('pitchRadians'),
     tiltFraction: interpolateField('tiltFraction'),
     halfFovTangent: interpolateField('halfFovTangent'),
     zoom: interpolateField('zoom'),

@@ -1,13 +1,12 @@
 import { MathUtils } from 'three';
 
-import { resolveCabin } from '@/domain/cabinLayout/resolveCabin';
 import type { BuildableCabin } from '@/domain/cabinLayout/types';
-import type { CabinDesign, CabinSize, CameraPreset } from '@/types/design';
+import type { CameraPose } from '@/types/camera';
+import type { CabinSize, CameraPreset } from '@/types/design';
 
 import { computeLandingBounds } from '../roomBounds';
 import { computeCabinExtent, METERS_PER_MM } from '../units';
 import { fitHorizontalSurface } from './fitHorizontalSurface';
-import type { CameraPose } from './types';
 
 type CabinArrangement = Pick<BuildableCabin, 'controlPanelWall' | 'doorPosition'>;
 
@@ -22,33 +21,49 @@ const ENTRANCE = {
   eyeHeightMeters: 1.3,
   eyeHeightLimitsMeters: { min: 0.6, max: 2 },
   // The margins include the call buttons, the floor indicator and the sill.
-  sideMarginMeters: 0.42,
+  sideMarginMeters: 0.38,
   topMarginMeters: 0.36,
-  bottomMarginMeters: 0.22,
+  bottomMarginMeters: 0.14,
 };
 const CORNER = {
   yawRadians: MathUtils.degToRad(34),
-  clearanceMeters: 2.7,
+  clearanceMeters: 3.4,
   eyeHeightFraction: 0.56,
   maxEyeHeightFraction: 1.3,
-  widthMarginFactor: 1.13,
-  heightMarginMeters: 0.1,
-  snapshotZoom: 0.95,
+  widthMarginFactor: 1.05,
+  heightMarginMeters: 0.09,
 };
-const INSIDE = { halfFovTangent: 0.8, eyeHeightFraction: 0.58, rearWallMarginFactor: 1.3 };
-const CEILING_UP = { eyeDropMeters: 1.65, marginFactor: 1.02 };
+const INSIDE = {
+  halfFovTangent: 0.8,
+  eyeHeightFraction: 0.58,
+  rearWallMarginFactor: 1.2,
+  /** The part of the front wall's height that a wide view shows; it includes the control panel. */
+  minFrontHeightFraction: 0.45,
+};
+const STANDING = {
+  /** Toward the doors and the control panel beside them. */
+  yawRadians: MathUtils.degToRad(153),
+  eyeHeightMeters: 1.6,
+  /** A smaller value moves the near plane in, until joints z-fight with 16 depth bits. */
+  wallClearanceMeters: 0.28,
+  /** 96° along the view's longer side. */
+  halfFovTangent: 1.11,
+  /** The lens is shifted down, so that a level view includes the floor. */
+  shiftTangent: 0.28,
+};
+const CEILING_UP = { eyeDropMeters: 1.65, marginFactor: 1.005 };
 const FLOOR = {
   /** The eye is this far behind the side wall, which is therefore hidden. */
   sideClearanceMeters: 0.3,
   frontClearanceMeters: 1,
   eyeHeightMeters: 1.5,
-  marginFactor: 1.06,
+  marginFactor: 1.02,
 };
 const MIN_EYE_HEIGHT_METERS = 0.35;
 /** Keeps a view of the floor or ceiling from becoming edge-on. */
 const MIN_SUBJECT_OFFSET_METERS = 0.8;
 
-const CUTAWAY_POSE = {
+const DEFAULT_POSE = {
   shiftXFraction: 0,
   focusXMeters: 0,
   focusZMeters: 0,
@@ -57,6 +72,8 @@ const CUTAWAY_POSE = {
   zoom: 1,
   landingFraction: 0,
   yawLimitsRadians: null,
+  pitchRadians: 0,
+  standingPathMeters: null,
 };
 
 function computeBoundingRadius(size: CabinSize): number {
@@ -74,16 +91,14 @@ function computeEntrancePose(
   const halfHeight = (top + ENTRANCE.bottomMarginMeters) / 2;
   const halfWidth = (size.doorWidthMm * METERS_PER_MM) / 2 + ENTRANCE.sideMarginMeters;
   return {
+    ...DEFAULT_POSE,
     focusHeightMeters: top - halfHeight,
-    shiftXFraction: 0,
     focusXMeters: (landing.min.x + landing.max.x) / 2,
     focusZMeters: landing.min.z,
     yawRadians: ENTRANCE.yawRadians,
     distanceMeters: ENTRANCE.distanceMeters,
     eyeHeightMeters: ENTRANCE.eyeHeightMeters,
-    tiltFraction: 0,
     halfFovTangent: Math.max(halfHeight, halfWidth / aspect) / ENTRANCE.distanceMeters,
-    zoom: 1,
     landingFraction: 1,
     yawLimitsRadians: { min: -ENTRANCE.maxYawRadians, max: ENTRANCE.maxYawRadians },
     eyeHeightLimitsMeters: ENTRANCE.eyeHeightLimitsMeters,
@@ -100,7 +115,7 @@ function computeCornerPose(size: CabinSize, aspect: number): CameraPose {
   const verticalTangent = (height / 2 + CORNER.heightMarginMeters) / fittedDistance;
   const horizontalTangent = Math.tan(Math.asin(radius / distanceMeters)) * CORNER.widthMarginFactor;
   return {
-    ...CUTAWAY_POSE,
+    ...DEFAULT_POSE,
     focusHeightMeters: MathUtils.lerp(eyeHeightMeters, height / 2, distanceMeters / fittedDistance),
     yawRadians: CORNER.yawRadians,
     distanceMeters,
@@ -110,24 +125,25 @@ function computeCornerPose(size: CabinSize, aspect: number): CameraPose {
   };
 }
 
-/** One-point perspective through the hidden front wall, from where the interior fills the view. */
+/** One-point perspective through the hidden front wall, whose width is that of the view. */
 function computeInsidePose(size: CabinSize, aspect: number): CameraPose {
   const { halfWidth, halfDepth, height } = computeCabinExtent(size);
+  const frontHalfHeight = Math.max(halfWidth / aspect, (height * INSIDE.minFrontHeightFraction) / 2);
   const distanceMeters = Math.max(
-    halfDepth + Math.min(height / 2, halfWidth / aspect) / INSIDE.halfFovTangent,
+    halfDepth + frontHalfHeight / INSIDE.halfFovTangent,
     computeBoundingRadius(size) + MIN_CLEARANCE_METERS,
   );
   const eyeHeightMeters = height * INSIDE.eyeHeightFraction;
-  const rearWallHalfHeight = Math.max(height / 2, halfWidth / aspect);
-  const rearWallTangent = (rearWallHalfHeight * INSIDE.rearWallMarginFactor) / (distanceMeters + halfDepth);
+  const frontTangent = frontHalfHeight / (distanceMeters - halfDepth);
+  const rearWallTangent = ((height / 2) * INSIDE.rearWallMarginFactor) / (distanceMeters + halfDepth);
   // The centre ray passes through the middle of the front wall.
   const centerSlope = (height / 2 - eyeHeightMeters) / Math.max(distanceMeters - halfDepth, height / 2);
   return {
-    ...CUTAWAY_POSE,
+    ...DEFAULT_POSE,
     focusHeightMeters: eyeHeightMeters + centerSlope * distanceMeters,
     distanceMeters,
     eyeHeightMeters,
-    halfFovTangent: Math.max(INSIDE.halfFovTangent, rearWallTangent),
+    halfFovTangent: Math.max(frontTangent, rearWallTangent),
     eyeHeightLimitsMeters: { min: MIN_SUBJECT_OFFSET_METERS, max: height - MIN_SUBJECT_OFFSET_METERS / 2 },
   };
 }
@@ -139,7 +155,7 @@ function computeCeilingUpPose(size: CabinSize, aspect: number): CameraPose {
   const view = { distanceMeters, yawRadians: 0, surfaceOffset: CEILING_UP.eyeDropMeters, aspect };
   const { focusOffset, halfFovTangent } = fitHorizontalSurface(extent, view);
   return {
-    ...CUTAWAY_POSE,
+    ...DEFAULT_POSE,
     focusHeightMeters: eyeHeightMeters + focusOffset,
     distanceMeters,
     eyeHeightMeters,
@@ -158,7 +174,7 @@ function computeFloorPose(size: CabinSize, aspect: number): CameraPose {
   const view = { distanceMeters, yawRadians, surfaceOffset: FLOOR.eyeHeightMeters, aspect };
   const { focusOffset, halfFovTangent } = fitHorizontalSurface(extent, view);
   return {
-    ...CUTAWAY_POSE,
+    ...DEFAULT_POSE,
     focusHeightMeters: FLOOR.eyeHeightMeters - focusOffset,
     yawRadians,
     distanceMeters,
@@ -172,6 +188,21 @@ function computeFloorPose(size: CabinSize, aspect: number): CameraPose {
   };
 }
 
+function computeStandingPose(size: CabinSize, aspect: number): CameraPose {
+  const { halfWidth, halfDepth } = computeCabinExtent(size);
+  const { yawRadians, eyeHeightMeters, wallClearanceMeters } = STANDING;
+  return {
+    ...DEFAULT_POSE,
+    focusHeightMeters: eyeHeightMeters - STANDING.shiftTangent,
+    yawRadians,
+    distanceMeters: 1,
+    eyeHeightMeters,
+    halfFovTangent: STANDING.halfFovTangent / Math.max(aspect, 1),
+    eyeHeightLimitsMeters: { min: eyeHeightMeters, max: eyeHeightMeters },
+    standingPathMeters: { x: halfWidth - wallClearanceMeters, z: halfDepth - wallClearanceMeters },
+  };
+}
+
 const POSE_FUNCTIONS: Record<
   CameraPreset,
   (size: CabinSize, aspect: number, arrangement: CabinArrangement) => CameraPose
@@ -181,6 +212,7 @@ const POSE_FUNCTIONS: Record<
   inside: computeInsidePose,
   ceilingUp: computeCeilingUpPose,
   floor: computeFloorPose,
+  standing: computeStandingPose,
 };
 
 /** `aspect` is the view's width over its height. Oblique views face the control panel. */
@@ -192,10 +224,4 @@ export function computePresetPose(
 ): CameraPose {
   const pose = POSE_FUNCTIONS[preset](size, aspect, arrangement);
   return arrangement.controlPanelWall === 'right' ? { ...pose, yawRadians: -pose.yawRadians } : pose;
-}
-
-/** For a still picture, in which the Corner view has a wider margin. */
-export function computeSnapshotPose(preset: CameraPreset, design: CabinDesign, aspect: number): CameraPose {
-  const pose = computePresetPose(preset, design.size, aspect, resolveCabin(design));
-  return preset === 'corner' ? { ...pose, zoom: CORNER.snapshotZoom } : pose;
 }

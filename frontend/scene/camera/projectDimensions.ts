@@ -1,9 +1,9 @@
-import { PerspectiveCamera, Vector3 } from 'three';
+import { Vector3 } from 'three';
 
 import type { Point } from '@/domain/cabinLayout/shapes';
 
 import { computeCabinExtent } from '../units';
-import { applyPose } from './applyPose';
+import { createCamera, projectToView } from './applyPose';
 import { type CameraView, computeViewPose } from './viewPose';
 
 const LINE_OFFSET_METERS = 0.24;
@@ -19,13 +19,9 @@ interface DimensionLine {
 export function projectDimensions(view: CameraView): DimensionLine[] {
   const { size } = view.design;
   const pose = computeViewPose(view);
-  const camera = new PerspectiveCamera();
-  applyPose(camera, pose, size, view.size.width / view.size.height);
-
-  function projectPoint(x: number, y: number, z: number): Point {
-    const point = new Vector3(x, y, z).project(camera);
-    return { x: ((1 + point.x) / 2) * view.size.width, y: ((1 - point.y) / 2) * view.size.height };
-  }
+  const camera = createCamera(pose, size, view.size);
+  const projectPoint = (x: number, y: number, z: number): Point =>
+    projectToView(new Vector3(x, y, z), camera, view.size);
 
   const { halfWidth, halfDepth, height } = computeCabinExtent(size);
   const frontZ = halfDepth + LINE_OFFSET_METERS;

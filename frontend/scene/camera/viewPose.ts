@@ -1,10 +1,10 @@
 import { resolveCabin } from '@/domain/cabinLayout/resolveCabin';
+import type { CameraPose } from '@/types/camera';
 import type { CabinDesign, CameraFraming, CameraPreset } from '@/types/design';
 import type { Size } from '@/types/size';
 
 import { METERS_PER_MM } from '../units';
 import { computePresetPose } from './presets';
-import type { CameraPose } from './types';
 
 const YAW_SIGNS = { left: 1, right: -1 };
 

@@ -15,6 +15,7 @@ export const PART_GROUPS = [
   'floor',
   'landing',
   'backdrop',
+  'figure',
 ] as const;
 
 export type PartGroup = (typeof PART_GROUPS)[number];

@@ -33,9 +33,10 @@ export function createFrameRenderer(renderer: WebGLRenderer): FrameRenderer {
 
   return {
     setDesign: scene.setDesign,
-    renderFrame({ pose, doorOpenFraction, size }, quality): void {
+    renderFrame({ pose, doorOpenFraction, figure, size }, quality): void {
       renderer.setSize(size.width, size.height, false);
       scene.setDoorOpenFraction(doorOpenFraction);
+      scene.setFigure(figure);
       if (isFirstFrame || quality === 'final') {
         scene.invalidateReflections();
       }

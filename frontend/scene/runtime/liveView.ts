@@ -8,12 +8,14 @@ import { createFrameRenderer } from './frameRenderer';
 import { createFrameScheduler, type FrameQuality } from './frameScheduler';
 import { createTextureCache } from './textureCache';
 import { startTextureLoading } from './textureLoading';
-import type { CameraGestureHandlers, ViewState } from './types';
+import type { CameraGestureHandlers, Viewpoint, ViewState } from './types';
 import { createViewMotion } from './viewMotion';
 
 interface LiveViewOptions {
   context: ViewContext;
   initialState: ViewState;
+  /** Of the view that this one replaces. */
+  previousViewpoint?: Viewpoint;
   loadSource: TextureSourceLoader;
   /** Called after every frame. `isSettled` is true for the last frame of `state`. */
   onFrame(state: ViewState, isSettled: boolean): void;
@@ -25,6 +27,7 @@ export interface LiveView {
   controls: CameraGestureHandlers;
   setState(state: ViewState): void;
   requestFrame(): void;
+  getViewpoint(): Viewpoint;
   /** Stops all work. Makes no GL call: the context frees its objects when it is destroyed. */
   dispose(): void;
 }
@@ -33,13 +36,14 @@ export interface LiveView {
 export function createLiveView({
   context,
   initialState,
+  previousViewpoint,
   loadSource,
   onFrame,
   onError,
 }: LiveViewOptions): LiveView {
   const cache = createTextureCache();
   const getFrameRenderer = once(() => createFrameRenderer(context.createRenderer()));
-  const motion = createViewMotion(initialState, () => scheduler.requestFrame());
+  const motion = createViewMotion(initialState, () => scheduler.requestFrame(), previousViewpoint);
   const scheduler = createFrameScheduler({
     canDraw: () => hasDesign && context.isActive(),
     isAnimating: motion.isAnimating,
@@ -99,5 +103,11 @@ export function createLiveView({
     scheduler.dispose();
   }
 
-  return { controls: motion.controls, setState, requestFrame: scheduler.requestFrame, dispose };
+  return {
+    controls: motion.controls,
+    getViewpoint: motion.getViewpoint,
+    setState,
+    requestFrame: scheduler.requestFrame,
+    dispose,
+  };
 }

@@ -7,6 +7,7 @@ const MAX_SUPERSAMPLED_PIXEL_COUNT = 4_000_000;
 const MAX_SUPERSAMPLING_FACTOR = 2;
 // Below this factor, resampling blurs textures more than it smooths edges.
 const MIN_SUPERSAMPLING_FACTOR = 1.4;
+const SHARED_PIXEL_COUNT = MAX_SUPERSAMPLED_PIXEL_COUNT / 2;
 
 function scaleSize({ width, height }: PixelSize, factor: number): PixelSize {
   return { width: Math.round(width * factor), height: Math.round(height * factor) };
@@ -25,4 +26,9 @@ export function computeDraftSize(outputSize: PixelSize): PixelSize {
 export function computeSupersampledSize(outputSize: PixelSize): PixelSize {
   const factor = Math.min(MAX_SUPERSAMPLING_FACTOR, computeFactor(outputSize, MAX_SUPERSAMPLED_PIXEL_COUNT));
   return scaleSize(outputSize, factor < MIN_SUPERSAMPLING_FACTOR ? 1 : factor);
+}
+
+/** Returns the largest size with the aspect of `viewSize` that a still picture can have and be anti-aliased. */
+export function computeShareSize(viewSize: PixelSize): PixelSize {
+  return scaleSize(viewSize, computeFactor(viewSize, SHARED_PIXEL_COUNT));
 }

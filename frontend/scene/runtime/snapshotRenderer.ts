@@ -4,7 +4,7 @@ import type { CabinDesign, LocalImage } from '@/types/design';
 import type { OffscreenContext, SnapshotView, TextureSource } from '@/types/graphics';
 import { applyTimeout } from '@/utils/promises';
 
-import { computeSnapshotPose } from '../camera/presets';
+import { computeViewPose } from '../camera/viewPose';
 import { createCabinScene } from '../createCabinScene';
 import { createResampler } from './resampler';
 import { computeSupersampledSize } from './resolution';
@@ -31,8 +31,12 @@ export function createSnapshotRenderer(context: OffscreenContext, renderer: WebG
   // Snapshots of the default framebuffer need another call order on each platform; those of a target do not.
   const output = new WebGLRenderTarget(1, 1, { depthBuffer: false });
 
-  async function captureView(design: CabinDesign, { preset, ...size }: SnapshotView): Promise<LocalImage> {
-    const pose = computeSnapshotPose(preset, design, size.width / size.height);
+  async function captureView(design: CabinDesign, view: SnapshotView): Promise<LocalImage> {
+    const size = { width: view.width, height: view.height };
+    const pose = view.pose ?? computeViewPose({ ...view, design, size });
+    scene.setFigure(view.figure);
+    scene.setDoorOpenFraction(view.isDoorOpen ? 1 : 0);
+    scene.invalidateReflections();
     output.setSize(size.width, size.height);
     resampler.render(computeSupersampledSize(size), (target) => scene.render(pose, target), output);
     // expo-gl throws on getParameter(FRAMEBUFFER_BINDING), and three.js has no other accessor.
@@ -50,8 +54,6 @@ export function createSnapshotRenderer(context: OffscreenContext, renderer: WebG
       await waitBeforeStep();
       renderer.initTexture(texture);
     }
-    await waitBeforeStep();
-    scene.invalidateReflections();
 
     const images: LocalImage[] = [];
     for (const view of views) {

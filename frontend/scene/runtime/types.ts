@@ -1,20 +1,29 @@
+import type { CameraPose } from '@/types/camera';
+import type { ScaleFigure } from '@/types/design';
 import type { PixelSize } from '@/types/graphics';
 
-import type { CameraPose } from '../camera/types';
 import type { CameraView } from '../camera/viewPose';
 
 /** What a live view shows once its animations have ended. */
 export interface ViewState extends CameraView {
   isDoorOpen: boolean;
+  figure?: ScaleFigure;
   /** A new value returns the camera to `preset`. */
   resetKey: number;
   size: PixelSize;
   isMotionReduced: boolean;
 }
 
+/** A live view's state, and the pose to which gestures have moved its camera. */
+export interface Viewpoint {
+  state: ViewState;
+  pose: CameraPose;
+}
+
 export interface Frame {
   pose: CameraPose;
   doorOpenFraction: number;
+  figure?: ScaleFigure;
   size: PixelSize;
 }
 

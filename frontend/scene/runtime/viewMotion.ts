@@ -2,9 +2,9 @@ import isEqual from 'lodash/isEqual';
 import { MathUtils } from 'three';
 
 import { createAnimatedValue, easeInOut } from './animatedValue';
-import type { CameraGestureHandlers, Frame, ViewState } from './types';
+import type { CameraGestureHandlers, Frame, Viewpoint, ViewState } from './types';
 import { interpolatePose, orbitPose, zoomPose } from '../camera/motion';
-import type { CameraPose } from '../camera/types';
+import type { CameraPose } from '@/types/camera';
 import { computeViewPose } from '../camera/viewPose';
 
 export const CAMERA_TRANSITION_MS = 650;
@@ -16,14 +16,27 @@ export interface ViewMotion {
   controls: CameraGestureHandlers;
   setState(state: ViewState): void;
   getFrame(): Frame;
+  getViewpoint(): Viewpoint;
   isAnimating(): boolean;
 }
 
+/** The gestures of `previousViewpoint` are kept as long as its preset still has the same pose. */
+function computeInitialPose(state: ViewState, previousViewpoint: Viewpoint | undefined): CameraPose {
+  const pose = computeViewPose(state);
+  return previousViewpoint && isEqual(pose, computeViewPose(previousViewpoint.state))
+    ? previousViewpoint.pose
+    : pose;
+}
+
 /** Moves the camera and the doors. Calls `onGesture` when the controls move the camera. */
-export function createViewMotion(initialState: ViewState, onGesture: () => void): ViewMotion {
+export function createViewMotion(
+  initialState: ViewState,
+  onGesture: () => void,
+  previousViewpoint?: Viewpoint,
+): ViewMotion {
   let state = initialState;
   // Gestures move `endPose`, so a drag during a transition cannot leave the camera between two presets.
-  const endPose = createAnimatedValue(computeViewPose(state));
+  const endPose = createAnimatedValue(computeInitialPose(state, previousViewpoint));
   let startPose = endPose.getValue();
   const transitionFraction = createAnimatedValue(1);
   const doorOpenFraction = createAnimatedValue(Number(state.isDoorOpen));
@@ -94,7 +107,13 @@ export function createViewMotion(initialState: ViewState, onGesture: () => void)
       stopInertia: () => endPose.setValue(endPose.getValue()),
     },
     setState,
-    getFrame: () => ({ pose: getPose(), doorOpenFraction: doorOpenFraction.getValue(), size: state.size }),
+    getFrame: () => ({
+      pose: getPose(),
+      doorOpenFraction: doorOpenFraction.getValue(),
+      figure: state.figure,
+      size: state.size,
+    }),
+    getViewpoint: () => ({ state, pose: endPose.getValue() }),
     isAnimating: () => [endPose, transitionFraction, doorOpenFraction].some((value) => value.isAnimating()),
   };
 }

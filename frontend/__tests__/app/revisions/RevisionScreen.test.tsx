@@ -101,6 +101,18 @@ test('loads on Retry after a failure', async () => {
   expect(screen.getByText('Read-only')).toBeVisible();
 });
 
+test("the visualiser names a revision's finishes without offering a change", async () => {
+  await renderScreen('Visualizer', VisualizerScreen, {
+    params: { revisionId: 'second' },
+    server: startServer(),
+  });
+
+  await pressButton('Finishes');
+
+  expect(screen.getByText('Rear wall')).toBeOnTheScreen();
+  expect(screen.queryByText('Change')).toBeNull();
+});
+
 test('the visualiser shows a revision without Upload', async () => {
   await renderScreen('Visualizer', VisualizerScreen, {
     params: { revisionId: 'second' },

@@ -5,7 +5,7 @@ import { VisualizerScreen } from '@/app/visualizer/VisualizerScreen';
 import { ALL_SURFACES, buildProject } from '../../support/factories';
 import { failWithNetworkError } from '../../support/fakeApi';
 import { startFakeServer } from '../../support/fakeServer';
-import { pressButton } from '../../support/interactions';
+import { chooseOption, pressButton } from '../../support/interactions';
 import { renderScreen } from '../../support/renderSignedIn';
 import { advanceTime } from '../../support/timers';
 
@@ -46,6 +46,16 @@ test('opening the doors moves the camera to the entrance', async () => {
 
   expect(screen.getByRole('img', { name: /doors open/ })).toBeVisible();
   expect(screen.getByRole('radio', { name: 'Entrance' })).toBeChecked();
+});
+
+test('the doors open from within while standing inside', async () => {
+  await renderVisualizer();
+  await chooseOption('Stand inside');
+
+  await pressButton('Open doors');
+
+  expect(screen.getByRole('img', { name: /doors open/ })).toBeVisible();
+  expect(screen.getByRole('radio', { name: 'Stand inside' })).toBeChecked();
 });
 
 test('"Upload ceiling print" offers the gallery and the camera', async () => {

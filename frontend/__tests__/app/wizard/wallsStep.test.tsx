@@ -3,11 +3,12 @@ import { Dimensions } from 'react-native';
 
 import { ALL_SURFACES, buildCatalogOption } from '@/__tests__/support/factories';
 import { chooseOption, pressButton, pressControl } from '@/__tests__/support/interactions';
+import { deliverContext, setLayout, tapCabin } from '@/__tests__/support/liveCabin';
 import { renderWizard } from '@/__tests__/support/renderWizard';
 
 const WALNUT_WALLS = { ...ALL_SURFACES, currentStep: 2 };
 
-afterEach(() => jest.restoreAllMocks());
+afterEach(() => jest.restoreAllMocks().useRealTimers());
 
 test('all walls are selected by default, also when they differ', async () => {
   await renderWizard({ ...WALNUT_WALLS, rearWallOptionId: 'wall-2' });
@@ -19,6 +20,17 @@ test("the route's walls are selected", async () => {
   await renderWizard({ ...WALNUT_WALLS, rearWallOptionId: 'wall-2' }, [], { walls: ['rear'] });
 
   expect(screen.getByRole('radio', { name: 'Oak' })).toBeChecked();
+});
+
+test('a tap on a wall of the 3D cabin selects that wall', async () => {
+  jest.useFakeTimers();
+  await renderWizard(WALNUT_WALLS);
+  await setLayout({ width: 750, height: 400 });
+  await deliverContext();
+
+  await tapCabin({ x: 500, y: 200 });
+
+  expect(screen.getByRole('checkbox', { checked: true })).toHaveAccessibleName('Rear wall');
 });
 
 test('options tried on the side walls of a blank project leave the rear wall blank', async () => {

@@ -1,4 +1,4 @@
-import { act, fireEventAsync, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { GLView } from 'expo-gl';
 import { PixelRatio, Platform } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
@@ -11,10 +11,10 @@ import { setAppState } from '../../support/appState';
 import { buildCatalogOption, buildDesign } from '../../support/factories';
 import { createFakeGlContext } from '../../support/fakeGlContext';
 import { countTextureUploads, createFakeGraphics } from '../../support/fakeGraphics';
+import { deliverContext, setLayout, SETTLE_MS } from '../../support/liveCabin';
 import { renderScreen } from '../../support/renderSignedIn';
 import { advanceTime } from '../../support/timers';
 
-const SETTLE_MS = 500;
 const NOTICE = /3D view isn't available/;
 
 async function renderCabinView() {
@@ -26,16 +26,6 @@ async function renderCabinView() {
   const { navigation } = await renderScreen('Wizard', CabinScreen, { adapters: { graphics } });
   await setLayout({ width: 390, height: 380 });
   return { graphics, navigation, setProps: (props) => act(async () => useProps.setState(props)) };
-}
-
-async function setLayout(layout) {
-  await fireEventAsync(screen.UNSAFE_getByType(GLView), 'layout', { nativeEvent: { layout } });
-}
-
-async function deliverContext(gl = createFakeGlContext()) {
-  await act(async () => screen.UNSAFE_getByType(GLView).props.onContextCreate(gl));
-  await advanceTime(SETTLE_MS);
-  return gl;
 }
 
 function buildFloorDesign(id: string) {

@@ -2,6 +2,8 @@ import { act } from '@testing-library/react-native';
 
 import { buildDesign, buildProject } from '@/__tests__/support/factories';
 import { renderSignedInHook } from '@/__tests__/support/renderSignedIn';
+import { advanceTime } from '@/__tests__/support/timers';
+import { INTERIOR_VIEW } from '@/config/graphics';
 import { useSnapshotShare } from '@/hooks/documents/useSnapshotShare';
 import { showToast } from '@/utils/showToast';
 
@@ -13,17 +15,19 @@ jest.mock('@/utils/showToast');
 const VIEW_URI = 'data:image/jpeg;base64,corner';
 
 async function shareSnapshot() {
-  const { result, adapters } = await renderSignedInHook(useSnapshotShare);
-  await act(async () => result.current.shareSnapshot(buildProject(), buildDesign()));
+  const { result, adapters } = await renderSignedInHook(() => useSnapshotShare(buildProject()));
+  await act(async () => result.current.shareSnapshot(buildDesign(), INTERIOR_VIEW));
   return adapters.documents;
 }
 
-test('the picture is named after the project', async () => {
+test('a caption that never appears is reported', async () => {
+  jest.useFakeTimers();
   mockRenderSnapshots.mockResolvedValue([{ uri: VIEW_URI, hasAllTextures: true }]);
 
-  const documents = await shareSnapshot();
+  await shareSnapshot();
+  await advanceTime(10_000);
 
-  expect(documents.shareJpeg).toHaveBeenCalledWith(VIEW_URI, 'Lobby A.jpg');
+  expect(showToast).toHaveBeenLastCalledWith(expect.stringContaining("couldn't make a 3D image"), 'error');
 });
 
 test('a picture that lacks a texture is refused', async () => {

@@ -1,7 +1,14 @@
 import fc from 'fast-check';
 import { Ray, Vector3 } from 'three';
 
-import { listPointsOutsideView, presetArbitrary, viewArbitrary } from '@/__tests__/support/cameraArbitraries';
+import {
+  applyGestures,
+  fractionArbitrary,
+  gesturesArbitrary,
+  listPointsOutsideView,
+  orbitPresetArbitrary,
+  viewArbitrary,
+} from '@/__tests__/support/cameraArbitraries';
 import { buildCabinSize } from '@/__tests__/support/factories';
 import { computeEyePosition } from '@/scene/camera/applyPose';
 import { interpolatePose, orbitPose, zoomPose } from '@/scene/camera/motion';
@@ -11,30 +18,19 @@ import { computeCabinBounds, computeLandingBounds } from '@/scene/roomBounds';
 const PROPERTY_OPTIONS = { seed: 1, numRuns: 500 };
 const CORNER_POSE = computePresetPose('corner', buildCabinSize(), 1);
 
-const gestureArbitrary = fc.record({
-  deltaX: fc.integer({ min: -2000, max: 2000 }),
-  deltaY: fc.integer({ min: -2000, max: 2000 }),
-  scale: fc.double({ min: 0.01, max: 100, noNaN: true }),
-});
-
 /** A preset's pose after a sequence of drags and pinches. */
 const movedViewArbitrary = fc
-  .tuple(presetArbitrary, viewArbitrary, fc.array(gestureArbitrary, { maxLength: 4 }))
+  .tuple(orbitPresetArbitrary, viewArbitrary, gesturesArbitrary)
   .map(([preset, view, gestures]) => ({
     ...view,
     preset,
-    pose: gestures.reduce(
-      (pose, { deltaX, deltaY, scale }) => zoomPose(orbitPose(pose, deltaX, deltaY), scale),
-      computePresetPose(preset, view.size, view.aspect),
-    ),
+    pose: applyGestures(computePresetPose(preset, view.size, view.aspect), gestures),
   }));
 
-test('no gesture or transition brings the eye within 0.2 m of the cabin', () => {
-  const fractionArbitrary = fc.integer({ min: 0, max: 10 }).map((tenths) => tenths / 10);
-
+test('no gesture or transition brings an orbiting eye within 0.2 m of the cabin', () => {
   const property = fc.property(
     movedViewArbitrary,
-    presetArbitrary,
+    orbitPresetArbitrary,
     fractionArbitrary,
     (view, endPreset, fraction) => {
       const pose = interpolatePose(view.pose, computePresetPose(endPreset, view.size, view.aspect), fraction);

@@ -25,4 +25,11 @@ export interface CameraPose {
   /** null allows full turns. */
   yawLimitsRadians: Interval | null;
   eyeHeightLimitsMeters: Interval;
+  /** Tilts the camera away from the focus; positive values look up. */
+  pitchRadians: number;
+  /**
+   * For an eye inside the cabin: the semi-axes of a loop about its centre, which replaces the orbit's circle.
+   * The eye is thus always near the wall behind it, from where it sees the most.
+   */
+  standingPathMeters: { x: number; z: number } | null;
 }

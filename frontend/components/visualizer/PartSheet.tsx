@@ -1,0 +1,50 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { ListRow } from '@/components/ui/ListRow';
+import { Sheet } from '@/components/ui/modals/Sheet';
+import { TextButton } from '@/components/ui/TextButton';
+import { formatPartName, listPartChoices, type PartChoice } from '@/domain/quotation/partChoices';
+import { useDeferredAction } from '@/hooks/ui/useDeferredAction';
+import type { CabinDesign } from '@/types/design';
+
+interface PartSheetProps {
+  design: CabinDesign;
+  isVisible: boolean;
+  onClose: () => void;
+  /** Absent for a revision, which is read-only. */
+  onChange?: (choice: PartChoice) => void;
+}
+
+/** Lists what a tap on the cabin would name, for those who cannot see or tap it. */
+export function PartSheet({ design, isVisible, onClose, onChange }: PartSheetProps): ReactNode {
+  const { deferAction, runDeferredAction } = useDeferredAction();
+
+  function changePart(choice: PartChoice): void {
+    deferAction(() => onChange?.(choice));
+    onClose();
+  }
+
+  return (
+    <Sheet title="Finishes" isVisible={isVisible} onClose={onClose} onDismissed={runDeferredAction}>
+      <View>
+        {listPartChoices(design).map((choice) => (
+          <ListRow
+            key={choice.part}
+            title={choice.label}
+            subtitle={formatPartName(choice)}
+            trailing={
+              onChange && (
+                <TextButton
+                  label="Change"
+                  accessibilityLabel={`Change: ${choice.label}`}
+                  onPress={() => changePart(choice)}
+                />
+              )
+            }
+          />
+        ))}
+      </View>
+    </Sheet>
+  );
+}
