@@ -47,14 +47,17 @@ export interface RoomLighting extends Partial<RoomValues> {
 
 /** The uniforms that all materials of a room share. */
 interface RoomUniforms {
-  roomData: Float32Array;
   roomOpacity: number;
   lightTintMap: Texture | null;
   captureMap: Texture | null;
   hasCapture: boolean;
 }
 
-export type Room = UniformGroup<RoomUniforms>;
+interface Room extends UniformGroup<RoomUniforms> {
+  /** The `materialData` of each material in the room. */
+  materialDataArrays: Float32Array[];
+}
+
 export type Rooms = Record<RoomName, Room>;
 
 export const ROOM_STRUCT = definePackedStruct<RoomValues>('room', {
@@ -83,25 +86,26 @@ export const ROOM_STRUCT = definePackedStruct<RoomValues>('room', {
 });
 
 export function createRoomUniforms(): Room {
-  return createUniformGroup<RoomUniforms>({
-    roomData: ROOM_STRUCT.pack({}),
+  const uniformGroup = createUniformGroup<RoomUniforms>({
     roomOpacity: 1,
     lightTintMap: null,
     captureMap: null,
     hasCapture: false,
   });
+  return { ...uniformGroup, materialDataArrays: [] };
 }
 
 export function setRoomLighting(room: Room, { downlights, ...values }: RoomLighting): void {
   const columnXs = uniq(downlights.map(([x]) => x));
   const [firstX = 0, secondX = 0] = columnXs;
   const [firstZ = 0, secondZ = 0] = uniq(downlights.map(([, z]) => z));
-  const roomData = ROOM_STRUCT.pack({
+  const roomData = new Float32Array(4 * ROOM_STRUCT.endIndex);
+  ROOM_STRUCT.write(roomData, {
     ...values,
     downlightCount: downlights.length,
     downlightColumnCount: columnXs.length,
     downlightOrigin: [firstX, firstZ],
     downlightPitch: [secondX - firstX, secondZ - firstZ],
   });
-  room.set({ roomData });
+  room.materialDataArrays.forEach((materialData) => materialData.set(roomData));
 }

@@ -163,8 +163,9 @@ export function applyFinishes(
   const finishes = createFinishes(state, textures, stoneTexture);
   for (const slot of SLOT_NAMES) {
     const { colorMap = null, patternMap = null } = finishes[slot];
-    const finishData = FINISH_STRUCT.pack({ ...finishes[slot], hasColorMap: colorMap !== null });
-    setUniforms(materials[slot].uniforms, { finishData, colorMap, patternMap });
+    const { uniforms } = materials[slot];
+    FINISH_STRUCT.write(uniforms.materialData?.value, { ...finishes[slot], hasColorMap: colorMap !== null });
+    setUniforms(uniforms, { colorMap, patternMap });
   }
 }
 

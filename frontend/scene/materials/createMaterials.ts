@@ -1,10 +1,10 @@
 import mapValues from 'lodash/mapValues';
 import { CustomBlending, NoBlending, OneFactor, ShaderMaterial, ZeroFactor } from 'three';
 
-import { FINISH_STRUCT } from './finish';
 import { MATERIAL_SLOTS, SLOT_NAMES, type MaterialSlot, type SlotDefinition } from './slots';
 import { createUniforms, type Uniforms } from './uniforms';
 import type { Rooms } from '../lighting/room';
+import { createMaterialData } from '../shaders/materialData';
 import { PROGRAMS } from '../shaders/programs';
 
 export type Materials = Record<MaterialSlot, ShaderMaterial>;
@@ -21,12 +21,14 @@ function setBlending(material: ShaderMaterial, isBlended: boolean): void {
 
 export function createMaterials(passUniforms: Uniforms, rooms: Rooms): Materials {
   return mapValues(MATERIAL_SLOTS, (slot) => {
+    const materialData = createMaterialData();
+    rooms[slot.room].materialDataArrays.push(materialData);
     const material = new ShaderMaterial({
       ...PROGRAMS[slot.program],
       uniforms: {
         ...passUniforms,
         ...rooms[slot.room].uniforms,
-        ...createUniforms({ finishData: FINISH_STRUCT.pack({}), colorMap: null, patternMap: null }),
+        ...createUniforms({ materialData, colorMap: null, patternMap: null }),
       },
       depthWrite: !isTranslucent(slot),
       // Preserves the framebuffer's alpha; the view behind a GLView would show through otherwise.

@@ -1,5 +1,6 @@
 import { Color, Matrix3, type Texture, type Vector2Tuple, type Vector3Tuple } from 'three';
 
+import { ROOM_STRUCT } from '../lighting/room';
 import { definePackedStruct } from '../shaders/packedStruct';
 
 /** The shaders read these as `finish.<name>`. */
@@ -65,7 +66,7 @@ export function createGray(level: number): Color {
   return new Color(level, level, level);
 }
 
-export const FINISH_STRUCT = definePackedStruct<FinishValues>('finish', {
+const DEFAULT_VALUES: FinishValues = {
   hasColorMap: false,
   mapTransform: new Matrix3(),
   seedWeight: 0,
@@ -93,4 +94,6 @@ export const FINISH_STRUCT = definePackedStruct<FinishValues>('finish', {
   patternLightening: 0,
   slideLimits: [0, 0, UNREACHABLE_Z_METERS],
   overlayOpacity: 0,
-});
+};
+
+export const FINISH_STRUCT = definePackedStruct('finish', DEFAULT_VALUES, ROOM_STRUCT.endIndex);

@@ -3,15 +3,14 @@ import upperFirst from 'lodash/upperFirst';
 
 type FieldValue = number | boolean | number[] | { toArray(): number[] };
 
-/**
- * A GLSL struct that is uploaded as one vec4 array. three.js compares and uploads uniforms one by one for each
- * material, which dominates a frame's JavaScript time without a JIT.
- */
+/** A GLSL struct that occupies a range of the vec4 array `materialData`. */
 interface PackedStruct<Values> {
-  /** Declares the uniform `<name>Data`, the global `<name>` and `unpack<Name>()`, which `main` must call first. */
+  /** Declares the global `<name>`, and `unpack<Name>()`, which `main` must call first. */
   declaration: string;
-  /** Returns a value for the uniform, in which the omitted fields have their defaults. */
-  pack(values: Partial<Values>): Float32Array;
+  /** The index of the first vector after the struct. */
+  endIndex: number;
+  /** Writes the struct's range of `data`. Omitted fields get their defaults. */
+  write(data: Float32Array, values: Partial<Values>): void;
 }
 
 const TYPES_BY_COMPONENT_COUNT: Record<number, string> = {
@@ -34,25 +33,24 @@ function listComponents(value: FieldValue): number[] {
 export function definePackedStruct<Values extends Record<keyof Values, FieldValue>>(
   name: string,
   defaults: Values,
+  startIndex = 0,
 ): PackedStruct<Values> {
+  const startOffset = 4 * startIndex;
   const defaultComponents: number[] = [];
   const fields = (Object.keys(defaults) as (keyof Values & string)[]).map((key) => {
-    const offset = defaultComponents.length;
+    const offset = startOffset + defaultComponents.length;
     defaultComponents.push(...listComponents(defaults[key]));
-    const sources = range(offset, defaultComponents.length).map(
-      (index) => `${name}Data[${Math.floor(index / 4)}].${VECTOR_COMPONENTS[index % 4]}`,
+    const sources = range(offset, startOffset + defaultComponents.length).map(
+      (index) => `materialData[${Math.floor(index / 4)}].${VECTOR_COMPONENTS[index % 4]}`,
     );
     const type = typeof defaults[key] === 'boolean' ? 'bool' : TYPES_BY_COMPONENT_COUNT[sources.length];
     return { key, offset, member: `${type} ${key};`, initializer: `${type}(${sources.join(', ')})` };
   });
-  const vectorCount = Math.ceil(defaultComponents.length / 4);
-  const defaultData = new Float32Array(4 * vectorCount);
-  defaultData.set(defaultComponents);
+  const defaultData = new Float32Array(defaultComponents);
   const typeName = upperFirst(name);
 
   return {
     declaration: /* glsl */ `
-uniform vec4 ${name}Data[${vectorCount}];
 struct ${typeName} { ${fields.map((field) => field.member).join(' ')} };
 ${typeName} ${name};
 
@@ -60,15 +58,15 @@ void unpack${typeName}() {
   ${name} = ${typeName}(${fields.map((field) => field.initializer).join(', ')});
 }
 `,
-    pack(values): Float32Array {
-      const data = defaultData.slice();
+    endIndex: startIndex + Math.ceil(defaultData.length / 4),
+    write(data, values): void {
+      data.set(defaultData, startOffset);
       fields.forEach((field) => {
         const value = values[field.key];
         if (value !== undefined) {
           data.set(listComponents(value), field.offset);
         }
       });
-      return data;
     },
   };
 }

@@ -1,9 +1,8 @@
-import { ROOM_STRUCT } from '../lighting/room';
-import { FINISH_STRUCT } from '../materials/finish';
 import { captureFunctions } from './capture';
 import { colorMapFunctions, ditherFunctions, luminanceWeights, outputFunctions } from './color';
 import { exteriorFunctions } from './exterior';
 import { lightingFunctions } from './lighting';
+import { materialDeclarations } from './materialData';
 import { reflectionFunctions } from './reflection';
 import { shadowFunctions } from './shadows';
 import { studioLightFunctions } from './studioLight';
@@ -13,7 +12,7 @@ import { litVertexShader, vertexShader } from './vertex';
 
 const commonDeclarations = /* glsl */ `
 ${varyings}
-${FINISH_STRUCT.declaration}
+${materialDeclarations}
 ${outputFunctions}
 uniform vec3 eyePosition;
 uniform float roomOpacity;
@@ -31,7 +30,6 @@ float computeFresnelWeight(vec3 normal, vec3 toEye) {
 const litFragmentShader = /* glsl */ `
 ${commonDeclarations}
 ${litVaryings}
-${ROOM_STRUCT.declaration}
 ${luminanceWeights}
 ${colorMapFunctions}
 ${captureFunctions}
@@ -93,7 +91,6 @@ void main() {
 // Opaque: a wall is drawn only from inside the cabin, and geometry behind it would protrude in the cut-away.
 const glassWallFragmentShader = /* glsl */ `
 ${commonDeclarations}
-${ROOM_STRUCT.declaration}
 ${captureFunctions}
 ${exteriorFunctions}
 
@@ -116,7 +113,6 @@ void main() {
 
 const doorGlassFragmentShader = /* glsl */ `
 ${commonDeclarations}
-${ROOM_STRUCT.declaration}
 
 const vec3 GLASS_COLOR = vec3(1.25, 1.55, 1.6);
 const float CLEAR_OPACITY = 0.16;
@@ -136,7 +132,7 @@ void main() {
 // Halos replace a bloom pass and a shadow map.
 const overlayFragmentShader = /* glsl */ `
 ${varyings}
-${FINISH_STRUCT.declaration}
+${materialDeclarations}
 
 void main() {
   unpackFinish();
@@ -159,7 +155,7 @@ void main() {
 
 const backdropFragmentShader = /* glsl */ `
 ${ditherFunctions}
-${FINISH_STRUCT.declaration}
+${materialDeclarations}
 varying vec2 clipPosition;
 
 const float VIGNETTE_STRENGTH = 0.15;

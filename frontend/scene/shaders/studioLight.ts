@@ -48,10 +48,10 @@ vec3 adjustMetalReflection(vec3 reflection, vec3 neutralLight, Surface surface, 
   reflection = mix(reflection, vec3(dot(reflection, LUMINANCE_WEIGHTS)), METAL_DESATURATION * finish.neutrality);
   reflection = mix(reflection, min(neutralLight, MAX_FILL_LIGHT * room.ambientColor), METAL_FILL_LIGHT * finish.neutrality);
   float contrast = computeMetalContrast(surface, studioPosition);
-  // Repeated reflection deepens the color of a metal's dark parts.
+  // Repeated reflection deepens the color of a metal's dark bands, and its bright bands tend toward white.
   vec3 hue = surface.albedo / max(surface.albedo.r, max(surface.albedo.g, surface.albedo.b));
-  float saturationGain = mix(METAL_SATURATION_GAINS.x, METAL_SATURATION_GAINS.y, smoothstep(0.3, 2.0, contrast));
-  return reflection * contrast * mix(vec3(1.0), hue, saturationGain * finish.neutrality);
+  float saturationGain = mix(METAL_SATURATION_GAINS.x * finish.neutrality, METAL_SATURATION_GAINS.y, smoothstep(0.3, 1.8, contrast));
+  return reflection * contrast * mix(vec3(1.0), hue, saturationGain);
 }
 
 float computePolish(Surface surface) {

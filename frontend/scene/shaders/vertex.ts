@@ -1,12 +1,11 @@
-import { ROOM_STRUCT } from '../lighting/room';
-import { FINISH_STRUCT } from '../materials/finish';
 import { METERS_PER_MM } from '../units';
 import { captureRange, luminanceWeights } from './color';
+import { materialDeclarations } from './materialData';
 import { litVaryings, varyings } from './varyings';
 
 const vertexFunctions = /* glsl */ `
 ${varyings}
-${FINISH_STRUCT.declaration}
+${materialDeclarations}
 attribute vec3 mapping; // Millimetres from the texture origin, and the texture seed.
 attribute vec3 tint;
 attribute float groupIndex;
@@ -45,7 +44,6 @@ void main() {
 export const litVertexShader = /* glsl */ `
 ${vertexFunctions}
 ${litVaryings}
-${ROOM_STRUCT.declaration}
 ${luminanceWeights}
 ${captureRange}
 uniform sampler2D lightTintMap;
