@@ -47,7 +47,7 @@ const SCATTER_INSET_MM = 120;
 /** Reduces the cove's radiance as the walls' albedo rises, so that pale walls are not overexposed. */
 const COVE_ALBEDO_ATTENUATION = 7;
 /** The ambient light that a glass wall adds, per unit of its transmittance. */
-const DAYLIGHT_COLOR = new Color(0.1, 0.115, 0.135);
+const DAYLIGHT_COLOR = new Color(0.125, 0.14, 0.16);
 
 function convertPlanToWorld({ x, y }: Point, plan: Rectangle): Vector2Tuple {
   return [(x - plan.right / 2) * METERS_PER_MM, (plan.top / 2 - y) * METERS_PER_MM];

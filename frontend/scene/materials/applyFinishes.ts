@@ -29,7 +29,7 @@ const SATIN_STEEL: FinishSource = {
   textureFileId: null,
   textureWidthMm: 0,
 };
-const METAL_TRIM = { metalness: 0.92, roughness: 0.2, neutrality: 0.7, bandStrength: 0.25, colorGain: 1.3 };
+const METAL_TRIM = { metalness: 0.92, roughness: 0.2, neutrality: 0.65, bandStrength: 0.25, colorGain: 1.3 };
 const INLAY_STONE = { albedo: 0.016, veinContrast: 0.16, reflectance: 0.022, roughness: 0.25 };
 const CAPTURED_MIRROR_RADIANCE = { on: 0.6, off: 0.15 };
 const BACKDROP_COLOR = '#42434A';

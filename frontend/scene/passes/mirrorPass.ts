@@ -15,7 +15,7 @@ import type { Mirror } from '../mirror';
 import type { PartGroup } from '../parts/part';
 import type { SceneGraph } from '../sceneGraph';
 
-const MIRROR_REFLECTANCE = new Color(0.84, 0.87, 0.87);
+const MIRROR_REFLECTANCE = new Color(0.86, 0.87, 0.87);
 
 interface View {
   camera: PerspectiveCamera;

@@ -1,6 +1,6 @@
 /** Non-physical terms that stand in for a photographer's lights, without which a uniform cabin looks matt. */
 export const studioLightFunctions = /* glsl */ `
-const float METAL_DESATURATION = 0.62;
+const float METAL_DESATURATION = 0.7;
 const float METAL_FILL_LIGHT = 0.28;
 const float MAX_FILL_LIGHT = 3.0; // Relative to the ambient light.
 const float BAND_DISTANCE = 0.8; // Metres from the surface to the virtual lights; sets the bands' parallax.
@@ -45,12 +45,13 @@ float computeMetalContrast(Surface surface, vec2 studioPosition) {
 }
 
 vec3 adjustMetalReflection(vec3 reflection, vec3 neutralLight, Surface surface, vec2 studioPosition) {
-  reflection = mix(reflection, vec3(dot(reflection, LUMINANCE_WEIGHTS)), METAL_DESATURATION * finish.neutrality);
+  float desaturation = METAL_DESATURATION * finish.neutrality * finish.neutrality;
+  reflection = mix(reflection, vec3(dot(reflection, LUMINANCE_WEIGHTS)), desaturation);
   reflection = mix(reflection, min(neutralLight, MAX_FILL_LIGHT * room.ambientColor), METAL_FILL_LIGHT * finish.neutrality);
   float contrast = computeMetalContrast(surface, studioPosition);
   // Repeated reflection deepens the color of a metal's dark bands, and its bright bands tend toward white.
   vec3 hue = surface.albedo / max(surface.albedo.r, max(surface.albedo.g, surface.albedo.b));
-  float saturationGain = mix(METAL_SATURATION_GAINS.x * finish.neutrality, METAL_SATURATION_GAINS.y, smoothstep(0.3, 1.8, contrast));
+  float saturationGain = mix(METAL_SATURATION_GAINS.x * finish.neutrality, METAL_SATURATION_GAINS.y, smoothstep(0.5, 2.1, contrast));
   return reflection * contrast * mix(vec3(1.0), hue, saturationGain);
 }
 
