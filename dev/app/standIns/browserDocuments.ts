@@ -20,6 +20,16 @@ function buildScreenStyle({ widthPt, marginPt }: PageSetup, frameWidthPx: number
 }
 
 export const browserDocuments: DocumentsAdapter = {
+  async readJpeg({ uri }) {
+    const blob = await (await fetch(uri)).blob();
+    return new Promise((resolve, reject) => {
+      const reader = new FileReader();
+      reader.onload = () => resolve(String(reader.result));
+      reader.onerror = () => reject(reader.error);
+      reader.readAsDataURL(blob);
+    });
+  },
+
   async encodeJpeg(image, options) {
     const { dataUri, temporaryUri } = await renderJpeg(image, options);
     URL.revokeObjectURL(temporaryUri);

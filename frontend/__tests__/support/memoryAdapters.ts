@@ -77,6 +77,7 @@ export function createMemoryAdapters(overrides: AdapterOverrides = {}): Adapters
       ...overrides.images,
     },
     documents: {
+      readJpeg: jest.fn(async ({ uri }) => `data:image/jpeg;base64,${btoa(uri)}`),
       encodeJpeg: jest.fn(async ({ uri }) => `data:image/jpeg;base64,${btoa(uri)}`),
       captureView: jest.fn().mockResolvedValue(CAPTURED_VIEW_URI),
       sharePdf: jest.fn().mockResolvedValue(undefined),

@@ -21,6 +21,8 @@ function allocateExportFile(fileName: string): File {
 }
 
 export const deviceDocuments: DocumentsAdapter = {
+  readJpeg: async ({ uri }) => `data:image/jpeg;base64,${await new File(uri).base64()}`,
+
   async encodeJpeg(image, options) {
     const { dataUri, temporaryUri } = await renderJpeg(image, options);
     deleteIfPresent(new File(temporaryUri));

@@ -10,6 +10,8 @@ export interface JpegOptions {
 }
 
 export interface DocumentsAdapter {
+  /** Returns the unchanged bytes of a JPEG file as a `data:` URI. */
+  readJpeg(image: LocalImage): Promise<string>;
   /** Returns a JPEG `data:` URI, the only kind of image that the print engines load on both platforms. */
   encodeJpeg(image: LocalImage, options: JpegOptions): Promise<string>;
   /** Returns a JPEG `data:` URI of a mounted view, at the screen's pixel density. */

@@ -58,7 +58,8 @@ export function Comparison({ columns }: { columns: ComparedProject[] }): ReactNo
       <ScreenHeader
         title="Compare"
         subtitle={
-          commonSize && (
+          commonSize &&
+          !isStacked && (
             <Text
               variant="caption"
               color="onSurfaceMuted"

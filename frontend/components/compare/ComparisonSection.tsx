@@ -27,7 +27,7 @@ interface ComparisonSectionProps {
 function Cell({ cell, column }: { cell: ComparisonCell; column: ComparedProject }): ReactNode {
   const isStacked = useIsLargeText();
   const { value, finish, surface, isDiscontinued } = cell;
-  const caption = compact([surface?.code, finish]).join(' · ');
+  const caption = compact([surface?.code, finish]).join(surface?.part === 'door' ? '\n' : ' · ');
 
   return (
     <View

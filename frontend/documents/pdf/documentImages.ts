@@ -22,6 +22,7 @@ export interface ImageRequest extends Pick<DocumentContent, 'design' | 'company'
 // Even noise, which JPEG compresses worst, then leaves the PDF under 2 MB.
 const PRINT_MAX_SIDE_PX = 900;
 export const SAMPLE_MAX_SIDE_PX = 560;
+export const SAMPLE_MAX_URI_LENGTH = 220_000;
 export const LOGO_MAX_SIDE_PX = 480;
 const PRINT_SWATCH_MAX_SIDE_PX = 160;
 
@@ -70,7 +71,7 @@ export function buildProposalImageRequest({ design, company }: DocumentContent):
   };
 }
 
-/** Returns the middle of a texture. Unlike downscaling, cropping keeps its grain sharp. */
+/** Returns the middle of a texture whose file is too large. Unlike downscaling, cropping keeps its grain sharp. */
 export function computeSampleRegion(imageSize: Size): ImageRegion {
   const width = Math.min(imageSize.width, SAMPLE_MAX_SIDE_PX);
   const height = Math.min(imageSize.height, SAMPLE_MAX_SIDE_PX);

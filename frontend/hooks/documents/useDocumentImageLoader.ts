@@ -7,6 +7,7 @@ import {
   type ImageRequest,
   LOGO_MAX_SIDE_PX,
   SAMPLE_MAX_SIDE_PX,
+  SAMPLE_MAX_URI_LENGTH,
 } from '@/documents/pdf/documentImages';
 import type { DocumentImages, FramedPrintImage } from '@/documents/pdf/types';
 import { assertAllTexturesLoaded, MissingImageError } from '@/domain/images/missingImageError';
@@ -58,9 +59,13 @@ export function useDocumentImageLoader(): DocumentImageLoader {
     };
   }
 
+  /** The server stores every texture and thumbnail as a JPEG, so a small one needs no decoding. */
   async function loadSample(fileId: string): Promise<string> {
     const image = await loadImage(fileId);
-    return documents.encodeJpeg(image, { maxSidePx: SAMPLE_MAX_SIDE_PX, region: computeSampleRegion(image) });
+    const storedUri = await documents.readJpeg(image);
+    return storedUri.length <= SAMPLE_MAX_URI_LENGTH
+      ? storedUri
+      : documents.encodeJpeg(image, { maxSidePx: SAMPLE_MAX_SIDE_PX, region: computeSampleRegion(image) });
   }
 
   async function loadLogo(fileId: string | null): Promise<string | undefined> {

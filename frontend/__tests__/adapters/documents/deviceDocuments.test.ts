@@ -107,6 +107,12 @@ describe('sharing', () => {
   });
 });
 
+test('readJpeg returns the bytes of a file as a data URI', async () => {
+  const { uri } = writeCacheFile('texture.jpg', 'pixels');
+
+  expect(await deviceDocuments.readJpeg({ ...PHOTO, uri })).toBe(`data:image/jpeg;base64,${btoa('pixels')}`);
+});
+
 describe('encodeJpeg', () => {
   function installFakeManipulator() {
     const operations = [];

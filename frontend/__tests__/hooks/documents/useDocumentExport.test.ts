@@ -95,6 +95,15 @@ describe('formats', () => {
     expect(documents.shareJpeg).toHaveBeenCalledWith(expect.any(String), 'Lobby A Rev B.jpg');
   });
 
+  test('the picture of a material is reduced if its file is large', async () => {
+    const { exportDocument, documents } = await renderExport();
+    documents.readJpeg.mockResolvedValue(`data:image/jpeg;base64,${'A'.repeat(1_000_000)}`);
+
+    await exportDocument('pdf');
+
+    expect(documents.sharePdf.mock.lastCall[0].html.length).toBeLessThan(1_000_000);
+  });
+
   test('a picture that has been rendered is not rendered again', async () => {
     const { exportDocument } = await renderExport();
 
