@@ -8,9 +8,9 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { COMPARISON_VIEW } from '@/config/graphics';
 import { MAX_OVERLAY_FONT_SCALE, radii, sizes } from '@/config/theme';
+import type { ComparedProject } from '@/hooks/documents/useProposalExport';
 import { createThemedStyles } from '@/hooks/ui/createThemedStyles';
 
-import type { ComparedProject } from '@/hooks/documents/useProposalExport';
 
 interface ColumnPictureProps {
   column: ComparedProject;

@@ -10,7 +10,6 @@ import { Text } from '@/components/ui/Text';
 import { useIsLargeText } from '@/components/ui/useIsLargeText';
 import { radii, spacing } from '@/config/theme';
 import { type ComparisonCell, type ComparisonRow, describeCell } from '@/domain/quotation/comparison';
-
 import type { ComparedProject } from '@/hooks/documents/useProposalExport';
 
 interface RowProps {

@@ -8,7 +8,6 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useIsLargeText } from '@/components/ui/useIsLargeText';
 import { sizes } from '@/config/theme';
-
 import type { ComparedProject } from '@/hooks/documents/useProposalExport';
 
 interface ProjectColumnHeaderProps {

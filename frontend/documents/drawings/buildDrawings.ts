@@ -5,11 +5,11 @@ import { MM_PER_INCH } from '@/domain/cabin/lengths';
 import { insetRectangle } from '@/domain/cabinLayout/shapes';
 import { WALL_NAMES } from '@/domain/cabinLayout/types';
 
-import { PX_PER_INCH } from '../pdf/pageSetup';
 import { drawElevation } from './elevation';
 import { drawCeilingPlan, drawFloorPlan, ELEVATION_NUMBERS } from './plans';
 import { computeBounds, flattenShapes } from './shapes';
 import type { Drawing, DrawingContext, ShapeTree } from './types';
+import { PX_PER_INCH } from '../pdf/pageSetup';
 
 // Covers half of the widest stroke.
 const BOUNDS_MARGIN_PX = 2;

@@ -1,7 +1,7 @@
 import { getHeight, getWidth, type Point } from '@/domain/cabinLayout/shapes';
 
-import type { Drawing, Shape } from '../drawings/types';
 import { html, type Markup } from './markup';
+import type { Drawing, Shape } from '../drawings/types';
 
 // From the middle of a digit to its baseline. WebKit and Chromium disagree on `dominant-baseline`.
 const BASELINE_OFFSET_EM = 0.35;
