@@ -11,7 +11,6 @@ import { MAX_OVERLAY_FONT_SCALE, radii, sizes } from '@/config/theme';
 import type { ComparedProject } from '@/hooks/documents/useProposalExport';
 import { createThemedStyles } from '@/hooks/ui/createThemedStyles';
 
-
 interface ColumnPictureProps {
   column: ComparedProject;
   /** The design's option number in the proposal. */

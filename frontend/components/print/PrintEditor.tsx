@@ -6,7 +6,6 @@ import { layoutStyles } from '@/components/ui/layoutStyles';
 import { useDiscardGuard } from '@/components/ui/modals/useDiscardGuard';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
-import { Text } from '@/components/ui/Text';
 import { spacing } from '@/config/theme';
 import { computePrintPanel } from '@/domain/cabinLayout/ceiling';
 import { rotatePrint } from '@/domain/images/printFraming';
@@ -17,10 +16,10 @@ import type { Project } from '@/types/api';
 import type { CeilingPrint, LocalImage } from '@/types/design';
 import type { PreparedImage } from '@/types/images';
 
+import { FramingCaption } from './FramingCaption';
 import { FramingControls } from './FramingControls';
 import { FramingStage } from './FramingStage';
 import { PrintFooter } from './PrintFooter';
-import { ResolutionNotice } from './ResolutionNotice';
 
 // The window's width limits the frame, so a taller stage would only add masked area.
 const MAX_STAGE_HEIGHT_PER_WINDOW_WIDTH = 1.2;
@@ -64,11 +63,8 @@ export function PrintEditor({ project, image, currentPrint }: PrintEditorProps):
         <View style={[styles.stage, { maxHeight: windowWidth * MAX_STAGE_HEIGHT_PER_WINDOW_WIDTH }]}>
           <FramingStage framing={framing} />
         </View>
-        <Text variant="caption" color="onSurfaceMuted" align="center">
-          Drag and pinch to frame your print
-        </Text>
+        <FramingCaption framing={framing} />
         <FramingControls framing={framing} />
-        <ResolutionNotice framing={framing} />
       </ScrollView>
       <PrintFooter
         newImage={currentPrint ? undefined : image}

@@ -8,7 +8,7 @@ import {
 import { estimateTextWidth } from '../textMetrics';
 import type { Layer, Shape, ShapeTree } from './types';
 
-export function listCorners({ left, bottom, right, top }: Rectangle): Point[] {
+function listCorners({ left, bottom, right, top }: Rectangle): Point[] {
   return [
     { x: left, y: bottom },
     { x: right, y: bottom },

@@ -19,7 +19,7 @@ export function createPlainSection(block: Block): Section {
   return { headingHeightPx: 0, blocks: [block], renderPart: (content) => html`${content}` };
 }
 
-export function estimateSectionHeight({ headingHeightPx, blocks }: Section): number {
+function estimateSectionHeight({ headingHeightPx, blocks }: Section): number {
   return headingHeightPx + sumBy(blocks, 'heightPx');
 }
 

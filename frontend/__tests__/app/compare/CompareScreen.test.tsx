@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { ALL_SURFACES, buildProject } from '@/__tests__/support/factories';
 import { setFontScale } from '@/__tests__/support/fontScale';
@@ -86,6 +86,7 @@ test('the designs are exported as a proposal', async () => {
 
   await pressButton('Export proposal');
 
+  await waitFor(() => expect(adapters.documents.sharePdf).toHaveBeenCalled());
   const [{ html }, fileName] = adapters.documents.sharePdf.mock.lastCall;
   expect(html).toMatch(/Lobby A.*Lobby B.*Lobby C/s);
   expect(fileName).toBe('Lobby A proposal.pdf');

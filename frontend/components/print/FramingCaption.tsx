@@ -7,7 +7,8 @@ import { computePrintCrop, DEFAULT_PRINT_TRANSFORM } from '@/domain/images/print
 import { computePrintPpi, MIN_SHARP_PRINT_PPI } from '@/domain/images/printResolution';
 import type { PrintFraming } from '@/hooks/images/usePrintFraming';
 
-export function ResolutionNotice({ framing }: { framing: PrintFraming }): ReactNode {
+/** Explains the gestures and states the resolution, or warns that it is too low. */
+export function FramingCaption({ framing }: { framing: PrintFraming }): ReactNode {
   const { image, panel, transform } = framing;
   const ppi = Math.round(computePrintPpi(image, computePrintCrop(image, panel, transform), panel));
   const isBlurred = ppi < MIN_SHARP_PRINT_PPI;
@@ -26,10 +27,10 @@ export function ResolutionNotice({ framing }: { framing: PrintFraming }): ReactN
     >
       {isBlurred
         ? `Only ${ppi} ppi at full size, so it will look blurred. ${advice}`
-        : `${ppi} ppi at full size`}
+        : `Drag and pinch to frame your print\n${ppi} ppi at full size`}
     </Text>
   );
 }
 
-// Two lines are reserved, so that the print does not move when the warning appears.
+// On a wide screen the warning has one line, which would otherwise move the print.
 const styles = StyleSheet.create({ notice: { minHeight: 2 * typography.caption.lineHeight } });
