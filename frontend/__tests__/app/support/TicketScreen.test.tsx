@@ -1,4 +1,4 @@
-import { act, fireEventAsync, screen } from '@testing-library/react-native';
+import { fireEventAsync, screen } from '@testing-library/react-native';
 import { ScrollView } from 'react-native';
 
 import { ALL_SURFACES, buildCatalogOption, buildProject } from '@/__tests__/support/factories';
