@@ -105,6 +105,12 @@ export const supportTours: ScreenTours = {
     const firstUpload = page.waitForResponse(`${API_URL}/files`);
     await attachArtwork(page, 'cabin-walnut.jpg');
     await firstUpload;
+    await expect(page.getByRole('progressbar', { name: 'Uploading image 1' })).toBeHidden();
+    await page.reload();
+    await openTab(page, 'Support');
+    await expectText(page, 'No tickets yet');
+    await captureState('support-unsent-ticket');
+    await tapButton(page, 'Continue');
     const failUpload = await holdRequests(page, '/files');
     await attachArtwork(page, 'sign-in.jpg');
     await captureState('new-ticket-uploading');

@@ -36,7 +36,7 @@ class JsonDocument(fields.Nested):
     def _deserialize(self, *args: Any, **kwargs: Any) -> Any:
         return convert_to_json(super()._deserialize(*args, **kwargs))
 
-    def _serialize(self, value: Any, attr: str | None, obj: Any, **kwargs: Any) -> Any:
+    def _serialize(self, value: Any, /, *args: Any, **kwargs: Any) -> Any:
         return value
 
 
