@@ -49,6 +49,12 @@ def test_list_is_in_letter_order_with_the_content_of_the_newest_only(client, pro
     assert revision_list["latest"]["content"]["project"]["name"] == "Lobby AA"
 
 
+def test_history_is_returned_as_it_was_sent(client, project):
+    history = [{"letter": "A", "issueDate": "2027-01-06", "changes": ["Floors to Granite"]}]
+
+    assert create_revision(client, project.id, earlierRevisions=history)["earlierRevisions"] == history
+
+
 def test_two_revisions_can_share_a_letter(client, project):
     create_revision(client, project.id, letter="A")
     create_revision(client, project.id, letter="A")

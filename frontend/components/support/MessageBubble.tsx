@@ -7,19 +7,16 @@ import type { TicketMessage } from '@/types/api';
 import { formatTime } from '@/utils/dates';
 
 import { MessageImages } from './MessageImages';
-import { SentRevisionCard } from './SentRevisionCard';
 
 interface MessageBubbleProps {
   message: TicketMessage;
   /** Null for the viewer's own message. */
   authorName: string | null;
-  previousRevisionId: string | undefined;
 }
 
 export const MessageBubble = memo(function MessageBubble({
   message,
   authorName,
-  previousRevisionId,
 }: MessageBubbleProps): ReactNode {
   const styles = useStyles();
   const isOwn = authorName === null;
@@ -27,13 +24,6 @@ export const MessageBubble = memo(function MessageBubble({
 
   return (
     <View style={[styles.message, isOwn && styles.ownMessage]}>
-      {message.revision && (
-        <SentRevisionCard
-          revision={message.revision}
-          changes={message.revisionChanges}
-          previousRevisionId={previousRevisionId}
-        />
-      )}
       <View style={[styles.bubble, isOwn ? styles.ownBubble : styles.receivedBubble]}>
         <Text selectable color={isOwn ? 'onPrimary' : 'onSurface'}>
           {message.body}

@@ -15,6 +15,7 @@ import { formatRecentDay } from '@/utils/dates';
 
 import { MessageBubble } from './MessageBubble';
 import { OlderMessagesButton } from './OlderMessagesButton';
+import { SentRevisionCard } from './SentRevisionCard';
 
 // A reader further than this from the end is left in position when a message arrives.
 const AUTO_SCROLL_DISTANCE_POINTS = 120;
@@ -34,6 +35,7 @@ export function MessageThread({ ticket, header, onScroll }: MessageThreadProps):
   const previousOffsetY = useRef(0);
   const { messages, olderMessagesCursor } = ticket;
   const lastMessage = messages.at(-1);
+  const lastRevisionMessage = findLast(messages, 'revision');
 
   useLayoutEffect(() => {
     if (lastMessage?.authorId === user.id) {
@@ -99,11 +101,15 @@ export function MessageThread({ ticket, header, onScroll }: MessageThreadProps):
                 {upperFirst(formatRecentDay(message.createdAt, today))}
               </Text>
             )}
-            <MessageBubble
-              message={message}
-              authorName={getAuthorName(message)}
-              previousRevisionId={message.revision ? findPreviousRevisionId(index) : undefined}
-            />
+            {message.revision && (
+              <SentRevisionCard
+                revision={message.revision}
+                changes={message.revisionChanges}
+                previousRevisionId={findPreviousRevisionId(index)}
+                isNewest={message === lastRevisionMessage}
+              />
+            )}
+            <MessageBubble message={message} authorName={getAuthorName(message)} />
           </View>
         );
       })}

@@ -36,8 +36,8 @@ class JsonDocument(fields.Nested):
     def _deserialize(self, *args: Any, **kwargs: Any) -> Any:
         return convert_to_json(super()._deserialize(*args, **kwargs))
 
-    def _serialize(self, value: Any, /, *args: Any, **kwargs: Any) -> Any:
-        return value
+    def serialize(self, attr: str, obj: Any, *args: Any, **kwargs: Any) -> Any:
+        return getattr(obj, attr)
 
 
 class ChangeList(fields.List[str]):
@@ -87,8 +87,9 @@ class RevisionNoteSchema(CamelCaseSchema):
 
 class FrozenValuesSchema(CamelCaseSchema):
     content = JsonDocument(RevisionContentSchema, required=True)
-    earlier_revisions = fields.List(
-        JsonDocument(RevisionNoteSchema),
+    earlier_revisions = JsonDocument(
+        RevisionNoteSchema,
+        many=True,
         required=True,
         validate=validate.Length(max=3),
         metadata={"description": "The history that the documents print, newest first."},
