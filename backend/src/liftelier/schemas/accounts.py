@@ -1,13 +1,11 @@
 from typing import Any
 
-from marshmallow import fields, validate, validates
+from marshmallow import fields, validates
 
 from liftelier.schemas.base import CamelCaseSchema, ResponseSchema
-from liftelier.schemas.fields import Text, Timestamp
+from liftelier.schemas.fields import FullMatch, Text, Timestamp
 
-EMAIL_VALIDATOR = validate.Regexp(
-    r"^([^\s@]+@[^\s@]+\.[^\s@]+)?$", error="Must be an email address or empty."
-)
+EMAIL_VALIDATOR = FullMatch(r"^([^\s@]+@[^\s@]+\.[^\s@]+)?$", error="Must be an email address or empty.")
 
 
 class CompanyDetailsSchema(CamelCaseSchema):
@@ -48,7 +46,7 @@ class CodeDeliverySchema(ResponseSchema):
 
 
 class CodeVerificationSchema(CodeRequestSchema):
-    code = fields.String(required=True, validate=validate.Regexp(r"^[0-9]{6}$", error="Must be six digits."))
+    code = fields.String(required=True, validate=FullMatch(r"^[0-9]{6}$", error="Must be six digits."))
 
 
 class RefreshRequestSchema(CamelCaseSchema):

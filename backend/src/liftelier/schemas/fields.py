@@ -1,14 +1,26 @@
 import re
-from datetime import UTC, datetime
+from datetime import UTC, date, datetime
 from enum import StrEnum
 from typing import Any
+from uuid import UUID
 
 from marshmallow import ValidationError, fields, validate
+
+from liftelier.naming import to_camel_case
 
 # Whitespace, and the zero-width spaces and direction marks that surround pasted text.
 INVISIBLE_CHARACTERS = r"\s\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff"
 TRIMMED_TEXT_PATTERN = re.compile(rf"[^{INVISIBLE_CHARACTERS}](.*[^{INVISIBLE_CHARACTERS}])?", re.DOTALL)
 MIN_TIMESTAMP = datetime(1970, 1, 1, tzinfo=UTC)
+
+
+class FullMatch(validate.Regexp):
+    """Also refuses a final line break, before which `$` matches."""
+
+    def __call__(self, value: Any) -> Any:
+        if not self.regex.fullmatch(value):
+            raise ValidationError(self.error)
+        return value
 
 
 class Text(fields.String):
@@ -37,14 +49,7 @@ class StringEnum(fields.Enum[StrEnum]):
 
 class HexColor(fields.String):
     def __init__(self, **kwargs: Any) -> None:
-        # `$` also matches before a final line break, which the length excludes.
-        super().__init__(
-            validate=[
-                validate.Regexp(r"^#[0-9A-Fa-f]{6}$", error="Must match #RRGGBB."),
-                validate.Length(max=7),
-            ],
-            **kwargs,
-        )
+        super().__init__(validate=FullMatch(r"^#[0-9A-Fa-f]{6}$", error="Must match #RRGGBB."), **kwargs)
 
 
 def format_timestamp(value: datetime) -> str:
@@ -62,3 +67,22 @@ class Timestamp(fields.AwareDateTime):
         if timestamp < MIN_TIMESTAMP:
             raise ValidationError(f"Must not be before {MIN_TIMESTAMP.isoformat()}.")
         return timestamp
+
+
+def convert_to_json(value: Any) -> Any:
+    if isinstance(value, dict):
+        return {to_camel_case(key): convert_to_json(item) for key, item in value.items()}
+    if isinstance(value, list):
+        return [convert_to_json(item) for item in value]
+    return str(value) if isinstance(value, UUID | date) else value
+
+
+class JsonDocument(fields.Nested):
+    """An object that its schema describes, and that is stored and returned as the API's JSON."""
+
+    def _deserialize(self, *args: Any, **kwargs: Any) -> Any:
+        return convert_to_json(super()._deserialize(*args, **kwargs))
+
+    def _serialize(self, *args: Any, **kwargs: Any) -> Any:
+        value, *_context = args
+        return value

@@ -20,17 +20,12 @@ from liftelier.models.projects import (
 )
 from liftelier.naming import to_camel_case
 from liftelier.schemas.base import CamelCaseSchema, ResponseSchema
-from liftelier.schemas.fields import BoundedInteger, StringEnum, Text, Timestamp, format_timestamp
+from liftelier.schemas.fields import BoundedInteger, FullMatch, StringEnum, Text, Timestamp, format_timestamp
 from liftelier.services.projects.project_inputs import NewProject, ProjectDeletion, ProjectEdit
 
 MAX_NAME_LENGTH = 60
 MIN_DOOR_MARGIN_MM = 100
-
-# `$` also matches before a final line break, which the second validator excludes.
-FLOOR_LABEL_VALIDATORS = [
-    validate.Regexp(r"^[A-Z0-9-]{1,3}$", error="Must be 1 to 3 characters from A-Z, 0-9 and -."),
-    validate.ContainsNoneOf("\n", error="Must not contain a line break."),
-]
+FLOOR_LABEL_VALIDATOR = FullMatch(r"^[A-Z0-9-]{1,3}$", error="Must be 1 to 3 characters from A-Z, 0-9 and -.")
 
 
 def validate_unique_items(items: list[str]) -> None:
@@ -103,7 +98,7 @@ class CabinSettingsSchema(CamelCaseSchema):
     control_panel_side = StringEnum(ControlPanelSide, metadata={"description": "As seen from the landing."})
     control_panel_style = StringEnum(ControlPanelStyle)
     floor_labels = fields.List(
-        fields.String(validate=FLOOR_LABEL_VALIDATORS),
+        fields.String(validate=FLOOR_LABEL_VALIDATOR),
         allow_none=True,
         validate=validate.Length(2, 40),
         metadata={"description": "From the lowest floor to the highest."},

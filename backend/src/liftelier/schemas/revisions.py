@@ -1,43 +1,18 @@
-from datetime import date
 from typing import Any
-from uuid import UUID, uuid4
+from uuid import uuid4
 
 from marshmallow import fields, post_load, validate
 
 from liftelier.models.revisions import RevisionReason
-from liftelier.naming import to_camel_case
 from liftelier.schemas.accounts import CompanyDetailsSchema
 from liftelier.schemas.base import CamelCaseSchema, ResponseSchema
 from liftelier.schemas.catalog import CatalogOptionSchema, DoorFinishSchema
-from liftelier.schemas.fields import StringEnum, Text
+from liftelier.schemas.fields import FullMatch, JsonDocument, StringEnum, Text
 from liftelier.schemas.projects import MAX_NAME_LENGTH, ProjectFieldsSchema
 from liftelier.services.revisions.revision_records import NewRevision
 
 # A catalog field outside this set is optional, because a revision can be queued before a release adds it.
 REQUIRED_ENTRY_FIELDS = {"name", "base_color", "material", "texture_file_id", "thumbnail_file_id"}
-# `$` also matches before a final line break, which the second validator excludes.
-LETTER_VALIDATORS = [
-    validate.Regexp(r"^[A-Z]{1,2}$", error="Must be 1 or 2 letters from A-Z."),
-    validate.ContainsNoneOf("\n", error="Must not contain a line break."),
-]
-
-
-def convert_to_json(value: Any) -> Any:
-    if isinstance(value, dict):
-        return {to_camel_case(key): convert_to_json(item) for key, item in value.items()}
-    if isinstance(value, list):
-        return [convert_to_json(item) for item in value]
-    return str(value) if isinstance(value, UUID | date) else value
-
-
-class JsonDocument(fields.Nested):
-    """A value that its schema validates, and that is then stored and returned as JSON."""
-
-    def _deserialize(self, *args: Any, **kwargs: Any) -> Any:
-        return convert_to_json(super()._deserialize(*args, **kwargs))
-
-    def serialize(self, attr: str, obj: Any, *args: Any, **kwargs: Any) -> Any:
-        return getattr(obj, attr)
 
 
 class ChangeList(fields.List[str]):
@@ -80,7 +55,9 @@ class RevisionContentSchema(CamelCaseSchema):
 
 
 class RevisionNoteSchema(CamelCaseSchema):
-    letter = fields.String(required=True, validate=LETTER_VALIDATORS)
+    letter = fields.String(
+        required=True, validate=FullMatch(r"^[A-Z]{1,2}$", error="Must be 1 or 2 letters from A-Z.")
+    )
     issue_date = fields.Date(required=True, metadata={"description": "The day on the designer's phone."})
     changes = ChangeList(required=True, metadata={"description": "Since the revision before it."})
 

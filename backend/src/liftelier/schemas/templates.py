@@ -4,7 +4,7 @@ from uuid import uuid4
 from marshmallow import fields, post_load
 
 from liftelier.schemas.base import CamelCaseSchema, ResponseSchema
-from liftelier.schemas.fields import Text
+from liftelier.schemas.fields import JsonDocument, Text
 from liftelier.schemas.projects import MAX_NAME_LENGTH, ProjectFieldsSchema
 from liftelier.services.catalog.catalog_inputs import NewTemplate, TemplateEdit
 from liftelier.services.catalog.template_editing import DESIGN_FIELDS
@@ -17,14 +17,6 @@ class TemplateDesignSchema(ProjectFieldsSchema):
         fields = DESIGN_FIELDS
 
 
-class SerializedNested(fields.Nested):
-    """An object that is stored in the form that its schema describes."""
-
-    def _serialize(self, *args: Any, **kwargs: Any) -> Any:
-        value, *_context = args
-        return value
-
-
 class ProjectTemplateSchema(ResponseSchema):
     id = fields.UUID()
     name = fields.String()
@@ -33,7 +25,7 @@ class ProjectTemplateSchema(ResponseSchema):
     is_thumbnail_stale = fields.Boolean(
         metadata={"description": "The appearance of a part has changed since the thumbnail was rendered."}
     )
-    design = SerializedNested(TemplateDesignSchema)
+    design = JsonDocument(TemplateDesignSchema)
     door_option_id = fields.UUID(attribute="design.doorOptionId")
     door_finish = fields.String(attribute="design.doorFinish", allow_none=True, dump_default=None)
     wall_option_id = fields.UUID(attribute="design.wallOptionId")
