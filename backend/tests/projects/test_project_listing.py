@@ -22,6 +22,14 @@ def test_any_edit_changes_the_version(client, project, changes):
     assert client.get("/projects", query_string={"since": version}).status_code == 200
 
 
+def test_deleting_a_newer_project_does_not_restore_the_version(client, user):
+    version = client.get("/projects").json["version"]
+
+    client.delete(f"/projects/{ProjectFactory(owner=user).id}")
+
+    assert client.get("/projects", query_string={"since": version}).status_code == 200
+
+
 def test_list_names_the_callers_deleted_projects(client, other_client, project):
     other_client.delete(f"/projects/{ProjectFactory(owner=other_client.user).id}")
 

@@ -1,6 +1,6 @@
 from dataclasses import dataclass
 
-from sqlalchemy import Text, cast, select
+from sqlalchemy import Text, cast, func, select
 
 from liftelier.models.base import db
 from liftelier.models.projects import DeletedProject, Project
@@ -42,5 +42,11 @@ def _compute_version(identity: Identity) -> str:
     """Hash the rows' content. A counter would repeat its values after a backup is restored."""
     # Text needs no conversion to Python values.
     columns = [cast(column, Text) for column in Project.__table__.columns]
-    statement = select(*columns).where(Project.owner_id == identity.user_id).order_by(Project.id)
-    return compute_hash(repr([tuple(row) for row in db.session.execute(statement)]))
+    rows = db.session.execute(
+        select(*columns).where(Project.owner_id == identity.user_id).order_by(Project.id)
+    )
+    # Without it, creating and then deleting a project would restore the earlier version.
+    deletion_count = db.session.scalar(
+        select(func.count()).where(DeletedProject.owner_id == identity.user_id)
+    )
+    return compute_hash(repr([deletion_count, *map(tuple, rows)]))
