@@ -1,8 +1,11 @@
+from concurrent.futures import ThreadPoolExecutor
+
 import pytest
 
+from liftelier.services.catalog import catalog_thumbnails
 from tests.support.factories import CatalogFileFactory, ProjectFactory
 from tests.support.images import create_image, decode_image, encode_image
-from tests.support.projects import list_projects
+from tests.support.projects import edit_project, list_projects
 from tests.support.responses import get_invalid_fields
 
 WALL = {"surface": "wall", "name": "Gray", "code": "WL-90"}
@@ -95,3 +98,23 @@ def test_unrelated_edits_keep_the_thumbnail_of_a_project(client, user, create_op
     update_option(unused_option, layout="fluted")
 
     assert list_projects(client)[0]["thumbnailFileId"] == str(project.thumbnail_file_id)
+
+
+def test_project_can_be_edited_during_an_import_that_changes_its_option(
+    client, user, create_option, import_text, monkeypatch
+):
+    option = create_option(code="WL-90").json
+    project = ProjectFactory(
+        owner=user, thumbnail_file_id=CatalogFileFactory().id, wall_option_id=option["id"]
+    )
+
+    def edit_during_rendering(**_arguments):
+        executor.submit(edit_project, client, project.id, name="Tower B").result(timeout=5)
+        return create_image((2, 2))
+
+    monkeypatch.setattr(catalog_thumbnails, "render_option_thumbnail", edit_during_rendering)
+    with ThreadPoolExecutor() as executor:
+        import_text("code,texture\nWL-90,oak.png")
+
+    (stored_project,) = list_projects(client)
+    assert (stored_project["name"], stored_project["thumbnailFileId"]) == ("Tower B", None)

@@ -15,16 +15,13 @@ from liftelier.services.accounts.identity import Identity, lock_user
 from liftelier.services.accounts.phone_numbers import normalize_phone
 from liftelier.services.database import transaction
 from liftelier.services.files import file_access, file_storage
+from liftelier.services.projects import project_lifecycle
 from liftelier.services.tickets import ticket_threads
 
 
 @dataclass(frozen=True)
 class AccountStatus:
     is_deleted: bool
-
-
-def get_account_status(user_id: UUID) -> AccountStatus:
-    return AccountStatus(is_deleted=db.session.get(DeletedUser, user_id) is not None)
 
 
 class ProfileChanges(TypedDict, total=False):
@@ -34,6 +31,10 @@ class ProfileChanges(TypedDict, total=False):
     company_phone: str
     company_address: str
     logo_file_id: UUID | None
+
+
+def get_account_status(user_id: UUID) -> AccountStatus:
+    return AccountStatus(is_deleted=db.session.get(DeletedUser, user_id) is not None)
 
 
 def get_or_create_user(phone: str) -> User:
@@ -72,7 +73,7 @@ def delete_account(identity: Identity) -> None:
     """Delete the caller's data. Staff replies to other users' tickets stay, with their attachments."""
     user = lock_user(identity)
     # An edit locks its project before the project's files; the opposite order would deadlock with it.
-    db.session.execute(select(Project.id).where(Project.owner_id == user.id).with_for_update())
+    db.session.execute(project_lifecycle.build_lock_query(Project.owner_id == user.id))
     auth_sessions.revoke_sessions(AuthSession.user_id == user.id)
     ticket_threads.emit_changes_after_commit(Ticket.owner_id == user.id)
     file_storage.delete_files(StoredFile.ticket_id.in_(select(Ticket.id).where(Ticket.owner_id == user.id)))

@@ -1,7 +1,10 @@
 """Renders the thumbnail of an option or door finish, and invalidates those of the designs that use it."""
 
+from collections.abc import Iterable
+from uuid import UUID
+
 from PIL import Image
-from sqlalchemy import ColumnElement, or_, select, update
+from sqlalchemy import or_, select, update
 
 from liftelier.clients.image_pool import run_in_image_pool
 from liftelier.models.base import db
@@ -14,6 +17,8 @@ from liftelier.models.catalog import (
 )
 from liftelier.models.projects import Project
 from liftelier.services.catalog.catalog_images import load_image, store_image
+from liftelier.services.database import run_after_commit, transaction
+from liftelier.services.projects.project_lifecycle import build_lock_query
 from liftelier.services.thumbnails import render_finish_thumbnail, render_option_thumbnail
 
 TEXTURE_FIELDS = {"texture_file_id", "texture_width_mm", "base_color", "repeat_mode"}
@@ -22,9 +27,7 @@ APPEARANCE_FIELDS = {*TEXTURE_FIELDS, "material", "layout"}
 
 def refresh_option_thumbnails(option: CatalogOption, texture: Image.Image) -> None:
     if option.thumbnail_file_id:
-        _clear_project_thumbnails(
-            or_(*(getattr(Project, field) == option.id for field in SURFACES_BY_OPTION_FIELD))
-        )
+        run_after_commit(_clear_project_thumbnails, SURFACES_BY_OPTION_FIELD, option.id)
         for template in db.session.scalars(select(ProjectTemplate)):
             template.is_thumbnail_stale |= option.id in template.option_ids
     thumbnail = run_in_image_pool(
@@ -41,7 +44,7 @@ def refresh_option_thumbnails(option: CatalogOption, texture: Image.Image) -> No
 
 def refresh_finish_thumbnails(finish: DoorFinish) -> None:
     if finish.thumbnail_file_id:
-        _clear_project_thumbnails(or_(*(getattr(Project, field) == finish.name for field in FINISH_FIELDS)))
+        run_after_commit(_clear_project_thumbnails, FINISH_FIELDS, finish.name)
         for template in db.session.scalars(select(ProjectTemplate)):
             template.is_thumbnail_stale |= finish.name in template.finish_names
     thumbnail = run_in_image_pool(
@@ -53,10 +56,12 @@ def refresh_finish_thumbnails(finish: DoorFinish) -> None:
     finish.thumbnail_file_id = store_image(thumbnail)
 
 
-def _clear_project_thumbnails(condition: ColumnElement[bool]) -> None:
-    """The app renders a new thumbnail for a project that has none."""
-    db.session.execute(
-        update(Project)
-        .where(condition, Project.thumbnail_file_id.is_not(None))
-        .values(thumbnail_file_id=None)
-    )
+@transaction()
+def _clear_project_thumbnails(fields: Iterable[str], value: UUID | str) -> None:
+    """Make the app render a new thumbnail for each project that has `value` in one of `fields`.
+
+    It is a separate transaction, because an import's would block edits of these projects until it ends.
+    """
+    has_value = or_(*(getattr(Project, field) == value for field in fields))
+    project_ids = build_lock_query(has_value & Project.thumbnail_file_id.is_not(None))
+    db.session.execute(update(Project).where(Project.id.in_(project_ids)).values(thumbnail_file_id=None))

@@ -2,7 +2,7 @@ from datetime import UTC, datetime, timedelta
 from http import HTTPStatus
 from uuid import UUID, uuid4
 
-from sqlalchemy import func, select
+from sqlalchemy import ColumnElement, Select, func, select
 
 from liftelier.clock import get_current_time
 from liftelier.errors import ApiError, ErrorCode, NotFoundError
@@ -92,6 +92,11 @@ def lock_project(identity: Identity, project_id: UUID) -> Project:
     if project is None:
         raise NotFoundError("Project", project_id)
     return project
+
+
+def build_lock_query(condition: ColumnElement[bool]) -> Select[UUID]:
+    """Return a query that locks projects in the order of their ids, so that two of them cannot deadlock."""
+    return select(Project.id).where(condition).order_by(Project.id).with_for_update()
 
 
 def _is_superseded(tombstone: DeletedProject, edit_time: datetime | None) -> bool:
