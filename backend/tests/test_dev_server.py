@@ -1,5 +1,6 @@
 """Starts the development entry point as `npm run dev:api` does."""
 
+import json
 import os
 import re
 import signal
@@ -14,10 +15,18 @@ import requests
 from sqlalchemy import text
 
 from dev.server.application import TEST_LOGINS
+from dev.server.write_openapi import OPENAPI_PATH
 from tests.support.concurrency import run_in_parallel
 from tests.support.factories import factory_session
+from tests.support.images import create_image, encode_image
+from tests.support.revisions import build_revision
 
 REPOSITORY_DIRECTORY = Path(__file__).parents[2]
+LIST_PATHS = [
+    path
+    for path, operations in json.loads(OPENAPI_PATH.read_bytes())["paths"].items()
+    if "get" in operations and "{" not in path and path != "/health"
+]
 
 
 @contextmanager
@@ -60,6 +69,53 @@ def test_in_memory_server_stores_parallel_requests(api_url):
     run_in_parallel([partial(requests.post, f"{api_url}/tickets", json=ticket, headers=headers)] * 10)
 
     assert len(requests.get(f"{api_url}/staff/tickets", headers=headers).json()["items"]) == 10
+
+
+@pytest.fixture(scope="module")
+def call_api(api_url):
+    """Sends a request as staff, and returns the JSON of a successful response."""
+    headers = sign_in(api_url, TEST_LOGINS["staff"])
+
+    def send_request(method, path, **options):
+        response = requests.request(method, api_url + path, headers=headers, **options)
+        assert response.ok, response.text
+        return response.json() if response.content else None
+
+    return send_request
+
+
+@pytest.mark.parametrize("path", LIST_PATHS)
+def test_in_memory_server_serves_every_list(call_api, path):
+    assert call_api("GET", path)
+
+
+def test_in_memory_server_stores_materials_with_the_same_reference(call_api):
+    material = {"surface": "wall", "name": "Terracotta", "baseColor": "#B4603F"}
+
+    for _ in range(2):
+        call_api("POST", "/materials", json=material)
+
+    assert len(call_api("GET", "/materials")["items"]) == 2
+
+
+@pytest.fixture
+def quote_request(call_api):
+    image_part = {"file": encode_image(create_image())}
+    print_id = call_api("POST", "/files", data={"purpose": "ceilingPrint"}, files=image_part)["id"]
+    values = {"name": "Lobby A", "ceilingUploadId": print_id}
+    project_id = call_api("POST", "/projects", json=values)["id"]
+    revision = call_api("POST", f"/projects/{project_id}/revisions", json=build_revision(project=values))
+    return call_api("POST", "/quote-requests", json={"revisionId": revision["id"], "body": "Please quote."})
+
+
+def test_in_memory_server_stores_a_quote_request(call_api, quote_request):
+    assert call_api("GET", f"/tickets/{quote_request['ticketId']}")["messages"] == [quote_request]
+
+
+def test_in_memory_server_deletes_a_project_with_linked_rows(call_api, quote_request):
+    call_api("DELETE", f"/projects/{quote_request['revision']['projectId']}")
+
+    assert call_api("GET", f"/tickets/{quote_request['ticketId']}")["isProjectDeleted"] is True
 
 
 def test_sms_route_refuses_foreign_host_header(api_url):

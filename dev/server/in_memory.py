@@ -26,7 +26,15 @@ def begin_transaction(connection: Connection) -> None:
     connection.exec_driver_sql("BEGIN")
 
 
+def copy_partial_index_conditions() -> None:
+    """SQLite would otherwise apply a partial unique index to every row."""
+    for table in db.metadata.tables.values():
+        for index in table.indexes:
+            index.dialect_options["sqlite"]["where"] = index.dialect_options["postgresql"]["where"]
+
+
 def create_schema() -> None:
+    copy_partial_index_conditions()
     event.listen(db.engine, "begin", begin_transaction)
     db.create_all()
     db.session.add_all(Counter(name=name) for name in CounterName)
