@@ -78,6 +78,7 @@ def override_config(shared_app, monkeypatch):
 @pytest.fixture
 def app(shared_app, override_config, media_directory, sms_sender, monkeypatch):
     override_config(media_directory=media_directory)
+    factory_session.info["media_directory"] = media_directory
     monkeypatch.setitem(shared_app.extensions, "sms_sender", sms_sender)
     yield shared_app
     factory_session.close()

@@ -1,5 +1,6 @@
 from liftelier.models.catalog import CatalogOption
 from tests.support.factories import CatalogFileFactory, OptionFactory, count_rows
+from tests.support.materials import create_texture
 from tests.support.projects import create_project, list_projects
 from tests.support.responses import get_error, get_invalid_fields
 
@@ -13,7 +14,7 @@ def test_plain_color_needs_no_reference_or_texture(client, user, material):
     assert list_materials(client) == [material]
 
 
-def test_material_takes_the_color_of_its_prepared_texture(client, create_texture):
+def test_material_takes_the_color_of_its_prepared_texture(client):
     texture = create_texture(client).json
     body = {"surface": "floor", "name": "Lobby tile", "textureFileId": texture["textureFileId"]}
 

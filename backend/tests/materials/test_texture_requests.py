@@ -9,17 +9,18 @@ import pytest
 from liftelier.services.textures import texture_creation
 from liftelier.services.textures.preparation import prepare_texture
 from tests.support.concurrency import run_in_parallel
+from tests.support.materials import create_texture
 from tests.support.responses import get_error, get_invalid_fields
 
 
-def test_tile_keeps_its_width_and_reports_its_estimated_height(client, create_texture):
+def test_tile_keeps_its_width_and_reports_its_estimated_height(client):
     texture = create_texture(client, sampleWidthMm=300).json
 
     assert (texture["textureWidthMm"], texture["sampleHeightMm"]) == (300, 200)
     assert client.download_file(texture["textureFileId"]).status_code == 200
 
 
-def test_staffs_prepared_texture_becomes_public_in_an_option(client, staff_client, create_texture):
+def test_staffs_prepared_texture_becomes_public_in_an_option(client, staff_client):
     texture_id = create_texture(staff_client).json["textureFileId"]
     body = {"surface": "wall", "name": "Tile", "code": "WL-90", "textureFileId": texture_id}
 
@@ -40,11 +41,11 @@ def test_staffs_prepared_texture_becomes_public_in_an_option(client, staff_clien
         ({"sampleWidthMm": 100, "sampleHeightMm": 801}, "sample_too_narrow"),
     ],
 )
-def test_unusable_sample_is_refused_with_its_cause(client, create_texture, values, expected_code):
+def test_unusable_sample_is_refused_with_its_cause(client, values, expected_code):
     assert get_error(create_texture(client, **values)) == (422, expected_code)
 
 
-def test_another_users_photo_is_refused(client, other_client, create_texture):
+def test_another_users_photo_is_refused(client, other_client):
     response = create_texture(client, photoFileId=other_client.create_file("materialPhoto"))
 
     assert get_invalid_fields(response) == {"photoFileId"}
@@ -54,14 +55,14 @@ def test_texture_cannot_be_uploaded_directly(client):
     assert get_invalid_fields(client.upload_file("materialTexture")) == {"purpose"}
 
 
-def test_texture_counts_against_the_storage_quota(client, create_texture, override_config):
+def test_texture_counts_against_the_storage_quota(client, override_config):
     photo = client.upload_file("materialPhoto").json
     override_config(storage_quota_bytes=photo["sizeBytes"])
 
     assert get_error(create_texture(client, photoFileId=photo["id"])) == (409, "storage_quota_exceeded")
 
 
-def test_parallel_requests_cannot_exceed_the_rate_limit(client, create_texture, override_config):
+def test_parallel_requests_cannot_exceed_the_rate_limit(client, override_config):
     override_config(textures_per_hour=2)
 
     responses = run_in_parallel([partial(create_texture, client)] * 4)
@@ -70,7 +71,7 @@ def test_parallel_requests_cannot_exceed_the_rate_limit(client, create_texture, 
 
 
 def test_rate_limit_is_per_account_and_covers_materials(
-    clock, client, other_client, create_texture, create_material, override_config
+    clock, client, other_client, create_material, override_config
 ):
     override_config(textures_per_hour=1)
     create_texture(client)
@@ -80,7 +81,7 @@ def test_rate_limit_is_per_account_and_covers_materials(
     assert create_material(other_client).status_code == 201
 
 
-def test_upload_completes_while_a_texture_is_being_prepared(client, create_texture, monkeypatch):
+def test_upload_completes_while_a_texture_is_being_prepared(client, monkeypatch):
     barrier = Barrier(2, timeout=10)
 
     def prepare_after_upload(*arguments):

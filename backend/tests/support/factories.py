@@ -14,10 +14,12 @@ from liftelier.models.catalog import (
 from liftelier.models.files import FilePurpose, StoredFile
 from liftelier.models.projects import Project
 from liftelier.models.tickets import Ticket, TicketMessage, TicketType
+from tests.support.images import create_image, encode_image
 from tests.support.projects import CREATION_TIME
 
 # Separate from the application's sessions, so that each request starts as it does in production.
 factory_session = scoped_session(sessionmaker(expire_on_commit=False))
+SMALL_JPEG = encode_image(create_image((1, 1)))
 
 
 def count_rows(model):
@@ -39,13 +41,15 @@ class UserFactory(ModelFactory):
 
 
 class CatalogFileFactory(ModelFactory):
-    """A row without bytes in the media store."""
-
     class Meta:
         model = StoredFile
 
     purpose = FilePurpose.CATALOG_TEXTURE
     width = height = size_bytes = 1
+
+    @factory.post_generation
+    def write_content(self, *_arguments):
+        (factory_session.info["media_directory"] / f"{self.id}.jpg").write_bytes(SMALL_JPEG)
 
 
 class CatalogEntryFactory(ModelFactory):

@@ -1,10 +1,10 @@
 """Reads and stores the images of catalog entries. An `owner_id` makes one private to a designer."""
 
+from io import BytesIO
 from uuid import UUID
 
 from PIL import Image
 
-from liftelier.clients import media_store
 from liftelier.clients.image_pool import run_in_image_pool
 from liftelier.errors import InvalidFieldError, NotFoundError
 from liftelier.models.base import db
@@ -16,7 +16,7 @@ from liftelier.services.textures.color import compute_mean_color
 
 
 def load_image(file_id: UUID) -> Image.Image:
-    with Image.open(media_store.get_path(file_id)) as image:
+    with Image.open(BytesIO(file_storage.read_file(file_id))) as image:
         return run_in_image_pool(image.convert, "RGB")
 
 
@@ -43,8 +43,7 @@ def publish_image(identity: Identity, file_id: UUID, field_name: str) -> UUID:
         case StoredFile(purpose=FilePurpose.CATALOG_TEXTURE):
             return file_id
         case StoredFile(purpose=FilePurpose.MATERIAL_TEXTURE, owner_id=identity.user_id):
-            content = media_store.get_path(file_id).read_bytes()
-            image = EncodedImage(content, stored_file.width, stored_file.height)
+            image = EncodedImage(file_storage.read_file(file_id), stored_file.width, stored_file.height)
             return file_storage.store_image(image, FilePurpose.CATALOG_TEXTURE).id
     message = f"{file_id} is neither a catalogTexture nor one of the caller's materialTexture files."
     raise InvalidFieldError(field_name, message)

@@ -33,6 +33,7 @@ def store_image(
     project_id: UUID | None = None,
     original_name: str | None = None,
 ) -> StoredFile:
+    check_media_store()
     if owner_id:
         _check_quota(owner_id, len(image.content))
     stored_file = StoredFile(
@@ -58,12 +59,20 @@ def store_image(
     return stored_file
 
 
-def check_media_store(*conditions: ColumnElement[bool]) -> None:
-    """Raise unless the media directory is writable and has some of the files that match `conditions`."""
+def read_file(file_id: UUID) -> bytes:
+    try:
+        return media_store.get_path(file_id).read_bytes()
+    except OSError as error:
+        logger.error("Media read failed: %s", error)
+        raise _build_outage_error(f"File {file_id} cannot be read from the media directory.") from error
+
+
+def check_media_store() -> None:
+    """Raise unless the media directory is writable and has some of the database's files."""
     if not media_store.is_writable():
         raise _build_outage_error("The media directory is absent or not writable.")
     # A lost mount leaves an empty, writable directory.
-    sample = select(StoredFile.id).where(*conditions).order_by(StoredFile.id).limit(MOUNT_CHECK_FILE_COUNT)
+    sample = select(StoredFile.id).order_by(StoredFile.id).limit(MOUNT_CHECK_FILE_COUNT)
     file_ids = db.session.scalars(sample).all()
     if file_ids and not any(media_store.has_file(file_id) for file_id in file_ids):
         raise _build_outage_error("The media directory lacks the database's files.")

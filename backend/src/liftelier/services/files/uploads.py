@@ -43,7 +43,6 @@ def upload_file(identity: Identity, new_file: NewFile) -> tuple[StoredFile, bool
 
     with transaction():
         lock_user(identity)
-        file_storage.check_media_store(StoredFile.owner_id.is_not(None))
         if stored_file := db.session.get(StoredFile, new_file.id):
             if (stored_file.owner_id, stored_file.purpose) != (owner_id, new_file.purpose):
                 raise InvalidFieldError("id", "Another file has this id.", ErrorCode.DUPLICATE_VALUE)

@@ -4,7 +4,6 @@ from uuid import UUID
 
 from PIL import Image
 
-from liftelier.clients import media_store
 from liftelier.clients.image_pool import run_in_texture_pool
 from liftelier.models.files import FilePurpose
 from liftelier.services.accounts.identity import Identity, lock_user
@@ -36,7 +35,7 @@ def create_texture(identity: Identity, new_texture: NewTexture) -> StoredTexture
             identity.user_id, new_texture.photo_file_id, FilePurpose.MATERIAL_PHOTO, "photo_file_id"
         )
         record_texture_request(identity.user_id)
-        photo_content = media_store.get_path(new_texture.photo_file_id).read_bytes()
+        photo_content = file_storage.read_file(new_texture.photo_file_id)
 
     # Between the transactions, the request holds no database connection and no lock.
     texture, image = run_in_texture_pool(_convert_photo, photo_content, new_texture.settings)
