@@ -63,6 +63,7 @@ def path_parameters(client, user, project):
     """The ids of existing resources. With generated ids, every request would end in a 404."""
     texture_id = client.create_file("catalogTexture")
     return {
+        "user_id": str(user.id),
         "project_id": str(project.id),
         "ticket_id": str(MessageFactory(ticket=TicketFactory(owner=user, project=project)).ticket_id),
         "option_id": str(OptionFactory(texture_file_id=texture_id).id),

@@ -80,7 +80,7 @@ def test_large_json_is_compressed_on_request(client, user):
 def test_unexpected_exception_reveals_no_detail(app, client, monkeypatch):
     monkeypatch.setitem(app.config, "PROPAGATE_EXCEPTIONS", False)
     monkeypatch.setattr(
-        "liftelier.services.projects.project_lifecycle.list_projects",
+        "liftelier.services.projects.project_listing.list_projects",
         Mock(side_effect=RuntimeError("private")),
     )
 
