@@ -64,6 +64,7 @@ def test_new_project_is_a_draft_with_defaults(client, user):
         "savedPrintId": None,
         "savedPrintTransform": None,
         "groupTimestamps": {},
+        "revisionCount": 0,
         "createdAt": format_timestamp(0),
         "updatedAt": format_timestamp(0),
     }
