@@ -1,21 +1,31 @@
 import { Image } from 'expo-image';
 import { type ReactNode, useRef } from 'react';
-import { PixelRatio, StyleSheet, Text, View } from 'react-native';
+import { PixelRatio, StyleSheet, type TextStyle, View } from 'react-native';
 
-import { lightColors, typography } from '@/config/theme';
+import { Text } from '@/components/ui/Text';
+import { lightColors } from '@/config/theme';
 import type { CaptionRequest } from '@/hooks/documents/useSnapshotShare';
 
 const CAPTION_SIZES_PX = { padding: 44, title: 48, subtitle: 32 };
+const LINE_HEIGHT_FACTOR = 1.4;
 
 interface CaptionedPictureProps extends CaptionRequest {
   title: string;
   subtitle: string;
 }
 
+function convertToPoints(lengthPx: number): number {
+  return lengthPx / PixelRatio.get();
+}
+
+function computeTextSize(fontSizePx: number): TextStyle {
+  const fontSize = convertToPoints(fontSizePx);
+  return { fontSize, lineHeight: LINE_HEIGHT_FACTOR * fontSize };
+}
+
 /** The picture that is shared. It is laid out invisibly, at one screen pixel for each of the image's. */
 export function CaptionedPicture({ image, title, subtitle, onDisplay }: CaptionedPictureProps): ReactNode {
   const viewRef = useRef<View>(null);
-  const convertToPoints = (lengthPx: number): number => lengthPx / PixelRatio.get();
 
   return (
     <View aria-hidden style={styles.hiddenFrame}>
@@ -34,14 +44,16 @@ export function CaptionedPicture({ image, title, subtitle, onDisplay }: Captione
         />
         <View style={{ padding: convertToPoints(CAPTION_SIZES_PX.padding) }}>
           <Text
+            variant="title"
             allowFontScaling={false}
-            style={[styles.title, { fontSize: convertToPoints(CAPTION_SIZES_PX.title) }]}
+            style={[styles.title, computeTextSize(CAPTION_SIZES_PX.title)]}
           >
             {title}
           </Text>
           <Text
+            variant="caption"
             allowFontScaling={false}
-            style={[styles.subtitle, { fontSize: convertToPoints(CAPTION_SIZES_PX.subtitle) }]}
+            style={[styles.subtitle, computeTextSize(CAPTION_SIZES_PX.subtitle)]}
           >
             {subtitle}
           </Text>
@@ -61,6 +73,6 @@ const styles = StyleSheet.create({
     pointerEvents: 'none',
   },
   picture: { position: 'absolute', backgroundColor: lightColors.surface },
-  title: { fontFamily: typography.title.fontFamily, color: lightColors.onSurface },
-  subtitle: { fontFamily: typography.caption.fontFamily, color: lightColors.onSurfaceMuted },
+  title: { letterSpacing: 0, color: lightColors.onSurface },
+  subtitle: { color: lightColors.onSurfaceMuted },
 });

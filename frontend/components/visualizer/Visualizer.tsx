@@ -1,9 +1,9 @@
-import { type ReactNode, useRef, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CabinPlaceholder } from '@/components/cabin/CabinPlaceholder';
-import { CabinView, type CabinViewHandle } from '@/components/cabin/CabinView';
+import { CabinView } from '@/components/cabin/CabinView';
 import { SharePictureButton } from '@/components/cabin/SharePictureButton';
 import { PrintPickerSheet } from '@/components/print/PrintPickerSheet';
 import { OverlayButton } from '@/components/ui/OverlayButton';
@@ -47,8 +47,7 @@ export function Visualizer({
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   const isNarrow = useIsNarrowWindow();
-  const cabinRef = useRef<CabinViewHandle>(null);
-  const { camera, isDoorOpen, selection, ...view } = useVisualizerView(design, initialPreset);
+  const { cabinRef, camera, isDoorOpen, selection, ...view } = useVisualizerView(design, initialPreset);
   const changePart = usePartEditor(projectId, view.clearSelection);
   const [figure, setFigure] = useState<ScaleFigure>();
   const [hasRenderer, setHasRenderer] = useState(true);

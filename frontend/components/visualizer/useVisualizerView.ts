@@ -1,5 +1,6 @@
-import { useState } from 'react';
+import { type RefObject, useRef, useState } from 'react';
 
+import type { CabinViewHandle } from '@/components/cabin/CabinView';
 import type { Point } from '@/domain/cabinLayout/shapes';
 import { listPartChoices } from '@/domain/quotation/partChoices';
 import type { PickedPart } from '@/scene/picking/pickPart';
@@ -8,6 +9,7 @@ import type { CabinDesign, CameraPreset } from '@/types/design';
 import type { PartSelection } from './PartCallout';
 
 interface VisualizerView {
+  cabinRef: RefObject<CabinViewHandle | null>;
   camera: { preset: CameraPreset; resetKey: number };
   isDoorOpen: boolean;
   /** The tapped part. It is cleared when the camera moves, because its outline is in screen coordinates. */
@@ -23,6 +25,7 @@ export function useVisualizerView(
   design: CabinDesign | undefined,
   initialPreset: CameraPreset,
 ): VisualizerView {
+  const cabinRef = useRef<CabinViewHandle>(null);
   const [camera, setCamera] = useState({ preset: initialPreset, resetKey: 0 });
   const [isDoorOpen, setIsDoorOpen] = useState(false);
   const [tap, setTap] = useState<(PickedPart & { point: Point }) | null>(null);
@@ -34,13 +37,16 @@ export function useVisualizerView(
     setTap(null);
   }
 
+  function isFacingDoors(): boolean {
+    const yawRadians = cabinRef.current?.getViewpoint()?.pose.yawRadians ?? 0;
+    return camera.preset === 'standing' ? Math.cos(yawRadians) < -Math.SQRT1_2 : camera.preset === 'entrance';
+  }
+
   function toggleDoors(): void {
     setIsDoorOpen(!isDoorOpen);
-    if (camera.preset === 'standing') {
-      moveCamera('standing');
-    } else if (camera.preset !== 'entrance') {
-      // The other presets look through the hidden front wall, so they do not show the doors.
-      moveCamera('entrance');
+    setTap(null);
+    if (!isFacingDoors()) {
+      moveCamera(camera.preset === 'standing' ? 'standing' : 'entrance');
     }
   }
 
@@ -56,6 +62,7 @@ export function useVisualizerView(
 
   const selection = tap && choice ? { ...tap, choice } : null;
   return {
+    cabinRef,
     camera,
     isDoorOpen,
     selection,

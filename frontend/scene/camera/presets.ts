@@ -41,8 +41,8 @@ const INSIDE = {
   minFrontHeightFraction: 0.45,
 };
 const STANDING = {
-  /** Toward the doors and the control panel beside them. */
-  yawRadians: MathUtils.degToRad(153),
+  /** The first view is turned from the front wall toward its corner, by this much in a square cabin. */
+  maxTurnRadians: MathUtils.degToRad(25),
   eyeHeightMeters: 1.6,
   /** A smaller value moves the near plane in, until joints z-fight with 16 depth bits. */
   wallClearanceMeters: 0.28,
@@ -190,11 +190,11 @@ function computeFloorPose(size: CabinSize, aspect: number): CameraPose {
 
 function computeStandingPose(size: CabinSize, aspect: number): CameraPose {
   const { halfWidth, halfDepth } = computeCabinExtent(size);
-  const { yawRadians, eyeHeightMeters, wallClearanceMeters } = STANDING;
+  const { eyeHeightMeters, wallClearanceMeters } = STANDING;
   return {
     ...DEFAULT_POSE,
     focusHeightMeters: eyeHeightMeters - STANDING.shiftTangent,
-    yawRadians,
+    yawRadians: Math.PI - STANDING.maxTurnRadians * Math.min(halfWidth / halfDepth, 1),
     distanceMeters: 1,
     eyeHeightMeters,
     halfFovTangent: STANDING.halfFovTangent / Math.max(aspect, 1),
@@ -215,7 +215,7 @@ const POSE_FUNCTIONS: Record<
   standing: computeStandingPose,
 };
 
-/** `aspect` is the view's width over its height. Oblique views face the control panel. */
+/** `aspect` is the view's width over its height. A view faces the control panel or, from within, an off-centre door. */
 export function computePresetPose(
   preset: CameraPreset,
   size: CabinSize,
@@ -223,5 +223,7 @@ export function computePresetPose(
   arrangement = DEFAULT_ARRANGEMENT,
 ): CameraPose {
   const pose = POSE_FUNCTIONS[preset](size, aspect, arrangement);
-  return arrangement.controlPanelWall === 'right' ? { ...pose, yawRadians: -pose.yawRadians } : pose;
+  const { controlPanelWall, doorPosition } = arrangement;
+  const facedSide = preset === 'standing' && doorPosition !== 'center' ? doorPosition : controlPanelWall;
+  return facedSide === 'right' ? { ...pose, yawRadians: -pose.yawRadians } : pose;
 }

@@ -2,8 +2,8 @@ import compact from 'lodash/compact';
 import maxBy from 'lodash/maxBy';
 import { Plane, Raycaster, Vector2, Vector3, type Matrix4, type Ray } from 'three';
 
-import { containsPoint, insetRectangle, type Point, type Rectangle } from '@/domain/cabinLayout/shapes';
 import { HANDRAIL_OFFSET_MM } from '@/domain/cabinLayout/handrails';
+import { containsPoint, insetRectangle, type Point, type Rectangle } from '@/domain/cabinLayout/shapes';
 import { WALL_NAMES, type CabinLayout, type WallLayout, type WallName } from '@/domain/cabinLayout/types';
 import type { PartId } from '@/domain/design/designParts';
 import type { CameraPose } from '@/types/camera';

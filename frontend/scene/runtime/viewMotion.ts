@@ -1,10 +1,11 @@
 import isEqual from 'lodash/isEqual';
 import { MathUtils } from 'three';
 
+import type { CameraPose } from '@/types/camera';
+
 import { createAnimatedValue, easeInOut } from './animatedValue';
 import type { CameraGestureHandlers, Frame, Viewpoint, ViewState } from './types';
 import { interpolatePose, orbitPose, zoomPose } from '../camera/motion';
-import type { CameraPose } from '@/types/camera';
 import { computeViewPose } from '../camera/viewPose';
 
 export const CAMERA_TRANSITION_MS = 650;

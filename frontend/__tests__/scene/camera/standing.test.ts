@@ -73,12 +73,18 @@ test('16 depth bits separate layers 2 mm apart in the farthest corner', () => {
   fc.assert(property, PROPERTY_OPTIONS);
 });
 
-test('the first view shows the doors', () => {
-  const view = { size: buildCabinSize(1100, 1400), aspect: 390 / 844 };
+test.each([
+  { widthMm: 1100, depthMm: 1400, doorPosition: 'center', doorXMeters: 0 },
+  { widthMm: 900, depthMm: 3100, doorPosition: 'center', doorXMeters: 0 },
+  { widthMm: 1700, depthMm: 1400, doorPosition: 'right', doorXMeters: 0.4 },
+])('the first view of a $widthMm × $depthMm cabin shows its $doorPosition door', (cabin) => {
+  const view = { size: buildCabinSize(cabin.widthMm, cabin.depthMm), aspect: 390 / 844 };
 
-  const pose = computePresetPose('standing', view.size, view.aspect);
+  const pose = computePresetPose('standing', view.size, view.aspect, { ...cabin, controlPanelWall: 'left' });
 
-  expect(listPointsOutsideView([new Vector3(0, 1.2, 0.7)], pose, view)).toEqual([]);
+  expect(
+    listPointsOutsideView([new Vector3(cabin.doorXMeters, 1.2, cabin.depthMm / 2000)], pose, view),
+  ).toEqual([]);
 });
 
 test.each([
