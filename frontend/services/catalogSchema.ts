@@ -71,7 +71,7 @@ function parseDesign(values: Record<string, unknown>): ProjectTemplate['design']
   return Object.fromEntries(names.map((name) => [name, values[name]]));
 }
 
-const templateSchema: z.ZodType<ProjectTemplate> = z
+export const templateSchema: z.ZodType<ProjectTemplate> = z
   .looseObject({
     id: z.string(),
     name: z.string(),

@@ -37,7 +37,10 @@ export type StackParamList = {
   OwnSample: { projectId: string; surface: NewMaterial['surface']; walls: WallSide[]; photo?: PreparedImage };
   NewTicket: { draftName: string } | undefined;
   Ticket: { ticketId: string };
-  CatalogOption: { surface: Surface; optionId?: string };
+  /** `isCopy` starts a new option from `optionId`. DoorFinish sets `createdFinishName` when it returns. */
+  CatalogOption: { surface: Surface; optionId?: string; isCopy?: boolean; createdFinishName?: string };
+  DoorFinish: { finishName?: string; isForDoor?: boolean };
+  NewTemplate: { projectId?: string };
 };
 
 export type ScreenProps<Name extends keyof StackParamList> = NativeStackScreenProps<StackParamList, Name>;

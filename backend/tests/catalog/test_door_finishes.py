@@ -102,6 +102,18 @@ def test_retired_finish_cannot_be_added_to_a_door(create_finish, update_option):
     assert get_invalid_fields(response) == {"finishes"}
 
 
+def test_default_finish_moves_to_the_front(update_option):
+    door = {"id": DoorOptionFactory(finishes=["Steel", "Brass", "Copper"]).id}
+
+    assert update_option(door, defaultFinish="Copper").json["finishes"] == ["Copper", "Steel", "Brass"]
+
+
+def test_default_finish_that_a_colleague_removed_stays_removed(update_option):
+    door = {"id": DoorOptionFactory(finishes=["Steel"]).id}
+
+    assert update_option(door, defaultFinish="Brass").json["finishes"] == ["Steel"]
+
+
 def test_adding_a_finish_keeps_a_colleagues_removal(create_finish, update_option):
     create_finish(name="Copper")
     door = update_option(

@@ -41,6 +41,8 @@ const ROUTE_NAMES: RouteName[] = [
   'NewTicket',
   'Ticket',
   'CatalogOption',
+  'DoorFinish',
+  'NewTemplate',
 ];
 const Stack = createNativeStackNavigator();
 

@@ -9,6 +9,8 @@ import { CompanyDetailsScreen } from '@/app/profile/CompanyDetailsScreen';
 import { QuoteRequestScreen } from '@/app/revisions/QuoteRequestScreen';
 import { RevisionScreen } from '@/app/revisions/RevisionScreen';
 import { CatalogOptionScreen } from '@/app/staff/CatalogOptionScreen';
+import { DoorFinishScreen } from '@/app/staff/DoorFinishScreen';
+import { NewTemplateScreen } from '@/app/staff/NewTemplateScreen';
 import { JobDetailsScreen } from '@/app/summary/JobDetailsScreen';
 import { SummaryScreen } from '@/app/summary/SummaryScreen';
 import { NewTicketScreen } from '@/app/support/NewTicketScreen';
@@ -37,13 +39,15 @@ export function SignedInNavigator(): ReactNode {
       <Stack.Screen name="Compare" component={CompareScreen} />
       <Stack.Screen name="NewTicket" component={NewTicketScreen} />
       <Stack.Screen name="Ticket" component={TicketScreen} />
-      <Stack.Screen name="CatalogOption" component={CatalogOptionScreen} />
       <Stack.Group screenOptions={CANVAS_SCREEN_OPTIONS}>
         <Stack.Screen name="Wizard" component={WizardScreen} />
         <Stack.Screen name="CabinDetails" component={CabinDetailsScreen} />
         <Stack.Screen name="Visualizer" component={VisualizerScreen} />
         <Stack.Screen name="PrintFraming" component={PrintFramingScreen} />
         <Stack.Screen name="OwnSample" component={OwnSampleScreen} />
+        <Stack.Screen name="CatalogOption" component={CatalogOptionScreen} />
+        <Stack.Screen name="DoorFinish" component={DoorFinishScreen} />
+        <Stack.Screen name="NewTemplate" component={NewTemplateScreen} />
       </Stack.Group>
     </Stack.Navigator>
   );

@@ -1,10 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { CatalogPanel } from '@/components/staff/CatalogPanel';
+import { CatalogPanel, type EntryKind, NewEntryButton } from '@/components/staff/CatalogPanel';
 import { TicketQueue } from '@/components/staff/TicketQueue';
-import { IconButton } from '@/components/ui/IconButton';
 import { layoutStyles } from '@/components/ui/layoutStyles';
 import { NoConnectionBanner } from '@/components/ui/NoConnectionBanner';
 import { Screen } from '@/components/ui/Screen';
@@ -12,7 +10,6 @@ import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { TabHeader } from '@/components/ui/TabHeader';
 import { spacing } from '@/config/theme';
 import type { TicketFilter } from '@/domain/tickets/tickets';
-import type { Surface } from '@/types/api';
 import type { Choice } from '@/types/choice';
 
 type Section = 'tickets' | 'catalog';
@@ -23,33 +20,20 @@ const SECTION_CHOICES: Choice<Section>[] = [
 ];
 
 export function StaffScreen(): ReactNode {
-  const navigation = useNavigation();
   const [section, setSection] = useState<Section>('tickets');
   const [ticketFilter, setTicketFilter] = useState<TicketFilter>({});
-  const [surface, setSurface] = useState<Surface>('door');
+  const [entryKind, setEntryKind] = useState<EntryKind>('door');
   const isCatalog = section === 'catalog';
 
   return (
     <Screen>
-      <TabHeader
-        title="Staff"
-        action={
-          isCatalog && (
-            <IconButton
-              icon="add"
-              label="New option"
-              variant="primary"
-              onPress={() => navigation.navigate('CatalogOption', { surface })}
-            />
-          )
-        }
-      />
+      <TabHeader title="Staff" action={isCatalog && <NewEntryButton kind={entryKind} />} />
       <View style={[layoutStyles.column, styles.sections]}>
         <SegmentedControl label="Section" choices={SECTION_CHOICES} value={section} onChange={setSection} />
         {isCatalog && <NoConnectionBanner message="Editing needs a connection." />}
       </View>
       {isCatalog ? (
-        <CatalogPanel surface={surface} onSurfaceChange={setSurface} />
+        <CatalogPanel kind={entryKind} onKindChange={setEntryKind} />
       ) : (
         <TicketQueue filter={ticketFilter} onFilterChange={setTicketFilter} />
       )}

@@ -9,6 +9,7 @@ import { PreviewFormLayout } from './PreviewFormLayout';
 interface CabinFormLayoutProps {
   design: CabinDesign | undefined;
   preset: CameraPreset;
+  previewOverlay?: ReactNode;
   footer: ReactNode;
 }
 

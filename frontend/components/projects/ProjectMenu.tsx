@@ -1,6 +1,8 @@
+import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 
 import { ActionSheet, type SheetAction } from '@/components/ui/modals/ActionSheet';
+import { useAccount } from '@/contexts/AccountContext';
 import { useProjectNavigation } from '@/hooks/projects/useProjectNavigation';
 import { useProjectActions } from '@/hooks/projects/useProjects';
 import type { Project } from '@/types/api';
@@ -20,6 +22,8 @@ interface ProjectMenuProps {
 }
 
 export function ProjectMenu({ project, isVisible, onClose, extraActions = [] }: ProjectMenuProps): ReactNode {
+  const navigation = useNavigation();
+  const { user } = useAccount();
   const { deleteProject, duplicateProject } = useProjectActions();
   const { showProjectList } = useProjectNavigation();
   const [openModal, setOpenModal] = useState<'rename' | 'template' | 'compare' | 'delete' | null>(null);
@@ -36,6 +40,11 @@ export function ProjectMenu({ project, isVisible, onClose, extraActions = [] }: 
     deleteProject(project.id);
   }
 
+  const saveAsTemplate: SheetAction = {
+    label: 'Save as template',
+    icon: 'bookmark-outline',
+    onPress: () => navigation.navigate('NewTemplate', { projectId: project.id }),
+  };
   const actions: SheetAction[] = [
     ...extraActions,
     { label: 'Rename', icon: 'create-outline', onPress: () => setOpenModal('rename') },
@@ -46,6 +55,7 @@ export function ProjectMenu({ project, isVisible, onClose, extraActions = [] }: 
       onPress: showDuplicate,
     },
     { label: 'Apply a template', icon: 'color-wand-outline', onPress: () => setOpenModal('template') },
+    ...(user.isStaff ? [saveAsTemplate] : []),
     { label: 'Compare', icon: 'swap-horizontal-outline', onPress: () => setOpenModal('compare') },
     { label: 'Delete', icon: 'trash-outline', isDestructive: true, onPress: () => setOpenModal('delete') },
   ];

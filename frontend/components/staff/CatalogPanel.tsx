@@ -1,25 +1,61 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ChipRow } from '@/components/ui/ChipRow';
+import { IconButton } from '@/components/ui/IconButton';
 import { layoutStyles } from '@/components/ui/layoutStyles';
 import { spacing } from '@/config/theme';
 import { SURFACE_CHOICES } from '@/domain/catalog/catalogChoices';
 import type { Surface } from '@/types/api';
+import type { Choice } from '@/types/choice';
 
-import { CatalogList } from './CatalogList';
+import { FinishList } from './lists/FinishList';
+import { OptionList } from './lists/OptionList';
+import { TemplateList } from './lists/TemplateList';
 
-interface CatalogPanelProps {
-  surface: Surface;
-  onSurfaceChange: (surface: Surface) => void;
+export type EntryKind = Surface | 'finish' | 'template';
+
+const KIND_CHOICES: Choice<EntryKind>[] = [
+  ...SURFACE_CHOICES,
+  { value: 'finish', label: 'Door finishes' },
+  { value: 'template', label: 'Templates' },
+];
+
+export function NewEntryButton({ kind }: { kind: EntryKind }): ReactNode {
+  const navigation = useNavigation();
+
+  function openEditor(): void {
+    if (kind === 'finish') {
+      navigation.navigate('DoorFinish', {});
+    } else if (kind === 'template') {
+      navigation.navigate('NewTemplate', {});
+    } else {
+      navigation.navigate('CatalogOption', { surface: kind });
+    }
+  }
+
+  return <IconButton icon="add" label={`New ${kind}`} variant="primary" onPress={openEditor} />;
 }
 
-/** The staff's view of the catalog, retired options included. It fills its parent and has the page margins. */
-export function CatalogPanel({ surface, onSurfaceChange }: CatalogPanelProps): ReactNode {
+function EntryList({ kind }: { kind: EntryKind }): ReactNode {
+  if (kind === 'finish') {
+    return <FinishList />;
+  }
+  return kind === 'template' ? <TemplateList /> : <OptionList key={kind} surface={kind} />;
+}
+
+interface CatalogPanelProps {
+  kind: EntryKind;
+  onKindChange: (kind: EntryKind) => void;
+}
+
+/** The staff's view of the catalog, retired entries included. It fills its parent and has the page margins. */
+export function CatalogPanel({ kind, onKindChange }: CatalogPanelProps): ReactNode {
   return (
     <View style={[layoutStyles.column, styles.panel]}>
-      <ChipRow label="Surface" choices={SURFACE_CHOICES} value={surface} onChange={onSurfaceChange} />
-      <CatalogList key={surface} surface={surface} />
+      <ChipRow label="List" choices={KIND_CHOICES} value={kind} onChange={onKindChange} />
+      <EntryList kind={kind} />
     </View>
   );
 }

@@ -72,18 +72,12 @@ export const LAYOUT_CHOICES: Record<Surface, readonly [Choice<Layout>, ...Choice
   ],
 };
 
-/** Tells staff how the scene interprets the texture of an option. */
-export function getTextureHint(surface: Surface, layout: Layout): string {
-  if (surface === 'door') {
-    return 'The etched pattern: black is frosted and white stays plain. A finish gives the door its colour and material.';
-  }
-  if (layout === 'backlitPrint') {
-    return 'The artwork, which covers the light panel once.';
-  }
-  if (layout === 'backlitScreen' || layout === 'starlight') {
-    return 'A repeating pattern. Light shines through its white areas.';
-  }
-  return 'An evenly lit image that repeats without a seam.';
+export const FINISH_MATERIAL_CHOICES = MATERIAL_CHOICES.filter(
+  ({ value }) => value !== 'clearGlass' && value !== 'existing',
+);
+
+export function listMaterialChoices(surface: Surface): Choice<Material>[] {
+  return MATERIAL_CHOICES.filter(({ value }) => value !== 'clearGlass' || surface === 'wall');
 }
 
 /** Lists the options of `surface` in display order, retired ones included and own materials excluded. */

@@ -1,3 +1,4 @@
+import omitBy from 'lodash/omitBy';
 import { z } from 'zod';
 
 import { createLengthSchema } from '@/domain/cabin/lengthInput';
@@ -8,11 +9,21 @@ import { normalizeDigits } from '@/utils/normalizeDigits';
 const MIN_TEXTURE_WIDTH_MM = 10;
 const MAX_TEXTURE_WIDTH_MM = 10_000;
 const MAX_MASS_KG_PER_M2 = 500;
-export const MAX_SORT_ORDER = 1_000_000;
+const MIN_THICKNESS_MM = 0.1;
+const MAX_THICKNESS_MM = 500;
+const MAX_NAME_LENGTH = 60;
+const MAX_DESCRIPTION_LENGTH = 500;
 
 export function createRequiredTextSchema(emptyMessage: string, maxLength: number): z.ZodString {
   return createTextSchema(maxLength).min(1, emptyMessage);
 }
+
+export function createOptionalTextSchema(maxLength: number): z.ZodType<string | null, string> {
+  return createTextSchema(maxLength).transform((text) => text || null);
+}
+
+export const nameSchema = createRequiredTextSchema('Enter a name.', MAX_NAME_LENGTH);
+export const descriptionSchema = createOptionalTextSchema(MAX_DESCRIPTION_LENGTH);
 
 /** Accepts three or six hex digits, with or without "#", and gives "#RRGGBB". */
 export const hexColorSchema = z
@@ -27,28 +38,33 @@ export function createTextureWidthSchema(units: LengthUnits): z.ZodType<number, 
   return createLengthSchema(units, { minMm: MIN_TEXTURE_WIDTH_MM, maxMm: MAX_TEXTURE_WIDTH_MM });
 }
 
-/** An empty field is an unknown mass. Keypads in many locales offer only a decimal comma. */
-export const massSchema = z
-  .string()
-  .overwrite((text) =>
-    normalizeDigits(text)
-      .replace(/[,٫]/, '.')
-      .replace(/kg(\/m[2²])?/i, '')
-      .trim(),
-  )
-  .regex(/^(\d+\.?\d*|\.\d+)?$/, 'Enter one number, such as 9.5.')
-  .refine((text) => !(Number(text) > MAX_MASS_KG_PER_M2), `Enter ${MAX_MASS_KG_PER_M2} kg/m² or less.`)
-  .transform((text) => (text === '' ? null : Number(text)));
+/** An empty field is null. Keypads in many locales offer only a decimal comma. */
+function createDecimalSchema(
+  unit: string,
+  unitPattern: RegExp,
+  min: number,
+  max: number,
+): z.ZodType<number | null, string> {
+  return z
+    .string()
+    .overwrite((text) => normalizeDigits(text).replace(/[,٫]/, '.').replace(unitPattern, '').trim())
+    .regex(/^(\d+\.?\d*|\.\d+)?$/, 'Enter one number, such as 9.5.')
+    .transform((text) => (text === '' ? null : Number(text)))
+    .pipe(
+      z
+        .number()
+        .min(min, `Enter ${min} ${unit} or more.`)
+        .max(max, `Enter ${max} ${unit} or less.`)
+        .nullable(),
+    );
+}
 
-export const sortOrderSchema = z
-  .string()
-  .overwrite((text) =>
-    normalizeDigits(text)
-      .trim()
-      .replace(/[,.\s](?=\d{3}\b)/g, ''),
-  )
-  .refine(
-    (text) => /^\d+$/.test(text) && Number(text) <= MAX_SORT_ORDER,
-    `Enter a whole number from 0 to ${MAX_SORT_ORDER}.`,
-  )
-  .transform(Number);
+export const massSchema = createDecimalSchema('kg/m²', /kg(\/m[2²])?/i, 0, MAX_MASS_KG_PER_M2);
+export const thicknessSchema = createDecimalSchema('mm', /mm/i, MIN_THICKNESS_MM, MAX_THICKNESS_MM);
+
+export function pickChangedValues<Values extends object>(
+  values: Values,
+  initialValues: Values,
+): Partial<Values> {
+  return omitBy(values, (value, field) => value === initialValues[field as keyof Values]);
+}

@@ -1,4 +1,4 @@
-import { LAYOUT_CHOICES } from '@/domain/catalog/catalogChoices';
+import { buildDefaultOption } from '@/domain/catalog/optionForm';
 import { resolveDesign } from '@/domain/design/resolveDesign';
 import { describeWalls, listFinishedWalls } from '@/domain/design/walls';
 import { buildSelectionChanges } from '@/domain/design/wizardSteps';
@@ -25,26 +25,9 @@ export function buildMaterialPreview(
   appearance: MaterialAppearance,
 ): CabinDesign {
   const option: CatalogOption = {
-    id: 'draft',
-    ownerId: null,
-    surface,
+    ...buildDefaultOption(surface),
     name: 'Your sample',
-    code: '',
-    category: '',
-    description: null,
-    active: true,
-    sortOrder: 0,
-    layout: LAYOUT_CHOICES[surface][0].value,
-    finishes: [],
-    textureFileId: '',
-    thumbnailFileId: '',
-    textureWidthMm: 1000,
     isPlainColor: !appearance.textureFileId,
-    repeatMode: 'natural',
-    massKgPerM2: null,
-    thicknessMm: null,
-    fireClass: null,
-    priceBand: null,
     ...appearance,
   };
   const values = { ...project, ...buildSelectionChanges(project, option, walls), lightsOn: true };

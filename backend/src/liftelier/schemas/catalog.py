@@ -83,17 +83,22 @@ class CatalogOptionChangesSchema(OptionFieldsSchema):
 
     added_finishes = FinishNames("Appended to the door's current finishes.")
     removed_finishes = FinishNames("Removed from the door's current finishes.")
+    default_finish = Text(
+        1, MAX_NAME_LENGTH, metadata={"description": "Moved to the front, if the door still offers it."}
+    )
 
     @validates_schema
     def validate_finishes(self, values: dict[str, Any], **_kwargs: Any) -> None:
-        if "finishes" in values and values.keys() & {"added_finishes", "removed_finishes"}:
-            raise ValidationError({"finishes": ["Must be omitted with addedFinishes or removedFinishes."]})
+        if "finishes" in values and values.keys() & {"added_finishes", "removed_finishes", "default_finish"}:
+            message = "Must be omitted with addedFinishes, removedFinishes or defaultFinish."
+            raise ValidationError({"finishes": [message]})
 
     @post_load
     def build_edit(self, values: dict[str, Any], **_kwargs: Any) -> OptionEdit:
         return OptionEdit(
             added_finishes=values.pop("added_finishes", []),
             removed_finishes=values.pop("removed_finishes", []),
+            default_finish=values.pop("default_finish", None),
             values=OptionValues(**values),
         )
 

@@ -1,104 +1,80 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
-import { buildCatalog, buildDoorFinish } from '@/__tests__/support/factories';
+import { buildCatalog, buildDoorFinish, buildTemplate } from '@/__tests__/support/factories';
 import { buildErrorResponse } from '@/__tests__/support/fakeApi';
-import { startFakeServer } from '@/__tests__/support/fakeServer';
-import { createFakeImages } from '@/__tests__/support/imageFixtures';
 import { chooseOption, fillField, pressButton, pressControl } from '@/__tests__/support/interactions';
 import { setOffline } from '@/__tests__/support/network';
-import { renderScreen } from '@/__tests__/support/renderSignedIn';
-import { CatalogOptionScreen } from '@/app/staff/CatalogOptionScreen';
-import { CabinView } from '@/components/cabin/CabinView';
+import { renderOptionEditor, uploadTexture } from '@/__tests__/support/renderOptionEditor';
 
-jest.mock('@/components/cabin/CabinView', () => ({ CabinView: jest.fn(() => null) }));
+jest.mock('@/components/cabin/CabinView', () => ({ CabinView: () => null }));
 jest.mock('@/utils/showToast');
-
 jest.mock('expo-localization', () => ({ getLocales: () => [{ regionCode: 'GB' }] }));
-
-const getPreviewDesign = () => CabinView.mock.lastCall[0].design;
-const getRequestBodies = (server, route) => server.findRequests(route).map(({ body }) => body);
-
-function renderEditor(params) {
-  const catalog = buildCatalog();
-  const server = startFakeServer({ catalog });
-  server.on('POST /staff/catalog', ({ body }) => ({ data: body }));
-  server.on('PATCH /staff/catalog/:id', ({ body }) => ({ data: body }));
-  server.on('POST /staff/door-finishes', ({ body }) => {
-    catalog.doorFinishes.push(buildDoorFinish(body));
-    return { data: body };
-  });
-  return renderScreen('CatalogOption', CatalogOptionScreen, {
-    params,
-    server,
-    adapters: { images: createFakeImages() },
-  });
-}
-
-async function uploadTexture() {
-  await pressButton('Upload texture');
-  await pressButton('Choose from gallery');
-}
 
 describe('a new option', () => {
   test('is created with every field as entered', async () => {
-    const { server, navigation } = await renderEditor({ surface: 'wall' });
+    const { server, navigation } = await renderOptionEditor({ surface: 'wall' });
     await fillField('Name', ' Smoked oak ');
-    await fillField('Category', 'wood');
+    await pressButton('Material: Laminate');
+    await chooseOption('Leather');
     await pressButton('Layout: Three panels');
     await chooseOption('Fluted');
     await uploadTexture();
-    await fillField('Texture width', '90 cm');
-    await fillField('Colour', '5a4632');
-    await pressButton('Material: Laminate');
-    await chooseOption('Leather');
-    await fillField('Mass', '11,5');
-    await fillField('Order', '25');
+    await fillField('Real width', '90 cm');
+    await pressControl('switch', 'Regular pattern');
+    await chooseOption('Wood');
+    await pressButton(/Add specifications/);
+    await fillField('Description', 'Dark and matt.');
+    await fillField('Thickness', '1,5');
+    await fillField('Mass', '11.5');
+    await fillField('Fire class', 'B-s1, d0');
+    await pressButton('Price band: Not given');
+    await chooseOption('Premium');
 
     await pressButton('Add to catalogue');
 
-    expect(getRequestBodies(server, 'POST /staff/catalog')).toEqual([
+    expect(server.listBodies('POST /staff/catalog')).toEqual([
       {
+        id: expect.any(String),
         surface: 'wall',
         name: 'Smoked oak',
         code: 'WL-03',
         category: 'Wood',
+        material: 'leather',
         layout: 'fluted',
         textureFileId: 'file-1',
         textureWidthMm: 900,
-        baseColor: '#5A4632',
-        material: 'leather',
+        repeatMode: 'pattern',
         finishes: [],
+        description: 'Dark and matt.',
+        thicknessMm: 1.5,
         massKgPerM2: 11.5,
-        sortOrder: 25,
+        fireClass: 'B-s1, d0',
+        priceBand: 3,
         active: true,
       },
     ]);
     expect(navigation.getCurrentRoute().name).toBe('Tabs');
   });
 
-  test('is not sent while required fields are empty', async () => {
-    const { server } = await renderEditor({ surface: 'floor' });
+  test('is updated under the same id when a retry finds that the first attempt was saved', async () => {
+    const { server } = await renderOptionEditor({ surface: 'wall' });
+    await chooseOption('Colour');
+    await fillField('Name', 'Gray');
+    server.once('POST /staff/catalog', () => ({ status: 504 }));
+    await pressButton('Add to catalogue');
+    server.once('POST /staff/catalog', () => ({ status: 200 }));
+    await fillField('Name', 'Grey');
 
     await pressButton('Add to catalogue');
 
-    expect(screen.getByText('Enter a name.')).toBeOnTheScreen();
-    expect(screen.getByText('Upload a texture.')).toBeOnTheScreen();
-    expect(server.findRequests('POST /staff/catalog')).toEqual([]);
-  });
-
-  test('offers Retry after a failed texture upload', async () => {
-    const { server } = await renderEditor({ surface: 'wall' });
-    server.once('POST /files', () => buildErrorResponse(500, 'internal_error'));
-    await uploadTexture();
-
-    await pressButton('Retry');
-
-    expect(screen.getByRole('img', { name: 'Current texture' })).toBeOnTheScreen();
+    const [{ id }, retryBody] = server.listBodies('POST /staff/catalog');
+    expect(retryBody.id).toBe(id);
+    expect(server.listBodies(`PATCH /staff/catalog/${id}`)).toMatchObject([{ name: 'Grey' }]);
   });
 });
 
 describe('an existing option', () => {
-  const renderOak = () => renderEditor({ surface: 'wall', optionId: 'wall-2' });
+  const renderOak = (catalog?) => renderOptionEditor({ surface: 'wall', optionId: 'wall-2' }, catalog);
 
   test('is retired by sending only the changed field', async () => {
     const { server } = await renderOak();
@@ -106,7 +82,28 @@ describe('an existing option', () => {
     await pressControl('switch', 'Active');
     await pressButton('Save changes');
 
-    expect(getRequestBodies(server, 'PATCH /staff/catalog/wall-2')).toEqual([{ active: false }]);
+    expect(server.listBodies('PATCH /staff/catalog/wall-2')).toEqual([{ active: false }]);
+  });
+
+  test('names the templates that its retirement hides', async () => {
+    await renderOak(
+      buildCatalog({ templates: [buildTemplate(), buildTemplate({ name: 'Clinic', design: {} })] }),
+    );
+
+    await pressControl('switch', 'Active');
+
+    expect(screen.getByText(/no longer see the template “Boardroom”\./)).toBeOnTheScreen();
+  });
+
+  test('is duplicated with its texture and color under the next free code', async () => {
+    const { server } = await renderOak();
+
+    await pressButton('Duplicate');
+    await pressButton('Add to catalogue');
+
+    expect(server.listBodies('POST /staff/catalog')).toMatchObject([
+      { name: 'Oak (copy)', code: 'WL-03', textureFileId: 'wall-2-texture', baseColor: '#8A8D91' },
+    ]);
   });
 
   test('shows a duplicate code as a field error', async () => {
@@ -150,13 +147,7 @@ describe('an existing option', () => {
 });
 
 describe('a door', () => {
-  const renderDoor = () => renderEditor({ surface: 'door', optionId: 'door-1' });
-
-  async function addFinish(name) {
-    await pressButton('New finish');
-    await fillField('Finish name', name);
-    await pressButton('Add finish');
-  }
+  const renderDoor = (catalog?) => renderOptionEditor({ surface: 'door', optionId: 'door-1' }, catalog);
 
   test('needs at least one finish', async () => {
     await renderDoor();
@@ -168,61 +159,36 @@ describe('a door', () => {
     expect(screen.getByText('Choose at least one finish.')).toBeOnTheScreen();
   });
 
-  test('offers a finish that was created in its form', async () => {
-    const { server } = await renderDoor();
+  test('adds a finish that was created from its form, without sending the others', async () => {
+    const { server, navigation } = await renderDoor();
 
-    await addFinish('Copper');
+    await act(async () => navigation.setParams({ createdFinishName: 'Copper' }));
     await pressButton('Save changes');
 
-    expect(getRequestBodies(server, 'PATCH /staff/catalog/door-1')).toEqual([
-      { finishes: ['Hairline steel', 'Brass', 'Copper'] },
-    ]);
+    expect(server.listBodies('PATCH /staff/catalog/door-1')).toEqual([{ addedFinishes: ['Copper'] }]);
   });
 
-  test('shows a duplicate finish name as a field error', async () => {
+  test('gets a new default finish when its first is checked last', async () => {
     const { server } = await renderDoor();
-    server.on('POST /staff/door-finishes', () => buildErrorResponse(422, 'duplicate_value'));
+    await pressControl('checkbox', 'Hairline steel');
+    await pressControl('checkbox', 'Hairline steel');
 
-    await addFinish('brass');
+    await pressButton('Save changes');
 
-    expect(screen.getByText('Another finish already has this name.')).toBeOnTheScreen();
-  });
-});
-
-describe('the 3D preview', () => {
-  test('shows an unsaved texture and color on every wall', async () => {
-    await renderEditor({ surface: 'wall' });
-
-    await uploadTexture();
-    await chooseOption('Green');
-
-    const draft = { textureFileId: 'file-1', baseColor: '#4F7561' };
-    expect(getPreviewDesign()).toMatchObject({ walls: { left: draft, rear: draft, right: draft } });
+    expect(server.listBodies('PATCH /staff/catalog/door-1')).toEqual([{ defaultFinish: 'Brass' }]);
   });
 
-  test('keeps a valid color while one is being typed', async () => {
-    await renderEditor({ surface: 'floor', optionId: 'floor-1' });
-
-    await fillField('Colour', '#12');
-
-    expect(getPreviewDesign().floor.baseColor).toBe('#8A8D91');
-  });
-
-  test('shows a door in the finish that was checked last', async () => {
-    await renderEditor({ surface: 'door' });
+  test('names the templates that the removal of a finish hides', async () => {
+    await renderDoor(buildCatalog({ templates: [buildTemplate()] }));
 
     await pressControl('checkbox', 'Hairline steel');
-    await pressControl('checkbox', 'Brass');
 
-    expect(getPreviewDesign().doorFinish.name).toBe('Brass');
+    expect(screen.getByText('Removing it hides the template “Boardroom”.')).toBeOnTheScreen();
   });
 
-  test('receives no new design when the name changes', async () => {
-    await renderEditor({ surface: 'wall' });
-    const initialDesign = getPreviewDesign();
+  test('is not offered a retired finish', async () => {
+    await renderDoor(buildCatalog({ doorFinishes: [buildDoorFinish({ name: 'Copper', active: false })] }));
 
-    await fillField('Name', 'Smoked oak');
-
-    expect(getPreviewDesign()).toBe(initialDesign);
+    expect(screen.queryByText('Copper')).not.toBeOnTheScreen();
   });
 });

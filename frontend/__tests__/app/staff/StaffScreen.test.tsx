@@ -99,12 +99,12 @@ test('a page that failed to load can be requested again', async () => {
   expect(screen.getByText('Older ticket')).toBeOnTheScreen();
 });
 
-test('New option opens the editor for the listed surface', async () => {
+test('the add button opens the editor for the listed surface', async () => {
   const { navigation } = await renderStaff();
   await chooseOption('Catalogue');
   await chooseOption('Walls');
 
-  await pressButton('New option');
+  await pressButton('New wall');
 
   expect(navigation.getCurrentRoute()).toMatchObject({ name: 'CatalogOption', params: { surface: 'wall' } });
 });

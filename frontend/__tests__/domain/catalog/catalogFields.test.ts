@@ -2,13 +2,13 @@ import {
   createTextureWidthSchema,
   hexColorSchema,
   massSchema,
-  sortOrderSchema,
+  thicknessSchema,
 } from '@/domain/catalog/catalogFields';
 
 const SCHEMAS = {
   color: hexColorSchema,
   mass: massSchema,
-  order: sortOrderSchema,
+  thickness: thicknessSchema,
   'width in mm': createTextureWidthSchema('millimeters'),
   'width in inches': createTextureWidthSchema('inches'),
 };
@@ -22,8 +22,8 @@ test.each([
   ['mass', '٩٫٥', 9.5],
   ['mass', '500 kg/m²', 500],
   ['mass', ' ', null],
-  ['order', '0', 0],
-  ['order', ' 1,000,000 ', 1_000_000],
+  ['thickness', '0,1', 0.1],
+  ['thickness', '16 mm', 16],
   ['width in mm', '10', 10],
   ['width in mm', '10 m', 10_000],
   ['width in inches', '24', 610],
@@ -37,8 +37,8 @@ test.each([
   ['mass', '-1', 'Enter one number, such as 9.5.'],
   ['mass', '9-12', 'Enter one number, such as 9.5.'],
   ['mass', '500.1', 'Enter 500 kg/m² or less.'],
-  ['order', '1.5', 'Enter a whole number from 0 to 1000000.'],
-  ['order', '1000001', 'Enter a whole number from 0 to 1000000.'],
+  ['thickness', '0', 'Enter 0.1 mm or more.'],
+  ['thickness', '2 cm', 'Enter one number, such as 9.5.'],
   ['width in mm', '9 mm', 'Enter 10 to 10000 mm.'],
   ['width in mm', '10001', 'Enter 10 to 10000 mm.'],
   ['width in mm', '', 'Enter one length, such as 1100.'],

@@ -55,6 +55,7 @@ class OptionEdit:
     values: OptionValues
     added_finishes: list[str]
     removed_finishes: list[str]
+    default_finish: str | None = None
 
 
 @dataclass(frozen=True)

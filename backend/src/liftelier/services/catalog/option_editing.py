@@ -32,9 +32,10 @@ def edit_option(identity: Identity, option_id: UUID, edit: OptionEdit) -> Catalo
     start_revision()
     option = _get_option(option_id)
     values = _publish_texture(identity, edit.values)
-    if edit.added_finishes or edit.removed_finishes:
+    if edit.added_finishes or edit.removed_finishes or edit.default_finish:
         names = dict.fromkeys([*option.finishes, *edit.added_finishes])
-        values = replace(values, finishes=[name for name in names if name not in edit.removed_finishes])
+        finishes = [name for name in names if name not in edit.removed_finishes]
+        values = replace(values, finishes=sorted(finishes, key=lambda name: name != edit.default_finish))
     save_option(option, values)
     return option
 

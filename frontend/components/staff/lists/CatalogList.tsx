@@ -1,43 +1,23 @@
-import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { CatalogErrorState } from '@/components/CatalogErrorState';
 import { StoredImage } from '@/components/media/StoredImage';
-import { Badge } from '@/components/ui/Badge';
 import { Divider } from '@/components/ui/Divider';
 import { ListGroup } from '@/components/ui/ListGroup';
-import { ListRow } from '@/components/ui/ListRow';
 import { Skeleton } from '@/components/ui/Skeleton';
-import { StateMessage } from '@/components/ui/StateMessage';
 import { radii, spacing } from '@/config/theme';
-import { listSurfaceOptions } from '@/domain/catalog/catalogChoices';
-import { useCatalog } from '@/hooks/catalog/useCatalog';
+import type { ManualRefresh } from '@/hooks/network/useManualRefresh';
 import { createThemedStyles } from '@/hooks/ui/createThemedStyles';
-import type { CatalogOption, Surface } from '@/types/api';
+import type { CatalogOption, DoorFinish } from '@/types/api';
 
 const SKELETON_ROW_COUNT = 5;
 
-function OptionRow({ option }: { option: CatalogOption }): ReactNode {
+export function EntryThumbnail({ entry }: { entry: CatalogOption | DoorFinish }): ReactNode {
   const styles = useStyles();
-  const navigation = useNavigation();
-
   return (
-    <ListRow
-      title={option.name}
-      subtitle={`${option.code} · ${option.category}`}
-      leading={
-        <StoredImage
-          fileId={option.thumbnailFileId}
-          placeholderColor={option.baseColor}
-          style={styles.thumbnail}
-        />
-      }
-      badge={!option.active && <Badge label="Retired" tone="neutral" />}
-      hasChevron
-      onPress={() => navigation.navigate('CatalogOption', { surface: option.surface, optionId: option.id })}
-    />
+    <StoredImage fileId={entry.thumbnailFileId} placeholderColor={entry.baseColor} style={styles.thumbnail} />
   );
 }
 
@@ -58,43 +38,46 @@ function ListSkeleton(): ReactNode {
   );
 }
 
-export function CatalogList({ surface }: { surface: Surface }): ReactNode {
-  const styles = useStyles();
-  const navigation = useNavigation();
-  const { catalog, error, isRefreshing, refresh } = useCatalog();
+interface CatalogListProps<Entry> extends ManualRefresh {
+  /** Undefined until they have loaded. */
+  entries: Entry[] | undefined;
+  error: Error | null;
+  renderRow: (entry: Entry, index: number) => ReactNode;
+  emptyState: ReactElement;
+}
 
-  if (!catalog) {
+/** A card of options, door finishes or templates, with its loading, error and empty states. */
+export function CatalogList<Entry extends { id: string; name: string }>({
+  entries,
+  error,
+  renderRow,
+  emptyState,
+  isRefreshing,
+  refresh,
+}: CatalogListProps<Entry>): ReactNode {
+  const styles = useStyles();
+
+  if (!entries) {
     return error ? <CatalogErrorState error={error} onRetry={refresh} /> : <ListSkeleton />;
   }
-  const options = listSurfaceOptions(catalog, surface);
-
   return (
     <FlashList
-      data={options}
-      keyExtractor={(option) => option.id}
+      data={entries}
+      // A door finish in an earlier version's cache has an empty id.
+      keyExtractor={({ id, name }) => id || name}
       renderItem={({ item, index }) => (
         <View
           style={[
             styles.cell,
             index === 0 && styles.firstCell,
-            index === options.length - 1 && styles.lastCell,
+            index === entries.length - 1 && styles.lastCell,
           ]}
         >
           {index > 0 && <Divider />}
-          <OptionRow option={item} />
+          {renderRow(item, index)}
         </View>
       )}
-      ListEmptyComponent={
-        <StateMessage
-          icon="layers-outline"
-          title={`No ${surface}s yet`}
-          message={`Designers need at least one ${surface} to finish a cabin.`}
-          action={{
-            label: `Add a ${surface}`,
-            onPress: () => navigation.navigate('CatalogOption', { surface }),
-          }}
-        />
-      }
+      ListEmptyComponent={emptyState}
       // Anchoring would hide an option whose new order moves it to the top.
       maintainVisibleContentPosition={{ disabled: true }}
       refreshing={isRefreshing}
