@@ -37,7 +37,7 @@ export const catalogTours: ScreenTours = {
     await pickSamplePhoto(page);
     await tapButton(page, 'Next');
     await waitForTexture(page);
-    await scrollToSection('Appearance');
+    await page.getByRole('radiogroup', { name: 'Source' }).evaluate((group) => group.scrollIntoView());
     await captureState('catalog-option-photo');
 
     await tapButton(page, 'Go back');

@@ -6,7 +6,7 @@ export const UPLOAD_COLOR = '#40444A';
 /** A fake server that accepts staff's changes to the catalog. */
 export function startStaffCatalogServer({ catalog = buildCatalog(), ...data }: ServerData = {}) {
   const server = startFakeServer({ catalog, ...data });
-  server.on('POST /staff/catalog', () => ({ status: 201 }));
+  server.on('POST /staff/catalog', () => ({ status: 201, data: {} }));
   server.on('PATCH /staff/catalog/:id', () => ({}));
   server.on('PUT /staff/catalog/:id/position', () => ({}));
   server.on('GET /staff/textures/:id/color', () => ({ data: { baseColor: UPLOAD_COLOR } }));
@@ -17,7 +17,7 @@ export function startStaffCatalogServer({ catalog = buildCatalog(), ...data }: S
   });
   server.on('PATCH /staff/door-finishes/:id', () => ({}));
   server.on('GET /staff/templates', () => ({ data: { items: catalog.templates } }));
-  server.on('POST /staff/templates', () => ({ status: 201 }));
+  server.on('POST /staff/templates', () => ({ status: 201, data: {} }));
   server.on('PATCH /staff/templates/:id', () => ({}));
 
   return { ...server, listBodies: (route: string) => server.findRequests(route).map(({ body }) => body) };

@@ -4,9 +4,9 @@ import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { typography } from '@/config/theme';
 import { useFontScale } from '@/hooks/ui/useFontScale';
 
+import { ErrorViewsContext } from './ErrorScroller';
 import { InlineIcon } from './InlineIcon';
 import { Text } from './Text';
-import { ErrorViewsContext } from './useScrollToError';
 
 /** An inline error that screen readers announce. Renders nothing without a message. */
 export function FieldError({ message }: { message?: string | null }): ReactNode {

@@ -1,7 +1,7 @@
 import { type ReactNode, type RefObject, useEffect, useRef } from 'react';
 import { Keyboard, ScrollView, type ScrollViewProps, TextInput, type View } from 'react-native';
 
-import { ErrorViewsContext, useScrollToError } from './useScrollToError';
+import { ErrorScroller } from './ErrorScroller';
 
 // Keeps the field's label in view.
 const MARGIN_ABOVE_INPUT_POINTS = 48;
@@ -10,7 +10,6 @@ const MARGIN_ABOVE_INPUT_POINTS = 48;
 export function FormScrollView(props: ScrollViewProps): ReactNode {
   const scrollViewRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null) as RefObject<View>;
-  const errorViews = useScrollToError(scrollViewRef, contentRef);
 
   useEffect(() => {
     const subscription = Keyboard.addListener('keyboardDidShow', () => {
@@ -23,13 +22,13 @@ export function FormScrollView(props: ScrollViewProps): ReactNode {
   }, []);
 
   return (
-    <ErrorViewsContext value={errorViews}>
+    <ErrorScroller scrollViewRef={scrollViewRef} contentRef={contentRef}>
       <ScrollView
         ref={scrollViewRef}
         innerViewRef={contentRef}
         keyboardShouldPersistTaps="handled"
         {...props}
       />
-    </ErrorViewsContext>
+    </ErrorScroller>
   );
 }

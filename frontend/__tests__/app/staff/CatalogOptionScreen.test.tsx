@@ -62,7 +62,7 @@ describe('a new option', () => {
     await fillField('Name', 'Gray');
     server.once('POST /staff/catalog', () => ({ status: 504 }));
     await pressButton('Add to catalogue');
-    server.once('POST /staff/catalog', () => ({ status: 200 }));
+    server.once('POST /staff/catalog', () => ({ status: 200, data: {} }));
     await fillField('Name', 'Grey');
 
     await pressButton('Add to catalogue');

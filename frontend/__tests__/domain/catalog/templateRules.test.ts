@@ -8,9 +8,9 @@ catalog.options.push(
 );
 
 test.each([
-  [{ floorOptionId: null }, /^Floor: nothing is chosen/],
-  [{ floorOptionId: 'own' }, /^Floor: “Slate \(own sample\)” is private/],
-  [{ floorOptionId: 'retired' }, /^Floor: this choice is discontinued/],
+  [{ floorOptionId: null }, /^Floors: nothing is chosen/],
+  [{ floorOptionId: 'own' }, /^Floors: “Slate \(own sample\)” is private/],
+  [{ floorOptionId: 'retired' }, /^Floors: this choice is discontinued/],
   [{ ceilingOptionId: null, ceilingUploadId: 'upload-1' }, /^Ceiling: “Custom print” is private/],
 ])('a project with %j is refused with its cause', (overrides, expectedMessage) => {
   const project = buildProject({ ...ALL_SURFACES, ...overrides });

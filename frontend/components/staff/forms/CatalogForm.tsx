@@ -1,7 +1,7 @@
 import type { NavigationAction } from '@react-navigation/native';
 import type { AxiosInstance } from 'axios';
 import { type PropsWithChildren, type ReactNode, useState } from 'react';
-import { useFormContext } from 'react-hook-form';
+import { useFormContext, useFormState } from 'react-hook-form';
 
 import { CabinFormLayout } from '@/components/cabin/CabinFormLayout';
 import { PhotoStep } from '@/components/textures/PhotoStep';
@@ -57,13 +57,14 @@ export function CatalogForm<Values extends Partial<TextureValues>>({
   getExitAction,
   children,
 }: CatalogFormProps<Values>): ReactNode {
-  const { handleSubmit, formState } = useFormContext<TextureInput, unknown, Values>();
+  const { handleSubmit } = useFormContext<TextureInput, unknown, Values>();
+  const { isDirty } = useFormState();
   const draft = useTextureDraft(textureRules, initialTexture);
   const { marking } = draft.preparation;
   const design = useStableValue(buildPreview(draft.texture));
   const isUploading = useIsUploadingImage();
   const { discardDialog, leaveScreen } = useDiscardGuard(
-    formState.isDirty || isUploading || marking.photo !== undefined,
+    isDirty || isUploading || marking.photo !== undefined,
   );
   const { mutate, isPending, error } = useCatalogMutation(async (client, values: Values) =>
     sendValues(client, { ...values, ...(await draft.fetchPhotoTexture()) }),

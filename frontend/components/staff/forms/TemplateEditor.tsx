@@ -81,7 +81,7 @@ export function TemplateEditor({ catalog, projects, initialProject }: TemplateEd
           label="Project"
           hint={
             isSynced
-              ? 'Its design is copied as it is now. Its job details stay private.'
+              ? 'Only its design is copied, as it is now.'
               : "Waiting for this project's latest changes to be saved."
           }
           error={fieldState.error?.message}

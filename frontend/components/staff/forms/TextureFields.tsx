@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useController, useFormContext } from 'react-hook-form';
+import { useController, useFormState } from 'react-hook-form';
 
 import { ColorField } from '@/components/materials/ColorField';
 import { CorrectionFields } from '@/components/textures/CorrectionFields';
@@ -10,7 +10,6 @@ import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import type { TextureInput, TextureRules } from '@/domain/catalog/textureForm';
 import type { TextureDraft } from '@/hooks/catalog/useTextureDraft';
 
-import { FormSection } from './FormSection';
 import { ImageFields } from './ImageFields';
 import { PictureField } from './PictureField';
 
@@ -21,7 +20,7 @@ interface TextureFieldsProps {
 }
 
 function PhotoFields({ draft: { preparation }, onMarkPhoto }: Omit<TextureFieldsProps, 'rules'>): ReactNode {
-  const { isSubmitted } = useFormContext().formState;
+  const { isSubmitted } = useFormState();
 
   if (!preparation.marking.markedPhoto) {
     return (
@@ -60,7 +59,7 @@ export function TextureFields({ rules, draft, onMarkPhoto }: TextureFieldsProps)
 
   return (
     source && (
-      <FormSection title="Appearance">
+      <>
         {rules.sources.length > 1 && (
           <SegmentedControl
             label="Source"
@@ -72,7 +71,7 @@ export function TextureFields({ rules, draft, onMarkPhoto }: TextureFieldsProps)
         {source === 'photo' && <PhotoFields draft={draft} onMarkPhoto={onMarkPhoto} />}
         {source === 'image' && <ImageFields rules={rules} />}
         {source === 'color' && <ColorField color={draft.texture.baseColor} />}
-      </FormSection>
+      </>
     )
   );
 }

@@ -81,7 +81,7 @@ export function OptionList({ surface }: { surface: Surface }): ReactNode {
     const isAbove = index < movingIndex;
     return (
       <IconButton
-        icon={isAbove ? 'return-up-back' : 'return-down-back'}
+        icon={isAbove ? 'arrow-up' : 'arrow-down'}
         label={`Put it ${isAbove ? 'above' : 'below'} ${option.name}`}
         onPress={() => handleRowPress(option, index)}
       />
