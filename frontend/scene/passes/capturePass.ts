@@ -38,8 +38,6 @@ const CUBE_FACES = [
   createCubeFace('front', [0, 0, 1], [0, -1, 0]),
   createCubeFace('rear', [0, 0, -1], [0, -1, 0]),
 ];
-/** The landing's other sides look the same in every design. */
-const LANDING_DOOR_FACES = CUBE_FACES.filter(({ side }) => side === 'rear');
 
 interface CaptureRequest {
   room: RoomName;
@@ -66,7 +64,6 @@ function createTarget(): WebGLCubeRenderTarget {
 /** Each face is an elevation of one side, so a part is drawn once and appears at its true position. */
 export function createCapturePass({ renderer, rooms, renderPass }: SceneGraph): CapturePass {
   const targets = { cabin: createTarget(), landing: createTarget() };
-  const outdatedFaces = { cabin: CUBE_FACES, landing: CUBE_FACES };
 
   return (request) => {
     const { room, bounds, ambientColor } = request;
@@ -80,9 +77,9 @@ export function createCapturePass({ renderer, rooms, renderPass }: SceneGraph): 
 
     // A texture cannot be sampled while it is the render target.
     rooms[room].set({ captureMap: null, hasCapture: false });
-    for (const face of outdatedFaces[room]) {
-      target.texture.generateMipmaps = face === outdatedFaces[room].at(-1);
-      renderer.setRenderTarget(target, CUBE_FACES.indexOf(face));
+    for (const [faceIndex, face] of CUBE_FACES.entries()) {
+      target.texture.generateMipmaps = face === CUBE_FACES.at(-1);
+      renderer.setRenderTarget(target, faceIndex);
       renderer.clear();
       renderPass({
         worldToClip: new Matrix4().multiplyMatrices(face.projection, worldToCube),
@@ -93,6 +90,5 @@ export function createCapturePass({ renderer, rooms, renderPass }: SceneGraph): 
       });
     }
     rooms[room].set({ captureMap: target.texture, hasCapture: true });
-    outdatedFaces[room] = room === 'landing' ? LANDING_DOOR_FACES : CUBE_FACES;
   };
 }
