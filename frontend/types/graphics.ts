@@ -38,7 +38,7 @@ export interface ViewContext {
 /** A GL context without a view. */
 export interface OffscreenContext {
   gl: WebGL2RenderingContext;
-  /** Encodes the bound `framebuffer` as a JPEG `data:` URI. `quality` is from 0 to 1. */
+  /** Encodes the bound `framebuffer` as a JPEG and returns its URI. `quality` is from 0 to 1. */
   captureJpeg(framebuffer: WebGLFramebuffer, size: PixelSize, quality: number): Promise<string>;
   /** Frees the context and every GL object in it. */
   destroy(): Promise<void>;
