@@ -12,7 +12,7 @@ import { formatPartName, type PartChoice } from '@/domain/quotation/partChoices'
 
 import { OverlayLabel } from './OverlayLabel';
 
-const CARD_WIDTH_POINTS = 236;
+const MAX_CARD_WIDTH_POINTS = 280;
 const STEM_LENGTH_POINTS = 32;
 /** Keeps the card clear of the tool buttons. */
 const RIGHT_MARGIN_POINTS = spacing.lg + sizes.touchTarget + spacing.sm;
@@ -33,13 +33,11 @@ export function PartCallout({ choice, point, outline, onChange }: PartCalloutPro
   const { colors } = useTheme();
   const { width, height } = useWindowDimensions();
   const isCardAbove = point.y > height / 2;
-  const left = clamp(
-    point.x - CARD_WIDTH_POINTS / 2,
-    spacing.lg,
-    width - RIGHT_MARGIN_POINTS - CARD_WIDTH_POINTS,
-  );
+  const maxRight = width - RIGHT_MARGIN_POINTS;
+  const cardWidth = Math.min(maxRight - spacing.lg, MAX_CARD_WIDTH_POINTS);
+  const left = clamp(point.x - cardWidth / 2, spacing.lg, maxRight - cardWidth);
   const stemEnd = {
-    x: clamp(point.x, left + radii.card, left + CARD_WIDTH_POINTS - radii.card),
+    x: clamp(point.x, left + radii.card, left + cardWidth - radii.card),
     y: point.y + (isCardAbove ? -STEM_LENGTH_POINTS : STEM_LENGTH_POINTS),
   };
 
@@ -65,7 +63,7 @@ export function PartCallout({ choice, point, outline, onChange }: PartCalloutPro
         style={[
           styles.card,
           isCardAbove && styles.cardAbove,
-          { left, top: stemEnd.y, backgroundColor: colors.surface },
+          { left, top: stemEnd.y, width: cardWidth, backgroundColor: colors.surface },
         ]}
       >
         <View accessible style={layoutStyles.fill}>
@@ -92,7 +90,6 @@ const styles = StyleSheet.create({
   card: {
     position: 'absolute',
     zIndex: 1,
-    width: CARD_WIDTH_POINTS,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,

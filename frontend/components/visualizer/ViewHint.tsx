@@ -17,7 +17,7 @@ export function ViewHint({ design, figure }: { design: CabinDesign; figure?: Sca
   return (
     <View aria-live="polite" style={styles.hint}>
       <OverlayLabel variant="caption">
-        {figure ? describeFigure(figure, design, units) : 'Drag to look, or tap a surface'}
+        {figure ? describeFigure(figure, design, units) : 'Drag, or tap a surface'}
       </OverlayLabel>
     </View>
   );
