@@ -11,9 +11,9 @@ import {
 import type { RoomName } from '../lighting/room';
 import type { PartGroup } from '../parts/part';
 import type { SceneGraph } from '../sceneGraph';
+import { CABIN_GROUPS_BY_SIDE, listRoomGroups, type RoomSide } from './visibility';
 import { CAPTURE_SIZE_PX } from '../shaders/capture';
 import { CAPTURE_RANGE } from '../shaders/color';
-import { CABIN_GROUPS_BY_SIDE, listRoomGroups, type RoomSide } from './visibility';
 
 /** In half depths of the room; from the smallest cabin, this reaches the far wall of the landing. */
 const FAR_PLANE = 14;
