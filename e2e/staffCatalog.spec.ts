@@ -56,13 +56,15 @@ test('a retry after a lost response adds the option once', async ({ page }) => {
   await openStaffCatalog(page, 'Doors');
   await page.getByRole('button', { name: 'DR-02' }).click();
   await tapButton(page, 'Duplicate');
+  await expect(page.getByRole('heading', { name: 'New door' })).toBeVisible();
+  await page.getByRole('textbox', { name: 'Name' }).fill('Goods door');
   await dropNextResponse(page, 'POST', '/staff/catalog');
   await tapButton(page, 'Add to catalogue');
   await expect(page.getByRole('alert')).toBeVisible();
 
   await tapButton(page, 'Add to catalogue');
 
-  await expect(page.getByRole('button', { name: /^Move .*\(copy\)$/ })).toHaveCount(1);
+  await expect(page.getByRole('button', { name: 'Move Goods door' })).toHaveCount(1);
 });
 
 test("a project's picture follows a change of its wall's appearance", async ({ page }) => {

@@ -1,5 +1,5 @@
 import { type ReactNode, type RefObject, useEffect, useRef } from 'react';
-import { Keyboard, ScrollView, type ScrollViewProps, TextInput, type View } from 'react-native';
+import { Keyboard, ScrollView, type ScrollViewProps, StyleSheet, TextInput, View } from 'react-native';
 
 import { ErrorScroller } from './ErrorScroller';
 
@@ -7,7 +7,7 @@ import { ErrorScroller } from './ErrorScroller';
 const MARGIN_ABOVE_INPUT_POINTS = 48;
 
 /** For a form whose container shrinks above the keyboard: iOS does not scroll the focused input back into view. */
-export function FormScrollView(props: ScrollViewProps): ReactNode {
+export function FormScrollView({ contentContainerStyle, children, ...props }: ScrollViewProps): ReactNode {
   const scrollViewRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null) as RefObject<View>;
 
@@ -25,10 +25,16 @@ export function FormScrollView(props: ScrollViewProps): ReactNode {
     <ErrorScroller scrollViewRef={scrollViewRef} contentRef={contentRef}>
       <ScrollView
         ref={scrollViewRef}
-        innerViewRef={contentRef}
+        contentContainerStyle={styles.container}
         keyboardShouldPersistTaps="handled"
         {...props}
-      />
+      >
+        <View ref={contentRef} collapsable={false} style={contentContainerStyle}>
+          {children}
+        </View>
+      </ScrollView>
     </ErrorScroller>
   );
 }
+
+const styles = StyleSheet.create({ container: { flexGrow: 1 } });
