@@ -1,7 +1,8 @@
 import { type ReactNode, useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { ListRow } from '@/components/ui/ListRow';
+import { Button } from '@/components/ui/Button';
+import { spacing } from '@/config/theme';
 import { useDeferredAction } from '@/hooks/ui/useDeferredAction';
 
 import { AboutSheet } from './AboutSheet';
@@ -11,8 +12,8 @@ import { RenameMaterialDialog } from './RenameMaterialDialog';
 import { ScaledSwatch } from './ScaledSwatch';
 import type { MaterialModalProps } from './types';
 
-const DESCRIPTION =
-  'Your own sample, for any of your projects. Others see it only in a design that you send them.';
+const DESCRIPTION = 'Your own sample. Others see it only in a design that you send.';
+const BUTTON_PROPS = { variant: 'outlined', isCompact: true } as const;
 
 type DialogName = 'rename' | 'remove';
 
@@ -37,9 +38,21 @@ export function OwnMaterialSheet({ material, isVisible, onClose }: MaterialModal
         onDismissed={runDeferredAction}
       >
         <FactList option={material} />
-        <View>
-          <ListRow title="Rename" icon="pencil-outline" onPress={() => openDialog('rename')} />
-          <ListRow title="Remove" icon="trash-outline" isDestructive onPress={() => openDialog('remove')} />
+        <View style={styles.buttons}>
+          <Button
+            {...BUTTON_PROPS}
+            label="Rename"
+            icon="create-outline"
+            onPress={() => openDialog('rename')}
+            style={styles.button}
+          />
+          <Button
+            {...BUTTON_PROPS}
+            label="Remove"
+            icon="trash-outline"
+            onPress={() => openDialog('remove')}
+            style={styles.button}
+          />
         </View>
       </AboutSheet>
       <RenameMaterialDialog {...dialogProps} isVisible={visibleDialog === 'rename'} />
@@ -47,3 +60,8 @@ export function OwnMaterialSheet({ material, isVisible, onClose }: MaterialModal
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
+  button: { flexGrow: 1 },
+});

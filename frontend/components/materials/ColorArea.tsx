@@ -1,8 +1,8 @@
 import type { HsvColor } from 'colord';
+import clamp from 'lodash/clamp';
 import { type PropsWithChildren, type ReactNode, useState } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import clamp from 'lodash/clamp';
 
 import { radii } from '@/config/theme';
 import { createThemedStyles } from '@/hooks/ui/createThemedStyles';

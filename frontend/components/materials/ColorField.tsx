@@ -3,6 +3,7 @@ import { useFormContext } from 'react-hook-form';
 import { View } from 'react-native';
 
 import { FormTextField } from '@/components/ui/FormTextField';
+import { useIsLargeText } from '@/components/ui/useIsLargeText';
 import { radii, spacing } from '@/config/theme';
 import { createThemedStyles } from '@/hooks/ui/createThemedStyles';
 import { useFontScale } from '@/hooks/ui/useFontScale';
@@ -15,11 +16,12 @@ const CODE_WIDTH_POINTS = 124;
 export function ColorField({ color }: { color: string }): ReactNode {
   const styles = useStyles();
   const codeWidth = CODE_WIDTH_POINTS * useFontScale();
+  const isLargeText = useIsLargeText();
   const { control, setValue } = useFormContext<{ baseColor: string }>();
 
   return (
     <View style={styles.row}>
-      <View style={styles.picker}>
+      <View style={[styles.picker, isLargeText && styles.stackedPicker]}>
         <ColorPicker
           value={color}
           onChange={(newColor) =>
@@ -45,6 +47,8 @@ export function ColorField({ color }: { color: string }): ReactNode {
 const useStyles = createThemedStyles((colors) => ({
   row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.lg },
   picker: { flexGrow: 100, flexBasis: 140 },
+  // The picker captures drags, so a strip beside it stays free for scrolling.
+  stackedPicker: { maxWidth: '75%' },
   code: { flexGrow: 1, gap: spacing.sm },
   swatch: { height: 44, borderRadius: radii.control, borderWidth: 1, borderColor: colors.divider },
 }));

@@ -12,7 +12,7 @@ import {
 import { useStableValue } from '@/hooks/ui/useStableValue';
 
 const VIEWS = {
-  wall: { preset: 'corner', zoom: 2.9, centerHeightMm: 850 },
+  wall: { preset: 'corner', zoom: 3.3, centerHeightMm: 850 },
   floor: { preset: 'floor', zoom: 1 },
 } as const;
 

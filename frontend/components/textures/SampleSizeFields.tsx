@@ -18,13 +18,13 @@ export function SampleSizeFields({ preparation }: { preparation: TexturePreparat
 
   return (
     <FieldRow minFieldWidth={MIN_FIELD_WIDTHS_POINTS[units]}>
-      <FormLengthField control={control} name="sampleWidthMm" label="Real width" annotation="Top edge" />
+      <FormLengthField control={control} name="sampleWidthMm" label="Real width" />
       <FormLengthField
         control={control}
         name="sampleHeightMm"
         label="Height"
         annotation={
-          texture && isHeightEstimated ? `About ${formatLength(texture.sampleHeightMm, units)}` : 'Optional'
+          texture && isHeightEstimated ? `≈ ${formatLength(texture.sampleHeightMm, units)}` : 'Optional'
         }
       />
     </FieldRow>

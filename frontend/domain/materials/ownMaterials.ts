@@ -1,5 +1,5 @@
-import difference from 'lodash/difference';
 import compact from 'lodash/compact';
+import difference from 'lodash/difference';
 import uniq from 'lodash/uniq';
 
 import { WALL_OPTION_FIELDS } from '@/domain/design/walls';

@@ -17,10 +17,12 @@ import {
 } from '@/domain/materials/materialForm';
 import type { MaterialAppearance, MaterialTarget } from '@/domain/materials/materialPreview';
 import { listOwnMaterials } from '@/domain/materials/ownMaterials';
+import { useImageLoader } from '@/hooks/images/useImageLoader';
 import { useProjectActions } from '@/hooks/projects/useProjects';
 import { type TexturePreparation, useTexturePreparation } from '@/hooks/textures/useTexturePreparation';
 import { useLastDefined } from '@/hooks/ui/useLastDefined';
 import { createMaterial } from '@/services/materials';
+import { createErrorLogger } from '@/utils/logger';
 
 import { useMaterialMutation } from './useMaterialMutation';
 
@@ -41,6 +43,7 @@ export interface MaterialDraft {
 /** A new own material, from a photo or a plain color. */
 export function useMaterialDraft({ project, catalog, surface, walls }: MaterialTarget): MaterialDraft {
   const { editProject } = useProjectActions();
+  const loadImage = useImageLoader();
   // A retry repeats the id, so a material whose response was lost is not created twice.
   const [id] = useState(() => randomUUID());
   const [source, setSource] = useState<MaterialSource>('photo');
@@ -65,7 +68,12 @@ export function useMaterialDraft({ project, catalog, surface, walls }: MaterialT
     const textureValues = isPhoto
       ? pick(await preparation.fetchTexture(), 'textureFileId', 'textureWidthMm', 'repeatMode')
       : { textureFileId: null, baseColor };
-    return createMaterial(client, { id, surface, name, code, material, ...textureValues });
+    const option = await createMaterial(client, { id, surface, name, code, material, ...textureValues });
+    // The material must work offline as soon as it is saved. The prefetch repeats a download that fails here.
+    await Promise.all([loadImage(option.textureFileId), loadImage(option.thumbnailFileId)]).catch(
+      createErrorLogger('Material image download'),
+    );
+    return option;
   });
 
   async function saveMaterial(onSaved: () => void): Promise<void> {

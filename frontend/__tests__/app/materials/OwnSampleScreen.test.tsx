@@ -99,7 +99,7 @@ describe('a photographed sample', () => {
     expect(screen.getByText(/Try again in 40 seconds/)).toBeOnTheScreen();
     await pressButton('Update preview');
 
-    expect(screen.getByText('About 400 mm')).toBeOnTheScreen();
+    expect(screen.getByText('≈ 400 mm')).toBeOnTheScreen();
   });
 
   test('keeps its name when the account has too many samples', async () => {

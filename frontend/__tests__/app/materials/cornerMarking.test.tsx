@@ -25,8 +25,14 @@ test('a drag beside a corner moves that corner by the same distance', async () =
   expect(listTextureRequests()[0].corners[1]).toEqual([0.875, 0.125]);
 });
 
-test('the functions that a drag calls on the UI thread are worklets', () => {
-  expect([findNearestCorner, moveCorner].map(isWorkletFunction)).toEqual([true, true]);
+test('the functions that a drag calls on the UI thread are worklets', async () => {
+  await renderOwnSample();
+  await pickPhoto();
+
+  const { onBegin, onChange, onEnd, onFinalize } = getByGestureTestId('corner-drag').handlers;
+
+  const functions = [onBegin, onChange, onEnd, onFinalize, findNearestCorner, moveCorner];
+  expect(functions.map(isWorkletFunction)).not.toContain(false);
 });
 
 test('a corner can be selected and moved with buttons', async () => {
