@@ -11,7 +11,12 @@ import { layoutStyles } from '@/components/ui/layoutStyles';
 import { spacing } from '@/config/theme';
 import { SURFACE_LABELS } from '@/domain/design/designLabels';
 import { buildSelectionChanges, getSelectedOptionId, listActiveOptions } from '@/domain/design/wizardSteps';
-import { canAddMaterial, isMaterialSurface, MATERIAL_LIMIT_MESSAGE } from '@/domain/materials/ownMaterials';
+import {
+  canAddMaterial,
+  isMaterialSurface,
+  MATERIAL_LIMIT_MESSAGE,
+  omitOlderMaterials,
+} from '@/domain/materials/ownMaterials';
 import type { EditableProject } from '@/domain/projects/projectFields';
 import { listPrintIds } from '@/domain/projects/projectPrints';
 import type { WallTarget } from '@/hooks/design/useWallTarget';
@@ -57,9 +62,12 @@ export function OptionPicker({
   const [about, setAbout] = useState({ optionId: '', isVisible: false });
   // Staff can retire the last option of a category while it is chosen.
   const category = categories.find((name) => name === chosenCategory);
-  const visibleOptions = options.filter((option) => category === undefined || option.category === category);
 
   const selectedId = getSelectedOptionId(project, surface, wallTarget.walls);
+  const visibleOptions =
+    category === undefined
+      ? omitOlderMaterials(options, selectedId)
+      : options.filter((option) => option.category === category);
   const hasPrintTile = surface === 'ceiling' && listPrintIds(project).length > 0;
   const hasSampleTile = isMaterialSurface(surface);
   const leadingTileCount = hasPrintTile || hasSampleTile ? 1 : 0;

@@ -6,6 +6,7 @@ import { WALL_OPTION_FIELDS } from '@/domain/design/walls';
 import type { Catalog, CatalogOption, NewMaterial, Project, Surface } from '@/types/api';
 
 const MAX_MATERIAL_COUNT = 200;
+const RECENT_MATERIAL_COUNT = 8;
 const MATERIAL_FIELDS = [...WALL_OPTION_FIELDS, 'floorOptionId'] as const;
 
 export const MATERIAL_LIMIT_MESSAGE = `You've reached the limit of ${MAX_MATERIAL_COUNT} samples. Remove one you no longer need.`;
@@ -23,6 +24,15 @@ export function isOwnMaterial(option: CatalogOption): boolean {
 /** Lists the materials that have not been removed, newest first. */
 export function listOwnMaterials(catalog: Catalog): CatalogOption[] {
   return catalog.options.filter((option) => isOwnMaterial(option) && option.active).reverse();
+}
+
+/** Keeps the first own materials of `options` and the selected one. More would push the catalog out of reach. */
+export function omitOlderMaterials(options: CatalogOption[], selectedId: string | null): CatalogOption[] {
+  const olderMaterials = options.filter(isOwnMaterial).slice(RECENT_MATERIAL_COUNT);
+  return difference(
+    options,
+    olderMaterials.filter(({ id }) => id !== selectedId),
+  );
 }
 
 export function canAddMaterial(catalog: Catalog): boolean {

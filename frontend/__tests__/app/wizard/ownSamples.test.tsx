@@ -31,6 +31,16 @@ test('the limit of 200 samples is reported before a photo is taken', async () =>
   expect(navigation.getCurrentRoute().name).toBe('Wizard');
 });
 
+test('"All" lists the eight newest samples and the selected one, and "Own samples" lists every one', async () => {
+  const materials = Array.from({ length: 12 }, (_, index) => buildMaterial({ id: `own-${index}` }));
+  await renderWizard({ ...WALLS_STEP, wallOptionId: 'own-0' }, materials);
+  expect(screen.getAllByRole('radio', { name: 'Lobby marble' })).toHaveLength(9);
+
+  await chooseOption('Own samples');
+
+  expect(screen.getAllByRole('radio', { name: 'Lobby marble' })).toHaveLength(12);
+});
+
 test('a sample is renamed without being selected', async () => {
   await renderWizard(WALLS_STEP, [buildMaterial()]);
 
