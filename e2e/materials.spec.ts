@@ -8,7 +8,7 @@ import { openWallsStep, pickSamplePhoto } from './support/materials';
 import { disconnectApi, dropNextResponse } from './support/network';
 import { exportPdf } from './support/pdf';
 import { signIn } from './support/signIn';
-import { expectStep, openProject, tapButton } from './support/wizard';
+import { openProject, tapButton } from './support/wizard';
 
 test('a photographed sample is saved once, and is in the cabin and the PDF after an offline start', async ({
   page,
@@ -30,10 +30,10 @@ test('a photographed sample is saved once, and is in the cabin and the PDF after
   await disconnectApi(page);
   await page.reload();
   await openProject(page, 'Harbour Hotel');
-  await page.getByRole('button', { name: /^Edit step.*Walls/ }).click();
-  await expectStep(page, 'Walls');
+  await page.getByRole('tab', { name: 'Walls' }).click();
   const offlinePixels = await captureCabinPixels(page);
-  await tapButton(page, 'Close');
+  await page.getByRole('tab', { name: 'Floors' }).click();
+  await tapButton(page, 'Finish');
   const pdf = await exportPdf(page);
 
   const { items } = await sendApiRequest<{ items: CatalogOption[] }>(session, 'GET', '/materials');
