@@ -21,6 +21,9 @@ jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').
 jest.mock('@/utils/logger', () => ({ logError: () => {}, createErrorLogger: () => () => {} }));
 jest.mock('expo-font', () => ({ isLoaded: () => true, useFonts: () => [true, null] }));
 
+// Its timer would update state outside `act` in every screen test.
+jest.mock('@/components/ui/DoubleTapGuard', () => ({ DoubleTapGuard: () => null }));
+
 // FlashList renders no rows until it has measured a viewport.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),

@@ -1,7 +1,6 @@
-import { useIsFocused } from '@react-navigation/native';
-import { type ReactNode, useEffect } from 'react';
-import { StyleSheet } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+import { useFocusEffect } from '@react-navigation/native';
+import { type ReactNode, useCallback, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 // Slightly above Android's double-tap timeout of 300 ms.
 const GUARD_DURATION_MS = 350;
@@ -11,14 +10,18 @@ const GUARD_DURATION_MS = 350;
  * double tap would otherwise press the button that has replaced the first one under the finger.
  */
 export function DoubleTapGuard(): ReactNode {
-  const isFocused = useIsFocused();
-  const isBlocking = useSharedValue(true);
-  const displayStyle = useAnimatedStyle(() => ({ display: isBlocking.get() ? 'flex' : 'none' }));
+  // React state, because Reanimated can revert a style to its initial value, which would block for good.
+  const [isBlocking, setIsBlocking] = useState(true);
 
-  useEffect(() => {
-    const timeout = setTimeout(() => isBlocking.set(!isFocused), GUARD_DURATION_MS);
-    return () => clearTimeout(timeout);
-  }, [isBlocking, isFocused]);
+  useFocusEffect(
+    useCallback(() => {
+      const timeout = setTimeout(() => setIsBlocking(false), GUARD_DURATION_MS);
+      return () => {
+        clearTimeout(timeout);
+        setIsBlocking(true);
+      };
+    }, []),
+  );
 
-  return <Animated.View collapsable={false} style={[StyleSheet.absoluteFill, displayStyle]} />;
+  return isBlocking && <View testID="double-tap-guard" collapsable={false} style={StyleSheet.absoluteFill} />;
 }

@@ -11,7 +11,12 @@ export function WizardBody({ children }: PropsWithChildren): ReactNode {
     return children;
   }
   return (
-    <ScrollView bounces={false} contentContainerStyle={styles.content}>
+    <ScrollView
+      bounces={false}
+      // A scroll view also intercepts the first tap in a dialog that one of its descendants renders.
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+    >
       {children}
     </ScrollView>
   );
