@@ -1,7 +1,7 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { hideAsync as hideSplashScreen } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
-import { type ReactNode, useMemo } from 'react';
+import type { ReactNode } from 'react';
 
 import { SyncNotices } from '@/components/projects/SyncNotices';
 import { AccountProvider } from '@/contexts/AccountContext';
@@ -23,10 +23,8 @@ export function RootNavigator(): ReactNode {
   const areFontsReady = useAreFontsReady();
   useNativeTheme();
 
-  const navigationTheme = useMemo(() => {
-    const baseTheme = isDark ? DarkTheme : DefaultTheme;
-    return { ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } };
-  }, [colors, isDark]);
+  const baseTheme = isDark ? DarkTheme : DefaultTheme;
+  const navigationTheme = { ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } };
 
   if (session.status === 'loading' || !preferences.isLoaded || !areFontsReady) {
     return null;

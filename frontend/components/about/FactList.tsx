@@ -1,7 +1,7 @@
-import { Fragment, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Divider } from '@/components/ui/Divider';
+import { DividedRows } from '@/components/ui/DividedRows';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { radii, spacing } from '@/config/theme';
@@ -39,10 +39,9 @@ export function FactList({ option }: { option: CatalogOption }): ReactNode {
   }
   return (
     <View>
-      {facts.map(({ field, label, value }, index) => (
-        <Fragment key={field}>
-          {index > 0 && <Divider />}
-          <View accessible style={styles.row}>
+      <DividedRows>
+        {facts.map(({ field, label, value }) => (
+          <View key={field} accessible style={styles.row}>
             <View style={styles.cell}>
               <Icon name={FACT_ICONS[field]} color="onSurfaceMuted" />
               <Text variant="caption" color="onSurfaceVariant" style={styles.text}>
@@ -56,8 +55,8 @@ export function FactList({ option }: { option: CatalogOption }): ReactNode {
               </Text>
             </View>
           </View>
-        </Fragment>
-      ))}
+        ))}
+      </DividedRows>
     </View>
   );
 }

@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { StoredImage } from '@/components/media/StoredImage';
 import { layoutStyles } from '@/components/ui/layoutStyles';
-import { Text } from '@/components/ui/Text';
-import { MAX_OVERLAY_FONT_SCALE, radii, spacing } from '@/config/theme';
+import { OverlayLabel } from '@/components/ui/OverlayLabel';
+import { radii, spacing } from '@/config/theme';
 import { usePreferences } from '@/contexts/PreferencesContext';
 import { formatLength } from '@/domain/cabin/lengths';
 import { computeScaleBar } from '@/domain/materials/swatchScale';
@@ -40,9 +40,7 @@ export function ScaledSwatch({ source }: { source: DoorFinish & { isPlainColor?:
           <View style={[styles.bar, { width: bar.widthPoints }]}>
             <View style={styles.line} />
           </View>
-          <Text variant="captionStrong" color="onOverlay" maxFontSizeMultiplier={MAX_OVERLAY_FONT_SCALE}>
-            {formatLength(bar.lengthMm, units)}
-          </Text>
+          <OverlayLabel variant="captionStrong">{formatLength(bar.lengthMm, units)}</OverlayLabel>
         </View>
       )}
     </View>

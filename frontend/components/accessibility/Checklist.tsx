@@ -1,8 +1,9 @@
-import { Fragment, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Badge } from '@/components/ui/Badge';
-import { Divider } from '@/components/ui/Divider';
+import { DividedRows } from '@/components/ui/DividedRows';
+import { SectionHeader } from '@/components/ui/SectionHeader';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/config/theme';
@@ -28,10 +29,7 @@ export function Checklist({ title, design, onChange }: ChecklistProps & { title:
 
   return (
     <View>
-      <View style={styles.header}>
-        <Text role="heading" aria-level={2} variant="subtitle">
-          {title}
-        </Text>
+      <SectionHeader title={title} style={styles.header}>
         {onChange ? (
           <SegmentedControl
             label="Accessibility standard"
@@ -43,13 +41,12 @@ export function Checklist({ title, design, onChange }: ChecklistProps & { title:
         ) : (
           <Badge label={standardName} tone="neutral" />
         )}
-      </View>
-      {items.map((item, index) => (
-        <Fragment key={item.label}>
-          {index > 0 && <Divider />}
-          <ChecklistRow item={item} onFix={onChange} />
-        </Fragment>
-      ))}
+      </SectionHeader>
+      <DividedRows>
+        {items.map((item) => (
+          <ChecklistRow key={item.label} item={item} onFix={onChange} />
+        ))}
+      </DividedRows>
       <Text variant="caption" color="onSurfaceMuted">
         {ACCESSIBILITY_DISCLAIMER}
       </Text>
@@ -57,13 +54,4 @@ export function Checklist({ title, design, onChange }: ChecklistProps & { title:
   );
 }
 
-const styles = StyleSheet.create({
-  header: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: spacing.xs,
-    marginBottom: spacing.xs,
-  },
-});
+const styles = StyleSheet.create({ header: { marginBottom: spacing.xs } });

@@ -49,11 +49,7 @@ export function LiveCabin({
   );
   const status = useLiveView(gl, state, onFailure, viewRef);
   const { gesture, accessibilityProps } = useCabinGestures(viewRef, gestureOptions);
-  const description = useMemo(
-    () =>
-      `${describeDesign(design)} Lights ${design.lightsOn ? 'on' : 'off'}, doors ${isDoorOpen ? 'open' : 'closed'}.`,
-    [design, isDoorOpen],
-  );
+  const description = `${describeDesign(design)} Lights ${design.lightsOn ? 'on' : 'off'}, doors ${isDoorOpen ? 'open' : 'closed'}.`;
 
   return (
     <GestureDetector gesture={gesture}>

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
-import { Text } from '@/components/ui/Text';
-import { MAX_OVERLAY_FONT_SCALE, radii, spacing } from '@/config/theme';
+import { OverlayLabel } from '@/components/ui/OverlayLabel';
+import { radii, spacing } from '@/config/theme';
 import { useFailedImageIds } from '@/hooks/images/useStoredImage';
 import { createThemedStyles } from '@/hooks/ui/createThemedStyles';
 import { listTextureFileIds } from '@/scene/listTextureFileIds';
@@ -22,14 +22,9 @@ export function MissingTextureNotice({ design }: { design: CabinDesign }): React
     <View style={styles.overlay}>
       <View role="status" aria-live="polite" style={styles.notice}>
         <Icon name="cloud-offline-outline" size={18} color="onOverlay" />
-        <Text
-          variant="captionStrong"
-          color="onOverlay"
-          maxFontSizeMultiplier={MAX_OVERLAY_FONT_SCALE}
-          style={styles.message}
-        >
+        <OverlayLabel variant="captionStrong" style={styles.message}>
           {isOnlyPrintMissing ? "Your print hasn't loaded yet" : "Some finishes haven't loaded yet"}
-        </Text>
+        </OverlayLabel>
       </View>
     </View>
   );

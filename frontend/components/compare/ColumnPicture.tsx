@@ -2,14 +2,15 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { CabinSnapshot } from '@/components/cabin/CabinSnapshot';
-import { Icon } from '@/components/ui/Icon';
 import { layoutStyles } from '@/components/ui/layoutStyles';
-import { Text } from '@/components/ui/Text';
-import { Touchable } from '@/components/ui/Touchable';
+import { OverlayLabel } from '@/components/ui/OverlayLabel';
+import { RemoveButton } from '@/components/ui/RemoveButton';
 import { COMPARISON_VIEW } from '@/config/graphics';
-import { MAX_OVERLAY_FONT_SCALE, radii, sizes } from '@/config/theme';
+import { radii, spacing } from '@/config/theme';
 import type { ComparedProject } from '@/hooks/documents/useProposalExport';
 import { createThemedStyles } from '@/hooks/ui/createThemedStyles';
+
+const DISC_SIZE_POINTS = 28;
 
 interface ColumnPictureProps {
   column: ComparedProject;
@@ -29,23 +30,15 @@ export function ColumnPicture({ column, number, onRemove }: ColumnPictureProps):
         pixelSize={COMPARISON_VIEW}
         style={styles.snapshot}
       />
-      <View style={styles.corner}>
-        <View style={styles.disc}>
-          <Text variant="captionStrong" color="onOverlay" maxFontSizeMultiplier={MAX_OVERLAY_FONT_SCALE}>
-            {number}
-          </Text>
-        </View>
+      <View style={styles.disc}>
+        <OverlayLabel variant="captionStrong">{number}</OverlayLabel>
       </View>
       {onRemove && (
-        <Touchable
-          aria-label={`Remove ${column.projectName} from the comparison`}
+        <RemoveButton
+          label={`Remove ${column.projectName} from the comparison`}
+          size={DISC_SIZE_POINTS}
           onPress={onRemove}
-          style={[styles.corner, styles.endCorner]}
-        >
-          <View style={styles.disc}>
-            <Icon name="close" size={16} color="onOverlay" />
-          </View>
-        </Touchable>
+        />
       )}
     </View>
   );
@@ -53,17 +46,12 @@ export function ColumnPicture({ column, number, onRemove }: ColumnPictureProps):
 
 const useStyles = createThemedStyles((colors) => ({
   snapshot: { aspectRatio: COMPARISON_VIEW.width / COMPARISON_VIEW.height, borderRadius: radii.control },
-  corner: {
-    position: 'absolute',
-    width: sizes.touchTarget,
-    height: sizes.touchTarget,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
-  endCorner: { end: 0 },
   disc: {
-    width: 28,
-    height: 28,
+    position: 'absolute',
+    top: spacing.sm,
+    left: spacing.sm,
+    width: DISC_SIZE_POINTS,
+    height: DISC_SIZE_POINTS,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.full,

@@ -10,10 +10,9 @@ import { Footer } from '@/components/ui/Footer';
 import { IconButton } from '@/components/ui/IconButton';
 import { layoutStyles } from '@/components/ui/layoutStyles';
 import { Screen } from '@/components/ui/Screen';
-import { ScreenHeader } from '@/components/ui/ScreenHeader';
-import { Text } from '@/components/ui/Text';
+import { HeaderSubtitle, ScreenHeader } from '@/components/ui/ScreenHeader';
 import { useIsLargeText } from '@/components/ui/useIsLargeText';
-import { MAX_HEADER_FONT_SCALE, spacing } from '@/config/theme';
+import { spacing } from '@/config/theme';
 import { usePreferences } from '@/contexts/PreferencesContext';
 import {
   compareDesigns,
@@ -59,16 +58,7 @@ export function Comparison({ columns }: { columns: ComparedProject[] }): ReactNo
         title="Compare"
         subtitle={
           commonSize &&
-          !isStacked && (
-            <Text
-              variant="caption"
-              color="onSurfaceMuted"
-              align="center"
-              maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
-            >
-              {`${isFull ? 'All' : 'Both'} ${commonSize}`}
-            </Text>
-          )
+          !isStacked && <HeaderSubtitle>{`${isFull ? 'All' : 'Both'} ${commonSize}`}</HeaderSubtitle>
         }
         action={
           !isFull && (

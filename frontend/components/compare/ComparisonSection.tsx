@@ -6,6 +6,7 @@ import { SurfaceSwatch } from '@/components/summary/SurfaceSwatch';
 import { ValueRow } from '@/components/summary/ValueRow';
 import { Card } from '@/components/ui/Card';
 import { layoutStyles } from '@/components/ui/layoutStyles';
+import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Text } from '@/components/ui/Text';
 import { useIsLargeText } from '@/components/ui/useIsLargeText';
 import { radii, spacing } from '@/config/theme';
@@ -77,9 +78,7 @@ export function ComparisonSection({ title, rows, columns }: ComparisonSectionPro
   return (
     rows.length > 0 && (
       <Card style={styles.card}>
-        <Text role="heading" aria-level={2} variant="subtitle">
-          {title}
-        </Text>
+        <SectionHeader title={title} />
         {rows.map((row) =>
           row.isDifferent ? (
             <DifferentRow key={row.label} row={row} columns={columns} />

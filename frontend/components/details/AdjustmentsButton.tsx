@@ -1,13 +1,14 @@
 import uniq from 'lodash/uniq';
-import { type ReactNode, useEffect, useState } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { type ReactNode, useState } from 'react';
 
 import { Sheet } from '@/components/ui/modals/Sheet';
+import { OverlayLabel } from '@/components/ui/OverlayLabel';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { MAX_OVERLAY_FONT_SCALE, radii, spacing } from '@/config/theme';
+import { radii, spacing } from '@/config/theme';
 import type { Adjustment } from '@/domain/cabinLayout/types';
 import { createThemedStyles } from '@/hooks/ui/createThemedStyles';
+import { useAnnouncement } from '@/hooks/ui/useAnnouncement';
 
 import { AdjustmentList } from './AdjustmentList';
 
@@ -24,19 +25,13 @@ export function AdjustmentsButton({ adjustments }: { adjustments: Adjustment[] }
   const [isOpen, setIsOpen] = useState(false);
   const summary = `Adjusted to fit: ${uniq(adjustments.map(({ part }) => PART_NAMES[part])).join(', ')}.`;
 
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(summary);
-  }, [summary]);
+  useAnnouncement(summary);
 
   return (
     <>
       <Touchable onPress={() => setIsOpen(true)} style={styles.note}>
-        <Text variant="caption" color="onOverlay" maxFontSizeMultiplier={MAX_OVERLAY_FONT_SCALE}>
-          {summary}
-        </Text>
-        <Text variant="label" color="lamp" maxFontSizeMultiplier={MAX_OVERLAY_FONT_SCALE}>
-          See why
-        </Text>
+        <OverlayLabel variant="caption">{summary}</OverlayLabel>
+        <OverlayLabel color="lamp">See why</OverlayLabel>
       </Touchable>
       <Sheet title="Adjusted to fit" isVisible={isOpen} onClose={() => setIsOpen(false)}>
         <AdjustmentList adjustments={adjustments} />

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { TileField } from '@/components/details/TileField';
+import { TileField } from '@/components/ui/TileField';
 import { useIsNarrowWindow } from '@/components/ui/useIsNarrowWindow';
 import { KIND_CHOICES, type MaterialKind } from '@/domain/materials/materialForm';
 import type { MaterialAppearance } from '@/domain/materials/materialPreview';

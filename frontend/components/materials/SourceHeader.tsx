@@ -3,10 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { layoutStyles } from '@/components/ui/layoutStyles';
-import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { HeaderSubtitle, ScreenHeader } from '@/components/ui/ScreenHeader';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
-import { Text } from '@/components/ui/Text';
-import { MAX_HEADER_FONT_SCALE, spacing } from '@/config/theme';
+import { spacing } from '@/config/theme';
 import type { MaterialSource } from '@/domain/materials/materialForm';
 import type { Choice } from '@/types/choice';
 
@@ -23,16 +22,7 @@ interface SourceHeaderProps {
 export function SourceHeader({ source, onChange }: SourceHeaderProps): ReactNode {
   // A small phone has no room for the switch above a field, the footer and the keyboard.
   const isKeyboardVisible = useKeyboardState(({ isVisible }) => isVisible);
-  const subtitle = source === 'photo' && (
-    <Text
-      variant="caption"
-      color="onSurfaceMuted"
-      align="center"
-      maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
-    >
-      Step 1 of 2
-    </Text>
-  );
+  const subtitle = source === 'photo' && <HeaderSubtitle>Step 1 of 2</HeaderSubtitle>;
 
   return (
     <>

@@ -1,11 +1,11 @@
 import { openSettings } from 'expo-linking';
-import { type ReactNode, useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import type { ReactNode } from 'react';
 
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import type { IconName } from '@/components/ui/Icon';
 import { describeImageProblem } from '@/domain/images/imageMessages';
+import { useAnnouncement } from '@/hooks/ui/useAnnouncement';
 import type { ImageProblem } from '@/types/images';
 
 /** These problems concern the phone's state rather than the file, and are shown as warnings. */
@@ -18,9 +18,7 @@ export function ImageProblemNotice({ problem }: { problem: ImageProblem }): Reac
   const { title, message } = describeImageProblem(problem);
   const warningIcon = WARNING_ICONS[problem.code];
 
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(`${title}. ${message}`);
-  }, [title, message]);
+  useAnnouncement(`${title}. ${message}`);
 
   return (
     <>

@@ -1,5 +1,5 @@
 import { Image, type ImageContentFit } from 'expo-image';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { useStoredImage } from '@/hooks/images/useStoredImage';
@@ -18,7 +18,7 @@ interface StoredImageProps {
  * Displays a server file through the account's file cache. expo-image's own requests would bypass the token
  * refresh, and its disk cache is shared between accounts.
  */
-export const StoredImage = memo(function StoredImage({
+export function StoredImage({
   fileId,
   style,
   contentFit = 'cover',
@@ -51,7 +51,7 @@ export const StoredImage = memo(function StoredImage({
       )}
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   frame: { overflow: 'hidden' },

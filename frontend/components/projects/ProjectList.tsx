@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, type ReactNode, useCallback, useEffect, useRef, useState } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
 import { type RefreshControlProps, StyleSheet, View } from 'react-native';
 
 import type { SheetAction } from '@/components/ui/modals/ActionSheet';
@@ -36,10 +36,10 @@ export function ProjectList({ projects, refreshControl, onCreate }: ProjectListP
   // Search results, a new copy and a renamed project all appear at the top.
   useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [query, newestProjectId]);
 
-  const openMenu = useCallback((project: Project) => {
+  function openMenu(project: Project): void {
     setMenuProjectId(project.id);
     setIsMenuVisible(true);
-  }, []);
+  }
 
   function listRowActions(project: Project): SheetAction[] {
     const params = { projectId: project.id };

@@ -1,5 +1,5 @@
 import compact from 'lodash/compact';
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ProjectThumbnail } from '@/components/cabin/ProjectThumbnail';
@@ -100,11 +100,7 @@ function ProjectOverview({ project }: { project: Project }): ReactNode {
   );
 }
 
-export const ProjectRow = memo(function ProjectRow({
-  project,
-  isExporting,
-  onOpenMenu,
-}: ProjectRowProps): ReactNode {
+export function ProjectRow({ project, isExporting, onOpenMenu }: ProjectRowProps): ReactNode {
   const { openProject } = useProjectNavigation();
 
   return (
@@ -122,7 +118,7 @@ export const ProjectRow = memo(function ProjectRow({
       />
     </View>
   );
-});
+}
 
 export function ProjectRowSkeleton(): ReactNode {
   return (

@@ -1,11 +1,12 @@
-import { type ReactNode, useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
 import { FloatingBanner } from '@/components/ui/FloatingBanner';
 import { sizes, spacing } from '@/config/theme';
 import { useAccount } from '@/contexts/AccountContext';
+import { useAnnouncement } from '@/hooks/ui/useAnnouncement';
 
 /** Shows the oldest notice of unsaved changes above every screen, until the user dismisses it. */
 export function SyncNotices(): ReactNode {
@@ -14,11 +15,7 @@ export function SyncNotices(): ReactNode {
   const insets = useSafeAreaInsets();
   const [message] = messages;
 
-  useEffect(() => {
-    if (message) {
-      AccessibilityInfo.announceForAccessibility(message);
-    }
-  }, [message]);
+  useAnnouncement(message);
 
   if (!message) {
     return null;

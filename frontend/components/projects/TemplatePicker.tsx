@@ -1,11 +1,13 @@
 import range from 'lodash/range';
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { BlankCabinPictogram } from '@/components/pictograms/BlankCabinPictogram';
 import { Banner } from '@/components/ui/Banner';
+import { ChoiceScroller } from '@/components/ui/ChoiceScroller';
 import { Field } from '@/components/ui/Field';
-import { SelectableTile, TILE_INSET_POINTS } from '@/components/ui/SelectableTile';
+import { SelectableTile } from '@/components/ui/SelectableTile';
+import { RING_INSET_POINTS } from '@/components/ui/SelectionRing';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { radii, spacing } from '@/config/theme';
 import { useCatalog } from '@/hooks/catalog/useCatalog';
@@ -47,15 +49,7 @@ export function TemplatePicker({
           action={{ label: 'Retry', onPress: refresh }}
         />
       )}
-      <ScrollView
-        role="radiogroup"
-        aria-label={label}
-        horizontal
-        keyboardShouldPersistTaps="handled"
-        showsHorizontalScrollIndicator={false}
-        style={styles.scroller}
-        contentContainerStyle={styles.tiles}
-      >
+      <ChoiceScroller label={label} style={styles.scroller} contentContainerStyle={styles.tiles}>
         {hasBlankChoice && (
           <SelectableTile
             {...tileSize}
@@ -86,7 +80,7 @@ export function TemplatePicker({
             ))}
           </View>
         )}
-      </ScrollView>
+      </ChoiceScroller>
     </Field>
   );
 }
@@ -94,6 +88,6 @@ export function TemplatePicker({
 const styles = StyleSheet.create({
   scroller: { marginHorizontal: -spacing.xl },
   skeletons: { flexDirection: 'row', gap: spacing.xs },
-  skeleton: { flex: 1, margin: TILE_INSET_POINTS, borderRadius: radii.control },
-  tiles: { gap: spacing.xs, paddingHorizontal: spacing.xl - TILE_INSET_POINTS },
+  skeleton: { flex: 1, margin: RING_INSET_POINTS, borderRadius: radii.control },
+  tiles: { gap: spacing.xs, paddingHorizontal: spacing.xl - RING_INSET_POINTS },
 });

@@ -21,7 +21,7 @@ import { useRevision } from '@/hooks/revisions/useRevisions';
 import type { CabinDesign, LengthUnits } from '@/types/design';
 import type { DocumentContent } from '@/types/documentRecord';
 
-import { SectionHeading } from './SectionHeading';
+import { CardHeading } from './CardHeading';
 
 function CellSwatch({
   cell: { surface, swatch },
@@ -106,7 +106,7 @@ export function RevisionChanges({ content, previousRevisionId }: RevisionChanges
   return (
     changes.length > 0 && (
       <>
-        <SectionHeading
+        <CardHeading
           title={`Changed since revision ${previousRevision.letter}`}
           annotation={changes.length === 1 ? '1 change' : `${changes.length} changes`}
         />

@@ -20,10 +20,10 @@ import type { DocumentFormat } from '@/types/documents';
 import type { Revision } from '@/types/revisions';
 import { formatDate } from '@/utils/dates';
 
+import { CardHeading } from './CardHeading';
 import { RestoreDialog } from './RestoreDialog';
 import { RevisionChanges } from './RevisionChanges';
 import { RevisionDownloads } from './RevisionDownloads';
-import { SectionHeading } from './SectionHeading';
 
 interface RevisionViewProps {
   revision: Revision;
@@ -77,15 +77,15 @@ export function RevisionView({ revision, previousRevisionId }: RevisionViewProps
         {previousRevisionId !== undefined && (
           <RevisionChanges content={content} previousRevisionId={previousRevisionId} />
         )}
-        <SectionHeading title="Downloads" />
+        <CardHeading title="Downloads" />
         <RevisionDownloads
           printFileId={design.print?.fileId}
           isExporting={(format) => isExporting(format, revision.id)}
           onExport={exportRevision}
         />
-        <SectionHeading title="Full specification" annotation={`Reference ${record.reference}`} />
+        <CardHeading title="Full specification" annotation={`Reference ${record.reference}`} />
         <SummaryContent content={content} />
-        <SectionHeading title="Issued by" />
+        <CardHeading title="Issued by" />
         <ListGroup>
           <ListRow
             leading={<CompanyLogo fileId={company.logoFileId} />}

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { Fragment, type ReactNode, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SummaryCard } from '@/components/summary/SummaryCard';
-import { Divider } from '@/components/ui/Divider';
+import { DividedRows } from '@/components/ui/DividedRows';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { StaleDataBanner } from '@/components/ui/StaleDataBanner';
 import { TextButton } from '@/components/ui/TextButton';
@@ -37,12 +37,11 @@ export function RevisionsCard({ history, error, retry }: RevisionHistoryResult):
           <Skeleton style={styles.skeleton} />
         ))}
       <View style={styles.rows}>
-        {items.slice(0, rowCount).map((entry, index) => (
-          <Fragment key={entry.id}>
-            {index > 0 && <Divider />}
-            <RevisionRow entry={entry} items={items} />
-          </Fragment>
-        ))}
+        <DividedRows>
+          {items.slice(0, rowCount).map((entry) => (
+            <RevisionRow key={entry.id} entry={entry} items={items} />
+          ))}
+        </DividedRows>
         {items.length > rowCount && (
           <TextButton
             label="Show earlier revisions"

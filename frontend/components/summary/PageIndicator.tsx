@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Text } from '@/components/ui/Text';
+import { OverlayLabel } from '@/components/ui/OverlayLabel';
 import { Touchable } from '@/components/ui/Touchable';
-import { MAX_OVERLAY_FONT_SCALE, radii, sizes, spacing } from '@/config/theme';
+import { radii, sizes, spacing } from '@/config/theme';
 import { createThemedStyles } from '@/hooks/ui/createThemedStyles';
 
 interface PageIndicatorProps {
@@ -23,14 +23,9 @@ export function PageIndicator({ labels, pageIndex, onPress }: PageIndicatorProps
       style={styles.target}
     >
       <View style={styles.pill}>
-        <Text
-          variant="captionStrong"
-          color="onOverlay"
-          maxFontSizeMultiplier={MAX_OVERLAY_FONT_SCALE}
-          style={styles.label}
-        >
+        <OverlayLabel variant="captionStrong" style={styles.label}>
           {labels[pageIndex]}
-        </Text>
+        </OverlayLabel>
         {labels.map((label, index) => (
           <View key={label} style={[styles.dot, index === pageIndex && styles.selectedDot]} />
         ))}

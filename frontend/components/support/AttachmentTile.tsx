@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { ProgressBar } from '@/components/ui/ProgressBar';
+import { RemoveButton } from '@/components/ui/RemoveButton';
 import { Touchable } from '@/components/ui/Touchable';
 import { radii, sizes, spacing } from '@/config/theme';
 import type { Attachment } from '@/hooks/tickets/useAttachments';
@@ -49,27 +50,13 @@ export function AttachmentTile({
         </View>
       )}
       {hasFailed && (
-        <Touchable
-          aria-label={`Upload ${name} again`}
-          onPress={onRetry}
-          style={[styles.target, styles.retryTarget]}
-        >
-          <View style={[styles.badge, styles.retryBadge]}>
+        <Touchable aria-label={`Upload ${name} again`} onPress={onRetry} style={styles.retryTarget}>
+          <View style={styles.retryBadge}>
             <Icon name="refresh" size={20} color="onPrimary" />
           </View>
         </Touchable>
       )}
-      {isRemovable && (
-        <Touchable
-          aria-label={`Remove ${name}`}
-          onPress={onRemove}
-          style={[styles.target, styles.removeTarget]}
-        >
-          <View style={styles.badge}>
-            <Icon name="close" size={16} color="onOverlay" />
-          </View>
-        </Touchable>
-      )}
+      {isRemovable && <RemoveButton label={`Remove ${name}`} onPress={onRemove} />}
     </View>
   );
 }
@@ -85,9 +72,15 @@ const useStyles = createThemedStyles((colors) => ({
   },
   pendingImage: { opacity: 0.5 },
   progress: { margin: spacing.md, borderWidth: 1, borderColor: colors.onOverlay, borderRadius: radii.full },
-  target: { position: 'absolute', width: sizes.touchTarget, height: sizes.touchTarget, padding: 6 },
-  removeTarget: { top: 0, right: 0, alignItems: 'flex-end' },
-  retryTarget: { bottom: 0, left: 0, alignItems: 'flex-start', justifyContent: 'flex-end' },
-  badge: { padding: spacing.xs, borderRadius: radii.full, backgroundColor: colors.overlay },
-  retryBadge: { padding: 6, backgroundColor: colors.error },
+  retryTarget: {
+    position: 'absolute',
+    bottom: 0,
+    left: 0,
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    alignItems: 'flex-start',
+    justifyContent: 'flex-end',
+    padding: 6,
+  },
+  retryBadge: { padding: 6, borderRadius: radii.full, backgroundColor: colors.error },
 }));

@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
@@ -14,10 +14,7 @@ interface MessageBubbleProps {
   authorName: string | null;
 }
 
-export const MessageBubble = memo(function MessageBubble({
-  message,
-  authorName,
-}: MessageBubbleProps): ReactNode {
+export function MessageBubble({ message, authorName }: MessageBubbleProps): ReactNode {
   const styles = useStyles();
   const isOwn = authorName === null;
   const time = formatTime(message.createdAt);
@@ -35,7 +32,7 @@ export const MessageBubble = memo(function MessageBubble({
       </Text>
     </View>
   );
-});
+}
 
 const useStyles = createThemedStyles((colors) => ({
   message: { alignItems: 'flex-start', gap: 6 },

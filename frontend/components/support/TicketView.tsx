@@ -5,9 +5,7 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { IconButton } from '@/components/ui/IconButton';
 import { ActionSheet, type SheetAction } from '@/components/ui/modals/ActionSheet';
 import { ChoiceSheet } from '@/components/ui/modals/ChoiceSheet';
-import { ScreenHeader } from '@/components/ui/ScreenHeader';
-import { Text } from '@/components/ui/Text';
-import { MAX_HEADER_FONT_SCALE } from '@/config/theme';
+import { HeaderSubtitle, ScreenHeader } from '@/components/ui/ScreenHeader';
 import { useAccount } from '@/contexts/AccountContext';
 import { AGENT_STATUS_CHOICES, getStatusLabel, type TicketStatus } from '@/domain/tickets/tickets';
 import { useUpdateTicketStatus } from '@/hooks/tickets/useTicket';
@@ -74,17 +72,7 @@ export function TicketView({ ticket, hasRefreshFailed, onRefresh }: TicketViewPr
       <ScreenHeader
         title={isSubjectHidden ? ticket.subject : 'Ticket'}
         subtitle={
-          isSubjectHidden && (
-            <Text
-              variant="caption"
-              color="onSurfaceMuted"
-              align="center"
-              numberOfLines={1}
-              maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
-            >
-              {getStatusLabel(ticket.status, viewerRole)}
-            </Text>
-          )
+          isSubjectHidden && <HeaderSubtitle>{getStatusLabel(ticket.status, viewerRole)}</HeaderSubtitle>
         }
         action={
           !isClosed && (

@@ -3,8 +3,8 @@ import { useController } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import Svg, { Path, Rect } from 'react-native-svg';
 
-import { TileField } from '@/components/details/TileField';
 import { StoredImage } from '@/components/media/StoredImage';
+import { TileField } from '@/components/ui/TileField';
 import type { TexturePreparation } from '@/hooks/textures/useTexturePreparation';
 import type { Choice } from '@/types/choice';
 import type { PreparedTexture, RepeatMode } from '@/types/textures';

@@ -1,7 +1,8 @@
 import { type ReactNode, use, useEffect, useRef } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { typography } from '@/config/theme';
+import { useAnnouncement } from '@/hooks/ui/useAnnouncement';
 import { useFontScale } from '@/hooks/ui/useFontScale';
 
 import { ErrorViewsContext } from './ErrorScroller';
@@ -22,11 +23,7 @@ export function FieldError({ message }: { message?: string | null }): ReactNode 
     }
   }, [errorViews, message]);
 
-  useEffect(() => {
-    if (message) {
-      AccessibilityInfo.announceForAccessibility(message);
-    }
-  }, [message]);
+  useAnnouncement(message);
 
   if (!message) {
     return null;

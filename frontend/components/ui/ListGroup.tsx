@@ -1,21 +1,16 @@
-import { Children, Fragment, type PropsWithChildren, type ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { spacing } from '@/config/theme';
 
 import { Card } from './Card';
-import { Divider } from './Divider';
+import { DividedRows } from './DividedRows';
 
 /** A card of rows separated by dividers. */
 export function ListGroup({ children }: PropsWithChildren): ReactNode {
   return (
     <Card style={styles.card}>
-      {Children.toArray(children).map((row, index) => (
-        <Fragment key={index}>
-          {index > 0 && <Divider />}
-          {row}
-        </Fragment>
-      ))}
+      <DividedRows>{children}</DividedRows>
     </Card>
   );
 }

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
-import { type ColorName, MAX_OVERLAY_FONT_SCALE, radii, sizes, spacing } from '@/config/theme';
+import { type ColorName, radii, sizes, spacing } from '@/config/theme';
 import { createThemedStyles } from '@/hooks/ui/createThemedStyles';
 
 import { Icon, type IconName } from './Icon';
-import { Text } from './Text';
+import { OverlayLabel } from './OverlayLabel';
 import { Touchable } from './Touchable';
 
 interface OverlayButtonProps {
@@ -48,11 +48,7 @@ export function OverlayButton({
       {icon && (
         <Icon name={icon} size={isIconOnly ? 22 : 18} color={isDisabled ? 'onOverlayDisabled' : iconColor} />
       )}
-      {!isIconOnly && (
-        <Text variant="label" color="onOverlay" maxFontSizeMultiplier={MAX_OVERLAY_FONT_SCALE}>
-          {label}
-        </Text>
-      )}
+      {!isIconOnly && <OverlayLabel>{label}</OverlayLabel>}
       {trailing}
     </Touchable>
   );

@@ -25,6 +25,20 @@ interface ScreenHeaderProps {
   isTitleCentered?: boolean;
 }
 
+/** A line of text below a centered title. */
+export function HeaderSubtitle({ children }: { children: string }): ReactNode {
+  return (
+    <Text
+      variant="caption"
+      color="onSurfaceMuted"
+      align="center"
+      maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+    >
+      {children}
+    </Text>
+  );
+}
+
 /** The header of a stack screen. */
 export function ScreenHeader({
   title,

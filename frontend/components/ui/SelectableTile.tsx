@@ -1,17 +1,14 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { radii, spacing } from '@/config/theme';
-import { createThemedStyles } from '@/hooks/ui/createThemedStyles';
 import { useFontScale } from '@/hooks/ui/useFontScale';
 
 import { SelectionMarker } from './SelectionMarker';
+import { RING_INSET_POINTS, SelectionRing } from './SelectionRing';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-const RING_WIDTH_POINTS = 2;
-/** The space around a tile's picture that its selection ring occupies. */
-export const TILE_INSET_POINTS = 2 * RING_WIDTH_POINTS;
 const LABEL_LINE_HEIGHT_POINTS = 15;
 const LABEL_LINE_COUNT = 2;
 
@@ -44,7 +41,6 @@ export function SelectableTile({
   onPress,
   children,
 }: PropsWithChildren<SelectableTileProps>): ReactNode {
-  const styles = useStyles();
   const minHeight = height + useTileLabelHeight();
 
   return (
@@ -57,10 +53,14 @@ export function SelectableTile({
       onPress={onPress}
       style={{ width, minHeight }}
     >
-      <View style={[styles.ring, isSelected && styles.selectedRing, { height }]}>
-        <View style={styles.picture}>{children}</View>
-        {isSelected && <SelectionMarker isLoading={isLoading} />}
-      </View>
+      <SelectionRing
+        isSelected={isSelected === true}
+        borderRadius={radii.control}
+        marker={isSelected && <SelectionMarker isLoading={isLoading} />}
+        style={{ height }}
+      >
+        {children}
+      </SelectionRing>
       <Text variant="captionStrong" numberOfLines={LABEL_LINE_COUNT} style={styles.label}>
         {label}
       </Text>
@@ -73,29 +73,12 @@ export function SelectableTile({
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
-  ring: {
-    padding: TILE_INSET_POINTS - RING_WIDTH_POINTS,
-    borderWidth: RING_WIDTH_POINTS,
-    borderRadius: radii.control + TILE_INSET_POINTS,
-    borderColor: colors.surface,
-  },
-  selectedRing: { borderColor: colors.primary },
-  picture: {
-    flex: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    overflow: 'hidden',
-    borderRadius: radii.control,
-    borderWidth: 1,
-    borderColor: colors.divider,
-    backgroundColor: colors.surfaceVariant,
-  },
+const styles = StyleSheet.create({
   label: {
     paddingTop: 2,
-    paddingLeft: TILE_INSET_POINTS,
+    paddingLeft: RING_INSET_POINTS,
     fontSize: 12,
     lineHeight: LABEL_LINE_HEIGHT_POINTS,
     letterSpacing: -0.1,
   },
-}));
+});

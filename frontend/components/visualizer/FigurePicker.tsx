@@ -2,12 +2,12 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { FigurePictogram } from '@/components/pictograms/FigurePictogram';
+import { OverlayLabel } from '@/components/ui/OverlayLabel';
 import { useIsNarrowWindow } from '@/components/ui/useIsNarrowWindow';
 import { spacing } from '@/config/theme';
 import type { Choice } from '@/types/choice';
 import type { ScaleFigure } from '@/types/design';
 
-import { OverlayLabel } from './OverlayLabel';
 import { OverlayRadioGroup } from './OverlayRadioGroup';
 
 const FIGURE_CHOICES: Choice<ScaleFigure | undefined>[] = [

@@ -4,13 +4,12 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Circle, Line, Polygon } from 'react-native-svg';
 
 import { layoutStyles } from '@/components/ui/layoutStyles';
+import { OverlayLabel } from '@/components/ui/OverlayLabel';
 import { Touchable } from '@/components/ui/Touchable';
 import { radii, sizes, spacing } from '@/config/theme';
 import { useTheme } from '@/contexts/ThemeContext';
 import type { Point } from '@/domain/cabinLayout/shapes';
 import { formatPartName, type PartChoice } from '@/domain/quotation/partChoices';
-
-import { OverlayLabel } from './OverlayLabel';
 
 const MAX_CARD_WIDTH_POINTS = 280;
 const STEM_LENGTH_POINTS = 32;

@@ -2,13 +2,13 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
+import { OverlayLabel } from '@/components/ui/OverlayLabel';
 import { useIsNarrowWindow } from '@/components/ui/useIsNarrowWindow';
 import { spacing } from '@/config/theme';
 import { CAMERA_PRESET_CHOICES } from '@/domain/design/designLabels';
 import type { Choice } from '@/types/choice';
 import type { CameraPreset } from '@/types/design';
 
-import { OverlayLabel } from './OverlayLabel';
 import { OverlayRadioGroup } from './OverlayRadioGroup';
 
 const STANDING_CHOICES: Choice<CameraPreset>[] = [{ value: 'standing', label: 'Stand inside' }];

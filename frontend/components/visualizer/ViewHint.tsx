@@ -1,13 +1,12 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { OverlayLabel } from '@/components/ui/OverlayLabel';
 import { radii, spacing } from '@/config/theme';
 import { usePreferences } from '@/contexts/PreferencesContext';
 import { describeFigure } from '@/domain/cabin/describeFigure';
 import { createThemedStyles } from '@/hooks/ui/createThemedStyles';
 import type { CabinDesign, ScaleFigure } from '@/types/design';
-
-import { OverlayLabel } from './OverlayLabel';
 
 /** States the size of `figure`, or without one, how to use the view. */
 export function ViewHint({ design, figure }: { design: CabinDesign; figure?: ScaleFigure }): ReactNode {

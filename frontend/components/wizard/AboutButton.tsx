@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
-import { Text } from '@/components/ui/Text';
+import { OverlayLabel } from '@/components/ui/OverlayLabel';
 import { Touchable } from '@/components/ui/Touchable';
-import { MAX_OVERLAY_FONT_SCALE, radii, sizes, spacing } from '@/config/theme';
+import { radii, sizes, spacing } from '@/config/theme';
 import { createThemedStyles } from '@/hooks/ui/createThemedStyles';
 
 interface AboutButtonProps {
@@ -27,14 +27,9 @@ export function AboutButton({ optionName, pictureHeight, isIconOnly, onPress }: 
       <View style={styles.pill}>
         <Icon name="information-circle-outline" size={16} color="onOverlaySelected" />
         {!isIconOnly && (
-          <Text
-            variant="captionStrong"
-            color="onOverlaySelected"
-            maxFontSizeMultiplier={MAX_OVERLAY_FONT_SCALE}
-            style={styles.label}
-          >
+          <OverlayLabel variant="captionStrong" color="onOverlaySelected" style={styles.label}>
             About
-          </Text>
+          </OverlayLabel>
         )}
       </View>
     </Touchable>

@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import { ChipRow } from '@/components/ui/ChipRow';
 
@@ -9,11 +9,7 @@ interface CategoryChipsProps {
   onSelect: (category: string | undefined) => void;
 }
 
-export const CategoryChips = memo(function CategoryChips({
-  categories,
-  selectedCategory,
-  onSelect,
-}: CategoryChipsProps): ReactNode {
+export function CategoryChips({ categories, selectedCategory, onSelect }: CategoryChipsProps): ReactNode {
   const choices = [
     { value: undefined, label: 'All' },
     ...categories
@@ -24,4 +20,4 @@ export const CategoryChips = memo(function CategoryChips({
   return (
     <ChipRow label="Category" choices={choices} value={selectedCategory} onChange={onSelect} isOnSurface />
   );
-});
+}

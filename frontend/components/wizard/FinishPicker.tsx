@@ -1,9 +1,9 @@
 import { memo, type ReactNode, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { AboutSheet } from '@/components/about/AboutSheet';
 import { ScaledSwatch } from '@/components/about/ScaledSwatch';
-import { StoredImage } from '@/components/media/StoredImage';
+import { CatalogSwatch } from '@/components/media/CatalogSwatch';
 import { Spinner } from '@/components/ui/Spinner';
 import { radii } from '@/config/theme';
 import { useStoredImage } from '@/hooks/images/useStoredImage';
@@ -37,11 +37,7 @@ const FinishSwatch = memo(function FinishSwatch({
       isLoading={texture.isLoading}
       onPress={() => onSelect(finish.name)}
     >
-      <StoredImage
-        fileId={finish.thumbnailFileId}
-        placeholderColor={finish.baseColor}
-        style={StyleSheet.absoluteFill}
-      />
+      <CatalogSwatch entry={finish} />
       {texture.isLoading && (
         <View style={styles.progress}>
           <Spinner color="onOverlay" />

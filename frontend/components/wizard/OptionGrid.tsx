@@ -3,7 +3,8 @@ import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { type LayoutRectangle, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 
-import { TILE_INSET_POINTS, useTileLabelHeight } from '@/components/ui/SelectableTile';
+import { useTileLabelHeight } from '@/components/ui/SelectableTile';
+import { RING_INSET_POINTS } from '@/components/ui/SelectionRing';
 import { sizes, spacing } from '@/config/theme';
 import { useFontScale } from '@/hooks/ui/useFontScale';
 import type { Size } from '@/types/size';
@@ -85,5 +86,5 @@ export function OptionGrid({
 
 const styles = StyleSheet.create({
   columns: { flexWrap: 'wrap', columnGap: spacing.xs },
-  content: { paddingHorizontal: spacing.lg - TILE_INSET_POINTS },
+  content: { paddingHorizontal: spacing.lg - RING_INSET_POINTS },
 });

@@ -1,7 +1,7 @@
 import { memo, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
-import { StoredImage } from '@/components/media/StoredImage';
+import { CatalogSwatch } from '@/components/media/CatalogSwatch';
 import { SelectableTile } from '@/components/ui/SelectableTile';
 import { isOwnMaterial } from '@/domain/materials/ownMaterials';
 import { useStoredImage } from '@/hooks/images/useStoredImage';
@@ -43,12 +43,7 @@ export const OptionTile = memo(function OptionTile({
         isLoading={texture.isLoading}
         onPress={() => onSelect(option)}
       >
-        <StoredImage
-          fileId={option.thumbnailFileId}
-          contentFit={isUncropped ? 'contain' : 'cover'}
-          placeholderColor={option.baseColor}
-          style={StyleSheet.absoluteFill}
-        />
+        <CatalogSwatch entry={option} contentFit={isUncropped ? 'contain' : 'cover'} />
       </SelectableTile>
       {hasAboutButton && (
         <AboutButton

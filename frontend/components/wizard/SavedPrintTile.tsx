@@ -2,15 +2,12 @@ import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { FramedPrint } from '@/components/print/FramedPrint';
-import { Icon } from '@/components/ui/Icon';
 import { Dialog } from '@/components/ui/modals/Dialog';
+import { RemoveButton } from '@/components/ui/RemoveButton';
 import { SelectableTile } from '@/components/ui/SelectableTile';
-import { Touchable } from '@/components/ui/Touchable';
-import { radii, sizes, spacing } from '@/config/theme';
 import type { EditableProject } from '@/domain/projects/projectFields';
 import { NO_SAVED_PRINT } from '@/domain/projects/projectPrints';
 import { useProjectActions } from '@/hooks/projects/useProjects';
-import { createThemedStyles } from '@/hooks/ui/createThemedStyles';
 import { useDeferredAction } from '@/hooks/ui/useDeferredAction';
 import type { Size } from '@/types/size';
 
@@ -21,7 +18,6 @@ interface SavedPrintTileProps extends Size {
 
 /** The print that a catalog ceiling replaced. Selecting it restores its framing too. */
 export function SavedPrintTile({ project, fileId, ...size }: SavedPrintTileProps): ReactNode {
-  const styles = useStyles();
   const { editProject } = useProjectActions();
   const { deferAction, runDeferredAction } = useDeferredAction();
   const [isDialogVisible, setIsDialogVisible] = useState(false);
@@ -43,15 +39,7 @@ export function SavedPrintTile({ project, fileId, ...size }: SavedPrintTileProps
       >
         <FramedPrint print={{ fileId, transform }} size={project} style={StyleSheet.absoluteFill} />
       </SelectableTile>
-      <Touchable
-        aria-label="Remove your print"
-        onPress={() => setIsDialogVisible(true)}
-        style={styles.removeButton}
-      >
-        <View style={styles.removeIcon}>
-          <Icon name="close" size={16} color="onOverlay" />
-        </View>
-      </Touchable>
+      <RemoveButton label="Remove your print" onPress={() => setIsDialogVisible(true)} />
       <Dialog
         title="Remove your print?"
         message="To use it again, you'll need to upload and frame it again."
@@ -65,16 +53,3 @@ export function SavedPrintTile({ project, fileId, ...size }: SavedPrintTileProps
     </View>
   );
 }
-
-const useStyles = createThemedStyles((colors) => ({
-  removeButton: {
-    position: 'absolute',
-    top: 0,
-    right: 0,
-    width: sizes.touchTarget,
-    height: sizes.touchTarget,
-    alignItems: 'flex-end',
-    padding: spacing.sm,
-  },
-  removeIcon: { padding: spacing.xs, borderRadius: radii.full, backgroundColor: colors.overlay },
-}));

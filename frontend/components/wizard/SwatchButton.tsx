@@ -1,11 +1,10 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { View } from 'react-native';
 
+import { SelectionRing } from '@/components/ui/SelectionRing';
 import { Touchable } from '@/components/ui/Touchable';
 import { createThemedStyles } from '@/hooks/ui/createThemedStyles';
 
 export const SWATCH_SIZE_POINTS = 48;
-const RING_WIDTH_POINTS = 2;
 
 interface SwatchButtonProps {
   label: string;
@@ -34,33 +33,20 @@ export function SwatchButton({
       aria-checked={isSelected}
       aria-busy={isLoading}
       onPress={onPress}
-      style={[
-        styles.ring,
-        isSelected && styles.selectedRing,
-        { borderRadius: borderRadius + 2 * RING_WIDTH_POINTS },
-      ]}
     >
-      <View style={[styles.picture, { borderRadius }]}>{children}</View>
+      <SelectionRing
+        isSelected={isSelected}
+        borderRadius={borderRadius}
+        style={styles.ring}
+        pictureStyle={styles.picture}
+      >
+        {children}
+      </SelectionRing>
     </Touchable>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  ring: {
-    width: SWATCH_SIZE_POINTS,
-    height: SWATCH_SIZE_POINTS,
-    padding: RING_WIDTH_POINTS,
-    borderWidth: RING_WIDTH_POINTS,
-    borderColor: colors.surface,
-  },
-  selectedRing: { borderColor: colors.primary },
-  picture: {
-    flex: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    overflow: 'hidden',
-    borderWidth: 1,
-    borderColor: colors.divider,
-    backgroundColor: colors.divider,
-  },
+  ring: { width: SWATCH_SIZE_POINTS, height: SWATCH_SIZE_POINTS },
+  picture: { backgroundColor: colors.divider },
 }));

@@ -1,6 +1,7 @@
 import { type PropsWithChildren, type ReactNode, useRef } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { type ScrollView, StyleSheet, View } from 'react-native';
 
+import { ChoiceScroller } from '@/components/ui/ChoiceScroller';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -74,17 +75,14 @@ export function SwatchRow({
         <View style={titleStyle}>{titleTexts}</View>
       )}
       {children && (
-        <ScrollView
+        <ChoiceScroller
           ref={scrollViewRef}
           onContentSizeChange={scrollToSelection}
-          role="radiogroup"
-          aria-label={label}
-          horizontal
-          showsHorizontalScrollIndicator={false}
+          label={label}
           contentContainerStyle={styles.swatches}
         >
           {children}
-        </ScrollView>
+        </ChoiceScroller>
       )}
     </View>
   );

@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
@@ -14,12 +14,7 @@ interface WizardFooterProps {
   onContinue: () => void;
 }
 
-export const WizardFooter = memo(function WizardFooter({
-  isLastStep,
-  canContinue,
-  onBack,
-  onContinue,
-}: WizardFooterProps): ReactNode {
+export function WizardFooter({ isLastStep, canContinue, onBack, onContinue }: WizardFooterProps): ReactNode {
   return (
     <Footer hasDivider={false}>
       <View style={styles.buttons}>
@@ -34,6 +29,6 @@ export const WizardFooter = memo(function WizardFooter({
       </View>
     </Footer>
   );
-});
+}
 
 const styles = StyleSheet.create({ buttons: { flexDirection: 'row', gap: spacing.md } });

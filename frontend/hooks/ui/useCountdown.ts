@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 
 const TICK_INTERVAL_MS = 250;
 
@@ -24,10 +24,10 @@ export function useCountdown(initialSeconds: number): Countdown {
     return () => clearInterval(interval);
   }, [deadlineMs, isRunning]);
 
-  const startCountdown = useCallback((durationSeconds: number) => {
+  function startCountdown(durationSeconds: number): void {
     setDeadlineMs(Date.now() + durationSeconds * 1000);
     setRemainingSeconds(durationSeconds);
-  }, []);
+  }
 
   return { remainingSeconds, startCountdown };
 }

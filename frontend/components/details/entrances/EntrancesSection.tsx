@@ -2,10 +2,10 @@ import upperFirst from 'lodash/upperFirst';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { type Tile, TileField } from '@/components/details/TileField';
 import type { SectionProps } from '@/components/details/types';
 import { DoorPictogram } from '@/components/pictograms/DoorPictogram';
 import { WallPictogram } from '@/components/pictograms/WallPictogram';
+import { type Tile, TileField } from '@/components/ui/TileField';
 import { spacing } from '@/config/theme';
 import { findDoorHandObstacle, findDoorPositionObstacle } from '@/domain/cabin/choiceObstacles';
 import type { EditedPart } from '@/domain/cabin/detailsView';

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import Svg, { Defs, LinearGradient, Stop } from 'react-native-svg';
 import { Color } from 'three';
 
-import { StoredImage } from '@/components/media/StoredImage';
+import { CatalogSwatch } from '@/components/media/CatalogSwatch';
 import type { BuildableCabin } from '@/domain/cabinLayout/types';
 
 import { type DrawingName, FITTING_DRAWINGS } from './fittingDrawings';
@@ -30,11 +30,7 @@ export function FittingSwatch({
 
   return (
     <>
-      <StoredImage
-        fileId={wall?.thumbnailFileId ?? null}
-        placeholderColor={wall?.baseColor ?? UNSELECTED_WALL_COLOR}
-        style={StyleSheet.absoluteFill}
-      />
+      <CatalogSwatch entry={wall} emptyColor={UNSELECTED_WALL_COLOR} />
       <Svg width="100%" height="100%" viewBox="0 0 80 80" style={StyleSheet.absoluteFill}>
         <Defs>
           <LinearGradient id={metalId} x1={0} y1={0} x2={0} y2={1}>

@@ -1,8 +1,9 @@
 import type { ComponentType, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { ChoiceTile } from '@/components/details/ChoiceTile';
 import type { SectionProps } from '@/components/details/types';
+import { ChoiceScroller } from '@/components/ui/ChoiceScroller';
+import { ChoiceTile } from '@/components/ui/ChoiceTile';
 import { Divider } from '@/components/ui/Divider';
 import { useIsLargeText } from '@/components/ui/useIsLargeText';
 import { spacing } from '@/config/theme';
@@ -41,12 +42,8 @@ export function FittingsSection({ fitting, onEditPart, ...sectionProps }: Fittin
 
   return (
     <View style={styles.section}>
-      <ScrollView
-        role="radiogroup"
-        aria-label="Fitting"
-        horizontal
-        keyboardShouldPersistTaps="handled"
-        showsHorizontalScrollIndicator={false}
+      <ChoiceScroller
+        label="Fitting"
         style={styles.scroller}
         contentContainerStyle={[styles.fittings, isLargeText && { gap: spacing.lg }]}
       >
@@ -69,7 +66,7 @@ export function FittingsSection({ fitting, onEditPart, ...sectionProps }: Fittin
             />
           );
         })}
-      </ScrollView>
+      </ChoiceScroller>
       <Divider />
       <Fields {...sectionProps} />
     </View>

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { TileField } from '@/components/details/TileField';
+import { TileField } from '@/components/ui/TileField';
 import type { BuildableCabin } from '@/domain/cabinLayout/types';
 import type { Choice, ChoiceProps } from '@/types/choice';
 

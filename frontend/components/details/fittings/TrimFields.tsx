@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
-import { type Tile, TileField } from '@/components/details/TileField';
 import type { SectionProps } from '@/components/details/types';
-import { StoredImage } from '@/components/media/StoredImage';
+import { CatalogSwatch } from '@/components/media/CatalogSwatch';
 import { Icon } from '@/components/ui/Icon';
+import { type Tile, TileField } from '@/components/ui/TileField';
 import { radii, spacing } from '@/config/theme';
 import { useCatalog } from '@/hooks/catalog/useCatalog';
 import { createThemedStyles } from '@/hooks/ui/createThemedStyles';
@@ -13,13 +13,7 @@ import type { DoorFinish } from '@/types/api';
 import { UNSELECTED_TRIM_COLOR } from './FittingSwatch';
 
 export function TrimSwatch({ finish }: { finish: DoorFinish | null }): ReactNode {
-  return (
-    <StoredImage
-      fileId={finish?.thumbnailFileId ?? null}
-      placeholderColor={finish?.baseColor ?? UNSELECTED_TRIM_COLOR}
-      style={StyleSheet.absoluteFill}
-    />
-  );
+  return <CatalogSwatch entry={finish} emptyColor={UNSELECTED_TRIM_COLOR} />;
 }
 
 export function TrimFields({ draft: { values, changeValues }, layout }: SectionProps): ReactNode {

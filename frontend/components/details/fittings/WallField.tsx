@@ -1,8 +1,8 @@
 import upperFirst from 'lodash/upperFirst';
 import type { ReactNode } from 'react';
 
-import { TileField } from '@/components/details/TileField';
 import { WallPictogram } from '@/components/pictograms/WallPictogram';
+import { TileField } from '@/components/ui/TileField';
 import type { WallSide } from '@/types/design';
 
 interface WallFieldProps<Wall extends WallSide> {

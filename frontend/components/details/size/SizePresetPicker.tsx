@@ -1,8 +1,9 @@
-import { memo, type ReactNode, useRef } from 'react';
-import { type LayoutChangeEvent, ScrollView, StyleSheet } from 'react-native';
+import { type ReactNode, useRef } from 'react';
+import { type LayoutChangeEvent, type ScrollView, StyleSheet } from 'react-native';
 
 import { PlanPictogram } from '@/components/pictograms/PlanPictogram';
 import { ChoiceCard } from '@/components/ui/ChoiceCard';
+import { ChoiceScroller } from '@/components/ui/ChoiceScroller';
 import { spacing } from '@/config/theme';
 import { usePreferences } from '@/contexts/PreferencesContext';
 import { formatFloorSize } from '@/domain/cabin/cabinSize';
@@ -21,7 +22,7 @@ interface PresetCardProps {
   onSelectedLayout: (event: LayoutChangeEvent) => void;
 }
 
-const PresetCard = memo(function PresetCard({
+function PresetCard({
   preset: { name, load, size },
   isSelected,
   onSelect,
@@ -45,7 +46,7 @@ const PresetCard = memo(function PresetCard({
       />
     </ChoiceCard>
   );
-});
+}
 
 interface SizePresetPickerProps {
   size: CabinSize;
@@ -64,13 +65,9 @@ export function SizePresetPicker({ size, onSelect }: SizePresetPickerProps): Rea
   }
 
   return (
-    <ScrollView
+    <ChoiceScroller
       ref={scrollViewRef}
-      role="radiogroup"
-      aria-label="Standard sizes"
-      horizontal
-      keyboardShouldPersistTaps="handled"
-      showsHorizontalScrollIndicator={false}
+      label="Standard sizes"
       style={styles.scroller}
       contentContainerStyle={styles.cards}
     >
@@ -83,7 +80,7 @@ export function SizePresetPicker({ size, onSelect }: SizePresetPickerProps): Rea
           onSelectedLayout={scrollToCard}
         />
       ))}
-    </ScrollView>
+    </ChoiceScroller>
   );
 }
 

@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { AdjustmentList } from '@/components/details/AdjustmentList';
 import { LengthField } from '@/components/lengths/LengthField';
 import { FieldRow } from '@/components/ui/FieldRow';
+import { SectionHeader } from '@/components/ui/SectionHeader';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
-import { Text } from '@/components/ui/Text';
 import { spacing } from '@/config/theme';
 import { usePreferences } from '@/contexts/PreferencesContext';
 import { resolveCabin } from '@/domain/cabinLayout/resolveCabin';
@@ -47,10 +47,7 @@ export function SizeSection({ draft, design }: SizeSectionProps): ReactNode {
   return (
     <View style={styles.section}>
       <SizePresetPicker size={draft.values} onSelect={draft.changeValues} />
-      <View style={styles.heading}>
-        <Text role="heading" aria-level={2} variant="subtitle">
-          Inside the cabin
-        </Text>
+      <SectionHeader title="Inside the cabin" style={styles.header}>
         <SegmentedControl
           label="Units"
           choices={UNIT_CHOICES}
@@ -58,7 +55,7 @@ export function SizeSection({ draft, design }: SizeSectionProps): ReactNode {
           isCompact
           onChange={draft.changeUnits}
         />
-      </View>
+      </SectionHeader>
       {FIELD_ROWS.map((fields, rowIndex) => (
         <FieldRow key={rowIndex} minFieldWidth={MIN_FIELD_WIDTHS_POINTS[units]}>
           {fields.map(({ name, label }) => (
@@ -74,12 +71,5 @@ export function SizeSection({ draft, design }: SizeSectionProps): ReactNode {
 
 const styles = StyleSheet.create({
   section: { gap: spacing.md },
-  heading: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    gap: spacing.sm,
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    marginBottom: -spacing.xs,
-  },
+  header: { marginBottom: -spacing.xs },
 });

@@ -4,7 +4,7 @@ import { type ReactNode, useEffect, useEffectEvent } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
-import { StoredImage } from '@/components/media/StoredImage';
+import { CatalogSwatch } from '@/components/media/CatalogSwatch';
 import { Badge } from '@/components/ui/Badge';
 import { FieldError } from '@/components/ui/FieldError';
 import { Icon } from '@/components/ui/Icon';
@@ -38,13 +38,7 @@ function FinishRow({ finish, selectionIndex, dependentTemplates, onPress }: Fini
             ? undefined
             : `Removing it hides ${describeTemplates(dependentTemplates)}.`
         }
-        leading={
-          <StoredImage
-            fileId={finish.thumbnailFileId}
-            placeholderColor={finish.baseColor}
-            style={styles.swatch}
-          />
-        }
+        leading={<CatalogSwatch entry={finish} style={styles.swatch} />}
         badge={selectionIndex === 0 && <Badge label="Default" tone="primary" />}
         trailing={
           <Icon

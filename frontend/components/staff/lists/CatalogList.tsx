@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { CatalogErrorState } from '@/components/CatalogErrorState';
-import { StoredImage } from '@/components/media/StoredImage';
+import { CatalogSwatch } from '@/components/media/CatalogSwatch';
 import { Divider } from '@/components/ui/Divider';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { Skeleton } from '@/components/ui/Skeleton';
@@ -16,9 +16,7 @@ const SKELETON_ROW_COUNT = 5;
 
 export function EntryThumbnail({ entry }: { entry: CatalogOption | DoorFinish }): ReactNode {
   const styles = useStyles();
-  return (
-    <StoredImage fileId={entry.thumbnailFileId} placeholderColor={entry.baseColor} style={styles.thumbnail} />
-  );
+  return <CatalogSwatch entry={entry} style={styles.thumbnail} />;
 }
 
 function ListSkeleton(): ReactNode {

@@ -1,7 +1,7 @@
-import { Fragment, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Divider } from '@/components/ui/Divider';
+import { DividedRows } from '@/components/ui/DividedRows';
 import { ListRow } from '@/components/ui/ListRow';
 import type { ChoiceProps } from '@/types/choice';
 
@@ -23,17 +23,17 @@ export function ChoiceSheet<Value>({
   return (
     <Sheet {...modalProps} title={label}>
       <View role="radiogroup" aria-label={label}>
-        {choices.map((choice, index) => (
-          <Fragment key={index}>
-            {index > 0 && <Divider />}
+        <DividedRows>
+          {choices.map((choice, index) => (
             <ListRow
+              key={index}
               title={choice.label}
               subtitle={[choice.description, choice.detail].filter(Boolean).join(' · ') || undefined}
               isSelected={choice.value === value}
               onPress={() => chooseValue(choice.value)}
             />
-          </Fragment>
-        ))}
+          ))}
+        </DividedRows>
       </View>
     </Sheet>
   );

@@ -3,11 +3,11 @@ import uniq from 'lodash/uniq';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Field } from '@/components/ui/Field';
-import { useIsLargeText } from '@/components/ui/useIsLargeText';
 import { spacing } from '@/config/theme';
 
 import { ChoiceTile, type ChoiceTileProps } from './ChoiceTile';
+import { Field } from './Field';
+import { useIsLargeText } from './useIsLargeText';
 
 const LARGE_TEXT_COLUMN_COUNT = 2;
 

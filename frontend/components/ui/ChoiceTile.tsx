@@ -1,11 +1,13 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { SelectionMarker } from '@/components/ui/SelectionMarker';
-import { Text } from '@/components/ui/Text';
-import { Touchable } from '@/components/ui/Touchable';
 import { radii, spacing } from '@/config/theme';
 import { createThemedStyles } from '@/hooks/ui/createThemedStyles';
+
+import { SelectionMarker } from './SelectionMarker';
+import { RING_INSET_POINTS, SelectionRing } from './SelectionRing';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
 
 export interface ChoiceTileProps {
   label: string;
@@ -30,6 +32,7 @@ export function ChoiceTile({
 }: ChoiceTileProps): ReactNode {
   const styles = useStyles();
   const isDisabled = disabledReason !== undefined;
+  const marker = isSelected && (variant === 'swatch' || role === 'checkbox') && <SelectionMarker />;
 
   return (
     <Touchable
@@ -40,22 +43,22 @@ export function ChoiceTile({
       disabled={isDisabled}
       onPress={onPress}
     >
-      <View
-        aria-hidden
-        style={[
-          styles.frame,
-          styles[variant],
-          isSelected && styles.selectedFrame,
-          isSelected && variant === 'pictogram' && styles.selectedPictogram,
-          isDisabled && styles.disabled,
-        ]}
-      >
+      <View aria-hidden style={isDisabled && styles.disabled}>
         {variant === 'pictogram' ? (
-          picture
+          <View style={[styles.pictogram, isSelected && styles.selectedPictogram]}>
+            {picture}
+            {marker}
+          </View>
         ) : (
-          <View style={[styles.picture, variant === 'roundSwatch' && styles.roundPicture]}>{picture}</View>
+          <SelectionRing
+            isSelected={isSelected}
+            borderRadius={variant === 'swatch' ? radii.control : radii.full}
+            marker={marker}
+            style={styles[variant]}
+          >
+            {picture}
+          </SelectionRing>
         )}
-        {isSelected && (variant === 'swatch' || role === 'checkbox') && <SelectionMarker />}
       </View>
       <Text
         variant={isSelected ? 'captionStrong' : 'caption'}
@@ -70,26 +73,18 @@ export function ChoiceTile({
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  frame: { borderWidth: 2, borderColor: 'transparent' },
-  selectedFrame: { borderColor: colors.primary },
   pictogram: {
     height: 48,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.control,
+    borderWidth: 2,
+    borderColor: 'transparent',
     backgroundColor: colors.surfaceVariant,
   },
-  selectedPictogram: { backgroundColor: colors.primaryContainer },
-  swatch: { height: 80, marginHorizontal: -spacing.xs, padding: 2, borderRadius: radii.control + spacing.xs },
-  roundSwatch: { width: 56, height: 56, alignSelf: 'center', padding: 2, borderRadius: radii.full },
-  picture: {
-    flex: 1,
-    overflow: 'hidden',
-    borderRadius: radii.control,
-    borderWidth: 1,
-    borderColor: colors.divider,
-  },
-  roundPicture: { borderRadius: radii.full },
+  selectedPictogram: { borderColor: colors.primary, backgroundColor: colors.primaryContainer },
+  swatch: { height: 80, marginHorizontal: -RING_INSET_POINTS },
+  roundSwatch: { width: 56, height: 56, alignSelf: 'center' },
   label: { marginTop: 2, marginHorizontal: -spacing.xs, fontSize: 12, lineHeight: 16 },
   disabled: { opacity: 0.4 },
 }));

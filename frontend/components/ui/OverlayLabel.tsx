@@ -1,7 +1,8 @@
 import type { ComponentProps, ReactNode } from 'react';
 
-import { Text } from '@/components/ui/Text';
 import { MAX_OVERLAY_FONT_SCALE } from '@/config/theme';
+
+import { Text } from './Text';
 
 /** Text over the 3D view, where it must not grow enough to cover the cabin. */
 export function OverlayLabel(props: ComponentProps<typeof Text>): ReactNode {
