@@ -1,3 +1,4 @@
+import os
 from dataclasses import replace
 
 import pytest
@@ -12,7 +13,7 @@ from liftelier.models.accounts import FailedVerification, SignInCode, SmsRequest
 from liftelier.models.base import db
 from liftelier.models.catalog import CatalogOption, DoorFinish, ProjectTemplate
 from liftelier.models.files import StoredFile
-from liftelier.services.catalog import catalog_thumbnails
+from liftelier.services.catalog import catalog_loading, catalog_thumbnails
 from tests.support.clients import ApiClient, RecordingSmsSender
 from tests.support.factories import ProjectFactory, UserFactory, factory_session
 from tests.support.images import create_image
@@ -43,6 +44,8 @@ def shared_app(tmp_path_factory):
             mail_settings={"MAIL_DEFAULT_SENDER": "server@example.com", "MAIL_SUPPRESS_SEND": True},
             celery_settings={"task_always_eager": True, "broker_url": "memory://"},
             async_mode="threading",
+            # Test data need not survive a power loss.
+            engine_options={"connect_args": {"options": "-c synchronous_commit=off"}},
         )
         app = create_app(config, RecordingSmsSender())
         app.test_client_class = ApiClient
@@ -78,6 +81,7 @@ def override_config(shared_app, monkeypatch):
 @pytest.fixture
 def app(shared_app, override_config, media_directory, sms_sender, monkeypatch):
     override_config(media_directory=media_directory)
+    monkeypatch.setattr(os, "fsync", lambda _file_descriptor: None)
     factory_session.info["media_directory"] = media_directory
     monkeypatch.setitem(shared_app.extensions, "sms_sender", sms_sender)
     yield shared_app
@@ -141,6 +145,7 @@ def blank_thumbnails(monkeypatch):
     """Skips thumbnail rendering, which takes most of the time of a catalog load."""
     for name in ("render_option_thumbnail", "render_finish_thumbnail"):
         monkeypatch.setattr(catalog_thumbnails, name, lambda **_arguments: create_image((2, 2)))
+    monkeypatch.setattr(catalog_loading, "load_image", lambda _file_id: create_image((2, 2)))
 
 
 @pytest.fixture

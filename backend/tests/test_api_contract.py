@@ -1,6 +1,8 @@
 """No input causes a 5xx, and every response matches openapi.json."""
 
 import json
+from collections import defaultdict
+from uuid import uuid4
 
 import pytest
 import schemathesis
@@ -169,5 +171,9 @@ def test_extreme_value_in_any_field_causes_no_server_error(operation, send_body)
     assert [key for key, status in statuses.items() if status >= 500] == []
 
 
-def test_oversized_body_is_refused(send_body):
-    assert get_error(send_body("name", json.dumps("a" * 65_536))) == (413, "payload_too_large")
+def test_oversized_body_is_refused(client, operation):
+    path = operation.path.format_map(defaultdict(uuid4))
+
+    response = client.open(path, method=operation.method, json={"name": "a" * 65_536})
+
+    assert get_error(response) == (413, "payload_too_large")
