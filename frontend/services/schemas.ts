@@ -1,8 +1,10 @@
 import type { AxiosResponse } from 'axios';
 import { z } from 'zod';
 
+import { PROJECT_FIELD_SCHEMAS } from '@/domain/projects/projectFields';
 import { parseProject } from '@/domain/projects/projectValues';
 import type { AuthSession, Project, User } from '@/types/api';
+import { logError } from '@/utils/logger';
 
 import { createUnexpectedResponseError } from './httpClient';
 
@@ -40,29 +42,40 @@ export const authSessionSchema: z.ZodType<AuthSession> = z.object({
   user: userSchema,
 });
 
-export const projectSchema: z.ZodType<Project> = z
-  .looseObject({
-    id: z.string(),
-    ownerId: z.string(),
+const projectIdentitySchema = z.object({
+  id: z.string(),
+  ownerId: z.string(),
+  createdAt: timestampSchema,
+  updatedAt: timestampSchema,
+  groupTimestamps: z.record(z.string(), z.string()).default({}),
+  revisionCount: z.number().default(0),
+});
+
+/** A project that needs no default and no fallback. */
+const completeProjectSchema = projectIdentitySchema.extend({
+  ...PROJECT_FIELD_SCHEMAS,
+  unrecognizedValues: z.never().optional(),
+});
+
+/** A project from an earlier version's cache, or with a newer server's values. */
+const otherVersionProjectSchema = projectIdentitySchema
+  .extend({
     name: z.string(),
-    createdAt: timestampSchema,
-    updatedAt: timestampSchema,
-    groupTimestamps: z.record(z.string(), z.string()).default({}),
-    revisionCount: z.number().default(0),
     // Present in the cache only. An updated app may recognize these values, so they are parsed again.
     unrecognizedValues: z.record(z.string(), z.unknown()).optional(),
   })
-  .transform(
-    ({ id, ownerId, createdAt, updatedAt, groupTimestamps, revisionCount, unrecognizedValues, ...values }) =>
-      parseProject(
-        { id, ownerId, createdAt, updatedAt, groupTimestamps, revisionCount },
-        { ...values, ...unrecognizedValues },
-      ),
+  .loose()
+  .transform((values) =>
+    parseProject(projectIdentitySchema.parse(values), { ...values, ...values.unrecognizedValues }),
   );
+
+// The second schema alone gives the same results, but is several times slower, and a start parses every project.
+export const projectSchema: z.ZodType<Project> = z.union([completeProjectSchema, otherVersionProjectSchema]);
 
 export function parseResponse<Body>(response: AxiosResponse, schema: z.ZodType<Body>): Body {
   const result = schema.safeParse(response.data);
   if (!result.success) {
+    logError('Response parsing', result.error);
     throw createUnexpectedResponseError(response);
   }
   return result.data;

@@ -113,6 +113,10 @@ export const PROJECT_FIELD_NAMES = Object.keys(PROJECT_FIELDS) as ProjectFieldNa
 
 export const DEFAULT_PROJECT_VALUES = mapValues(PROJECT_FIELDS, 'defaultValue') as ProjectValues;
 
+export const PROJECT_FIELD_SCHEMAS = mapValues(PROJECT_FIELDS, 'schema') as {
+  [Name in ProjectFieldName]: z.ZodType<Project[Name]>;
+};
+
 export function getFieldGroup(name: ProjectFieldName): string {
   return PROJECT_FIELDS[name].group ?? name;
 }
