@@ -1,10 +1,9 @@
 import type { AxiosInstance } from 'axios';
-import mapValues from 'lodash/mapValues';
 import omit from 'lodash/omit';
 import { z } from 'zod';
 
 import { EMPTY_COMPANY } from '@/domain/account/companyDetails';
-import { DEFAULT_PROJECT_VALUES, PROJECT_FIELDS } from '@/domain/projects/projectFields';
+import { DEFAULT_PROJECT_VALUES, PROJECT_FIELD_SCHEMAS } from '@/domain/projects/projectFields';
 import { pickFrozenValues } from '@/domain/revisions/revisionContent';
 import type { Revision, RevisionList } from '@/types/revisions';
 
@@ -14,14 +13,15 @@ import { parseResponse } from './schemas';
 // An export waits for this request, and continues without it.
 const LIST_TIMEOUT_MS = 5000;
 
-const fieldSchemas: Record<string, z.ZodType> = mapValues(PROJECT_FIELDS, ({ schema }) => schema.optional());
-
 // A field added after the revision was frozen has its default. A value that this version cannot display is
 // refused, since a document must not print a substitute.
-const frozenProjectSchema = z.object(fieldSchemas).transform((values) => {
-  const project = { ...DEFAULT_PROJECT_VALUES, ...values };
-  return pickFrozenValues(project, project.accessibilityStandard ?? 'en8170');
-});
+const frozenProjectSchema = z
+  .object(PROJECT_FIELD_SCHEMAS)
+  .partial()
+  .transform((values) => {
+    const project = { ...DEFAULT_PROJECT_VALUES, ...values };
+    return pickFrozenValues(project, project.accessibilityStandard ?? 'en8170');
+  });
 
 const noteSchema = z.object({ letter: z.string(), issueDate: z.iso.date(), changes: z.array(z.string()) });
 
@@ -62,6 +62,10 @@ export async function fetchRevision(client: AxiosInstance, revisionId: string): 
 }
 
 export async function createRevision(client: AxiosInstance, revision: Revision): Promise<Revision> {
-  const body = omit(revision, 'projectId', 'ticketId');
+  // A finish from the first release's cache has an empty id, which the server refuses.
+  const doorFinishes = revision.content.doorFinishes.map((finish) =>
+    finish.id ? finish : omit(finish, 'id'),
+  );
+  const body = { ...omit(revision, 'projectId', 'ticketId'), content: { ...revision.content, doorFinishes } };
   return parseResponse(await client.post(`/projects/${revision.projectId}/revisions`, body), revisionSchema);
 }

@@ -70,7 +70,11 @@ export function resolveContent(content: RevisionContent): DocumentContent {
 }
 
 function omitUnprintedFields(content: RevisionContent): object {
-  return { ...content, options: content.options.map((option) => omit(option, UNPRINTED_OPTION_FIELDS)) };
+  return {
+    ...content,
+    options: content.options.map((option) => omit(option, UNPRINTED_OPTION_FIELDS)),
+    doorFinishes: content.doorFinishes.map((finish) => omit(finish, 'id')),
+  };
 }
 
 export function isSamePrintedContent(first: RevisionContent, second: RevisionContent): boolean {
