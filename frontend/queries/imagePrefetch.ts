@@ -1,8 +1,11 @@
 import NetInfo, { NetInfoStateType } from '@react-native-community/netinfo';
 import type { QueryClient } from '@tanstack/react-query';
+import type { AxiosInstance } from 'axios';
 import difference from 'lodash/difference';
 import findLastIndex from 'lodash/findLastIndex';
 import intersection from 'lodash/intersection';
+
+import { fetchFileSizeBytes } from '@/services/files';
 
 import { createImageQuery, type ImageQueryDependencies, IMAGES_QUERY_KEY } from './imageQuery';
 
@@ -14,6 +17,17 @@ async function isNetworkMetered(): Promise<boolean> {
   const { type, details } = await NetInfo.fetch();
   // A phone's hotspot is expensive Wi-Fi.
   return type !== NetInfoStateType.wifi || details.isConnectionExpensive;
+}
+
+async function canDownload(
+  apiClient: AxiosInstance,
+  fileId: string,
+  meteredLimitBytes: number,
+): Promise<boolean> {
+  if (!(await isNetworkMetered())) {
+    return true;
+  }
+  return ((await fetchFileSizeBytes(apiClient, fileId)) ?? 0) <= meteredLimitBytes;
 }
 
 function waitForImageLoads(queryClient: QueryClient): Promise<void> {
@@ -32,27 +46,28 @@ function waitForImageLoads(queryClient: QueryClient): Promise<void> {
 /**
  * Downloads the uncached `fileIds` in order. One download runs at a time, and none starts while a screen is
  * loading an image, so the prefetch does not compete with the visible cabin or a tapped option.
- * On a metered network it stops at METERED_LIMIT_BYTES. Cached files count, so later runs add nothing.
+ * On a metered network it stops before the file that would exceed METERED_LIMIT_BYTES. Cached files count, so later
+ * runs add nothing.
  */
 export async function prefetchImages(
   services: ImageServices,
   fileIds: string[],
   signal: AbortSignal,
 ): Promise<void> {
-  const { fileCache, queryClient } = services;
+  const { apiClient, fileCache, queryClient } = services;
   const cachedIds = new Set(await fileCache.listKeys());
   const lastMissingIndex = findLastIndex(fileIds, (fileId) => !cachedIds.has(fileId));
-  let totalBytes = 0;
+  let remainingBytes = METERED_LIMIT_BYTES;
   for (const fileId of fileIds.slice(0, lastMissingIndex + 1)) {
     if (!cachedIds.has(fileId)) {
       await waitForImageLoads(queryClient);
-      if (signal.aborted || (totalBytes >= METERED_LIMIT_BYTES && (await isNetworkMetered()))) {
+      if (signal.aborted || !(await canDownload(apiClient, fileId, remainingBytes))) {
         return;
       }
       await queryClient.prefetchQuery(createImageQuery(services, fileId));
     }
-    if (totalBytes < METERED_LIMIT_BYTES) {
-      totalBytes += await fileCache.getSizeBytes(fileId);
+    if (remainingBytes > 0) {
+      remainingBytes -= await fileCache.getSizeBytes(fileId);
     }
   }
 }

@@ -1,7 +1,9 @@
-import type { AxiosInstance } from 'axios';
+import { type AxiosInstance, HttpStatusCode } from 'axios';
 
 import type { StoredFile } from '@/types/api';
 import type { UploadOptions, UploadPart } from '@/types/files';
+
+import { getResponseStatus } from './errors';
 
 const UPLOAD_TIMEOUT_MS = 120_000;
 
@@ -11,6 +13,19 @@ export function getFileUrl(client: AxiosInstance, fileId: string): string {
 
 export async function checkFileAccess(client: AxiosInstance, fileId: string): Promise<void> {
   await client.head(`/files/${fileId}`);
+}
+
+/** Resolves with undefined if the server has no such file. */
+export async function fetchFileSizeBytes(client: AxiosInstance, fileId: string): Promise<number | undefined> {
+  try {
+    const { headers } = await client.head(`/files/${fileId}`);
+    return Number(headers['content-length']);
+  } catch (error) {
+    if (getResponseStatus(error) !== HttpStatusCode.NotFound) {
+      throw error;
+    }
+    return undefined;
+  }
 }
 
 export async function uploadFile(

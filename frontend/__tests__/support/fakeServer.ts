@@ -44,7 +44,7 @@ export function startFakeServer({
   api.on('DELETE /projects/:id', ({ params, query }) =>
     projectStore.deleteProject(params.id, query.updatedAt, query.lastSeenAt),
   );
-  api.on('HEAD /files/:id', () => ({ status: 200 }));
+  api.on('HEAD /files/:id', () => ({ status: 200, headers: { 'content-length': '500000' } }));
   api.on('POST /files', () => {
     const id = `file-${api.findRequests('POST /files').length}`;
     return {

@@ -3,6 +3,7 @@ import { act } from '@testing-library/react-native';
 import times from 'lodash/times';
 
 import { buildCatalog, buildCatalogOption, buildProject } from '@/__tests__/support/factories';
+import { startFakeServer } from '@/__tests__/support/fakeServer';
 import { createMemoryStorage } from '@/__tests__/support/memoryAdapters';
 import { setOffline } from '@/__tests__/support/network';
 import { renderSignedInHook } from '@/__tests__/support/renderSignedIn';
@@ -70,6 +71,17 @@ test.each([
 
   // Each file has 500 kB.
   expect(listDownloads()).toHaveLength(expectedCount);
+});
+
+test('on mobile data, a file that would exceed the limit is not downloaded', async () => {
+  const { options, listDownloads } = prepareAccount();
+  jest.mocked(NetInfo.fetch).mockResolvedValue({ type: 'cellular' });
+  const server = startFakeServer(options);
+  server.on('HEAD /files/print', () => ({ status: 200, headers: { 'content-length': '7600000' } }));
+
+  await renderSignedInHook(useImagePrefetch, { ...options, server });
+
+  expect(listDownloads()).toEqual(['used-texture']);
 });
 
 test('skips a cached file', async () => {
