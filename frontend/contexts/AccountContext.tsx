@@ -1,5 +1,5 @@
 import { QueryClientProvider } from '@tanstack/react-query';
-import { type ReactElement, type ReactNode, useEffect, useMemo, useState } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 
 import { type AccountServices, createAccountServices } from '@/session/accountServices';
 import type { User } from '@/types/api';
@@ -44,13 +44,12 @@ export function AccountProvider({ user, children }: AccountProviderProps): React
     };
   }, [apiUrl, createTokenSource, getEndReason, storage, userId]);
 
-  const account = useMemo(() => loadedServices && { ...loadedServices, user }, [loadedServices, user]);
-  if (!account) {
+  if (!loadedServices) {
     return null;
   }
   return (
-    <AccountContext value={account}>
-      <QueryClientProvider client={account.queryClient}>{children}</QueryClientProvider>
+    <AccountContext value={{ ...loadedServices, user }}>
+      <QueryClientProvider client={loadedServices.queryClient}>{children}</QueryClientProvider>
     </AccountContext>
   );
 }

@@ -1,4 +1,4 @@
-import { type PropsWithChildren, type ReactNode, useEffect, useMemo, useState } from 'react';
+import { type PropsWithChildren, type ReactNode, useEffect, useState } from 'react';
 
 import {
   type AppearancePreference,
@@ -8,6 +8,7 @@ import {
   savePreference,
 } from '@/services/preferences';
 import type { LengthUnits } from '@/types/design';
+import { logError } from '@/utils/logger';
 import { showToast } from '@/utils/showToast';
 
 import { createRequiredContext } from './createRequiredContext';
@@ -30,24 +31,26 @@ export function PreferencesProvider({ children }: PropsWithChildren): ReactNode 
   useEffect(() => {
     loadPreferences()
       .then(setPreferences)
-      .catch(() => showToast("We couldn't read your settings. Check them in Profile.", 'error'))
+      .catch((error: unknown) => {
+        logError('Preferences read', error);
+        showToast("We couldn't read your settings. Check them in Profile.", 'error');
+      })
       .finally(() => setIsLoaded(true));
   }, []);
 
-  const value = useMemo((): PreferencesValue => {
-    function setPreference<Name extends keyof Preferences>(name: Name, choice: Preferences[Name]): void {
-      setPreferences((current) => ({ ...current, [name]: choice }));
-      savePreference(name, choice).catch(() =>
-        showToast("We couldn't save that setting. Free up some space on your phone.", 'error'),
-      );
-    }
-    return {
-      ...preferences,
-      isLoaded,
-      setAppearance: (appearance) => setPreference('appearance', appearance),
-      setUnits: (units) => setPreference('units', units),
-    };
-  }, [preferences, isLoaded]);
+  function setPreference<Name extends keyof Preferences>(name: Name, choice: Preferences[Name]): void {
+    setPreferences((current) => ({ ...current, [name]: choice }));
+    savePreference(name, choice).catch((error: unknown) => {
+      logError('Preference write', error);
+      showToast("We couldn't save that setting. Free up some space on your phone.", 'error');
+    });
+  }
 
+  const value: PreferencesValue = {
+    ...preferences,
+    isLoaded,
+    setAppearance: (appearance) => setPreference('appearance', appearance),
+    setUnits: (units) => setPreference('units', units),
+  };
   return <PreferencesContext value={value}>{children}</PreferencesContext>;
 }

@@ -1,5 +1,5 @@
 import { onlineManager } from '@tanstack/react-query';
-import { type ReactElement, type ReactNode, useEffect, useMemo } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 
 import { monitorConnectivity } from '@/queries/connectivity';
@@ -25,8 +25,8 @@ export { useSession };
 
 export function SessionProvider({ apiUrl, children }: SessionProviderProps): ReactElement {
   const { storage } = useAdapters();
-  const httpClient = useMemo(() => createHttpClient(apiUrl), [apiUrl]);
-  const manager = useMemo(() => createSessionManager(httpClient, storage), [httpClient, storage]);
+  const [httpClient] = useState(() => createHttpClient(apiUrl));
+  const [manager] = useState(() => createSessionManager(httpClient, storage));
   const session = useStore(manager.store);
 
   useEffect(() => monitorConnectivity(httpClient.getUri({ url: '/health' })), [httpClient]);
@@ -36,6 +36,5 @@ export function SessionProvider({ apiUrl, children }: SessionProviderProps): Rea
     return onlineManager.subscribe(() => void manager.revokeEndedSessions());
   }, [manager]);
 
-  const value = useMemo(() => ({ ...manager, apiUrl, session }), [manager, apiUrl, session]);
-  return <SessionContext value={value}>{children}</SessionContext>;
+  return <SessionContext value={{ ...manager, apiUrl, session }}>{children}</SessionContext>;
 }

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import difference from 'lodash/difference';
 import sortBy from 'lodash/sortBy';
 
+import { createErrorLogger } from '@/utils/logger';
 import { parseJson } from '@/utils/parseJson';
 
 import { type QueuedEdit, queuedEditSchema } from './queuedEdit';
@@ -43,11 +44,11 @@ export function createEditStorage(userId: string): EditStorage {
         if (edit) {
           edits.push(edit);
         } else {
-          backups.push(moveToBackup(key, value ?? ''));
+          backups.push(moveToBackup(key, value ?? '').catch(createErrorLogger('Edit backup')));
         }
       }
       // A value whose backup fails stays under its original key.
-      await Promise.allSettled(backups);
+      await Promise.all(backups);
       storedEdits = sortBy(edits, 'timestampMs');
       return { edits: storedEdits, hasUnreadableEdits: backups.length > 0 };
     },

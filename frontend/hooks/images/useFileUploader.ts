@@ -1,5 +1,3 @@
-import { useCallback } from 'react';
-
 import { useAccount } from '@/contexts/AccountContext';
 import { useAdapters } from '@/contexts/AdaptersContext';
 import { uploadFile } from '@/services/files';
@@ -15,21 +13,18 @@ export function useFileUploader(): (image: UploadSource, options: UploadOptions)
   const { apiClient, fileCache, sync } = useAccount();
   const loadImage = useImageLoader();
 
-  return useCallback(
-    async (image, options) => {
-      if (options.projectId) {
-        await sync.waitForCreate(options.projectId);
-      }
-      const file = await uploadFile(apiClient, await storage.createUploadPart(image), options);
+  return async (image, options) => {
+    if (options.projectId) {
+      await sync.waitForCreate(options.projectId);
+    }
+    const file = await uploadFile(apiClient, await storage.createUploadPart(image), options);
 
-      // The server fills a PNG's transparent areas with white, and downscales a texture.
-      const isLocalCopyEquivalent = !file.wasFlattened && options.purpose !== 'catalogTexture';
-      // The upload has succeeded either way: a file that is not cached is downloaded when it is displayed.
-      await (isLocalCopyEquivalent ? fileCache.save(file.id, image.uri) : loadImage(file.id)).catch(
-        createErrorLogger('Caching the uploaded image'),
-      );
-      return file;
-    },
-    [apiClient, fileCache, loadImage, storage, sync],
-  );
+    // The server fills a PNG's transparent areas with white, and downscales a texture.
+    const isLocalCopyEquivalent = !file.wasFlattened && options.purpose !== 'catalogTexture';
+    // The upload has succeeded either way: a file that is not cached is downloaded when it is displayed.
+    await (isLocalCopyEquivalent ? fileCache.save(file.id, image.uri) : loadImage(file.id)).catch(
+      createErrorLogger('Caching the uploaded image'),
+    );
+    return file;
+  };
 }

@@ -1,5 +1,3 @@
-import { useCallback } from 'react';
-
 import { useAccount } from '@/contexts/AccountContext';
 import { createImageQuery } from '@/queries/imageQuery';
 import type { LocalImage } from '@/types/design';
@@ -7,8 +5,6 @@ import type { LocalImage } from '@/types/design';
 /** Concurrent loads of one file share a download. */
 export function useImageLoader(): (fileId: string) => Promise<LocalImage> {
   const { apiClient, fileCache, getAccessToken, queryClient } = useAccount();
-  return useCallback(
-    (fileId) => queryClient.fetchQuery(createImageQuery({ apiClient, fileCache, getAccessToken }, fileId)),
-    [apiClient, fileCache, getAccessToken, queryClient],
-  );
+  return (fileId) =>
+    queryClient.fetchQuery(createImageQuery({ apiClient, fileCache, getAccessToken }, fileId));
 }

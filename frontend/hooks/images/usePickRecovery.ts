@@ -9,7 +9,7 @@ import { describeImageProblem } from '@/domain/images/imageMessages';
 import { getImageProblem } from '@/domain/images/imageRules';
 import { useStableValue } from '@/hooks/ui/useStableValue';
 import { clearPickTarget, loadPickTarget, type PickTarget, savePickTarget } from '@/services/pickRecord';
-import { createErrorLogger } from '@/utils/logger';
+import { createErrorLogger, logError } from '@/utils/logger';
 import { showToast } from '@/utils/showToast';
 
 /** Records `target` for `usePickRecovery` while `isPicking`. A failed write only disables recovery. */
@@ -57,6 +57,7 @@ export function usePickRecovery(): void {
 
   useEffect(() => {
     recoverPick().catch((error: unknown) => {
+      logError('Pick recovery', error);
       const { title, message } = describeImageProblem(getImageProblem(error, 'camera'));
       showToast(`${title}. ${message}`, 'error');
     });

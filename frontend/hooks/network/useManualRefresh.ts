@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 
 export interface ManualRefresh {
   /** True during `refresh` only, so a background refetch shows no pull-to-refresh indicator. */
@@ -9,10 +9,10 @@ export interface ManualRefresh {
 export function useManualRefresh(refetch: () => Promise<unknown>): ManualRefresh {
   const [isRefreshing, setIsRefreshing] = useState(false);
 
-  const refresh = useCallback(() => {
+  function refresh(): void {
     setIsRefreshing(true);
     void refetch().finally(() => setIsRefreshing(false));
-  }, [refetch]);
+  }
 
   return { isRefreshing, refresh };
 }

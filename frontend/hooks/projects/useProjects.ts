@@ -1,6 +1,6 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import isEqual from 'lodash/isEqual';
-import { useCallback, useRef } from 'react';
+import { useRef } from 'react';
 import { useStore } from 'zustand';
 
 import { useAccount } from '@/contexts/AccountContext';
@@ -27,10 +27,10 @@ export function useProjects(): ProjectsResult {
     state.isComplete || error ? state.projects : undefined,
   );
 
-  const syncProjects = useCallback(() => {
+  function syncProjects(): Promise<unknown> {
     sync.replay.retryRejectedCreates();
     return refetch();
-  }, [refetch, sync]);
+  }
 
   return { projects, error, ...useManualRefresh(syncProjects) };
 }

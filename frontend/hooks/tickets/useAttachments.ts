@@ -79,6 +79,7 @@ export function useAttachments(draftName: string): AttachmentDraft {
     const fileId = uploadImage(image, uploadId, controller.signal);
     uploads.set(image.id, { fileId, controller });
     fileId.catch((error: unknown) => {
+      logError('Attachment upload', error);
       uploads.delete(image.id);
       setUploadState(image.id, {
         progress: 0,

@@ -1,6 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useInfiniteQuery } from '@tanstack/react-query';
-import { useMemo } from 'react';
 
 import { useAccount } from '@/contexts/AccountContext';
 import { type ManualRefresh, useManualRefresh } from '@/hooks/network/useManualRefresh';
@@ -35,7 +34,7 @@ export function useTicketList(scope: TicketListScope): TicketListResult {
     // A refetch requests every loaded page, so a hidden list waits until it is shown again.
     subscribed: useIsFocused(),
   });
-  const tickets = useMemo(() => data?.pages.flatMap((page) => page.items), [data]);
+  const tickets = data?.pages.flatMap((page) => page.items);
 
   function loadNextPage(): void {
     if (hasNextPage) {
