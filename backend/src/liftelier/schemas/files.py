@@ -2,7 +2,7 @@ from typing import Any
 from uuid import uuid4
 
 from flask_smorest.fields import Upload
-from marshmallow import ValidationError, fields, post_load, validate, validates_schema
+from marshmallow import ValidationError, fields, post_load, validates_schema
 
 from liftelier.models.files import FilePurpose
 from liftelier.schemas.base import CamelCaseSchema, ResponseSchema
@@ -15,13 +15,7 @@ PROJECT_PURPOSES = (FilePurpose.CEILING_PRINT, FilePurpose.PROJECT_THUMBNAIL)
 class NewFileSchema(CamelCaseSchema):
     id = fields.UUID()
     file = Upload(required=True)
-    purpose = StringEnum(
-        FilePurpose,
-        required=True,
-        validate=validate.NoneOf(
-            [FilePurpose.MATERIAL_TEXTURE], error="Only POST /textures creates a {input}."
-        ),
-    )
+    purpose = StringEnum(FilePurpose, required=True)
     project_id = fields.UUID(
         metadata={"description": "Required for projectThumbnail, optional for ceilingPrint, else ignored."}
     )

@@ -38,7 +38,8 @@ def upload_file(identity: Identity, new_file: NewFile) -> tuple[StoredFile, bool
     is_catalog_file = new_file.purpose is FilePurpose.CATALOG_TEXTURE
     if is_catalog_file:
         identity.require_staff()
-    image = _read_image(new_file, MAX_TEXTURE_SIDE_PIXELS if is_catalog_file else MAX_SIDE_PIXELS)
+    is_texture = is_catalog_file or new_file.purpose is FilePurpose.MATERIAL_TEXTURE
+    image = _read_image(new_file, MAX_TEXTURE_SIDE_PIXELS if is_texture else MAX_SIDE_PIXELS)
     owner_id = None if is_catalog_file else identity.user_id
 
     with transaction():
