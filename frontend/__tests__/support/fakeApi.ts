@@ -2,6 +2,7 @@ import axios, { AxiosError, type AxiosResponse, type InternalAxiosRequestConfig 
 
 import type { ApiError } from '@/types/api';
 
+import { listContractViolations } from './apiContract';
 import { isNetworkConnected } from './network';
 
 export const API_URL = 'https://api.liftelier.test';
@@ -28,6 +29,11 @@ export type RouteHandler = (
   request: FakeRequest,
   forward: () => Promise<FakeResponse>,
 ) => FakeResponse | Promise<FakeResponse>;
+
+const contractViolations: string[] = [];
+
+// A test fails if the app has sent a request that the real server's schemas refuse.
+afterEach(() => expect(contractViolations.splice(0)).toEqual([]));
 
 export function buildErrorResponse(status: number, code: ApiError['code'], details: Partial<ApiError> = {}) {
   return { status, data: { code, message: code, ...details } };
@@ -91,6 +97,7 @@ export function installFakeApi() {
       failWithNetworkError(request);
     }
     requests.push(request);
+    contractViolations.push(...listContractViolations(request));
     const {
       data,
       status = data === undefined ? 204 : 200,
