@@ -1,9 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-import type { FileCache, StorageAdapter } from '@/adapters/storage/types';
+import type { FileCache, StorageAdapter, TextStore } from '@/adapters/storage/types';
 import { clearCacheStorage } from '@/sync/cacheStorage';
 
-type FileStorage = Pick<StorageAdapter, 'openFileCache'>;
+type FileStorage = Pick<StorageAdapter, 'openFileCache' | 'openTextStore'>;
 
 /** Separate from the user's file cache, which a sign-out clears. */
 export function openDraftImageCache(storage: FileStorage, userId: string): FileCache {
@@ -24,15 +24,25 @@ async function copyFiles(source: FileCache, destination: FileCache): Promise<voi
   }
 }
 
+async function copyTexts(source: TextStore, destination: TextStore): Promise<void> {
+  for (const key of await source.listKeys()) {
+    await destination.write(key, (await source.read(key)) ?? '');
+  }
+}
+
 /** Removes the user's copy of the server's data. Queued edits and drafts stay. */
 export async function removeCachedData(storage: FileStorage, userId: string): Promise<void> {
-  await Promise.all([clearCacheStorage(userId), storage.openFileCache(userId).clear()]);
+  await Promise.all([
+    clearCacheStorage(userId),
+    storage.openFileCache(userId).clear(),
+    storage.openTextStore(userId).clear(),
+  ]);
 }
 
 export async function removeAccountData(storage: FileStorage, userId: string): Promise<void> {
   await Promise.all([
     AsyncStorage.multiRemove(await listUserKeys(userId)),
-    storage.openFileCache(userId).clear(),
+    removeCachedData(storage, userId),
     openDraftImageCache(storage, userId).clear(),
   ]);
 }
@@ -44,6 +54,7 @@ export async function moveAccountData(
 ): Promise<void> {
   await copyFiles(storage.openFileCache(fromUserId), storage.openFileCache(toUserId));
   await copyFiles(openDraftImageCache(storage, fromUserId), openDraftImageCache(storage, toUserId));
+  await copyTexts(storage.openTextStore(fromUserId), storage.openTextStore(toUserId));
   // One value at a time: a second copy of all of them could exceed Android's 6 MB.
   for (const [key, value] of await AsyncStorage.multiGet(await listUserKeys(fromUserId))) {
     await AsyncStorage.setItem(key.replace(fromUserId, toUserId), value ?? '');

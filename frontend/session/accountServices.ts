@@ -4,16 +4,15 @@ import type { AxiosInstance } from 'axios';
 import type { FileCache, StorageAdapter } from '@/adapters/storage/types';
 import { createQueryClient } from '@/queries/queryClient';
 import { createApiClient, type TokenSource } from '@/services/apiClient';
-import { uploadFile } from '@/services/files';
 import { createProjectSync, type ProjectSync } from '@/sync/projectSync';
-import { createErrorLogger } from '@/utils/logger';
+import { createResourceRecovery, type ResourceRecovery } from '@/sync/resourceRecovery';
 
 import { openDraftImageCache, removeAccountData, removeCachedData } from './accountData';
 import type { SessionEndReason } from './sessionManager';
 import { createTicketDrafts, type TicketDrafts } from './ticketDrafts';
 
 /** Everything that holds or sends one user's data. */
-export interface AccountServices extends TokenSource {
+export interface AccountServices extends TokenSource, Pick<ResourceRecovery, 'recoverMaterial'> {
   apiUrl: string;
   apiClient: AxiosInstance;
   queryClient: QueryClient;
@@ -43,17 +42,10 @@ export function createAccountServices({
   const apiClient = createApiClient(apiUrl, tokens);
   const queryClient = createQueryClient();
   const fileCache = storage.openFileCache(userId);
-  const sync = createProjectSync({ userId, apiClient, queryClient, uploadCachedPrint });
+  const resourceRecovery = createResourceRecovery({ apiClient, queryClient, fileCache, storage });
+  const textStore = storage.openTextStore(userId);
+  const sync = createProjectSync({ userId, apiClient, queryClient, textStore, resourceRecovery });
   const ticketDrafts = createTicketDrafts(userId, openDraftImageCache(storage, userId));
-
-  async function uploadCachedPrint(fileId: string): Promise<boolean> {
-    const image = await fileCache.find(fileId).catch(createErrorLogger('Cached print read'));
-    if (image) {
-      const filePart = await storage.createUploadPart({ uri: image.uri, mimeType: 'image/jpeg' });
-      await uploadFile(apiClient, filePart, { id: fileId, purpose: 'ceilingPrint' });
-    }
-    return image !== undefined;
-  }
 
   async function close(endReason: SessionEndReason | undefined): Promise<void> {
     await sync.stop();
@@ -64,5 +56,6 @@ export function createAccountServices({
     }
   }
 
-  return { ...tokens, apiUrl, apiClient, queryClient, fileCache, sync, ticketDrafts, close };
+  const { recoverMaterial } = resourceRecovery;
+  return { ...tokens, apiUrl, apiClient, queryClient, fileCache, sync, ticketDrafts, recoverMaterial, close };
 }

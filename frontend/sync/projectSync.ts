@@ -1,8 +1,10 @@
 import { focusManager, onlineManager, type QueryClient } from '@tanstack/react-query';
-import { AxiosError, type AxiosInstance } from 'axios';
+import type { AxiosInstance } from 'axios';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import type { TextStore } from '@/adapters/storage/types';
 import { PROJECTS_QUERY_KEY } from '@/queries/queryClient';
+import { createRevisionListQuery } from '@/queries/revisionQueries';
 import type { Project } from '@/types/api';
 
 import { createCatalogStorage, createProjectStorage, createRevisionStorage } from './cacheStorage';
@@ -10,13 +12,15 @@ import { createCatalogCache } from './catalogCache';
 import { createConfirmedProjects } from './confirmedProjects';
 import { createDisplayedProjectsSelector, type DisplayedProjects } from './displayedProjects';
 import { createEditQueue, type EditQueue } from './editQueue';
-import { createEditSender, type PrintUploader } from './editSender';
+import { createEditSender } from './editSender';
 import { createEditStorage } from './editStorage';
 import { createNotices, type Notices } from './notices';
 import { createProjectActions, type ProjectActions } from './projectActions';
-import type { EditOperation } from './queuedEdit';
 import { createReplay, type Replay } from './replay';
+import type { ResourceRecovery } from './resourceRecovery';
+import { createRevisionArchive, type RevisionArchive } from './revisionArchive';
 import { createRevisionCache } from './revisionCache';
+import { createRevisionRecovery } from './revisionRecovery';
 import { createServerClock } from './serverClock';
 
 /** One user's cached projects and catalog, edit queue and replay. */
@@ -26,6 +30,7 @@ export interface ProjectSync {
   queue: EditQueue;
   replay: Replay;
   notices: Notices;
+  revisionArchive: RevisionArchive;
   /** Restores the stored state. Must resolve before `start` or any action is called. */
   load(): Promise<void>;
   start(): void;
@@ -34,34 +39,29 @@ export interface ProjectSync {
   fetchProjects(): Promise<void>;
   /** Resolves once the server has the project, and rejects with the error that prevents it. */
   waitForCreate(projectId: string): Promise<void>;
-  /** Like `waitForCreate`, for the project's queued revisions. */
-  waitForRevisions(projectId: string): Promise<void>;
+  /** Like `waitForCreate`, for a revision. */
+  waitForRevision(revisionId: string): Promise<void>;
 }
 
 interface ProjectSyncDependencies {
   userId: string;
   apiClient: AxiosInstance;
   queryClient: QueryClient;
-  uploadCachedPrint: PrintUploader;
+  textStore: TextStore;
+  resourceRecovery: ResourceRecovery;
 }
 
 export function createProjectSync(dependencies: ProjectSyncDependencies): ProjectSync {
-  const { userId, apiClient, queryClient, uploadCachedPrint } = dependencies;
+  const { userId, apiClient, queryClient, textStore, resourceRecovery } = dependencies;
   const notices = createNotices(userId);
   const reportProblem = notices.add;
   const clock = createServerClock(apiClient);
   const catalogCache = createCatalogCache(queryClient, createCatalogStorage(userId));
-  const revisionCache = createRevisionCache(queryClient, createRevisionStorage(userId));
+  const revisionArchive = createRevisionArchive(textStore);
+  const revisionCache = createRevisionCache(queryClient, createRevisionStorage(userId), revisionArchive);
   const queue = createEditQueue(createEditStorage(userId), reportProblem);
   const confirmedProjects = createConfirmedProjects(apiClient, createProjectStorage(userId), queue);
-  const { listProjectEdits } = queue;
-  const sendEdit = createEditSender({
-    apiClient,
-    listProjectEdits,
-    uploadCachedPrint,
-    revisionCache,
-    reportProblem,
-  });
+  const sendEdit = createEditSender({ apiClient, queue, resourceRecovery, revisionCache, reportProblem });
   const refetchProjects = (): void => void queryClient.invalidateQueries({ queryKey: PROJECTS_QUERY_KEY });
   const replay = createReplay({ sendEdit, queue, confirmedProjects, refetchProjects, reportProblem });
   const actions = createProjectActions({
@@ -70,6 +70,14 @@ export function createProjectSync(dependencies: ProjectSyncDependencies): Projec
     getProject,
     listProjects: () => [...displayedProjects.getState().projectsById.values()],
     getCatalog: catalogCache.getCatalog,
+  });
+  const revisionRecovery = createRevisionRecovery({
+    archive: revisionArchive,
+    queue,
+    // The server can still refuse a queued deletion.
+    getProject: (id) => confirmedProjects.store.getState().projectsById.get(id) ?? getProject(id),
+    fetchList: fetchRevisionList,
+    addRevision: actions.addRevision,
   });
   const selectDisplayedProjects = createDisplayedProjectsSelector(userId);
   const displayedProjects = createStore(() =>
@@ -94,20 +102,25 @@ export function createProjectSync(dependencies: ProjectSyncDependencies): Projec
     }
   }
 
-  async function waitForOperation(projectId: string, type: EditOperation['type']): Promise<void> {
-    if (queue.hasOperation(projectId, type)) {
-      await replay.retryImmediately();
-    }
-    if (queue.hasOperation(projectId, type)) {
-      const { createErrors, transientErrors } = replay.store.getState();
-      throw (
-        createErrors[projectId] ??
-        transientErrors[projectId] ??
-        new AxiosError(
-          `Operation ${type} of project ${projectId} cannot be sent offline.`,
-          AxiosError.ERR_NETWORK,
-        )
-      );
+  function waitForCreate(projectId: string): Promise<void> {
+    return replay.waitForEdit((edit) => edit.projectId === projectId && edit.operation.type === 'create');
+  }
+
+  function waitForRevision(revisionId: string): Promise<void> {
+    return replay.waitForEdit(
+      ({ operation }) => operation.type === 'addRevision' && operation.revision.id === revisionId,
+    );
+  }
+
+  async function fetchRevisionList(projectId: string): Promise<void> {
+    await waitForCreate(projectId);
+    await queryClient.fetchQuery(createRevisionListQuery(apiClient, projectId));
+  }
+
+  async function fetchProjects(): Promise<void> {
+    await confirmedProjects.fetch();
+    if (confirmedProjects.store.getState().isComplete) {
+      void revisionRecovery.checkProjects();
     }
   }
 
@@ -116,10 +129,11 @@ export function createProjectSync(dependencies: ProjectSyncDependencies): Projec
     queue,
     replay,
     notices,
-    fetchProjects: () => confirmedProjects.fetch(),
+    revisionArchive,
     actions,
-    waitForCreate: (projectId) => waitForOperation(projectId, 'create'),
-    waitForRevisions: (projectId) => waitForOperation(projectId, 'addRevision'),
+    fetchProjects,
+    waitForCreate,
+    waitForRevision,
 
     async load(): Promise<void> {
       // Loading the queue can add a notice.
@@ -128,6 +142,7 @@ export function createProjectSync(dependencies: ProjectSyncDependencies): Projec
         confirmedProjects.load(),
         catalogCache.load(),
         revisionCache.load(),
+        revisionArchive.load(),
         queue.load(),
         clock.load(),
       ]);
@@ -137,7 +152,7 @@ export function createProjectSync(dependencies: ProjectSyncDependencies): Projec
     start(): void {
       unsubscribeFunctions = [
         catalogCache.startSaving(),
-        revisionCache.startSaving(actions.addRevision),
+        revisionCache.startSaving(revisionRecovery.checkList),
         confirmedProjects.store.subscribe(updateDisplayedProjects),
         queue.store.subscribe(updateDisplayedProjects),
         onlineManager.subscribe(() => void replay.retryImmediately()),
@@ -146,10 +161,10 @@ export function createProjectSync(dependencies: ProjectSyncDependencies): Projec
       replay.start();
     },
 
-    stop(): Promise<void> {
+    async stop(): Promise<void> {
       replay.stop();
       unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
-      return confirmedProjects.close();
+      await Promise.all([confirmedProjects.close(), revisionArchive.close()]);
     },
   };
 }

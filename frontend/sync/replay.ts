@@ -1,10 +1,12 @@
 import { onlineManager } from '@tanstack/react-query';
+import { AxiosError } from 'axios';
 import omit from 'lodash/omit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { listPrintIds } from '@/domain/projects/projectPrints';
 import { describeError } from '@/services/errors';
-import { createErrorLogger } from '@/utils/logger';
+import type { Project } from '@/types/api';
+import { createErrorLogger, logError } from '@/utils/logger';
 
 import type { ConfirmedProjects } from './confirmedProjects';
 import type { EditQueue } from './editQueue';
@@ -12,20 +14,18 @@ import type { EditSender } from './editSender';
 import { isContentEdit, type QueuedEdit } from './queuedEdit';
 import { classifyFailure } from './retryPolicy';
 import { createRetryTimers } from './retryTimers';
-import {
-  describeRejectedCreate,
-  describeRejectedDeletion,
-  describeRejectedEdit,
-  describeRejectedRevision,
-  describeRemoteDeletion,
-  type ReportProblem,
-} from './syncMessages';
+import { describeRejection, describeRemoteDeletion, type ReportProblem } from './syncMessages';
+
+interface Rejection {
+  edit: QueuedEdit;
+  error: unknown;
+}
 
 interface ReplayState {
   /** The errors of requests that will be retried, by project id. */
   transientErrors: Record<string, unknown>;
-  /** The errors of creates that the server refused, by project id. Those projects' edits are not sent. */
-  createErrors: Record<string, unknown>;
+  /** The creates and revisions that the server refused. They stay queued, since no other copy exists. */
+  rejections: Rejection[];
 }
 
 /** Sends each project's queued edits in order, one request at a time. */
@@ -36,7 +36,9 @@ export interface Replay {
   stop(): void;
   /** Sends without waiting for the retry timers, and resolves when no further edit can be sent. */
   retryImmediately(): Promise<void>;
-  retryRejectedCreates(): void;
+  retryRejectedEdits(): void;
+  /** Resolves once no queued edit matches `isAwaited`, and rejects with the error that keeps one queued. */
+  waitForEdit(isAwaited: (edit: QueuedEdit) => boolean): Promise<void>;
 }
 
 interface ReplayDependencies {
@@ -49,7 +51,7 @@ interface ReplayDependencies {
 
 export function createReplay(dependencies: ReplayDependencies): Replay {
   const { sendEdit, queue, confirmedProjects, refetchProjects, reportProblem } = dependencies;
-  const store = createStore<ReplayState>(() => ({ transientErrors: {}, createErrors: {} }));
+  const store = createStore<ReplayState>(() => ({ transientErrors: {}, rejections: [] }));
   const retryTimers = createRetryTimers(() => void replayEdits());
   const editsNotFoundBefore = new WeakSet<QueuedEdit>();
   let isStarted = false;
@@ -69,12 +71,20 @@ export function createReplay(dependencies: ReplayDependencies): Replay {
       );
   }
 
-  function canSend({ projectId, operation }: QueuedEdit): boolean {
+  /** A rejected create also blocks its project's later edits. */
+  function findRejection({ id, projectId }: QueuedEdit): Rejection | undefined {
+    const { rejections } = store.getState();
+    return rejections.find(
+      ({ edit }) => edit.id === id || (edit.projectId === projectId && edit.operation.type === 'create'),
+    );
+  }
+
+  function canSend(edit: QueuedEdit): boolean {
     const isBlocked =
-      operation.type === 'delete'
-        ? hasUnsentDuplicate(projectId)
-        : projectId in store.getState().createErrors;
-    return !isBlocked && !retryTimers.isRunning(projectId);
+      edit.operation.type === 'delete'
+        ? hasUnsentDuplicate(edit.projectId)
+        : findRejection(edit) !== undefined;
+    return !isBlocked && !retryTimers.isRunning(edit.projectId);
   }
 
   function findNextEdit(): QueuedEdit | undefined {
@@ -84,8 +94,8 @@ export function createReplay(dependencies: ReplayDependencies): Replay {
   async function confirmDeletion(projectId: string): Promise<void> {
     await confirmedProjects.remove(projectId);
     queue.remove((edit) => edit.projectId === projectId);
-    // A deletion frees capacity for a create that exceeded the account's project limit.
-    store.setState({ createErrors: {} });
+    // A deletion frees capacity for an edit that exceeded one of the account's limits.
+    store.setState({ rejections: [] });
   }
 
   function scheduleRetry(projectId: string, error: unknown): void {
@@ -93,6 +103,11 @@ export function createReplay(dependencies: ReplayDependencies): Replay {
     store.setState(({ transientErrors }) => ({
       transientErrors: { ...transientErrors, [projectId]: error },
     }));
+  }
+
+  function resetRetries(projectId: string): void {
+    retryTimers.resetFailureCount(projectId);
+    store.setState(({ transientErrors }) => ({ transientErrors: omit(transientErrors, projectId) }));
   }
 
   /** Only a create tells an unknown project, which the server accepts, from a deleted one. */
@@ -120,48 +135,48 @@ export function createReplay(dependencies: ReplayDependencies): Replay {
   }
 
   function handleRejection(edit: QueuedEdit, error: unknown): void {
-    const { projectId, projectName, operation } = edit;
-    if (operation.type === 'create') {
-      store.setState(({ createErrors }) => ({ createErrors: { ...createErrors, [projectId]: error } }));
-      if (!queue.hasOperation(projectId, 'delete')) {
-        reportProblem(describeRejectedCreate(projectName, describeError(error)));
-      }
-      return;
+    const { type } = edit.operation;
+    if (type === 'create' || type === 'addRevision') {
+      store.setState(({ rejections }) => ({ rejections: [...rejections, { edit, error }] }));
+    } else {
+      queue.remove(({ id }) => id === edit.id);
+    }
+    if (isContentEdit(edit) && !queue.hasOperation(edit.projectId, 'delete')) {
+      reportProblem(describeRejection(edit, describeError(error)));
+    }
+    if (type === 'delete') {
+      refetchProjects();
+    }
+  }
+
+  async function handleFailure(edit: QueuedEdit, error: unknown): Promise<void> {
+    logError(`Sending operation ${edit.operation.type}`, error);
+    const failureType = classifyFailure(error);
+    if (failureType === 'transient') {
+      return scheduleRetry(edit.projectId, error);
+    }
+    resetRetries(edit.projectId);
+    return failureType === 'notFound' ? handleNotFound(edit, error) : handleRejection(edit, error);
+  }
+
+  async function handleSuccess(edit: QueuedEdit, project: Project | undefined): Promise<void> {
+    resetRetries(edit.projectId);
+    if (edit.operation.type === 'delete') {
+      return confirmDeletion(edit.projectId);
+    }
+    // The cache is stored before the edit is removed, so the app can end at any point and still display it.
+    if (project) {
+      await confirmedProjects.set(project);
     }
     queue.remove(({ id }) => id === edit.id);
-    if (operation.type === 'delete') {
-      reportProblem(describeRejectedDeletion(projectName));
-      refetchProjects();
-    } else if (operation.type === 'addRevision') {
-      reportProblem(describeRejectedRevision(projectName, operation.revision.letter, describeError(error)));
-    } else if (isContentEdit(edit)) {
-      reportProblem(describeRejectedEdit(projectName));
-    }
   }
 
   async function replayEdit(edit: QueuedEdit): Promise<void> {
     const [result] = await Promise.allSettled([sendEdit(edit)]);
-    if (!isStarted) {
-      return;
-    }
-    if (result.status === 'rejected' && classifyFailure(result.reason) === 'transient') {
-      scheduleRetry(edit.projectId, result.reason);
-      return;
-    }
-    retryTimers.resetFailureCount(edit.projectId);
-    store.setState(({ transientErrors }) => ({ transientErrors: omit(transientErrors, edit.projectId) }));
-    if (result.status === 'rejected' && classifyFailure(result.reason) === 'notFound') {
-      await handleNotFound(edit, result.reason);
-    } else if (result.status === 'rejected') {
-      handleRejection(edit, result.reason);
-    } else if (edit.operation.type === 'delete') {
-      await confirmDeletion(edit.projectId);
-    } else {
-      // The cache is stored before the edit is removed, so the app can end at any point and still display it.
-      if (result.value) {
-        await confirmedProjects.set(result.value);
-      }
-      queue.remove(({ id }) => id === edit.id);
+    if (isStarted) {
+      await (result.status === 'fulfilled'
+        ? handleSuccess(edit, result.value)
+        : handleFailure(edit, result.reason));
     }
   }
 
@@ -188,11 +203,23 @@ export function createReplay(dependencies: ReplayDependencies): Replay {
     return replayEdits();
   }
 
+  async function waitForEdit(isAwaited: (edit: QueuedEdit) => boolean): Promise<void> {
+    if (queue.store.getState().edits.some(isAwaited)) {
+      await retryImmediately();
+    }
+    const edit = queue.store.getState().edits.find(isAwaited);
+    if (edit) {
+      const error = findRejection(edit)?.error ?? store.getState().transientErrors[edit.projectId];
+      throw error ?? new AxiosError(`Edit ${edit.id} cannot be sent offline.`, AxiosError.ERR_NETWORK);
+    }
+  }
+
   queue.store.subscribe(() => void replayEdits());
 
   return {
     store,
     retryImmediately,
+    waitForEdit,
 
     start(): void {
       isStarted = true;
@@ -204,8 +231,8 @@ export function createReplay(dependencies: ReplayDependencies): Replay {
       retryTimers.cancelAll();
     },
 
-    retryRejectedCreates(): void {
-      store.setState({ createErrors: {} });
+    retryRejectedEdits(): void {
+      store.setState({ rejections: [] });
       void retryImmediately();
     },
   };

@@ -1,8 +1,6 @@
 import { matchQuery, type QueryClient } from '@tanstack/react-query';
-import partition from 'lodash/partition';
-import unionBy from 'lodash/unionBy';
 
-import { EMPTY_REVISION_LIST } from '@/domain/revisions/revisionHistory';
+import { EMPTY_REVISION_LIST, mergeRevisions } from '@/domain/revisions/revisionHistory';
 import {
   getRevisionListQueryKey,
   getRevisionQueryKey,
@@ -12,6 +10,7 @@ import type { Revision, RevisionList } from '@/types/revisions';
 import { createErrorLogger } from '@/utils/logger';
 
 import type { CacheStorage } from './cacheStorage';
+import type { RevisionArchive } from './revisionArchive';
 
 // Android's AsyncStorage holds 6 MB in all, and an account can have a thousand projects.
 const MAX_STORED_LIST_COUNT = 20;
@@ -19,11 +18,8 @@ const MAX_STORED_LIST_COUNT = 20;
 /** Stores the revision lists of the most recently used projects, for use offline. */
 export interface RevisionCache {
   load(): Promise<void>;
-  /**
-   * Stores each fetched list, until the returned function is called. `onRevisionLost` receives a stored revision
-   * that the server no longer lists, as after a backup is restored.
-   */
-  startSaving(onRevisionLost: (revision: Revision) => void): () => void;
+  /** Stores each change of a list, until the returned function is called. */
+  startSaving(onListFetched: (projectId: string, list: RevisionList) => void): () => void;
   /** Adds a revision that the server has confirmed, and resolves once it is stored. */
   add(revision: Revision): Promise<void>;
 }
@@ -31,23 +27,19 @@ export interface RevisionCache {
 export function createRevisionCache(
   queryClient: QueryClient,
   storage: CacheStorage<RevisionList[]>,
+  archive: RevisionArchive,
 ): RevisionCache {
   let storedLists: RevisionList[] = [];
   let lastSave = Promise.resolve();
 
-  /** Returns the list that was stored for the project before. */
-  function replaceStoredList(projectId: string, list: RevisionList): RevisionList | undefined {
-    const [[previousList], otherLists] = partition(
-      storedLists,
-      ({ latest }) => latest?.projectId === projectId,
-    );
-    storedLists = otherLists;
+  function saveList(projectId: string, list: RevisionList): void {
+    storedLists = storedLists.filter(({ latest }) => latest?.projectId !== projectId);
     if (list.latest) {
       queryClient.setQueryData(getRevisionQueryKey(list.latest.id), list.latest);
-      storedLists = [list, ...otherLists].slice(0, MAX_STORED_LIST_COUNT);
+      storedLists = [list, ...storedLists].slice(0, MAX_STORED_LIST_COUNT);
+      void archive.add(list.latest);
     }
     lastSave = storage.save(storedLists).catch(createErrorLogger('Revision cache write'));
-    return previousList;
   }
 
   return {
@@ -61,16 +53,16 @@ export function createRevisionCache(
       }
     },
 
-    startSaving: (onRevisionLost) =>
+    startSaving: (onListFetched) =>
       queryClient.getQueryCache().subscribe((event) => {
-        const hasNewData = event.type === 'updated' && event.action.type === 'success';
-        if (!hasNewData || !matchQuery({ queryKey: REVISION_LISTS_QUERY_KEY }, event.query)) {
+        const success = event.type === 'updated' && event.action.type === 'success' && event.action;
+        if (!success || !matchQuery({ queryKey: REVISION_LISTS_QUERY_KEY }, event.query)) {
           return;
         }
-        const list: RevisionList = event.query.state.data;
-        const storedRevision = replaceStoredList(event.query.queryKey.at(-1), list)?.latest;
-        if (storedRevision && !list.items.some(({ id }) => id === storedRevision.id)) {
-          onRevisionLost(storedRevision);
+        const projectId: string = event.query.queryKey.at(-1);
+        saveList(projectId, success.data);
+        if (!success.manual) {
+          onListFetched(projectId, success.data);
         }
       }),
 
@@ -78,11 +70,10 @@ export function createRevisionCache(
       const queryKey = getRevisionListQueryKey(revision.projectId);
       // The response to a fetch in flight may lack the revision.
       await queryClient.cancelQueries({ queryKey });
-      queryClient.setQueryData<RevisionList>(queryKey, (list = EMPTY_REVISION_LIST) => {
-        const { content: _content, earlierRevisions: _earlierRevisions, ...entry } = revision;
-        return { ...list, items: unionBy([entry], list.items, 'id'), latest: revision };
-      });
-      await lastSave;
+      queryClient.setQueryData<RevisionList>(queryKey, (list = EMPTY_REVISION_LIST) =>
+        mergeRevisions(list, [revision]),
+      );
+      await Promise.all([lastSave, archive.add(revision)]);
       void queryClient.invalidateQueries({ queryKey });
     },
   };

@@ -1,3 +1,5 @@
+import type { QueuedEdit } from './queuedEdit';
+
 export type ReportProblem = (message: string) => void;
 
 export const UNREADABLE_EDITS_MESSAGE =
@@ -10,20 +12,17 @@ export function describeRemoteDeletion(projectName: string): string {
   return `Your changes to “${projectName}” weren't saved, because it was deleted on another device.`;
 }
 
-export function describeRejectedEdit(projectName: string): string {
-  return `A change to “${projectName}” wasn't accepted and has been undone.`;
-}
-
-export function describeRejectedCreate(projectName: string, reason: string): string {
-  return `We couldn't sync “${projectName}”, so it is only on this phone. ${reason}`;
-}
-
-export function describeRejectedRevision(projectName: string, letter: string, reason: string): string {
-  return `Revision ${letter} of “${projectName}” wasn't saved, so keep the file that you exported. ${reason}`;
-}
-
-export function describeRejectedDeletion(projectName: string): string {
-  return `“${projectName}” wasn't deleted, because it was changed later on another device.`;
+export function describeRejection({ projectName, operation }: QueuedEdit, reason: string): string {
+  switch (operation.type) {
+    case 'create':
+      return `We couldn't sync “${projectName}”, so it is only on this phone. ${reason}`;
+    case 'update':
+      return `A change to “${projectName}” wasn't accepted and has been undone.`;
+    case 'addRevision':
+      return `We couldn't sync revision ${operation.revision.letter} of “${projectName}”, so it is only on this phone. ${reason}`;
+    case 'delete':
+      return `“${projectName}” wasn't deleted, because it was changed later on another device.`;
+  }
 }
 
 export function describeOmittedChoice(projectName: string): string {

@@ -3,6 +3,12 @@ import type { PreparedImage } from './images';
 
 export type FilePurpose = components['schemas']['NewFile']['purpose'];
 
+/** An image that belongs to the user, not to the catalog. */
+export interface OwnFile {
+  id: string;
+  purpose: FilePurpose;
+}
+
 export type UploadSource = Pick<PreparedImage, 'uri' | 'mimeType'>;
 
 export type UploadPart = Blob | { uri: string; name: string; type: string };

@@ -1,6 +1,6 @@
 import memoize from 'lodash/memoize';
 
-import type { FileCache, SecretStorage, StorageAdapter } from '@/adapters/storage/types';
+import type { FileCache, SecretStorage, StorageAdapter, TextStore } from '@/adapters/storage/types';
 import type { Adapters } from '@/adapters/types';
 import type { LocalImage } from '@/types/design';
 
@@ -32,6 +32,17 @@ function createMemoryFileCache(userId: string): FileCache {
   };
 }
 
+function createMemoryTextStore(): TextStore {
+  const texts = new Map<string, string>();
+  return {
+    read: async (key) => texts.get(key) ?? null,
+    write: async (key, text) => void texts.set(key, text),
+    listKeys: async () => [...texts.keys()],
+    remove: async (key) => void texts.delete(key),
+    clear: async () => texts.clear(),
+  };
+}
+
 function createMemorySecretStorage(): SecretStorage {
   let storedValue: string | null = null;
   return {
@@ -50,6 +61,7 @@ export function createMemoryStorage(): StorageAdapter {
     session: createMemorySecretStorage(),
     revocations: createMemorySecretStorage(),
     openFileCache: memoize(createMemoryFileCache),
+    openTextStore: memoize(createMemoryTextStore),
     createUploadPart: async ({ uri, mimeType }) => ({ uri, name: 'image', type: mimeType }),
   };
 }

@@ -57,7 +57,7 @@ describe('cache', () => {
     const app = await launchApp(startServer());
 
     expect(app.getProjects()).toEqual([project]);
-    expect(await AsyncStorage.getItem(CACHE_KEY)).toBe(JSON.stringify(project));
+    expect(JSON.parse(await AsyncStorage.getItem(CACHE_KEY))).toEqual(project);
   });
 
   test('a cache that cannot be read is refetched', async () => {
@@ -93,7 +93,7 @@ describe('cache', () => {
     app.createProject({ name: 'Tower B' });
     await flushPromises();
 
-    expect(await AsyncStorage.getItem(CACHE_KEY)).toBe(JSON.stringify(project));
+    expect(JSON.parse(await AsyncStorage.getItem(CACHE_KEY))).toEqual(project);
   });
 
   test('a confirmed edit writes only its own project', async () => {

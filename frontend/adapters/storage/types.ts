@@ -29,9 +29,20 @@ export interface FileCache {
   clear(): Promise<void>;
 }
 
+/** One user's JSON texts, for data that can exceed AsyncStorage's 6 MB on Android. */
+export interface TextStore {
+  read(key: string): Promise<string | null>;
+  /** A failed write leaves the previous text. */
+  write(key: string, text: string): Promise<void>;
+  listKeys(): Promise<string[]>;
+  remove(key: string): Promise<void>;
+  clear(): Promise<void>;
+}
+
 export interface StorageAdapter {
   session: SecretStorage;
   revocations: SecretStorage;
   openFileCache(userId: string): FileCache;
+  openTextStore(userId: string): TextStore;
   createUploadPart(source: UploadSource): Promise<UploadPart>;
 }

@@ -121,6 +121,10 @@ export function getFieldGroup(name: ProjectFieldName): string {
   return PROJECT_FIELDS[name].group ?? name;
 }
 
+export function isReferenceField(name: ProjectFieldName): boolean {
+  return PROJECT_FIELDS[name].schema === referenceSchema;
+}
+
 /** Lists the fields to which `changes` assigns a value. */
 export function listAssignedFields(changes: Partial<Record<ProjectFieldName, unknown>>): ProjectFieldName[] {
   return PROJECT_FIELD_NAMES.filter((name) => changes[name] !== undefined);

@@ -7,12 +7,14 @@ import sortBy from 'lodash/sortBy';
 import { COMPANY_FIELDS } from '@/domain/account/companyDetails';
 import { maskPhoneNumber } from '@/domain/account/phoneNumbers';
 import { resolveDesign } from '@/domain/design/resolveDesign';
+import { isOwnMaterial } from '@/domain/materials/ownMaterials';
 import { JOB_FIELDS } from '@/domain/projects/jobDetails';
 import type { ProjectValues } from '@/domain/projects/projectFields';
 import { pickDesignValues } from '@/domain/projects/projectRules';
 import type { Catalog, User } from '@/types/api';
 import type { ProjectChanges } from '@/types/design';
 import type { DocumentContent } from '@/types/documentRecord';
+import type { FilePurpose, OwnFile } from '@/types/files';
 import type { RevisionContent } from '@/types/revisions';
 
 type FrozenProject = RevisionContent['project'];
@@ -92,4 +94,17 @@ export function listContentFileIds({ project, options, doorFinishes, company }: 
     entry.thumbnailFileId,
   ]);
   return compact([project.ceilingUploadId, company.logoFileId, ...entryFileIds]);
+}
+
+export function listOwnFiles({ project, options, company }: RevisionContent): OwnFile[] {
+  const listFiles = (purpose: FilePurpose, ids: (string | null)[]): OwnFile[] =>
+    compact(ids).map((id) => ({ id, purpose }));
+  const materialFileIds = options
+    .filter(isOwnMaterial)
+    .flatMap(({ textureFileId, thumbnailFileId }) => [textureFileId, thumbnailFileId]);
+  return [
+    ...listFiles('ceilingPrint', [project.ceilingUploadId]),
+    ...listFiles('companyLogo', [company.logoFileId]),
+    ...listFiles('materialTexture', materialFileIds),
+  ];
 }

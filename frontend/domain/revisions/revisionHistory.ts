@@ -1,11 +1,14 @@
 import { format } from 'date-fns/format';
+import compact from 'lodash/compact';
+import omit from 'lodash/omit';
+import orderBy from 'lodash/orderBy';
 import pick from 'lodash/pick';
 import unionBy from 'lodash/unionBy';
 
 import { ExportRefusedError } from '@/domain/quotation/exportRefusedError';
 import { listChanges } from '@/domain/quotation/revisionChanges';
 import type { DocumentRecord } from '@/types/documentRecord';
-import type { Revision, RevisionContent, RevisionList } from '@/types/revisions';
+import type { Revision, RevisionContent, RevisionEntry, RevisionList } from '@/types/revisions';
 
 import { isSamePrintedContent, resolveContent } from './revisionContent';
 import { MAX_REVISION_COUNT, REVISION_LIMIT_MESSAGE } from './revisionLimit';
@@ -27,16 +30,25 @@ const LETTERS = ['', ...ALPHABET].flatMap((prefix) => ALPHABET.map((letter) => p
 const PRINTED_EARLIER_REVISION_COUNT = 3;
 const REFERENCE_LENGTH = 6;
 
-/** `queuedRevisions` is oldest first, and `serverCount` is the project's `revisionCount`. */
+function sortNewestFirst<Entry extends RevisionEntry>(entries: Entry[]): Entry[] {
+  return orderBy(entries, ({ letter }) => LETTERS.indexOf(letter), 'desc');
+}
+
+/** Returns `list` with `revisions`, in the server's order. */
+export function mergeRevisions(list: RevisionList, revisions: Revision[]): RevisionList {
+  const entries = revisions.map((revision) => omit(revision, 'content', 'earlierRevisions'));
+  const [latest = null] = sortNewestFirst(compact([...revisions, list.latest]));
+  return { ...list, items: sortNewestFirst(unionBy(entries, list.items, 'id')), latest };
+}
+
+/** `serverCount` is the project's `revisionCount`. */
 export function buildHistory(
   list: RevisionList,
   queuedRevisions: Revision[],
   serverCount: number,
 ): RevisionHistory {
   return {
-    items: unionBy([...queuedRevisions].reverse(), list.items, 'id'),
-    latest: queuedRevisions.at(-1) ?? list.latest,
-    openTicketId: list.openTicketId,
+    ...mergeRevisions(list, queuedRevisions),
     unfetchedCount: Math.max(serverCount - list.items.length, 0),
   };
 }

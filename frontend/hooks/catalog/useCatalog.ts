@@ -11,7 +11,6 @@ interface CatalogResult extends ManualRefresh {
 }
 
 export function useCatalog(): CatalogResult {
-  const { apiClient } = useAccount();
-  const { data, error, refetch } = useQuery(createCatalogQuery(apiClient));
+  const { data, error, refetch } = useQuery(createCatalogQuery(useAccount()));
   return { catalog: data, error, ...useManualRefresh(refetch) };
 }

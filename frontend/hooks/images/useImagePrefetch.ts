@@ -32,8 +32,9 @@ export function useImagePrefetch(): void {
         listContentFileIds(content),
       ),
     ]);
+    const archivedFileIds = sync.revisionArchive.listEntries().flatMap((entry) => entry.fileIds);
     // A file that fails here is downloaded on demand, or by the next run.
-    pruneImages(account, fileIds)
+    pruneImages(account, [...fileIds, ...archivedFileIds])
       .then(() => prefetchImages(account, fileIds, controller.signal))
       .catch(createErrorLogger('Image prefetch'));
     return () => controller.abort();

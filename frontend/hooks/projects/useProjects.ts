@@ -28,7 +28,7 @@ export function useProjects(): ProjectsResult {
   );
 
   function syncProjects(): Promise<unknown> {
-    sync.replay.retryRejectedCreates();
+    sync.replay.retryRejectedEdits();
     return refetch();
   }
 

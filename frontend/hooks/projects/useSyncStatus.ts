@@ -13,7 +13,9 @@ export function useSyncStatus(projectId: string): SyncStatus {
   const hasQueuedEdits = useStoreWhileFocused(displayedProjects, (state) =>
     state.unsyncedProjectIds.has(projectId),
   );
-  const isRejected = useStore(replay.store, ({ createErrors }) => projectId in createErrors);
+  const isRejected = useStore(replay.store, ({ rejections }) =>
+    rejections.some(({ edit }) => edit.projectId === projectId),
+  );
   const isAwaitingRetry = useStore(replay.store, ({ transientErrors }) => projectId in transientErrors);
 
   if (!hasQueuedEdits) {

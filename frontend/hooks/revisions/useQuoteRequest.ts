@@ -43,7 +43,7 @@ export function useQuoteRequest(project: Project): QuoteRequest {
 
   async function sendRevision(): Promise<TicketMessage> {
     const revision = await issueRevision(project, 'quoteRequest');
-    await sync.waitForRevisions(project.id);
+    await sync.waitForRevision(revision.id);
     const request = {
       revisionId: revision.id,
       body: normalizeText(draft.text) || `Please quote for revision ${revision.letter}.`,

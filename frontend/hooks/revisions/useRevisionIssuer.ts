@@ -21,7 +21,8 @@ type RevisionIssuer = (project: Project, reason: Revision['reason']) => Promise<
 
 /** The issuer resolves with the project's newest revision, after queueing a new one if anything printed changed. */
 export function useRevisionIssuer(): RevisionIssuer {
-  const { apiClient, queryClient, sync } = useAccount();
+  const account = useAccount();
+  const { apiClient, queryClient, sync } = account;
   const buildContent = useContentBuilder();
 
   function getHistory({ id, revisionCount }: Project): RevisionHistory {
@@ -35,7 +36,7 @@ export function useRevisionIssuer(): RevisionIssuer {
         'This project has a choice that only a newer version can show. Update Liftelier first.',
       );
     }
-    const content = buildContent(project, await queryClient.ensureQueryData(createCatalogQuery(apiClient)));
+    const content = buildContent(project, await queryClient.ensureQueryData(createCatalogQuery(account)));
     if (getHistory(project).unfetchedCount > 0) {
       await queryClient.prefetchQuery(createRevisionListQuery(apiClient, project.id));
     }

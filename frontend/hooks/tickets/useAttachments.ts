@@ -73,7 +73,7 @@ export function useAttachments(draftName: string): AttachmentDraft {
     return file.id;
   }
 
-  function startUpload(image: DraftImage, uploadId = image.id): Promise<string> {
+  function startUpload(image: DraftImage, uploadId: string): Promise<string> {
     const controller = new AbortController();
     setFileId(image.id, null);
     const fileId = uploadImage(image, uploadId, controller.signal);
@@ -90,7 +90,7 @@ export function useAttachments(draftName: string): AttachmentDraft {
   }
 
   function resolveFileId(image: DraftImage): string | Promise<string> {
-    return image.fileId ?? uploads.get(image.id)?.fileId ?? startUpload(image);
+    return image.fileId ?? uploads.get(image.id)?.fileId ?? startUpload(image, image.id);
   }
 
   const resumeUploads = useEffectEvent(() => images.forEach(resolveFileId));
@@ -104,7 +104,7 @@ export function useAttachments(draftName: string): AttachmentDraft {
     try {
       await ticketDrafts.imageCache.save(image.id, uri);
       updateImages((current) => [...current, image]);
-      void startUpload(image);
+      void startUpload(image, image.id);
     } catch (error) {
       logError('Draft image write', error);
       showToast("That image wasn't added. Check that your phone has free space, then try again.", 'error');
@@ -136,7 +136,7 @@ export function useAttachments(draftName: string): AttachmentDraft {
     uploadErrorMessage: attachments.find(({ errorMessage }) => errorMessage)?.errorMessage,
     addAttachment: (image) => void addAttachment(image),
     removeAttachment,
-    retryUpload: (attachment) => void startUpload(attachment),
+    retryUpload: (attachment) => void startUpload(attachment, attachment.id),
     sendWithAttachments,
   };
 }

@@ -117,3 +117,23 @@ describe('session storage', () => {
     expect(await deviceStorage.session.read()).toBeNull();
   });
 });
+
+describe('the text store', () => {
+  const textStore = deviceStorage.openTextStore('user-1');
+
+  afterEach(() => textStore.clear());
+
+  test('reads the last text written under a key', async () => {
+    await textStore.write('name', '"Lobby A"');
+    await textStore.write('name', '"लॉबी"');
+
+    expect(await textStore.read('name')).toBe('"लॉबी"');
+    expect(await textStore.listKeys()).toEqual(['name']);
+  });
+
+  test("does not read another user's text", async () => {
+    await textStore.write('name', '"Lobby A"');
+
+    expect(await deviceStorage.openTextStore('user-2').read('name')).toBeNull();
+  });
+});

@@ -92,13 +92,14 @@ test('after a restart offline, an unchanged project keeps its revision', async (
   expect(listLetters(server)).toEqual(['A']);
 });
 
-test('the newest revision is sent again after a restored backup', async () => {
+test("another phone's revision is sent again after a restored backup", async () => {
   const server = startServer([buildRevision(), buildRevision({ letter: 'B' })]);
-  await renderSummary(server);
+  const storage = createMemoryStorage();
+  await renderSummary(server, storage);
   await screen.unmountAsync();
   server.revisions.pop();
 
-  await renderSummary(server);
+  await renderSummary(server, storage);
 
   expect(listLetters(server)).toEqual(['A', 'B']);
 });

@@ -65,3 +65,12 @@ test('revision 200 is the last', () => {
   expect(buildNext(buildLetterHistory({ serverCount: 199 })).letter).toBe('GR');
   expect(() => buildNext(buildLetterHistory({ serverCount: 200 }))).toThrow(/200 revisions/);
 });
+
+test('a queued revision with an earlier letter does not become the newest', () => {
+  const confirmedRevision = buildRevision({ letter: 'B' });
+  const list = { items: [confirmedRevision], latest: confirmedRevision, openTicketId: null };
+
+  const history = buildHistory(list, [buildRevision({ letter: 'A' })], 1);
+
+  expect(history).toMatchObject({ items: [{ letter: 'B' }, { letter: 'A' }], latest: confirmedRevision });
+});

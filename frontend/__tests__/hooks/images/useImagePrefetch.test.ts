@@ -7,10 +7,12 @@ import { startFakeServer } from '@/__tests__/support/fakeServer';
 import { createMemoryStorage } from '@/__tests__/support/memoryAdapters';
 import { setOffline } from '@/__tests__/support/network';
 import { renderSignedInHook } from '@/__tests__/support/renderSignedIn';
+import { buildRevision, buildRevisionContent } from '@/__tests__/support/revisionFactories';
 import { useImageLoader } from '@/hooks/images/useImageLoader';
 import { useImagePrefetch } from '@/hooks/images/useImagePrefetch';
 import { useStoredImage } from '@/hooks/images/useStoredImage';
 import { useTextureLookup } from '@/hooks/scene/useTextureLookup';
+import { createRevisionArchive } from '@/sync/revisionArchive';
 
 const catalog = buildCatalog({
   doorFinishes: [],
@@ -131,6 +133,18 @@ test("removes a deleted project's file", async () => {
   await renderSignedInHook(useImagePrefetch, options);
 
   expect(await fileCache.find('deleted-print')).toBeUndefined();
+});
+
+test('keeps a print that only an archived revision uses', async () => {
+  const { fileCache, options } = prepareAccount();
+  await fileCache.save('replaced-print', 'file:///print.jpg');
+  const content = buildRevisionContent({ ceilingOptionId: null, ceilingUploadId: 'replaced-print' });
+  const archive = createRevisionArchive(options.adapters.storage.openTextStore('user-1'));
+  await archive.add(buildRevision({ projectId: projects[0].id, content }));
+
+  await renderSignedInHook(useImagePrefetch, options);
+
+  expect(await fileCache.listKeys()).toContain('replaced-print');
 });
 
 test('the texture lookup reads cached textures and no others', async () => {
