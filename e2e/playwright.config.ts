@@ -1,15 +1,18 @@
+import { availableParallelism } from 'node:os';
+
 import { defineConfig } from '@playwright/test';
+import times from 'lodash/times';
 
 import { getChromiumLaunchOptions } from '../tools/chromium';
 import {
-  API_PORT,
-  API_URL,
   APP_URL,
-  MEDIA_DIRECTORY,
+  getServerSettings,
   PREVIEW_PORT,
   REPOSITORY_DIRECTORY,
   RESULTS_DIRECTORY,
 } from './support/environment';
+
+const WORKER_COUNT = Math.min(availableParallelism(), 3);
 
 export default defineConfig({
   testMatch: '*.spec.ts',
@@ -18,8 +21,8 @@ export default defineConfig({
   forbidOnly: true,
   // A test that passes only on its retry is reported as flaky.
   retries: process.env.CI ? 1 : 0,
-  // Tests share the staff login and the catalog, and software WebGL already uses every core.
-  workers: 1,
+  workers: WORKER_COUNT,
+  fullyParallel: true,
   // Software WebGL takes seconds per snapshot on a small machine.
   timeout: 180_000,
   expect: { timeout: 30_000 },
@@ -33,14 +36,14 @@ export default defineConfig({
     launchOptions: getChromiumLaunchOptions(),
   },
   webServer: [
-    {
+    ...times(WORKER_COUNT, getServerSettings).map(({ port, mediaDirectory }) => ({
       command: 'npm run dev:api -- --temporary',
       cwd: REPOSITORY_DIRECTORY,
-      env: { API_HOST: '127.0.0.1', API_PORT: String(API_PORT), MEDIA_DIRECTORY },
-      url: `${API_URL}/health`,
+      env: { API_HOST: '127.0.0.1', API_PORT: String(port), MEDIA_DIRECTORY: mediaDirectory },
+      url: `http://127.0.0.1:${port}/health`,
       timeout: 120_000,
-      gracefulShutdown: { signal: 'SIGTERM', timeout: 10_000 },
-    },
+      gracefulShutdown: { signal: 'SIGTERM', timeout: 10_000 } as const,
+    })),
     {
       command: `npx sirv dev/app/dist --host 127.0.0.1 --port ${PREVIEW_PORT} --etag --quiet`,
       cwd: REPOSITORY_DIRECTORY,
