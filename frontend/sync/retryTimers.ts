@@ -1,7 +1,7 @@
 import { computeRetryDelayMs } from './retryPolicy';
 
 /** Delays each project's next request separately, so that one project's failures block no other. */
-interface RetryTimers {
+export interface RetryTimers {
   isRunning(projectId: string): boolean;
   /** Counts a failure of the project, and starts its timer with the resulting delay. */
   start(projectId: string, error: unknown): void;
