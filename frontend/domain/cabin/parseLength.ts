@@ -18,7 +18,7 @@ const MAX_TEXT_LENGTH = 40;
 const DEFAULT_SUFFIXES: Record<LengthUnits, string> = { millimeters: 'mm', inches: 'in' };
 const EXAMPLE_LENGTHS: Record<LengthUnits, string> = { millimeters: '1100', inches: '3 ft 7 in' };
 const UNIT_SUFFIXES = [
-  { pattern: /^(mm|millimet(re|er)s?)$/, mmPerUnit: 1 },
+  { pattern: /^(mms?|millimet(re|er)s?)$/, mmPerUnit: 1 },
   { pattern: /^(cms?|centimet(re|er)s?)$/, mmPerUnit: 10 },
   { pattern: /^(m|mtrs?|met(re|er)s?)$/, mmPerUnit: 1000 },
   { pattern: /^("|ins?|inch|inches)$/, mmPerUnit: MM_PER_INCH },
@@ -31,13 +31,21 @@ const LENGTH_PATTERN =
 // The apostrophe is the Swiss thousands separator. No inches have three digits.
 const APOSTROPHE_THOUSANDS_PATTERN = /^(\d)'(\d{3}(?: ?mm)?)$/;
 const GROUPED_THOUSANDS_PATTERN = /^([1-9]\d?)[,. ](\d{3})(?![\d/])/;
-const METERS_AND_CENTIMETERS_PATTERN = /^(\d) ?m ?(\d\d)(?: ?cm)?$/;
+// Groups: the meters, then centimeters or millimeters. Without a unit, one digit could be either, or a decimal.
+const METERS_AND_REMAINDER_PATTERN =
+  /^(\d) ?(?:m|met(?:re|er)s?) ?(?:(\d\d|\d(?= ?cm))(?: ?cm)?|(\d{3}|\d\d?(?= ?mm))(?: ?mm)?)$/;
+// As in "80-inch" and "6-foot-8".
+const HYPHENATED_UNIT_PATTERN = /(\d)-(?=[a-z])/g;
 const DECIMAL_PATTERN = /^-?\d*[.,]?\d+$/;
 const FRACTION_PATTERN = /^(?:(\d+)[ -]+)?(\d+)\/(\d\d?)$/;
 const UNSPACED_FRACTION_PATTERN = /^(\d+)\/(2|4|8|16|32|64)$/;
 
 export function createFailure(message: string): ParseFailure {
   return { isValid: false, message };
+}
+
+function formatAsMillimeters(_match: string, meters: string, centimeters = '0', millimeters = '0'): string {
+  return `${Number(meters) * 1000 + Number(centimeters) * 10 + Number(millimeters)} mm`;
 }
 
 function normalizeLengthText(text: string): string {
@@ -57,7 +65,8 @@ function normalizeLengthText(text: string): string {
       .trim()
       .toLowerCase()
       .replace(APOSTROPHE_THOUSANDS_PATTERN, '$1$2')
-      .replace(METERS_AND_CENTIMETERS_PATTERN, '$1.$2 m')
+      .replace(HYPHENATED_UNIT_PATTERN, '$1 ')
+      .replace(METERS_AND_REMAINDER_PATTERN, formatAsMillimeters)
   );
 }
 

@@ -20,6 +20,9 @@ test.each([
   '1.100 m',
   '1m10',
   '1 m 10 cm',
+  '1 metre 10',
+  '1m100',
+  '1 m 100 mm',
   ' \u202a1100\u00a0mm\u202c\n',
   '١١٠٠',
   '١٬١٠٠',
@@ -60,6 +63,10 @@ test.each([
   [`5'-85/16"`, 1735],
   ['6’–8”', 2032],
   ['4ft6in', 1372],
+  ['6-foot-8', 2032],
+  ['80-inch', 2032],
+  ['1m 5cm', 1050],
+  ['1 m 50 mm', 1050],
   ["7'", 2134],
   ['84"', 2134],
 ])('the unit in %j overrides the millimeter setting', (text, expected) => {
@@ -78,6 +85,7 @@ test.each([
   '1/0',
   '1100-1200',
   '1 m²',
+  '1m5',
   '1'.repeat(100_000),
 ])('asks for one length in malformed input %#', (text) => {
   expect(parseLength(text, 'millimeters').message).toBe('Enter one length, such as 1100.');
