@@ -49,27 +49,63 @@ export function describeDoorArrangement({
 function listDoorClauses({ cabin, walls }: CabinLayout, units: LengthUnits): Clause[] {
   const front = walls.front.entrance;
   const second = cabin.secondEntranceWall && walls[cabin.secondEntranceWall].entrance;
+  const arrangement = describeDoorArrangement(cabin);
   return [
-    front &&
-      compact([`cabin door ${formatRectangle(front.opening, units)}`, describeDoorArrangement(cabin)]).join(
-        ', ',
-      ),
+    front && `cabin door ${formatRectangle(front.opening, units)}`,
+    // The front wall's elevation is seen from inside, where left and right are exchanged.
+    arrangement && `${arrangement}, seen from the landing`,
     second && `second cabin door ${formatRectangle(second.opening, units)}, ${cabin.secondEntranceWall} wall`,
   ];
 }
 
+function listCeilingClauses({ cabin, ceiling }: CabinLayout, units: LengthUnits): Clause[] {
+  const kelvin = cabin.colorTemperatureKelvin;
+  return [
+    ceiling.surround.length > 0 && `panel ${formatRectangle(ceiling.field, units)}`,
+    `${LIGHT_COLOR_LABELS[kelvin].toLowerCase()} light, ${kelvin} K`,
+  ];
+}
+
+function listFloorClauses(
+  { floor: { borderWidthMm, medallion } }: CabinLayout,
+  units: LengthUnits,
+): Clause[] {
+  return [
+    borderWidthMm > 0 && `${formatLength(borderWidthMm, units)} black border`,
+    medallion && `Ø${formatLength(2 * medallion.radius, units)} medallion`,
+  ];
+}
+
+function listSurfaceClauses(
+  { surface, option, walls }: SurfaceChoice,
+  layout: CabinLayout,
+  units: LengthUnits,
+): Clause[] {
+  const { wallKinds, wallLayout } = layout.cabin;
+  switch (surface) {
+    case 'door':
+      return listDoorClauses(layout, units);
+    case 'wall':
+      return [
+        walls.some((wall) => wallKinds[wall] === 'paneled') &&
+          getWallLayoutLabel(wallLayout ?? option?.layout),
+      ];
+    case 'ceiling':
+      return listCeilingClauses(layout, units);
+    case 'floor':
+      return listFloorClauses(layout, units);
+  }
+}
+
 /** Returns the sizes and other particulars that a manufacturer needs for a surface. */
 export function specifySurface(choice: SurfaceChoice, layout: CabinLayout, units: LengthUnits): string {
-  const { surface, option, walls } = choice;
-  const { wallKinds, wallLayout, colorTemperatureKelvin: kelvin } = layout.cabin;
-  const doorClauses = surface === 'door' ? listDoorClauses(layout, units) : [];
-  if (!isSupplied(choice)) {
-    return joinClauses(doorClauses);
+  const { surface, option } = choice;
+  // A door's opening is part of the cabin's size, so it is stated whatever the choice.
+  if (!isSupplied(choice) && surface !== 'door') {
+    return '';
   }
   return joinClauses([
-    ...doorClauses,
-    walls.some((wall) => wallKinds[wall] === 'paneled') && getWallLayoutLabel(wallLayout ?? option?.layout),
-    surface === 'ceiling' && `${LIGHT_COLOR_LABELS[kelvin]} light, ${kelvin} K`,
+    ...listSurfaceClauses(choice, layout, units),
     // Sheets are specified more finely than the sixteenths of an inch in which lengths are displayed.
     option?.thicknessMm ? `${option.thicknessMm} mm thick` : null,
   ]);

@@ -125,6 +125,24 @@ test('a through-car has the area of both doors', () => {
   });
 });
 
+test("a door's position and hand state their viewpoint", () => {
+  const door = buildCatalogOption({ surface: 'door', layout: 'sideOpening' });
+
+  expect(findRow('door', { door, doorPosition: 'right', doorHand: 'left' }).specification).toBe(
+    'Cabin door 900 × 2000 mm; offset to the right, opens to the left, seen from the landing',
+  );
+});
+
+test.each([
+  ['floor', 'bordered', '80 mm black border'],
+  ['floor', 'medallion', '80 mm black border; Ø714 mm medallion'],
+  ['ceiling', 'backlitPrint', 'Panel 900 × 1200 mm; neutral light, 4000 K'],
+])('a %s with the layout %s is specified as "%s"', (surface, layout, expected) => {
+  const option = buildCatalogOption({ surface, layout });
+
+  expect(findRow(surface, { [surface]: option }).specification).toBe(expected);
+});
+
 test.each([
   ['removed from the door', { door: buildCatalogOption({ surface: 'door', finishes: ['Brass'] }) }],
   ['retired', { doorFinish: buildDoorFinish({ active: false }) }],

@@ -145,7 +145,8 @@ function checkControlPanel(layout: CabinLayout, units: LengthUnits): ChecklistIt
   const expectedSide = getExpectedControlPanelSide(layout.cabin);
   if (expectedSide && expectedSide !== controlPanelWall) {
     const fix = { label: `Move to ${expectedSide}`, changes: { controlPanelSide: expectedSide } };
-    return { label, isMet: false, detail: `Expected on the ${expectedSide}`, fix };
+    const detail = `On the ${controlPanelWall} wall; expected on the ${expectedSide} with this door`;
+    return { label, isMet: false, detail, fix };
   }
   if (controlPanelWall === 'rear') {
     return { label, isMet: false, detail: 'Expected on a side wall' };
