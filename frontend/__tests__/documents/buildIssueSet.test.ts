@@ -134,6 +134,25 @@ describe('drawings', () => {
     },
   );
 
+  test.each([
+    ['80 × 51 in passenger lift', 2032, 1295],
+    ['68 × 108 in bed lift', 1727, 2743],
+  ])('of a %s are larger than 1:50 on Letter paper', (_name, widthMm, depthMm) => {
+    const design = buildDesign({ size: buildCabinSize(widthMm, depthMm, { cabinHeightMm: 2438 }) });
+
+    const sheet = findPage('Front wall', { design, units: 'inches', regionCode: 'US' });
+
+    expect(extractText(sheet)).toMatch(/Scale 1:(20|25) at Letter/);
+  });
+
+  test("give the skirting's finish in the key of the side walls", () => {
+    expect(extractText(findPage('Right wall'))).toContain('Trim: Hairline steel');
+  });
+
+  test('explain no dashed lines while no door is drawn', () => {
+    expect(buildHtml({ design: buildBlankDesign() })).not.toContain('Dashed lines');
+  });
+
   test('follow the units setting', () => {
     expect(extractText(findPage('Front wall', { units: 'inches' }))).toContain(`7'-6 9/16" Ceiling`);
   });

@@ -1,3 +1,5 @@
+import { colord } from 'colord';
+
 import {
   createCenteredRectangle,
   getCenter,
@@ -18,6 +20,8 @@ export const FONT_SIZE_PX = 8.5;
 const BUBBLE_RADIUS_PX = 7.5;
 const TAG = { heightPx: 14, paddingPx: 3, topDistancePx: 30, keyGapPx: 3 };
 const ARROW_HEAD_PX = 3.5;
+// A tint is translucent, which would turn a dark wood grey.
+const TINT_SATURATION_FACTOR = 2;
 const STATUS_NOTES = { unselected: 'Not selected', existing: 'Existing' };
 
 export function drawText(
@@ -41,7 +45,12 @@ export function drawKey(context: DrawingContext, part: PartId, center: Point): S
 }
 
 export function getTint({ schedule }: DrawingContext, part: PartId): string | undefined {
-  return getScheduleRow(schedule, part).swatch?.color;
+  const { swatch } = getScheduleRow(schedule, part);
+  if (!swatch) {
+    return undefined;
+  }
+  const hsl = colord(swatch.color).toHsl();
+  return colord({ ...hsl, s: hsl.s * TINT_SATURATION_FACTOR }).toHex();
 }
 
 interface Tag {

@@ -108,6 +108,13 @@ function drawMarks(context: DrawingContext, wallName: WallName): ShapeTree {
     );
 }
 
+/** Marks the skirting, or the bottom rail of a glazing frame. */
+function drawEdgingKey(context: DrawingContext, regions: Region[]): ShapeTree {
+  const edgings = regions.filter(({ kind, outline }) => kind === 'edging' && outline.bottom === 0);
+  const edging = maxBy(edgings, ({ outline }) => getWidth(outline));
+  return edging && drawKey(context, edging.part, getCenter(edging.outline));
+}
+
 function getPlateOutline({ controlPanel }: WallLayout): Rectangle | null {
   return controlPanel && !controlPanel.isFlush ? controlPanel.outline : null;
 }
@@ -168,6 +175,7 @@ export function drawElevation(context: DrawingContext, wallName: WallName): Shap
     // Among the marks of several rows of panels, these dimensions would be unreadable.
     wall.panels.length <= MAX_UNCROWDED_PANEL_COUNT && drawFittingDimensions(context, wall),
     drawMarks(context, wallName),
+    drawEdgingKey(context, regions),
     blankRegion && drawStatusTag(context, blankRegion.part, blankRegion.status, blankRegion.outline),
     drawWallDimensions(context, wall, regions),
   ];

@@ -1,4 +1,6 @@
 import chunk from 'lodash/chunk';
+import compact from 'lodash/compact';
+import minBy from 'lodash/minBy';
 import sumBy from 'lodash/sumBy';
 import upperFirst from 'lodash/upperFirst';
 
@@ -27,11 +29,13 @@ interface SheetItem extends Block {
 /** Rows of items, from the top. */
 type Sheet = SheetItem[][];
 
-/** Only these scales are on a scale rule. A larger one is used if it needs no more sheets than its limit. */
-const PREFERRED_SCALES = [
-  { denominator: 20, maxSheetCount: 2 },
-  { denominator: 25, maxSheetCount: 4 },
-];
+interface SheetSet {
+  scaleDenominator: number;
+  sheets: Sheet[];
+}
+
+// Only these scales are on a scale rule. At the smallest, the annotations of a narrow wall overlap.
+const PREFERRED_SCALE_DENOMINATORS = [20, 25];
 const SMALLEST_SCALE_DENOMINATOR = 50;
 const SHEET_INSET_PX = 10;
 const CAPTION = { minWidthPx: 200, heightPx: 26 };
@@ -44,18 +48,20 @@ const LEGEND = {
   headingsHeightPx: 56,
 };
 const DRAWINGS_PER_LEGEND = 3;
-const LEGEND_NOTES = [
-  [
-    'Inside dimensions are nominal and must be confirmed on site.',
-    'Dashed lines show the doors fully open. Check that the shaft and landing have room for them.',
-    'Numbered arrows on the plan point to the wall drawings.',
-  ],
-  [
-    'Walls are drawn from inside the cabin, and named as seen from the front landing.',
-    'Heights are from the finished floor. Rails are measured to their centres.',
-    'Panels are measured to the centres of their joints. Like panels on a wall share a mark; see the panel schedule.',
-  ],
+const ELEVATION_NOTES = [
+  'Walls are drawn from inside the cabin, and named as seen from the front landing.',
+  'Heights are from the finished floor. Rails are measured to their centres.',
+  'Panels are measured to the centres of their joints. Like panels on a wall share a mark; see the panel schedule.',
 ];
+
+function listPlanNotes({ schedule: { layout } }: IssueSet): string[] {
+  return compact([
+    'Inside dimensions are nominal and must be confirmed on site.',
+    layout.walls.front.entrance?.status === 'selected' &&
+      'Dashed lines show the doors fully open. Check that the shaft and landing have room for them.',
+    'Numbered arrows on the plan point to the walls, which are drawn from inside the cabin.',
+  ]);
+}
 
 function buildDrawingItem(drawing: Drawing, scaleDenominator: number): SheetItem {
   const { number, title, bounds } = drawing;
@@ -123,7 +129,7 @@ function arrangeSheets(issueSet: IssueSet, scaleDenominator: number): Sheet[] {
   return chunk(drawings, DRAWINGS_PER_LEGEND).flatMap((group, index) => {
     const items = [
       ...group.map((drawing) => buildDrawingItem(drawing, scaleDenominator)),
-      buildLegendItem(issueSet, group, LEGEND_NOTES[index] ?? []),
+      buildLegendItem(issueSet, group, index === 0 ? listPlanNotes(issueSet) : ELEVATION_NOTES),
     ];
     const rows = packItems(items, (row) => row.length <= 2 && isWithinBorder(issueSet, [row]));
     // Filling sheets from the end keeps the legend on a sheet with a drawing.
@@ -137,18 +143,17 @@ function listTitles(sheet: Sheet): string[] {
   return sheet.flat().flatMap(({ title }) => title?.toLowerCase() ?? []);
 }
 
-function chooseScale(issueSet: IssueSet): { scaleDenominator: number; sheets: Sheet[] } {
+/** Uses the preferred scale that needs the fewest sheets, and the smallest only if neither fits the paper. */
+function chooseScale(issueSet: IssueSet): SheetSet {
+  const buildSheetSet = (scaleDenominator: number): SheetSet => ({
+    scaleDenominator,
+    sheets: arrangeSheets(issueSet, scaleDenominator),
+  });
   const isUsable = (sheet: Sheet): boolean => isWithinBorder(issueSet, sheet) && listTitles(sheet).length > 0;
-  for (const { denominator, maxSheetCount } of PREFERRED_SCALES) {
-    const sheets = arrangeSheets(issueSet, denominator);
-    if (sheets.length <= maxSheetCount && sheets.every(isUsable)) {
-      return { scaleDenominator: denominator, sheets };
-    }
-  }
-  return {
-    scaleDenominator: SMALLEST_SCALE_DENOMINATOR,
-    sheets: arrangeSheets(issueSet, SMALLEST_SCALE_DENOMINATOR),
-  };
+  const usableSets = PREFERRED_SCALE_DENOMINATORS.map(buildSheetSet).filter(({ sheets }) =>
+    sheets.every(isUsable),
+  );
+  return minBy(usableSets, ({ sheets }) => sheets.length) ?? buildSheetSet(SMALLEST_SCALE_DENOMINATOR);
 }
 
 export function createDrawingSheets(issueSet: IssueSet): PageRenderer[] {
