@@ -12,7 +12,7 @@ function countCoverImages(pdf) {
   return pdf.images.filter((image) => image.pageNumber === 1).length;
 }
 
-test('the Summary exports an A4 issue set with a 3D view and a row for each surface', async ({ page }) => {
+test('the Summary exports an A4 issue set with two 3D views and a row for each surface', async ({ page }) => {
   await openNewSummary(page, { name: 'Lobby A' });
 
   const pdf = await exportPdf(page);
@@ -21,7 +21,7 @@ test('the Summary exports an A4 issue set with a 3D view and a row for each surf
   expect(pdf.pageTexts).toEqual(
     [1, 2, 3, 4, 5].map((pageNumber) => expect.stringContaining(`${pageNumber} of 5`)),
   );
-  expect(countCoverImages(pdf)).toBe(1);
+  expect(countCoverImages(pdf)).toBe(2);
   expect(pdf.pageTexts[0]).toMatch(/Lobby A .* \+1 ••• ••• \d{4}/);
   expect(pdf.pageTexts[1]).toMatch(
     /Doors Step 1 .* DR-01 .* Walls Step 2 .* WL-14 .* Ceiling Step 3 .* CL-07 .* Floors Step 4 .* FL-07/,
@@ -47,7 +47,7 @@ test('export works offline', async ({ page, context }) => {
   const pdf = await exportPdf(page);
 
   expect(pdf.text).toContain('Walnut veneer');
-  expect(countCoverImages(pdf)).toBe(1);
+  expect(countCoverImages(pdf)).toBe(2);
 });
 
 test('the Summary shares a snapshot as a JPEG file', async ({ page }) => {

@@ -12,6 +12,7 @@ type ContentOverrides = Partial<Omit<DocumentContent, 'job' | 'company'>> & {
 
 export const NO_IMAGES: DocumentImages = {
   viewUri: undefined,
+  doorViewUri: undefined,
   logoUri: undefined,
   sampleUrisByFileId: {},
   print: undefined,

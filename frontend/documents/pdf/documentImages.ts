@@ -3,6 +3,7 @@ import uniq from 'lodash/uniq';
 
 import { COMPARISON_VIEW, INTERIOR_VIEW } from '@/config/graphics';
 import { computePrintPanel } from '@/domain/cabinLayout/ceiling';
+import { getSelectionStatus } from '@/domain/cabinLayout/selection';
 import { computePrintCrop, type PrintCrop } from '@/domain/images/printFraming';
 import { isSupplied, listSurfaceChoices, type SurfaceChoice } from '@/domain/quotation/surfaceChoices';
 import type { Material, PrintTransform } from '@/types/api';
@@ -15,9 +16,13 @@ import type { Size } from '@/types/size';
 /** The images that a document needs of one design. */
 export interface ImageRequest extends Pick<DocumentContent, 'design' | 'company'> {
   view: SnapshotView;
+  doorView?: SnapshotView;
   sampleFileIds: string[];
   printMaxSidePx: number;
 }
+
+// The interior view is taken through the front wall, so it does not show the doors.
+const DOOR_VIEW: SnapshotView = { preset: 'entrance', width: 480, height: 720 };
 
 // Even noise, which JPEG compresses worst, then leaves the PDF under 2 MB.
 const PRINT_MAX_SIDE_PX = 900;
@@ -55,6 +60,7 @@ export function buildIssueSetImageRequest({ design, company }: DocumentContent):
     design,
     company,
     view: INTERIOR_VIEW,
+    doorView: getSelectionStatus(design.door) === 'selected' ? DOOR_VIEW : undefined,
     sampleFileIds: uniq(compact(fileIds)),
     printMaxSidePx: PRINT_MAX_SIDE_PX,
   };

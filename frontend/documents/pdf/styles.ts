@@ -74,9 +74,12 @@ const COVER_CSS = `
   .revision { flex: none; min-width: 70px; padding: 7px 8px 5px; border: 1px solid ${onSurface}; text-align: center; }
   .revision dd { font-size: 28px; font-weight: 700; line-height: 30px; }
   .revision small { display: block; color: ${onSurfaceMuted}; font-size: 8px; font-weight: 400; line-height: 11px; }
-  /* The picture takes the height that the text leaves. Below 6:5 it shrinks, so long text never crops it. */
-  .hero { flex: 1; position: relative; min-height: 60px; max-height: 700px; margin-bottom: 16px; }
-  .hero img { position: absolute; height: 100%; max-width: 100%; aspect-ratio: 6 / 5; object-fit: cover; }
+  /* The picture takes the height that the text leaves. Below 6:5 it shrinks, so long text never crops it.
+     The minimum height holds the inset. */
+  .hero { flex: 1; position: relative; min-height: 312px; max-height: 700px; margin-bottom: 16px; }
+  .hero > img { position: absolute; height: 100%; max-width: 100%; aspect-ratio: 6 / 5; object-fit: cover; }
+  .inset { position: absolute; bottom: 0; margin: 12px; padding: 4px; background: #fff; text-align: center; }
+  .inset img { display: block; height: 264px; margin-bottom: 4px; }
   .hero + .caption { margin: -10px 0 12px; }
   .history { margin-top: 6px; }
   .history tr:first-child td { font-weight: 600; }`;

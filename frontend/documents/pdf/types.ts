@@ -16,6 +16,8 @@ export interface FramedPrintImage {
 /** JPEG `data:` URIs. A document is laid out completely without a view, a logo or samples. */
 export interface DocumentImages {
   viewUri: string | undefined;
+  /** The doors from the landing. */
+  doorViewUri: string | undefined;
   logoUri: string | undefined;
   sampleUrisByFileId: Record<string, string | undefined>;
   /** Present exactly when the design has a print. */

@@ -1,3 +1,4 @@
+import compact from 'lodash/compact';
 import zipObject from 'lodash/zipObject';
 
 import { useAdapters } from '@/contexts/AdaptersContext';
@@ -75,23 +76,25 @@ export function useDocumentImageLoader(): DocumentImageLoader {
   }
 
   async function loadDocumentImages(request: ImageRequest): Promise<LoadedImages> {
-    const { design, company, view, sampleFileIds } = request;
-    const [snapshot, print, logoUri, sampleUris] = await Promise.all([
-      loadSnapshot(design, view).catch(createErrorLogger('Document view rendering')),
+    const { design, company, view, doorView, sampleFileIds } = request;
+    const [snapshots, print, logoUri, sampleUris] = await Promise.all([
+      Promise.all([loadSnapshot(design, view), doorView && loadSnapshot(design, doorView)]).catch(
+        createErrorLogger('Document view rendering'),
+      ),
       loadFramedPrint(request),
       loadLogo(company.logoFileId).catch(createErrorLogger('Logo loading')),
       Promise.all(
         sampleFileIds.map((fileId) => loadSample(fileId).catch(createErrorLogger('Sample loading'))),
       ),
     ]);
-    if (snapshot) {
-      assertAllTexturesLoaded(snapshot);
-    }
+    compact(snapshots).forEach(assertAllTexturesLoaded);
+    const [snapshot, doorSnapshot] = snapshots ?? [];
     const isPictureMissing = sampleUris.includes(undefined) || (company.logoFileId !== null && !logoUri);
     const pictureWarning = isPictureMissing ? MISSING_PICTURE_WARNING : undefined;
     return {
       images: {
         viewUri: snapshot?.uri,
+        doorViewUri: doorSnapshot?.uri,
         print,
         logoUri,
         sampleUrisByFileId: zipObject(sampleFileIds, sampleUris),

@@ -2,7 +2,7 @@ import { act } from '@testing-library/react-native';
 import { getLocales } from 'expo-localization';
 
 import { buildRecord } from '@/__tests__/support/documentFactories';
-import { buildDesign } from '@/__tests__/support/factories';
+import { buildCatalogOption, buildDesign } from '@/__tests__/support/factories';
 import { createDeferred } from '@/__tests__/support/heldRequests';
 import { setOffline } from '@/__tests__/support/network';
 import { renderSignedInHook } from '@/__tests__/support/renderSignedIn';
@@ -17,6 +17,7 @@ jest.mock('@/hooks/scene/useSnapshotRenderer', () => ({ useSnapshotRenderer: () 
 jest.mock('@/utils/showToast');
 
 const VIEW_URI = 'data:image/jpeg;base64,inside';
+const DOOR_VIEW_URI = 'data:image/jpeg;base64,entrance';
 const PRINT_RECORD = buildRecord({
   design: buildDesign({ ceiling: null, print: { fileId: 'print-1', transform: null } }),
 });
@@ -46,7 +47,9 @@ function expectErrorToast(text) {
 
 beforeEach(() => {
   getLocales.mockReturnValue([{ regionCode: 'GB', measurementSystem: 'metric' }]);
-  mockRenderSnapshots.mockResolvedValue([{ uri: VIEW_URI, hasAllTextures: true }]);
+  mockRenderSnapshots.mockImplementation(async (_design, views) =>
+    views.map(({ preset }) => ({ uri: `data:image/jpeg;base64,${preset}`, hasAllTextures: true })),
+  );
 });
 
 describe('formats', () => {
@@ -60,6 +63,25 @@ describe('formats', () => {
       'Lobby A Rev B.pdf',
     );
     expect(showToast).not.toHaveBeenCalled();
+  });
+
+  test('a PDF shows the chosen doors from the landing', async () => {
+    const { exportDocument, documents } = await renderExport();
+
+    await exportDocument('pdf');
+
+    expect(documents.sharePdf.mock.lastCall[0].html).toContain(DOOR_VIEW_URI);
+  });
+
+  test.each([
+    ['unselected', null],
+    ['existing', buildCatalogOption({ surface: 'door', material: 'existing' })],
+  ])('a PDF has no picture of %s doors', async (_status, door) => {
+    const { exportDocument, documents } = await renderExport();
+
+    await exportDocument('pdf', async () => buildRecord({ design: buildDesign({ door }) }));
+
+    expect(documents.sharePdf.mock.lastCall[0].html).not.toContain(DOOR_VIEW_URI);
   });
 
   test("the paper size follows the phone's region", async () => {
@@ -106,11 +128,12 @@ describe('formats', () => {
 
   test('a picture that has been rendered is not rendered again', async () => {
     const { exportDocument } = await renderExport();
+    await exportDocument('pdf');
+    mockRenderSnapshots.mockClear();
 
     await exportDocument('pdf');
-    await exportDocument('pdf');
 
-    expect(mockRenderSnapshots).toHaveBeenCalledTimes(1);
+    expect(mockRenderSnapshots).not.toHaveBeenCalled();
   });
 });
 

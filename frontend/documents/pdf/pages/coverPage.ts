@@ -73,6 +73,18 @@ function renderHistory(record: DocumentRecord): Markup {
   </table>`;
 }
 
+/** The inset covers part of one side wall, so it is opposite the control panel. */
+function renderDoorInset({ images: { doorViewUri }, schedule }: IssueSet): Content {
+  const side = schedule.layout.cabin.controlPanelWall === 'right' ? 'left' : 'right';
+  return (
+    doorViewUri &&
+    html`<figure class="inset" style="${side}: 0">
+      <img alt="3D view of the doors" src="${doorViewUri}" />
+      <figcaption class="overline">Doors, from the landing</figcaption>
+    </figure>`
+  );
+}
+
 function renderDraftNote({ schedule }: IssueSet): Content {
   const labels = schedule.surfaces.filter((row) => !row.isSelected).map(({ label }) => label.toLowerCase());
   return (
@@ -90,7 +102,7 @@ export function createCoverPage(issueSet: IssueSet): PageRenderer {
         ${renderDefinition('Revision', [record.letter, html` <small>${record.reference}</small>`])}
       </dl>
     </div>
-    <div class="hero">${renderView(images.viewUri)}</div>
+    <div class="hero">${renderView(images.viewUri)} ${renderDoorInset(issueSet)}</div>
     ${renderDraftNote(issueSet)} ${renderFacts(record)} ${renderHistory(record)}`;
   return (pageLabel) => renderTextPage(content, pageLabel);
 }
