@@ -100,7 +100,8 @@ export function buildDxf(record: DocumentRecord): string {
   const schedule = buildFinishSchedule(record.content.design, 'millimeters');
   const context: DrawingContext = {
     schedule,
-    panels: buildPanelSchedule(schedule),
+    // The marks must be those of the PDF and the CSV, which use the revision's units.
+    panels: buildPanelSchedule(schedule, record.content.units),
     units: 'millimeters',
     mmPerPx: MM_PER_PX,
   };

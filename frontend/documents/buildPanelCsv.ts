@@ -33,7 +33,7 @@ export function buildPanelCsv({
     'Total count': (row) => row.outlines.length * (job.cabinCount ?? 1),
     Revision: () => `${letter} (${reference})`,
   };
-  const rows = buildPanelSchedule(buildFinishSchedule(design, units)).map((row) =>
+  const rows = buildPanelSchedule(buildFinishSchedule(design, units), units).map((row) =>
     Object.values(columns).map((getValue) => getValue(row)),
   );
   return BYTE_ORDER_MARK + unparse([Object.keys(columns), ...rows], { escapeFormulae: FORMULA_PATTERN });

@@ -1,6 +1,6 @@
 import { buildBlankDesign, buildRecord } from '@/__tests__/support/documentFactories';
 import { readCsv } from '@/__tests__/support/documentReaders';
-import { buildCatalogOption, buildDesign, buildWalls } from '@/__tests__/support/factories';
+import { buildCabinSize, buildCatalogOption, buildDesign, buildWalls } from '@/__tests__/support/factories';
 import { buildPanelCsv } from '@/documents/buildPanelCsv';
 
 function readRows(content) {
@@ -33,6 +33,14 @@ test('inches are decimal numbers', () => {
     'Nominal height (in)': '51.9375',
     'Area each (ft²)': '8.44',
   });
+});
+
+test('the three 36 in panels of a 108 in wall are one row', () => {
+  const rows = readRows({ units: 'inches', design: buildDesign({ size: buildCabinSize(1727, 2743) }) });
+
+  expect(rows.filter((row) => row.Wall === 'Right')).toMatchObject([
+    { 'Nominal width (in)': '36', 'Count per cabin': '3' },
+  ]);
 });
 
 test.each(['=1+1', '+44 oak', '-oak', '@oak', ' =1+1', '=1+1\n'])('the name %j stays text', (name) => {

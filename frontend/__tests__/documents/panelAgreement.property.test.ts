@@ -13,8 +13,10 @@ const MARK_PATTERN = /^[PGM]\d+$/;
 // Mark, wall, key, code, finish, width, height, area, count per cabin and total count.
 const SHARED_COLUMN_COUNT = 10;
 
-function checkRecords(assertRecord) {
-  const recordArbitrary = designArbitrary.map((design) => buildRecord({ design, job: { cabinCount: 3 } }));
+function checkRecords(assertRecord, units = 'millimeters') {
+  const recordArbitrary = designArbitrary.map((design) =>
+    buildRecord({ design, units, job: { cabinCount: 3 } }),
+  );
   fc.assert(fc.property(recordArbitrary, assertRecord), { numRuns: 40 });
 }
 
@@ -28,6 +30,14 @@ function readCsvRows(record) {
     .map((row) => row.slice(0, SHARED_COLUMN_COUNT));
 }
 
+function readCsvCountsByMark(record) {
+  return Object.fromEntries(readCsvRows(record).map((row) => [row[0], Number(row[8])]));
+}
+
+function isMark({ type, layer }) {
+  return type === 'TEXT' && layer === 'LIFT-MARK';
+}
+
 function measureExtent(coordinates) {
   return Math.round(Math.max(...coordinates) - Math.min(...coordinates));
 }
@@ -39,7 +49,7 @@ function isInside({ xs: [x], ys: [y] }, { xs, ys }) {
 /** Describes each outline of a panel by the marks inside it and by its measured size. */
 function measureDxfPanels(record) {
   const entities = readDxfEntities(buildDxf(record));
-  const marks = entities.filter(({ type, layer }) => type === 'TEXT' && layer === 'LIFT-MARK');
+  const marks = entities.filter(isMark);
   return entities.flatMap((outline) => {
     if (!['LIFT-PANEL', 'LIFT-GLAZING'].includes(outline.layer)) {
       return [];
@@ -67,10 +77,16 @@ test("the PDF's drawings show each mark as often as the CSV counts it", () => {
       extractText,
     );
 
-    expect(countBy(drawnMarks)).toEqual(
-      Object.fromEntries(readCsvRows(record).map((row) => [row[0], Number(row[8])])),
-    );
+    expect(countBy(drawnMarks)).toEqual(readCsvCountsByMark(record));
   });
+});
+
+test('in inches, the DXF shows each mark as often as the CSV counts it', () => {
+  checkRecords((record) => {
+    const marks = readDxfEntities(buildDxf(record)).filter(isMark);
+
+    expect(countBy(marks, 'text')).toEqual(readCsvCountsByMark(record));
+  }, 'inches');
 });
 
 test("the DXF draws exactly the CSV's panels, each at its size and with its mark", () => {

@@ -19,7 +19,7 @@ export function buildIssueSet(
 ): PrintableDocument {
   const { projectName, design, units } = record.content;
   const schedule = buildFinishSchedule(design, units);
-  const issueSet = { record, images, pageSetup, schedule, panels: buildPanelSchedule(schedule) };
+  const issueSet = { record, images, pageSetup, schedule, panels: buildPanelSchedule(schedule, units) };
   const pages = [
     createCoverPage(issueSet),
     ...createMaterialsPages(issueSet),

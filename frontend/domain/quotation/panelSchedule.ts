@@ -1,8 +1,10 @@
 import sortBy from 'lodash/sortBy';
 import uniqBy from 'lodash/uniqBy';
 
+import { formatDimensions } from '@/domain/cabin/lengths';
 import { getHeight, getWidth, type Rectangle } from '@/domain/cabinLayout/shapes';
 import { WALL_NAMES, type WallName } from '@/domain/cabinLayout/types';
+import type { LengthUnits } from '@/types/design';
 
 import { type FinishSchedule, getMaterialName, getScheduleRow } from './finishSchedule';
 import { MM2_PER_M2 } from './quantities';
@@ -36,11 +38,15 @@ function getNominalSize({ outline }: Region): Pick<PanelRow, 'widthMm' | 'height
   return { widthMm: Math.round(getWidth(outline)), heightMm: Math.round(getHeight(outline)) };
 }
 
-function getPanelType(region: Region): string {
-  return JSON.stringify([region.part, getNominalSize(region)]);
-}
-
-function listWallRows(schedule: FinishSchedule, wall: WallName, kind: RegionKind): Omit<PanelRow, 'mark'>[] {
+function listWallRows(
+  schedule: FinishSchedule,
+  wall: WallName,
+  kind: RegionKind,
+  units: LengthUnits,
+): Omit<PanelRow, 'mark'>[] {
+  // Sizes are compared as printed, because 914 and 915 mm are both 36 in.
+  const getPanelType = ({ part, outline }: Region): string =>
+    `${part} ${formatDimensions([getWidth(outline), getHeight(outline)], units)}`;
   const regions = sortBy(
     listWallRegions(schedule.layout, wall).filter(
       (region) => region.kind === kind && region.status === 'selected',
@@ -68,9 +74,9 @@ function listWallRows(schedule: FinishSchedule, wall: WallName, kind: RegionKind
 }
 
 /** Lists the wall panels, glass panes and mirror to be made, clockwise from the door. */
-export function buildPanelSchedule(schedule: FinishSchedule): PanelRow[] {
+export function buildPanelSchedule(schedule: FinishSchedule, units: LengthUnits): PanelRow[] {
   return MARK_PREFIXES.flatMap(([kind, prefix]) =>
-    WALL_NAMES.flatMap((wall) => listWallRows(schedule, wall, kind)).map((row, index) => ({
+    WALL_NAMES.flatMap((wall) => listWallRows(schedule, wall, kind, units)).map((row, index) => ({
       ...row,
       mark: `${prefix}${index + 1}`,
     })),
