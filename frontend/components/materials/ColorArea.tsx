@@ -1,8 +1,9 @@
 import type { HsvColor } from 'colord';
 import clamp from 'lodash/clamp';
-import { type PropsWithChildren, type ReactNode, useState } from 'react';
+import { type PropsWithChildren, type ReactNode, useRef, useState } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import useLatestCallback from 'use-latest-callback';
 
 import { radii } from '@/config/theme';
 import { createThemedStyles } from '@/hooks/ui/createThemedStyles';
@@ -36,19 +37,23 @@ export function ColorArea({
 }: PropsWithChildren<ColorAreaProps>): ReactNode {
   const styles = useStyles();
   const [size, setSize] = useState({ width: 1, height: 1 });
+  const lastChangesRef = useRef<Partial<HsvColor>>({});
 
-  function convertTouch({ x, y }: { x: number; y: number }): Partial<HsvColor> {
-    return getChanges({ x: clamp(x / size.width, 0, 1), y: clamp(y / size.height, 0, 1) });
-  }
+  const handleTouch = useLatestCallback(({ x, y }: { x: number; y: number }) => {
+    lastChangesRef.current = getChanges({ x: clamp(x / size.width, 0, 1), y: clamp(y / size.height, 0, 1) });
+    onDrag(lastChangesRef.current);
+  });
+  // iOS sends a tap's last event after the touch has gone, so that event's position is not reliable.
+  const handleTouchEnd = useLatestCallback(() => onDragEnd(lastChangesRef.current));
 
   // A tap ends without activating the gesture, so this uses `onFinalize` instead of `onEnd`.
   const dragGesture = Gesture.Pan()
     .withTestId(testId)
     .runOnJS(true)
     .minDistance(0)
-    .onBegin((event) => onDrag(convertTouch(event)))
-    .onUpdate((event) => onDrag(convertTouch(event)))
-    .onFinalize((event) => onDragEnd(convertTouch(event)));
+    .onBegin(handleTouch)
+    .onUpdate(handleTouch)
+    .onFinalize(handleTouchEnd);
 
   return (
     <GestureDetector gesture={dragGesture}>

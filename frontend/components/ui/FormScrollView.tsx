@@ -1,5 +1,6 @@
 import { type ReactNode, type RefObject, useEffect, useRef } from 'react';
-import { Keyboard, ScrollView, type ScrollViewProps, StyleSheet, TextInput, View } from 'react-native';
+import { ScrollView, type ScrollViewProps, StyleSheet, TextInput, View } from 'react-native';
+import { KeyboardEvents } from 'react-native-keyboard-controller';
 
 import { ErrorScroller } from './ErrorScroller';
 
@@ -12,7 +13,8 @@ export function FormScrollView({ contentContainerStyle, children, ...props }: Sc
   const contentRef = useRef<View>(null) as RefObject<View>;
 
   useEffect(() => {
-    const subscription = Keyboard.addListener('keyboardDidShow', () => {
+    // Unlike React Native's own event, this one also fires on Android when the focus moves to another input.
+    const subscription = KeyboardEvents.addListener('keyboardDidShow', () => {
       // measureLayout reports nothing for an input outside this form.
       TextInput.State.currentlyFocusedInput()?.measureLayout(contentRef.current, (_left, top) =>
         scrollViewRef.current?.scrollTo({ y: Math.max(top - MARGIN_ABOVE_INPUT_POINTS, 0) }),

@@ -138,15 +138,29 @@ describe('a plain color', () => {
     expect(getSavedProject().floorOptionId).toBe(listMaterials()[0].id);
   });
 
-  test('follows a drag along the hues', async () => {
+  async function showHuesOfRed() {
     await renderOwnSample();
     await chooseOption('Plain colour');
     await fillField('Colour code', '#FF0000');
     await fireEventAsync(screen.getByTestId('hue-area', { includeHiddenElements: true }), 'layout', {
       nativeEvent: { layout: { width: 360, height: 44 } },
     });
+  }
+
+  test('follows a drag along the hues', async () => {
+    await showHuesOfRed();
 
     await act(async () => fireGestureHandler(getByGestureTestId('hue-area'), [{ x: 0 }, { x: 240 }]));
+
+    expect(screen.getByLabelText('Colour code')).toHaveDisplayValue('#0000FF');
+  });
+
+  test('takes the hue where a tap began, whatever position its last event reports', async () => {
+    await showHuesOfRed();
+    const { onBegin, onFinalize } = getByGestureTestId('hue-area').handlers;
+
+    await act(async () => onBegin({ x: 240, y: 22 }));
+    await act(async () => onFinalize({ x: -16, y: -400 }));
 
     expect(screen.getByLabelText('Colour code')).toHaveDisplayValue('#0000FF');
   });

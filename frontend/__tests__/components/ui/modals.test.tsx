@@ -1,6 +1,7 @@
-import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { useState } from 'react';
-import { DeviceEventEmitter, Keyboard, Modal, ScrollView, TextInput } from 'react-native';
+import { Keyboard, Modal, ScrollView, TextInput } from 'react-native';
+import { KeyboardController, KeyboardEvents } from 'react-native-keyboard-controller';
 
 import { pressButton, requestModalClose } from '@/__tests__/support/interactions';
 import { renderSignedIn } from '@/__tests__/support/renderSignedIn';
@@ -11,6 +12,13 @@ afterEach(() => jest.restoreAllMocks());
 
 function renderSheet(props = {}) {
   return renderSignedIn(<Sheet title="Form" isVisible onClose={jest.fn()} {...props} />);
+}
+
+function emitKeyboardEvent(eventName) {
+  jest
+    .mocked(KeyboardEvents.addListener)
+    .mock.calls.filter(([name]) => name === eventName)
+    .forEach(([, listener]) => listener(KeyboardController.state()));
 }
 
 function ShareMenu({ onShare, shouldClose }) {
@@ -55,7 +63,7 @@ test('a sheet scrolls to the label of the focused input when the keyboard appear
   jest.spyOn(TextInput.State, 'currentlyFocusedInput').mockReturnValue(input);
   await renderSheet();
 
-  act(() => DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: { height: 300 } }));
+  emitKeyboardEvent('keyboardDidShow');
 
   expect(screen.UNSAFE_getByType(ScrollView).instance.scrollTo).toHaveBeenCalledWith({ y: 300 });
 });
