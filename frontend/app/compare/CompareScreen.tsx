@@ -3,9 +3,7 @@ import type { ReactNode } from 'react';
 
 import { Comparison } from '@/components/compare/Comparison';
 import { MissingProject } from '@/components/projects/MissingProject';
-import { DesignPlaceholder } from '@/components/summary/DesignPlaceholder';
-import { Screen } from '@/components/ui/Screen';
-import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { DesignPlaceholderScreen } from '@/components/summary/DesignPlaceholder';
 import { resolveContent } from '@/domain/revisions/revisionContent';
 import { useCatalog } from '@/hooks/catalog/useCatalog';
 import { useProjects } from '@/hooks/projects/useProjects';
@@ -24,12 +22,7 @@ export function CompareScreen({ route }: ScreenProps<'Compare'>): ReactNode {
     return <MissingProject />;
   }
   if (!catalog) {
-    return (
-      <Screen>
-        <ScreenHeader title="Compare" />
-        <DesignPlaceholder />
-      </Screen>
-    );
+    return <DesignPlaceholderScreen title="Compare" />;
   }
   const columns = projects.map((project) => ({
     projectId: project.id,

@@ -43,6 +43,7 @@ export function LiveCabin({
   // gl.drawingBufferWidth keeps its first value when the view is resized.
   const [size, handleLayout] = usePixelSize();
   const isMotionReduced = useReducedMotion();
+  // A new identity renders a frame.
   const state = useMemo(
     () => size && { design, preset, facedWall, framing, isDoorOpen, figure, resetKey, size, isMotionReduced },
     [design, preset, facedWall, framing, isDoorOpen, figure, resetKey, size, isMotionReduced],

@@ -4,6 +4,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { CatalogErrorState } from '@/components/CatalogErrorState';
 import { layoutStyles } from '@/components/ui/layoutStyles';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { radii } from '@/config/theme';
 import { useCatalog } from '@/hooks/catalog/useCatalog';
@@ -15,6 +17,15 @@ export function DesignPlaceholder(): ReactNode {
   const { error, refresh } = useCatalog();
 
   return error ? <CatalogErrorState error={error} onRetry={refresh} /> : <DesignSkeleton />;
+}
+
+export function DesignPlaceholderScreen({ title }: { title: string }): ReactNode {
+  return (
+    <Screen>
+      <ScreenHeader title={title} />
+      <DesignPlaceholder />
+    </Screen>
+  );
 }
 
 export function DesignSkeleton(): ReactNode {

@@ -1,15 +1,13 @@
 import type { ReactNode } from 'react';
 
 import { MissingProject } from '@/components/projects/MissingProject';
-import { Screen } from '@/components/ui/Screen';
-import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { useCatalog } from '@/hooks/catalog/useCatalog';
 import { useProject } from '@/hooks/projects/useProjects';
 import { useContentBuilder } from '@/hooks/revisions/useContentBuilder';
 import type { Project } from '@/types/api';
 import type { RevisionContent } from '@/types/revisions';
 
-import { DesignPlaceholder } from './DesignPlaceholder';
+import { DesignPlaceholderScreen } from './DesignPlaceholder';
 
 interface ProjectContentLoaderProps {
   projectId: string;
@@ -31,12 +29,7 @@ export function ProjectContentLoader({
     return <MissingProject />;
   }
   if (!catalog) {
-    return (
-      <Screen>
-        <ScreenHeader title={title} />
-        <DesignPlaceholder />
-      </Screen>
-    );
+    return <DesignPlaceholderScreen title={title} />;
   }
   return renderScreen(project, buildContent(project, catalog));
 }

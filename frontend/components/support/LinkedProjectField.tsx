@@ -2,13 +2,11 @@ import { type ReactNode, useState } from 'react';
 
 import { NoMatchingProjects } from '@/components/projects/NoMatchingProjects';
 import { Field } from '@/components/ui/Field';
-import { Icon } from '@/components/ui/Icon';
 import { layoutStyles } from '@/components/ui/layoutStyles';
 import { ListRow } from '@/components/ui/ListRow';
 import { SearchSheet } from '@/components/ui/modals/SearchSheet';
+import { SelectBox } from '@/components/ui/SelectBox';
 import { Text } from '@/components/ui/Text';
-import { Touchable } from '@/components/ui/Touchable';
-import { useInputStyles } from '@/components/ui/useInputStyles';
 import { matchesProjectQuery } from '@/domain/projects/jobDetails';
 import { useProjects, useProjectsQuery } from '@/hooks/projects/useProjects';
 import { useToday } from '@/hooks/ui/useToday';
@@ -32,7 +30,6 @@ interface LinkedProjectFieldProps {
 
 export function LinkedProjectField({ projectId, onChange }: LinkedProjectFieldProps): ReactNode {
   const today = useToday();
-  const inputStyles = useInputStyles();
   const { projects = [] } = useProjects();
   const [isChoosing, setIsChoosing] = useState(false);
   const choices = [NO_PROJECT, ...projects];
@@ -49,17 +46,12 @@ export function LinkedProjectField({ projectId, onChange }: LinkedProjectFieldPr
 
   return (
     <Field label="Linked project" annotation="Optional" hint="Support staff can view its design and notes.">
-      <Touchable
-        aria-label={`Linked project: ${selectedName}`}
-        onPress={() => setIsChoosing(true)}
-        style={inputStyles.box}
-      >
+      <SelectBox accessibilityLabel={`Linked project: ${selectedName}`} onPress={() => setIsChoosing(true)}>
         {projectId !== null && <LinkedProjectThumbnail fileId={selectedProject?.thumbnailFileId} />}
         <Text color={projectId ? 'onSurface' : 'onSurfaceMuted'} numberOfLines={1} style={layoutStyles.fill}>
           {selectedName}
         </Text>
-        <Icon name="chevron-forward" size={18} color="onSurfaceMuted" />
-      </Touchable>
+      </SelectBox>
       <SearchSheet
         title="Linked project"
         isVisible={isChoosing}

@@ -5,11 +5,9 @@ import { spacing } from '@/config/theme';
 import type { ChoiceProps } from '@/types/choice';
 
 import { Field, type FieldProps } from './Field';
-import { Icon } from './Icon';
 import { ChoiceSheet } from './modals/ChoiceSheet';
+import { SelectBox } from './SelectBox';
 import { Text } from './Text';
-import { Touchable } from './Touchable';
-import { useInputStyles } from './useInputStyles';
 import { useIsLargeText } from './useIsLargeText';
 
 /** A form field that opens its choices in a sheet. */
@@ -19,7 +17,6 @@ export function SelectField<Value>({
   onChange,
   ...fieldProps
 }: ChoiceProps<Value> & FieldProps): ReactNode {
-  const inputStyles = useInputStyles();
   const separator = useIsLargeText() ? '\n' : ' · ';
   const [isOpen, setIsOpen] = useState(false);
   const { label, error } = fieldProps;
@@ -28,10 +25,10 @@ export function SelectField<Value>({
 
   return (
     <Field {...fieldProps}>
-      <Touchable
-        aria-label={`${label}: ${selectedLabel}`}
+      <SelectBox
+        accessibilityLabel={`${label}: ${selectedLabel}`}
+        isInvalid={error !== undefined}
         onPress={() => setIsOpen(true)}
-        style={[inputStyles.box, error !== undefined && inputStyles.invalidBox]}
       >
         <Text color={selectedChoice ? 'onSurface' : 'onSurfaceMuted'} style={styles.value}>
           {selectedLabel}
@@ -41,8 +38,7 @@ export function SelectField<Value>({
             </Text>
           )}
         </Text>
-        <Icon name="chevron-forward" size={18} color="onSurfaceMuted" />
-      </Touchable>
+      </SelectBox>
       <ChoiceSheet
         isVisible={isOpen}
         onClose={() => setIsOpen(false)}
