@@ -6,6 +6,7 @@ import { type StyleProp, View, type ViewStyle } from 'react-native';
 import { useTheme } from '@/contexts/ThemeContext';
 import type { LiveView } from '@/scene/runtime/liveView';
 import type { Viewpoint } from '@/scene/runtime/types';
+import { logError } from '@/utils/logger';
 
 import { LiveCabin, type LiveCabinOptions } from './LiveCabin';
 import { MissingTextureNotice } from './MissingTextureNotice';
@@ -34,7 +35,7 @@ export function CabinView({ ref, onUnavailable, style, ...options }: CabinViewPr
   useImperativeHandle(ref, () => ({ getViewpoint: () => viewRef.current?.getViewpoint() }), []);
 
   function handleFailure(error: unknown): void {
-    console.warn('The 3D renderer failed; showing swatches instead.', error);
+    logError('3D rendering', error);
     setHasFailed(true);
     onUnavailable?.();
   }
