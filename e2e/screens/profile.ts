@@ -5,6 +5,7 @@ import { openProfile, renameOffline, signInWithProject, submitDisplayName } from
 import { disableWebGl } from '../support/cabin';
 import { API_URL } from '../support/environment';
 import { signIn } from '../support/signIn';
+import { openTab, seedTicket } from '../support/tickets';
 import { tapButton } from '../support/wizard';
 
 const LONGEST_NAME = 'Wolverhampton and Featherstonehaugh Interior Architects Ltd.';
@@ -57,12 +58,11 @@ export const profileTours: ScreenTours = {
   },
 
   async recovery(page, captureState) {
-    const { user } = await signIn(page);
-    // A display name that is not a string makes the Profile screen throw while rendering.
-    await page.route(`${API_URL}/me`, (route) => route.fulfill({ json: { ...user, displayName: {} } }));
-    await openProfile(page);
-    await tapButton(page, 'Add your name');
-    await submitDisplayName(page, 'Studio North');
+    const ticket = await seedTicket(await signIn(page));
+    // A subject that is not a string makes the Support screen throw while rendering.
+    const json = { items: [{ ...ticket, subject: {} }], nextCursor: null };
+    await page.route(`${API_URL}/tickets`, (route) => route.fulfill({ json }));
+    await openTab(page, 'Support');
     await expect(page.getByRole('button', { name: 'Restart Liftelier' })).toBeVisible();
     await captureState('recovery');
   },

@@ -88,7 +88,7 @@ export function computeDoorOffsetMm(size: CabinSize, doorPosition: BuildableCabi
 }
 
 /** `wall` must be an entrance. */
-export function computeOpening(cabin: BuildableCabin, wall: WallName): Rectangle {
+function computeOpening(cabin: BuildableCabin, wall: WallName): Rectangle {
   const { size, secondDoorWidthMm } = cabin;
   const widthMm = wall === 'front' ? size.doorWidthMm : (secondDoorWidthMm ?? size.doorWidthMm);
   const wallWidthMm = getWallWidthMm(wall, size);

@@ -1,8 +1,15 @@
 from liftelier.clients import events
-from liftelier.models.counters import CounterName
-from liftelier.services.database import increment_counter, run_after_commit
+from liftelier.clock import get_current_time
+from liftelier.models.base import db
+from liftelier.models.counters import Counter, CounterName
+from liftelier.services.database import run_after_commit
 
 
 def start_revision() -> None:
-    """Increment the revision. Its lock serializes catalog transactions, and so their uniqueness checks."""
-    run_after_commit(events.emit_catalog_changed, increment_counter(CounterName.CATALOG_REVISION))
+    """Advance the revision. Its lock serializes catalog transactions, and so their uniqueness checks."""
+    counter = db.session.get_one(
+        Counter, CounterName.CATALOG_REVISION, with_for_update=True, populate_existing=True
+    )
+    # Following the clock keeps a restored backup from repeating a revision that phones already hold.
+    counter.value = max(counter.value + 1, int(get_current_time().timestamp()))
+    run_after_commit(events.emit_catalog_changed, counter.value)
