@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import pick from 'lodash/pick';
 import type { ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
+import { FormProvider, useForm } from 'react-hook-form';
 
 import { LetterheadPreview } from '@/components/profile/LetterheadPreview';
 import { LogoField } from '@/components/profile/LogoField';
@@ -21,10 +21,11 @@ export function CompanyDetailsScreen(): ReactNode {
   const { user } = useAccount();
   const update = useUpdateProfile();
   const isUploadingLogo = useIsUploadingImage();
-  const { control, formState, handleSubmit, setFocus } = useForm({
+  const form = useForm({
     resolver: zodResolver(companyFormSchema),
     defaultValues: pick(user, COMPANY_FIELDS),
   });
+  const { control, formState, handleSubmit, setFocus } = form;
   const { isDirty, dirtyFields } = formState;
   const { discardDialog, leaveScreen } = useDiscardGuard(isDirty || isUploadingLogo);
 
@@ -34,56 +35,64 @@ export function CompanyDetailsScreen(): ReactNode {
   });
 
   return (
-    <FormScreen
-      title="Company details"
-      discardDialog={discardDialog}
-      footer={
-        <>
-          <FieldError message={update.error && `Not saved. ${describeError(update.error)}`} />
-          <Button
-            label="Save"
-            isLoading={update.isPending}
-            isDisabled={isUploadingLogo}
-            onPress={saveDetails}
-          />
-        </>
-      }
-    >
-      <NoConnectionBanner message="Account changes need a connection." />
-      <LetterheadPreview control={control} />
-      <LogoField control={control} />
-      <FormTextField
-        control={control}
-        name="companyName"
-        label="Company name"
-        autoCapitalize="words"
-        autoComplete="organization"
-        enterKeyHint="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => setFocus('companyEmail')}
-      />
-      <FormTextField
-        control={control}
-        name="companyEmail"
-        label="Email"
-        inputMode="email"
-        autoCapitalize="none"
-        autoCorrect={false}
-        autoComplete="email"
-        enterKeyHint="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => setFocus('companyPhone')}
-      />
-      <FormTextField control={control} name="companyPhone" label="Phone" inputMode="tel" autoComplete="tel" />
-      <FormTextField
-        control={control}
-        name="companyAddress"
-        label="Address"
-        hint="Anything you leave empty stays off your documents."
-        autoCapitalize="words"
-        autoComplete="street-address"
-        enterKeyHint="done"
-      />
-    </FormScreen>
+    <FormProvider {...form}>
+      <FormScreen
+        title="Company details"
+        discardDialog={discardDialog}
+        footer={
+          <>
+            <FieldError message={update.error && `Not saved. ${describeError(update.error)}`} />
+            <Button
+              label="Save"
+              isLoading={update.isPending}
+              isDisabled={isUploadingLogo}
+              onPress={saveDetails}
+            />
+          </>
+        }
+      >
+        <NoConnectionBanner message="Account changes need a connection." />
+        <LetterheadPreview control={control} />
+        <LogoField control={control} />
+        <FormTextField
+          control={control}
+          name="companyName"
+          label="Company name"
+          autoCapitalize="words"
+          autoComplete="organization"
+          enterKeyHint="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => setFocus('companyEmail')}
+        />
+        <FormTextField
+          control={control}
+          name="companyEmail"
+          label="Email"
+          inputMode="email"
+          autoCapitalize="none"
+          autoCorrect={false}
+          autoComplete="email"
+          enterKeyHint="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => setFocus('companyPhone')}
+        />
+        <FormTextField
+          control={control}
+          name="companyPhone"
+          label="Phone"
+          inputMode="tel"
+          autoComplete="tel"
+        />
+        <FormTextField
+          control={control}
+          name="companyAddress"
+          label="Address"
+          hint="Anything you leave empty stays off your documents."
+          autoCapitalize="words"
+          autoComplete="street-address"
+          enterKeyHint="done"
+        />
+      </FormScreen>
+    </FormProvider>
   );
 }

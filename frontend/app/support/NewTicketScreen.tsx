@@ -1,6 +1,6 @@
 import { StackActions } from '@react-navigation/native';
 import { type ReactNode, useEffect, useRef } from 'react';
-import { Controller } from 'react-hook-form';
+import { Controller, FormProvider } from 'react-hook-form';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { AttachmentsField } from '@/components/support/AttachmentsField';
@@ -29,8 +29,9 @@ const TYPE_CHOICES: Choice<TicketType>[] = [
 ];
 
 export function NewTicketScreen({ route }: ScreenProps<'NewTicket'>): ReactNode {
-  const { control, attachmentDraft, submitTicket, isSending, hasUnsavedChanges, discardDraft, errorMessage } =
+  const { form, attachmentDraft, submitTicket, isSending, hasUnsavedChanges, discardDraft, errorMessage } =
     useTicketForm(route.params?.draftName);
+  const { control } = form;
   const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
   const isBlockedByUpload = errorMessage !== null && attachmentDraft.uploadErrorMessage !== undefined;
   const { discardDialog, leaveScreen } = useDiscardGuard(hasUnsavedChanges, discardDraft);
@@ -43,61 +44,63 @@ export function NewTicketScreen({ route }: ScreenProps<'NewTicket'>): ReactNode 
   }, [isBlockedByUpload]);
 
   return (
-    <FormScreen
-      title="New ticket"
-      scrollViewRef={scrollViewRef}
-      discardDialog={discardDialog}
-      footer={
-        <>
-          {!attachmentDraft.uploadErrorMessage && <FieldError message={errorMessage} />}
-          <Button
-            label={errorMessage ? 'Retry' : 'Send ticket'}
-            isLoading={isSending}
-            onPress={() =>
-              submitTicket((ticketId) => leaveScreen(StackActions.replace('Ticket', { ticketId })))
-            }
+    <FormProvider {...form}>
+      <FormScreen
+        title="New ticket"
+        scrollViewRef={scrollViewRef}
+        discardDialog={discardDialog}
+        footer={
+          <>
+            {!attachmentDraft.uploadErrorMessage && <FieldError message={errorMessage} />}
+            <Button
+              label={errorMessage ? 'Retry' : 'Send ticket'}
+              isLoading={isSending}
+              onPress={() =>
+                submitTicket((ticketId) => leaveScreen(StackActions.replace('Ticket', { ticketId })))
+              }
+            />
+          </>
+        }
+      >
+        <NoConnectionBanner message="Tickets need a connection." />
+        <Field label="Type">
+          <Controller
+            control={control}
+            name="type"
+            render={({ field }) => (
+              <SegmentedControl
+                label="Type"
+                choices={TYPE_CHOICES}
+                value={field.value}
+                onChange={field.onChange}
+              />
+            )}
           />
-        </>
-      }
-    >
-      <NoConnectionBanner message="Tickets need a connection." />
-      <Field label="Type">
+        </Field>
+        <FormTextField
+          control={control}
+          name="subject"
+          label="Subject"
+          placeholder="A short summary"
+          characterLimit={MAX_SUBJECT_LENGTH}
+          readOnly={isSending}
+        />
+        <FormTextField
+          control={control}
+          name="description"
+          label="Description"
+          placeholder="Tell us more"
+          characterLimit={MAX_MESSAGE_LENGTH}
+          readOnly={isSending}
+          multiline
+        />
         <Controller
           control={control}
-          name="type"
-          render={({ field }) => (
-            <SegmentedControl
-              label="Type"
-              choices={TYPE_CHOICES}
-              value={field.value}
-              onChange={field.onChange}
-            />
-          )}
+          name="projectId"
+          render={({ field }) => <LinkedProjectField projectId={field.value} onChange={field.onChange} />}
         />
-      </Field>
-      <FormTextField
-        control={control}
-        name="subject"
-        label="Subject"
-        placeholder="A short summary"
-        characterLimit={MAX_SUBJECT_LENGTH}
-        readOnly={isSending}
-      />
-      <FormTextField
-        control={control}
-        name="description"
-        label="Description"
-        placeholder="Tell us more"
-        characterLimit={MAX_MESSAGE_LENGTH}
-        readOnly={isSending}
-        multiline
-      />
-      <Controller
-        control={control}
-        name="projectId"
-        render={({ field }) => <LinkedProjectField projectId={field.value} onChange={field.onChange} />}
-      />
-      <AttachmentsField draft={attachmentDraft} isSending={isSending} />
-    </FormScreen>
+        <AttachmentsField draft={attachmentDraft} isSending={isSending} />
+      </FormScreen>
+    </FormProvider>
   );
 }

@@ -37,6 +37,7 @@ export function QuoteRequestForm({
   const isOffline = useIsOffline();
   const { discardDialog, leaveScreen } = useDiscardGuard(request.text !== '', request.discardDraft);
   const letter = findCurrentRevision(history, content)?.letter ?? getNextLetter(history);
+  const isTextTooLong = request.textErrorMessage !== undefined;
   const files = project.ceilingUploadId
     ? 'drawings, panel schedule and print image'
     : 'drawings and panel schedule';
@@ -48,11 +49,17 @@ export function QuoteRequestForm({
       footer={
         <>
           <FieldError message={request.sendErrorMessage} />
+          {/* The field's own error can be scrolled out of view while Send is disabled. */}
+          {isTextTooLong && (
+            <Text variant="caption" color="onSurfaceMuted" align="center">
+              Shorten your message to send it.
+            </Text>
+          )}
           <Button
             label={request.sendErrorMessage ? 'Retry' : 'Send'}
             icon="paper-plane-outline"
             isLoading={request.isSending}
-            isDisabled={isOffline || request.textErrorMessage !== undefined}
+            isDisabled={isOffline || isTextTooLong}
             onPress={() =>
               request.sendRequest((ticketId) => leaveScreen(StackActions.replace('Ticket', { ticketId })))
             }

@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import mapValues from 'lodash/mapValues';
 import pick from 'lodash/pick';
 import type { ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
+import { FormProvider, useForm } from 'react-hook-form';
 
 import { Button } from '@/components/ui/Button';
 import { FormScreen } from '@/components/ui/FormScreen';
@@ -15,10 +15,11 @@ import type { Project } from '@/types/api';
 
 export function JobDetailsForm({ project }: { project: Project }): ReactNode {
   const { editProject } = useProjectActions();
-  const { control, formState, handleSubmit, setFocus } = useForm({
+  const form = useForm({
     resolver: zodResolver(jobFormSchema),
     defaultValues: mapValues(pick(project, JOB_FIELDS), (value) => String(value ?? '')),
   });
+  const { control, formState, handleSubmit, setFocus } = form;
   const { isDirty, dirtyFields } = formState;
   const { discardDialog, leaveScreen } = useDiscardGuard(isDirty);
 
@@ -30,49 +31,51 @@ export function JobDetailsForm({ project }: { project: Project }): ReactNode {
   });
 
   return (
-    <FormScreen
-      title="Job details"
-      footer={<Button label="Save" onPress={saveDetails} />}
-      discardDialog={discardDialog}
-    >
-      <Text color="onSurfaceVariant">All optional. Anything you leave empty stays off your documents.</Text>
-      <FormTextField
-        control={control}
-        name="clientName"
-        label="Client"
-        autoCapitalize="words"
-        enterKeyHint="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => setFocus('siteAddress')}
-      />
-      <FormTextField
-        control={control}
-        name="siteAddress"
-        label="Site"
-        placeholder="Building or address"
-        autoCapitalize="words"
-        enterKeyHint="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => setFocus('liftReference')}
-      />
-      <FormTextField
-        control={control}
-        name="liftReference"
-        label="Lift reference"
-        hint="As on the building's drawings, such as L1, L2."
-        autoCorrect={false}
-        enterKeyHint="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => setFocus('cabinCount')}
-      />
-      <FormTextField control={control} name="cabinCount" label="Number of cabins" inputMode="numeric" />
-      <FormTextField
-        control={control}
-        name="landingDoorCount"
-        label="Number of landing doors"
-        hint="For all the lifts together. Leave it empty to quote for the cabin's doors only."
-        inputMode="numeric"
-      />
-    </FormScreen>
+    <FormProvider {...form}>
+      <FormScreen
+        title="Job details"
+        footer={<Button label="Save" onPress={saveDetails} />}
+        discardDialog={discardDialog}
+      >
+        <Text color="onSurfaceVariant">All optional. Anything you leave empty stays off your documents.</Text>
+        <FormTextField
+          control={control}
+          name="clientName"
+          label="Client"
+          autoCapitalize="words"
+          enterKeyHint="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => setFocus('siteAddress')}
+        />
+        <FormTextField
+          control={control}
+          name="siteAddress"
+          label="Site"
+          placeholder="Building or address"
+          autoCapitalize="words"
+          enterKeyHint="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => setFocus('liftReference')}
+        />
+        <FormTextField
+          control={control}
+          name="liftReference"
+          label="Lift reference"
+          hint="As on the building's drawings, such as L1, L2."
+          autoCorrect={false}
+          enterKeyHint="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => setFocus('cabinCount')}
+        />
+        <FormTextField control={control} name="cabinCount" label="Number of cabins" inputMode="numeric" />
+        <FormTextField
+          control={control}
+          name="landingDoorCount"
+          label="Number of landing doors"
+          hint="For all the lifts together. Leave it empty to quote for the cabin's doors only."
+          inputMode="numeric"
+        />
+      </FormScreen>
+    </FormProvider>
   );
 }

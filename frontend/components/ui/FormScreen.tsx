@@ -1,5 +1,5 @@
-import { type PropsWithChildren, type ReactNode, type Ref, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { type PropsWithChildren, type ReactNode, type RefObject, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import {
   KeyboardAwareScrollView,
   type KeyboardAwareScrollViewRef,
@@ -9,6 +9,7 @@ import {
 import { spacing } from '@/config/theme';
 import { useFooterInset } from '@/hooks/ui/useFooterInset';
 
+import { ErrorScroller } from './ErrorScroller';
 import { Footer } from './Footer';
 import { layoutStyles } from './layoutStyles';
 import { Screen } from './Screen';
@@ -19,19 +20,25 @@ interface FormScreenProps extends PropsWithChildren {
   footer: ReactNode;
   /** From `useDiscardGuard`. */
   discardDialog: ReactNode;
-  scrollViewRef?: Ref<KeyboardAwareScrollViewRef>;
+  scrollViewRef?: RefObject<KeyboardAwareScrollViewRef | null>;
 }
 
-/** A screen of fields. The keyboard covers neither the focused field nor the footer. */
+/**
+ * A screen of fields. The keyboard covers neither the focused field nor the footer.
+ * Within a FormProvider, a submission scrolls to the first field error.
+ */
 export function FormScreen({
   title,
   footer,
   discardDialog,
-  scrollViewRef,
+  scrollViewRef: parentScrollViewRef,
   children,
 }: FormScreenProps): ReactNode {
   const footerInset = useFooterInset();
   const [footerHeight, setFooterHeight] = useState(0);
+  const ownScrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const scrollViewRef = parentScrollViewRef ?? ownScrollViewRef;
+  const contentRef = useRef<View>(null) as RefObject<View>;
 
   return (
     <Screen>
@@ -40,9 +47,12 @@ export function FormScreen({
         ref={scrollViewRef}
         bottomOffset={footerHeight - footerInset + spacing.xxxl}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[layoutStyles.scrollContent, styles.fields]}
       >
-        {children}
+        <View ref={contentRef} collapsable={false} style={[layoutStyles.scrollContent, styles.fields]}>
+          <ErrorScroller scrollViewRef={scrollViewRef} contentRef={contentRef}>
+            {children}
+          </ErrorScroller>
+        </View>
       </KeyboardAwareScrollView>
       <KeyboardStickyView
         offset={{ opened: footerInset }}

@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
 import isMatch from 'lodash/isMatch';
 import { useEffect } from 'react';
-import { type Control, useForm, useWatch } from 'react-hook-form';
+import { useForm, type UseFormReturn, useWatch } from 'react-hook-form';
 
 import { useAccount } from '@/contexts/AccountContext';
 import { isDraftEmpty } from '@/domain/tickets/ticketDraft';
@@ -16,7 +16,7 @@ import { type AttachmentDraft, useAttachments } from './useAttachments';
 import { useDraftCompletion, useTicketDraft } from './useTicketDraft';
 
 interface TicketForm {
-  control: Control<TicketFormValues>;
+  form: UseFormReturn<TicketFormValues>;
   attachmentDraft: AttachmentDraft;
   submitTicket: (onCreated: (ticketId: string) => void) => void;
   isSending: boolean;
@@ -36,7 +36,7 @@ export function useTicketForm(draftName = 'newTicket'): TicketForm {
   const draft = useTicketDraft(draftName);
   const attachmentDraft = useAttachments(draftName);
   const completeDraft = useDraftCompletion(draftName);
-  const { control, handleSubmit } = useForm<TicketFormValues>({
+  const form = useForm<TicketFormValues>({
     resolver: zodResolver(ticketFormSchema),
     defaultValues: {
       type: 'Support',
@@ -47,7 +47,7 @@ export function useTicketForm(draftName = 'newTicket'): TicketForm {
     },
   });
   const [text, type, subject, projectId] = useWatch({
-    control,
+    control: form.control,
     name: ['description', 'type', 'subject', 'projectId'],
   });
   const { mutate, error, isPending } = useMutation({
@@ -78,10 +78,10 @@ export function useTicketForm(draftName = 'newTicket'): TicketForm {
   }, [draftName, projectId, subject, text, ticketDrafts, type]);
 
   return {
-    control,
+    form,
     attachmentDraft,
     submitTicket: (onCreated) =>
-      void handleSubmit((values) => mutate(values, { onSuccess: ({ id }) => onCreated(id) }))(),
+      void form.handleSubmit((values) => mutate(values, { onSuccess: ({ id }) => onCreated(id) }))(),
     isSending: isPending,
     hasUnsavedChanges: !isDraftEmpty(draft),
     discardDraft: () => ticketDrafts.remove(draftName),

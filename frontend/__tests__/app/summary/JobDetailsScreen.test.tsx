@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { ScrollView, View } from 'react-native';
 
 import { buildProject } from '@/__tests__/support/factories';
 import { fillField, pressButton } from '@/__tests__/support/interactions';
@@ -32,6 +33,21 @@ test('an invalid count is a field error, and nothing is saved', async () => {
 
   expect(screen.getByRole('alert')).toHaveTextContent(/from 1 to 99/);
   expect(server.findRequests('PATCH /projects/:id')).toEqual([]);
+});
+
+test('Save scrolls to the topmost field error', async () => {
+  await renderForm();
+  await fillField('Number of cabins', '0');
+  await fillField('Number of landing doors', '1000');
+  for (const errorTop of [512, 612]) {
+    View.prototype.measureLayout.mockImplementationOnce((_content, reportPosition) =>
+      reportPosition(0, errorTop),
+    );
+  }
+
+  await pressButton('Save');
+
+  expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ y: 400 });
 });
 
 test('leaving a changed form asks first', async () => {
