@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { SurfaceSwatch } from '@/components/summary/SurfaceSwatch';
 import { ValueRow } from '@/components/summary/ValueRow';
 import { Card } from '@/components/ui/Card';
+import { DividedRows } from '@/components/ui/DividedRows';
 import { layoutStyles } from '@/components/ui/layoutStyles';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Text } from '@/components/ui/Text';
@@ -79,13 +80,17 @@ export function ComparisonSection({ title, rows, columns }: ComparisonSectionPro
     rows.length > 0 && (
       <Card style={styles.card}>
         <SectionHeader title={title} />
-        {rows.map((row) =>
-          row.isDifferent ? (
-            <DifferentRow key={row.label} row={row} columns={columns} />
-          ) : (
-            row.cells[0] && <ValueRow key={row.label} label={row.label} value={describeCell(row.cells[0])} />
-          ),
-        )}
+        <DividedRows>
+          {rows.map((row) =>
+            row.isDifferent ? (
+              <DifferentRow key={row.label} row={row} columns={columns} />
+            ) : (
+              row.cells[0] && (
+                <ValueRow key={row.label} label={row.label} value={describeCell(row.cells[0])} />
+              )
+            ),
+          )}
+        </DividedRows>
       </Card>
     )
   );
@@ -94,7 +99,7 @@ export function ComparisonSection({ title, rows, columns }: ComparisonSectionPro
 const styles = StyleSheet.create({
   // The margin and padding align the cells with the pictures above them.
   card: {
-    gap: spacing.md,
+    gap: 10,
     marginHorizontal: spacing.sm,
     marginBottom: spacing.md,
     paddingHorizontal: spacing.md,

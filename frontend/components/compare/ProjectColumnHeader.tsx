@@ -7,7 +7,7 @@ import { layoutStyles } from '@/components/ui/layoutStyles';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useIsLargeText } from '@/components/ui/useIsLargeText';
-import { sizes } from '@/config/theme';
+import { sizes, spacing } from '@/config/theme';
 import type { ComparedProject } from '@/hooks/documents/useProposalExport';
 
 interface ProjectColumnHeaderProps {
@@ -43,6 +43,6 @@ export function ProjectColumnHeader({
 }
 
 const styles = StyleSheet.create({
-  header: { minHeight: sizes.touchTarget },
+  header: { minHeight: sizes.touchTarget, justifyContent: 'space-between', paddingBottom: spacing.xs },
   caption: { flexDirection: 'row', alignItems: 'center', gap: 2 },
 });

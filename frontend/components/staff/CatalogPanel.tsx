@@ -16,8 +16,7 @@ import { TemplateList } from './lists/TemplateList';
 
 export type EntryKind = Surface | 'finish' | 'template';
 
-const KIND_CHOICES: Choice<EntryKind>[] = [
-  ...SURFACE_CHOICES,
+const OTHER_KIND_CHOICES: Choice<EntryKind>[] = [
   { value: 'finish', label: 'Door finishes' },
   { value: 'template', label: 'Templates' },
 ];
@@ -54,7 +53,10 @@ interface CatalogPanelProps {
 export function CatalogPanel({ kind, onKindChange }: CatalogPanelProps): ReactNode {
   return (
     <View style={[layoutStyles.column, styles.panel]}>
-      <ChipRow label="List" choices={KIND_CHOICES} value={kind} onChange={onKindChange} />
+      <View>
+        <ChipRow label="List" choices={SURFACE_CHOICES} value={kind} onChange={onKindChange} />
+        <ChipRow label="Other lists" choices={OTHER_KIND_CHOICES} value={kind} onChange={onKindChange} />
+      </View>
       <EntryList kind={kind} />
     </View>
   );

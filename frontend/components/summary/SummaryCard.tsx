@@ -30,6 +30,13 @@ export function SummaryCard({ title, onEdit, children }: SummaryCardProps): Reac
 
 const styles = StyleSheet.create({
   card: { paddingTop: spacing.xs },
-  header: { minHeight: sizes.touchTarget, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  // The negative margin aligns the button's label, not its touch target, with the values below.
+  header: {
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    marginRight: -spacing.sm,
+  },
   content: { gap: spacing.sm },
 });

@@ -41,7 +41,9 @@ export function LinkedProjectRow({ ticket, viewerRole }: LinkedProjectRowProps):
     );
   }
   if (viewerRole === 'requester') {
-    return <ListRow leading={thumbnail} title={project.name} onPress={() => openProject(project)} />;
+    return (
+      <ListRow leading={thumbnail} title={project.name} hasChevron onPress={() => openProject(project)} />
+    );
   }
   return (
     <>

@@ -9,7 +9,7 @@ import type { SheetAction } from '@/components/ui/modals/ActionSheet';
 import { Spinner } from '@/components/ui/Spinner';
 import { Text } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
-import { spacing } from '@/config/theme';
+import { sizes, spacing } from '@/config/theme';
 import { formatPhoneNumber } from '@/domain/account/phoneNumbers';
 import { getRequesterName, TICKET_TYPE_LABELS, type TicketRole } from '@/domain/tickets/tickets';
 import type { TicketDetail } from '@/types/api';
@@ -38,19 +38,21 @@ export function TicketSummaryCard({
 
   return (
     <Card testID="ticket-summary" style={styles.card}>
-      <View style={styles.titles}>
-        <Text role="heading" aria-level={2} variant="subtitle" selectable>
-          {ticket.subject}
-        </Text>
-        <View style={styles.row}>
+      <Text role="heading" aria-level={2} variant="subtitle" selectable>
+        {ticket.subject}
+      </Text>
+      <Text variant="caption" color="onSurfaceMuted">
+        {TICKET_TYPE_LABELS[ticket.type]}
+      </Text>
+      <View style={styles.row}>
+        <View style={styles.status}>
           <TicketStatusBadge status={ticket.status} viewerRole={viewerRole} />
-          <Text variant="caption" color="onSurfaceMuted">
-            {TICKET_TYPE_LABELS[ticket.type]}
-          </Text>
-          {isUpdatingStatus && <Spinner label="Updating the status" />}
         </View>
+        {isUpdatingStatus && <Spinner label="Updating the status" />}
+        {!isAgent &&
+          actions.map(({ label, onPress }) => <TextButton key={label} label={label} onPress={onPress} />)}
       </View>
-      {(isAgent || hasProjectRow || actions.length > 0) && <Divider />}
+      {(isAgent || hasProjectRow) && <Divider />}
       {isAgent && (
         <ListRow
           icon="person-outline"
@@ -58,14 +60,10 @@ export function TicketSummaryCard({
           subtitle={requester.displayName ? formatPhoneNumber(requester.phone) : undefined}
         />
       )}
-      <View style={styles.row}>
-        {hasProjectRow && (
-          <View style={isAgent ? styles.fullWidth : styles.project}>
-            <LinkedProjectRow ticket={ticket} viewerRole={viewerRole} />
-          </View>
-        )}
-        {actions.map(({ label, onPress }) =>
-          isAgent ? (
+      {hasProjectRow && <LinkedProjectRow ticket={ticket} viewerRole={viewerRole} />}
+      {isAgent && actions.length > 0 && (
+        <View style={styles.row}>
+          {actions.map(({ label, onPress }) => (
             <Button
               key={label}
               label={label}
@@ -74,24 +72,23 @@ export function TicketSummaryCard({
               onPress={onPress}
               style={styles.agentAction}
             />
-          ) : (
-            <View key={label} style={styles.requesterAction}>
-              <TextButton label={label} onPress={onPress} />
-            </View>
-          ),
-        )}
-      </View>
+          ))}
+        </View>
+      )}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   card: { paddingBottom: spacing.xs },
-  titles: { gap: spacing.sm, paddingBottom: spacing.md },
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
-  // Shares its line with the requester's one action, which wraps below it with large text.
-  project: { flexGrow: 1, flexBasis: '60%' },
-  fullWidth: { width: '100%' },
+  row: {
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+  },
+  status: { flexShrink: 1, marginRight: 'auto', paddingVertical: spacing.sm },
   agentAction: { flexGrow: 1, marginBottom: spacing.md },
-  requesterAction: { marginLeft: 'auto' },
 });

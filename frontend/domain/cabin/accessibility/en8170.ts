@@ -89,7 +89,7 @@ function checkHandrail({ cabin, walls }: CabinLayout): ChecklistItem {
     ({ outline }) => isWithin(getHeight(outline), HANDRAIL_GRIP_MM) && isWithin(outline.top, HANDRAIL_TOP_MM),
   );
   if (isMet) {
-    const location = handrailWalls.length > 1 ? `${handrailWalls.length} walls` : 'one wall';
+    const location = ['one wall', 'two walls', 'three walls'][handrailWalls.length - 1];
     return { label, isMet, detail: `${HANDRAIL_LABELS[handrailStyle]}, on ${location}` };
   }
   const changes = {
