@@ -1,3 +1,4 @@
+import clamp from 'lodash/clamp';
 import {
   createContext,
   type PropsWithChildren,
@@ -10,8 +11,9 @@ import {
 import { useFormContext, useFormState } from 'react-hook-form';
 import type { ScrollView, View } from 'react-native';
 
-// Keeps the label and the control above the error in view.
-const MARGIN_ABOVE_ERROR_POINTS = 112;
+// Keeps the label and the control above the error in view, as far as the viewport has room for them.
+const MAX_MARGIN_ABOVE_ERROR_POINTS = 112;
+const MARGIN_BELOW_ERROR_POINTS = 8;
 
 /** The views of the errors that a scrolling form displays. */
 export const ErrorViewsContext = createContext<Set<View> | null>(null);
@@ -31,21 +33,26 @@ function SubmissionObserver({ onSubmitted }: { onSubmitted: () => void }): null 
 interface ErrorScrollerProps extends PropsWithChildren {
   scrollViewRef: RefObject<ScrollView | null>;
   contentRef: RefObject<View>;
+  viewportHeightRef: RefObject<number>;
 }
 
 /** Scrolls to the topmost FieldError after each submission of the surrounding FormProvider's form. */
-export function ErrorScroller({ scrollViewRef, contentRef, children }: ErrorScrollerProps): ReactNode {
+export function ErrorScroller({
+  scrollViewRef,
+  contentRef,
+  viewportHeightRef,
+  children,
+}: ErrorScrollerProps): ReactNode {
   const [errorViews] = useState(() => new Set<View>());
   const hasForm = useFormContext() !== null;
 
   function scrollToFirstError(): void {
-    const errorTops: number[] = [];
+    const scrollOffsets: number[] = [];
     errorViews.forEach((view) =>
-      view.measureLayout(contentRef.current, (_left, top) => {
-        errorTops.push(top);
-        scrollViewRef.current?.scrollTo({
-          y: Math.max(Math.min(...errorTops) - MARGIN_ABOVE_ERROR_POINTS, 0),
-        });
+      view.measureLayout(contentRef.current, (_left, top, _width, height) => {
+        const freeHeight = viewportHeightRef.current - height - MARGIN_BELOW_ERROR_POINTS;
+        scrollOffsets.push(top - clamp(freeHeight, 0, MAX_MARGIN_ABOVE_ERROR_POINTS));
+        scrollViewRef.current?.scrollTo({ y: Math.max(Math.min(...scrollOffsets), 0) });
       }),
     );
   }

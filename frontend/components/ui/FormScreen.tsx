@@ -39,6 +39,7 @@ export function FormScreen({
   const ownScrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
   const scrollViewRef = parentScrollViewRef ?? ownScrollViewRef;
   const contentRef = useRef<View>(null) as RefObject<View>;
+  const viewportHeightRef = useRef(Infinity);
 
   return (
     <Screen>
@@ -47,9 +48,16 @@ export function FormScreen({
         ref={scrollViewRef}
         bottomOffset={footerHeight - footerInset + spacing.xxxl}
         keyboardShouldPersistTaps="handled"
+        onLayout={({ nativeEvent }) => {
+          viewportHeightRef.current = nativeEvent.layout.height;
+        }}
       >
         <View ref={contentRef} collapsable={false} style={[layoutStyles.scrollContent, styles.fields]}>
-          <ErrorScroller scrollViewRef={scrollViewRef} contentRef={contentRef}>
+          <ErrorScroller
+            scrollViewRef={scrollViewRef}
+            contentRef={contentRef}
+            viewportHeightRef={viewportHeightRef}
+          >
             {children}
           </ErrorScroller>
         </View>

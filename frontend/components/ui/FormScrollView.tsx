@@ -11,6 +11,7 @@ const MARGIN_ABOVE_INPUT_POINTS = 48;
 export function FormScrollView({ contentContainerStyle, children, ...props }: ScrollViewProps): ReactNode {
   const scrollViewRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null) as RefObject<View>;
+  const viewportHeightRef = useRef(Infinity);
 
   useEffect(() => {
     // Unlike React Native's own event, this one also fires on Android when the focus moves to another input.
@@ -24,11 +25,18 @@ export function FormScrollView({ contentContainerStyle, children, ...props }: Sc
   }, []);
 
   return (
-    <ErrorScroller scrollViewRef={scrollViewRef} contentRef={contentRef}>
+    <ErrorScroller
+      scrollViewRef={scrollViewRef}
+      contentRef={contentRef}
+      viewportHeightRef={viewportHeightRef}
+    >
       <ScrollView
         ref={scrollViewRef}
         contentContainerStyle={styles.container}
         keyboardShouldPersistTaps="handled"
+        onLayout={({ nativeEvent }) => {
+          viewportHeightRef.current = nativeEvent.layout.height;
+        }}
         {...props}
       >
         <View ref={contentRef} collapsable={false} style={contentContainerStyle}>

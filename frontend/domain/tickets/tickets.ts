@@ -23,8 +23,8 @@ export const MAX_ATTACHMENT_COUNT = 3;
 
 export const TICKET_TYPE_LABELS: Record<TicketType, string> = {
   QuoteRequest: 'Quote request',
-  Support: 'Support',
   FeatureRequest: 'Feature request',
+  Support: 'Support',
 };
 
 const STATUS_LABELS: Record<TicketStatus, string> = {

@@ -41,7 +41,7 @@ test('Save scrolls to the topmost field error', async () => {
   await fillField('Number of landing doors', '1000');
   for (const errorTop of [512, 612]) {
     View.prototype.measureLayout.mockImplementationOnce((_content, reportPosition) =>
-      reportPosition(0, errorTop),
+      reportPosition(0, errorTop, 288, 18),
     );
   }
 
