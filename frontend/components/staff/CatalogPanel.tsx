@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { ChipRow } from '@/components/ui/ChipRow';
 import { IconButton } from '@/components/ui/IconButton';
 import { layoutStyles } from '@/components/ui/layoutStyles';
+import { useIsLargeText } from '@/components/ui/useIsLargeText';
 import { spacing } from '@/config/theme';
 import { SURFACE_CHOICES } from '@/domain/catalog/catalogChoices';
 import type { Surface } from '@/types/api';
@@ -51,12 +52,24 @@ interface CatalogPanelProps {
 
 /** The staff's view of the catalog, retired entries included. It fills its parent and has the page margins. */
 export function CatalogPanel({ kind, onKindChange }: CatalogPanelProps): ReactNode {
+  const isLargeText = useIsLargeText();
+
   return (
     <View style={[layoutStyles.column, styles.panel]}>
-      <View>
-        <ChipRow label="List" choices={SURFACE_CHOICES} value={kind} onChange={onKindChange} />
-        <ChipRow label="Other lists" choices={OTHER_KIND_CHOICES} value={kind} onChange={onKindChange} />
-      </View>
+      {/* Large text leaves no height for a second row. */}
+      {isLargeText ? (
+        <ChipRow
+          label="List"
+          choices={[...SURFACE_CHOICES, ...OTHER_KIND_CHOICES]}
+          value={kind}
+          onChange={onKindChange}
+        />
+      ) : (
+        <View>
+          <ChipRow label="List" choices={SURFACE_CHOICES} value={kind} onChange={onKindChange} />
+          <ChipRow label="Other lists" choices={OTHER_KIND_CHOICES} value={kind} onChange={onKindChange} />
+        </View>
+      )}
       <EntryList kind={kind} />
     </View>
   );

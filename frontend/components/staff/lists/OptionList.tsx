@@ -8,6 +8,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { layoutStyles } from '@/components/ui/layoutStyles';
 import { ListRow } from '@/components/ui/ListRow';
 import { StateMessage } from '@/components/ui/StateMessage';
+import { useIsLargeText } from '@/components/ui/useIsLargeText';
 import { spacing } from '@/config/theme';
 import { listSurfaceOptions } from '@/domain/catalog/catalogChoices';
 import { useCatalog } from '@/hooks/catalog/useCatalog';
@@ -22,6 +23,7 @@ import { CatalogList, EntryThumbnail } from './CatalogList';
 /** The options of a surface. Two taps reorder them: one on an option's move button, one on its destination. */
 export function OptionList({ surface }: { surface: Surface }): ReactNode {
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
   const { catalog, ...queryState } = useCatalog();
   const options = catalog ? listSurfaceOptions(catalog, surface) : [];
   const [movingId, setMovingId] = useState<string>();
@@ -119,7 +121,8 @@ export function OptionList({ surface }: { surface: Surface }): ReactNode {
           />
         }
       />
-      {movingOption && (
+      {/* With large text the banner would leave no height for the rows, whose buttons also move and cancel. */}
+      {movingOption && !isLargeText && (
         <Banner
           tone="primary"
           icon="swap-vertical"
