@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import omit from 'lodash/omit';
 import { type ReactNode, useState } from 'react';
+import { FormProvider } from 'react-hook-form';
 
 import { Button } from '@/components/ui/Button';
 import { FormTextField } from '@/components/ui/FormTextField';
@@ -58,17 +59,24 @@ export function NewProjectSheet({ isVisible, onClose }: NewProjectSheetProps): R
   }
 
   return (
-    <Sheet
-      title="New project"
-      isVisible={isVisible}
-      hasUnsavedChanges={nameForm.formState.isDirty}
-      onClose={onClose}
-      onDismissed={handleDismissal}
-      footer={<Button label="Create project" onPress={submitForm} />}
-    >
-      <FormTextField control={nameForm.control} name="name" label="Name" isClearable enterKeyHint="done" />
-      <LiftTypePicker liftTypes={liftTypes} selectedId={liftTypeId} onSelect={setLiftTypeId} />
-      <TemplatePicker label="Start from" hasBlankChoice selectedId={template?.id} onSelect={setTemplateId} />
-    </Sheet>
+    <FormProvider {...nameForm}>
+      <Sheet
+        title="New project"
+        isVisible={isVisible}
+        hasUnsavedChanges={nameForm.formState.isDirty}
+        onClose={onClose}
+        onDismissed={handleDismissal}
+        footer={<Button label="Create project" onPress={submitForm} />}
+      >
+        <FormTextField control={nameForm.control} name="name" label="Name" isClearable enterKeyHint="done" />
+        <LiftTypePicker liftTypes={liftTypes} selectedId={liftTypeId} onSelect={setLiftTypeId} />
+        <TemplatePicker
+          label="Start from"
+          hasBlankChoice
+          selectedId={template?.id}
+          onSelect={setTemplateId}
+        />
+      </Sheet>
+    </FormProvider>
   );
 }

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { FormProvider } from 'react-hook-form';
 
 import { FormTextField } from '@/components/ui/FormTextField';
 import { FormDialog } from '@/components/ui/modals/FormDialog';
@@ -14,7 +15,8 @@ interface RenameDialogProps {
 
 export function RenameDialog({ project, isVisible, onClose }: RenameDialogProps): ReactNode {
   const { editProject } = useProjectActions();
-  const { control, formState, handleSubmit, reset, setFocus } = useProjectNameForm(project.name);
+  const form = useProjectNameForm(project.name);
+  const { control, formState, handleSubmit, reset, setFocus } = form;
 
   const submitName = handleSubmit(({ name }) => {
     editProject(project.id, { name });
@@ -22,24 +24,26 @@ export function RenameDialog({ project, isVisible, onClose }: RenameDialogProps)
   });
 
   return (
-    <FormDialog
-      title="Rename project"
-      confirmLabel="Save"
-      isVisible={isVisible}
-      hasUnsavedChanges={formState.isDirty}
-      onConfirm={submitName}
-      onClose={onClose}
-      onPresented={() => setFocus('name')}
-      onDismissed={() => reset({ name: project.name }, { keepDirtyValues: false })}
-    >
-      <FormTextField
-        control={control}
-        name="name"
-        label="Name"
-        isClearable
-        enterKeyHint="done"
-        onSubmitEditing={submitName}
-      />
-    </FormDialog>
+    <FormProvider {...form}>
+      <FormDialog
+        title="Rename project"
+        confirmLabel="Save"
+        isVisible={isVisible}
+        hasUnsavedChanges={formState.isDirty}
+        onConfirm={submitName}
+        onClose={onClose}
+        onPresented={() => setFocus('name')}
+        onDismissed={() => reset({ name: project.name }, { keepDirtyValues: false })}
+      >
+        <FormTextField
+          control={control}
+          name="name"
+          label="Name"
+          isClearable
+          enterKeyHint="done"
+          onSubmitEditing={submitName}
+        />
+      </FormDialog>
+    </FormProvider>
   );
 }
