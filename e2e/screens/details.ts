@@ -39,6 +39,13 @@ export const detailsTours: ScreenTours = {
     await chooseOption(page, 'Entrances');
     await chooseTile(page, 'Second entrance', 'Rear');
     await captureState('details-entrances');
+    await tapButton(page, 'View full screen');
+    await waitForCabin(page);
+    await captureState('details-full-screen');
+    await tapButton(page, 'Close');
+    await expect(
+      page.getByRole('radiogroup', { name: 'Second entrance' }).getByRole('radio', { name: 'Rear' }),
+    ).toBeChecked();
     await chooseTile(page, 'Second entrance', 'None');
     await chooseTile(page, 'Front door position', 'Left');
     await page.getByText('This door style opens from the centre').scrollIntoViewIfNeeded();

@@ -1,8 +1,8 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
-import type { NewMaterial, Surface } from './api';
-import type { CameraPreset, DetailsSection, Fitting, WallSide } from './design';
+import type { NewMaterial, Project, Surface } from './api';
+import type { CabinDesign, CameraPreset, DetailsSection, Fitting, WallSide } from './design';
 import type { PreparedImage } from './images';
 
 export type TabParamList = {
@@ -21,7 +21,12 @@ export type StackParamList = {
    * With `isSingleStep`, "Done" returns to the previous screen.
    */
   Wizard: { projectId: string; step?: number; walls?: WallSide[]; isSingleStep?: boolean };
-  Visualizer: ({ projectId: string } | { revisionId: string }) & { preset?: CameraPreset };
+  /** `design` is an unsaved draft of the project `subject`. */
+  Visualizer: (
+    | { projectId: string }
+    | { revisionId: string }
+    | { subject: Pick<Project, 'id' | 'name'>; design: CabinDesign }
+  ) & { preset?: CameraPreset };
   Summary: { projectId: string };
   JobDetails: { projectId: string };
   /** With `previousRevisionId`, the screen lists the changes since that revision. */

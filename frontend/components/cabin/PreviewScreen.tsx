@@ -2,7 +2,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { VisualizerHeader } from '@/components/visualizer/VisualizerHeader';
+import { VisualizerHeader, type VisualizerHeaderProps } from '@/components/visualizer/VisualizerHeader';
 import { sizes, spacing } from '@/config/theme';
 import { createThemedStyles } from '@/hooks/ui/createThemedStyles';
 
@@ -13,16 +13,15 @@ export function usePreviewHeaderHeight(): number {
 
 /** A screen whose header covers the top of a PreviewFormLayout. */
 export function PreviewScreen({
-  title,
-  action,
   children,
-}: PropsWithChildren<{ title: string; action?: ReactNode }>): ReactNode {
+  ...headerProps
+}: PropsWithChildren<VisualizerHeaderProps>): ReactNode {
   const styles = useStyles();
 
   return (
     <View role="main" style={styles.screen}>
       <View style={styles.header}>
-        <VisualizerHeader title={title} action={action} />
+        <VisualizerHeader {...headerProps} />
       </View>
       {children}
     </View>

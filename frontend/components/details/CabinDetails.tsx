@@ -1,9 +1,11 @@
+import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 
 import { PreviewFormLayout, usePreviewHeight } from '@/components/cabin/PreviewFormLayout';
 import { PreviewScreen, usePreviewHeaderHeight } from '@/components/cabin/PreviewScreen';
 import { Button } from '@/components/ui/Button';
 import { useDiscardGuard } from '@/components/ui/modals/useDiscardGuard';
+import { OverlayButton } from '@/components/ui/OverlayButton';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { type EditedPart, getFieldPart, getPartSection, SECTION_PARTS } from '@/domain/cabin/detailsView';
 import { resolveCabin } from '@/domain/cabinLayout/resolveCabin';
@@ -31,6 +33,7 @@ interface CabinDetailsProps {
 
 /** Size & fittings: a draft of everything outside the four steps, in a sheet below a live preview. */
 export function CabinDetails({ project, initialPart }: CabinDetailsProps): ReactNode {
+  const navigation = useNavigation();
   const headerHeight = usePreviewHeaderHeight();
   const previewHeight = usePreviewHeight(headerHeight);
   const [part, setPart] = useState(initialPart);
@@ -51,8 +54,17 @@ export function CabinDetails({ project, initialPart }: CabinDetailsProps): React
     leaveScreen();
   }
 
+  const fullScreenButton = design && (
+    <OverlayButton
+      isIconOnly
+      icon="expand-outline"
+      label="View full screen"
+      onPress={() => navigation.navigate('Visualizer', { subject: project, design, preset: 'corner' })}
+    />
+  );
+
   return (
-    <PreviewScreen title="Size & fittings">
+    <PreviewScreen title="Size & fittings" action={fullScreenButton}>
       <PreviewFormLayout
         preview={
           design && (

@@ -25,6 +25,7 @@ export function TextureForm({ target, draft, footer }: MaterialFormProps): React
   return (
     <PreviewScreen
       title="Your sample"
+      subtitle="Step 2 of 2"
       action={<OverlayButton isIconOnly icon="crop-outline" label="Adjust corners" onPress={resumeMarking} />}
     >
       <PreviewFormLayout

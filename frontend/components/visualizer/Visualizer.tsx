@@ -32,7 +32,7 @@ interface VisualizerProps {
   initialPreset: CameraPreset;
   lightsOn: boolean;
   onLightsChange: (lightsOn: boolean) => void;
-  /** The project that takes changes and an uploaded print. Absent for a revision, which is read-only. */
+  /** The project that takes changes and an uploaded print. Without it, the design is read-only. */
   projectId?: string;
 }
 

@@ -16,7 +16,13 @@ const SCRIM = {
   locations: [0, 0.45, 0.8, 1],
 } as const;
 
-export function VisualizerHeader({ title, action }: { title: string; action: ReactNode }): ReactNode {
+export interface VisualizerHeaderProps {
+  title: string;
+  subtitle?: string;
+  action?: ReactNode;
+}
+
+export function VisualizerHeader({ title, subtitle, action }: VisualizerHeaderProps): ReactNode {
   const navigation = useNavigation();
   const isFocused = useIsFocused();
   const { top } = useSafeAreaInsets();
@@ -26,16 +32,22 @@ export function VisualizerHeader({ title, action }: { title: string; action: Rea
       {isFocused && <StatusBar style="light" />}
       <LinearGradient {...SCRIM} style={[StyleSheet.absoluteFill, styles.scrim]} />
       <OverlayButton isIconOnly icon="close" label="Close" onPress={() => navigation.goBack()} />
-      <Text
-        role="heading"
-        variant="subtitle"
-        color="onOverlay"
-        numberOfLines={1}
-        maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
-        style={layoutStyles.fill}
-      >
-        {title}
-      </Text>
+      <View style={layoutStyles.fill}>
+        <Text
+          role="heading"
+          variant="subtitle"
+          color="onOverlay"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+        >
+          {title}
+        </Text>
+        {subtitle !== undefined && (
+          <Text variant="caption" color="onOverlay" maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
+            {subtitle}
+          </Text>
+        )}
+      </View>
       {action}
     </View>
   );

@@ -12,6 +12,8 @@ import { AboutButton } from './AboutButton';
 
 // A wider crop of a door's thumbnail no longer looks like a door.
 const MAX_CROPPED_DOOR_ASPECT = 1.5;
+// In a shorter tile, the About label and the selection marker would hide the picture.
+const MIN_ABOUT_LABEL_TILE_HEIGHT_POINTS = 80;
 
 interface OptionTileProps extends Size {
   option: CatalogOption;
@@ -49,7 +51,7 @@ export const OptionTile = memo(function OptionTile({
         <AboutButton
           optionName={option.name}
           pictureHeight={height}
-          isIconOnly={!isSelected}
+          isIconOnly={!isSelected || height < MIN_ABOUT_LABEL_TILE_HEIGHT_POINTS}
           onPress={() => onOpenAbout(option)}
         />
       )}

@@ -17,6 +17,8 @@ import { PANEL_OVERLAP_POINTS } from './WizardPanel';
 
 // A smaller window has no room for the cabin beside the plan.
 const MIN_PLAN_WINDOW_POINTS = { width: 360, height: 660 };
+// Keeps the cabin's floor clear of the panel.
+const PLAN_VIEW_ZOOM = 0.9;
 
 interface WizardCabinProps {
   projectId: string;
@@ -40,7 +42,11 @@ export function WizardCabin({
   const { width, height } = useWindowDimensions();
   const hasRoomForPlan = width >= MIN_PLAN_WINDOW_POINTS.width && height >= MIN_PLAN_WINDOW_POINTS.height;
   const hasWallPlan = surface === 'wall' && hasRenderer && hasRoomForPlan;
-  const planFraming = { zoom: 1, topInsetFraction: 0, leftInsetFraction: WALL_PLAN_WIDTH_POINTS / width };
+  const planFraming = {
+    zoom: PLAN_VIEW_ZOOM,
+    topInsetFraction: 0,
+    leftInsetFraction: WALL_PLAN_WIDTH_POINTS / width,
+  };
 
   function selectTappedWall(pickedPart: PickedPart | null): void {
     const side = listFinishedWalls(design).find((wall) => wall === pickedPart?.side);

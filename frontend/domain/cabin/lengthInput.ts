@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 import type { LengthUnits } from '@/types/design';
 
-import { formatLength, formatLengthValue } from './lengths';
+import { convertInchesToMm, convertMmToInches, formatLength, formatLengthValue } from './lengths';
 import { createFailure, type ParsedLength, parseLength } from './parseLength';
 
 export interface LengthRange {
@@ -36,7 +36,15 @@ export function formatLengthInput(lengthMm: number, units: LengthUnits): string 
   return units === 'millimeters' ? String(lengthMm) : formatLength(lengthMm, 'millimeters');
 }
 
-export function formatLengthRange({ minMm, maxMm }: LengthRange, units: LengthUnits): string {
+/** Rounds both limits inward. A `range` with fewer than two whole-inch values is returned unchanged. */
+function narrowToWholeInches(range: LengthRange): LengthRange {
+  const minMm = convertInchesToMm(Math.ceil(convertMmToInches(range.minMm)));
+  const maxMm = convertInchesToMm(Math.floor(convertMmToInches(range.maxMm)));
+  return minMm < maxMm ? { minMm, maxMm } : range;
+}
+
+export function formatLengthRange(range: LengthRange, units: LengthUnits): string {
+  const { minMm, maxMm } = units === 'inches' ? narrowToWholeInches(range) : range;
   return `${formatLengthValue(minMm, units)} to ${formatLength(maxMm, units)}`;
 }
 

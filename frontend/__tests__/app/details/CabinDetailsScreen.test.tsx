@@ -49,6 +49,19 @@ test.each([
   expect(server.findRequests('PATCH /projects/:id')).toEqual([]);
 });
 
+test('the full-screen button opens the visualizer on the draft without saving it', async () => {
+  const { server, navigation } = await renderDetails();
+  await fillField('Width', '1600');
+
+  await pressButton('View full screen');
+
+  expect(navigation.getCurrentRoute()).toMatchObject({
+    name: 'Visualizer',
+    params: { design: { size: { cabinWidthMm: 1600 } } },
+  });
+  expect(server.findRequests('PATCH /projects/:id')).toEqual([]);
+});
+
 test('saving closes the screen without a question', async () => {
   const { navigation, saveDetails } = await renderDetails();
   await fillField('Width', '1600');

@@ -45,9 +45,9 @@ test.each([
   expect(getFieldErrors({ [field]: text })).toEqual({ [field]: expected });
 });
 
-test('a range is named in inches for a user who works in inches', () => {
+test('a range is named in whole inches for a user who works in inches', () => {
   expect(getFieldErrors({ cabinWidthMm: '100' }, 'inches')).toEqual({
-    cabinWidthMm: `Enter 2'-3 9/16" to 7'-10 1/2".`,
+    cabinWidthMm: `Enter 2'-4" to 7'-10".`,
   });
 });
 

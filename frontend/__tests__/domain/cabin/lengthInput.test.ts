@@ -1,5 +1,6 @@
 import {
   formatLengthInput,
+  formatLengthRange,
   parseLengthInRange,
   replaceLengthPart,
   splitFeetAndInches,
@@ -44,6 +45,10 @@ test.each([
   ['7 1/2', '7'],
 ])('the half-inch key turns %j into %j', (inches, expected) => {
   expect(toggleFraction(inches, '1/2')).toBe(expected);
+});
+
+test('a range that is too narrow for whole inches keeps its fractions', () => {
+  expect(formatLengthRange({ minMm: 1900, maxMm: 1920 }, 'inches')).toBe(`6'-2 13/16" to 6'-3 9/16"`);
 });
 
 test('a limit is accepted as it is displayed in inches', () => {
