@@ -3,7 +3,7 @@ import { ScrollView } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { radii, sizes, spacing } from '@/config/theme';
+import { radii, sizes } from '@/config/theme';
 import { createThemedStyles } from '@/hooks/ui/createThemedStyles';
 
 const GLYPHS_BY_FRACTION = {
@@ -41,9 +41,9 @@ export function FractionKeys({ onPress }: { onPress: (fraction: string) => void 
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  keys: { flexGrow: 1, gap: spacing.xs },
+  // With this gap, all keys fit a 360-point window, and the last is partly visible at 320 points.
+  keys: { flexGrow: 1, justifyContent: 'space-between', gap: 2 },
   key: {
-    flexGrow: 1,
     minWidth: sizes.touchTarget,
     minHeight: sizes.touchTarget,
     alignItems: 'center',

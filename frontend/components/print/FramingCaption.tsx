@@ -10,10 +10,12 @@ import type { PrintFraming } from '@/hooks/images/usePrintFraming';
 /** Explains the gestures and states the resolution, or warns that it is too low. */
 export function FramingCaption({ framing }: { framing: PrintFraming }): ReactNode {
   const { image, panel, transform } = framing;
-  const ppi = Math.round(computePrintPpi(image, computePrintCrop(image, panel, transform), panel));
+  const computePpi = (zoom: number): number =>
+    Math.round(computePrintPpi(image, computePrintCrop(image, panel, { ...transform, zoom }), panel));
+  const ppi = computePpi(transform.zoom);
   const isBlurred = ppi < MIN_SHARP_PRINT_PPI;
   const advice =
-    transform.zoom > DEFAULT_PRINT_TRANSFORM.zoom
+    computePpi(DEFAULT_PRINT_TRANSFORM.zoom) >= MIN_SHARP_PRINT_PPI
       ? 'Zoom out to sharpen it.'
       : 'Print from a larger original.';
 

@@ -11,7 +11,7 @@ export function NewProjectCard({ onPress }: { onPress: () => void }): ReactNode 
     <Card aria-label="New project" onPress={onPress} style={styles.card}>
       <ListRow
         title="New project"
-        subtitle="Four steps to a finished cabin"
+        subtitle="A cabin in four steps"
         leading={<IconTile icon="add" size={52} />}
         hasChevron
       />

@@ -15,7 +15,7 @@ import { useFontScale } from '@/hooks/ui/useFontScale';
 
 import { TemplatePicture } from './TemplatePicture';
 
-const TILE_WIDTH_POINTS = 98;
+const TILE_WIDTH_POINTS = 104;
 const TILE_HEIGHT_POINTS = 124;
 // Wide enough for one word of a label at the largest text size.
 const MAX_TILE_SCALE = 1.5;

@@ -8,7 +8,7 @@ import { formatLength } from '@/domain/cabin/lengths';
 import type { TexturePreparation } from '@/hooks/textures/useTexturePreparation';
 import type { LengthUnits } from '@/types/design';
 
-const MIN_FIELD_WIDTHS_POINTS: Record<LengthUnits, number> = { millimeters: 150, inches: 280 };
+const MIN_FIELD_WIDTHS_POINTS: Record<LengthUnits, number> = { millimeters: 130, inches: 280 };
 
 /** The real size of the marked area, which gives the texture its scale. */
 export function SampleSizeFields({ preparation }: { preparation: TexturePreparation }): ReactNode {

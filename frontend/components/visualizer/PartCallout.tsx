@@ -23,7 +23,7 @@ export interface PartSelection {
 }
 
 interface PartCalloutProps extends PartSelection {
-  /** Absent for a revision, which is read-only. */
+  /** Absent for a read-only design. */
   onChange?: (choice: PartChoice) => void;
 }
 

@@ -13,7 +13,7 @@ interface PartSheetProps {
   design: CabinDesign;
   isVisible: boolean;
   onClose: () => void;
-  /** Absent for a revision, which is read-only. */
+  /** Absent for a read-only design. */
   onChange?: (choice: PartChoice) => void;
 }
 

@@ -30,8 +30,8 @@ async function renderFraming({ image, storage, ...projectValues }) {
   return { ...environment, project, getSavedProject: () => environment.server.projectsById.get(project.id) };
 }
 
-async function renderNewPrint() {
-  const environment = await renderFraming({ image: buildPreparedImage(), ceilingOptionId: 'ceiling-1' });
+async function renderNewPrint(image = buildPreparedImage()) {
+  const environment = await renderFraming({ image, ceilingOptionId: 'ceiling-1' });
   await fireEventAsync(screen.getByTestId('framing-stage'), 'layout', {
     nativeEvent: { layout: { width: 358, height: 460 } },
   });
@@ -109,14 +109,17 @@ describe('framing', () => {
     expect(screen.getByText(/33 ppi at full size$/)).toBeOnTheScreen();
   });
 
-  test('warns when the zoom leaves too few pixels', async () => {
-    await renderNewPrint();
+  test.each([
+    [1536, /^Only 8 ppi at full size.* Zoom out to sharpen it/],
+    [768, /^Only 4 ppi at full size.* Print from a larger original/],
+  ])('a zoomed image %d px high gives a warning with advice that can help', async (height, expected) => {
+    await renderNewPrint(buildPreparedImage({ height }));
 
     await act(async () =>
       fireGestureHandler(getByGestureTestId('print-pinch'), [{ scale: 1 }, { scale: 4 }]),
     );
 
-    expect(screen.getByText(/^Only 8 ppi at full size/)).toBeOnTheScreen();
+    expect(screen.getByText(expected)).toBeOnTheScreen();
   });
 
   test('with a drag to the edge of the image disables only that direction', async () => {
