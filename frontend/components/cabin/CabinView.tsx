@@ -21,12 +21,20 @@ interface CabinViewProps extends LiveCabinOptions {
   ref?: Ref<CabinViewHandle>;
   /** Called when the renderer has failed and swatches are shown instead. */
   onUnavailable?: () => void;
+  /** The height of a header that covers the top of the view. The swatches stay below it. */
+  fallbackTopInset?: number;
   /** Gives the view its size. */
   style?: StyleProp<ViewStyle>;
 }
 
 /** The live 3D cabin. It holds a GL context only while its screen is focused, so one exists at a time. */
-export function CabinView({ ref, onUnavailable, style, ...options }: CabinViewProps): ReactNode {
+export function CabinView({
+  ref,
+  onUnavailable,
+  fallbackTopInset,
+  style,
+  ...options
+}: CabinViewProps): ReactNode {
   const { colors } = useTheme();
   const isFocused = useIsFocused();
   const [hasFailed, setHasFailed] = useState(false);
@@ -41,8 +49,14 @@ export function CabinView({ ref, onUnavailable, style, ...options }: CabinViewPr
   }
 
   return (
-    <View style={[{ backgroundColor: colors.sceneBackground }, style]}>
-      {hasFailed && <SwatchBoard design={options.design} hasOverlayButtons />}
+    <View
+      style={[
+        { backgroundColor: colors.sceneBackground },
+        hasFailed && { paddingTop: fallbackTopInset },
+        style,
+      ]}
+    >
+      {hasFailed && <SwatchBoard design={options.design} />}
       {!hasFailed && isFocused && (
         <ErrorBoundary fallback={null} onError={handleFailure}>
           <LiveCabin {...options} viewRef={viewRef} onFailure={handleFailure} />

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { layoutStyles } from '@/components/ui/layoutStyles';
 import { Text } from '@/components/ui/Text';
-import { radii, sizes, spacing } from '@/config/theme';
+import { radii, spacing } from '@/config/theme';
 import { describeDesign } from '@/domain/design/describeDesign';
 import type { SurfaceChoice } from '@/domain/quotation/surfaceChoices';
 import { createThemedStyles } from '@/hooks/ui/createThemedStyles';
@@ -15,22 +15,15 @@ const NOTICE = "3D view isn't available on this phone.";
 const MIN_WIDE_LAYOUT_WIDTH_POINTS = 260;
 const MIN_HEIGHT_POINTS = 104;
 const MIN_TWO_ROW_HEIGHT_POINTS = 270;
-const OVERLAY_INSET_POINTS = sizes.touchTarget + spacing.xxl;
 // The view has a fixed size; its accessibility label has the same text in full.
 const TEXT_PROPS = { align: 'center', maxFontSizeMultiplier: 1.2 } as const;
 
-interface SwatchBoardProps {
-  design: CabinDesign;
-  /** Keeps the corners free for the screen's buttons. */
-  hasOverlayButtons?: boolean;
-}
-
 /** Replaces the 3D view on a device without GPU support. */
-export function SwatchBoard({ design, hasOverlayButtons = false }: SwatchBoardProps): ReactNode {
+export function SwatchBoard({ design }: { design: CabinDesign }): ReactNode {
   const styles = useStyles();
   const [{ width, height }, setLayout] = useState({ width: 0, height: 0 });
   const isWide = width >= MIN_WIDE_LAYOUT_WIDTH_POINTS;
-  const isTall = height - (hasOverlayButtons ? OVERLAY_INSET_POINTS : 0) >= MIN_TWO_ROW_HEIGHT_POINTS;
+  const isTall = height >= MIN_TWO_ROW_HEIGHT_POINTS;
 
   function renderCaption({ part, label, name, finish }: SurfaceChoice): ReactNode {
     return (
@@ -58,13 +51,11 @@ export function SwatchBoard({ design, hasOverlayButtons = false }: SwatchBoardPr
       role="img"
       aria-label={`${NOTICE} ${describeDesign(design)}`}
       onLayout={(event) => setLayout(event.nativeEvent.layout)}
-      style={[layoutStyles.column, styles.board, hasOverlayButtons && styles.insetBoard]}
+      style={[layoutStyles.column, styles.board]}
     >
-      <View style={hasOverlayButtons && styles.insetNotice}>
-        <Text {...TEXT_PROPS} variant="caption" color="onOverlay">
-          {NOTICE}
-        </Text>
-      </View>
+      <Text {...TEXT_PROPS} variant="caption" color="onOverlay">
+        {NOTICE}
+      </Text>
       <View style={{ flex: 1, maxHeight: width }}>
         {isWide ? (
           <SwatchGrid
@@ -91,8 +82,6 @@ const useStyles = createThemedStyles((colors) => ({
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
   },
-  insetBoard: { paddingBottom: OVERLAY_INSET_POINTS },
-  insetNotice: { minHeight: sizes.touchTarget, justifyContent: 'center', marginHorizontal: sizes.control },
   caption: { padding: spacing.xs, backgroundColor: colors.surface },
   // Up to six captions share a 320-point width.
   compactCaption: { paddingHorizontal: 0, paddingVertical: 2 },

@@ -36,6 +36,7 @@ export function DetailsCabin({ design, part, height, topInset }: DetailsCabinPro
         {...view}
         isDoorOpen={isDoorOpen}
         isInteractive={part !== 'size'}
+        fallbackTopInset={topInset}
         onUnavailable={() => setHasRenderer(false)}
         style={layoutStyles.fill}
       />

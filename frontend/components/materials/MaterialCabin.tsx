@@ -39,6 +39,7 @@ export function MaterialCabin({ target, appearance, topInset = 0 }: MaterialCabi
       preset={preset}
       facedWall={target.surface === 'wall' ? findSingleSideWall(target.walls) : undefined}
       isInteractive
+      fallbackTopInset={topInset}
       style={layoutStyles.fill}
     />
   );

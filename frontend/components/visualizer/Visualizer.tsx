@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CabinPlaceholder } from '@/components/cabin/CabinPlaceholder';
 import { CabinView } from '@/components/cabin/CabinView';
+import { usePreviewHeaderHeight } from '@/components/cabin/PreviewScreen';
 import { SharePictureButton } from '@/components/cabin/SharePictureButton';
 import { PrintPickerSheet } from '@/components/print/PrintPickerSheet';
 import { OverlayButton } from '@/components/ui/OverlayButton';
@@ -46,6 +47,7 @@ export function Visualizer({
 }: VisualizerProps): ReactNode {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
+  const headerHeight = usePreviewHeaderHeight();
   const isNarrow = useIsNarrowWindow();
   const { cabinRef, camera, isDoorOpen, selection, ...view } = useVisualizerView(design, initialPreset);
   const changePart = usePartEditor(projectId, view.clearSelection);
@@ -84,6 +86,7 @@ export function Visualizer({
           isInteractive
           onTap={view.selectPart}
           onMoveStart={view.clearSelection}
+          fallbackTopInset={headerHeight}
           onUnavailable={() => setHasRenderer(false)}
           style={StyleSheet.absoluteFill}
         />

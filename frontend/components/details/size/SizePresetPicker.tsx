@@ -1,10 +1,10 @@
 import { type ReactNode, useRef } from 'react';
-import { type LayoutChangeEvent, type ScrollView, StyleSheet } from 'react-native';
+import { type LayoutChangeEvent, type ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 
 import { PlanPictogram } from '@/components/pictograms/PlanPictogram';
 import { ChoiceCard } from '@/components/ui/ChoiceCard';
 import { ChoiceScroller } from '@/components/ui/ChoiceScroller';
-import { spacing } from '@/config/theme';
+import { sizes, spacing } from '@/config/theme';
 import { usePreferences } from '@/contexts/PreferencesContext';
 import { formatFloorSize } from '@/domain/cabin/cabinSize';
 import { listSizePresets, matchesPreset, type PresetSize, type SizePreset } from '@/domain/cabin/sizePresets';
@@ -12,8 +12,6 @@ import type { CabinSize } from '@/types/design';
 
 const MIN_MM_PER_POINT = 40;
 const MAX_PLAN_DEPTH_POINTS = 44;
-// Part of the previous card stays in view, to show that the row scrolls.
-const SCROLL_MARGIN_POINTS = 88;
 
 interface PresetCardProps {
   preset: SizePreset;
@@ -56,12 +54,11 @@ interface SizePresetPickerProps {
 export function SizePresetPicker({ size, onSelect }: SizePresetPickerProps): ReactNode {
   const { units } = usePreferences();
   const scrollViewRef = useRef<ScrollView>(null);
+  const rowWidth = Math.min(useWindowDimensions().width, sizes.maxContentWidth);
 
   function scrollToCard({ nativeEvent }: LayoutChangeEvent): void {
-    scrollViewRef.current?.scrollTo({
-      x: Math.max(nativeEvent.layout.x - SCROLL_MARGIN_POINTS, 0),
-      animated: false,
-    });
+    const { x, width } = nativeEvent.layout;
+    scrollViewRef.current?.scrollTo({ x: Math.max(x - (rowWidth - width) / 2, 0), animated: false });
   }
 
   return (
