@@ -77,6 +77,10 @@ export const wizardTours: ScreenTours = {
     await chooseOption(page, 'Keep existing');
     await expect(page.getByText('Saved on this phone').last()).toBeVisible();
     await captureState('swatches-wizard-doors');
+
+    await tapButton(page, 'Size & fittings');
+    await waitForCabin(page);
+    await captureState('swatches-details');
   },
 
   async 'wizard after remote changes'(page, captureState) {
