@@ -63,8 +63,8 @@ export function PrintEditor({ project, image, currentPrint }: PrintEditorProps):
         <View style={[styles.stage, { maxHeight: windowWidth * MAX_STAGE_HEIGHT_PER_WINDOW_WIDTH }]}>
           <FramingStage framing={framing} />
         </View>
-        <FramingCaption framing={framing} />
         <FramingControls framing={framing} />
+        <FramingCaption framing={framing} />
       </ScrollView>
       <PrintFooter
         newImage={currentPrint ? undefined : image}

@@ -8,6 +8,7 @@ import { Footer } from '@/components/ui/Footer';
 import { layoutStyles } from '@/components/ui/layoutStyles';
 import { NoConnectionBanner } from '@/components/ui/NoConnectionBanner';
 import { Text } from '@/components/ui/Text';
+import { useIsLargeText } from '@/components/ui/useIsLargeText';
 import { radii, spacing } from '@/config/theme';
 import { describeImage } from '@/domain/images/imageMessages';
 import type { ImageUpload } from '@/hooks/images/useImageUpload';
@@ -39,6 +40,9 @@ function UploadStatus({ upload }: { upload: ImageUpload }): ReactNode {
 }
 
 export function PrintFooter({ newImage, upload, onUse, onCancel }: PrintFooterProps): ReactNode {
+  // With large text, the description would leave no room for both the print and its controls.
+  const hasImageDescription = !useIsLargeText();
+
   return (
     <View style={styles.sheet}>
       <Footer hasDivider={false}>
@@ -47,9 +51,11 @@ export function PrintFooter({ newImage, upload, onUse, onCancel }: PrintFooterPr
             <View style={styles.uploadStatus}>
               <UploadStatus upload={upload} />
             </View>
-            <Text variant="caption" color="onSurfaceMuted">
-              {describeImage(newImage)}
-            </Text>
+            {hasImageDescription && (
+              <Text variant="caption" color="onSurfaceMuted">
+                {describeImage(newImage)}
+              </Text>
+            )}
           </View>
         )}
         <View style={styles.buttons}>
