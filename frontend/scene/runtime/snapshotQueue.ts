@@ -14,6 +14,7 @@ import { applyTimeout, delay } from '@/utils/promises';
 
 import { listTextureFileIds } from '../listTextureFileIds';
 import { createSnapshotRenderer, type SnapshotJob, type SnapshotRenderer } from './snapshotRenderer';
+import { loadTextureSources } from './textureLoading';
 
 // A scrolling list requests thumbnails more often than this, so none is rendered until it stops.
 const DEBOUNCE_MS = 400;
@@ -92,7 +93,7 @@ export function createSnapshotQueue({
     // Textures load outside the queue, so that a slow download delays no other request.
     const fileIds = listTextureFileIds(design);
     const sources = new Map<string, TextureSource>();
-    await Promise.allSettled(fileIds.map(async (fileId) => sources.set(fileId, await loadSource(fileId))));
+    await loadTextureSources(fileIds, loadSource, (fileId, source) => sources.set(fileId, source));
 
     jobCount += 1;
     const images = lastJob.then(() =>

@@ -1,4 +1,5 @@
-import type { TextureSourceLoader } from '@/types/graphics';
+import type { TextureSource, TextureSourceLoader } from '@/types/graphics';
+import { createErrorLogger } from '@/utils/logger';
 
 import type { TextureCache } from './textureCache';
 
@@ -13,6 +14,19 @@ interface TextureLoadingOptions {
   loadSource: TextureSourceLoader;
   /** Called with true if loading exceeds PLACEHOLDER_DELAY_MS, and with false when it ends or a retry succeeds. */
   onProgress(isLoading: boolean): void;
+}
+
+/** Calls `onLoad` for each file as it arrives. Resolves once every file has loaded or failed. */
+export async function loadTextureSources(
+  fileIds: string[],
+  loadSource: TextureSourceLoader,
+  onLoad: (fileId: string, source: TextureSource) => void,
+): Promise<void> {
+  await Promise.all(
+    fileIds.map((fileId) =>
+      loadSource(fileId).then((source) => onLoad(fileId, source), createErrorLogger('Texture loading')),
+    ),
+  );
 }
 
 /** Loads the textures of one design, retrying failures. Returns a function that cancels all callbacks. */
@@ -31,9 +45,7 @@ export function startTextureLoading({
   }
 
   async function loadMissingTextures(retryDelayMs: number): Promise<void> {
-    await Promise.allSettled(
-      listMissingFileIds().map(async (fileId) => cache.add(fileId, await loadSource(fileId))),
-    );
+    await loadTextureSources(listMissingFileIds(), loadSource, cache.add);
     if (isCanceled) {
       return;
     }
