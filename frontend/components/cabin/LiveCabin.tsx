@@ -53,18 +53,21 @@ export function LiveCabin({
   const description = `${describeDesign(design)} Lights ${design.lightsOn ? 'on' : 'off'}, doors ${isDoorOpen ? 'open' : 'closed'}.`;
 
   return (
-    <GestureDetector gesture={gesture}>
-      <View
-        accessible
-        role="img"
-        aria-label={`3D view of the cabin. ${description}`}
-        aria-busy={status !== 'settled'}
-        {...accessibilityProps}
-        style={layoutStyles.fill}
-      >
-        <GLView onContextCreate={setGl} onLayout={handleLayout} style={layoutStyles.fill} />
-        {status === 'loading' && <CabinPlaceholder />}
-      </View>
-    </GestureDetector>
+    <View
+      accessible
+      role="img"
+      aria-label={`3D view of the cabin. ${description}`}
+      aria-busy={status !== 'settled'}
+      {...accessibilityProps}
+      style={layoutStyles.fill}
+    >
+      {/* Each render of GestureDetector reconfigures its native handlers, so its children are constant. */}
+      <GestureDetector gesture={gesture}>
+        <View style={layoutStyles.fill}>
+          <GLView onContextCreate={setGl} onLayout={handleLayout} style={layoutStyles.fill} />
+        </View>
+      </GestureDetector>
+      {status === 'loading' && <CabinPlaceholder />}
+    </View>
   );
 }

@@ -22,11 +22,10 @@ export interface ViewMotion {
 }
 
 /** The gestures of `previousViewpoint` are kept as long as its preset still has the same pose. */
-function computeInitialPose(state: ViewState, previousViewpoint: Viewpoint | undefined): CameraPose {
-  const pose = computeViewPose(state);
-  return previousViewpoint && isEqual(pose, computeViewPose(previousViewpoint.state))
+function computeInitialPose(presetPose: CameraPose, previousViewpoint: Viewpoint | undefined): CameraPose {
+  return previousViewpoint && isEqual(presetPose, computeViewPose(previousViewpoint.state))
     ? previousViewpoint.pose
-    : pose;
+    : presetPose;
 }
 
 /** Moves the camera and the doors. Calls `onGesture` when the controls move the camera. */
@@ -36,8 +35,9 @@ export function createViewMotion(
   previousViewpoint?: Viewpoint,
 ): ViewMotion {
   let state = initialState;
+  let presetPose = computeViewPose(state);
   // Gestures move `endPose`, so a drag during a transition cannot leave the camera between two presets.
-  const endPose = createAnimatedValue(computeInitialPose(state, previousViewpoint));
+  const endPose = createAnimatedValue(computeInitialPose(presetPose, previousViewpoint));
   let startPose = endPose.getValue();
   const transitionFraction = createAnimatedValue(1);
   const doorOpenFraction = createAnimatedValue(Number(state.isDoorOpen));
@@ -52,21 +52,21 @@ export function createViewMotion(
   }
 
   function updateCamera(previousState: ViewState): void {
-    const pose = computeViewPose(state);
-    const previousPose = computeViewPose(previousState);
+    const previousPresetPose = presetPose;
+    presetPose = computeViewPose(state);
     // The yaw changes sign when the view turns to the opposite side wall.
     const isNewViewpoint =
       state.preset !== previousState.preset ||
       state.resetKey !== previousState.resetKey ||
       !isEqual(state.framing, previousState.framing) ||
-      pose.yawRadians * previousPose.yawRadians < 0;
+      presetPose.yawRadians * previousPresetPose.yawRadians < 0;
     if (isNewViewpoint && !state.isMotionReduced) {
       startPose = getPose();
       transitionFraction.animate(CAMERA_TRANSITION_MS, easeInOut);
     }
     // A new cabin size applies without a transition, because the previous eye may be inside the new walls.
-    if (isNewViewpoint || !isEqual(pose, previousPose)) {
-      endPose.setValue(pose);
+    if (isNewViewpoint || !isEqual(presetPose, previousPresetPose)) {
+      endPose.setValue(presetPose);
     }
   }
 
