@@ -15,7 +15,7 @@ import {
 import type { CameraPose } from '@/types/camera';
 import type { CabinDesign, ScaleFigure } from '@/types/design';
 
-import { applyPose, computeLandingOpacity } from './camera/applyPose';
+import { applyPose } from './camera/applyPose';
 import { createFigureLayer } from './figures/figureLayer';
 import { applyLighting } from './lighting/applyLighting';
 import { listContactShadowParts } from './lighting/contactShadows';
@@ -32,7 +32,12 @@ import type { Part } from './parts/part';
 import { createPartSet } from './parts/partSet';
 import { createCapturePass } from './passes/capturePass';
 import { renderMirrorPass } from './passes/mirrorPass';
-import { listCutawayGroups, listRoomGroups } from './passes/visibility';
+import {
+  computeRoomVisibility,
+  listMirroredGroups,
+  listViewGroups,
+  type RoomVisibility,
+} from './passes/visibility';
 import { createSceneGraph, type SceneGraph } from './sceneGraph';
 import { createSceneState, type SceneState } from './sceneState';
 
@@ -129,8 +134,22 @@ export function createCabinScene(renderer: WebGLRenderer): CabinScene {
     isDoorSeeThrough: boolean,
   ): void {
     if (pendingCaptures.delete(room)) {
-      setLandingOpacity(materials, rooms, 1);
       renderCapture({ room, bounds: bounds[room], ambientColor: ambientColors[room], isDoorSeeThrough });
+    }
+  }
+
+  /** The landing's meshes and each room's capture are updated by the first frame that needs them. */
+  function updateVisibleRooms(drawnState: DrawnState, visibility: RoomVisibility): void {
+    const { hasCabin, hasLanding, isDoorSeeThrough } = visibility;
+    if (pendingLandingParts && (hasLanding || isDoorSeeThrough)) {
+      landingParts.update(pendingLandingParts);
+      pendingLandingParts = null;
+    }
+    if (hasCabin) {
+      updateCapture('cabin', drawnState, isDoorSeeThrough);
+    }
+    if (hasLanding) {
+      updateCapture('landing', drawnState, isDoorSeeThrough);
     }
   }
 
@@ -145,40 +164,28 @@ export function createCabinScene(renderer: WebGLRenderer): CabinScene {
     applyPose(camera, pose, design.size, size.width / size.height);
     const worldToClip = new Matrix4().multiplyMatrices(camera.projectionMatrix, camera.matrixWorldInverse);
     const isDoorSeeThrough = doorOpenFraction > 0 || hasDoorWindow(state);
-    const landingOpacity = bounds.cabin.containsPoint(camera.position)
-      ? Number(isDoorSeeThrough)
-      : computeLandingOpacity(pose);
-    const hasLanding = landingOpacity > 0;
-    const hasCabin = landingOpacity < 1 || isDoorSeeThrough;
+    const visibility = computeRoomVisibility(
+      pose,
+      bounds.cabin.containsPoint(camera.position),
+      isDoorSeeThrough,
+    );
 
-    if (pendingLandingParts && (hasLanding || isDoorSeeThrough)) {
-      landingParts.update(pendingLandingParts);
-      pendingLandingParts = null;
-    }
-    if (hasCabin) {
-      updateCapture('cabin', state, isDoorSeeThrough);
-    }
-    if (hasLanding) {
-      updateCapture('landing', state, isDoorSeeThrough);
-    }
-
+    // The landing fades in the main pass only.
+    setLandingOpacity(materials, rooms, 1);
+    updateVisibleRooms(state, visibility);
     renderer.setRenderTarget(target);
     renderer.clear();
-    if (mirror && hasCabin) {
-      const mirroredGroups = listRoomGroups(true, isDoorSeeThrough)
-        .concat('figure')
-        .filter((group) => group !== layout.cabin.mirrorWall);
-      setLandingOpacity(materials, rooms, 1);
+    if (mirror && visibility.hasCabin) {
+      const mirroredGroups = listMirroredGroups(layout.cabin.mirrorWall, isDoorSeeThrough);
       renderMirrorPass(graph, mirror, { camera, worldToClip, size, isDraft }, mirroredGroups);
     }
 
-    const roomGroups =
-      landingOpacity < 1
-        ? listCutawayGroups(camera.position, bounds.cabin, hasLanding)
-        : listRoomGroups(hasCabin, hasLanding);
-    const hasFigure = hasCabin && figureLayer.isVisibleFrom(camera.position);
+    if (visibility.hasLanding) {
+      setLandingOpacity(materials, rooms, visibility.landingOpacity);
+    }
+    const roomGroups = listViewGroups(visibility, camera.position, bounds.cabin);
+    const hasFigure = visibility.hasCabin && figureLayer.isVisibleFrom(camera.position);
     const visibleGroups = hasFigure ? roomGroups.concat('figure') : roomGroups;
-    setLandingOpacity(materials, rooms, hasLanding ? landingOpacity : 1);
     graph.renderPass({ worldToClip, eyePosition: camera.position, visibleGroups, isDraft });
   }
 

@@ -2,6 +2,11 @@ import { MathUtils } from 'three';
 
 import type { CameraPose, Interval } from '@/types/camera';
 
+type NumericPoseField = Exclude<
+  keyof CameraPose,
+  'yawLimitsRadians' | 'eyeHeightLimitsMeters' | 'standingPathMeters'
+>;
+
 const FULL_TURN_RADIANS = 2 * Math.PI;
 const YAW_RADIANS_PER_POINT = 0.008;
 const EYE_METERS_PER_POINT = 0.006;
@@ -50,9 +55,8 @@ export function interpolatePose(start: CameraPose, end: CameraPose, fraction: nu
   if (Boolean(start.standingPathMeters) !== Boolean(end.standingPathMeters)) {
     return { ...end, zoom: MathUtils.lerp(ZOOM_LIMITS.min, end.zoom, fraction) };
   }
-  const interpolateField = (
-    field: Exclude<keyof CameraPose, `${string}${'Limits' | 'Path'}${string}`>,
-  ): number => MathUtils.lerp(start[field], end[field], fraction);
+  const interpolateField = (field: NumericPoseField): number =>
+    MathUtils.lerp(start[field], end[field], fraction);
   const yawChange =
     MathUtils.euclideanModulo(end.yawRadians - start.yawRadians + Math.PI, FULL_TURN_RADIANS) - Math.PI;
   return {
