@@ -1,10 +1,8 @@
 import { Box3, Matrix4, Plane, Vector3 } from 'three';
 
-import type { Rectangle } from '@/domain/cabinLayout/shapes';
-
-import { listCorners } from './geometry/shapes';
 import { extendIntoPlenum } from './parts/shell';
 import type { SceneState } from './sceneState';
+import { listWorldCorners } from './worldShapes';
 
 /** The cabin's mirror in world coordinates. */
 export interface Mirror {
@@ -14,10 +12,6 @@ export interface Mirror {
   plane: Plane;
   /** Reflects a point in `plane`. */
   reflection: Matrix4;
-}
-
-export function listWorldCorners(area: Rectangle, placement: Matrix4): Vector3[] {
-  return listCorners(area).map(({ x, y }) => new Vector3(x, y, 0).applyMatrix4(placement));
 }
 
 export function findMirror({ layout, placements }: SceneState): Mirror | null {

@@ -137,6 +137,17 @@ describe('budgets', () => {
     expect(countCallsDuring('bufferData', () => renderDesign(design))).toBe(0);
   });
 
+  test('walls that hold copies of one option share a draw call', () => {
+    const { renderDesign, countCallsDuring } = setUpScene();
+    const wall = buildCatalogOption();
+    const countDrawCalls = (walls) =>
+      countCallsDuring('drawElements', () => renderDesign(buildDesign({ walls })));
+
+    const expectedCount = countDrawCalls(buildWalls(wall));
+
+    expect(countDrawCalls({ left: { ...wall }, rear: { ...wall }, right: { ...wall } })).toBe(expectedCount);
+  });
+
   test('moving the door replaces only the meshes of its two faces', () => {
     const { scene, renderDesign, countCallsDuring } = setUpScene();
     renderDesign(buildDesign());

@@ -1,12 +1,12 @@
-import { Box3, type Color, type Texture, type Vector4Tuple } from 'three';
+import type { Color, Texture, Vector4Tuple } from 'three';
 
-import { WALL_NAMES } from '@/domain/cabinLayout/types';
 import { WALL_SIDES } from '@/domain/design/walls';
 
 import { isMirrorFinish } from '../materials/materialPresets';
-import { listWorldCorners, type Mirror } from '../mirror';
+import type { Mirror } from '../mirror';
 import type { SceneState } from '../sceneState';
 import { METERS_PER_MM } from '../units';
+import { computeOpeningBounds } from '../worldShapes';
 import { computeCabinLighting } from './cabinLighting';
 import { computeLandingLighting } from './landingLighting';
 import { setRoomLighting, type RoomName, type Rooms } from './room';
@@ -14,12 +14,9 @@ import { setRoomLighting, type RoomName, type Rooms } from './room';
 /** Gives the mirror's flat bounds a thickness, so that a traced ray ends inside them. */
 const MIRROR_TOLERANCE_METERS = 0.001;
 
-function computeDoorBounds({ layout, placements }: SceneState): Vector4Tuple {
-  const [left, , right, front] = WALL_NAMES.map((name) => {
-    const { entrance } = layout.walls[name];
-    return entrance && new Box3().setFromPoints(listWorldCorners(entrance.opening, placements[name]));
-  });
-  const side = left ?? right;
+function computeDoorBounds(state: SceneState): Vector4Tuple {
+  const front = computeOpeningBounds(state, 'front');
+  const side = computeOpeningBounds(state, 'left') ?? computeOpeningBounds(state, 'right');
   return [front?.min.x ?? 0, side?.min.z ?? 0, front?.max.x ?? 0, side?.max.z ?? 0];
 }
 

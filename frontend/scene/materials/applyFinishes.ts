@@ -1,13 +1,14 @@
-import { Box3, Color, Matrix3, type Texture } from 'three';
+import isEqual from 'lodash/isEqual';
+import { Color, Matrix3, type Texture } from 'three';
 
 import type { BuildableCabin } from '@/domain/cabinLayout/types';
 import { WALL_SIDES } from '@/domain/design/walls';
 import type { WallSide } from '@/types/design';
 
-import { listWorldCorners } from '../mirror';
 import { POCKET_MARGIN_MM } from '../parts/entrance';
 import type { SceneState } from '../sceneState';
 import { METERS_PER_MM } from '../units';
+import { computeOpeningBounds } from '../worldShapes';
 import {
   createCatalogFinish,
   createDoorEtching,
@@ -87,14 +88,13 @@ function createGlassWallFinish(wall: FinishSource | null): Partial<Finish> {
 }
 
 /** Crops the front door's sliding leaves at their pockets. */
-function computeSlideLimits({ layout, placements }: SceneState): Finish['slideLimits'] | undefined {
-  const { entrance } = layout.walls.front;
-  if (!entrance || entrance.hingeEdge) {
+function computeSlideLimits(state: SceneState): Finish['slideLimits'] | undefined {
+  const opening = computeOpeningBounds(state, 'front');
+  if (!opening || state.layout.walls.front.entrance?.hingeEdge) {
     return undefined;
   }
-  const { min, max } = new Box3().setFromPoints(listWorldCorners(entrance.opening, placements.front));
   const margin = POCKET_MARGIN_MM * METERS_PER_MM;
-  return [min.x - margin, max.x + margin, max.z];
+  return [opening.min.x - margin, opening.max.x + margin, opening.max.z];
 }
 
 function createStoneFinish(colorMap: Texture, color: string): Partial<Finish> {
@@ -169,9 +169,9 @@ export function applyFinishes(
   }
 }
 
-/** Walls with the same option share the material of the first of them. */
+/** Walls with equal options share the material of the first of them. Each wall may hold its own copy. */
 export function computeWallAliases({ walls }: BuildableCabin): SlotAliases {
   const findSlot = (side: WallSide): MaterialSlot =>
-    `${WALL_SIDES.find((other) => walls[other] === walls[side]) ?? side}Wall`;
+    `${WALL_SIDES.find((other) => isEqual(walls[other], walls[side])) ?? side}Wall`;
   return { rearWall: findSlot('rear'), rightWall: findSlot('right') };
 }

@@ -11,11 +11,11 @@ import type { CabinDesign } from '@/types/design';
 import type { Size } from '@/types/size';
 
 import { computeLandingOpacity, createCamera } from '../camera/applyPose';
-import { listWorldCorners } from '../mirror';
 import { translatePlacement } from '../parts/placements';
 import type { RoomSide } from '../passes/visibility';
 import { LANDING_OFFSET_MM } from '../roomBounds';
 import { createSceneState, type SceneState } from '../sceneState';
+import { listWorldCorners } from '../worldShapes';
 import { projectPolygon } from './projectPolygon';
 
 /** A handrail is thinner than a fingertip on the screen. */
