@@ -3,8 +3,8 @@ import { File } from 'expo-file-system';
 import type { OffscreenContext } from '@/types/graphics';
 
 import { deleteIfPresent } from '../deviceFiles';
-import { renderJpeg } from '../documents/renderJpeg';
 import type { GraphicsAdapter } from './types';
+import { renderJpeg } from '../documents/renderJpeg';
 
 // The file is encoded again, so its own encoding must lose as little as possible.
 const FILE_QUALITY = 1;
