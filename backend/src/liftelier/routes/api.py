@@ -61,11 +61,18 @@ def register_api(app: Flask) -> APISpec:
 
     register_request_logging(app)
     register_error_handlers(app)
+    app.before_request(buffer_json_body)
     app.before_request(authenticate_request)
     app.after_request(add_default_headers)
     app.after_request(compress_json_body)
     app.after_request(discard_unread_body)
     return api.spec
+
+
+def buffer_json_body() -> None:
+    """Wait for the body before authentication takes a database connection, which a slow client would hold."""
+    if request.is_json:
+        request.get_data()
 
 
 def add_default_headers(response: Response) -> Response:

@@ -11,11 +11,6 @@ from liftelier.services import database
 
 
 class RequestParser(FlaskParser):
-    def parse(self, *args: Any, **kwargs: Any) -> Any:
-        # A client that sends its body slowly must not hold the connection that authenticated it.
-        database.release_connection()
-        return super().parse(*args, **kwargs)
-
     def load_json(self, req: Request, schema: Schema) -> Any:
         body = req.get_json(silent=True)
         if not isinstance(body, dict):
@@ -31,6 +26,8 @@ class RequestParser(FlaskParser):
 
     def load_files(self, req: Request, schema: Schema) -> Any:
         """Load text parts too, so that one schema describes the whole multipart body."""
+        # A slow upload must not hold the connection that authenticated it.
+        database.release_connection()
         return {**req.form.to_dict(), **req.files.to_dict()}
 
     def handle_error(self, error: ValidationError, *args: Any, **kwargs: Any) -> NoReturn:

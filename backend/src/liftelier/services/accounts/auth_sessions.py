@@ -4,7 +4,7 @@ from datetime import timedelta
 from uuid import UUID
 
 import jwt
-from sqlalchemy import ColumnElement, delete, exists, select
+from sqlalchemy import ColumnElement, bindparam, delete, exists, select
 
 from liftelier.clients import events
 from liftelier.clock import get_current_time
@@ -21,6 +21,8 @@ REFRESH_TOKEN_LIFETIME = timedelta(days=90)
 JWT_ALGORITHM = "HS256"
 MAX_REFRESH_TOKENS_PER_SESSION = 20
 MAX_SOCKETS_PER_SESSION = 5
+# Built once, since every request runs it.
+SESSION_ID_STATEMENT = select(AuthSession.id).where(AuthSession.id == bindparam("id"))
 
 
 @dataclass(frozen=True, repr=False)
@@ -48,7 +50,7 @@ def authenticate_token(access_token: str) -> Identity:
     except (jwt.InvalidTokenError, UnicodeError) as error:
         raise UnauthorizedError("The access token is invalid or expired.") from error
     identity = Identity(UUID(claims["sub"]), claims["isStaff"], UUID(claims["sid"]))
-    if db.session.get(AuthSession, identity.auth_session_id) is None:
+    if db.session.connection().scalar(SESSION_ID_STATEMENT, {"id": identity.auth_session_id}) is None:
         raise UnauthorizedError("The auth session was revoked.")
     return identity
 

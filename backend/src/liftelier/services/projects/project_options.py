@@ -1,11 +1,14 @@
 from uuid import UUID
 
 from sqlalchemy import select
+from sqlalchemy.orm import load_only
 
 from liftelier.errors import InvalidFieldError
 from liftelier.models.base import db
 from liftelier.models.catalog import SURFACES_BY_OPTION_FIELD, CatalogOption, DoorFinish
 from liftelier.services.projects.project_inputs import FieldValues, get_id
+
+VALIDATED_COLUMNS = load_only(CatalogOption.surface, CatalogOption.finishes, CatalogOption.retired_finishes)
 
 
 def resolve_options(owner_id: UUID, changes: FieldValues) -> FieldValues:
@@ -31,7 +34,9 @@ def _load_options(owner_id: UUID, changes: FieldValues) -> dict[str, CatalogOpti
         return {}
     is_selectable = CatalogOption.owner_id.is_(None) | (CatalogOption.owner_id == owner_id)
     options = db.session.scalars(
-        select(CatalogOption).where(CatalogOption.id.in_(ids_by_field.values()), is_selectable)
+        select(CatalogOption)
+        .options(VALIDATED_COLUMNS)
+        .where(CatalogOption.id.in_(ids_by_field.values()), is_selectable)
     )
     options_by_id = {option.id: option for option in options}
     for field, option_id in ids_by_field.items():
