@@ -46,6 +46,10 @@ const TEXTURED_PANEL_SLOTS: Partial<Record<CeilingStyle, MaterialSlot>> = {
   backlitScreen: 'ceiling',
 };
 
+function isFramedPanel(lightPanel: Rectangle): boolean {
+  return getShortSide(lightPanel) >= MIN_FRAMED_PANEL_MM;
+}
+
 function addBody(
   builder: PartBuilder,
   { outline, surround, body, panels, lightPanels }: CeilingLayout,
@@ -57,7 +61,8 @@ function addBody(
       addPanel(writer, insetRectangle(tile, TILE_JOINT_WIDTH_MM / 2), TILE_PROFILE);
     }
   } else {
-    for (const area of subtractRectangles(panels, lightPanels)) {
+    // Strips lie on the body: without a frame to cover it, the edge of a cut-out shows pinholes.
+    for (const area of subtractRectangles(panels, lightPanels.filter(isFramedPanel))) {
       addPlane(writer, area, 0);
     }
   }
@@ -77,7 +82,7 @@ function addDownlight(builder: PartBuilder, light: Circle): void {
 }
 
 function addLightStrip(builder: PartBuilder, outline: Rectangle): void {
-  addPlane(builder.getWriter('lightStrip'), outline, 0);
+  addPlane(builder.getWriter('lightStrip'), outline, LAMP_DEPTH_MM);
   addFrame(builder.getWriter('glow'), outline, createHaloProfile(GLOW_WIDTH_MM, GLOW_DEPTH_MM));
 }
 
@@ -113,10 +118,10 @@ function buildCeiling(builder: PartBuilder, ceiling: CeilingLayout): void {
     addDownlight(builder, light);
   }
   for (const panel of ceiling.lightPanels) {
-    if (getShortSide(panel) < MIN_FRAMED_PANEL_MM) {
-      addLightStrip(builder, panel);
-    } else {
+    if (isFramedPanel(panel)) {
       addLightPanel(builder, panel, TEXTURED_PANEL_SLOTS[ceiling.style] ?? 'diffuser');
+    } else {
+      addLightStrip(builder, panel);
     }
   }
   if (ceiling.lightRing) {
