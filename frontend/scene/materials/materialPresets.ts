@@ -18,12 +18,12 @@ const POLISHED_METAL: MaterialPreset = {
 
 export const MATERIAL_PRESETS: Record<Material, MaterialPreset> = {
   brushedMetal: {
-    metalness: 0.86,
-    roughness: 0.25,
-    brushSlope: 0.12,
-    bumpSlopes: [0.35, 0],
+    metalness: 0.92,
+    roughness: 0.19,
+    brushSlope: 0.1,
+    bumpSlopes: [0.22, 0],
     neutrality: 1,
-    bandStrength: 0.48,
+    bandStrength: 0.4,
     colorGain: 1.35,
     seedWeight: 1,
   },
