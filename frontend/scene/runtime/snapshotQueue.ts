@@ -1,3 +1,4 @@
+import noop from 'lodash/noop';
 import type { WebGLRenderer } from 'three';
 
 import { CONTEXT_TIMEOUT_MS } from '@/config/graphics';
@@ -9,7 +10,7 @@ import type {
   TextureSource,
   TextureSourceLoader,
 } from '@/types/graphics';
-import { createErrorLogger } from '@/utils/logger';
+import { logError } from '@/utils/logger';
 import { applyTimeout, delay } from '@/utils/promises';
 
 import { listTextureFileIds } from '../listTextureFileIds';
@@ -62,10 +63,20 @@ export function createSnapshotQueue({
     await waitUntilActive();
   }
 
+  async function openContext(): Promise<OffscreenContext> {
+    const creation = createContext();
+    try {
+      return await applyTimeout(creation, CONTEXT_TIMEOUT_MS, 'createContext');
+    } catch (error) {
+      creation.then((lateContext) => lateContext.destroy()).catch(noop);
+      throw error;
+    }
+  }
+
   async function runJob(job: SnapshotJob): Promise<LocalImage[]> {
     try {
       await job.waitBeforeStep();
-      context ??= await applyTimeout(createContext(), CONTEXT_TIMEOUT_MS, 'createContext');
+      context ??= await openContext();
       await job.waitBeforeStep();
       renderViews ??= createSnapshotRenderer(context, createRenderer(context.gl));
       return await renderViews(job);
@@ -99,7 +110,11 @@ export function createSnapshotQueue({
     const images = lastJob.then(() =>
       runJob({ design, sources, views, waitBeforeStep: () => waitBeforeStep(options) }),
     );
-    lastJob = images.catch(createErrorLogger('Snapshot rendering'));
+    lastJob = images.catch((error: unknown) => {
+      if (!options.signal?.aborted) {
+        logError('Snapshot rendering', error);
+      }
+    });
     const hasAllTextures = fileIds.every((fileId) => sources.has(fileId));
     return (await images).map((image) => ({ ...image, hasAllTextures }));
   }

@@ -1,4 +1,6 @@
+import { CONTEXT_TIMEOUT_MS } from '@/config/graphics';
 import { createSnapshotQueue } from '@/scene/runtime/snapshotQueue';
+import { delay } from '@/utils/promises';
 
 import { buildDesign } from '../../support/factories';
 import { createFakeGraphics, getSnapshotUri } from '../../support/fakeGraphics';
@@ -64,6 +66,16 @@ test('concurrent requests share one context, which is then destroyed', async () 
 
   expect(graphics.captureJpeg).toHaveBeenCalledTimes(3);
   expect(graphics.createOffscreenContext).toHaveBeenCalledTimes(1);
+  expect(graphics.destroy).toHaveBeenCalledTimes(1);
+});
+
+test('a context that arrives after its timeout is destroyed', async () => {
+  const { graphics, requestSnapshots } = createQueue();
+  const context = await graphics.createOffscreenContext();
+  graphics.createOffscreenContext.mockImplementation(() => delay(2 * CONTEXT_TIMEOUT_MS).then(() => context));
+
+  await runUntilSettled(requestSnapshots());
+
   expect(graphics.destroy).toHaveBeenCalledTimes(1);
 });
 
