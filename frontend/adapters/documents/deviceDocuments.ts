@@ -32,7 +32,7 @@ export const deviceDocuments: DocumentsAdapter = {
   captureView,
 
   async sharePdf({ html, pageSetup: { widthPt, heightPt, marginPt } }, fileName) {
-    const { uri, base64 } = await printToFileAsync({
+    const { uri, base64 = '' } = await printToFileAsync({
       html,
       // In Expo Go on Android, expo-file-system may not read the printed file.
       base64: true,
@@ -45,7 +45,7 @@ export const deviceDocuments: DocumentsAdapter = {
     });
     // The receiver sees the file's name, and expo-print names it with a UUID.
     const file = allocateExportFile(fileName);
-    writeDataUri(file, `data:application/pdf;base64,${base64}`);
+    file.write(base64, { encoding: 'base64' });
     deleteIfPresent(new File(uri));
     await shareAsync(file.uri, { mimeType: 'application/pdf', dialogTitle: fileName });
   },
