@@ -12,6 +12,7 @@ import { OverlayButton } from '@/components/ui/OverlayButton';
 import { useIsNarrowWindow } from '@/components/ui/useIsNarrowWindow';
 import { INTERIOR_VIEW } from '@/config/graphics';
 import { sizes, spacing } from '@/config/theme';
+import { getDoorView } from '@/documents/pdf/documentImages';
 import type { ShareSubject } from '@/hooks/documents/useSnapshotShare';
 import { useSnapshot } from '@/hooks/scene/useSnapshot';
 import { createThemedStyles } from '@/hooks/ui/createThemedStyles';
@@ -51,6 +52,8 @@ export function SummaryHero({ subject, design, onOpenVisualizer }: SummaryHeroPr
   const [hasSwiped, setHasSwiped] = useState(false);
   const maxRenderedDistance = hasSwiped ? 1 : 0;
   const { snapshot, isError } = useSnapshot(design, INTERIOR_VIEW);
+  // The PDF's other picture. Requested now, it shares the first one's context, programs and textures.
+  useSnapshot(design, getDoorView(design));
 
   function handleScroll(offsetPoints: number): void {
     setPageIndex(clamp(Math.round(offsetPoints / pageWidth), 0, PAGES.length - 1));

@@ -7,7 +7,7 @@ import { getSelectionStatus } from '@/domain/cabinLayout/selection';
 import { computePrintCrop, type PrintCrop } from '@/domain/images/printFraming';
 import { isSupplied, listSurfaceChoices, type SurfaceChoice } from '@/domain/quotation/surfaceChoices';
 import type { Material, PrintTransform } from '@/types/api';
-import type { CabinSize } from '@/types/design';
+import type { CabinDesign, CabinSize } from '@/types/design';
 import type { DocumentContent } from '@/types/documentRecord';
 import type { ImageRegion } from '@/types/documents';
 import type { SnapshotView } from '@/types/graphics';
@@ -51,6 +51,11 @@ export function getSampleFileId({ surface, option, swatch }: SurfaceChoice): str
     : (swatch?.fileId ?? null);
 }
 
+/** Returns the cover's picture of the doors, which a design without new doors does not have. */
+export function getDoorView({ door }: CabinDesign): SnapshotView | undefined {
+  return getSelectionStatus(door) === 'selected' ? DOOR_VIEW : undefined;
+}
+
 export function buildIssueSetImageRequest({ design, company }: DocumentContent): ImageRequest {
   const fileIds = [
     ...listSurfaceChoices(design).filter(isSupplied).map(getSampleFileId),
@@ -60,7 +65,7 @@ export function buildIssueSetImageRequest({ design, company }: DocumentContent):
     design,
     company,
     view: INTERIOR_VIEW,
-    doorView: getSelectionStatus(design.door) === 'selected' ? DOOR_VIEW : undefined,
+    doorView: getDoorView(design),
     sampleFileIds: uniq(compact(fileIds)),
     printMaxSidePx: PRINT_MAX_SIDE_PX,
   };
