@@ -72,11 +72,13 @@ export async function prefetchImages(
   }
 }
 
-/** Reads the location and size of those `fileIds` that are cached, so that loading one later needs no disk access. */
-export async function locateCachedImages(services: ImageServices, fileIds: string[]): Promise<void> {
-  for (const fileId of intersection(fileIds, await services.fileCache.listKeys())) {
+/** Returns those `fileIds` that are cached. It reads their locations and sizes, so loading one needs no disk access. */
+export async function locateCachedImages(services: ImageServices, fileIds: string[]): Promise<string[]> {
+  const cachedIds = intersection(fileIds, await services.fileCache.listKeys());
+  for (const fileId of cachedIds) {
     await services.queryClient.prefetchQuery(createImageQuery(services, fileId));
   }
+  return cachedIds;
 }
 
 /** Removes cached files outside `retainedFileIds`, except those that a screen may be displaying. */

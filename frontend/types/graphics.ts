@@ -31,6 +31,8 @@ export interface ViewContext {
   /** No GL call is allowed while this returns false. */
   isActive(): boolean;
   createRenderer(): WebGLRenderer;
+  /** Lets the GPU process the calls made so far without displaying a frame, where the platform allows it. */
+  flushCommands(): void;
   /** Runs `draw` and displays the result. */
   presentFrame(draw: () => void): void;
 }

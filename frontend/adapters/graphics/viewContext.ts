@@ -12,15 +12,20 @@ export function isContextDestroyed(gl: ExpoWebGLRenderingContext): boolean {
 }
 
 export function createViewContext(gl: ExpoWebGLRenderingContext): ViewContext {
+  function flushCommands(): void {
+    // flushEXP waits for the GL thread. On iOS that would freeze JavaScript if the app became inactive meanwhile.
+    if (Platform.OS === 'android') {
+      gl.flushEXP();
+    }
+  }
+
   return {
     isActive: isAppActive,
     createRenderer: () => createRenderer(gl),
+    flushCommands,
     presentFrame(draw): void {
-      // Waiting for the previous frame keeps frames from queuing without limit on a slow GPU. On iOS the wait
-      // would freeze JavaScript if the app became inactive during it.
-      if (Platform.OS === 'android') {
-        gl.flushEXP();
-      }
+      // Waiting for the previous frame keeps frames from queuing without limit on a slow GPU.
+      flushCommands();
       // iOS replaces the view's framebuffer on a resize, and three.js would keep the previous binding.
       gl.bindFramebuffer(gl.FRAMEBUFFER, null);
       draw();

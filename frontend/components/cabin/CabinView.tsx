@@ -9,7 +9,6 @@ import type { Viewpoint } from '@/scene/runtime/types';
 import { logError } from '@/utils/logger';
 
 import { LiveCabin, type LiveCabinOptions } from './LiveCabin';
-import { MissingTextureNotice } from './MissingTextureNotice';
 import { SwatchBoard } from './SwatchBoard';
 
 export interface CabinViewHandle {
@@ -60,7 +59,6 @@ export function CabinView({
       {!hasFailed && isFocused && (
         <ErrorBoundary fallback={null} onError={handleFailure}>
           <LiveCabin {...options} viewRef={viewRef} onFailure={handleFailure} />
-          <MissingTextureNotice design={options.design} />
         </ErrorBoundary>
       )}
     </View>

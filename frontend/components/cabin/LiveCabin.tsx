@@ -13,6 +13,7 @@ import type { LiveView } from '@/scene/runtime/liveView';
 import type { ScaleFigure } from '@/types/design';
 
 import { CabinPlaceholder } from './CabinPlaceholder';
+import { MissingTextureNotice } from './MissingTextureNotice';
 import { type CabinGestureOptions, useCabinGestures } from './useCabinGestures';
 
 export interface LiveCabinOptions extends Omit<CameraView, 'size'>, CabinGestureOptions {
@@ -20,6 +21,8 @@ export interface LiveCabinOptions extends Omit<CameraView, 'size'>, CabinGesture
   figure?: ScaleFigure;
   /** A new value returns the camera to `preset`. */
   resetKey?: number;
+  /** The textures that the next design is likely to use, in order of priority. */
+  upcomingTextureIds?: string[];
 }
 
 interface LiveCabinProps extends LiveCabinOptions {
@@ -35,6 +38,7 @@ export function LiveCabin({
   isDoorOpen = false,
   figure,
   resetKey = 0,
+  upcomingTextureIds,
   viewRef,
   onFailure,
   ...gestureOptions
@@ -48,26 +52,33 @@ export function LiveCabin({
     () => size && { design, preset, facedWall, framing, isDoorOpen, figure, resetKey, size, isMotionReduced },
     [design, preset, facedWall, framing, isDoorOpen, figure, resetKey, size, isMotionReduced],
   );
-  const status = useLiveView(gl, state, onFailure, viewRef);
+  const { status, missingFileIds } = useLiveView({ gl, state, upcomingTextureIds, viewRef, onFailure });
   const { gesture, accessibilityProps } = useCabinGestures(viewRef, gestureOptions);
   const description = `${describeDesign(design)} Lights ${design.lightsOn ? 'on' : 'off'}, doors ${isDoorOpen ? 'open' : 'closed'}.`;
 
   return (
-    <View
-      accessible
-      role="img"
-      aria-label={`3D view of the cabin. ${description}`}
-      aria-busy={status !== 'settled'}
-      {...accessibilityProps}
-      style={layoutStyles.fill}
-    >
-      {/* Each render of GestureDetector reconfigures its native handlers, so its children are constant. */}
-      <GestureDetector gesture={gesture}>
-        <View style={layoutStyles.fill}>
-          <GLView onContextCreate={setGl} onLayout={handleLayout} style={layoutStyles.fill} />
-        </View>
-      </GestureDetector>
-      {status === 'loading' && <CabinPlaceholder />}
-    </View>
+    <>
+      <View
+        accessible
+        role="img"
+        aria-label={`3D view of the cabin. ${description}`}
+        aria-busy={status !== 'settled'}
+        {...accessibilityProps}
+        style={layoutStyles.fill}
+      >
+        {/* Each render of GestureDetector reconfigures its native handlers, so its children are constant. */}
+        <GestureDetector gesture={gesture}>
+          <View style={layoutStyles.fill}>
+            <GLView onContextCreate={setGl} onLayout={handleLayout} style={layoutStyles.fill} />
+          </View>
+        </GestureDetector>
+        {status === 'loading' && <CabinPlaceholder />}
+      </View>
+      {missingFileIds.length > 0 && (
+        <MissingTextureNotice
+          isOnlyPrintMissing={missingFileIds.every((fileId) => fileId === design.print?.fileId)}
+        />
+      )}
+    </>
   );
 }

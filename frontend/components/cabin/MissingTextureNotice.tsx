@@ -4,19 +4,11 @@ import { View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { OverlayLabel } from '@/components/ui/OverlayLabel';
 import { radii, spacing } from '@/config/theme';
-import { useFailedImageIds } from '@/hooks/images/useStoredImage';
 import { createThemedStyles } from '@/hooks/ui/createThemedStyles';
-import { listTextureFileIds } from '@/scene/listTextureFileIds';
-import type { CabinDesign } from '@/types/design';
 
 /** Says that the live view shows a plain color in place of an image. The view retries by itself. */
-export function MissingTextureNotice({ design }: { design: CabinDesign }): ReactNode {
+export function MissingTextureNotice({ isOnlyPrintMissing }: { isOnlyPrintMissing: boolean }): ReactNode {
   const styles = useStyles();
-  const failedIds = useFailedImageIds(listTextureFileIds(design));
-  if (failedIds.length === 0) {
-    return null;
-  }
-  const isOnlyPrintMissing = failedIds.every((fileId) => fileId === design.print?.fileId);
 
   return (
     <View style={styles.overlay}>

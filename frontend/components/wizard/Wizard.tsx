@@ -19,7 +19,6 @@ import { useCabinDesign } from '@/hooks/design/useCabinDesign';
 import { useDesignHistory } from '@/hooks/design/useDesignHistory';
 import { useWallTarget } from '@/hooks/design/useWallTarget';
 import { useProjectActions } from '@/hooks/projects/useProjects';
-import { useTextureLookup } from '@/hooks/scene/useTextureLookup';
 import { useAndroidBackButton } from '@/hooks/ui/useAndroidBackButton';
 import type { ProjectChanges, WallSide } from '@/types/design';
 import { showToast } from '@/utils/showToast';
@@ -46,7 +45,6 @@ export function Wizard({ project, initialStep, initialWalls, isSingleStep }: Wiz
   const { editProject, finishProject } = useProjectActions();
   const { catalog, error, refresh } = useCatalog();
   const design = useCabinDesign(project);
-  useTextureLookup(catalog);
   const [step, setStep] = useState(initialStep);
   // Remounts the options after an undo, which scrolls to the restored selection.
   const [revertCount, setRevertCount] = useState(0);
@@ -98,6 +96,7 @@ export function Wizard({ project, initialStep, initialWalls, isSingleStep }: Wiz
           <WizardCabin
             projectId={project.id}
             design={design}
+            catalog={catalog}
             step={step}
             history={history}
             wallTarget={wallTarget}

@@ -7,8 +7,10 @@ import { findSingleSideWall, listFinishedWalls } from '@/domain/design/walls';
 import type { WizardStep } from '@/domain/design/wizardSteps';
 import type { DesignHistory } from '@/hooks/design/useDesignHistory';
 import type { WallTarget } from '@/hooks/design/useWallTarget';
+import { useCachedTextureIds } from '@/hooks/scene/useCachedTextureIds';
 import { createThemedStyles } from '@/hooks/ui/createThemedStyles';
 import type { PickedPart } from '@/scene/picking/pickPart';
+import type { Catalog } from '@/types/api';
 import type { CabinDesign } from '@/types/design';
 
 import { CabinControls } from './CabinControls';
@@ -23,6 +25,7 @@ const PLAN_VIEW_ZOOM = 0.9;
 interface WizardCabinProps {
   projectId: string;
   design: CabinDesign;
+  catalog: Catalog;
   step: WizardStep;
   history: DesignHistory;
   wallTarget: WallTarget;
@@ -32,6 +35,7 @@ interface WizardCabinProps {
 export function WizardCabin({
   projectId,
   design,
+  catalog,
   step: { surface, cameraPreset },
   history,
   wallTarget,
@@ -39,6 +43,7 @@ export function WizardCabin({
   const styles = useStyles();
   const [isDoorOpen, setIsDoorOpen] = useState(false);
   const [hasRenderer, setHasRenderer] = useState(true);
+  const upcomingTextureIds = useCachedTextureIds(catalog, surface);
   const { width, height } = useWindowDimensions();
   const hasRoomForPlan = width >= MIN_PLAN_WINDOW_POINTS.width && height >= MIN_PLAN_WINDOW_POINTS.height;
   const hasWallPlan = surface === 'wall' && hasRenderer && hasRoomForPlan;
@@ -64,6 +69,7 @@ export function WizardCabin({
           facedWall={surface === 'wall' ? findSingleSideWall(wallTarget.walls) : undefined}
           framing={hasWallPlan ? planFraming : undefined}
           isDoorOpen={surface === 'door' && isDoorOpen}
+          upcomingTextureIds={upcomingTextureIds}
           isInteractive
           onTap={surface === 'wall' ? selectTappedWall : undefined}
           onUnavailable={() => setHasRenderer(false)}

@@ -1,4 +1,4 @@
-import { useQueries, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 
 import { useAccount } from '@/contexts/AccountContext';
 import { createImageQuery } from '@/queries/imageQuery';
@@ -19,14 +19,4 @@ export function useStoredImage(fileId: string | null): StoredImageResult {
     enabled: fileId !== null,
   });
   return { image: data, isLoading, isError, error, retry: () => void refetch() };
-}
-
-/** Lists those of `fileIds` whose load has failed, also while it is retried. Starts no load itself. */
-export function useFailedImageIds(fileIds: string[]): string[] {
-  const account = useAccount();
-  const results = useQueries({
-    queries: fileIds.map((fileId) => ({ ...createImageQuery(account, fileId), enabled: false })),
-  });
-  const failures = results.map(({ data, errorUpdateCount }) => !data && errorUpdateCount > 0);
-  return fileIds.filter((_fileId, index) => failures[index]);
 }

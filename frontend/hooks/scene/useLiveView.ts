@@ -13,6 +13,20 @@ import { useTextureSourceLoader } from './useTextureSourceLoader';
 /** `loading` until the first frame; `settled` once the state is fully drawn and nothing moves. */
 type LiveViewStatus = 'loading' | 'drawing' | 'settled';
 
+interface LiveViewOptions {
+  gl: ExpoWebGLRenderingContext | undefined;
+  state: ViewState | undefined;
+  upcomingTextureIds: string[] | undefined;
+  viewRef: RefObject<LiveView | null>;
+  onFailure: (error: unknown) => void;
+}
+
+interface LiveViewResult {
+  status: LiveViewStatus;
+  /** The files that failed to load for the latest settled frame. */
+  missingFileIds: string[];
+}
+
 function useContextTimeout(hasContext: boolean, onTimeout: () => void): void {
   const handleTimeout = useEffectEvent(onTimeout);
 
@@ -32,15 +46,17 @@ function useContextTimeout(hasContext: boolean, onTimeout: () => void): void {
 }
 
 /** Draws `state` on `gl`. Each new context gets a new view in `viewRef`, which keeps the previous one's camera. */
-export function useLiveView(
-  gl: ExpoWebGLRenderingContext | undefined,
-  state: ViewState | undefined,
-  onFailure: (error: unknown) => void,
-  viewRef: RefObject<LiveView | null>,
-): LiveViewStatus {
+export function useLiveView({
+  gl,
+  state,
+  upcomingTextureIds,
+  viewRef,
+  onFailure,
+}: LiveViewOptions): LiveViewResult {
   const loadSource = useTextureSourceLoader();
   const [drawnContext, setDrawnContext] = useState<ExpoWebGLRenderingContext | null>(null);
   const [settledState, setSettledState] = useState<ViewState | null>(null);
+  const [missingFileIds, setMissingFileIds] = useState<string[]>([]);
   const hasState = state !== undefined;
 
   useContextTimeout(gl !== undefined, () =>
@@ -63,6 +79,9 @@ export function useLiveView(
       loadSource,
       onFrame(frameState, isSettled): void {
         setDrawnContext(gl);
+        if (isSettled) {
+          setMissingFileIds(view.listMissingFileIds());
+        }
         // A new state already counts as drawing, so its drafts need no React render.
         if (isSettled || frameState === lastSettledState) {
           lastSettledState = isSettled ? frameState : null;
@@ -89,8 +108,12 @@ export function useLiveView(
     }
   }, [state, viewRef]);
 
-  if (drawnContext !== gl) {
-    return 'loading';
-  }
-  return settledState === state ? 'settled' : 'drawing';
+  useEffect(() => {
+    if (drawnContext) {
+      viewRef.current?.setUpcomingTextures(upcomingTextureIds ?? []);
+    }
+  }, [drawnContext, upcomingTextureIds, viewRef]);
+
+  const drawnStatus = settledState === state ? 'settled' : 'drawing';
+  return { status: drawnContext === gl ? drawnStatus : 'loading', missingFileIds };
 }

@@ -11,6 +11,7 @@ import type { Frame } from './types';
 
 export interface FrameRenderer {
   setDesign(design: CabinDesign, textures: ReadonlyMap<string, Texture>): void;
+  uploadTexture(texture: Texture): void;
   renderFrame(frame: Frame, quality: FrameQuality): void;
 }
 
@@ -33,6 +34,7 @@ export function createFrameRenderer(renderer: WebGLRenderer): FrameRenderer {
 
   return {
     setDesign: scene.setDesign,
+    uploadTexture: (texture) => renderer.initTexture(texture),
     renderFrame({ pose, doorOpenFraction, figure, size }, quality): void {
       renderer.setSize(size.width, size.height, false);
       scene.setDoorOpenFraction(doorOpenFraction);

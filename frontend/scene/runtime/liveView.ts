@@ -1,3 +1,4 @@
+import noop from 'lodash/noop';
 import once from 'lodash/once';
 
 import type { CabinDesign } from '@/types/design';
@@ -8,6 +9,7 @@ import { createFrameRenderer } from './frameRenderer';
 import { createFrameScheduler, type FrameQuality } from './frameScheduler';
 import { createTextureCache } from './textureCache';
 import { startTextureLoading } from './textureLoading';
+import { startTexturePreloading } from './texturePreloading';
 import type { CameraGestureHandlers, Viewpoint, ViewState } from './types';
 import { createViewMotion } from './viewMotion';
 
@@ -26,13 +28,17 @@ interface LiveViewOptions {
 export interface LiveView {
   controls: CameraGestureHandlers;
   setState(state: ViewState): void;
+  /** Names the textures that the next design is likely to use. They are loaded while the view is settled. */
+  setUpcomingTextures(fileIds: string[]): void;
+  /** Returns the files that the displayed design shows as a base color. */
+  listMissingFileIds(): string[];
   requestFrame(): void;
   getViewpoint(): Viewpoint;
   /** Stops all work. Makes no GL call: the context frees its objects when it is destroyed. */
   dispose(): void;
 }
 
-/** Keeps one GL context showing the latest state. Every GL call happens inside a scheduled frame. */
+/** Keeps one GL context showing the latest state. Every GL call happens in a scheduled frame or preload. */
 export function createLiveView({
   context,
   initialState,
@@ -53,6 +59,9 @@ export function createLiveView({
   let hasDesign = false;
   let pendingDesign: CabinDesign | null = null;
   let isLoadingTextures = true;
+  let isSettled = false;
+  let upcomingFileIds: string[] = [];
+  let cancelPreloading = noop;
   let cancelLoading = loadDesign(state.design);
 
   function loadDesign(design: CabinDesign): () => void {
@@ -70,6 +79,23 @@ export function createLiveView({
     });
   }
 
+  function restartPreloading(): void {
+    cancelPreloading();
+    if (isSettled) {
+      cancelPreloading = startTexturePreloading({
+        fileIds: upcomingFileIds,
+        usedFileIds: listTextureFileIds(state.design),
+        cache,
+        loadSource,
+        canUpload: () => context.isActive() && !isLoadingTextures,
+        uploadTexture(texture): void {
+          getFrameRenderer().uploadTexture(texture);
+          context.flushCommands();
+        },
+      });
+    }
+  }
+
   function drawFrame(quality: FrameQuality): void {
     try {
       context.presentFrame(() => {
@@ -80,7 +106,9 @@ export function createLiveView({
         }
         frameRenderer.renderFrame(motion.getFrame(), quality);
       });
-      onFrame(state, quality === 'final' && !isLoadingTextures);
+      isSettled = quality === 'final' && !isLoadingTextures;
+      restartPreloading();
+      onFrame(state, isSettled);
     } catch (error) {
       dispose();
       onError(error);
@@ -98,7 +126,14 @@ export function createLiveView({
     motion.setState(state);
   }
 
+  function setUpcomingTextures(fileIds: string[]): void {
+    upcomingFileIds = fileIds;
+    restartPreloading();
+  }
+
   function dispose(): void {
+    isSettled = false;
+    cancelPreloading();
     cancelLoading();
     scheduler.dispose();
   }
@@ -107,6 +142,8 @@ export function createLiveView({
     controls: motion.controls,
     getViewpoint: motion.getViewpoint,
     setState,
+    setUpcomingTextures,
+    listMissingFileIds: () => listTextureFileIds(state.design).filter((fileId) => !cache.has(fileId)),
     requestFrame: scheduler.requestFrame,
     dispose,
   };

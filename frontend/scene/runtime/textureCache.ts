@@ -12,14 +12,15 @@ const BYTES_PER_TEXEL = (4 * 4) / 3;
 
 export interface TextureCache {
   has(fileId: string): boolean;
-  /** Adds the texture of `fileId` unless it is cached. Makes no GL call. */
-  add(fileId: string, source: TextureSource): void;
+  /** Whether `source` and the cached textures of `retainedFileIds` are together within the limit. */
+  hasCapacity(source: TextureSource, retainedFileIds: string[]): boolean;
+  /** Adds the texture of `fileId` unless it is cached, and returns it. Makes no GL call. */
+  add(fileId: string, source: TextureSource): Texture;
   /** Returns the cached textures of `fileIds`, and disposes of the least recently used others over the limit. */
   retainTextures(fileIds: string[]): Map<string, Texture>;
 }
 
-function computeTextureBytes(texture: Texture): number {
-  const { width, height }: TextureSource = texture.image;
+function computeTextureBytes({ width, height }: TextureSource): number {
   return Math.floor(width * height * BYTES_PER_TEXEL);
 }
 
@@ -28,17 +29,24 @@ export function createTextureCache(): TextureCache {
   // Iteration order is least recently used first.
   const textures = new Map<string, Texture>();
 
-  function add(fileId: string, source: TextureSource): void {
-    if (!textures.has(fileId)) {
-      textures.set(fileId, createTexture(source));
-    }
+  function hasCapacity(source: TextureSource, retainedFileIds: string[]): boolean {
+    const retainedBytes = sumBy([...textures], ([fileId, { image }]) =>
+      retainedFileIds.includes(fileId) ? computeTextureBytes(image) : 0,
+    );
+    return retainedBytes + computeTextureBytes(source) <= MAX_CACHE_BYTES;
+  }
+
+  function add(fileId: string, source: TextureSource): Texture {
+    const texture = textures.get(fileId) ?? createTexture(source);
+    textures.set(fileId, texture);
+    return texture;
   }
 
   function evictUnused(usedFileIds: string[]): void {
-    let totalBytes = sumBy([...textures.values()], computeTextureBytes);
+    let totalBytes = sumBy([...textures.values()], ({ image }) => computeTextureBytes(image));
     for (const [fileId, texture] of textures) {
       if (totalBytes > MAX_CACHE_BYTES && !usedFileIds.includes(fileId)) {
-        totalBytes -= computeTextureBytes(texture);
+        totalBytes -= computeTextureBytes(texture.image);
         textures.delete(fileId);
         texture.dispose();
       }
@@ -59,5 +67,5 @@ export function createTextureCache(): TextureCache {
     return retainedTextures;
   }
 
-  return { has: (fileId) => textures.has(fileId), add, retainTextures };
+  return { has: (fileId) => textures.has(fileId), hasCapacity, add, retainTextures };
 }

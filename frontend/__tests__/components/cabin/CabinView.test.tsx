@@ -167,6 +167,63 @@ describe('textures', () => {
   });
 });
 
+describe('upcoming textures', () => {
+  test('they are uploaded without a frame', async () => {
+    const { setProps } = await renderCabinView();
+    const gl = await deliverContext();
+
+    await setProps({ upcomingTextureIds: ['slate-texture'] });
+    await advanceTime(SETTLE_MS);
+
+    expect(countTextureUploads(gl, 'slate-texture')).toBe(1);
+    expect(gl.countCalls('endFrameEXP')).toBe(2);
+  });
+
+  test('they wait for the final frame', async () => {
+    const { setProps } = await renderCabinView();
+    const gl = await deliverContext();
+
+    await setProps({ design: buildFloorDesign('oak'), upcomingTextureIds: ['slate-texture'] });
+    await advanceTime(SETTLE_MS);
+
+    const callNames = gl.calls.map(({ name }) => name);
+    expect(callNames.lastIndexOf('texSubImage2D')).toBeGreaterThan(callNames.lastIndexOf('endFrameEXP'));
+  });
+
+  test('they are not uploaded while the app is inactive', async () => {
+    const { setProps } = await renderCabinView();
+    const gl = await deliverContext();
+    await setAppState('inactive');
+
+    await setProps({ upcomingTextureIds: ['slate-texture'] });
+    await advanceTime(SETTLE_MS);
+
+    expect(countTextureUploads(gl, 'slate-texture')).toBe(0);
+  });
+});
+
+describe('a print that fails to load', () => {
+  const MESSAGE = "Your print hasn't loaded yet";
+
+  beforeEach(async () => {
+    const { graphics, setProps } = await renderCabinView();
+    await deliverContext();
+    graphics.loadTextureSource.mockRejectedValueOnce(new Error('Unreadable file.'));
+    await setProps({ design: buildDesign({ ceiling: null, print: { fileId: 'print-1', transform: null } }) });
+    await advanceTime(SETTLE_MS);
+  });
+
+  test('shows a notice', () => {
+    expect(screen.getByText(MESSAGE)).toBeVisible();
+  });
+
+  test('loses its notice once a retry succeeds', async () => {
+    await advanceTime(5_000);
+
+    expect(screen.queryByText(MESSAGE)).toBeNull();
+  });
+});
+
 describe('context lifecycle', () => {
   test('a second context replaces the first', async () => {
     const { setProps } = await renderCabinView();

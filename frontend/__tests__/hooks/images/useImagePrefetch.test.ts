@@ -11,7 +11,7 @@ import { buildRevision, buildRevisionContent } from '@/__tests__/support/revisio
 import { useImageLoader } from '@/hooks/images/useImageLoader';
 import { useImagePrefetch } from '@/hooks/images/useImagePrefetch';
 import { useStoredImage } from '@/hooks/images/useStoredImage';
-import { useTextureLookup } from '@/hooks/scene/useTextureLookup';
+import { useCachedTextureIds } from '@/hooks/scene/useCachedTextureIds';
 import { createRevisionArchive } from '@/sync/revisionArchive';
 
 const catalog = buildCatalog({
@@ -147,12 +147,12 @@ test('keeps a print that only an archived revision uses', async () => {
   expect(await fileCache.listKeys()).toContain('replaced-print');
 });
 
-test('the texture lookup reads cached textures and no others', async () => {
+test('only the textures that are on the phone are offered for preloading', async () => {
   const { fileCache, options } = prepareAccount();
-  await fileCache.save('used-texture', 'file:///texture.jpg');
-  const findFile = jest.spyOn(fileCache, 'find');
+  const wallCatalog = buildCatalog({ options: ['oak', 'slate'].map((id) => buildCatalogOption({ id })) });
+  await fileCache.save('slate-texture', 'file:///texture.jpg');
 
-  await renderSignedInHook(() => useTextureLookup(catalog), options);
+  const { result } = await renderSignedInHook(() => useCachedTextureIds(wallCatalog, 'wall'), options);
 
-  expect(findFile.mock.calls).toEqual([['used-texture']]);
+  expect(result.current).toEqual(['slate-texture']);
 });
