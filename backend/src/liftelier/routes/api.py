@@ -24,7 +24,8 @@ from liftelier.routes.request_logging import register_request_logging
 from liftelier.schemas.errors import ApiErrorSchema
 
 MAX_JSON_BODY_BYTES = 64 * 1024
-MIN_COMPRESSED_BODY_BYTES = 1024
+# A smaller body, such as an edited project, takes at most three packets.
+MIN_COMPRESSED_BODY_BYTES = 4 * 1024
 COMPRESSION_LEVEL = 4
 DISCARDED_CHUNK_BYTES = 1024 * 1024
 

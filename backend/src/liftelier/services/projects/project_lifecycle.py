@@ -2,7 +2,7 @@ from datetime import UTC, datetime, timedelta
 from http import HTTPStatus
 from uuid import UUID, uuid4
 
-from sqlalchemy import ColumnElement, Select, func, select
+from sqlalchemy import ColumnElement, Select, bindparam, func, select
 
 from liftelier.clock import get_current_time
 from liftelier.errors import ApiError, ErrorCode, NotFoundError
@@ -21,6 +21,12 @@ from liftelier.services.tickets import ticket_threads
 MAX_PROJECT_COUNT = 1000
 # Responses truncate times, and a delete may carry the project's own `updatedAt`.
 API_TIME_RESOLUTION = timedelta(milliseconds=1)
+# Built once, since every edit runs it.
+PROJECT_LOCK_STATEMENT = (
+    select(Project)
+    .where(Project.id == bindparam("id"), Project.owner_id == bindparam("owner_id"))
+    .with_for_update()
+)
 
 
 @transaction()
@@ -87,8 +93,7 @@ def delete_project(identity: Identity, project_id: UUID, deletion: ProjectDeleti
 
 
 def lock_project(identity: Identity, project_id: UUID) -> Project:
-    statement = select(Project).where(Project.id == project_id, Project.owner_id == identity.user_id)
-    project = db.session.scalar(statement.with_for_update())
+    project = db.session.scalar(PROJECT_LOCK_STATEMENT, {"id": project_id, "owner_id": identity.user_id})
     if project is None:
         raise NotFoundError("Project", project_id)
     return project
