@@ -67,10 +67,13 @@ def import_catalog(csv_file: Path, is_dry_run: bool) -> None:
     catalog_file = read_catalog_file(csv_file)
     if catalog_file.ignored_columns:
         click.echo(f"Ignoring the columns {', '.join(catalog_file.ignored_columns)}.", err=True)
+    rows = catalog_file.valid_rows
     with click.progressbar(
-        catalog_file.valid_rows, label="Importing options", show_pos=True, file=sys.stderr
-    ) as tracked_rows:
-        outcomes = catalog_import.import_options(tracked_rows, catalog_file.errors, is_dry_run=is_dry_run)
+        length=len(rows), label="Importing options", show_pos=True, file=sys.stderr
+    ) as progress_bar:
+        outcomes = catalog_import.import_options(
+            rows, catalog_file.errors, progress_bar.update, is_dry_run=is_dry_run
+        )
     click.echo(f"Options: {format_outcomes(outcomes)}.")
     if is_dry_run:
         click.echo("Nothing was saved, because of --dry-run.")

@@ -1,9 +1,14 @@
 import pytest
+from PIL import Image
 
+from liftelier.schemas.catalog_csv.reading import read_catalog_file
+from liftelier.services.catalog import catalog_import, catalog_thumbnails
 from tests.support.factories import OptionFactory
+from tests.support.images import decode_image
 
 HEADER = "code,name,surface,texture,textureWidthMm,massKgPerM2"
 ROW = "WL-90,Chêne fumé,wall,oak.png,1200,9.5"
+GRAY_LEVELS = [200, 40, 160, 80, 120]
 EXPECTED_OPTION = {
     "code": "WL-90",
     "name": "Chêne fumé",
@@ -59,6 +64,42 @@ def test_import_does_not_match_an_own_material(client, user, import_text):
     import_text(f"{HEADER}\n{ROW}")
 
     assert client.get("/materials").json["items"][0]["name"] == "My marble"
+
+
+@pytest.fixture
+def three_batch_file(tmp_path, monkeypatch):
+    """A file of walls, each with a texture of its own gray level, which its thumbnail repeats."""
+    monkeypatch.setattr(catalog_import, "BATCH_ROW_COUNT", 2)
+    monkeypatch.setattr(catalog_thumbnails, "render_option_thumbnail", lambda texture, **_arguments: texture)
+    for level in GRAY_LEVELS:
+        Image.new("L", (8, 8), level).save(tmp_path / f"{level}.png")
+    rows = [f"WL-{level},Gray,wall,{level}.png,," for level in GRAY_LEVELS]
+    (tmp_path / "catalog.csv").write_text("\n".join([HEADER, *rows]))
+    return tmp_path / "catalog.csv"
+
+
+@pytest.mark.parametrize("field", ["textureFileId", "thumbnailFileId"])
+def test_options_keep_their_order_and_own_images(client, run_command, list_options, three_batch_file, field):
+    run_command("catalog", "import", str(three_batch_file))
+
+    images = [decode_image(client.download_file(option[field]).data) for option in list_options()]
+    assert [image.getpixel((0, 0))[0] for image in images] == GRAY_LEVELS
+
+
+def test_no_option_keeps_its_texture_as_thumbnail(run_command, list_options, three_batch_file):
+    run_command("catalog", "import", str(three_batch_file))
+
+    assert {option["thumbnailFileId"] == option["textureFileId"] for option in list_options()} == {False}
+
+
+def test_progress_is_reported_for_each_batch(app, three_batch_file):
+    rows = read_catalog_file(three_batch_file).valid_rows
+    row_counts = []
+
+    with app.app_context():
+        catalog_import.import_options(rows, [], row_counts.append, is_dry_run=False)
+
+    assert row_counts == [2, 2, 1]
 
 
 def test_dry_run_reports_and_saves_nothing(import_text, list_options, media_directory):

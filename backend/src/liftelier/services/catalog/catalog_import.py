@@ -1,29 +1,31 @@
 """Creates and updates catalog options from the rows of a file, all or nothing."""
 
-import hashlib
 from collections import Counter
-from collections.abc import Iterable
+from collections.abc import Callable, Iterable
+from concurrent.futures import Executor, Future, ThreadPoolExecutor
 from contextlib import suppress
 from dataclasses import asdict, dataclass, replace
 from pathlib import Path
 from typing import Any
-from uuid import UUID, uuid4
+from uuid import uuid4
 
-from liftelier.clients import media_store
-from liftelier.clients.image_pool import run_in_image_pool
-from liftelier.errors import ApiError, InvalidFieldError
+from PIL import Image
+
+from liftelier.errors import InvalidFieldError
+from liftelier.models.base import db
 from liftelier.models.catalog import CatalogOption, Surface
-from liftelier.models.files import FilePurpose
+from liftelier.services.catalog import catalog_images, catalog_thumbnails
 from liftelier.services.catalog.catalog_inputs import UNSET, NewOption, OptionValues
 from liftelier.services.catalog.catalog_listing import list_options
 from liftelier.services.catalog.catalog_loading import Outcome
 from liftelier.services.catalog.catalog_revision import start_revision
-from liftelier.services.catalog.option_rules import build_default_option, save_option
-from liftelier.services.catalog.starter_entries import compute_file_hash
+from liftelier.services.catalog.option_rules import apply_option_values, build_default_option
+from liftelier.services.catalog.texture_import import TextureImporter
 from liftelier.services.database import transaction
-from liftelier.services.files import file_storage
-from liftelier.services.files.images import EncodedImage, normalize_image
-from liftelier.services.files.uploads import MAX_FILE_BYTES, MAX_TEXTURE_SIDE_PIXELS
+
+# These two bound the memory: a thread decodes one source image at a time, and a row holds a 4 MB texture.
+IMAGE_THREAD_COUNT = 3
+BATCH_ROW_COUNT = 16
 
 
 @dataclass(frozen=True)
@@ -58,32 +60,55 @@ class DryRunRollbackError(Exception):
     """Rolls back the transaction of a dry run, which also deletes the files that it stored."""
 
 
-class TextureImporter:
-    """Stores each distinct texture once, recognizing those that the catalog has by their content."""
+class OptionImporter:
+    """Applies rows in order, while `executor` decodes their textures and renders their thumbnails."""
 
-    def __init__(self, options: list[CatalogOption]) -> None:
-        paths = {option.texture_file_id: media_store.get_path(option.texture_file_id) for option in options}
-        self.hashes_by_id = {
-            file_id: compute_file_hash(path) for file_id, path in paths.items() if path.is_file()
-        }
-        self.ids_by_hash = {content_hash: file_id for file_id, content_hash in self.hashes_by_id.items()}
+    def __init__(self, executor: Executor) -> None:
+        options = list_options()
+        self.executor = executor
+        self.options_by_code = {normalize_spaces(option.casefolded_code): option for option in options}
+        self.textures = TextureImporter(options)
+        self.pending_thumbnails: dict[CatalogOption, Future[Image.Image]] = {}
+        self.outcomes: Counter[Outcome] = Counter()
+        self.errors: list[RowError] = []
 
-    def import_texture(self, path: Path, option: CatalogOption) -> UUID:
-        """Return the id of a file with the image at `path`, preferring the texture of `option`."""
-        content_hash = compute_file_hash(path)
-        if content_hash not in self.ids_by_hash:
-            self.ids_by_hash[content_hash] = self._store_image(_read_texture(path))
-        file_id = self.ids_by_hash[content_hash]
-        is_unchanged = self.hashes_by_id[file_id] == self.hashes_by_id.get(option.texture_file_id)
-        return option.texture_file_id if is_unchanged else file_id
+    def import_batch(self, rows: list[ImportRow]) -> None:
+        self.textures.start_batch((row.texture_path for row in rows if row.texture_path), self.executor)
+        for row in rows:
+            try:
+                self.outcomes[self._import_row(row)] += 1
+            except InvalidFieldError as error:
+                for column, messages in (error.field_errors or {}).items():
+                    self.errors.append(RowError(row.line_number, column, *messages))
+        for option, thumbnail in self.pending_thumbnails.items():
+            option.thumbnail_file_id = catalog_images.store_image(thumbnail.result())
+        self.pending_thumbnails.clear()
 
-    def _store_image(self, image: EncodedImage) -> UUID:
-        content_hash = hashlib.sha256(image.content).hexdigest()
-        if content_hash not in self.ids_by_hash:
-            file_id = file_storage.store_image(image, FilePurpose.CATALOG_TEXTURE).id
-            self.ids_by_hash[content_hash] = file_id
-            self.hashes_by_id[file_id] = content_hash
-        return self.ids_by_hash[content_hash]
+    def _import_row(self, row: ImportRow) -> Outcome:
+        if option := self.options_by_code.get(row.code.casefold()):
+            return Outcome.UPDATED if self._apply_row(row, option) else Outcome.UNCHANGED
+        option = _build_option(row)
+        self._apply_row(row, option)
+        # A placeholder until the batch ends: the column is required, and later rows query this option.
+        option.thumbnail_file_id = option.texture_file_id
+        db.session.add(option)
+        return Outcome.ADDED
+
+    def _apply_row(self, row: ImportRow, option: CatalogOption) -> set[str]:
+        """Return the names of the fields of `option` that `row` changed."""
+        if row.surface not in (None, option.surface):
+            message = f"{option.code} is a {option.surface}; a surface cannot change."
+            raise InvalidFieldError("surface", message)
+        values = _omit_space_changes(row.values, option)
+        if row.texture_path:
+            values = replace(values, texture_file_id=self.textures.import_texture(row.texture_path, option))
+        changed_fields = apply_option_values(option, values, self.textures.load_texture)
+        if changed_fields & catalog_thumbnails.APPEARANCE_FIELDS:
+            catalog_thumbnails.invalidate_design_thumbnails(option)
+            texture = self.textures.load_texture(option.texture_file_id)
+            renderer = catalog_thumbnails.build_thumbnail_renderer(option, texture)
+            self.pending_thumbnails[option] = self.executor.submit(renderer)
+        return changed_fields
 
 
 def normalize_spaces(text: str) -> str:
@@ -92,44 +117,28 @@ def normalize_spaces(text: str) -> str:
 
 
 def import_options(
-    rows: Iterable[ImportRow], parse_errors: list[RowError], *, is_dry_run: bool
+    rows: list[ImportRow],
+    parse_errors: list[RowError],
+    report_progress: Callable[[int], None],
+    *,
+    is_dry_run: bool,
 ) -> Counter[Outcome]:
-    """Apply `rows`, or raise with their errors and the `parse_errors` of the file's other rows."""
-    errors = list(parse_errors)
-    outcomes: Counter[Outcome] = Counter()
-    with suppress(DryRunRollbackError), transaction():
+    """Apply `rows`, or raise with their errors and the `parse_errors` of the file's other rows.
+
+    `report_progress` receives the row count of each completed batch.
+    """
+    with suppress(DryRunRollbackError), transaction(), ThreadPoolExecutor(IMAGE_THREAD_COUNT) as executor:
         start_revision()
-        options = list_options()
-        options_by_code = {normalize_spaces(option.casefolded_code): option for option in options}
-        texture_importer = TextureImporter(options)
-        for row in rows:
-            try:
-                outcomes[_import_row(row, options_by_code.get(row.code.casefold()), texture_importer)] += 1
-            except InvalidFieldError as error:
-                field_errors = error.field_errors or {}
-                errors += [
-                    RowError(row.line_number, column, *messages) for column, messages in field_errors.items()
-                ]
-        if errors:
+        importer = OptionImporter(executor)
+        for start_index in range(0, len(rows), BATCH_ROW_COUNT):
+            batch = rows[start_index : start_index + BATCH_ROW_COUNT]
+            importer.import_batch(batch)
+            report_progress(len(batch))
+        if errors := parse_errors + importer.errors:
             raise InvalidRowsError(errors)
         if is_dry_run:
             raise DryRunRollbackError
-    return outcomes
-
-
-def _import_row(
-    row: ImportRow, existing_option: CatalogOption | None, texture_importer: TextureImporter
-) -> Outcome:
-    option = existing_option or _build_option(row)
-    if row.surface not in (None, option.surface):
-        raise InvalidFieldError("surface", f"{option.code} is a {option.surface}; a surface cannot change.")
-    values = _omit_space_changes(row.values, option)
-    if row.texture_path:
-        values = replace(values, texture_file_id=texture_importer.import_texture(row.texture_path, option))
-    changed_fields = save_option(option, values)
-    if existing_option is None:
-        return Outcome.ADDED
-    return Outcome.UPDATED if changed_fields else Outcome.UNCHANGED
+    return importer.outcomes
 
 
 def _omit_space_changes(values: OptionValues, option: CatalogOption) -> OptionValues:
@@ -148,13 +157,3 @@ def _build_option(row: ImportRow) -> CatalogOption:
     if row.surface is None:
         raise InvalidFieldError("surface", message)
     return build_default_option(NewOption(uuid4(), row.surface, row.values))
-
-
-def _read_texture(path: Path) -> EncodedImage:
-    if path.stat().st_size > MAX_FILE_BYTES:
-        raise InvalidFieldError("texture", f"{path.name} exceeds the limit of {MAX_FILE_BYTES} bytes.")
-    try:
-        with path.open("rb") as stream:
-            return run_in_image_pool(normalize_image, stream, MAX_TEXTURE_SIDE_PIXELS)
-    except ApiError as error:
-        raise InvalidFieldError("texture", f"{path.name}: {error.message.removeprefix('file: ')}") from error

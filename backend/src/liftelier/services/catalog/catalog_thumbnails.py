@@ -1,6 +1,7 @@
 """Renders the thumbnail of an option or door finish, and invalidates those of the designs that use it."""
 
-from collections.abc import Iterable
+from collections.abc import Callable, Iterable
+from functools import partial
 from uuid import UUID
 
 from PIL import Image
@@ -26,11 +27,22 @@ APPEARANCE_FIELDS = {*TEXTURE_FIELDS, "material", "layout"}
 
 
 def refresh_option_thumbnails(option: CatalogOption, texture: Image.Image) -> None:
+    invalidate_design_thumbnails(option)
+    thumbnail = run_in_image_pool(build_thumbnail_renderer(option, texture))
+    option.thumbnail_file_id = store_image(thumbnail, option.owner_id)
+
+
+def invalidate_design_thumbnails(option: CatalogOption) -> None:
+    # An option without a thumbnail is new, so no design uses it.
     if option.thumbnail_file_id:
         run_after_commit(_clear_project_thumbnails, SURFACES_BY_OPTION_FIELD, option.id)
         for template in db.session.scalars(select(ProjectTemplate)):
             template.is_thumbnail_stale |= option.id in template.option_ids
-    thumbnail = run_in_image_pool(
+
+
+def build_thumbnail_renderer(option: CatalogOption, texture: Image.Image) -> Callable[[], Image.Image]:
+    """Return a function that another thread can call, since it does not use the database session."""
+    return partial(
         render_option_thumbnail,
         surface=option.surface,
         layout=option.layout,
@@ -39,7 +51,6 @@ def refresh_option_thumbnails(option: CatalogOption, texture: Image.Image) -> No
         texture=texture,
         texture_width_mm=option.texture_width_mm,
     )
-    option.thumbnail_file_id = store_image(thumbnail, option.owner_id)
 
 
 def refresh_finish_thumbnails(finish: DoorFinish) -> None:

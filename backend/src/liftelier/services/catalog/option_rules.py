@@ -1,6 +1,8 @@
 """The defaults and rules of an option, whether staff, an import or a designer writes it."""
 
+from collections.abc import Callable
 from dataclasses import replace
+from functools import cache
 from uuid import UUID
 
 from PIL import Image
@@ -63,23 +65,37 @@ def build_default_option(new_option: NewOption, owner_id: UUID | None = None) ->
     )
 
 
-def save_option(option: CatalogOption, values: OptionValues) -> set[str]:
-    """Validate and apply `values`, whose texture the caller has authorized. Return the changed fields."""
-    validate_option_values(option, values)
+def save_option(option: CatalogOption, values: OptionValues) -> None:
+    """Apply `values`, whose texture the caller has authorized, and render the thumbnail if it changes."""
+    load_texture = cache(catalog_images.load_image)
+    if apply_option_values(option, values, load_texture) & APPEARANCE_FIELDS:
+        refresh_option_thumbnails(option, load_texture(option.texture_file_id))
+    db.session.add(option)
+
+
+def apply_option_values(
+    option: CatalogOption, values: OptionValues, load_texture: Callable[[UUID], Image.Image]
+) -> set[str]:
+    """Validate and assign `values`, and return the names of the changed fields."""
+    _validate_values(option, values)
     if values.category is not UNSET and values.category != option.category:
         values = replace(values, category=_match_category(option, values.category))
     changed_fields = assign_values(option, _resolve_texture(option, values))
-    if changed_fields & APPEARANCE_FIELDS:
-        texture = catalog_images.load_image(option.texture_file_id)
-        has_new_texture = "texture_file_id" in changed_fields and not option.is_plain_color
-        if has_new_texture and values.base_color is UNSET and option.surface is not Surface.DOOR:
-            option.base_color = run_in_image_pool(compute_mean_color, texture)
-        refresh_option_thumbnails(option, texture)
-    db.session.add(option)
+    has_new_texture = "texture_file_id" in changed_fields and not option.is_plain_color
+    if has_new_texture and values.base_color is UNSET and option.surface is not Surface.DOOR:
+        option.base_color = run_in_image_pool(compute_mean_color, load_texture(option.texture_file_id))
     return changed_fields
 
 
-def validate_option_values(option: CatalogOption, values: OptionValues) -> None:
+def find_option_by_code(code: str) -> CatalogOption | None:
+    return db.session.scalar(
+        select(CatalogOption).where(
+            CatalogOption.owner_id.is_(None), CatalogOption.casefolded_code == code.casefold()
+        )
+    )
+
+
+def _validate_values(option: CatalogOption, values: OptionValues) -> None:
     if values.code is not UNSET and option.owner_id is None:
         other = find_option_by_code(values.code)
         if other and other.id != option.id:
@@ -94,14 +110,6 @@ def validate_option_values(option: CatalogOption, values: OptionValues) -> None:
     if not option.base_color and values.base_color is UNSET and not isinstance(values.texture_file_id, UUID):
         raise InvalidFieldError("base_color", "Required for an option without a texture.")
     _validate_finishes(option, values)
-
-
-def find_option_by_code(code: str) -> CatalogOption | None:
-    return db.session.scalar(
-        select(CatalogOption).where(
-            CatalogOption.owner_id.is_(None), CatalogOption.casefolded_code == code.casefold()
-        )
-    )
 
 
 def _validate_finishes(option: CatalogOption, values: OptionValues) -> None:

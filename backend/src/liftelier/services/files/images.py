@@ -51,12 +51,18 @@ class EncodedImage:
 
 
 def normalize_image(stream: IO[bytes], max_side_pixels: int) -> EncodedImage:
+    image, was_flattened = decode_image(stream, max_side_pixels)
+    return replace(encode_jpeg(image), was_flattened=was_flattened)
+
+
+def decode_image(stream: IO[bytes], max_side_pixels: int) -> tuple[Image.Image, bool]:
+    """Return the upright sRGB image, and whether it had transparent pixels that are now white."""
     if not stream.read(len(PNG_SIGNATURE)).startswith((JPEG_SIGNATURE, PNG_SIGNATURE)):
         message = "The content of file is neither JPEG nor PNG."
         raise ApiError(HTTPStatus.UNSUPPORTED_MEDIA_TYPE, ErrorCode.IMAGE_TYPE_UNSUPPORTED, message)
     stream.seek(0)
     try:
-        return _transcode_image(stream, max_side_pixels)
+        return _decode_pixels(stream, max_side_pixels)
     except DECODING_ERRORS as error:
         raise InvalidFieldError(
             "file", "The image is truncated or corrupt.", ErrorCode.IMAGE_CORRUPT
@@ -70,7 +76,7 @@ def encode_jpeg(image: Image.Image) -> EncodedImage:
     return EncodedImage(buffer.getvalue(), image.width, image.height)
 
 
-def _transcode_image(stream: IO[bytes], max_side_pixels: int) -> EncodedImage:
+def _decode_pixels(stream: IO[bytes], max_side_pixels: int) -> tuple[Image.Image, bool]:
     # The JPEG plugin also opens multi-picture (MPO) files, at their first picture.
     image: Image.Image = Image.open(stream, formats=["JPEG", "PNG"])
     _check_dimensions(image)
@@ -92,7 +98,7 @@ def _transcode_image(stream: IO[bytes], max_side_pixels: int) -> EncodedImage:
     image = _convert_to_srgb(image, icc_profile)
     if transposition is not None:
         image = image.transpose(transposition)
-    return replace(encode_jpeg(image), was_flattened=has_transparency)
+    return image, has_transparency
 
 
 def _check_dimensions(image: Image.Image) -> None:
