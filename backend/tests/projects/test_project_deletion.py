@@ -1,5 +1,7 @@
 import pytest
 
+from liftelier.services.projects import project_lifecycle
+from tests.support.factories import ProjectFactory
 from tests.support.projects import create_project, edit_project, format_timestamp, list_projects
 from tests.support.responses import get_error
 
@@ -86,3 +88,28 @@ def test_other_user_cannot_restore_a_deleted_project(client, other_client, proje
     delete_project(client, project.id, second=10)
 
     assert create_project(other_client, id=project.id, updatedAt=format_timestamp(11)).status_code == 404
+
+
+def list_deletion_times(client):
+    return [deletion["deletedAt"] for deletion in client.get("/projects").json["deletions"]]
+
+
+def test_account_keeps_only_its_newest_tombstones(client, other_client, user, monkeypatch):
+    monkeypatch.setattr(project_lifecycle, "MAX_TOMBSTONE_COUNT", 2)
+    delete_project(other_client, ProjectFactory(owner=other_client.user).id, second=1)
+
+    for second in (20, 10, 30):
+        delete_project(client, ProjectFactory(owner=user).id, second=second)
+
+    assert list_deletion_times(client) == [format_timestamp(30), format_timestamp(20)]
+    assert list_deletion_times(other_client) == [format_timestamp(1)]
+
+
+def test_deletion_at_the_tombstone_limit_changes_the_list_version(client, user, project, monkeypatch):
+    monkeypatch.setattr(project_lifecycle, "MAX_TOMBSTONE_COUNT", 1)
+    delete_project(client, project.id, second=10)
+    version = client.get("/projects").json["version"]
+
+    delete_project(client, ProjectFactory(owner=user).id, second=10)
+
+    assert client.get("/projects").json["version"] != version

@@ -2,7 +2,7 @@ from datetime import UTC, datetime, timedelta
 from http import HTTPStatus
 from uuid import UUID, uuid4
 
-from sqlalchemy import ColumnElement, Select, bindparam, func, select
+from sqlalchemy import ColumnElement, Select, bindparam, delete, func, select
 
 from liftelier.clock import get_current_time
 from liftelier.errors import ApiError, ErrorCode, NotFoundError
@@ -19,6 +19,8 @@ from liftelier.services.projects.project_options import resolve_options
 from liftelier.services.tickets import ticket_threads
 
 MAX_PROJECT_COUNT = 1000
+# Per account. A phone that misses this many deletions creates the projects of any older ones again.
+MAX_TOMBSTONE_COUNT = 10_000
 # Responses truncate times, and a delete may carry the project's own `updatedAt`.
 API_TIME_RESOLUTION = timedelta(milliseconds=1)
 # Built once, since every edit runs it.
@@ -88,6 +90,7 @@ def delete_project(identity: Identity, project_id: UUID, deletion: ProjectDeleti
         raise ApiError(HTTPStatus.CONFLICT, ErrorCode.CONFLICT, message)
     ticket_threads.emit_changes_after_commit(Ticket.project_id == project.id)
     project_files.delete_project_with_files(project)
+    _delete_excess_tombstones(project.owner_id)
     deleted_at = min(updated_at, get_current_time()) if updated_at else None
     db.session.add(DeletedProject(id=project.id, owner_id=project.owner_id, deleted_at=deleted_at))
 
@@ -106,6 +109,17 @@ def build_lock_query(condition: ColumnElement[bool]) -> Select[UUID]:
 
 def _is_superseded(tombstone: DeletedProject, edit_time: datetime | None) -> bool:
     return tombstone.deleted_at is not None and edit_time is not None and edit_time > tombstone.deleted_at
+
+
+def _delete_excess_tombstones(owner_id: UUID) -> None:
+    excess_ids = (
+        select(DeletedProject.id)
+        .where(DeletedProject.owner_id == owner_id)
+        .order_by(DeletedProject.deleted_at.desc().nulls_last())
+        # Leaves room for a new tombstone.
+        .offset(MAX_TOMBSTONE_COUNT - 1)
+    )
+    db.session.execute(delete(DeletedProject).where(DeletedProject.id.in_(excess_ids)))
 
 
 def _check_project_limit(identity: Identity) -> None:

@@ -1,6 +1,6 @@
 from dataclasses import dataclass
 
-from sqlalchemy import Text, cast, func, select
+from sqlalchemy import Text, bindparam, cast, select
 
 from liftelier.models.base import db
 from liftelier.models.projects import DeletedProject, Project
@@ -9,6 +9,17 @@ from liftelier.services.hashing import compute_hash
 
 # A phone that misses an older deletion sends the project again, and its tombstone refuses it.
 MAX_DELETION_COUNT = 1000
+# Built once, since every return to the foreground runs them. Text needs no conversion to Python values.
+PROJECT_TEXT_STATEMENT = (
+    select(*(cast(column, Text) for column in Project.__table__.columns))
+    .where(Project.owner_id == bindparam("owner_id"))
+    .order_by(Project.id)
+)
+TOMBSTONE_ID_STATEMENT = (
+    select(cast(DeletedProject.id, Text))
+    .where(DeletedProject.owner_id == bindparam("owner_id"))
+    .order_by(DeletedProject.id)
+)
 
 
 @dataclass(frozen=True)
@@ -40,13 +51,8 @@ def list_projects(identity: Identity, since: str | None) -> ProjectList | None:
 
 def _compute_version(identity: Identity) -> str:
     """Hash the rows' content. A counter would repeat its values after a backup is restored."""
-    # Text needs no conversion to Python values.
-    columns = [cast(column, Text) for column in Project.__table__.columns]
-    rows = db.session.execute(
-        select(*columns).where(Project.owner_id == identity.user_id).order_by(Project.id)
-    )
-    # Without it, creating and then deleting a project would restore the earlier version.
-    deletion_count = db.session.scalar(
-        select(func.count()).where(DeletedProject.owner_id == identity.user_id)
-    )
-    return compute_hash(repr([deletion_count, *map(tuple, rows)]))
+    parameters = {"owner_id": identity.user_id}
+    rows = db.session.execute(PROJECT_TEXT_STATEMENT, parameters)
+    # Without them, creating and then deleting a project would restore the earlier version.
+    tombstone_ids = db.session.scalars(TOMBSTONE_ID_STATEMENT, parameters)
+    return compute_hash(repr([*tombstone_ids, *map(tuple, rows)]))
