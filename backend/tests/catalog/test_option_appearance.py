@@ -88,6 +88,20 @@ def test_new_finish_color_clears_the_thumbnail_of_a_project(
     assert list_projects(client)[0]["thumbnailFileId"] is None
 
 
+@pytest.mark.parametrize("is_option_used", [True, False])
+def test_thumbnail_uploaded_before_a_new_texture_is_ignored_if_it_shows_the_option(
+    client, user, create_option, update_option, upload_texture, is_option_used
+):
+    option = create_option().json
+    project = ProjectFactory(owner=user, wall_option_id=option["id"] if is_option_used else None)
+    thumbnail_id = client.create_file("projectThumbnail", project_id=project.id)
+    update_option(option, textureFileId=upload_texture("red"))
+
+    response = edit_project(client, project.id, thumbnailFileId=thumbnail_id)
+
+    assert response.json["thumbnailFileId"] == (None if is_option_used else thumbnail_id)
+
+
 def test_unrelated_edits_keep_the_thumbnail_of_a_project(client, user, create_option, update_option):
     option, unused_option = create_option(code="A").json, create_option(code="B").json
     project = ProjectFactory(

@@ -19,6 +19,7 @@ from liftelier.models.catalog import (
 from liftelier.models.projects import Project
 from liftelier.services.catalog.catalog_images import load_image, store_image
 from liftelier.services.database import run_after_commit, transaction
+from liftelier.services.projects.project_files import delete_unused_thumbnails
 from liftelier.services.projects.project_lifecycle import build_lock_query
 from liftelier.services.thumbnails import render_finish_thumbnail, render_option_thumbnail
 
@@ -74,5 +75,8 @@ def _clear_project_thumbnails(fields: Iterable[str], value: UUID | str) -> None:
     It is a separate transaction, because an import's would block edits of these projects until it ends.
     """
     has_value = or_(*(getattr(Project, field) == value for field in fields))
-    project_ids = build_lock_query(has_value & Project.thumbnail_file_id.is_not(None))
-    db.session.execute(update(Project).where(Project.id.in_(project_ids)).values(thumbnail_file_id=None))
+    db.session.execute(build_lock_query(has_value))
+    # An upload whose edit has not arrived yet shows the previous appearance too.
+    delete_unused_thumbnails(has_value)
+    has_thumbnail = Project.thumbnail_file_id.is_not(None)
+    db.session.execute(update(Project).where(has_value, has_thumbnail).values(thumbnail_file_id=None))

@@ -11,6 +11,7 @@ from liftelier.config import BYTES_PER_MEGABYTE
 from liftelier.errors import ApiError, ErrorCode, InvalidFieldError
 from liftelier.models.base import db
 from liftelier.models.files import FilePurpose, StoredFile
+from liftelier.models.projects import Project
 from liftelier.services.accounts.identity import Identity, lock_user
 from liftelier.services.database import transaction
 from liftelier.services.files import file_storage
@@ -51,7 +52,7 @@ def upload_file(identity: Identity, new_file: NewFile) -> tuple[StoredFile, bool
         if new_file.project_id:
             project = project_lifecycle.lock_project(identity, new_file.project_id)
             if new_file.purpose is FilePurpose.PROJECT_THUMBNAIL:
-                project_files.delete_unused_thumbnails(project)
+                project_files.delete_unused_thumbnails(Project.id == project.id)
         stored_file = file_storage.store_image(
             image,
             new_file.purpose,

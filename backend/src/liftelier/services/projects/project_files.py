@@ -2,6 +2,8 @@
 
 from uuid import UUID
 
+from sqlalchemy import ColumnElement, select
+
 from liftelier.errors import InvalidFieldError
 from liftelier.models.base import db
 from liftelier.models.files import FilePurpose, StoredFile
@@ -19,7 +21,7 @@ def resolve_files(project: Project, changes: FieldValues) -> FieldValues:
     if thumbnail_id := get_id(changes, "thumbnail_file_id"):
         thumbnail = db.session.get(StoredFile, thumbnail_id)
         if thumbnail is None:
-            # Another phone's upload has replaced it. The rest of the edit is still valid.
+            # A newer upload or a catalog change has deleted it. The rest of the edit is still valid.
             del resolved_changes["thumbnail_file_id"]
         elif thumbnail.project_id != project.id or thumbnail.purpose is not FilePurpose.PROJECT_THUMBNAIL:
             raise InvalidFieldError(
@@ -28,9 +30,10 @@ def resolve_files(project: Project, changes: FieldValues) -> FieldValues:
     return resolved_changes
 
 
-def delete_unused_thumbnails(project: Project) -> None:
+def delete_unused_thumbnails(project_condition: ColumnElement[bool]) -> None:
+    is_project_upload = StoredFile.project_id.in_(select(Project.id).where(project_condition))
     file_storage.delete_unlinked_files(
-        (StoredFile.project_id == project.id) & (StoredFile.purpose == FilePurpose.PROJECT_THUMBNAIL)
+        is_project_upload & (StoredFile.purpose == FilePurpose.PROJECT_THUMBNAIL)
     )
 
 
