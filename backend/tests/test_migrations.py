@@ -5,7 +5,7 @@ from sqlalchemy import inspect, select
 from dev.server.postgres import connect_to_temporary_database
 from liftelier.models.base import Base
 from liftelier.models.counters import Counter, CounterName
-from liftelier.services.database import build_alembic_config
+from liftelier.services.schema_migration import build_alembic_config
 from tests.support.projects import list_projects
 
 

@@ -3,7 +3,7 @@
 import alembic.command
 
 from dev.server.postgres import connect_to_temporary_database
-from liftelier.services.database import build_alembic_config
+from liftelier.services.schema_migration import build_alembic_config
 
 
 def check_migrations() -> None:

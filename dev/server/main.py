@@ -13,7 +13,7 @@ from gevent.pywsgi import WSGIHandler, WSGIServer
 
 from dev.server import in_memory, postgres
 from dev.server.application import TEST_LOGINS, build_dev_config, create_dev_app, seed_database
-from liftelier.services.database import apply_migrations
+from liftelier.services.schema_migration import apply_migrations
 
 DEFAULT_MEDIA_DIRECTORY = Path(__file__).parents[1] / "media"
 

@@ -11,7 +11,6 @@ from sqlalchemy.exc import OperationalError, ProgrammingError
 from liftelier.errors import ApiError
 from liftelier.schemas.catalog_csv.reading import read_catalog_file
 from liftelier.schemas.catalog_csv.writing import write_catalog_file
-from liftelier.services import database
 from liftelier.services.accounts import users
 from liftelier.services.catalog import catalog_export, catalog_import, catalog_listing, catalog_loading
 from liftelier.services.catalog.catalog_import import CatalogFileError
@@ -49,7 +48,10 @@ def register_commands(app: Flask) -> None:
 @database_commands.command("upgrade")
 def upgrade_database() -> None:
     """Apply pending migrations."""
-    database.apply_migrations()
+    # A module-level import would load Alembic in every worker.
+    from liftelier.services.schema_migration import apply_migrations
+
+    apply_migrations()
     click.echo("The database schema is up to date.")
 
 

@@ -10,7 +10,7 @@ from sqlalchemy.orm import Session
 from dev.server.postgres import connect_to_temporary_database
 from liftelier.models.catalog import CatalogOption, DoorFinish, ProjectTemplate
 from liftelier.services.catalog.starter_entries import STARTER_ID_NAMESPACE
-from liftelier.services.database import build_alembic_config
+from liftelier.services.schema_migration import build_alembic_config
 
 OPTION_ID = uuid5(STARTER_ID_NAMESPACE, "WL-14")
 INSERT_STATEMENTS = [

@@ -9,7 +9,7 @@ from sqlalchemy import text
 from dev.server.postgres import connect_to_temporary_database
 from liftelier.models.accounts import User
 from liftelier.models.base import db
-from liftelier.services.database import build_alembic_config
+from liftelier.services.schema_migration import build_alembic_config
 from tests.support.projects import edit_project
 from tests.support.revision_0002 import INSERT_PROJECT, INSERT_USER
 

@@ -8,7 +8,7 @@ from sqlalchemy.orm import Session
 
 from dev.server.postgres import connect_to_temporary_database
 from liftelier.models.tickets import TicketMessage
-from liftelier.services.database import build_alembic_config
+from liftelier.services.schema_migration import build_alembic_config
 from tests.support.revision_0002 import INSERT_PROJECT, INSERT_USER
 
 INSERT_TICKET = """

@@ -5,9 +5,7 @@ from dataclasses import dataclass, field
 from functools import partial
 from typing import ParamSpec
 
-import alembic.command
-import alembic.config
-from sqlalchemy import Connection, select, update
+from sqlalchemy import select, update
 
 from liftelier.models.base import db
 from liftelier.models.counters import Counter, CounterName
@@ -77,14 +75,3 @@ def check_connection() -> None:
 def release_connection() -> None:
     """Return the session's connection to the pool before slow work. Call it outside `transaction`."""
     db.session.close()
-
-
-def apply_migrations() -> None:
-    with db.engine.begin() as connection:
-        alembic.command.upgrade(build_alembic_config(connection), "head")
-
-
-def build_alembic_config(connection: Connection) -> alembic.config.Config:
-    alembic_config = alembic.config.Config(attributes={"connection": connection})
-    alembic_config.set_main_option("script_location", "liftelier:migrations")
-    return alembic_config
