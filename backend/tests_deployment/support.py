@@ -1,8 +1,16 @@
 from contextlib import contextmanager
 from datetime import UTC, datetime
 
-from dev.deployment.processes import wait_until
+from dev.deployment.processes import LOOPBACK_HOST, wait_until
 from tests.support.images import create_image, encode_image
+
+SOCKET_HANDSHAKE = [
+    "GET /socket.io/?EIO=4&transport=websocket HTTP/1.1",
+    "Connection: Upgrade",
+    "Upgrade: websocket",
+    "Sec-WebSocket-Version: 13",
+    "Sec-WebSocket-Key: AAAAAAAAAAAAAAAAAAAAAA==",
+]
 
 
 def request_code(client, phone):
@@ -54,6 +62,10 @@ def wait_for_mail(deployment, ticket):
 
 def wait_for_ticket_ids(socket):
     return wait_until(lambda: socket.ticket_ids, "a ticketChanged event")
+
+
+def encode_request_head(lines):
+    return "\r\n".join([*lines, f"Host: {LOOPBACK_HOST}", "", ""]).encode()
 
 
 def get_error(response):
