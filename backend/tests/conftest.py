@@ -1,12 +1,14 @@
+import gc
 import os
 from dataclasses import replace
 
+import alembic.command
 import pytest
 import time_machine
 from flask_mail import email_dispatched
-from sqlalchemy import delete
+from sqlalchemy import text
 
-from dev.server.postgres import create_temporary_database
+from dev.server.postgres import connect_to_temporary_database, create_temporary_database
 from liftelier.app import create_app
 from liftelier.config import Config
 from liftelier.models.accounts import FailedVerification, SignInCode, SmsRequest, User
@@ -14,6 +16,7 @@ from liftelier.models.base import db
 from liftelier.models.catalog import CatalogOption, DoorFinish, ProjectTemplate
 from liftelier.models.files import StoredFile
 from liftelier.services.catalog import catalog_loading, catalog_thumbnails
+from liftelier.services.schema_migration import build_alembic_config
 from tests.support.clients import ApiClient, RecordingSmsSender
 from tests.support.factories import ProjectFactory, UserFactory, factory_session
 from tests.support.images import create_image
@@ -30,6 +33,10 @@ ROOT_MODELS = [
     SmsRequest,
     FailedVerification,
 ]
+DELETE_ALL_ROWS = text(";".join(f"DELETE FROM {model.__tablename__}" for model in ROOT_MODELS))
+
+# With the default threshold, garbage collection takes 6% of the suite's CPU time.
+gc.set_threshold(50_000)
 
 
 @pytest.fixture(scope="session")
@@ -44,8 +51,8 @@ def shared_app(tmp_path_factory):
             mail_settings={"MAIL_DEFAULT_SENDER": "server@example.com", "MAIL_SUPPRESS_SEND": True},
             celery_settings={"task_always_eager": True, "broker_url": "memory://"},
             async_mode="threading",
-            # Test data need not survive a power loss.
-            engine_options={"connect_args": {"options": "-c synchronous_commit=off"}},
+            # Test data need not survive a power loss, and tests_deployment covers dropped connections.
+            engine_options={"connect_args": {"options": "-c synchronous_commit=off"}, "pool_pre_ping": False},
         )
         app = create_app(config, RecordingSmsSender())
         app.test_client_class = ApiClient
@@ -56,6 +63,21 @@ def shared_app(tmp_path_factory):
         factory_session.configure(bind=engine)
         yield app
         engine.dispose()
+
+
+@pytest.fixture(scope="session")
+def shared_revision_0002_connection():
+    with connect_to_temporary_database() as connection:
+        alembic.command.upgrade(build_alembic_config(connection), "0002")
+        yield connection
+
+
+@pytest.fixture
+def revision_0002_connection(shared_revision_0002_connection):
+    """An empty database with the first release's schema. A test's rows and migrations are rolled back."""
+    savepoint = shared_revision_0002_connection.begin_nested()
+    yield shared_revision_0002_connection
+    savepoint.rollback()
 
 
 @pytest.fixture
@@ -86,8 +108,7 @@ def app(shared_app, override_config, media_directory, sms_sender, monkeypatch):
     monkeypatch.setitem(shared_app.extensions, "sms_sender", sms_sender)
     yield shared_app
     factory_session.close()
-    for model in ROOT_MODELS:
-        factory_session.execute(delete(model))
+    factory_session.execute(DELETE_ALL_ROWS)
     factory_session.commit()
 
 

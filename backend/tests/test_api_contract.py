@@ -1,7 +1,9 @@
 """No input causes a 5xx, and every response matches openapi.json."""
 
 import json
+import re
 from collections import defaultdict
+from functools import cache
 from uuid import uuid4
 
 import pytest
@@ -17,10 +19,9 @@ from schemathesis.specs.openapi.checks import (
 from dev.server.write_openapi import OPENAPI_PATH
 from tests.support.factories import (
     DoorFinishFactory,
-    MessageFactory,
     OptionFactory,
+    ProjectFactory,
     TemplateFactory,
-    TicketFactory,
     UserFactory,
 )
 from tests.support.projects import create_project, format_timestamp
@@ -61,62 +62,77 @@ def user(app):
 
 
 @pytest.fixture
-def path_parameters(client, user, project):
-    """The ids of existing resources. With generated ids, every request would end in a 404."""
-    texture_id = client.create_file("catalogTexture")
-    return {
-        "user_id": str(user.id),
-        "project_id": str(project.id),
-        "ticket_id": str(MessageFactory(ticket=TicketFactory(owner=user, project=project)).ticket_id),
-        "option_id": str(OptionFactory(texture_file_id=texture_id).id),
-        "material_id": str(OptionFactory(texture_file_id=texture_id, owner_id=user.id).id),
-        "finish_id": str(DoorFinishFactory().id),
-        "template_id": str(TemplateFactory().id),
-        "file_id": texture_id,
-        "revision_id": create_revision(client, project.id)["id"],
+def get_id(client, user):
+    """Creates the resource that a path parameter names. With generated ids, every request would be a 404."""
+    factories = {
+        "user_id": lambda: user.id,
+        "project_id": lambda: ProjectFactory(owner=user).id,
+        "ticket_id": lambda: client.create_ticket(projectId=get_or_create_id("project_id")).json["id"],
+        "option_id": lambda: OptionFactory().id,
+        "material_id": lambda: OptionFactory(owner_id=user.id).id,
+        "finish_id": lambda: DoorFinishFactory().id,
+        "template_id": lambda: TemplateFactory().id,
+        "file_id": lambda: client.create_file("catalogTexture"),
+        "revision_id": lambda: create_revision(client, get_or_create_id("project_id"))["id"],
     }
+
+    @cache
+    def get_or_create_id(name):
+        return str(factories[name]())
+
+    return get_or_create_id
 
 
 @pytest.fixture
-def valid_bodies(client, user, sms_sender, path_parameters):
-    client.request_code(user.phone)
+def path_parameters(get_id):
+    """The id of one resource of each kind, so that no list in a response is empty."""
+    return {name: get_id(name) for path in schema.raw_schema["paths"] for name in list_parameter_names(path)}
+
+
+@pytest.fixture
+def valid_body(operation, client, user, sms_sender, get_id):
+    def request_code():
+        client.request_code(user.phone)
+        return sms_sender.get_last_code()
+
     finish = {"name": "Smoked oak", "baseColor": "#6B4F3A", "material": "wood", "textureWidthMm": 600}
     option = {"surface": "wall", "category": "Wood", "code": "WL-90", "layout": "threePanels"}
-    return {
-        "POST /auth/request-code": {"phone": "+447400123456"},
-        "POST /auth/verify": {"phone": user.phone, "code": sms_sender.get_last_code()},
-        "POST /auth/refresh": {"refreshToken": client.tokens.refresh_token},
-        "PATCH /me": {"displayName": "Asha"},
-        "POST /projects": {"name": "Lobby A"},
-        "PATCH /projects/{project_id}": {"updatedAt": format_timestamp(1)},
-        "POST /projects/{project_id}/revisions": build_revision(),
-        "POST /quote-requests": {"revisionId": path_parameters["revision_id"], "body": "Please quote."},
-        "POST /tickets/{ticket_id}/read": {
-            "messageId": client.post_message(path_parameters["ticket_id"]).json["id"]
+    builders = {
+        "POST /auth/request-code": lambda: {"phone": "+447400123456"},
+        "POST /auth/verify": lambda: {"phone": user.phone, "code": request_code()},
+        "POST /auth/refresh": lambda: {"refreshToken": client.tokens.refresh_token},
+        "PATCH /me": lambda: {"displayName": "Asha"},
+        "POST /projects": lambda: {"name": "Lobby A"},
+        "PATCH /projects/{project_id}": lambda: {"updatedAt": format_timestamp(1)},
+        "POST /projects/{project_id}/revisions": build_revision,
+        "POST /quote-requests": lambda: {"revisionId": get_id("revision_id"), "body": "Please quote."},
+        "POST /tickets/{ticket_id}/read": lambda: {
+            "messageId": client.post_message(get_id("ticket_id")).json["id"]
         },
-        "POST /tickets": {"type": "Support", "subject": "Export fails", "description": "The PDF is blank."},
-        "POST /tickets/{ticket_id}/messages": {"body": "It happened again."},
-        "PATCH /tickets/{ticket_id}/status": {"status": "Resolved"},
-        "POST /staff/catalog": finish | option | {"textureFileId": path_parameters["file_id"]},
-        "PATCH /staff/catalog/{option_id}": {},
-        "PUT /staff/catalog/{option_id}/position": {"beforeOptionId": None},
-        "POST /staff/door-finishes": finish,
-        "PATCH /staff/door-finishes/{finish_id}": {},
-        "POST /staff/templates": {
+        "POST /tickets": lambda: {"type": "Support", "subject": "Export", "description": "The PDF is blank."},
+        "POST /tickets/{ticket_id}/messages": lambda: {"body": "It happened again."},
+        "PATCH /tickets/{ticket_id}/status": lambda: {"status": "Resolved"},
+        "POST /staff/catalog": lambda: finish | option | {"textureFileId": get_id("file_id")},
+        "PATCH /staff/catalog/{option_id}": dict,
+        "PUT /staff/catalog/{option_id}/position": lambda: {"beforeOptionId": None},
+        "POST /staff/door-finishes": lambda: finish,
+        "PATCH /staff/door-finishes/{finish_id}": dict,
+        "POST /staff/templates": lambda: {
             "name": "Hotel",
             "projectId": create_project(client, **TemplateFactory().design).json["id"],
-            "thumbnailFileId": path_parameters["file_id"],
+            "thumbnailFileId": get_id("file_id"),
         },
-        "PATCH /staff/templates/{template_id}": {},
-        "POST /materials": finish | {"surface": "wall"},
-        "PATCH /materials/{material_id}": {},
-        "POST /textures": {
+        "PATCH /staff/templates/{template_id}": dict,
+        "POST /materials": lambda: finish | {"surface": "wall"},
+        "PATCH /materials/{material_id}": dict,
+        "POST /textures": lambda: {
             "photoFileId": client.create_file("materialPhoto"),
             "corners": [[0, 0], [0.2, 0], [0.2, 0.2], [0, 0.2]],
             "sampleWidthMm": 300,
             "repeatMode": "tile",
         },
     }
+    return builders[operation.label]()
 
 
 @pytest.fixture(params=JSON_OPERATIONS)
@@ -125,19 +141,24 @@ def operation(request):
 
 
 @pytest.fixture
-def send_body(client, operation, path_parameters, valid_bodies):
+def send_body(client, operation, get_id, valid_body):
     """Sends the operation's valid body, with the JSON text `value` in `field` if they are given."""
+    path = operation.path.format(**{name: get_id(name) for name in list_parameter_names(operation.path)})
 
     def send_request(field=None, value=""):
-        body = valid_bodies[operation.label] | ({field: "VALUE"} if field else {})
+        body = valid_body | ({field: "VALUE"} if field else {})
         return client.open(
-            operation.path.format(**path_parameters),
+            path,
             method=operation.method,
             data=json.dumps(body).replace('"VALUE"', value),
             content_type="application/json",
         )
 
     return send_request
+
+
+def list_parameter_names(path):
+    return re.findall(r"{(\w+)}", path)
 
 
 def list_body_fields(operation):

@@ -2,7 +2,6 @@ import alembic.command
 import pytest
 from sqlalchemy import inspect, select
 
-from dev.server.postgres import connect_to_temporary_database
 from liftelier.models.base import Base
 from liftelier.models.counters import Counter, CounterName
 from liftelier.services.schema_migration import build_alembic_config
@@ -10,10 +9,9 @@ from tests.support.projects import list_projects
 
 
 @pytest.fixture
-def connection():
-    with connect_to_temporary_database() as connection:
-        alembic.command.upgrade(build_alembic_config(connection), "head")
-        yield connection
+def connection(revision_0002_connection):
+    alembic.command.upgrade(build_alembic_config(revision_0002_connection), "head")
+    return revision_0002_connection
 
 
 def test_migrations_create_every_table(connection):

@@ -6,7 +6,6 @@ import alembic.command
 import pytest
 from sqlalchemy import text
 
-from dev.server.postgres import connect_to_temporary_database
 from liftelier.models.accounts import User
 from liftelier.models.base import db
 from liftelier.services.schema_migration import build_alembic_config
@@ -22,11 +21,10 @@ INSERT_PRINT = """
 
 
 @pytest.fixture
-def connection(app):
-    with app.app_context(), connect_to_temporary_database() as connection:
-        alembic.command.upgrade(build_alembic_config(connection), "0002")
-        connection.execute(text(INSERT_USER), {"owner_id": OWNER_ID})
-        yield connection
+def connection(app, revision_0002_connection):
+    revision_0002_connection.execute(text(INSERT_USER), {"owner_id": OWNER_ID})
+    with app.app_context():
+        yield revision_0002_connection
 
 
 @pytest.fixture

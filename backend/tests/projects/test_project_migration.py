@@ -7,7 +7,6 @@ import alembic.command
 import pytest
 from sqlalchemy import text
 
-from dev.server.postgres import connect_to_temporary_database
 from liftelier.models.accounts import User
 from liftelier.models.base import db
 from liftelier.services.schema_migration import build_alembic_config
@@ -33,9 +32,9 @@ MERGE_STATE = {
 
 
 @pytest.fixture
-def client(app, monkeypatch):
-    with app.app_context(), connect_to_temporary_database() as connection:
-        alembic.command.upgrade(build_alembic_config(connection), "0002")
+def client(app, revision_0002_connection, monkeypatch):
+    connection = revision_0002_connection
+    with app.app_context():
         ids = {"owner_id": OWNER_ID, "project_id": PROJECT_ID, "selected_id": None}
         connection.execute(text(INSERT_USER), ids)
         connection.execute(text(INSERT_PROJECT), ids)

@@ -1,31 +1,33 @@
 """Runs the table of cases that the app's tests also run."""
 
 import json
+from functools import cache
 from pathlib import Path
 
 import pytest
 
 from liftelier.models.catalog import Surface
-from tests.support.factories import DoorOptionFactory, OptionFactory
+from tests.support.factories import OptionFactory
 from tests.support.projects import edit_project
 
 CASES = json.loads((Path(__file__).parents[1] / "project_rule_cases.json").read_bytes())
+# The cases name resources as "<kind>-<number>". Any other kind is a surface.
+PURPOSES_BY_KIND = {"thumbnail": "projectThumbnail", "upload": "ceilingPrint"}
+FINISHES_BY_DOOR = {"door-1": ["Hairline steel", "Brass"], "door-2": ["Brass", "Hairline steel"]}
 
 
 @pytest.fixture
 def resolve_ids(client, project):
-    ids = {
-        "door-1": DoorOptionFactory(finishes=["Hairline steel", "Brass"]).id,
-        "door-2": DoorOptionFactory(finishes=["Brass", "Hairline steel"]).id,
-        "thumbnail-1": client.create_file("projectThumbnail", project_id=project.id),
-    }
-    for index in (1, 2):
-        ids[f"upload-{index}"] = client.create_file("ceilingPrint", project_id=project.id)
-        for surface in (Surface.WALL, Surface.CEILING, Surface.FLOOR):
-            ids[f"{surface}-{index}"] = OptionFactory(surface=surface).id
+    @cache
+    def create_resource(name):
+        kind = name.partition("-")[0]
+        if kind in PURPOSES_BY_KIND:
+            return client.create_file(PURPOSES_BY_KIND[kind], project_id=project.id)
+        return str(OptionFactory(surface=Surface(kind), finishes=FINISHES_BY_DOOR.get(name, [])).id)
 
     return lambda values: {
-        field: str(ids[value]) if value and field.endswith("Id") else value for field, value in values.items()
+        field: create_resource(value) if value and field.endswith("Id") else value
+        for field, value in values.items()
     }
 
 

@@ -6,7 +6,6 @@ import alembic.command
 from sqlalchemy import select, text
 from sqlalchemy.orm import Session
 
-from dev.server.postgres import connect_to_temporary_database
 from liftelier.models.tickets import TicketMessage
 from liftelier.services.schema_migration import build_alembic_config
 from tests.support.revision_0002 import INSERT_PROJECT, INSERT_USER
@@ -22,22 +21,21 @@ INSERT_MESSAGE = """
 """
 
 
-def test_stored_thread_is_read_and_has_no_revision():
+def test_stored_thread_is_read_and_has_no_revision(revision_0002_connection):
+    connection = revision_0002_connection
     ids = {name: uuid4() for name in ("owner_id", "project_id", "ticket_id", "message_id")}
-    with connect_to_temporary_database() as connection:
-        alembic.command.upgrade(build_alembic_config(connection), "0002")
-        for statement in (INSERT_USER, INSERT_PROJECT, INSERT_TICKET, INSERT_MESSAGE):
-            connection.execute(text(statement), ids | {"selected_id": None})
+    for statement in (INSERT_USER, INSERT_PROJECT, INSERT_TICKET, INSERT_MESSAGE):
+        connection.execute(text(statement), ids | {"selected_id": None})
 
-        alembic.command.upgrade(build_alembic_config(connection), "head")
+    alembic.command.upgrade(build_alembic_config(connection), "head")
 
-        with Session(connection) as session:
-            message = session.scalars(select(TicketMessage)).one()
-            ticket = message.ticket
-            assert (message.body, message.revision, message.revision_changes) == (
-                "The PDF is blank.",
-                None,
-                [],
-            )
-            assert (ticket.is_unread_by_owner, ticket.is_unread_by_staff) == (False, False)
-            assert (ticket.project.revision_count, ticket.owner.company_name) == (0, "")
+    with Session(connection) as session:
+        message = session.scalars(select(TicketMessage)).one()
+        ticket = message.ticket
+        assert (message.body, message.revision, message.revision_changes) == (
+            "The PDF is blank.",
+            None,
+            [],
+        )
+        assert (ticket.is_unread_by_owner, ticket.is_unread_by_staff) == (False, False)
+        assert (ticket.project.revision_count, ticket.owner.company_name) == (0, "")
