@@ -3,6 +3,7 @@
 import itertools
 import os
 import subprocess
+import sys
 import venv
 from contextlib import ExitStack, closing
 from pathlib import Path
@@ -20,7 +21,7 @@ BACKEND_DIRECTORY = Path(__file__).parents[1]
 def scripts_directory(tmp_path_factory):
     """The `bin` of an environment that holds only the wheel and its locked runtime dependencies."""
     directory = tmp_path_factory.mktemp("installation")
-    venv.create(directory, with_pip=True, symlinks=True)
+    venv.create(directory, symlinks=True)
     poetry = ["poetry", "--project", BACKEND_DIRECTORY, "--no-interaction"]
     subprocess.run(
         [*poetry, "install", "--only=main", "--no-root"],
@@ -28,7 +29,8 @@ def scripts_directory(tmp_path_factory):
         check=True,
     )
     subprocess.run([*poetry, "build", "--format=wheel", "--output", directory], check=True)
-    subprocess.run([directory / "bin/pip", "install", "--no-index", *directory.glob("*.whl")], check=True)
+    pip = [sys.executable, "-m", "pip", "--python", directory]
+    subprocess.run([*pip, "install", "--no-index", *directory.glob("*.whl")], check=True)
     return directory / "bin"
 
 

@@ -2,6 +2,7 @@ import signal
 
 import psycopg
 import pytest
+from celery import Celery
 
 from dev.deployment.processes import wait_until
 from tests_deployment.support import (
@@ -31,8 +32,10 @@ def unwritable_media_directory(deployment, server):
     moved_directory.rename(deployment.media_directory)
 
 
-def enqueue_pending_mail(deployment, *options):
-    deployment.run_script("celery", "--app=liftelier.worker", "call", "enqueue_pending_mail", *options)
+def enqueue_delayed_task(deployment):
+    celery = Celery(broker=deployment.environment["REDIS_URL"])
+    with celery.connection_for_write() as connection:
+        celery.send_task("enqueue_pending_mail", countdown=3600, connection=connection)
 
 
 def list_messages(client, ticket):
@@ -62,7 +65,7 @@ def test_events_resume_after_redis_restarts(deployment, client, staff_client, co
 
 def test_mail_is_sent_after_redis_returns(deployment, client):
     # The worker must also survive losing Redis while it holds a task.
-    enqueue_pending_mail(deployment, "--countdown=3600")
+    enqueue_delayed_task(deployment)
 
     with stop_temporarily(deployment.redis):
         ticket = create_ticket(client)
@@ -90,9 +93,6 @@ def test_mail_is_sent_after_smtp_returns(deployment, client):
     with stop_temporarily(deployment.smtp):
         ticket = create_ticket(client)
         wait_until(lambda: "smtplib" in deployment.read_logs(), "the traceback of the failed delivery")
-
-    # Beat sends this task too, but up to an interval later.
-    enqueue_pending_mail(deployment)
 
     assert len(wait_for_mail(deployment, ticket)) == 1
 

@@ -40,7 +40,7 @@ def create_app(config: Config, sms_sender: SmsSender) -> Flask:
 
     register_api(app)
     register_commands(app)
-    register_tasks(task_queue.init_app(app, config))
+    register_tasks(task_queue.init_app(app, config), config)
     register_socket_handlers(events.init_app(app, config))
     app.wsgi_app = ProxyFix(
         SocketTimeoutMiddleware(app.wsgi_app), x_for=config.trusted_proxy_count, x_proto=0

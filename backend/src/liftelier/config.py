@@ -36,6 +36,7 @@ class Config:
     async_mode: Literal["gevent", "threading"] = "gevent"
     trusted_proxy_count: int = 0
     storage_quota_bytes: int = 500 * BYTES_PER_MEGABYTE
+    support_mail_retry_seconds: int = 30
     ticket_messages_per_hour: int = 100
     textures_per_hour: int = 200
     sms_limits: SmsLimits = SmsLimits()

@@ -58,6 +58,7 @@ class SettingsSchema(Schema):
     SMS_LIMIT_TOTAL_PER_DAY = build_positive_integer(SmsLimits.total_per_day)
 
     SUPPORT_EMAIL = fields.Email(required=True)
+    SUPPORT_MAIL_RETRY_SECONDS = build_positive_integer(Config.support_mail_retry_seconds)
     MAIL_DEFAULT_SENDER = fields.Email(required=True)
     MAIL_SERVER = fields.String(load_default="localhost")
     MAIL_PORT = build_positive_integer(25)
@@ -103,6 +104,7 @@ def build_config(settings: Mapping[str, Any]) -> Config:
         ),
         sms_regions=settings["SMS_REGIONS"],
         support_email=settings["SUPPORT_EMAIL"],
+        support_mail_retry_seconds=settings["SUPPORT_MAIL_RETRY_SECONDS"],
         mail_settings={name: value for name, value in settings.items() if name.startswith("MAIL_")},
     )
 
