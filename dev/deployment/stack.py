@@ -54,6 +54,7 @@ class Deployment:
         )
         self.environment |= {
             "TMPDIR": str(directory),
+            "MALLOC_MMAP_THRESHOLD_": "1048576",
             "FLASK_APP": "liftelier.wsgi",
             "DATABASE_URL": self.database_url,
             "SECRET_KEY": secrets.token_hex(32),
@@ -69,6 +70,7 @@ class Deployment:
             "SMS_LIMIT_TOTAL_PER_DAY": str(SHARED_SMS_LIMIT),
             "TICKET_MESSAGES_PER_HOUR": "1000000",
             "SUPPORT_EMAIL": "support@liftelier.example",
+            "SUPPORT_MAIL_RETRY_SECONDS": "2",
             "MAIL_DEFAULT_SENDER": "server@liftelier.example",
             "MAIL_SERVER": LOOPBACK_HOST,
             "MAIL_PORT": str(self.smtp.port),
