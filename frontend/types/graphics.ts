@@ -31,7 +31,7 @@ export interface ViewContext {
   /** No GL call is allowed while this returns false. */
   isActive(): boolean;
   createRenderer(): WebGLRenderer;
-  /** Lets the GPU process the calls made so far without displaying a frame, where the platform allows it. */
+  /** Submits the batched GL calls without changing the picture. */
   flushCommands(): void;
   /** Runs `draw` and displays the result. */
   presentFrame(draw: () => void): void;

@@ -12,20 +12,23 @@ export function isContextDestroyed(gl: ExpoWebGLRenderingContext): boolean {
 }
 
 export function createViewContext(gl: ExpoWebGLRenderingContext): ViewContext {
-  function flushCommands(): void {
-    // flushEXP waits for the GL thread. On iOS that would freeze JavaScript if the app became inactive meanwhile.
-    if (Platform.OS === 'android') {
-      gl.flushEXP();
-    }
-  }
-
   return {
     isActive: isAppActive,
     createRenderer: () => createRenderer(gl),
-    flushCommands,
+    flushCommands(): void {
+      // After endFrameEXP, iOS displays the previous frame again, but Android would display an undrawn buffer.
+      if (Platform.OS === 'ios') {
+        gl.endFrameEXP();
+      } else if (Platform.OS === 'android') {
+        gl.flushEXP();
+      }
+    },
     presentFrame(draw): void {
-      // Waiting for the previous frame keeps frames from queuing without limit on a slow GPU.
-      flushCommands();
+      // Waiting for the previous frame keeps frames from queuing without limit on a slow GPU. On iOS the wait
+      // would freeze JavaScript if the app became inactive during it.
+      if (Platform.OS === 'android') {
+        gl.flushEXP();
+      }
       // iOS replaces the view's framebuffer on a resize, and three.js would keep the previous binding.
       gl.bindFramebuffer(gl.FRAMEBUFFER, null);
       draw();

@@ -5,6 +5,7 @@ import { type RefObject, useEffect, useEffectEvent, useState } from 'react';
 import { isAppActive, subscribeToActivation } from '@/adapters/graphics/appState';
 import { createViewContext, isContextDestroyed } from '@/adapters/graphics/viewContext';
 import { CONTEXT_TIMEOUT_MS } from '@/config/graphics';
+import { listTextureFileIds } from '@/scene/listTextureFileIds';
 import { createLiveView, type LiveView } from '@/scene/runtime/liveView';
 import type { ViewState } from '@/scene/runtime/types';
 
@@ -23,7 +24,7 @@ interface LiveViewOptions {
 
 interface LiveViewResult {
   status: LiveViewStatus;
-  /** The files that failed to load for the latest settled frame. */
+  /** The files of the current design that have failed to load. */
   missingFileIds: string[];
 }
 
@@ -56,7 +57,7 @@ export function useLiveView({
   const loadSource = useTextureSourceLoader();
   const [drawnContext, setDrawnContext] = useState<ExpoWebGLRenderingContext | null>(null);
   const [settledState, setSettledState] = useState<ViewState | null>(null);
-  const [missingFileIds, setMissingFileIds] = useState<string[]>([]);
+  const [failedFileIds, setFailedFileIds] = useState<string[]>([]);
   const hasState = state !== undefined;
 
   useContextTimeout(gl !== undefined, () =>
@@ -80,7 +81,7 @@ export function useLiveView({
       onFrame(frameState, isSettled): void {
         setDrawnContext(gl);
         if (isSettled) {
-          setMissingFileIds(view.listMissingFileIds());
+          setFailedFileIds(view.listMissingFileIds());
         }
         // A new state already counts as drawing, so its drafts need no React render.
         if (isSettled || frameState === lastSettledState) {
@@ -103,10 +104,11 @@ export function useLiveView({
   }, [gl, hasState, loadSource, viewRef]);
 
   useEffect(() => {
-    if (state) {
+    // Without a context, `viewRef` holds a view that has been disposed of.
+    if (gl && state) {
       viewRef.current?.setState(state);
     }
-  }, [state, viewRef]);
+  }, [gl, state, viewRef]);
 
   useEffect(() => {
     if (drawnContext) {
@@ -114,6 +116,9 @@ export function useLiveView({
     }
   }, [drawnContext, upcomingTextureIds, viewRef]);
 
+  const missingFileIds = failedFileIds.filter(
+    (fileId) => state && listTextureFileIds(state.design).includes(fileId),
+  );
   const drawnStatus = settledState === state ? 'settled' : 'drawing';
   return { status: drawnContext === gl ? drawnStatus : 'loading', missingFileIds };
 }

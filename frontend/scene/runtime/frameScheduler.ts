@@ -13,6 +13,8 @@ export interface FrameScheduler {
   requestFrame(): void;
   /** Draws at once if the last frame was final, which saves the wait for the next display refresh. */
   requestImmediateFrame(): void;
+  /** True from a final frame until the next request. */
+  isIdle(): boolean;
   /** Cancels the scheduled frame and ignores later requests. */
   dispose(): void;
 }
@@ -73,5 +75,5 @@ export function createFrameScheduler({
     clearTimeout(finalFrameTimer);
   }
 
-  return { requestFrame, requestImmediateFrame, dispose };
+  return { requestFrame, requestImmediateFrame, isIdle: () => isIdle && !isDisposed, dispose };
 }

@@ -59,7 +59,6 @@ export function createLiveView({
   let hasDesign = false;
   let pendingDesign: CabinDesign | null = null;
   let isLoadingTextures = true;
-  let isSettled = false;
   let upcomingFileIds: string[] = [];
   let cancelPreloading = noop;
   let cancelLoading = loadDesign(state.design);
@@ -79,15 +78,19 @@ export function createLiveView({
     });
   }
 
+  function isSettled(): boolean {
+    return scheduler.isIdle() && !isLoadingTextures;
+  }
+
   function restartPreloading(): void {
     cancelPreloading();
-    if (isSettled) {
+    if (isSettled()) {
       cancelPreloading = startTexturePreloading({
         fileIds: upcomingFileIds,
         usedFileIds: listTextureFileIds(state.design),
         cache,
         loadSource,
-        canUpload: () => context.isActive() && !isLoadingTextures,
+        canUpload: () => isSettled() && context.isActive(),
         uploadTexture(texture): void {
           getFrameRenderer().uploadTexture(texture);
           context.flushCommands();
@@ -106,9 +109,8 @@ export function createLiveView({
         }
         frameRenderer.renderFrame(motion.getFrame(), quality);
       });
-      isSettled = quality === 'final' && !isLoadingTextures;
       restartPreloading();
-      onFrame(state, isSettled);
+      onFrame(state, isSettled());
     } catch (error) {
       dispose();
       onError(error);
@@ -132,8 +134,6 @@ export function createLiveView({
   }
 
   function dispose(): void {
-    isSettled = false;
-    cancelPreloading();
     cancelLoading();
     scheduler.dispose();
   }

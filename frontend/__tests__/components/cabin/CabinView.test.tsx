@@ -168,15 +168,27 @@ describe('textures', () => {
 });
 
 describe('upcoming textures', () => {
-  test('they are uploaded without a frame', async () => {
+  test('they are uploaded without drawing', async () => {
+    const { setProps } = await renderCabinView();
+    const gl = await deliverContext();
+    const drawCallCount = gl.countCalls('drawElements');
+
+    await setProps({ upcomingTextureIds: ['slate-texture'] });
+    await advanceTime(SETTLE_MS);
+
+    expect(countTextureUploads(gl, 'slate-texture')).toBe(1);
+    expect(gl.countCalls('drawElements')).toBe(drawCallCount);
+  });
+
+  test('they are submitted to the GPU before the next frame', async () => {
     const { setProps } = await renderCabinView();
     const gl = await deliverContext();
 
     await setProps({ upcomingTextureIds: ['slate-texture'] });
     await advanceTime(SETTLE_MS);
 
-    expect(countTextureUploads(gl, 'slate-texture')).toBe(1);
-    expect(gl.countCalls('endFrameEXP')).toBe(2);
+    const expectedName = Platform.select({ android: 'flushEXP', ios: 'endFrameEXP' });
+    expect(gl.calls.slice(-2).map(({ name }) => name)).toEqual(['generateMipmap', expectedName]);
   });
 
   test('they wait for the final frame', async () => {
@@ -205,19 +217,32 @@ describe('upcoming textures', () => {
 describe('a print that fails to load', () => {
   const MESSAGE = "Your print hasn't loaded yet";
 
-  beforeEach(async () => {
+  async function selectUnreadablePrint() {
     const { graphics, setProps } = await renderCabinView();
     await deliverContext();
     graphics.loadTextureSource.mockRejectedValueOnce(new Error('Unreadable file.'));
     await setProps({ design: buildDesign({ ceiling: null, print: { fileId: 'print-1', transform: null } }) });
     await advanceTime(SETTLE_MS);
-  });
+    return setProps;
+  }
 
-  test('shows a notice', () => {
+  test('shows a notice', async () => {
+    await selectUnreadablePrint();
+
     expect(screen.getByText(MESSAGE)).toBeVisible();
   });
 
+  test('loses its notice as soon as it is replaced', async () => {
+    const setProps = await selectUnreadablePrint();
+
+    await setProps({ design: buildDesign() });
+
+    expect(screen.queryByText(/loaded yet/)).toBeNull();
+  });
+
   test('loses its notice once a retry succeeds', async () => {
+    await selectUnreadablePrint();
+
     await advanceTime(5_000);
 
     expect(screen.queryByText(MESSAGE)).toBeNull();
@@ -275,6 +300,20 @@ describe('context lifecycle', () => {
     await act(async () => navigation.navigate('Visualizer'));
 
     expect(screen.UNSAFE_queryByType(GLView)).toBeNull();
+  });
+
+  test('the view of a covered screen loads nothing after its return', async () => {
+    const { graphics, navigation, setProps } = await renderCabinView();
+    await deliverContext();
+    await act(async () => navigation.navigate('Visualizer'));
+    await setProps({ design: buildFloorDesign('slate') });
+    graphics.loadTextureSource.mockClear();
+
+    await act(async () => navigation.goBack());
+    await setLayout({ width: 390, height: 380 });
+    await advanceTime(SETTLE_MS);
+
+    expect(graphics.loadTextureSource).not.toHaveBeenCalled();
   });
 
   test('time in the background does not count toward the context timeout', async () => {
