@@ -6,7 +6,15 @@ export function logError(operationName: string, error: unknown): void {
   console.warn(`${operationName} failed: ${String(error)}`);
 }
 
-/** Returns a rejection handler that logs the error and yields undefined. */
-export function createErrorLogger(operationName: string): (error: unknown) => undefined {
-  return (error) => void logError(operationName, error);
+/** Returns a rejection handler that yields undefined. It logs the error unless `signal` has been aborted. */
+export function createErrorLogger(
+  operationName: string,
+  signal?: AbortSignal,
+): (error: unknown) => undefined {
+  return (error) => {
+    if (!signal?.aborted) {
+      logError(operationName, error);
+    }
+    return undefined;
+  };
 }

@@ -38,12 +38,15 @@ export function useThumbnailSync(
     uploadFile(
       { uri: snapshot.uri, mimeType: 'image/jpeg' },
       { purpose: 'projectThumbnail', projectId, signal },
-    ).then((file) => {
-      if (!signal.aborted) {
-        uploadedRevision.current = revision;
-        editProject(projectId, { thumbnailFileId: file.id });
-      }
-    }, createErrorLogger('Thumbnail upload'));
+    ).then(
+      (file) => {
+        if (!signal.aborted) {
+          uploadedRevision.current = revision;
+          editProject(projectId, { thumbnailFileId: file.id });
+        }
+      },
+      createErrorLogger('Thumbnail upload', signal),
+    );
     return () => abortController.abort();
   }, [shouldUpload, snapshot, projectId, updatedAt, catalogRevision, uploadFile, editProject]);
 }

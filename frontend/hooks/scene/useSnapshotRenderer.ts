@@ -1,5 +1,4 @@
 import memoize from 'lodash/memoize';
-import { useCallback } from 'react';
 
 import { waitUntilAppIsActive } from '@/adapters/graphics/appState';
 import { createRenderer } from '@/adapters/graphics/createRenderer';
@@ -31,9 +30,6 @@ export function useSnapshotRenderer(): RenderSnapshots {
   const queue = getSnapshotQueue(useAdapters().graphics);
   const loadSource = useTextureSourceLoader();
 
-  return useCallback(
-    (design, views, { lightsOn = true, ...options } = {}) =>
-      queue.renderSnapshots({ design: { ...design, lightsOn }, views, loadSource, ...options }),
-    [queue, loadSource],
-  );
+  return (design, views, { lightsOn = true, ...options } = {}) =>
+    queue.renderSnapshots({ design: { ...design, lightsOn }, views, loadSource, ...options });
 }

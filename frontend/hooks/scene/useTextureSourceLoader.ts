@@ -1,5 +1,3 @@
-import { useCallback } from 'react';
-
 import { useAdapters } from '@/contexts/AdaptersContext';
 import { useImageLoader } from '@/hooks/images/useImageLoader';
 import type { TextureSourceLoader } from '@/types/graphics';
@@ -7,8 +5,5 @@ import type { TextureSourceLoader } from '@/types/graphics';
 export function useTextureSourceLoader(): TextureSourceLoader {
   const { graphics } = useAdapters();
   const loadImage = useImageLoader();
-  return useCallback(
-    async (fileId) => graphics.loadTextureSource(await loadImage(fileId)),
-    [graphics, loadImage],
-  );
+  return async (fileId) => graphics.loadTextureSource(await loadImage(fileId));
 }

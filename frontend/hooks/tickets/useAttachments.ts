@@ -7,7 +7,7 @@ import { MAX_ATTACHMENT_COUNT } from '@/domain/tickets/tickets';
 import { useFileUploader } from '@/hooks/images/useFileUploader';
 import { describeError, hasFieldError } from '@/services/errors';
 import type { PreparedImage } from '@/types/images';
-import { logError } from '@/utils/logger';
+import { createErrorLogger } from '@/utils/logger';
 import { showToast } from '@/utils/showToast';
 
 import { useTicketDraft } from './useTicketDraft';
@@ -78,8 +78,8 @@ export function useAttachments(draftName: string): AttachmentDraft {
     setFileId(image.id, null);
     const fileId = uploadImage(image, uploadId, controller.signal);
     uploads.set(image.id, { fileId, controller });
+    fileId.catch(createErrorLogger('Attachment upload', controller.signal));
     fileId.catch((error: unknown) => {
-      logError('Attachment upload', error);
       uploads.delete(image.id);
       setUploadState(image.id, {
         progress: 0,

@@ -10,8 +10,9 @@ import type {
   TextureSource,
   TextureSourceLoader,
 } from '@/types/graphics';
-import { logError } from '@/utils/logger';
+import { createErrorLogger } from '@/utils/logger';
 import { applyTimeout, delay } from '@/utils/promises';
+import { createSerialQueue } from '@/utils/serialQueue';
 
 import { listTextureFileIds } from '../listTextureFileIds';
 import { createSnapshotRenderer, type SnapshotJob, type SnapshotRenderer } from './snapshotRenderer';
@@ -49,9 +50,9 @@ export function createSnapshotQueue({
   createRenderer,
   waitUntilActive,
 }: SnapshotQueueOptions): SnapshotQueue {
+  const { enqueueTask } = createSerialQueue();
   let context: OffscreenContext | null = null;
   let renderViews: SnapshotRenderer | null = null;
-  let lastJob: Promise<unknown> = Promise.resolve();
   let jobCount = 0;
   let debounceEndTimeMs = 0;
 
@@ -107,14 +108,10 @@ export function createSnapshotQueue({
     await loadTextureSources(fileIds, loadSource, (fileId, source) => sources.set(fileId, source));
 
     jobCount += 1;
-    const images = lastJob.then(() =>
+    const images = enqueueTask(() =>
       runJob({ design, sources, views, waitBeforeStep: () => waitBeforeStep(options) }),
     );
-    lastJob = images.catch((error: unknown) => {
-      if (!options.signal?.aborted) {
-        logError('Snapshot rendering', error);
-      }
-    });
+    images.catch(createErrorLogger('Snapshot rendering', options.signal));
     const hasAllTextures = fileIds.every((fileId) => sources.has(fileId));
     return (await images).map((image) => ({ ...image, hasAllTextures }));
   }
