@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import type { FileCache, StorageAdapter, TextStore } from '@/adapters/storage/types';
 import { clearCacheStorage } from '@/sync/cacheStorage';
+import { createErrorLogger } from '@/utils/logger';
 
 type FileStorage = Pick<StorageAdapter, 'openFileCache' | 'openTextStore'>;
 
@@ -17,7 +18,7 @@ async function listUserKeys(userId: string): Promise<string[]> {
 
 async function copyFiles(source: FileCache, destination: FileCache): Promise<void> {
   for (const key of await source.listKeys()) {
-    const image = await source.find(key);
+    const image = await source.find(key).catch(createErrorLogger('Cached image read'));
     if (image) {
       await destination.save(key, image.uri);
     }

@@ -128,9 +128,7 @@ export function createSessionManager(httpClient: AxiosInstance, storage: Storage
 
     async verifyCode(phone: string, code: string): Promise<void> {
       const newSession = await verifyCode(httpClient, phone, code);
-      await resolvePreviousAccounts(httpClient, storage, newSession.user).catch(
-        createErrorLogger('Previous account lookup'),
-      );
+      await resolvePreviousAccounts(httpClient, storage, newSession.user);
       await saveSession(newSession);
     },
 

@@ -71,6 +71,19 @@ test("another number's sign-in does not take over an expired account's data", as
   expect(await AsyncStorage.getAllKeys()).toEqual(expectedKeys);
 });
 
+test("a sign-in fails, and moves no data, while the status of the number's previous account is unknown", async () => {
+  const { server, app, editAndClose } = await launchWithRevokedSession();
+  await editAndClose();
+  const expectedKeys = await AsyncStorage.getAllKeys();
+  const user = buildUser({ id: 'user-2', phone: server.user.phone });
+  server.on('POST /auth/verify', () => ({ data: buildAuthSession({ user }) }));
+  server.on(STATUS_ROUTE, () => buildErrorResponse(503, 'unavailable'));
+
+  await expect(app.session.verifyCode(user.phone, '123456')).rejects.toThrow();
+
+  expect(await AsyncStorage.getAllKeys()).toEqual(expectedKeys);
+});
+
 describe('a sign-out while offline', () => {
   async function signOutOffline() {
     const { server, app } = await launchWithProject(project);
