@@ -60,8 +60,9 @@ export async function prefetchImages(
   let remainingBytes = METERED_LIMIT_BYTES;
   for (const fileId of fileIds.slice(0, lastMissingIndex + 1)) {
     if (!cachedIds.has(fileId)) {
+      const isAllowed = await canDownload(apiClient, fileId, remainingBytes);
       await waitForImageLoads(queryClient);
-      if (signal.aborted || !(await canDownload(apiClient, fileId, remainingBytes))) {
+      if (signal.aborted || !isAllowed) {
         return;
       }
       await queryClient.prefetchQuery(createImageQuery(services, fileId));

@@ -17,6 +17,8 @@ export function useStaffTemplates(): StaffTemplates {
   const { data, error, refetch } = useQuery({
     queryKey: [...CATALOG_QUERY_KEY, 'staffTemplates'],
     queryFn: () => fetchTemplates(apiClient),
+    // The catalog's default would keep showing an earlier error.
+    retryOnMount: true,
   });
   return { templates: data, error, ...useManualRefresh(refetch) };
 }
