@@ -1,4 +1,5 @@
 import isEqual from 'lodash/isEqual';
+import once from 'lodash/once';
 import orderBy from 'lodash/orderBy';
 
 import type { Project } from '@/types/api';
@@ -9,7 +10,7 @@ import { applyQueuedEdit, isContentEdit, type QueuedEdit } from './queuedEdit';
 /** The server's projects with the queued edits applied in order. */
 export interface DisplayedProjects {
   /** Newest first; undefined until a project list has been fetched or a project has been created. */
-  projects: Project[] | undefined;
+  listProjects(): Project[] | undefined;
   /** False until a project list has been fetched. */
   isComplete: boolean;
   projectsById: ReadonlyMap<string, Project>;
@@ -51,9 +52,8 @@ export function createDisplayedProjectsSelector(ownerId: string): ProjectsSelect
   }
 
   return (confirmed, edits) => {
-    const projectsById = new Map(
-      [...confirmed.projectsById].map(([id, project]) => [id, getCanonicalProject(project)]),
-    );
+    const projectsById = new Map<string, Project>();
+    confirmed.projectsById.forEach((project, id) => projectsById.set(id, getCanonicalProject(project)));
     for (const edit of edits) {
       const project = applyEdit(projectsById.get(edit.projectId), edit);
       if (project) {
@@ -64,9 +64,12 @@ export function createDisplayedProjectsSelector(ownerId: string): ProjectsSelect
     }
     previousProjectsById = projectsById;
 
-    const projects = orderBy([...projectsById.values()], ({ updatedAt }) => Date.parse(updatedAt), 'desc');
+    // Sorted on demand, because the wizard changes a project with every tap and shows no list.
+    const sortProjects = once(() =>
+      orderBy([...projectsById.values()], ({ updatedAt }) => Date.parse(updatedAt), 'desc'),
+    );
     return {
-      projects: confirmed.isComplete || projects.length > 0 ? projects : undefined,
+      listProjects: () => (confirmed.isComplete || projectsById.size > 0 ? sortProjects() : undefined),
       isComplete: confirmed.isComplete,
       projectsById,
       unsyncedProjectIds: new Set(edits.filter(isContentEdit).map(({ projectId }) => projectId)),

@@ -9,7 +9,7 @@ import type { Project } from '@/types/api';
 
 import { createCatalogStorage, createProjectStorage, createRevisionStorage } from './cacheStorage';
 import { createCatalogCache } from './catalogCache';
-import { createConfirmedProjects } from './confirmedProjects';
+import { type ConfirmedProjectsState, createConfirmedProjects } from './confirmedProjects';
 import { createDisplayedProjectsSelector, type DisplayedProjects } from './displayedProjects';
 import { createEditQueue, type EditQueue } from './editQueue';
 import { createEditSender } from './editSender';
@@ -25,6 +25,7 @@ import { createServerClock } from './serverClock';
 
 /** One user's cached projects and catalog, edit queue and replay. */
 export interface ProjectSync {
+  confirmedProjects: StoreApi<ConfirmedProjectsState>;
   displayedProjects: StoreApi<DisplayedProjects>;
   actions: ProjectActions;
   queue: EditQueue;
@@ -125,6 +126,7 @@ export function createProjectSync(dependencies: ProjectSyncDependencies): Projec
   }
 
   return {
+    confirmedProjects: confirmedProjects.store,
     displayedProjects,
     queue,
     replay,

@@ -50,7 +50,7 @@ export async function launchApp(
     close,
     refetchProjects,
     getMessages: () => sync.notices.store.getState().messages,
-    getProjects: () => sync.displayedProjects.getState().projects,
+    getProjects: () => sync.displayedProjects.getState().listProjects(),
     getProject: (projectId: string) => sync.displayedProjects.getState().projectsById.get(projectId),
     getQueuedEdits: () => sync.queue.store.getState().edits,
   };

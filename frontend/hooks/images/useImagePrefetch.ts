@@ -27,7 +27,7 @@ export function useImagePrefetch(): void {
     const { user, sync } = account;
     const fileIds = compact([
       user.logoFileId,
-      ...listOfflineFileIds(sync.displayedProjects.getState().projects ?? [], catalog),
+      ...listOfflineFileIds(sync.displayedProjects.getState().listProjects() ?? [], catalog),
       ...listQueuedRevisions(sync.queue.store.getState().edits).flatMap(({ content }) =>
         listContentFileIds(content),
       ),

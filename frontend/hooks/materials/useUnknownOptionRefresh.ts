@@ -11,8 +11,8 @@ export function useUnknownOptionRefresh(): void {
   const { queryClient, sync } = useAccount();
   const { catalog } = useCatalog();
   const unknownIds = useStore(
-    sync.displayedProjects,
-    ({ projects }) => projects && catalog && listUnknownOptionIds(projects, catalog).join(),
+    sync.confirmedProjects,
+    ({ projectsById }) => catalog && listUnknownOptionIds([...projectsById.values()], catalog).join(),
   );
 
   useEffect(() => {

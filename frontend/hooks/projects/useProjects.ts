@@ -24,7 +24,7 @@ export function useProjects(): ProjectsResult {
   // Unlike `error`, `failureReason` clears when a refetch starts, so no stale error shows after a reconnect.
   const { failureReason: error, refetch } = useProjectsQuery();
   const projects = useStoreWhileFocused(sync.displayedProjects, (state) =>
-    state.isComplete || error ? state.projects : undefined,
+    state.isComplete || error ? state.listProjects() : undefined,
   );
 
   function syncProjects(): Promise<unknown> {
