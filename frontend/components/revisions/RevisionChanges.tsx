@@ -13,12 +13,10 @@ import { useIsLargeText } from '@/components/ui/useIsLargeText';
 import { radii, spacing } from '@/config/theme';
 import { usePreferences } from '@/contexts/PreferencesContext';
 import { type ComparisonCell, describeCell } from '@/domain/quotation/comparison';
-import { buildFinishSchedule } from '@/domain/quotation/finishSchedule';
-import { estimateFinishMass, isMassPartial } from '@/domain/quotation/massEstimate';
+import { describeMass } from '@/domain/quotation/massEstimate';
 import { listChanges, type RevisionChange } from '@/domain/quotation/revisionChanges';
 import { resolveContent } from '@/domain/revisions/revisionContent';
 import { useRevision } from '@/hooks/revisions/useRevisions';
-import type { CabinDesign, LengthUnits } from '@/types/design';
 import type { DocumentContent } from '@/types/documentRecord';
 
 import { CardHeading } from './CardHeading';
@@ -65,15 +63,6 @@ function ChangeRow({ change: { label, before, after }, previousDesign, design }:
       </View>
     </View>
   );
-}
-
-function describeMass(design: CabinDesign, units: LengthUnits): string {
-  const { surfaces } = buildFinishSchedule(design, units);
-  const { total } = estimateFinishMass(surfaces, units);
-  if (total === null) {
-    return 'No figure';
-  }
-  return isMassPartial(surfaces) ? `${total} (partial)` : total;
 }
 
 interface RevisionChangesProps {

@@ -11,8 +11,7 @@ import { DEFAULT_PRINT_TRANSFORM } from '@/domain/images/printFraming';
 import type { CabinDesign, LengthUnits } from '@/types/design';
 import type { DocumentContent } from '@/types/documentRecord';
 
-import { buildFinishSchedule } from './finishSchedule';
-import { estimateFinishMass } from './massEstimate';
+import { describeMass } from './massEstimate';
 import {
   groupWalls,
   listSurfaceChoices,
@@ -91,13 +90,12 @@ function listEntries(
   wallGroups: WallGroup[],
   units: LengthUnits,
 ): Entry[] {
-  const { total } = estimateFinishMass(buildFinishSchedule(design, units).surfaces, units);
   const { summary } = buildAccessibilityChecklist(design, accessibilityStandard, units);
   return [
     ...listSurfaceEntries(design, wallGroups),
     ...listCabinSettings(design, units).map((setting): Entry => ({ ...setting, kind: 'setting' })),
     { label: 'Notes', kind: 'notes', value: notes.trim() || 'None', isAbsent: !notes.trim() },
-    { label: MASS_LABEL, kind: 'result', value: total ?? 'No figure' },
+    { label: MASS_LABEL, kind: 'result', value: describeMass(design, units) },
     { label: 'Accessibility', kind: 'result', value: summary },
   ];
 }

@@ -1,7 +1,7 @@
-import type { LengthUnits } from '@/types/design';
+import type { CabinDesign, LengthUnits } from '@/types/design';
 import { formatList } from '@/utils/formatList';
 
-import type { SurfaceRow } from './finishSchedule';
+import { buildFinishSchedule, type SurfaceRow } from './finishSchedule';
 import { formatTotalMass } from './quantities';
 
 export interface MassEstimate {
@@ -26,4 +26,14 @@ export function estimateFinishMass(surfaces: SurfaceRow[], units: LengthUnits): 
 /** Tests whether a surface that is to be supplied has no mass figure, so that the total is too low. */
 export function isMassPartial(surfaces: SurfaceRow[]): boolean {
   return surfaces.some(({ massKg, isExisting }) => massKg === null && !isExisting);
+}
+
+/** The total for comparing designs, where there is no room for the note. */
+export function describeMass(design: CabinDesign, units: LengthUnits): string {
+  const { surfaces } = buildFinishSchedule(design, units);
+  const { total } = estimateFinishMass(surfaces, units);
+  if (total === null) {
+    return 'No figure';
+  }
+  return isMassPartial(surfaces) ? `${total} (partial)` : total;
 }

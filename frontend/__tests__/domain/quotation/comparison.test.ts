@@ -103,3 +103,11 @@ test('a row differs if only the third design does', () => {
 test('a fitting that no design has gets no row', () => {
   expect(compare({}, {}).map(({ label }) => label)).not.toContain('Bumper rails');
 });
+
+test('a mass that leaves out a surface is marked as partial', () => {
+  const rows = compare({}, { floor: buildCatalogOption({ surface: 'floor', massKgPerM2: null }) });
+
+  const { cells } = rows.find((row) => row.label === 'Estimated finish mass');
+
+  expect(cells.map((cell) => cell.value.endsWith('(partial)'))).toEqual([false, true]);
+});
