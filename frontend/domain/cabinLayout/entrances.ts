@@ -93,7 +93,9 @@ function computeOpening(cabin: BuildableCabin, wall: WallName): Rectangle {
   const widthMm = wall === 'front' ? size.doorWidthMm : (secondDoorWidthMm ?? size.doorWidthMm);
   const wallWidthMm = getWallWidthMm(wall, size);
   const offsetMm = computeCenterOffsetMm(wallWidthMm, widthMm, getDoorAlignment(cabin, wall).position);
-  const leftMm = (wallWidthMm - widthMm) / 2 + offsetMm;
+  // The front wall's elevation is mirrored, so it rounds the other way to stay in line with a rear door.
+  const roundMm = wall === 'front' ? Math.ceil : Math.floor;
+  const leftMm = roundMm((wallWidthMm - widthMm) / 2 + offsetMm);
   return createRectangle(leftMm, 0, leftMm + widthMm, size.doorHeightMm);
 }
 

@@ -2,7 +2,7 @@ import { WALL_SIDES } from '@/domain/design/walls';
 import type { CatalogOption } from '@/types/api';
 import type { CabinDesign, WallSide } from '@/types/design';
 
-import { getDoorOperation, MIN_RETURN_WIDTH_MM } from './entrances';
+import { computeDoorOffsetMm, getDoorOperation, MIN_RETURN_WIDTH_MM } from './entrances';
 import { hasRoomForHandrail } from './handrails';
 import { computeMirror } from './mirror';
 import { getSelectionStatus } from './selection';
@@ -12,12 +12,22 @@ import { getWallWidthMm } from './wallGeometry';
 // The walls that a fitting moves to, in order of preference.
 const CONTROL_PANEL_FALLBACKS: WallSide[] = ['right', 'left', 'rear'];
 const MIRROR_FALLBACKS: WallSide[] = ['rear', 'right', 'left'];
-/** Why a wall of each kind does not carry a fitting that was requested for it. */
-export const WALL_OBSTACLES: Record<WallKind, string> = {
-  entrance: 'is an entrance',
-  glazed: 'is glass',
-  paneled: 'has no room beside the control panel',
-};
+
+/** Completes "The wall …" with the reason why `wall` does not carry `part`, which was requested for it. */
+export function getAdjustmentReason(
+  { walls, wallKinds }: BuildableCabin,
+  part: Adjustment['part'],
+  wall: WallSide,
+): string {
+  if (wallKinds[wall] === 'entrance') {
+    return 'is an entrance';
+  }
+  if (wallKinds[wall] === 'glazed' && part !== 'handrail') {
+    return 'is glass';
+  }
+  const isMirrored = part === 'mirror' && walls[wall]?.material === 'mirror';
+  return isMirrored ? 'is already mirrored' : 'has no room beside the control panel';
+}
 
 function applyAdjustment(
   cabin: BuildableCabin,
@@ -40,10 +50,16 @@ function createRequestedCabin({ controlPanelSide, ...design }: CabinDesign): Bui
   const isDoorExisting = getSelectionStatus(design.door) === 'existing';
   const doorFinish = isDoorExisting ? null : design.doorFinish;
   const trimFinish = design.trimFinish ?? doorFinish;
+  const hasNewPanels = WALL_SIDES.some(
+    (side) => getKind(side) === 'paneled' && getSelectionStatus(getOption(side)) === 'selected',
+  );
   return {
     ...design,
     walls: { left: getOption('left'), rear: getOption('rear'), right: getOption('right') },
     wallKinds: { left: getKind('left'), rear: getKind('rear'), right: getKind('right'), front: 'entrance' },
+    wallLayout: hasNewPanels ? design.wallLayout : null,
+    doorPosition:
+      computeDoorOffsetMm(design.size, design.doorPosition) === 0 ? 'center' : design.doorPosition,
     doorFinish,
     doorOperation: getDoorOperation(design.door),
     secondDoorWidthMm: design.secondEntranceWall && design.size.doorWidthMm,
@@ -81,7 +97,7 @@ function resolveControlPanel(cabin: BuildableCabin): BuildableCabin {
   if (wall === requested) {
     return cabin;
   }
-  const message = `The control panel moved to the ${wall} wall, because the ${requested} wall ${WALL_OBSTACLES[cabin.wallKinds[requested]]}.`;
+  const message = `The control panel moved to the ${wall} wall, because the ${requested} wall ${getAdjustmentReason(cabin, 'controlPanel', requested)}.`;
   return applyAdjustment(cabin, { controlPanelWall: wall }, { part: 'controlPanel', message });
 }
 
@@ -101,18 +117,17 @@ function resolveMirror(cabin: BuildableCabin): BuildableCabin {
   if (wall === requested) {
     return cabin;
   }
-  const message = `The mirror moved to the ${wall} wall, because the ${requested} wall ${WALL_OBSTACLES[cabin.wallKinds[requested]]}.`;
+  const message = `The mirror moved to the ${wall} wall, because the ${requested} wall ${getAdjustmentReason(cabin, 'mirror', requested)}.`;
   return applyAdjustment(cabin, { mirrorWall: wall }, { part: 'mirror', message });
 }
 
 function resolveHandrail(cabin: BuildableCabin, side: WallSide): BuildableCabin {
-  const isEntrance = cabin.wallKinds[side] === 'entrance';
-  if (!isEntrance && hasRoomForHandrail(cabin, side)) {
+  if (cabin.wallKinds[side] !== 'entrance' && hasRoomForHandrail(cabin, side)) {
     return cabin;
   }
   const handrailWalls = cabin.handrailWalls.filter((wall) => wall !== side);
   const handrailStyle = handrailWalls.length > 0 ? cabin.handrailStyle : 'none';
-  const message = `The ${side} wall has no handrail, because it ${WALL_OBSTACLES[isEntrance ? 'entrance' : 'paneled']}.`;
+  const message = `The ${side} wall has no handrail, because it ${getAdjustmentReason(cabin, 'handrail', side)}.`;
   return applyAdjustment(cabin, { handrailWalls, handrailStyle }, { part: 'handrail', message });
 }
 

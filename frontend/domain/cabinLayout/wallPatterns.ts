@@ -78,7 +78,7 @@ const WALL_PATTERNS: Partial<Record<Layout, Partial<WallPattern>>> = {
 export function getWallPattern({ walls, wallLayout }: BuildableCabin, side: WallSide): WallPattern {
   const option = walls[side];
   const layout = wallLayout ?? option?.layout;
-  if (!layout || getSelectionStatus(option) === 'existing') {
+  if (!layout || getSelectionStatus(option) !== 'selected') {
     return PLAIN_PATTERN;
   }
   const pattern = { ...PLAIN_PATTERN, ...WALL_PATTERNS[layout] };

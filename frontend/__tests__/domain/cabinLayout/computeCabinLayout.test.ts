@@ -196,3 +196,21 @@ test('a custom print fills the panel that computePrintPanel reports', () => {
   expect(lightPanels).toEqual([{ left: 100, bottom: 100, right: 1000, top: 1300 }]);
   expect(computePrintPanel(design.size)).toEqual({ widthMm: 900, depthMm: 1200 });
 });
+
+test('an unselected wall ignores the panel layout', () => {
+  const design = buildDesign({
+    walls: { ...buildDesign().walls, right: null },
+    wallLayout: 'horizontalBands',
+  });
+
+  expect(computeCabinLayout(design).walls.right.panels).toHaveLength(1);
+});
+
+test('opposite doors are in line, on whole millimeters, in a cabin of odd width', () => {
+  const size = { ...buildDesign().size, cabinWidthMm: 1101, doorWidthMm: 800 };
+
+  const { front, rear } = computeCabinLayout(buildDesign({ size, secondEntranceWall: 'rear' })).walls;
+
+  expect(front.entrance.opening).toMatchObject({ left: 151, right: 951 });
+  expect(rear.entrance.opening).toMatchObject({ left: 150, right: 950 });
+});

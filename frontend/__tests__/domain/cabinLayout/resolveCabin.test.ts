@@ -88,3 +88,13 @@ test('the trim is kept with an existing door', () => {
     trimStatus: 'existing',
   });
 });
+
+test('a door that fills the front wall is centered', () => {
+  const size = { ...buildDesign().size, cabinWidthMm: 1000, doorWidthMm: 900 };
+
+  expect(resolveCabin(buildDesign({ size, doorPosition: 'left' })).doorPosition).toBe('center');
+});
+
+test('a cabin without new, solid walls has no panel layout', () => {
+  expect(resolveCabin(buildDesign({ walls: buildWalls(GLASS), wallLayout: 'grid' })).wallLayout).toBeNull();
+});

@@ -7,7 +7,7 @@ import { DoorPictogram } from '@/components/pictograms/DoorPictogram';
 import { WallPictogram } from '@/components/pictograms/WallPictogram';
 import { type Tile, TileField } from '@/components/ui/TileField';
 import { spacing } from '@/config/theme';
-import { findDoorHandObstacle, findDoorPositionObstacle } from '@/domain/cabin/choiceObstacles';
+import { findDoorHandDisabledReason, findDoorPositionDisabledReason } from '@/domain/cabin/disabledReasons';
 import type { EditedPart } from '@/domain/cabin/detailsView';
 import { useFontScale } from '@/hooks/ui/useFontScale';
 import type { DesignValues } from '@/types/design';
@@ -25,7 +25,7 @@ export function EntrancesSection({
   const columnStyle = { flexGrow: 1, flexBasis: MIN_COLUMN_WIDTH_POINTS * useFontScale() };
   const { cabin } = layout;
   const isSwing = cabin.doorOperation === 'swing';
-  const handObstacle = findDoorHandObstacle(cabin);
+  const handDisabledReason = findDoorHandDisabledReason(cabin);
 
   function changePart(part: EditedPart, changes: Partial<DesignValues>): void {
     draft.changeValues(changes);
@@ -55,13 +55,13 @@ export function EntrancesSection({
         />
       ),
       isSelected,
-      disabledReason: isCentered ? undefined : findDoorPositionObstacle(cabin),
+      disabledReason: isCentered ? undefined : findDoorPositionDisabledReason(cabin),
       onPress: () => changePart('frontDoor', { doorPosition }),
     };
   });
 
   const handTiles = (['left', 'right'] as const).map((doorHand): Tile => {
-    const isSelected = !handObstacle && doorHand === cabin.doorHand;
+    const isSelected = !handDisabledReason && doorHand === cabin.doorHand;
     return {
       label: isSwing ? `Hinged ${doorHand}` : `To the ${doorHand}`,
       picture: (
@@ -72,7 +72,7 @@ export function EntrancesSection({
         />
       ),
       isSelected,
-      disabledReason: handObstacle,
+      disabledReason: handDisabledReason,
       onPress: () => changePart('frontDoor', { doorHand }),
     };
   });

@@ -5,7 +5,7 @@ import type { SectionProps } from '@/components/details/types';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import { radii, spacing } from '@/config/theme';
-import { findWallObstacle } from '@/domain/cabin/choiceObstacles';
+import { findWallDisabledReason } from '@/domain/cabin/disabledReasons';
 import { createThemedStyles } from '@/hooks/ui/createThemedStyles';
 import type { DesignValues } from '@/types/design';
 
@@ -40,8 +40,8 @@ export function ControlPanelFields({
         annotation="As you walk in"
         walls={['left', 'right']}
         selectedWalls={[cabin.controlPanelWall]}
-        findObstacle={(controlPanelSide) =>
-          findWallObstacle(design, 'controlPanel', controlPanelSide, { controlPanelSide })
+        findDisabledReason={(controlPanelSide) =>
+          findWallDisabledReason(design, 'controlPanel', controlPanelSide, { controlPanelSide })
         }
         onPress={(controlPanelSide) => changeValues({ controlPanelSide })}
       />

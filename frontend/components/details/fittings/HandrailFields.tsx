@@ -2,7 +2,7 @@ import xor from 'lodash/xor';
 import type { ReactNode } from 'react';
 
 import type { SectionProps } from '@/components/details/types';
-import { findWallObstacle } from '@/domain/cabin/choiceObstacles';
+import { findWallDisabledReason } from '@/domain/cabin/disabledReasons';
 import { HANDRAIL_LABELS } from '@/domain/design/designLabels';
 import { WALL_SIDES } from '@/domain/design/walls';
 import type { DesignValues, WallSide } from '@/types/design';
@@ -44,8 +44,8 @@ export function HandrailFields({
           role="checkbox"
           walls={WALL_SIDES}
           selectedWalls={cabin.handrailWalls}
-          findObstacle={(wall) =>
-            findWallObstacle(design, 'handrail', wall, { handrailStyle, handrailWalls: [wall] })
+          findDisabledReason={(wall) =>
+            findWallDisabledReason(design, 'handrail', wall, { handrailStyle, handrailWalls: [wall] })
           }
           onPress={toggleWall}
         />

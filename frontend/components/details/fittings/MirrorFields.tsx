@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import type { SectionProps } from '@/components/details/types';
 import { usePreferences } from '@/contexts/PreferencesContext';
-import { findWallObstacle } from '@/domain/cabin/choiceObstacles';
+import { findWallDisabledReason } from '@/domain/cabin/disabledReasons';
 import { formatDimensions } from '@/domain/cabin/lengths';
 import { getHeight, getWidth } from '@/domain/cabinLayout/shapes';
 import { MIRROR_LABELS } from '@/domain/design/designLabels';
@@ -44,8 +44,8 @@ export function MirrorFields({
           annotation="Choose one"
           walls={WALL_SIDES}
           selectedWalls={mirror ? [cabin.mirrorWall] : []}
-          findObstacle={(mirrorWall) =>
-            findWallObstacle(design, 'mirror', mirrorWall, { mirrorStyle, mirrorWall })
+          findDisabledReason={(mirrorWall) =>
+            findWallDisabledReason(design, 'mirror', mirrorWall, { mirrorStyle, mirrorWall })
           }
           onPress={(mirrorWall) => changeValues({ mirrorWall })}
         />

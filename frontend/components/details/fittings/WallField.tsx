@@ -11,7 +11,7 @@ interface WallFieldProps<Wall extends WallSide> {
   role?: 'radio' | 'checkbox';
   walls: readonly Wall[];
   selectedWalls: readonly WallSide[];
-  findObstacle: (wall: Wall) => string | undefined;
+  findDisabledReason: (wall: Wall) => string | undefined;
   onPress: (wall: Wall) => void;
 }
 
@@ -19,7 +19,7 @@ interface WallFieldProps<Wall extends WallSide> {
 export function WallField<Wall extends WallSide>({
   walls,
   selectedWalls,
-  findObstacle,
+  findDisabledReason,
   onPress,
   ...fieldProps
 }: WallFieldProps<Wall>): ReactNode {
@@ -27,7 +27,7 @@ export function WallField<Wall extends WallSide>({
     label: upperFirst(wall),
     picture: <WallPictogram wall={wall} mark="fitting" isSelected={selectedWalls.includes(wall)} />,
     isSelected: selectedWalls.includes(wall),
-    disabledReason: findObstacle(wall),
+    disabledReason: findDisabledReason(wall),
     onPress: (): void => onPress(wall),
   }));
 

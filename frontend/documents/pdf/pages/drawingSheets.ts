@@ -59,7 +59,7 @@ function listPlanNotes({ schedule: { layout } }: IssueSet): string[] {
     'Inside dimensions are nominal and must be confirmed on site.',
     layout.walls.front.entrance?.status === 'selected' &&
       'Dashed lines show the doors fully open. Check that the shaft and landing have room for them.',
-    'Numbered arrows on the plan point to the walls, which are drawn from inside the cabin.',
+    'The elevations show the walls from inside the cabin.',
   ]);
 }
 

@@ -126,13 +126,13 @@ function checkMirror({ cabin, walls }: CabinLayout, type: CarType): ChecklistIte
   };
 }
 
-/** Returns undefined for a swing door, which has no rule, and for an existing door, whose operation is unknown. */
+/** Returns undefined for a swing door, which has no rule, and for an existing or unselected door, whose operation is unknown. */
 function getExpectedControlPanelSide({
   door,
   doorOperation,
   doorHand,
 }: BuildableCabin): 'left' | 'right' | undefined {
-  if (doorOperation === 'swing' || getSelectionStatus(door) === 'existing') {
+  if (doorOperation === 'swing' || getSelectionStatus(door) !== 'selected') {
     return undefined;
   }
   // A side-opening door parks on the side of `doorHand`, and closes on the other.

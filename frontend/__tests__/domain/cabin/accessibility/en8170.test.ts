@@ -72,6 +72,10 @@ test.each([
   ['Mirror', 'a glass rear wall', { walls: buildWallsWithRear(glassWall) }],
   ['Control panel', 'an entrance on the right', { secondEntranceWall: 'right', controlPanelSide: 'right' }],
   ['Control panel', 'an 800 mm side wall', { size: buildCabinSize(1100, 800), controlPanelSide: 'right' }],
-])('%s is not met and has no fix with %s', (label, _obstacle, overrides) => {
+])('%s is not met and has no fix with %s', (label, _cause, overrides) => {
   expect(getItem(label, overrides)).toEqual({ label, isMet: false, detail: expect.any(String) });
+});
+
+test("the control panel's side is not checked until a door is chosen", () => {
+  expect(getItem('Control panel', { door: null, doorFinish: null }).detail).not.toMatch('this door');
 });
