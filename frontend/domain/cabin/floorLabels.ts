@@ -9,11 +9,13 @@ const MAX_FLOOR_COUNT = 40;
 const MAX_TEXT_LENGTH = 400;
 const COUNT_MESSAGE = `Enter ${MIN_FLOOR_COUNT} to ${MAX_FLOOR_COUNT} floors.`;
 
-const LABEL_PATTERN = /^(?!-+$)[A-Z\d-]{1,3}$/;
-const SEPARATOR_PATTERN = /[\s,;/|&·•،、.]+|\bAND\b/;
+// Excludes the halves of a mistyped range, such as "1-" and "TO5".
+const LABEL_PATTERN = /^(?!\d?TO\d?$)[A-Z\d-]{0,2}[A-Z\d]$/;
+// A point between digits is a decimal point, not a separator.
+const SEPARATOR_PATTERN = /[\s,;/|&·•،、]+|(?<!\d)\.|\.(?!\d)|\bAND\b/;
 // Groups: the letters that both ends share, the first number, the last number.
 const RANGE_PATTERN = /^([A-Z]*)(-?\d{1,3})[-~]\1(-?\d{1,3})$/;
-const GROUND_RANGE_PATTERN = /\b([LU]?GF?)[-~](?=\d)/g;
+const GROUND_RANGE_PATTERN = /\b(U?GF?)[-~](?=\d)/g;
 
 /** Writes "to" and an ellipsis as "~", which unlike a hyphen cannot be part of a label. */
 function normalizeLabelText(text: string): string {
@@ -37,7 +39,7 @@ function expandRange(token: string): string[] {
   return [...range(first, last), last].map((floor) => prefix + String(floor).padStart(digitCount, '0'));
 }
 
-function findProblem(labels: string[]): string | undefined {
+function findLabelError(labels: string[]): string | undefined {
   const invalidLabel = labels.find((label) => !LABEL_PATTERN.test(label));
   if (invalidLabel) {
     return `“${invalidLabel.replace('~', ' to ')}” is not a label of up to three characters (A–Z, 0–9, minus) or a range such as 1-5.`;
@@ -58,9 +60,9 @@ export const floorLabelsSchema = z
     if (labels.length === 0) {
       return null;
     }
-    const problem = findProblem(labels);
-    if (problem) {
-      context.addIssue(problem);
+    const errorMessage = findLabelError(labels);
+    if (errorMessage) {
+      context.addIssue(errorMessage);
     }
     return labels;
   });

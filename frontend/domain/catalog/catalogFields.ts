@@ -59,8 +59,8 @@ function createDecimalSchema(
     );
 }
 
-export const massSchema = createDecimalSchema('kg/m²', /kg(\/m[2²])?/i, 0, MAX_MASS_KG_PER_M2);
-export const thicknessSchema = createDecimalSchema('mm', /mm/i, MIN_THICKNESS_MM, MAX_THICKNESS_MM);
+export const massSchema = createDecimalSchema('kg/m²', /kg(\/m[2²])?\s*$/i, 0, MAX_MASS_KG_PER_M2);
+export const thicknessSchema = createDecimalSchema('mm', /mm\s*$/i, MIN_THICKNESS_MM, MAX_THICKNESS_MM);
 
 export function pickChangedValues<Values extends object>(
   values: Values,

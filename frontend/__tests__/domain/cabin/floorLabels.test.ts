@@ -34,6 +34,10 @@ test.each([
   ['Lobby, 1', '“LOBBY” is not a label'],
   ['B2-5', '“B2-5” is not a label'],
   ['B to 5', '“B to 5” is not a label'],
+  ['G, 1- 5', '“1-” is not a label'],
+  ['G, 1 to5', '“TO5” is not a label'],
+  ['G, 0.5, 1', '“0.5” is not a label'],
+  ['LG-3', '“LG-3” is not a label'],
   ['É, 1', '“É” is not a label'],
 ])('invalid text %# is refused with its cause', (text, expected) => {
   expect(floorLabelsSchema.safeParse(text).error.issues).toMatchObject([

@@ -38,6 +38,7 @@ test.each([
   ['mass', '9-12', 'Enter one number, such as 9.5.'],
   ['mass', '500.1', 'Enter 500 kg/m² or less.'],
   ['thickness', '0', 'Enter 0.1 mm or more.'],
+  ['thickness', '1mm5', 'Enter one number, such as 9.5.'],
   ['thickness', '2 cm', 'Enter one number, such as 9.5.'],
   ['width in mm', '9 mm', 'Enter 10 to 10000 mm.'],
   ['width in mm', '10001', 'Enter 10 to 10000 mm.'],
