@@ -25,7 +25,7 @@ interface ContentSources extends Pick<DocumentContent, 'units' | 'accessibilityS
   user: User;
 }
 
-const UNPRINTED_OPTION_FIELDS = ['sortOrder', 'category', 'priceBand'];
+const UNPRINTED_OPTION_FIELDS = ['sortOrder', 'category', 'priceBand', 'description'];
 
 export function pickFrozenValues(
   project: ProjectValues,
@@ -75,7 +75,7 @@ function omitUnprintedFields(content: RevisionContent): object {
   return {
     ...content,
     options: content.options.map((option) => omit(option, UNPRINTED_OPTION_FIELDS)),
-    doorFinishes: content.doorFinishes.map((finish) => omit(finish, 'id')),
+    doorFinishes: content.doorFinishes.map((finish) => omit(finish, 'id', 'description')),
   };
 }
 

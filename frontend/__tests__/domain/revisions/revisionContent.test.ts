@@ -48,6 +48,7 @@ test.each([
   ['the lights', buildRevisionContent({ lightsOn: false })],
   ['Finish and the wizard step', buildRevisionContent({ status: 'Complete', currentStep: 4 })],
   ['the order of the catalog', buildContentWithOption('wall-1', { sortOrder: 9 })],
+  ["an option's description", buildContentWithOption('wall-1', { description: 'Warm.' })],
   ['an unused option', buildContentWithOption('wall-2', { name: 'Ash' })],
 ])('a change of %s prints the same', (_name, content) => {
   expect(isSamePrintedContent(buildRevisionContent(), content)).toBe(true);
