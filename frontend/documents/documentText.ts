@@ -38,7 +38,3 @@ export function formatAddress(address: string | null): string {
 export function describeIssueStatus({ surfaces }: FinishSchedule): string {
   return surfaces.every(({ isSelected }) => isSelected) ? 'For quotation' : 'Draft';
 }
-
-export function formatCabinCount(cabinCount: number): string {
-  return cabinCount === 1 ? '1 cabin' : `${cabinCount} cabins`;
-}

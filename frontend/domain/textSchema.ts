@@ -9,3 +9,8 @@ export function createTextSchema(maxLength: number): z.ZodString {
     .overwrite(normalizeText)
     .refine((text) => countCodePoints(text) <= maxLength, `Use ${maxLength} characters or fewer.`);
 }
+
+/** Blank text is null. */
+export function createOptionalTextSchema(maxLength: number): z.ZodType<string | null, string> {
+  return createTextSchema(maxLength).transform((text) => text || null);
+}

@@ -1,6 +1,6 @@
 import { Camera, Color, Scene, Vector3, type Matrix4, type WebGLRenderer } from 'three';
 
-import { createRoomUniforms, type Rooms } from './lighting/room';
+import { createRoom, type Rooms } from './lighting/room';
 import { createMaterials, type Materials } from './materials/createMaterials';
 import { createUniformGroup } from './materials/uniforms';
 import { computeGroupMask, type PartGroup } from './parts/part';
@@ -36,7 +36,7 @@ export function createSceneGraph(renderer: WebGLRenderer): SceneGraph {
   root.matrixWorldAutoUpdate = false;
   const camera = new Camera();
   camera.matrixWorldAutoUpdate = false;
-  const rooms = { cabin: createRoomUniforms(), landing: createRoomUniforms() };
+  const rooms = { cabin: createRoom(), landing: createRoom() };
   const passUniforms = createUniformGroup({
     eyePosition: new Vector3(),
     radianceScale: UNIT_SCALE,

@@ -1,9 +1,8 @@
 import { Box3, Vector3, type Matrix4 } from 'three';
 
-import type { Rectangle } from '@/domain/cabinLayout/shapes';
+import { listCorners, type Rectangle } from '@/domain/cabinLayout/shapes';
 import type { WallName } from '@/domain/cabinLayout/types';
 
-import { listCorners } from './geometry/shapes';
 import type { SceneState } from './sceneState';
 
 export function listWorldCorners(area: Rectangle, placement: Matrix4): Vector3[] {

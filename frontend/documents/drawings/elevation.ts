@@ -2,6 +2,7 @@ import compact from 'lodash/compact';
 import maxBy from 'lodash/maxBy';
 import partition from 'lodash/partition';
 
+import { getPlateOutline } from '@/domain/cabinLayout/controlPanel';
 import { HANDRAIL_HEIGHT_MM } from '@/domain/cabinLayout/handrails';
 import { getCenter, getWidth, type Rectangle } from '@/domain/cabinLayout/shapes';
 import type { DoorLeaf, EntranceLayout, WallLayout, WallName } from '@/domain/cabinLayout/types';
@@ -113,10 +114,6 @@ function drawEdgingKey(context: DrawingContext, regions: Region[]): ShapeTree {
   const edgings = regions.filter(({ kind, outline }) => kind === 'edging' && outline.bottom === 0);
   const edging = maxBy(edgings, ({ outline }) => getWidth(outline));
   return edging && drawKey(context, edging.part, getCenter(edging.outline));
-}
-
-function getPlateOutline({ controlPanel }: WallLayout): Rectangle | null {
-  return controlPanel && !controlPanel.isFlush ? controlPanel.outline : null;
 }
 
 /** States the extent of each handrail, and the distance from the left corner to a plate. */

@@ -1,21 +1,13 @@
 import {
   type Circle,
   createCenteredRectangle,
+  listCorners,
   type Point,
   type Rectangle,
 } from '@/domain/cabinLayout/shapes';
 
 import { estimateTextWidth } from '../textMetrics';
 import type { Layer, Shape, ShapeTree } from './types';
-
-function listCorners({ left, bottom, right, top }: Rectangle): Point[] {
-  return [
-    { x: left, y: bottom },
-    { x: right, y: bottom },
-    { x: right, y: top },
-    { x: left, y: top },
-  ];
-}
 
 export function drawLine(layer: Layer, points: Point[]): Shape {
   return { type: 'polyline', layer, points, isClosed: false };

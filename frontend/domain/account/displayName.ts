@@ -1,9 +1,9 @@
-import { createTextSchema } from '@/domain/textSchema';
+import { createOptionalTextSchema } from '@/domain/textSchema';
 
 const MAX_DISPLAY_NAME_LENGTH = 60;
 
 /** A blank name removes the display name. */
-export const displayNameSchema = createTextSchema(MAX_DISPLAY_NAME_LENGTH).transform((name) => name || null);
+export const displayNameSchema = createOptionalTextSchema(MAX_DISPLAY_NAME_LENGTH);
 
 /** Returns the initials of the first and last words, ignoring words without a letter or digit. */
 export function getInitials(displayName: string): string {

@@ -45,7 +45,7 @@ export function getFieldPart(field: DetailsField): EditedPart {
 
 const WHOLE_CABIN: DetailsView = { preset: 'corner', zoom: 1 };
 
-/** The Corner view always shows the rear wall, so it needs to turn only if none of `walls` is in view. */
+/** Returns a side wall among `walls` to face, unless they include the control panel's, which is already in view. */
 function findFacedWall(
   { controlPanelWall }: BuildableCabin,
   walls: (WallSide | null)[],

@@ -84,7 +84,7 @@ function parseNumber(text: string): number | undefined {
  * Text copied from a drawing loses the space before a stacked fraction. Lists each way to restore it that
  * leaves a fraction in lowest terms: "85/16" is "8 5/16", and "115/16" is "1 15/16" or "11 5/16".
  */
-function listSpacedReadings(numberText: string): string[] {
+function listSpacedInterpretations(numberText: string): string[] {
   const [, digits = '', denominator] = UNSPACED_FRACTION_PATTERN.exec(numberText) ?? [];
   if (Number(digits) % 2 === 0) {
     return [];
@@ -95,12 +95,12 @@ function listSpacedReadings(numberText: string): string[] {
 }
 
 /** Lists what `numberText` can mean in its unit, as text for `parseNumber`. Empty means as written. */
-function listReadings(numberText: string, mmPerUnit: number): string[] {
+function listInterpretations(numberText: string, mmPerUnit: number): string[] {
   // Only millimeters reach 1000 in a cabin; in any other unit "1,100" and "43.125" are decimals.
   if (mmPerUnit === 1) {
     return [numberText.replace(GROUPED_THOUSANDS_PATTERN, '$1$2')];
   }
-  return mmPerUnit === MM_PER_INCH ? listSpacedReadings(numberText) : [];
+  return mmPerUnit === MM_PER_INCH ? listSpacedInterpretations(numberText) : [];
 }
 
 /** Parses a typed or pasted length to whole millimeters. A unit in `text` takes precedence over `units`. */
@@ -116,13 +116,13 @@ export function parseLength(text: string, units: LengthUnits): ParsedLength {
     return createFailure(`Follow feet with inches, such as 7'2".`);
   }
 
-  const [reading = numberText, otherReading] = listReadings(numberText, unit.mmPerUnit);
-  if (otherReading) {
+  const [interpretation = numberText, otherInterpretation] = listInterpretations(numberText, unit.mmPerUnit);
+  if (otherInterpretation) {
     return createFailure(
-      `“${numberText}” could be ${reading} or ${otherReading} inches. Enter the one you mean.`,
+      `“${numberText}” could be ${interpretation} or ${otherInterpretation} inches. Enter the one you mean.`,
     );
   }
-  const value = parseNumber(reading);
+  const value = parseNumber(interpretation);
   if (value === undefined) {
     return createFailure(`Enter one length, such as ${EXAMPLE_LENGTHS[units]}.`);
   }

@@ -1,7 +1,7 @@
 import clamp from 'lodash/clamp';
 
 import { createRectangle, getWidth, listSpans, type Span } from './shapes';
-import type { BuildableCabin, ControlButton, ControlPanelLayout } from './types';
+import type { BuildableCabin, ControlButton, ControlPanelLayout, WallLayout } from './types';
 import { getWallWidthMm, SKIRTING_HEIGHT_MM } from './wallGeometry';
 import { getWallPattern } from './wallPatterns';
 
@@ -58,7 +58,7 @@ function computeCenterRange(cabin: BuildableCabin, grid: ButtonGrid): Span {
     : { left: cornerDistanceMm, right: wallWidthMm - cornerDistanceMm };
 }
 
-/** Lists, front first, the wall's regular panels if they can carry a plate: flat ones without a cross joint. */
+/** Lists, front first, the wall's regular panels if they can carry a plate: those without a cross joint. */
 function listMountingPanels(cabin: BuildableCabin): Span[] {
   const side = cabin.controlPanelWall;
   const pattern = getWallPattern(cabin, side);
@@ -133,4 +133,9 @@ export function computeControlPanel(cabin: BuildableCabin, { left, right }: Span
     display: createRectangle(left + marginMm, DISPLAY.bottomMm, right - marginMm, DISPLAY.topMm),
     buttons: listButtons(listButtonLabels(cabin), (left + right) / 2),
   };
+}
+
+/** Returns the outline of a control panel that stands off its wall. */
+export function getPlateOutline({ controlPanel }: WallLayout): Rectangle | null {
+  return controlPanel && !controlPanel.isFlush ? controlPanel.outline : null;
 }

@@ -132,3 +132,12 @@ export function listSpans(edges: number[]): Span[] {
     return right === undefined ? [] : [{ left, right }];
   });
 }
+
+export function listCorners({ left, bottom, right, top }: Rectangle): [Point, Point, Point, Point] {
+  return [
+    { x: left, y: bottom },
+    { x: right, y: bottom },
+    { x: right, y: top },
+    { x: left, y: top },
+  ];
+}

@@ -2,7 +2,7 @@ import omitBy from 'lodash/omitBy';
 import { z } from 'zod';
 
 import { createLengthSchema } from '@/domain/cabin/lengthInput';
-import { createTextSchema } from '@/domain/textSchema';
+import { createOptionalTextSchema, createTextSchema } from '@/domain/textSchema';
 import type { LengthUnits } from '@/types/design';
 import { normalizeDigits } from '@/utils/normalizeDigits';
 
@@ -16,10 +16,6 @@ const MAX_DESCRIPTION_LENGTH = 500;
 
 export function createRequiredTextSchema(emptyMessage: string, maxLength: number): z.ZodString {
   return createTextSchema(maxLength).min(1, emptyMessage);
-}
-
-export function createOptionalTextSchema(maxLength: number): z.ZodType<string | null, string> {
-  return createTextSchema(maxLength).transform((text) => text || null);
 }
 
 export const nameSchema = createRequiredTextSchema('Enter a name.', MAX_NAME_LENGTH);

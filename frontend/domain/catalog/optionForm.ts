@@ -4,12 +4,12 @@ import { z } from 'zod';
 
 import { isOwnMaterial } from '@/domain/materials/ownMaterials';
 import { createTextSchema } from '@/domain/textSchema';
+import { createOptionalTextSchema } from '@/domain/textSchema';
 import type { Catalog, CatalogOption, CatalogOptionChanges, Layout, Material, Surface } from '@/types/api';
 import type { LengthUnits } from '@/types/design';
 
 import { LAYOUT_CHOICES } from './catalogChoices';
 import {
-  createOptionalTextSchema,
   createRequiredTextSchema,
   descriptionSchema,
   massSchema,

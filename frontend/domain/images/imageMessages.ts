@@ -23,7 +23,7 @@ function formatMegapixels(pixelCount: number): string {
   return `${ceil(pixelCount / PIXELS_PER_MEGAPIXEL)} megapixels`;
 }
 
-function formatPixelSize({ width, height }: Size): string {
+export function formatPixelSize({ width, height }: Size): string {
   return `${width} × ${height} px`;
 }
 

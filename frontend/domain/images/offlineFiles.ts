@@ -11,17 +11,17 @@ const HIGH_PRIORITY_PRINT_COUNT = 5;
 
 /** Lists the ids of the files that the app needs offline, in order of priority. `projects` is newest first. */
 export function listOfflineFileIds(projects: Project[], catalog: Catalog): string[] {
-  const finishesInUse = projects.flatMap((project) => listCatalogEntries(resolveDesign(project, catalog)));
-  const availableFinishes = [...catalog.doorFinishes, ...catalog.options.filter(({ active }) => active)];
-  const thumbnailOwners = [...finishesInUse, ...catalog.templates, ...availableFinishes];
+  const usedEntries = projects.flatMap((project) => listCatalogEntries(resolveDesign(project, catalog)));
+  const availableEntries = [...catalog.doorFinishes, ...catalog.options.filter(({ active }) => active)];
+  const thumbnailOwners = [...usedEntries, ...catalog.templates, ...availableEntries];
   const printFileIds = uniq(projects.flatMap(listPrintIds));
 
   return uniq(
     compact([
-      ...finishesInUse.map(({ textureFileId }) => textureFileId),
+      ...usedEntries.map(({ textureFileId }) => textureFileId),
       ...printFileIds.slice(0, HIGH_PRIORITY_PRINT_COUNT),
       ...thumbnailOwners.map(({ thumbnailFileId }) => thumbnailFileId),
-      ...availableFinishes.map(({ textureFileId }) => textureFileId),
+      ...availableEntries.map(({ textureFileId }) => textureFileId),
       ...projects.map(({ thumbnailFileId }) => thumbnailFileId),
       ...printFileIds.slice(HIGH_PRIORITY_PRINT_COUNT),
     ]),

@@ -1,13 +1,12 @@
 import { z } from 'zod';
 
-import { createRequiredTextSchema, hexColorSchema } from '@/domain/catalog/catalogFields';
+import { hexColorSchema, nameSchema } from '@/domain/catalog/catalogFields';
 import { createTextSchema } from '@/domain/textSchema';
 import type { Material } from '@/types/api';
 import type { Choice } from '@/types/choice';
 
 import type { MaterialSurface } from './ownMaterials';
 
-const MAX_NAME_LENGTH = 60;
 const MAX_SUPPLIER_REFERENCE_LENGTH = 40;
 
 export const DEFAULT_COLOR = '#B4603F';
@@ -47,7 +46,7 @@ export function getDefaultKind(source: MaterialSource, surface: MaterialSurface)
 
 /** `code` is the supplier's reference. */
 export const materialLabelSchema = z.object({
-  name: createRequiredTextSchema('Enter a name.', MAX_NAME_LENGTH),
+  name: nameSchema,
   code: createTextSchema(MAX_SUPPLIER_REFERENCE_LENGTH),
 });
 

@@ -27,8 +27,8 @@ export const jobFormSchema = z.object({
 
 export const JOB_FIELDS = jobFormSchema.keyof().options;
 
-export function formatCabinCount(cabinCount: number | null): string | null {
-  return cabinCount === null ? null : `${cabinCount} ${cabinCount === 1 ? 'cabin' : 'cabins'}`;
+export function formatCabinCount(cabinCount: number): string {
+  return `${cabinCount} ${cabinCount === 1 ? 'cabin' : 'cabins'}`;
 }
 
 /** Lists the details that were given. */
@@ -37,7 +37,7 @@ export function listJobDetails(job: JobDetails): { label: string; value: string 
     Client: job.clientName,
     Site: job.siteAddress,
     'Lift reference': job.liftReference,
-    Quantity: formatCabinCount(job.cabinCount),
+    Quantity: job.cabinCount ? formatCabinCount(job.cabinCount) : null,
     'Landing doors': job.landingDoorCount?.toString(),
   };
   return compact(Object.entries(valuesByLabel).map(([label, value]) => value && { label, value }));

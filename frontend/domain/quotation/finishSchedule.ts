@@ -35,12 +35,6 @@ export interface FinishSchedule {
 // Drawings skip I and O, which read as digits.
 const KEY_LETTERS = 'ABCDEFGHJKLMNPQRSTUVWXYZ';
 
-/** Returns A to Z for the first values of `index`, then AA, AB and so on. */
-export function formatKey(index: number): string {
-  const prefix = index < KEY_LETTERS.length ? '' : formatKey(Math.floor(index / KEY_LETTERS.length) - 1);
-  return prefix + KEY_LETTERS.charAt(index % KEY_LETTERS.length);
-}
-
 /** The single source of the rows in the Summary and the documents. */
 export function buildFinishSchedule(design: CabinDesign, units: LengthUnits): FinishSchedule {
   const layout = computeCabinLayout(design);
@@ -53,7 +47,7 @@ export function buildFinishSchedule(design: CabinDesign, units: LengthUnits): Fi
     const massKgPerM2 = choice.isExisting ? null : (choice.option?.massKgPerM2 ?? null);
     return {
       ...choice,
-      key: formatKey(index),
+      key: KEY_LETTERS.charAt(index),
       parts,
       specification: specifySurface(choice, layout, units),
       areaM2,
@@ -62,7 +56,7 @@ export function buildFinishSchedule(design: CabinDesign, units: LengthUnits): Fi
   });
   const fittings = listFittingChoices(layout.cabin).map((choice, index) => ({
     ...choice,
-    key: formatKey(surfaces.length + index),
+    key: KEY_LETTERS.charAt(surfaces.length + index),
     parts: [choice.part],
     specification: specifyFitting(choice.part, layout, units),
     areaM2: computeAreaM2(regions, [choice.part]),

@@ -27,7 +27,7 @@ export const EMPTY_REVISION_LIST: RevisionList = { items: [], latest: null, open
 
 const ALPHABET = [...'ABCDEFGHIJKLMNOPQRSTUVWXYZ'];
 const LETTERS = ['', ...ALPHABET].flatMap((prefix) => ALPHABET.map((letter) => prefix + letter));
-const PRINTED_EARLIER_REVISION_COUNT = 3;
+export const PRINTED_EARLIER_REVISION_COUNT = 3;
 const REFERENCE_LENGTH = 6;
 
 function sortNewestFirst<Entry extends RevisionEntry>(entries: Entry[]): Entry[] {

@@ -41,7 +41,7 @@ function createWriter({ vertices, indices }: VertexLists, style: ShapeStyle): Sh
         normal[0], normal[1], normal[2],
         textureX, position[1] - textureOrigin.y, textureSeed,
         tint[0] * shade, tint[1] * shade, tint[2] * shade,
-        0, // placeVertexData sets the group index.
+        0, // transformVertexData sets the group index.
       );
       return vertices.length / VERTEX_STRIDE - 1;
     },

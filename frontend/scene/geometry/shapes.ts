@@ -5,6 +5,7 @@ import { MathUtils, type Vector3Tuple } from 'three';
 import {
   getCenter,
   insetRectangle,
+  listCorners,
   type Circle,
   type Point,
   type Rectangle,
@@ -21,15 +22,6 @@ const SEGMENTS_PER_ROOT_MM = 3.2;
 interface OutlinePoint extends Point {
   normal: Point;
   outsetDirection: Point;
-}
-
-export function listCorners({ left, bottom, right, top }: Rectangle): [Point, Point, Point, Point] {
-  return [
-    { x: left, y: bottom },
-    { x: right, y: bottom },
-    { x: right, y: top },
-    { x: left, y: top },
-  ];
 }
 
 /** Returns the outward normals of a circle's vertices; the last repeats the first. */

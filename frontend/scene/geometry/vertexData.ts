@@ -20,7 +20,7 @@ export interface VertexData {
 }
 
 /** `placement` must scale uniformly. The normals are not normalized; the vertex shader does that. */
-export function placeVertexData(data: VertexData, placement: Matrix4, groupIndex: number): VertexData {
+export function transformVertexData(data: VertexData, placement: Matrix4, groupIndex: number): VertexData {
   const vertices = data.vertices.slice();
   // BufferAttribute.applyMatrix4 makes ten calls per vertex, which is slow without a JIT.
   const [xx = 0, xy = 0, xz = 0, , yx = 0, yy = 0, yz = 0, , zx = 0, zy = 0, zz = 0] = placement.elements;

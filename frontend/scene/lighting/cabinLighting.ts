@@ -41,7 +41,7 @@ const REFERENCE_AREA_MM2 = 1100 * 1400;
 /** The ambient light that walls of albedo 1 add. */
 const INTERREFLECTION_GAIN = 0.25;
 const AMBIENT_NEUTRALITY = 0.3;
-const FLOOR_BOUNCE = { intensity: 1, floorColorWeight: 0.4 };
+const FLOOR_BOUNCE_COLOR_WEIGHT = 0.4;
 /** A ceiling without a luminous surface scatters light from its body, inset by this distance. */
 const SCATTER_INSET_MM = 120;
 /** Reduces the cove's radiance as the walls' albedo rises, so that pale walls are not overexposed. */
@@ -103,14 +103,14 @@ export function computeCabinLighting(layout: CabinLayout): RoomLighting {
   const lampColor = getLampColor(cabin);
   const floorColor = new Color(1, 1, 1).lerp(
     new Color(cabin.floor?.baseColor ?? 'gray'),
-    FLOOR_BOUNCE.floorColorWeight,
+    FLOOR_BOUNCE_COLOR_WEIGHT,
   );
   return {
     ambientColor: getLampColor(cabin, AMBIENT_NEUTRALITY)
       .multiplyScalar(ambient * (1 + INTERREFLECTION_GAIN * wallColor.g))
       .add(computeDaylight(layout)),
     wallColor,
-    floorBounceColor: floorColor.multiply(lampColor).multiplyScalar(FLOOR_BOUNCE.intensity),
+    floorBounceColor: floorColor.multiply(lampColor),
     lampColor,
     downlights: ceiling.downlights.map((light) => convertPlanToWorld(light, ceiling.outline)),
     downlightIntensity: downlight * sizeFactor,

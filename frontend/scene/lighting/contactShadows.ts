@@ -1,3 +1,4 @@
+import { getPlateOutline } from '@/domain/cabinLayout/controlPanel';
 import {
   getHeight,
   insetRectangle,
@@ -83,13 +84,13 @@ export function listContactShadowParts({ layout, placements }: SceneState): Part
     (side) => layout.walls[side].kind === 'paneled' && !isMirrorFinish(layout.cabin.walls[side]),
   );
   return sides.map((side) => {
-    const { mirror, bumperRails, handrails, controlPanel } = layout.walls[side];
+    const { mirror, bumperRails, handrails } = layout.walls[side];
     const shape = defineShape(buildShadows, {
       mirror,
       bumperRails,
       handrails: handrails.map((handrail) => handrail.outline),
       brackets: handrails.flatMap((handrail) => handrail.brackets),
-      plate: controlPanel && !controlPanel.isFlush ? controlPanel.outline : null,
+      plate: getPlateOutline(layout.walls[side]),
     });
     return { name: `${side}Shadows`, group: side, placement: placements[side], shape };
   });

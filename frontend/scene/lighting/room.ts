@@ -85,7 +85,7 @@ export const ROOM_STRUCT = definePackedStruct<RoomValues>('room', {
   mirrorMax: new Vector3(),
 });
 
-export function createRoomUniforms(): Room {
+export function createRoom(): Room {
   const uniformGroup = createUniformGroup<RoomUniforms>({
     roomOpacity: 1,
     lightTintMap: null,

@@ -2,7 +2,7 @@ import { Mesh, type Object3D } from 'three';
 
 import { computeGroupMask, PART_GROUPS, type Part, type PartGroup } from './part';
 import { buildVertexData } from '../geometry/partBuilder';
-import { createGeometry, placeVertexData, type VertexData } from '../geometry/vertexData';
+import { createGeometry, transformVertexData, type VertexData } from '../geometry/vertexData';
 import type { Materials } from '../materials/createMaterials';
 import { getRenderOrder, type MaterialSlot, type SlotAliases } from '../materials/slots';
 
@@ -40,7 +40,7 @@ function createPrimitiveCache(): (part: Part) => Primitive[] {
       const primitives = localData.map(([slot, data]) => ({
         slot,
         group,
-        data: placeVertexData(data, placement, groupIndex),
+        data: transformVertexData(data, placement, groupIndex),
       }));
       part = { group, placement, localData, primitives };
     }

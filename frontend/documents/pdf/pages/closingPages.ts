@@ -6,10 +6,10 @@ import {
   buildAccessibilityChecklist,
 } from '@/domain/cabin/accessibility/checklist';
 import { formatLengthValue, UNIT_NAMES } from '@/domain/cabin/lengths';
+import { formatCabinCount } from '@/domain/projects/jobDetails';
 import { PANEL_AREA_DECIMALS, type PanelRow } from '@/domain/quotation/panelSchedule';
 import { formatSurfaceArea } from '@/domain/quotation/quantities';
 
-import { formatCabinCount } from '../../documentText';
 import { estimateLineCount } from '../../textMetrics';
 import { NO_VALUE, renderSectionHeading, renderSignatureLines, SECTION_HEADING_HEIGHT_PX } from '../elements';
 import { html } from '../markup';

@@ -1,10 +1,12 @@
 import compact from 'lodash/compact';
 
 import { formatCabinSize } from '@/domain/cabin/cabinSize';
+import { formatCabinCount } from '@/domain/projects/jobDetails';
+import { PRINTED_EARLIER_REVISION_COUNT } from '@/domain/revisions/revisionHistory';
 import type { DocumentRecord, RevisionSummary } from '@/types/documentRecord';
 import { formatList } from '@/utils/formatList';
 
-import { describeIssueStatus, formatAddress, formatCabinCount, formatIssueDate } from '../../documentText';
+import { describeIssueStatus, formatAddress, formatIssueDate } from '../../documentText';
 import { estimateLineCount } from '../../textMetrics';
 import { renderDefinition, renderTexts, renderTitle, renderView } from '../elements';
 import { type Content, html, type Markup } from '../markup';
@@ -12,7 +14,6 @@ import { buildLetterhead, renderTextPage } from '../pageFrame';
 import { packItems } from '../pagination';
 import type { IssueSet, PageRenderer } from '../types';
 
-const MAX_HISTORY_ROW_COUNT = 4;
 const CHANGES_COLUMN = { widthPx: 520, fontSizePx: 10, maxLineCount: 2 };
 
 /** Omits a fact that has no text. */
@@ -50,8 +51,11 @@ function summarizeChanges(changes: string[]): string {
 }
 
 function renderHistory(record: DocumentRecord): Markup {
-  const revisions: RevisionSummary[] = [record, ...record.earlierRevisions];
-  const rows = revisions.slice(0, MAX_HISTORY_ROW_COUNT).map(
+  const revisions: RevisionSummary[] = [
+    record,
+    ...record.earlierRevisions.slice(0, PRINTED_EARLIER_REVISION_COUNT),
+  ];
+  const rows = revisions.map(
     ({ letter, issueDate, changes }) =>
       html`<tr>
         <td>${letter}</td>

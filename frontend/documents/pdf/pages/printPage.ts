@@ -1,5 +1,6 @@
 import { formatDimensions } from '@/domain/cabin/lengths';
 import { computePrintPanel } from '@/domain/cabinLayout/ceiling';
+import { formatPixelSize } from '@/domain/images/imageMessages';
 import { computePrintCrop, type PrintCrop } from '@/domain/images/printFraming';
 import {
   computePrintPpi,
@@ -17,10 +18,6 @@ import type { FramedPrintImage, IssueSet, PageRenderer } from '../types';
 
 const MAX_IMAGE_SIDE_PX = 620;
 const CROP_DECIMALS = 3;
-
-function formatPixelSize({ width, height }: Size): string {
-  return `${width} × ${height} px`;
-}
 
 function formatCrop(crop: PrintCrop): string {
   const { x, y, width, height } = unrotateCrop(crop);
