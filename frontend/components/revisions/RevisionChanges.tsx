@@ -17,6 +17,7 @@ import { describeMass } from '@/domain/quotation/massEstimate';
 import { listChanges, type RevisionChange } from '@/domain/quotation/revisionChanges';
 import { resolveContent } from '@/domain/revisions/revisionContent';
 import { useRevision } from '@/hooks/revisions/useRevisions';
+import type { CabinDesign } from '@/types/design';
 import type { DocumentContent } from '@/types/documentRecord';
 
 import { CardHeading } from './CardHeading';

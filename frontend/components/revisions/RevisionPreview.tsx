@@ -26,7 +26,7 @@ export function RevisionPreview({ letter, content, children }: RevisionPreviewPr
   const { units } = usePreferences();
   const isStacked = useIsLargeText();
   const { projectName, design, job } = content;
-  const jobLine = compact([job.cabinCount && formatCabinCount(job.cabinCount), job.liftReference]).join(
+  const jobLine = compact([job.cabinCount ? formatCabinCount(job.cabinCount) : null, job.liftReference]).join(
     ' · ',
   );
 

@@ -70,7 +70,7 @@ export function RevisionView({ revision, previousRevisionId }: RevisionViewProps
           details={[
             `Revision ${revision.letter}`,
             formatDate(parseISO(revision.issueDate)),
-            job.cabinCount && formatCabinCount(job.cabinCount),
+            job.cabinCount ? formatCabinCount(job.cabinCount) : null,
           ]}
           badge={<Badge label="Read-only" tone="neutral" icon="lock-closed" />}
         />

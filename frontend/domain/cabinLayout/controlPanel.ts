@@ -1,6 +1,6 @@
 import clamp from 'lodash/clamp';
 
-import { createRectangle, getWidth, listSpans, type Span } from './shapes';
+import { createRectangle, getWidth, listSpans, type Rectangle, type Span } from './shapes';
 import type { BuildableCabin, ControlButton, ControlPanelLayout, WallLayout } from './types';
 import { getWallWidthMm, SKIRTING_HEIGHT_MM } from './wallGeometry';
 import { getWallPattern } from './wallPatterns';

@@ -7,7 +7,7 @@ import { MAX_ATTACHMENT_COUNT } from '@/domain/tickets/tickets';
 import { useFileUploader } from '@/hooks/images/useFileUploader';
 import { describeError, hasFieldError } from '@/services/errors';
 import type { PreparedImage } from '@/types/images';
-import { createErrorLogger } from '@/utils/logger';
+import { createErrorLogger, logError } from '@/utils/logger';
 import { showToast } from '@/utils/showToast';
 
 import { useTicketDraft } from './useTicketDraft';
