@@ -1,10 +1,13 @@
-import { expect, test } from '@playwright/test';
+import { expect } from '@playwright/test';
 
 import { listProjects } from './support/api';
+import { skipDrawCalls } from './support/cabin';
+import { test } from './support/fixtures';
 import { signIn } from './support/signIn';
 import { chooseOption, tapButton } from './support/wizard';
 
 test('a bed lift from a template takes its size and fittings as one undo step', async ({ page }) => {
+  await skipDrawCalls(page);
   const session = await signIn(page);
   const expectProject = (values) => expect.poll(() => listProjects(session)).toMatchObject([values]);
   await tapButton(page, 'New project');

@@ -1,14 +1,17 @@
-import { expect, test } from '@playwright/test';
+import { expect } from '@playwright/test';
 
 import type { CatalogOption } from '@/types/api';
 
 import { sendApiRequest } from './support/api';
 import { captureCabinPixels, computePixelDifference } from './support/cabin';
+import { test } from './support/fixtures';
 import { openWallsStep, pickSamplePhoto } from './support/materials';
 import { disconnectApi, dropNextResponse } from './support/network';
 import { exportPdf } from './support/pdf';
 import { signIn } from './support/signIn';
 import { openProject, tapButton } from './support/wizard';
+
+test.use({ shouldPrefetch: true });
 
 test('a photographed sample is saved once, and is in the cabin and the PDF after an offline start', async ({
   page,

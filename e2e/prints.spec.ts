@@ -1,11 +1,12 @@
 import { readdir } from 'node:fs/promises';
 
-import { expect, type Page, test } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 import sharp from 'sharp';
 
 import { listProjects } from './support/api';
-import { CABIN_ONLY_STYLE, disableWebGl } from './support/cabin';
+import { CABIN_ONLY_STYLE, disableWebGl, skipDrawCalls } from './support/cabin';
 import { MEDIA_DIRECTORY } from './support/environment';
+import { test } from './support/fixtures';
 import { createTestFile, createTestImage, readQuadrants, UPRIGHT_QUADRANTS } from './support/images';
 import { exportPdf } from './support/pdf';
 import {
@@ -61,6 +62,7 @@ test('check 5: a 3000 × 2000 PNG uploads with progress and replaces the catalog
 });
 
 test('check 10: the exported PDF lists four surfaces and shows the custom print', async ({ page }) => {
+  await skipDrawCalls(page);
   await openCeilingStep(page);
   await pickPrint(page);
   await confirmPrint(page);

@@ -1,13 +1,14 @@
-import { expect, test } from '@playwright/test';
+import { expect } from '@playwright/test';
 
 import { COMPARISON_VIEW } from '@/config/graphics';
 
 import { seedCompleteProject } from './support/api';
 import { disableWebGl } from './support/cabin';
+import { test } from './support/fixtures';
 import { exportPdf, readSharedPdf } from './support/pdf';
 import { confirmPrint, pickPrint } from './support/prints';
-import { signIn } from './support/signIn';
-import { openNewSummary, openSeededSummary } from './support/summary';
+import { createSession, openApp, signIn } from './support/signIn';
+import { openNewSummary, openSummary } from './support/summary';
 import { chooseOption, finishFromCeilingStep, openProject, selectWall, tapButton } from './support/wizard';
 
 const PROJECT_NAME = 'Grand Hotel';
@@ -74,10 +75,11 @@ test('a duplicate with another floor differs only in its floor and its mass', as
 });
 
 test('a comparison is exported as one page with a picture of each design', async ({ page }) => {
-  const session = await signIn(page);
+  const session = await createSession(page);
   await seedCompleteProject(session, { name: 'Steel', doorFinish: 'Hairline stainless' });
   await seedCompleteProject(session, { name: PROJECT_NAME });
-  await openSeededSummary(page, PROJECT_NAME);
+  await openApp(page, session);
+  await openSummary(page, PROJECT_NAME);
   await openComparison(page, 'Steel');
 
   await tapButton(page, 'Export proposal');

@@ -1,6 +1,7 @@
-import { expect, test } from '@playwright/test';
+import { expect } from '@playwright/test';
 
 import { API_URL, APP_URL } from './support/environment';
+import { test } from './support/fixtures';
 import { generatePhoneNumber, readSignInCode, requestSignInCode } from './support/signIn';
 import { tapButton } from './support/wizard';
 import { enterWrongCode, lockCode } from './support/wrongCodes';

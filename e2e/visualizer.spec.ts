@@ -1,4 +1,4 @@
-import { expect, type Page, test } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
 import { listProjects } from './support/api';
 import {
@@ -7,8 +7,10 @@ import {
   computePixelDifference,
   disableWebGl,
   locateCabin,
+  skipDrawCalls,
   waitForCabin,
 } from './support/cabin';
+import { test } from './support/fixtures';
 import { signIn } from './support/signIn';
 import { openNewSummary } from './support/summary';
 import { dragCabin, openVisualizer, pinchCabin, tapRearWall } from './support/visualizer';
@@ -116,6 +118,7 @@ test("the wizard's view is released under the visualizer and restored after it",
 });
 
 test('a thumbnail rendered offline is uploaded on reconnection', async ({ page, context }) => {
+  await skipDrawCalls(page);
   const session = await signIn(page);
   await createProject(page, 'Lobby A');
   await chooseOption(page, 'Centre opening, two panel');

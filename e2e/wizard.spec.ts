@@ -1,8 +1,9 @@
-import { expect, test } from '@playwright/test';
+import { expect } from '@playwright/test';
 
 import { listProjects, seedCompleteProject } from './support/api';
-import { captureCabinPixels, computePixelDifference } from './support/cabin';
-import { signIn } from './support/signIn';
+import { captureCabinPixels, computePixelDifference, skipDrawCalls } from './support/cabin';
+import { test } from './support/fixtures';
+import { createSession, openApp, signIn } from './support/signIn';
 import {
   advanceToCeilingStep,
   chooseOption,
@@ -31,6 +32,7 @@ test('check 4: a door and a finish each change the 3D view, and enable Next', as
 });
 
 test('check 7: lights that were switched off are off when the project is reopened', async ({ page }) => {
+  await skipDrawCalls(page);
   const session = await signIn(page);
   await createProject(page, 'Lobby A');
   await advanceToCeilingStep(page);
@@ -44,6 +46,7 @@ test('check 7: lights that were switched off are off when the project is reopene
 });
 
 test('check 8: Finish completes a project, and a floor change returns it to Draft', async ({ page }) => {
+  await skipDrawCalls(page);
   const session = await signIn(page);
   await createProject(page, 'Lobby A');
   await advanceToCeilingStep(page);
@@ -61,10 +64,11 @@ test('check 8: Finish completes a project, and a floor change returns it to Draf
 });
 
 test('a double tap on Next advances one step', async ({ page }) => {
-  const session = await signIn(page);
+  await skipDrawCalls(page);
+  const session = await createSession(page);
   await seedCompleteProject(session, { name: 'Lobby A', currentStep: 1 });
   await page.clock.install();
-  await page.reload();
+  await openApp(page, session);
   await runProjectAction(page, 'Lobby A', 'Edit design');
   await page.getByRole('button', { name: 'Next' }).hover();
   // A stopped clock keeps both taps within the double-tap interval on a slow machine.

@@ -3,7 +3,7 @@ import { expect, type Page } from '@playwright/test';
 import type { AuthSession, Project } from '@/types/api';
 
 import { seedProject } from './api';
-import { signIn } from './signIn';
+import { createSession, openApp } from './signIn';
 import { runProjectAction, tapButton } from './wizard';
 
 /** Signs in to a new account that has one blank project. */
@@ -11,9 +11,9 @@ export async function signInWithProject(
   page: Page,
   name: string,
 ): Promise<{ session: AuthSession; project: Project }> {
-  const session = await signIn(page);
+  const session = await createSession(page);
   const project = await seedProject(session, { name });
-  await page.reload();
+  await openApp(page, session);
   await expect(page.getByText(name, { exact: true })).toBeVisible();
   return { session, project };
 }

@@ -51,3 +51,14 @@ export async function disableWebGl(page: Page): Promise<void> {
   await page.addInitScript(refuseWebGlContexts);
   await page.evaluate(refuseWebGlContexts);
 }
+
+/**
+ * Omits WebGL's draw calls, which take seconds without a GPU, for a test that reads no pixel of the cabin.
+ * Unlike with `disableWebGl`, the app runs its 3D code and shows its usual controls, over blank pictures.
+ */
+export async function skipDrawCalls(page: Page): Promise<void> {
+  await page.addInitScript(() => {
+    WebGL2RenderingContext.prototype.drawArrays = () => {};
+    WebGL2RenderingContext.prototype.drawElements = () => {};
+  });
+}

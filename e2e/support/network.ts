@@ -49,3 +49,12 @@ export async function waitForPrefetch(page: Page, session: AuthSession): Promise
   const fileCount = listOfflineFileIds(await listProjects(session), catalog).length;
   await expect.poll(() => countCachedFiles(page, session.user.id)).toBeGreaterThanOrEqual(fileCount);
 }
+
+/** Stops the background download of the catalog, by reporting each file as too large for a metered network. */
+export async function skipPrefetch(page: Page): Promise<void> {
+  await page.route(`${API_URL}/files/*`, (route, request) =>
+    request.method() === 'HEAD'
+      ? route.fulfill({ headers: { 'Content-Length': '1000000000' } })
+      : route.fallback(),
+  );
+}

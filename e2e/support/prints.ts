@@ -7,7 +7,7 @@ import { getOptionIdsByCode, seedProject } from './api';
 import { CABIN_ONLY_STYLE, locateCabin, waitForCabin } from './cabin';
 import { API_URL } from './environment';
 import { createTestFile, createTestImage, pickImage, readQuadrants, type TestFile } from './images';
-import { signIn } from './signIn';
+import { createSession, openApp } from './signIn';
 import { expectStep, openProject, tapButton } from './wizard';
 
 export const UPLOAD_URL = `${API_URL}/files`;
@@ -17,7 +17,7 @@ export async function openCeilingStep(
   page: Page,
   values: Partial<NewProject> = {},
 ): Promise<{ session: AuthSession; project: Project }> {
-  const session = await signIn(page);
+  const session = await createSession(page);
   const optionIds = await getOptionIdsByCode(session);
   const project = await seedProject(session, {
     name: 'Lobby A',
@@ -27,7 +27,7 @@ export async function openCeilingStep(
     currentStep: 3,
     ...values,
   });
-  await page.reload();
+  await openApp(page, session);
   await openProject(page, project.name);
   await expectStep(page, 'Ceiling');
   return { session, project };

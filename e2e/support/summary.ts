@@ -4,7 +4,7 @@ import type { AuthSession, NewProject, Project, StoredFile } from '@/types/api';
 
 import { sendApiRequest, seedCompleteProject } from './api';
 import { API_URL } from './environment';
-import { signIn } from './signIn';
+import { createSession, openApp } from './signIn';
 import { openProject } from './wizard';
 
 /** Uploads `image` and makes it the ceiling of `project`, which stays Complete. */
@@ -26,18 +26,25 @@ export async function seedPrint(session: AuthSession, project: Project, image: B
   return file;
 }
 
-/** Opens the Summary of a Complete project that was seeded after the app had loaded. */
-export async function openSeededSummary(page: Page, projectName: string): Promise<void> {
-  await page.reload();
+/** Opens the Summary of a Complete project in My Projects. */
+export async function openSummary(page: Page, projectName: string): Promise<void> {
   await openProject(page, projectName);
   const loadingHeading = page.getByRole('heading', { name: 'Summary' });
   await expect(page.getByRole('button', { name: 'Request a quote' }).or(loadingHeading)).toBeVisible();
 }
 
+/** Opens the Summary of a Complete project that was seeded after the app had loaded. */
+export async function openSeededSummary(page: Page, projectName: string): Promise<void> {
+  await page.reload();
+  await openSummary(page, projectName);
+}
+
 /** Signs in as a new user and opens the Summary of a Complete project with `values`. */
 export async function openNewSummary(page: Page, values: NewProject): Promise<void> {
-  await seedCompleteProject(await signIn(page), values);
-  await openSeededSummary(page, values.name);
+  const session = await createSession(page);
+  await seedCompleteProject(session, values);
+  await openApp(page, session);
+  await openSummary(page, values.name);
 }
 
 export async function scrollToHeading(page: Page, name: string): Promise<void> {
