@@ -10,9 +10,10 @@ const DEVELOPMENT_SOURCE_PATTERN = /^\/?dev\/|__tests__|node_modules\/react-nati
 
 function exportBundles(): void {
   // Without --no-bytecode the export needs the Hermes compiler, which has no build for Linux on Arm.
+  // A release also gives that compiler unminified code.
   execFileSync(
     'npx',
-    ['expo', 'export', '--no-bytecode', '--source-maps', '--output-dir', OUTPUT_DIRECTORY],
+    ['expo', 'export', '--no-bytecode', '--no-minify', '--source-maps', '--output-dir', OUTPUT_DIRECTORY],
     {
       cwd: 'frontend',
       env: {
