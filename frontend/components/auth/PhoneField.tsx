@@ -4,8 +4,8 @@ import { StyleSheet, type TextInput, View } from 'react-native';
 
 import { Field } from '@/components/ui/Field';
 import { Icon } from '@/components/ui/Icon';
+import { InputBox } from '@/components/ui/InputBox';
 import { Text } from '@/components/ui/Text';
-import { ThemedTextInput } from '@/components/ui/ThemedTextInput';
 import { Touchable } from '@/components/ui/Touchable';
 import { useInputStyles } from '@/components/ui/useInputStyles';
 import { spacing } from '@/config/theme';
@@ -29,7 +29,6 @@ export function PhoneField({ value, isInvalid, onChange, onSubmit }: PhoneFieldP
   const inputStyles = useInputStyles();
   const fontScale = useFontScale();
   const inputRef = useRef<TextInput>(null);
-  const [isFocused, setIsFocused] = useState(false);
   const [isChoosingCountry, setIsChoosingCountry] = useState(false);
   const country = getCountry(value.country);
 
@@ -49,27 +48,18 @@ export function PhoneField({ value, isInvalid, onChange, onSubmit }: PhoneFieldP
           <Text variant="subtitle">{`${country.flag} ${country.callingCode}`}</Text>
           <Icon name="chevron-down" size={16} color="onSurfaceMuted" />
         </Touchable>
-        <View
-          style={[
-            inputStyles.box,
-            { flexGrow: 1, flexShrink: 1, flexBasis: MIN_NUMBER_WIDTH_POINTS * fontScale },
-            isFocused && inputStyles.focusedBox,
-            isInvalid && inputStyles.invalidBox,
-          ]}
-        >
-          <ThemedTextInput
-            ref={inputRef}
-            aria-label="Phone number"
-            placeholder="Mobile number"
-            inputMode="tel"
-            autoComplete="tel"
-            value={value.text}
-            onChangeText={(text) => onChange(editPhoneInput(value, text))}
-            onSubmitEditing={onSubmit}
-            onFocus={() => setIsFocused(true)}
-            onBlur={() => setIsFocused(false)}
-          />
-        </View>
+        <InputBox
+          ref={inputRef}
+          aria-label="Phone number"
+          placeholder="Mobile number"
+          inputMode="tel"
+          autoComplete="tel"
+          value={value.text}
+          onChangeText={(text) => onChange(editPhoneInput(value, text))}
+          onSubmitEditing={onSubmit}
+          isInvalid={isInvalid}
+          style={{ flexGrow: 1, flexShrink: 1, flexBasis: MIN_NUMBER_WIDTH_POINTS * fontScale }}
+        />
       </View>
       <CountrySheet
         isVisible={isChoosingCountry}

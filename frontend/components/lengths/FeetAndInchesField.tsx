@@ -1,11 +1,9 @@
-import { type ReactNode, useId, useState } from 'react';
+import { type ReactNode, useId } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { createStore, useStore } from 'zustand';
 
 import { Field } from '@/components/ui/Field';
-import { Text } from '@/components/ui/Text';
-import { ThemedTextInput } from '@/components/ui/ThemedTextInput';
-import { useInputStyles } from '@/components/ui/useInputStyles';
+import { InputBox } from '@/components/ui/InputBox';
 import { spacing } from '@/config/theme';
 import {
   type FeetAndInches,
@@ -42,8 +40,6 @@ export function FeetAndInchesField({
   ref,
   ...fieldProps
 }: LengthFieldProps): ReactNode {
-  const inputStyles = useInputStyles();
-  const [focusedPart, setFocusedPart] = useState<keyof FeetAndInches>();
   const fieldId = useId();
   const hasFractionKeys = useStore(lastFocusedFieldId, (id) => id === fieldId);
   const texts = splitFeetAndInches(value);
@@ -52,43 +48,24 @@ export function FeetAndInchesField({
     onChangeText(replaceLengthPart(value, part, text));
   }
 
-  function handleFocus(part: keyof FeetAndInches): void {
-    setFocusedPart(part);
-    lastFocusedFieldId.setState(fieldId);
-  }
-
-  function handleBlur(): void {
-    setFocusedPart(undefined);
-    onBlur?.();
-  }
-
   return (
     <Field annotation={formatConversion(value)} {...fieldProps}>
       <View style={styles.row}>
         {INPUTS.map(({ part, suffix, flex }) => (
-          <View
+          <InputBox
             key={part}
-            style={[
-              inputStyles.box,
-              part === focusedPart && inputStyles.focusedBox,
-              fieldProps.error !== undefined && inputStyles.invalidBox,
-              { flex },
-            ]}
-          >
-            <ThemedTextInput
-              ref={part === 'feet' ? ref : undefined}
-              aria-label={`${fieldProps.label}, ${part}`}
-              value={texts[part]}
-              inputMode="decimal"
-              selectTextOnFocus
-              onChangeText={(text) => changePart(part, text)}
-              onFocus={() => handleFocus(part)}
-              onBlur={handleBlur}
-            />
-            <Text variant="caption" color="onSurfaceMuted" style={inputStyles.suffix}>
-              {suffix}
-            </Text>
-          </View>
+            ref={part === 'feet' ? ref : undefined}
+            aria-label={`${fieldProps.label}, ${part}`}
+            value={texts[part]}
+            suffix={suffix}
+            isInvalid={fieldProps.error !== undefined}
+            inputMode="decimal"
+            selectTextOnFocus
+            onChangeText={(text) => changePart(part, text)}
+            onFocus={() => lastFocusedFieldId.setState(fieldId)}
+            onBlur={onBlur}
+            style={{ flex }}
+          />
         ))}
       </View>
       {hasFractionKeys && (

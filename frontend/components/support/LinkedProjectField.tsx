@@ -2,7 +2,6 @@ import { type ReactNode, useState } from 'react';
 
 import { NoMatchingProjects } from '@/components/projects/NoMatchingProjects';
 import { Field } from '@/components/ui/Field';
-import { layoutStyles } from '@/components/ui/layoutStyles';
 import { ListRow } from '@/components/ui/ListRow';
 import { SearchSheet } from '@/components/ui/modals/SearchSheet';
 import { SelectBox } from '@/components/ui/SelectBox';
@@ -45,10 +44,15 @@ export function LinkedProjectField({ projectId, onChange }: LinkedProjectFieldPr
   }
 
   return (
-    <Field label="Linked project" annotation="Optional" hint="Support staff can view its design and notes.">
-      <SelectBox accessibilityLabel={`Linked project: ${selectedName}`} onPress={() => setIsChoosing(true)}>
-        {projectId !== null && <LinkedProjectThumbnail fileId={selectedProject?.thumbnailFileId} />}
-        <Text color={projectId ? 'onSurface' : 'onSurfaceMuted'} numberOfLines={1} style={layoutStyles.fill}>
+    <Field hint="Support staff can view its design and notes.">
+      <SelectBox
+        label="Linked project"
+        annotation="Optional"
+        valueLabel={selectedName}
+        leading={projectId !== null && <LinkedProjectThumbnail fileId={selectedProject?.thumbnailFileId} />}
+        onPress={() => setIsChoosing(true)}
+      >
+        <Text color={projectId ? 'onSurface' : 'onSurfaceMuted'} numberOfLines={1}>
           {selectedName}
         </Text>
       </SelectBox>

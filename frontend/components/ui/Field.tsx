@@ -15,26 +15,28 @@ export interface FieldProps {
   annotation?: string;
 }
 
-/** The label, hint and error around any form control. */
+/** The hint and error below any form control, and the label above one that has no InsetLabel. */
 export function Field({
   label,
   hint,
   error,
   annotation,
   children,
-}: PropsWithChildren<FieldProps>): ReactNode {
+}: PropsWithChildren<Partial<FieldProps>>): ReactNode {
   return (
     <View style={styles.field}>
-      <View style={styles.labelRow}>
-        <Text variant="label" style={styles.label}>
-          {label}
-        </Text>
-        {annotation !== undefined && (
-          <Text variant="caption" color="onSurfaceMuted">
-            {annotation}
+      {label !== undefined && (
+        <View style={styles.labelRow}>
+          <Text variant="label" style={styles.label}>
+            {label}
           </Text>
-        )}
-      </View>
+          {annotation !== undefined && (
+            <Text variant="caption" color="onSurfaceMuted">
+              {annotation}
+            </Text>
+          )}
+        </View>
+      )}
       {children}
       <FieldError message={error} />
       {hint !== undefined && !error && (

@@ -1,32 +1,48 @@
 import type { PropsWithChildren, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
+import { spacing } from '@/config/theme';
+
+import type { FieldProps } from './Field';
 import { Icon } from './Icon';
+import { InsetLabel } from './InsetLabel';
 import { Touchable } from './Touchable';
 import { useInputStyles } from './useInputStyles';
 
-interface SelectBoxProps extends PropsWithChildren {
-  accessibilityLabel: string;
+interface SelectBoxProps extends PropsWithChildren, Pick<FieldProps, 'label' | 'annotation'> {
+  /** The chosen value, for screen readers. */
+  valueLabel: string;
+  leading?: ReactNode;
   isInvalid?: boolean;
   onPress: () => void;
 }
 
 /** A button that looks like an input, shows the chosen value, and opens the choices. */
 export function SelectBox({
-  accessibilityLabel,
+  label,
+  annotation,
+  valueLabel,
+  leading,
   isInvalid = false,
   onPress,
   children,
 }: SelectBoxProps): ReactNode {
-  const styles = useInputStyles();
+  const inputStyles = useInputStyles();
 
   return (
     <Touchable
-      aria-label={accessibilityLabel}
+      aria-label={`${label}: ${valueLabel}`}
       onPress={onPress}
-      style={[styles.box, isInvalid && styles.invalidBox]}
+      style={[inputStyles.box, isInvalid && inputStyles.invalidBox]}
     >
-      {children}
+      {leading}
+      <View style={styles.content}>
+        <InsetLabel label={label} annotation={annotation} />
+        {children}
+      </View>
       <Icon name="chevron-forward" size={18} color="onSurfaceMuted" />
     </Touchable>
   );
 }
+
+const styles = StyleSheet.create({ content: { flex: 1, paddingBottom: spacing.xs } });

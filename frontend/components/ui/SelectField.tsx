@@ -1,7 +1,5 @@
 import { type ReactNode, useState } from 'react';
-import { StyleSheet } from 'react-native';
 
-import { spacing } from '@/config/theme';
 import type { ChoiceProps } from '@/types/choice';
 
 import { Field, type FieldProps } from './Field';
@@ -12,25 +10,29 @@ import { useIsLargeText } from './useIsLargeText';
 
 /** A form field that opens its choices in a sheet. */
 export function SelectField<Value>({
+  label,
+  annotation,
+  hint,
+  error,
   choices,
   value,
   onChange,
-  ...fieldProps
 }: ChoiceProps<Value> & FieldProps): ReactNode {
   const separator = useIsLargeText() ? '\n' : ' · ';
   const [isOpen, setIsOpen] = useState(false);
-  const { label, error } = fieldProps;
   const selectedChoice = choices.find((choice) => choice.value === value);
   const selectedLabel = selectedChoice?.label ?? 'Choose';
 
   return (
-    <Field {...fieldProps}>
+    <Field hint={hint} error={error}>
       <SelectBox
-        accessibilityLabel={`${label}: ${selectedLabel}`}
+        label={label}
+        annotation={annotation}
+        valueLabel={selectedLabel}
         isInvalid={error !== undefined}
         onPress={() => setIsOpen(true)}
       >
-        <Text color={selectedChoice ? 'onSurface' : 'onSurfaceMuted'} style={styles.value}>
+        <Text color={selectedChoice ? 'onSurface' : 'onSurfaceMuted'}>
           {selectedLabel}
           {selectedChoice?.description !== undefined && (
             <Text variant="caption" color="onSurfaceMuted">
@@ -50,5 +52,3 @@ export function SelectField<Value>({
     </Field>
   );
 }
-
-const styles = StyleSheet.create({ value: { flex: 1, paddingVertical: spacing.sm } });

@@ -8,7 +8,7 @@ export const useInputStyles = createThemedStyles((colors) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
+    paddingHorizontal: 14,
     borderRadius: radii.control,
     borderWidth: 1,
     borderColor: colors.outline,
@@ -31,16 +31,5 @@ export const useInputStyles = createThemedStyles((colors) => ({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  multilineInput: {
-    minHeight: 120,
-    // Longer text scrolls inside the input, which keeps the caret above the keyboard.
-    maxHeight: 168,
-    paddingVertical: spacing.md,
-    lineHeight: typography.body.lineHeight,
-    verticalAlign: 'top',
-  },
-  // Three lines at the largest text size.
-  largeTextMultilineInput: { minHeight: 168 },
-  suffix: { marginRight: -spacing.xs },
   clearButton: { marginRight: -spacing.md },
 }));
