@@ -1,12 +1,11 @@
-import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 
 import { PreviewFormLayout, usePreviewHeight } from '@/components/cabin/PreviewFormLayout';
 import { PreviewScreen, usePreviewHeaderHeight } from '@/components/cabin/PreviewScreen';
 import { Button } from '@/components/ui/Button';
 import { useDiscardGuard } from '@/components/ui/modals/useDiscardGuard';
-import { OverlayButton } from '@/components/ui/OverlayButton';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { FullScreenButton } from '@/components/visualizer/FullScreenButton';
 import { type EditedPart, getFieldPart, getPartSection, SECTION_PARTS } from '@/domain/cabin/detailsView';
 import { resolveCabin } from '@/domain/cabinLayout/resolveCabin';
 import { useCabinDesign } from '@/hooks/design/useCabinDesign';
@@ -33,7 +32,6 @@ interface CabinDetailsProps {
 
 /** Size & fittings: a draft of everything outside the four steps, in a sheet below a live preview. */
 export function CabinDetails({ project, initialPart }: CabinDetailsProps): ReactNode {
-  const navigation = useNavigation();
   const headerHeight = usePreviewHeaderHeight();
   const previewHeight = usePreviewHeight(headerHeight);
   const [part, setPart] = useState(initialPart);
@@ -54,17 +52,11 @@ export function CabinDetails({ project, initialPart }: CabinDetailsProps): React
     leaveScreen();
   }
 
-  const fullScreenButton = design && (
-    <OverlayButton
-      isIconOnly
-      icon="expand-outline"
-      label="View full screen"
-      onPress={() => navigation.navigate('Visualizer', { subject: project, design, preset: 'corner' })}
-    />
-  );
-
   return (
-    <PreviewScreen title="Size & fittings" action={fullScreenButton}>
+    <PreviewScreen
+      title="Size & fittings"
+      action={design && <FullScreenButton subject={project} design={design} preset="corner" />}
+    >
       <PreviewFormLayout
         preview={
           design && (

@@ -49,6 +49,12 @@ const useStyles = createThemedStyles((colors) => ({
   picker: { flexGrow: 100, flexBasis: 140 },
   // The picker captures drags, so a strip beside it stays free for scrolling.
   stackedPicker: { maxWidth: '75%' },
-  code: { flexGrow: 1, gap: spacing.sm },
-  swatch: { height: 44, borderRadius: radii.control, borderWidth: 1, borderColor: colors.divider },
+  code: { flexGrow: 1, gap: spacing.sm, paddingBottom: spacing.sm },
+  swatch: {
+    flexGrow: 1,
+    minHeight: 44,
+    borderRadius: radii.control,
+    borderWidth: 1,
+    borderColor: colors.divider,
+  },
 }));

@@ -8,6 +8,8 @@ import { SampleSizeFields } from '@/components/textures/SampleSizeFields';
 import { TextureStatus } from '@/components/textures/TextureStatus';
 import { NoConnectionBanner } from '@/components/ui/NoConnectionBanner';
 import { OverlayButton } from '@/components/ui/OverlayButton';
+import { FullScreenButton } from '@/components/visualizer/FullScreenButton';
+import { buildMaterialPreview } from '@/domain/materials/materialPreview';
 import { useAndroidBackButton } from '@/hooks/ui/useAndroidBackButton';
 
 import { KindField } from './KindField';
@@ -26,7 +28,16 @@ export function TextureForm({ target, draft, footer }: MaterialFormProps): React
     <PreviewScreen
       title="Your sample"
       subtitle="Step 2 of 2"
-      action={<OverlayButton isIconOnly icon="crop-outline" label="Adjust corners" onPress={resumeMarking} />}
+      exitButton={
+        <OverlayButton isIconOnly icon="chevron-back" label="Adjust corners" onPress={resumeMarking} />
+      }
+      action={
+        <FullScreenButton
+          subject={target.project}
+          design={buildMaterialPreview(target, appearance)}
+          preset="corner"
+        />
+      }
     >
       <PreviewFormLayout
         preview={<MaterialCabin target={target} appearance={appearance} topInset={headerHeight} />}

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { IconName } from '@/components/ui/Icon';
 import { InlineIcon } from '@/components/ui/InlineIcon';
@@ -14,16 +14,11 @@ const APPEARANCES: Record<SyncStatus, { label: string; icon: IconName; color: Co
   rejected: { label: 'Not synchronised', icon: 'alert-circle-outline', color: 'error' },
 };
 
-interface SyncStatusLabelProps {
-  status: SyncStatus;
-  style?: StyleProp<ViewStyle>;
-}
-
-export function SyncStatusLabel({ status, style }: SyncStatusLabelProps): ReactNode {
+export function SyncStatusLabel({ status }: { status: SyncStatus }): ReactNode {
   const { label, icon, color } = APPEARANCES[status];
 
   return (
-    <View style={[styles.row, style]}>
+    <View style={styles.row}>
       <InlineIcon name={icon} size={15} color={color} />
       <Text
         variant="caption"

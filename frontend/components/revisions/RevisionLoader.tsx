@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 
-import { DesignSkeleton } from '@/components/summary/DesignPlaceholder';
+import { SummarySkeleton } from '@/components/summary/SummarySkeleton';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { layoutStyles } from '@/components/ui/layoutStyles';
 import { Screen } from '@/components/ui/Screen';
@@ -48,14 +48,13 @@ export function RevisionLoader({ revisionId, renderScreen }: RevisionLoaderProps
   if (revision) {
     return renderScreen(revision);
   }
+  if (revision === undefined && !error) {
+    return <SummarySkeleton screenName="Revision" />;
+  }
   return (
     <Screen>
       <ScreenHeader title="Revision" />
-      {revision === undefined && !error ? (
-        <DesignSkeleton />
-      ) : (
-        <ScrollView contentContainerStyle={layoutStyles.scrollContent}>{renderProblem()}</ScrollView>
-      )}
+      <ScrollView contentContainerStyle={layoutStyles.scrollContent}>{renderProblem()}</ScrollView>
     </Screen>
   );
 }

@@ -8,6 +8,7 @@ import { SummaryContent } from '@/components/summary/SummaryContent';
 import { SummaryFooter } from '@/components/summary/SummaryFooter';
 import { SummaryHero } from '@/components/summary/SummaryHero';
 import { SummaryTitle } from '@/components/summary/SummaryTitle';
+import { useHeroHeight } from '@/components/summary/useHeroHeight';
 import { Badge } from '@/components/ui/Badge';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
@@ -32,6 +33,7 @@ interface RevisionViewProps {
 
 export function RevisionView({ revision, previousRevisionId }: RevisionViewProps): ReactNode {
   const navigation = useNavigation();
+  const heroHeight = useHeroHeight('Revision');
   const { exportDocument, isExporting } = useDocumentExport();
   const isOwnProject = useProject(revision.projectId) !== undefined;
   const [isRestoring, setIsRestoring] = useState(false);
@@ -47,7 +49,7 @@ export function RevisionView({ revision, previousRevisionId }: RevisionViewProps
     <>
       <PictureScreen
         title={`Revision ${revision.letter}`}
-        pictureHeightFraction={0.36}
+        pictureHeight={heroHeight}
         picture={
           <SummaryHero
             subject={{ id: revision.id, name: projectName }}

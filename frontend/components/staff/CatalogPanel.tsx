@@ -6,6 +6,7 @@ import { ChipRow } from '@/components/ui/ChipRow';
 import { IconButton } from '@/components/ui/IconButton';
 import { layoutStyles } from '@/components/ui/layoutStyles';
 import { useIsLargeText } from '@/components/ui/useIsLargeText';
+import { useIsWideWindow } from '@/components/ui/useIsWideWindow';
 import { spacing } from '@/config/theme';
 import { SURFACE_CHOICES } from '@/domain/catalog/catalogChoices';
 import type { Surface } from '@/types/api';
@@ -53,11 +54,12 @@ interface CatalogPanelProps {
 /** The staff's view of the catalog, retired entries included. It fills its parent and has the page margins. */
 export function CatalogPanel({ kind, onKindChange }: CatalogPanelProps): ReactNode {
   const isLargeText = useIsLargeText();
+  const isWideWindow = useIsWideWindow();
 
   return (
     <View style={[layoutStyles.column, styles.panel]}>
       {/* Large text leaves no height for a second row. */}
-      {isLargeText ? (
+      {isLargeText || isWideWindow ? (
         <ChipRow
           label="List"
           choices={[...SURFACE_CHOICES, ...OTHER_KIND_CHOICES]}

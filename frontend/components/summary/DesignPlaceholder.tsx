@@ -7,12 +7,12 @@ import { layoutStyles } from '@/components/ui/layoutStyles';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { Skeleton } from '@/components/ui/Skeleton';
-import { radii } from '@/config/theme';
+import { radii, spacing } from '@/config/theme';
 import { useCatalog } from '@/hooks/catalog/useCatalog';
 
 const SKELETON_ROW_COUNT = 4;
 
-/** Stands for a design's picture and rows until the catalog has loaded, or offers Retry if it fails to. */
+/** Replaces a design's picture and rows until the catalog has loaded, or offers Retry if it fails to. */
 export function DesignPlaceholder(): ReactNode {
   const { error, refresh } = useCatalog();
 
@@ -28,7 +28,7 @@ export function DesignPlaceholderScreen({ title }: { title: string }): ReactNode
   );
 }
 
-export function DesignSkeleton(): ReactNode {
+export function DesignSkeleton({ hasPicture = true }: { hasPicture?: boolean }): ReactNode {
   return (
     <View
       accessible
@@ -36,7 +36,7 @@ export function DesignSkeleton(): ReactNode {
       aria-label="Loading"
       style={[layoutStyles.scrollContent, styles.page]}
     >
-      <Skeleton style={styles.picture} />
+      {hasPicture && <Skeleton style={styles.picture} />}
       <Skeleton style={styles.title} />
       {range(SKELETON_ROW_COUNT).map((index) => (
         <Skeleton key={index} style={styles.row} />
@@ -46,7 +46,7 @@ export function DesignSkeleton(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  page: { flexShrink: 1, overflow: 'hidden' },
+  page: { flexShrink: 1, overflow: 'hidden', paddingTop: spacing.md },
   picture: { aspectRatio: 3 / 2, borderRadius: radii.card },
   title: { width: '55%', height: 28 },
   row: { height: 56, borderRadius: radii.control },

@@ -13,23 +13,26 @@ interface ProjectContentLoaderProps {
   projectId: string;
   /** The screen's title until the catalog has loaded. */
   title: string;
+  /** Replaces the default screen while the catalog is loading. */
+  skeleton?: ReactNode;
   renderScreen: (project: Project, content: RevisionContent) => ReactNode;
 }
 
 export function ProjectContentLoader({
   projectId,
   title,
+  skeleton,
   renderScreen,
 }: ProjectContentLoaderProps): ReactNode {
   const project = useProject(projectId);
-  const { catalog } = useCatalog();
+  const { catalog, error } = useCatalog();
   const buildContent = useContentBuilder();
 
   if (!project) {
     return <MissingProject />;
   }
   if (!catalog) {
-    return <DesignPlaceholderScreen title={title} />;
+    return skeleton && !error ? skeleton : <DesignPlaceholderScreen title={title} />;
   }
   return renderScreen(project, buildContent(project, catalog));
 }

@@ -22,6 +22,7 @@ import { type SummaryActions, SummaryContent } from './SummaryContent';
 import { SummaryFooter } from './SummaryFooter';
 import { SummaryHero } from './SummaryHero';
 import { SummaryTitle } from './SummaryTitle';
+import { useHeroHeight } from './useHeroHeight';
 
 export function ProjectSummary({
   project,
@@ -31,6 +32,7 @@ export function ProjectSummary({
   content: RevisionContent;
 }): ReactNode {
   const navigation = useNavigation();
+  const heroHeight = useHeroHeight('Summary');
   const { editProject, finishProject } = useProjectActions();
   const { exportProject, exportingProjectIds } = useProjectExport();
   const revisions = useRevisionHistory(project);
@@ -62,7 +64,7 @@ export function ProjectSummary({
     <>
       <PictureScreen
         title={project.name}
-        pictureHeightFraction={0.48}
+        pictureHeight={heroHeight}
         picture={
           <SummaryHero
             subject={project}

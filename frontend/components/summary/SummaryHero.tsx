@@ -100,7 +100,7 @@ export function SummaryHero({ subject, design, onOpenVisualizer }: SummaryHeroPr
           </View>
         ))}
       </ScrollView>
-      <View style={styles.controls}>
+      <View style={[layoutStyles.column, styles.controls]}>
         <PageIndicator
           labels={PAGES.map(({ label }) => label)}
           pageIndex={pageIndex}
@@ -130,11 +130,10 @@ const useStyles = createThemedStyles((colors) => ({
   page: { height: '100%' },
   controls: {
     position: 'absolute',
-    left: spacing.lg,
-    right: spacing.lg,
     bottom: spacing.md,
     flexDirection: 'row',
     justifyContent: 'space-between',
+    paddingHorizontal: spacing.lg,
     pointerEvents: 'box-none',
   },
   buttons: { flexDirection: 'row', gap: spacing.sm },

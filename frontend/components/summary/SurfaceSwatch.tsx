@@ -35,7 +35,7 @@ export function SurfaceSwatch({ row, design, style }: SurfaceSwatchProps): React
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  // Separates a white or black finish from a card of the same colour.
+  // Separates a white or black finish from a card of the same color.
   edge: { borderWidth: 1, borderColor: colors.divider },
   empty: {
     alignItems: 'center',

@@ -2,13 +2,12 @@ import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import { FormLengthField } from '@/components/lengths/FormLengthField';
-import { FieldRow } from '@/components/ui/FieldRow';
+import { LengthFieldRow } from '@/components/lengths/LengthFieldRow';
 import { usePreferences } from '@/contexts/PreferencesContext';
 import { formatLength } from '@/domain/cabin/lengths';
 import type { TexturePreparation } from '@/hooks/textures/useTexturePreparation';
-import type { LengthUnits } from '@/types/design';
 
-const MIN_FIELD_WIDTHS_POINTS: Record<LengthUnits, number> = { millimeters: 130, inches: 280 };
+const MIN_FIELD_WIDTH_POINTS = 130;
 
 /** The real size of the marked area, which gives the texture its scale. */
 export function SampleSizeFields({ preparation }: { preparation: TexturePreparation }): ReactNode {
@@ -17,7 +16,7 @@ export function SampleSizeFields({ preparation }: { preparation: TexturePreparat
   const isHeightEstimated = useWatch({ control, name: 'sampleHeightMm' }) === '';
 
   return (
-    <FieldRow minFieldWidth={MIN_FIELD_WIDTHS_POINTS[units]}>
+    <LengthFieldRow minFieldWidth={MIN_FIELD_WIDTH_POINTS}>
       <FormLengthField control={control} name="sampleWidthMm" label="Real width" />
       <FormLengthField
         control={control}
@@ -27,6 +26,6 @@ export function SampleSizeFields({ preparation }: { preparation: TexturePreparat
           texture && isHeightEstimated ? `≈ ${formatLength(texture.sampleHeightMm, units)}` : 'Optional'
         }
       />
-    </FieldRow>
+    </LengthFieldRow>
   );
 }

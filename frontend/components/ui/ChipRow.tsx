@@ -1,19 +1,21 @@
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 
 import { radii, sizes, spacing } from '@/config/theme';
 import { createThemedStyles } from '@/hooks/ui/createThemedStyles';
 import type { ChoiceProps } from '@/types/choice';
 
+import { ChoiceScroller } from './ChoiceScroller';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useColumnMargin } from './useColumnMargin';
 
 interface ChipRowProps<Value> extends ChoiceProps<Value> {
   /** Set when the row is on a card or sheet instead of the page background. */
   isOnSurface?: boolean;
 }
 
-/** A horizontally scrolling single choice. It includes the page's side margins. */
+/** A single choice. It includes the page's side margins, and scrolls to the window's edges. */
 export function ChipRow<Value>({
   label,
   choices,
@@ -22,42 +24,41 @@ export function ChipRow<Value>({
   isOnSurface = false,
 }: ChipRowProps<Value>): ReactNode {
   const styles = useStyles();
+  const columnMargin = useColumnMargin();
 
   return (
-    <View role="radiogroup" aria-label={label}>
-      <ScrollView
-        horizontal
-        keyboardShouldPersistTaps="handled"
-        showsHorizontalScrollIndicator={false}
-        contentContainerStyle={styles.row}
-      >
-        {choices.map((choice) => {
-          const isSelected = choice.value === value;
-          return (
-            <Touchable
-              key={String(choice.value)}
-              role="radio"
-              aria-checked={isSelected}
-              onPress={() => onChange(choice.value)}
-              style={styles.target}
+    <ChoiceScroller
+      label={label}
+      style={[styles.scroller, { marginHorizontal: -columnMargin }]}
+      contentContainerStyle={[styles.row, { paddingHorizontal: columnMargin + spacing.lg }]}
+    >
+      {choices.map((choice) => {
+        const isSelected = choice.value === value;
+        return (
+          <Touchable
+            key={String(choice.value)}
+            role="radio"
+            aria-checked={isSelected}
+            onPress={() => onChange(choice.value)}
+            style={styles.target}
+          >
+            <View
+              style={[styles.chip, isOnSurface && styles.chipOnSurface, isSelected && styles.selectedChip]}
             >
-              <View
-                style={[styles.chip, isOnSurface && styles.chipOnSurface, isSelected && styles.selectedChip]}
-              >
-                <Text variant="label" color={isSelected ? 'surface' : 'onSurfaceVariant'}>
-                  {choice.label}
-                </Text>
-              </View>
-            </Touchable>
-          );
-        })}
-      </ScrollView>
-    </View>
+              <Text variant="label" color={isSelected ? 'surface' : 'onSurfaceVariant'}>
+                {choice.label}
+              </Text>
+            </View>
+          </Touchable>
+        );
+      })}
+    </ChoiceScroller>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  row: { gap: spacing.sm, paddingHorizontal: spacing.lg },
+  scroller: { flexGrow: 0, flexShrink: 0 },
+  row: { gap: spacing.sm },
   target: { minHeight: sizes.touchTarget, justifyContent: 'center' },
   chip: {
     minWidth: sizes.touchTarget,

@@ -10,7 +10,7 @@ const GUARD_DURATION_MS = 350;
  * double tap would otherwise press the button that has replaced the first one under the finger.
  */
 export function DoubleTapGuard(): ReactNode {
-  // React state, because Reanimated can revert a style to its initial value, which would block for good.
+  // React state, because Reanimated can revert a style to its initial value, which would block permanently.
   const [isBlocking, setIsBlocking] = useState(true);
 
   useFocusEffect(

@@ -2,7 +2,7 @@ import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { LinearGradient } from 'expo-linear-gradient';
 import { StatusBar } from 'expo-status-bar';
 import { type PropsWithChildren, type ReactNode, useState } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { sizes, spacing } from '@/config/theme';
@@ -23,8 +23,7 @@ interface PictureScreenProps extends PropsWithChildren {
   title: string;
   /** Fills a frame that extends beneath the status bar and the header. */
   picture: ReactNode;
-  /** The frame's share of the window's height. */
-  pictureHeightFraction: number;
+  pictureHeight: number;
   action?: { icon: IconName; label: string; onPress: () => void };
   footer?: ReactNode;
 }
@@ -33,7 +32,7 @@ interface PictureScreenProps extends PropsWithChildren {
 export function PictureScreen({
   title,
   picture,
-  pictureHeightFraction,
+  pictureHeight,
   action,
   footer,
   children,
@@ -42,7 +41,6 @@ export function PictureScreen({
   const navigation = useNavigation();
   const isFocused = useIsFocused();
   const { top, left, right } = useSafeAreaInsets();
-  const pictureHeight = Math.round(useWindowDimensions().height * pictureHeightFraction);
   const [isPictureVisible, setIsPictureVisible] = useState(true);
   // At this offset the picture's own controls would slide beneath the header's buttons.
   const pictureEndOffset = pictureHeight - top - 2 * HEADER_HEIGHT_POINTS;

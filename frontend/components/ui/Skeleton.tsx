@@ -7,7 +7,7 @@ import { useTheme } from '@/contexts/ThemeContext';
 
 const PULSE_DURATION_MS = 800;
 
-/** A pulsing block that stands for loading content; `style` gives its size. */
+/** A pulsing placeholder for loading content; `style` gives its size. */
 export function Skeleton({ style }: { style: StyleProp<ViewStyle> }): ReactNode {
   const { colors } = useTheme();
   const opacity = useSharedValue(1);

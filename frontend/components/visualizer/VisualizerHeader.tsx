@@ -19,10 +19,12 @@ const SCRIM = {
 export interface VisualizerHeaderProps {
   title: string;
   subtitle?: string;
+  /** Replaces the button that closes the screen. */
+  exitButton?: ReactNode;
   action?: ReactNode;
 }
 
-export function VisualizerHeader({ title, subtitle, action }: VisualizerHeaderProps): ReactNode {
+export function VisualizerHeader({ title, subtitle, exitButton, action }: VisualizerHeaderProps): ReactNode {
   const navigation = useNavigation();
   const isFocused = useIsFocused();
   const { top } = useSafeAreaInsets();
@@ -31,7 +33,9 @@ export function VisualizerHeader({ title, subtitle, action }: VisualizerHeaderPr
     <View style={[styles.header, { paddingTop: top + spacing.sm }]}>
       {isFocused && <StatusBar style="light" />}
       <LinearGradient {...SCRIM} style={[StyleSheet.absoluteFill, styles.scrim]} />
-      <OverlayButton isIconOnly icon="close" label="Close" onPress={() => navigation.goBack()} />
+      {exitButton ?? (
+        <OverlayButton isIconOnly icon="close" label="Close" onPress={() => navigation.goBack()} />
+      )}
       <View style={layoutStyles.fill}>
         <Text
           role="heading"

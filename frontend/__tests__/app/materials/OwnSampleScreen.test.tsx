@@ -77,6 +77,18 @@ describe('a photographed sample', () => {
     expect(listMaterials()).toEqual([]);
   });
 
+  test('opens full screen without being saved', async () => {
+    const { listMaterials, navigation } = await renderSettings();
+
+    await pressButton('View full screen');
+
+    expect(navigation.getCurrentRoute()).toMatchObject({
+      name: 'Visualizer',
+      params: { design: { walls: { rear: { textureFileId: 'prepared-1' } } } },
+    });
+    expect(listMaterials()).toEqual([]);
+  });
+
   test('keeps its settings while the corners are corrected', async () => {
     const { listTextureRequests } = await renderSettings();
     await fillField('Real width', '450');

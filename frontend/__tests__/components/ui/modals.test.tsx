@@ -6,12 +6,26 @@ import { KeyboardController, KeyboardEvents } from 'react-native-keyboard-contro
 import { pressButton, requestModalClose } from '@/__tests__/support/interactions';
 import { renderSignedIn } from '@/__tests__/support/renderSignedIn';
 import { ActionSheet } from '@/components/ui/modals/ActionSheet';
+import { Dialog } from '@/components/ui/modals/Dialog';
 import { Sheet } from '@/components/ui/modals/Sheet';
 
 afterEach(() => jest.restoreAllMocks());
 
 function renderSheet(props = {}) {
   return renderSignedIn(<Sheet title="Form" isVisible onClose={jest.fn()} {...props} />);
+}
+
+function renderDialog(props = {}) {
+  return renderSignedIn(
+    <Dialog
+      title="Delete it?"
+      confirmLabel="Delete"
+      isVisible
+      onConfirm={jest.fn()}
+      onClose={jest.fn()}
+      {...props}
+    />,
+  );
 }
 
 function emitKeyboardEvent(eventName) {
@@ -77,18 +91,18 @@ test('a sheet reports its presentation after the modal is shown', async () => {
   await waitFor(() => expect(onPresented).toHaveBeenCalled());
 });
 
-test("a busy sheet ignores Android's back button", async () => {
+test("a confirming dialog ignores Android's back button", async () => {
   const onClose = jest.fn();
-  await renderSheet({ isBusy: true, onClose });
+  await renderDialog({ isConfirming: true, onClose });
 
   await requestModalClose();
 
   expect(onClose).not.toHaveBeenCalled();
 });
 
-test('a busy sheet ignores a tap outside', async () => {
+test('a confirming dialog ignores a tap outside', async () => {
   const onClose = jest.fn();
-  await renderSheet({ isBusy: true, onClose });
+  await renderDialog({ isConfirming: true, onClose });
 
   await fireEventAsync.press(screen.UNSAFE_getByProps({ tabIndex: -1 }));
 

@@ -4,6 +4,7 @@ import { type LayoutChangeEvent, type ScrollView, StyleSheet, useWindowDimension
 import { PlanPictogram } from '@/components/pictograms/PlanPictogram';
 import { ChoiceCard } from '@/components/ui/ChoiceCard';
 import { ChoiceScroller } from '@/components/ui/ChoiceScroller';
+import { useColumnMargin } from '@/components/ui/useColumnMargin';
 import { sizes, spacing } from '@/config/theme';
 import { usePreferences } from '@/contexts/PreferencesContext';
 import { formatFloorSize } from '@/domain/cabin/cabinSize';
@@ -54,19 +55,20 @@ interface SizePresetPickerProps {
 export function SizePresetPicker({ size, onSelect }: SizePresetPickerProps): ReactNode {
   const { units } = usePreferences();
   const scrollViewRef = useRef<ScrollView>(null);
-  const rowWidth = Math.min(useWindowDimensions().width, sizes.maxContentWidth);
+  const { width: windowWidth } = useWindowDimensions();
+  const pageMargin = useColumnMargin() + spacing.lg;
 
   function scrollToCard({ nativeEvent }: LayoutChangeEvent): void {
     const { x, width } = nativeEvent.layout;
-    scrollViewRef.current?.scrollTo({ x: Math.max(x - (rowWidth - width) / 2, 0), animated: false });
+    scrollViewRef.current?.scrollTo({ x: Math.max(x - (windowWidth - width) / 2, 0), animated: false });
   }
 
   return (
     <ChoiceScroller
       ref={scrollViewRef}
       label="Standard sizes"
-      style={styles.scroller}
-      contentContainerStyle={styles.cards}
+      style={[styles.scroller, { marginHorizontal: -pageMargin }]}
+      contentContainerStyle={[styles.cards, { paddingHorizontal: pageMargin }]}
     >
       {listSizePresets(units).map((preset) => (
         <PresetCard
@@ -82,7 +84,7 @@ export function SizePresetPicker({ size, onSelect }: SizePresetPickerProps): Rea
 }
 
 const styles = StyleSheet.create({
-  scroller: { flexGrow: 0, marginHorizontal: -spacing.lg },
-  cards: { gap: spacing.sm, paddingHorizontal: spacing.lg },
+  scroller: { flexGrow: 0 },
+  cards: { gap: spacing.sm },
   card: { minWidth: 104 },
 });

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AdjustmentList } from '@/components/details/AdjustmentList';
 import { LengthField } from '@/components/lengths/LengthField';
-import { FieldRow } from '@/components/ui/FieldRow';
+import { LengthFieldRow } from '@/components/lengths/LengthFieldRow';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { spacing } from '@/config/theme';
@@ -16,7 +16,7 @@ import type { CabinDesign, CabinSize, LengthUnits } from '@/types/design';
 import { AccessibilityEntry } from './AccessibilityEntry';
 import { SizePresetPicker } from './SizePresetPicker';
 
-const MIN_FIELD_WIDTHS_POINTS: Record<LengthUnits, number> = { millimeters: 104, inches: 280 };
+const MIN_FIELD_WIDTH_POINTS = 104;
 
 const UNIT_CHOICES: Choice<LengthUnits>[] = [
   { value: 'millimeters', label: 'mm' },
@@ -57,11 +57,11 @@ export function SizeSection({ draft, design }: SizeSectionProps): ReactNode {
         />
       </SectionHeader>
       {FIELD_ROWS.map((fields, rowIndex) => (
-        <FieldRow key={rowIndex} minFieldWidth={MIN_FIELD_WIDTHS_POINTS[units]}>
+        <LengthFieldRow key={rowIndex} minFieldWidth={MIN_FIELD_WIDTH_POINTS}>
           {fields.map(({ name, label }) => (
             <LengthField key={name} label={label} {...draft.getFieldProps(name)} />
           ))}
-        </FieldRow>
+        </LengthFieldRow>
       ))}
       {design && <AccessibilityEntry design={design} onChange={draft.changeValues} />}
       {design && <AdjustmentList adjustments={resolveCabin(design).adjustments} />}

@@ -1,4 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
+import range from 'lodash/range';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -25,7 +26,7 @@ function ListSkeleton(): ReactNode {
   return (
     <View accessible role="progressbar" aria-label="Loading the catalogue" style={styles.content}>
       <ListGroup>
-        {Array.from({ length: SKELETON_ROW_COUNT }, (_, index) => (
+        {range(SKELETON_ROW_COUNT).map((index) => (
           <View key={index} style={styles.skeletonRow}>
             <Skeleton style={styles.thumbnail} />
             <Skeleton style={styles.skeletonText} />

@@ -19,8 +19,6 @@ interface SheetProps extends ModalProps {
   footer?: ReactNode;
   /** Fills the screen's height and leaves scrolling and margins to the children, such as a FlashList. */
   isFullHeight?: boolean;
-  /** Ignores input while a request that will close the sheet is in flight. */
-  isBusy?: boolean;
   /** Asks before closing. */
   hasUnsavedChanges?: boolean;
 }
