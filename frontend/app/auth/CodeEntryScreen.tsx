@@ -12,6 +12,7 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { Text } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
+import { useIsLargeText } from '@/components/ui/useIsLargeText';
 import { sizes, spacing } from '@/config/theme';
 import { formatPhoneNumber } from '@/domain/account/phoneNumbers';
 import { formatWaitTime } from '@/domain/account/signInCodes';
@@ -21,10 +22,12 @@ import { describeError } from '@/services/errors';
 import type { ScreenProps } from '@/types/navigation';
 import { showToast } from '@/utils/showToast';
 
+const TITLE = 'Enter your code';
 const NO_BREAK_SPACE = '\u00A0';
 
 export function CodeEntryScreen({ route, navigation }: ScreenProps<'CodeEntry'>): ReactNode {
   const { phone, resendAfterSeconds } = route.params;
+  const isLargeText = useIsLargeText();
   const inputRef = useRef<OtpInputRef>(null);
   const [code, setCode] = useState('');
   const [actionsHeight, setActionsHeight] = useState(0);
@@ -45,16 +48,19 @@ export function CodeEntryScreen({ route, navigation }: ScreenProps<'CodeEntry'>)
 
   return (
     <Screen>
-      <ScreenHeader />
+      {/* With large text, a headline would push the error and its button off the screen. */}
+      <ScreenHeader title={isLargeText ? TITLE : undefined} />
       <KeyboardAwareScrollView
         bottomOffset={actionsHeight + sizes.control}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[layoutStyles.scrollContent, styles.content]}
       >
         <View>
-          <Text role="heading" variant="headline">
-            Enter your code
-          </Text>
+          {!isLargeText && (
+            <Text role="heading" variant="headline">
+              {TITLE}
+            </Text>
+          )}
           <View style={styles.recipient}>
             <Text color="onSurfaceVariant">{`Sent to ${formattedPhone}.`}</Text>
             <TextButton

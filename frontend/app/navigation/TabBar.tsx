@@ -66,7 +66,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
 
 const useStyles = createThemedStyles((colors) => ({
   bar: { borderTopWidth: 1, borderTopColor: colors.surfaceVariant, backgroundColor: colors.surface },
-  tabs: { flexDirection: 'row' },
+  tabs: { flexDirection: 'row', paddingHorizontal: spacing.xs },
   tab: { flex: 1, alignItems: 'center', paddingTop: spacing.sm },
   indicator: {
     width: 52,

@@ -6,6 +6,9 @@ import { useTheme } from '@/contexts/ThemeContext';
 import { CODE_LENGTH, editCode } from '@/domain/account/signInCodes';
 import { createThemedStyles } from '@/hooks/ui/createThemedStyles';
 
+// Six cells share a 320-point width.
+const MAX_DIGIT_SCALE = 1.5;
+
 interface CodeFieldProps {
   inputRef: RefObject<OtpInputRef | null>;
   code: string;
@@ -44,7 +47,7 @@ export function CodeField({
       focusColor={isInvalid ? colors.error : colors.primary}
       onTextChange={onChange}
       onFilled={onFilled}
-      textProps={{ 'aria-hidden': true, maxFontSizeMultiplier: 2 }}
+      textProps={{ 'aria-hidden': true, maxFontSizeMultiplier: MAX_DIGIT_SCALE }}
       textInputProps={{
         'aria-label': 'Six-digit code',
         keyboardAppearance: isDark ? 'dark' : 'light',

@@ -8,6 +8,7 @@ import artwork from '@/assets/artwork/sign-in.jpg';
 import { layoutStyles } from '@/components/ui/layoutStyles';
 import { Logo } from '@/components/ui/Logo';
 import { Text } from '@/components/ui/Text';
+import { useIsLargeText } from '@/components/ui/useIsLargeText';
 import { radii, spacing } from '@/config/theme';
 import { createThemedStyles } from '@/hooks/ui/createThemedStyles';
 
@@ -22,6 +23,7 @@ const TITLE_SCRIM = {
 export function SignInArtwork(): ReactNode {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
+  const isLargeText = useIsLargeText();
 
   return (
     <View style={styles.artwork}>
@@ -34,9 +36,11 @@ export function SignInArtwork(): ReactNode {
             <Text variant="headline" color="onOverlay">
               Liftelier
             </Text>
-            <Text color="onOverlay" style={styles.tagline}>
-              Design your lift cabin in 3D
-            </Text>
+            {!isLargeText && (
+              <Text color="onOverlay" style={styles.tagline}>
+                Design your lift cabin in 3D
+              </Text>
+            )}
           </View>
         </View>
       </LinearGradient>

@@ -84,7 +84,12 @@ export function Comparison({ columns }: { columns: ComparedProject[] }): ReactNo
         <View style={styles.stickyHeader}>
           <View style={[styles.columns, isStacked && styles.stack]}>
             {columns.map((column, index) => (
-              <ProjectColumnHeader key={column.projectId} column={column} mass={masses[index]} />
+              <ProjectColumnHeader
+                key={column.projectId}
+                column={column}
+                number={index + 1}
+                mass={masses[index]}
+              />
             ))}
           </View>
         </View>

@@ -12,12 +12,15 @@ import type { ComparedProject } from '@/hooks/documents/useProposalExport';
 
 interface ProjectColumnHeaderProps {
   column: ComparedProject;
+  /** The number on the column's picture, which a stacked header is not below. */
+  number: number;
   mass: string | undefined;
 }
 
 /** Names a column of the comparison, and opens that project's Summary. */
 export function ProjectColumnHeader({
   column: { projectId, projectName },
+  number,
   mass,
 }: ProjectColumnHeaderProps): ReactNode {
   const navigation = useNavigation();
@@ -30,7 +33,7 @@ export function ProjectColumnHeader({
       style={[styles.header, !isStacked && layoutStyles.fill]}
     >
       <Text variant="label" numberOfLines={3}>
-        {projectName}
+        {isStacked ? `${number}. ${projectName}` : projectName}
       </Text>
       <View style={styles.caption}>
         <Text variant="caption" color="onSurfaceMuted">

@@ -4,26 +4,17 @@ import { PreviewFormLayout, usePreviewHeight } from '@/components/cabin/PreviewF
 import { PreviewScreen, usePreviewHeaderHeight } from '@/components/cabin/PreviewScreen';
 import { Button } from '@/components/ui/Button';
 import { useDiscardGuard } from '@/components/ui/modals/useDiscardGuard';
-import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { FullScreenButton } from '@/components/visualizer/FullScreenButton';
 import { type EditedPart, getFieldPart, getPartSection, SECTION_PARTS } from '@/domain/cabin/detailsView';
 import { resolveCabin } from '@/domain/cabinLayout/resolveCabin';
 import { useCabinDesign } from '@/hooks/design/useCabinDesign';
 import { useCabinDetailsDraft } from '@/hooks/design/useCabinDetailsDraft';
 import type { Project } from '@/types/api';
-import type { Choice } from '@/types/choice';
-import type { DetailsSection } from '@/types/design';
 
 import { AdjustmentsButton } from './AdjustmentsButton';
 import { DetailsCabin } from './DetailsCabin';
 import { SectionFields } from './SectionFields';
-
-const SECTION_CHOICES: Choice<DetailsSection>[] = [
-  { value: 'size', label: 'Size' },
-  { value: 'entrances', label: 'Entrances' },
-  { value: 'fittings', label: 'Fittings' },
-  { value: 'notes', label: 'Notes' },
-];
+import { SectionPicker } from './SectionPicker';
 
 interface CabinDetailsProps {
   project: Project;
@@ -67,13 +58,7 @@ export function CabinDetails({ project, initialPart }: CabinDetailsProps): React
         topInset={headerHeight}
         footer={<Button label="Save details" onPress={saveDetails} />}
       >
-        <SegmentedControl
-          label="Section"
-          choices={SECTION_CHOICES}
-          value={getPartSection(part)}
-          isCompact
-          onChange={(section) => setPart(SECTION_PARTS[section])}
-        />
+        <SectionPicker value={getPartSection(part)} onChange={(section) => setPart(SECTION_PARTS[section])} />
         <SectionFields part={part} draft={draft} design={design} onEditPart={setPart} />
       </PreviewFormLayout>
       {discardDialog}

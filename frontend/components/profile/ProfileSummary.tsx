@@ -5,13 +5,15 @@ import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import { radii, spacing } from '@/config/theme';
+import { radii, spacing, typography } from '@/config/theme';
 import { getInitials } from '@/domain/account/displayName';
 import { formatPhoneNumber } from '@/domain/account/phoneNumbers';
 import { createThemedStyles } from '@/hooks/ui/createThemedStyles';
 import type { User } from '@/types/api';
 
 const AVATAR_SIZE_POINTS = 96;
+// Keeps an international number on one line of a 320-point window.
+const MAX_PHONE_FONT_SIZE_POINTS = 28;
 
 interface ProfileSummaryProps {
   user: User;
@@ -22,7 +24,8 @@ export function ProfileSummary({ user, onEditName }: ProfileSummaryProps): React
   const styles = useStyles();
   const { displayName } = user;
   const initials = getInitials(displayName ?? '');
-  const phone = formatPhoneNumber(user.phone);
+  const hasName = displayName !== null;
+  const phoneVariant = hasName ? 'body' : 'title';
 
   return (
     <View style={styles.summary}>
@@ -36,14 +39,19 @@ export function ProfileSummary({ user, onEditName }: ProfileSummaryProps): React
         )}
       </View>
       <View style={styles.identity}>
-        <Text variant="title" align="center">
-          {displayName ?? phone}
-        </Text>
-        {displayName !== null && (
-          <Text color="onSurfaceMuted" align="center">
-            {phone}
+        {hasName && (
+          <Text variant="title" align="center">
+            {displayName}
           </Text>
         )}
+        <Text
+          variant={phoneVariant}
+          color={hasName ? 'onSurfaceMuted' : 'onSurface'}
+          align="center"
+          maxFontSizeMultiplier={MAX_PHONE_FONT_SIZE_POINTS / typography[phoneVariant].fontSize}
+        >
+          {formatPhoneNumber(user.phone)}
+        </Text>
       </View>
       {user.isStaff && (
         <View>
@@ -51,7 +59,7 @@ export function ProfileSummary({ user, onEditName }: ProfileSummaryProps): React
         </View>
       )}
       <Button
-        label={displayName === null ? 'Add your name' : 'Edit name'}
+        label={hasName ? 'Edit name' : 'Add your name'}
         icon="create-outline"
         variant="tonal"
         isCompact

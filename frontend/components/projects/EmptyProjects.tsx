@@ -8,7 +8,6 @@ import walnutCabin from '@/assets/artwork/cabin-walnut.jpg';
 import { StateMessage } from '@/components/ui/StateMessage';
 import { radii } from '@/config/theme';
 import { createThemedStyles } from '@/hooks/ui/createThemedStyles';
-import { useFontScale } from '@/hooks/ui/useFontScale';
 
 const MAX_ARTWORK_HEIGHT_POINTS = 250;
 const ARTWORK_WINDOW_FRACTION = 0.3;
@@ -23,9 +22,7 @@ const PICTURES = [
 
 export function EmptyProjects({ onCreate }: { onCreate: () => void }): ReactNode {
   const styles = useStyles();
-  const height =
-    Math.min(useWindowDimensions().height * ARTWORK_WINDOW_FRACTION, MAX_ARTWORK_HEIGHT_POINTS) /
-    useFontScale();
+  const height = Math.min(useWindowDimensions().height * ARTWORK_WINDOW_FRACTION, MAX_ARTWORK_HEIGHT_POINTS);
 
   return (
     <StateMessage

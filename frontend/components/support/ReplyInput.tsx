@@ -38,6 +38,7 @@ export function ReplyInput({ draft, isDisabled }: { draft: ReplyDraft; isDisable
         variant="muted"
         isDisabled={isDisabled || isFull || draft.isSending}
         onPress={() => setIsPicking(true)}
+        style={styles.attachButton}
       />
       <ThemedTextInput
         aria-label="Reply"
@@ -70,10 +71,12 @@ export function ReplyInput({ draft, isDisabled }: { draft: ReplyDraft; isDisable
 
 const useStyles = createThemedStyles((colors) => ({
   row: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
+  // The button has no visible outline, so its own padding separates it from the input.
+  attachButton: { marginHorizontal: -spacing.sm },
   input: {
     minHeight: sizes.touchTarget,
     marginHorizontal: 0,
-    paddingHorizontal: spacing.lg,
+    paddingHorizontal: spacing.md,
     paddingTop: 9,
     paddingBottom: 9,
     lineHeight: typography.body.lineHeight,

@@ -38,15 +38,15 @@ function QueueDetail({ icon, text }: { icon: IconName; text: string }): ReactNod
 export function TicketRow({ ticket, viewerRole }: { ticket: Ticket; viewerRole: TicketRole }): ReactNode {
   const today = useToday();
   const navigation = useNavigation();
-  const subjectLineCount = useIsLargeText() ? 4 : 2;
+  const isLargeText = useIsLargeText();
   const projectName = ticket.isProjectDeleted ? 'Project deleted' : ticket.project?.name;
 
   return (
     <Card onPress={() => navigation.navigate('Ticket', { ticketId: ticket.id })} style={styles.card}>
-      <IconTile {...TYPE_TILES[ticket.type]} />
+      {!isLargeText && <IconTile {...TYPE_TILES[ticket.type]} />}
       <View style={styles.texts}>
         <View>
-          <Text variant="subtitle" numberOfLines={subjectLineCount}>
+          <Text variant="subtitle" numberOfLines={isLargeText ? 4 : 2}>
             {ticket.subject}
           </Text>
           <Text variant="caption" color="onSurfaceMuted">

@@ -8,12 +8,14 @@ import { useFontScale } from '@/hooks/ui/useFontScale';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { TextButton } from './TextButton';
+import { useIsLargeText } from './useIsLargeText';
 
 // Scaled by the text size, so that the action wraps below the message before a word breaks.
 const MIN_MESSAGE_WIDTH_POINTS = 72;
 
 interface BannerProps {
   tone: Tone;
+  /** Ignored with large text, which needs the width. */
   icon: IconName;
   /** A bold first sentence. */
   title?: string;
@@ -24,6 +26,7 @@ interface BannerProps {
 
 export function Banner({ tone, icon, title, message, action, style }: BannerProps): ReactNode {
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   const { container, content } = tones[tone];
   const flexBasis = MIN_MESSAGE_WIDTH_POINTS * useFontScale();
 
@@ -33,7 +36,7 @@ export function Banner({ tone, icon, title, message, action, style }: BannerProp
       aria-live="polite"
       style={[styles.banner, { backgroundColor: colors[container] }, style]}
     >
-      <Icon name={icon} color={content} />
+      {!isLargeText && <Icon name={icon} color={content} />}
       <View style={styles.body}>
         <Text variant="caption" color={content} style={[styles.message, { flexBasis }]}>
           {title !== undefined && <Text variant="label" color={content}>{`${title} `}</Text>}

@@ -11,6 +11,9 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { useIsLargeText } from './useIsLargeText';
 
+// Two buttons share a 320-point width.
+const MAX_LABEL_SCALE = 1.7;
+
 const VARIANT_COLORS = {
   primary: { container: 'primary', content: 'onPrimary' },
   tonal: tones.primary,
@@ -65,7 +68,13 @@ export function Button({
       ]}
     >
       {isLoading ? <Spinner color={content} /> : icon && <InlineIcon name={icon} color={content} />}
-      <Text variant={isCompact ? 'label' : 'subtitle'} color={content} align="center" style={styles.label}>
+      <Text
+        variant={isCompact ? 'label' : 'subtitle'}
+        color={content}
+        align="center"
+        maxFontSizeMultiplier={MAX_LABEL_SCALE}
+        style={styles.label}
+      >
         {label}
       </Text>
       {trailingIcon && <InlineIcon name={trailingIcon} color={content} />}

@@ -8,6 +8,7 @@ import type { ChoiceProps } from '@/types/choice';
 import { ChoiceScroller } from './ChoiceScroller';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useCenteredChoice } from './useCenteredChoice';
 import { useColumnMargin } from './useColumnMargin';
 
 interface ChipRowProps<Value> extends ChoiceProps<Value> {
@@ -25,9 +26,11 @@ export function ChipRow<Value>({
 }: ChipRowProps<Value>): ReactNode {
   const styles = useStyles();
   const columnMargin = useColumnMargin();
+  const { scrollViewRef, centerChoice } = useCenteredChoice();
 
   return (
     <ChoiceScroller
+      ref={scrollViewRef}
       label={label}
       style={[styles.scroller, { marginHorizontal: -columnMargin }]}
       contentContainerStyle={[styles.row, { paddingHorizontal: columnMargin + spacing.lg }]}
@@ -40,6 +43,7 @@ export function ChipRow<Value>({
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(choice.value)}
+            onLayout={(event) => isSelected && centerChoice(event)}
             style={styles.target}
           >
             <View
@@ -59,12 +63,14 @@ export function ChipRow<Value>({
 const useStyles = createThemedStyles((colors) => ({
   scroller: { flexGrow: 0, flexShrink: 0 },
   row: { gap: spacing.sm },
-  target: { minHeight: sizes.touchTarget, justifyContent: 'center' },
+  target: { minHeight: sizes.touchTarget, justifyContent: 'center', paddingVertical: 2 },
   chip: {
     minWidth: sizes.touchTarget,
+    minHeight: 34,
     alignItems: 'center',
+    justifyContent: 'center',
     paddingHorizontal: spacing.md,
-    paddingVertical: 7,
+    paddingVertical: 2,
     borderRadius: radii.full,
     backgroundColor: colors.surface,
   },

@@ -16,10 +16,10 @@ interface ListRowProps {
   value?: string;
   /** Like `value`, it wraps below a title that needs the width. `trailing` does not. */
   badge?: ReactNode;
+  /** Ignored with large text, which needs the width. */
   icon?: IconName;
   leading?: ReactNode;
   trailing?: ReactNode;
-  /** Ignored with large text, which needs the width. */
   hasChevron?: boolean;
   isDestructive?: boolean;
   /** Makes the row a radio button with this state. */
@@ -43,7 +43,7 @@ export function ListRow({
   const isLargeText = useIsLargeText();
   const content = (
     <>
-      {icon && <IconTile icon={icon} tone={isDestructive ? 'error' : 'primary'} size={36} />}
+      {icon && !isLargeText && <IconTile icon={icon} tone={isDestructive ? 'error' : 'primary'} size={36} />}
       {leading}
       <View style={styles.texts}>
         <View style={styles.titles}>
@@ -61,7 +61,7 @@ export function ListRow({
       </View>
       {trailing}
       {isSelected && <Icon name="checkmark-circle" size={24} color="primary" />}
-      {hasChevron && !isLargeText && <Icon name="chevron-forward" size={18} color="onSurfaceMuted" />}
+      {hasChevron && <Icon name="chevron-forward" size={18} color="onSurfaceMuted" />}
     </>
   );
 

@@ -67,7 +67,7 @@ export function ScreenHeader({
         )}
         {subtitle}
       </View>
-      <View style={styles.action}>{action}</View>
+      {action || <View style={styles.spacer} />}
     </View>
   );
 }
@@ -80,6 +80,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
   },
-  titles: { flex: 1 },
-  action: { minWidth: sizes.touchTarget },
+  titles: { flexGrow: 1, flexShrink: 1 },
+  // Balances the exit button, unless the title needs the width.
+  spacer: { flexGrow: 1000, maxWidth: sizes.touchTarget },
 });

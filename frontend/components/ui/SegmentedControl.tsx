@@ -10,7 +10,7 @@ import { layoutStyles } from './layoutStyles';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-// Scaled by the text size, so that the segments are stacked before a word breaks.
+// Scaled by the text size, so that the control becomes compact before a word breaks.
 const MIN_SEGMENT_WIDTH_POINTS = 76;
 
 interface SegmentedControlProps<Value> extends ChoiceProps<Value> {
@@ -27,14 +27,10 @@ export function SegmentedControl<Value>({
 }: SegmentedControlProps<Value>): ReactNode {
   const styles = useStyles();
   const minRowWidth = choices.length * MIN_SEGMENT_WIDTH_POINTS * useFontScale();
-  const isRow = minRowWidth <= useWindowDimensions().width - 2 * spacing.xl && !isCompact;
+  const hasEqualWidths = minRowWidth <= useWindowDimensions().width - 2 * spacing.xl && !isCompact;
 
   return (
-    <View
-      role="radiogroup"
-      aria-label={label}
-      style={[styles.track, isRow && styles.row, isCompact && styles.compactRow]}
-    >
+    <View role="radiogroup" aria-label={label} style={styles.track}>
       {choices.map((choice) => {
         const isSelected = choice.value === value;
         const color = isSelected ? 'onSurface' : 'onSurfaceVariant';
@@ -46,8 +42,7 @@ export function SegmentedControl<Value>({
             onPress={() => onChange(choice.value)}
             style={[
               styles.segment,
-              isRow && layoutStyles.fill,
-              isCompact && styles.compactSegment,
+              hasEqualWidths ? layoutStyles.fill : styles.compactSegment,
               isSelected && styles.selectedSegment,
             ]}
           >
@@ -67,9 +62,13 @@ export function SegmentedControl<Value>({
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  track: { borderRadius: radii.control, backgroundColor: colors.divider },
-  row: { flexDirection: 'row' },
-  compactRow: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap' },
+  track: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    borderRadius: radii.control,
+    backgroundColor: colors.divider,
+  },
   segment: {
     minHeight: sizes.touchTarget,
     justifyContent: 'center',

@@ -8,6 +8,7 @@ import { Button } from './Button';
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { Text } from './Text';
+import { useIsLargeText } from './useIsLargeText';
 
 const MAX_TEXT_WIDTH_POINTS = 340;
 const MAX_ACTION_WIDTH_POINTS = 310;
@@ -24,11 +25,13 @@ interface StateMessageProps {
 /** A centered empty, no-results or error state with its next action. Its parent scrolls and has the margins. */
 export function StateMessage({ icon, tone, artwork, title, message, action }: StateMessageProps): ReactNode {
   const fontScale = useFontScale();
+  const isLargeText = useIsLargeText();
 
   return (
-    <View style={styles.container}>
-      {artwork}
-      {icon && <IconTile icon={icon} tone={tone} size={72} />}
+    <View style={[styles.container, isLargeText && styles.largeTextContainer]}>
+      {/* With large text, a picture would push the action off the screen. */}
+      {!isLargeText && artwork}
+      {!isLargeText && icon && <IconTile icon={icon} tone={tone} size={72} />}
       <View style={[styles.texts, { maxWidth: MAX_TEXT_WIDTH_POINTS * fontScale }]}>
         <Text role="heading" variant="title" align="center">
           {title}
@@ -53,6 +56,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.sm,
     paddingVertical: spacing.xl,
   },
+  largeTextContainer: { gap: spacing.lg, paddingHorizontal: 0, paddingVertical: spacing.sm },
   texts: { width: '100%', gap: spacing.sm },
   action: { width: '100%' },
 });

@@ -45,7 +45,7 @@ export function FittingsSection({ fitting, onEditPart, ...sectionProps }: Fittin
       <ChoiceScroller
         label="Fitting"
         style={styles.scroller}
-        contentContainerStyle={[styles.fittings, isLargeText && { gap: spacing.lg }]}
+        contentContainerStyle={[styles.fittings, isLargeText && styles.largeTextFittings]}
       >
         {FITTINGS.map((name) => {
           const { label, drawing } = PANELS[name];
@@ -77,4 +77,5 @@ const styles = StyleSheet.create({
   section: { gap: spacing.md, marginTop: -spacing.xs },
   scroller: { flexGrow: 0, marginHorizontal: -spacing.lg, marginBottom: -spacing.xs },
   fittings: { flexGrow: 1, justifyContent: 'space-between', gap: spacing.xs, paddingHorizontal: spacing.md },
+  largeTextFittings: { gap: spacing.xl, paddingHorizontal: spacing.lg },
 });

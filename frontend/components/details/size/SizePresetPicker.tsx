@@ -1,9 +1,10 @@
-import { type ReactNode, useRef } from 'react';
-import { type LayoutChangeEvent, type ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import type { ReactNode } from 'react';
+import { type LayoutChangeEvent, StyleSheet } from 'react-native';
 
 import { PlanPictogram } from '@/components/pictograms/PlanPictogram';
 import { ChoiceCard } from '@/components/ui/ChoiceCard';
 import { ChoiceScroller } from '@/components/ui/ChoiceScroller';
+import { useCenteredChoice } from '@/components/ui/useCenteredChoice';
 import { useColumnMargin } from '@/components/ui/useColumnMargin';
 import { sizes, spacing } from '@/config/theme';
 import { usePreferences } from '@/contexts/PreferencesContext';
@@ -54,14 +55,8 @@ interface SizePresetPickerProps {
 
 export function SizePresetPicker({ size, onSelect }: SizePresetPickerProps): ReactNode {
   const { units } = usePreferences();
-  const scrollViewRef = useRef<ScrollView>(null);
-  const { width: windowWidth } = useWindowDimensions();
+  const { scrollViewRef, centerChoice } = useCenteredChoice();
   const pageMargin = useColumnMargin() + spacing.lg;
-
-  function scrollToCard({ nativeEvent }: LayoutChangeEvent): void {
-    const { x, width } = nativeEvent.layout;
-    scrollViewRef.current?.scrollTo({ x: Math.max(x - (windowWidth - width) / 2, 0), animated: false });
-  }
 
   return (
     <ChoiceScroller
@@ -76,7 +71,7 @@ export function SizePresetPicker({ size, onSelect }: SizePresetPickerProps): Rea
           preset={preset}
           isSelected={matchesPreset(size, preset)}
           onSelect={onSelect}
-          onSelectedLayout={scrollToCard}
+          onSelectedLayout={centerChoice}
         />
       ))}
     </ChoiceScroller>

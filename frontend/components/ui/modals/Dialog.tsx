@@ -9,6 +9,7 @@ import { Text } from '@/components/ui/Text';
 import { radii, spacing } from '@/config/theme';
 import { createThemedStyles } from '@/hooks/ui/createThemedStyles';
 
+import { useIsLargeText } from '../useIsLargeText';
 import { ModalLayer, type ModalProps } from './ModalLayer';
 
 export interface DialogProps extends ModalProps {
@@ -40,6 +41,29 @@ export function Dialog({
 }: PropsWithChildren<DialogProps>): ReactNode {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
+  const isLargeText = useIsLargeText();
+
+  const actions = (
+    <>
+      <FieldError message={error} />
+      <View style={styles.buttons}>
+        <Button
+          label={cancelLabel}
+          variant="outlined"
+          isDisabled={isConfirming}
+          onPress={onCancel ?? modalProps.onClose}
+          style={styles.button}
+        />
+        <Button
+          label={confirmLabel}
+          variant={isDestructive ? 'destructive' : 'primary'}
+          isLoading={isConfirming}
+          onPress={onConfirm}
+          style={styles.button}
+        />
+      </View>
+    </>
+  );
 
   return (
     <ModalLayer
@@ -48,31 +72,17 @@ export function Dialog({
       isBusy={isConfirming}
       style={[styles.layer, { marginTop: top }]}
     >
-      <View style={styles.dialog}>
+      <View style={[styles.dialog, isLargeText && styles.largeTextDialog]}>
         <FormScrollView bounces={false} contentContainerStyle={styles.content}>
           <Text role="heading" variant="title">
             {title}
           </Text>
           {message !== undefined && <Text color="onSurfaceVariant">{message}</Text>}
           {children}
+          {/* Fixed buttons would hide the end of a large message, which says what is lost. */}
+          {isLargeText && actions}
         </FormScrollView>
-        <FieldError message={error} />
-        <View style={styles.buttons}>
-          <Button
-            label={cancelLabel}
-            variant="outlined"
-            isDisabled={isConfirming}
-            onPress={onCancel ?? modalProps.onClose}
-            style={styles.button}
-          />
-          <Button
-            label={confirmLabel}
-            variant={isDestructive ? 'destructive' : 'primary'}
-            isLoading={isConfirming}
-            onPress={onConfirm}
-            style={styles.button}
-          />
-        </View>
+        {!isLargeText && actions}
       </View>
     </ModalLayer>
   );
@@ -89,6 +99,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radii.sheet,
     backgroundColor: colors.surface,
   },
+  largeTextDialog: { padding: spacing.lg, borderRadius: radii.card },
   content: { gap: spacing.md },
   buttons: { marginTop: spacing.sm, flexDirection: 'row', flexWrap: 'wrap-reverse', gap: spacing.md },
   button: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.lg },

@@ -7,7 +7,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { IconButton } from '@/components/ui/IconButton';
 import { layoutStyles } from '@/components/ui/layoutStyles';
 import { Text } from '@/components/ui/Text';
-import { radii, spacing } from '@/config/theme';
+import { MAX_HEADER_FONT_SCALE, radii, spacing } from '@/config/theme';
 import { createThemedStyles } from '@/hooks/ui/createThemedStyles';
 
 import { SheetPicture } from './SheetPicture';
@@ -59,7 +59,13 @@ export function SheetPanel({
             <View style={styles.handle} />
           )}
           <View style={styles.titleRow}>
-            <Text role="heading" variant="title" numberOfLines={2} style={styles.title}>
+            <Text
+              role="heading"
+              variant="title"
+              numberOfLines={2}
+              maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+              style={styles.title}
+            >
               {title}
             </Text>
             {!picture && <IconButton icon="close" label="Dismiss" variant="muted" onPress={onClose} />}
