@@ -47,7 +47,6 @@ const useStyles = createThemedStyles((colors) => ({
   bar: {
     flexDirection: 'row',
     alignItems: 'center',
-    // Large text takes a second row.
     flexWrap: 'wrap',
     padding: spacing.xs,
     borderRadius: sizes.touchTarget / 2 + spacing.xs,

@@ -24,7 +24,9 @@ export function ViewHint({ design, figure }: { design: CabinDesign; figure?: Sca
 
 const useStyles = createThemedStyles((colors) => ({
   hint: {
-    flexShrink: 1,
+    alignSelf: 'center',
+    marginTop: spacing.sm,
+    marginHorizontal: spacing.lg,
     paddingHorizontal: spacing.md,
     paddingVertical: 6,
     borderRadius: radii.control,

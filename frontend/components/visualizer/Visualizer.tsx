@@ -18,7 +18,7 @@ import type { SnapshotView } from '@/types/graphics';
 import { FigurePicker } from './FigurePicker';
 import { PartCallout } from './PartCallout';
 import { PartSheet } from './PartSheet';
-import { SceneTools } from './SceneTools';
+import { SceneTools, UPLOAD_BUTTON_PROPS } from './SceneTools';
 import { usePartEditor } from './usePartEditor';
 import { useVisualizerView } from './useVisualizerView';
 import { ViewBar } from './ViewBar';
@@ -54,6 +54,7 @@ export function Visualizer({
   const [figure, setFigure] = useState<ScaleFigure>();
   const [hasRenderer, setHasRenderer] = useState(true);
   const [openSheet, setOpenSheet] = useState<'parts' | 'print' | null>(null);
+  const isEditable = projectId !== undefined;
   const closeSheet = (): void => setOpenSheet(null);
 
   function pickPrint(): void {
@@ -108,30 +109,23 @@ export function Visualizer({
           )
         }
       />
-      <View style={styles.toolRow}>
-        {hasRenderer && design && (figure || !view.hasUsedGesture) && (
-          <ViewHint design={design} figure={figure} />
+      {hasRenderer && design && (figure || !view.hasUsedGesture) && (
+        <ViewHint design={design} figure={figure} />
+      )}
+      <View style={styles.tools}>
+        {hasRenderer ? (
+          <SceneTools
+            lightsOn={lightsOn}
+            onLightsChange={onLightsChange}
+            isDoorOpen={isDoorOpen}
+            onToggleDoors={view.toggleDoors}
+            onReset={() => view.moveCamera(camera.preset)}
+            onListParts={() => setOpenSheet('parts')}
+            onUploadPrint={isEditable ? pickPrint : undefined}
+          />
+        ) : (
+          isEditable && <OverlayButton {...UPLOAD_BUTTON_PROPS} onPress={pickPrint} />
         )}
-        <View style={styles.tools}>
-          {hasRenderer && (
-            <SceneTools
-              lightsOn={lightsOn}
-              onLightsChange={onLightsChange}
-              isDoorOpen={isDoorOpen}
-              onToggleDoors={view.toggleDoors}
-              onReset={() => view.moveCamera(camera.preset)}
-              onListParts={() => setOpenSheet('parts')}
-            />
-          )}
-          {projectId !== undefined && (
-            <OverlayButton
-              isIconOnly={hasRenderer}
-              icon="cloud-upload-outline"
-              label="Upload ceiling print"
-              onPress={pickPrint}
-            />
-          )}
-        </View>
       </View>
       {hasRenderer && (
         <ViewBar
@@ -148,7 +142,7 @@ export function Visualizer({
           onChange={changePart}
         />
       )}
-      {projectId !== undefined && (
+      {isEditable && (
         <PrintPickerSheet projectId={projectId} isVisible={openSheet === 'print'} onClose={closeSheet} />
       )}
     </View>
@@ -157,14 +151,5 @@ export function Visualizer({
 
 const useStyles = createThemedStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.sceneBackground },
-  toolRow: {
-    marginTop: 'auto',
-    flexDirection: 'row',
-    alignItems: 'flex-end',
-    gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.sm,
-    pointerEvents: 'box-none',
-  },
-  tools: { marginStart: 'auto', gap: spacing.sm },
+  tools: { marginTop: 'auto', alignSelf: 'flex-end', marginEnd: spacing.lg, marginBottom: spacing.sm },
 }));
