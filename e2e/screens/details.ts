@@ -1,10 +1,10 @@
 import { expect, type Page } from '@playwright/test';
 
-import type { ScreenTours } from './types';
 import { seedCompleteProject } from '../support/api';
 import { waitForCabin } from '../support/cabin';
 import { signIn } from '../support/signIn';
 import { chooseOption, runProjectAction, tapButton } from '../support/wizard';
+import type { ScreenTours } from './types';
 
 async function openDetails(page: Page): Promise<void> {
   await seedCompleteProject(await signIn(page), {
@@ -39,6 +39,10 @@ export const detailsTours: ScreenTours = {
     await chooseOption(page, 'Entrances');
     await chooseTile(page, 'Second entrance', 'Rear');
     await captureState('details-entrances');
+    await page.getByRole('button', { name: 'See why' }).click();
+    await expect(page.getByRole('dialog', { name: 'Adjusted to fit' })).toBeVisible();
+    await captureState('details-adjustments');
+    await tapButton(page, 'Dismiss');
     await tapButton(page, 'View full screen');
     await waitForCabin(page);
     await captureState('details-full-screen');
@@ -61,6 +65,10 @@ export const detailsTours: ScreenTours = {
     await page.getByRole('img', { name: 'Floor buttons' }).scrollIntoViewIfNeeded();
     await waitForCabin(page);
     await captureState('details-controls');
+
+    await chooseOption(page, 'Notes');
+    await waitForCabin(page);
+    await captureState('details-notes');
 
     await chooseOption(page, 'Size');
     await chooseOption(page, 'ft, in');

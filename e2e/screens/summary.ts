@@ -2,7 +2,6 @@ import { expect } from '@playwright/test';
 
 import type { AuthSession, Catalog } from '@/types/api';
 
-import type { ScreenTours } from './types';
 import { sendApiRequest, getOptionIdsByCode, seedCompleteProject, seedProject } from '../support/api';
 import { disableWebGl, waitForCabin } from '../support/cabin';
 import { holdRequests } from '../support/heldRequests';
@@ -10,6 +9,7 @@ import { fetchStoredFile } from '../support/prints';
 import { signIn } from '../support/signIn';
 import { openNewSummary, openSeededSummary, scrollToHeading, seedPrint } from '../support/summary';
 import { runProjectAction, tapButton } from '../support/wizard';
+import type { ScreenTours } from './types';
 
 const HOTEL_SIZE = {
   cabinWidthMm: 1600,
@@ -80,6 +80,10 @@ export const summaryTours: ScreenTours = {
     await captureState('summary-print');
     await scrollToHeading(page, 'Accessibility');
     await captureState('summary-guidance');
+
+    await page.getByRole('button', { name: 'Finish mass' }).click();
+    await expect(page.getByRole('dialog')).toBeVisible();
+    await captureState('summary-mass');
   },
 
   async 'summary of a draft'(page, captureState) {
@@ -106,6 +110,10 @@ export const summaryTours: ScreenTours = {
 
     await tapButton(page, 'Retry');
     await waitForCabin(page);
-    await captureState('summary-without-gpu');
+    await captureState('swatches-summary');
+
+    await tapButton(page, 'Go back');
+    await page.getByTestId('project-thumbnail').locator('img').nth(3).waitFor();
+    await captureState('swatches-projects');
   },
 };
