@@ -9,7 +9,7 @@ import type { ChecklistItem, FixChanges } from '@/domain/cabin/accessibility/typ
 import { useFontScale } from '@/hooks/ui/useFontScale';
 
 // Scaled by the text size, so that the fix wraps below the text before a word breaks.
-const MIN_RESULT_WIDTH_POINTS = 130;
+const MIN_RESULT_WIDTH_POINTS = 170;
 
 interface ChecklistRowProps {
   item: ChecklistItem;

@@ -12,6 +12,7 @@ import { layoutStyles } from '@/components/ui/layoutStyles';
 import { Screen } from '@/components/ui/Screen';
 import { HeaderSubtitle, ScreenHeader } from '@/components/ui/ScreenHeader';
 import { useIsLargeText } from '@/components/ui/useIsLargeText';
+import { useIsNarrowWindow } from '@/components/ui/useIsNarrowWindow';
 import { spacing } from '@/config/theme';
 import { usePreferences } from '@/contexts/PreferencesContext';
 import {
@@ -40,12 +41,14 @@ export function Comparison({ columns }: { columns: ComparedProject[] }): ReactNo
   const { exportProposal, isExporting } = useProposalExport(columns);
   // With large text the cells are stacked, and each names its project.
   const isStacked = useIsLargeText();
+  const isNarrow = useIsNarrowWindow();
   const rows = compareDesigns(columns, usePreferences().units);
   const [differentRows, equalRows] = partition(rows, (row) => row.isDifferent);
   const commonSize = findCommonSize(rows);
   const masses = listMasses(rows);
   const projectIds = columns.map(({ projectId }) => projectId);
   const isFull = columns.length === MAX_COMPARED_DESIGN_COUNT;
+  const sizePrefix = isFull ? 'All' : 'Both';
   const equalTitle = isFull ? 'The same in all three' : 'The same in both';
 
   function removeProject(projectId: string): void {
@@ -58,7 +61,9 @@ export function Comparison({ columns }: { columns: ComparedProject[] }): ReactNo
         title="Compare"
         subtitle={
           commonSize &&
-          !isStacked && <HeaderSubtitle>{`${isFull ? 'All' : 'Both'} ${commonSize}`}</HeaderSubtitle>
+          !isStacked && (
+            <HeaderSubtitle>{isNarrow ? commonSize : `${sizePrefix} ${commonSize}`}</HeaderSubtitle>
+          )
         }
         action={
           !isFull && (

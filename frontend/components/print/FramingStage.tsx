@@ -14,7 +14,7 @@ import type { Size } from '@/types/size';
 import { MovablePrint } from './MovablePrint';
 
 const SIDE_MARGIN_POINTS = 24;
-const LABEL_ROW_POINTS = 44;
+const LABEL_ROW_POINTS = 32;
 const MAX_LABEL_SCALE = 1.5;
 
 /** Centers the largest rectangle of the panel's proportions that leaves room for the labels. */

@@ -5,15 +5,16 @@ import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import { radii, spacing, typography } from '@/config/theme';
+import { radii, spacing } from '@/config/theme';
 import { getInitials } from '@/domain/account/displayName';
 import { formatPhoneNumber } from '@/domain/account/phoneNumbers';
 import { createThemedStyles } from '@/hooks/ui/createThemedStyles';
 import type { User } from '@/types/api';
 
 const AVATAR_SIZE_POINTS = 96;
-// Keeps an international number on one line of a 320-point window.
-const MAX_PHONE_FONT_SIZE_POINTS = 28;
+// Keep an international number on one line of a 320-point window.
+const MAX_TITLE_SCALE = 1.3;
+const MAX_PHONE_SCALE = 1.6;
 
 interface ProfileSummaryProps {
   user: User;
@@ -24,8 +25,7 @@ export function ProfileSummary({ user, onEditName }: ProfileSummaryProps): React
   const styles = useStyles();
   const { displayName } = user;
   const initials = getInitials(displayName ?? '');
-  const hasName = displayName !== null;
-  const phoneVariant = hasName ? 'body' : 'title';
+  const phone = formatPhoneNumber(user.phone);
 
   return (
     <View style={styles.summary}>
@@ -39,19 +39,14 @@ export function ProfileSummary({ user, onEditName }: ProfileSummaryProps): React
         )}
       </View>
       <View style={styles.identity}>
-        {hasName && (
-          <Text variant="title" align="center">
-            {displayName}
+        <Text variant="title" align="center" maxFontSizeMultiplier={MAX_TITLE_SCALE}>
+          {displayName ?? phone}
+        </Text>
+        {displayName !== null && (
+          <Text color="onSurfaceMuted" align="center" maxFontSizeMultiplier={MAX_PHONE_SCALE}>
+            {phone}
           </Text>
         )}
-        <Text
-          variant={phoneVariant}
-          color={hasName ? 'onSurfaceMuted' : 'onSurface'}
-          align="center"
-          maxFontSizeMultiplier={MAX_PHONE_FONT_SIZE_POINTS / typography[phoneVariant].fontSize}
-        >
-          {formatPhoneNumber(user.phone)}
-        </Text>
       </View>
       {user.isStaff && (
         <View>
@@ -59,7 +54,7 @@ export function ProfileSummary({ user, onEditName }: ProfileSummaryProps): React
         </View>
       )}
       <Button
-        label={hasName ? 'Edit name' : 'Add your name'}
+        label={displayName === null ? 'Add your name' : 'Edit name'}
         icon="create-outline"
         variant="tonal"
         isCompact

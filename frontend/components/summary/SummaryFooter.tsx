@@ -39,5 +39,5 @@ export function SummaryFooter({ secondaryAction, isExporting, onExport }: Summar
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.sm },
   button: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.xs },
-  equalWidth: { flexBasis: 0, paddingHorizontal: 0 },
+  equalWidth: { flexBasis: 0, paddingHorizontal: spacing.sm },
 });

@@ -20,8 +20,8 @@ import { MessageThread } from './MessageThread';
 import { ReplyBox } from './ReplyBox';
 import { TicketSummaryCard } from './TicketSummaryCard';
 
-// Past this scroll offset the card's subject and status are out of view, so the header shows them.
-const SUBJECT_HIDDEN_OFFSET_POINTS = 56;
+// Past this scroll offset the card's subject is cut off, so the header shows it.
+const SUBJECT_HIDDEN_OFFSET_POINTS = 24;
 
 type ModalName = 'menu' | 'status' | 'close';
 

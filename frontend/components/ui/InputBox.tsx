@@ -105,7 +105,7 @@ const styles = StyleSheet.create({
   },
   labeledSuffix: { paddingBottom: spacing.xs },
   multilineInput: {
-    minHeight: 4 * typography.body.lineHeight,
+    minHeight: 3 * typography.body.lineHeight,
     maxHeight: MAX_MULTILINE_HEIGHT_POINTS,
     marginBottom: spacing.sm,
     paddingVertical: 0,

@@ -1,8 +1,9 @@
-import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { fireEventAsync, screen, waitFor, within } from '@testing-library/react-native';
 import { useState } from 'react';
 import { Keyboard, Modal, ScrollView, TextInput } from 'react-native';
 import { KeyboardController, KeyboardEvents } from 'react-native-keyboard-controller';
 
+import { setFontScale } from '@/__tests__/support/fontScale';
 import { pressButton, requestModalClose } from '@/__tests__/support/interactions';
 import { renderSignedIn } from '@/__tests__/support/renderSignedIn';
 import { ActionSheet } from '@/components/ui/modals/ActionSheet';
@@ -107,6 +108,15 @@ test('a confirming dialog ignores a tap outside', async () => {
   await fireEventAsync.press(screen.UNSAFE_getByProps({ tabIndex: -1 }));
 
   expect(onClose).not.toHaveBeenCalled();
+});
+
+test("with large text, a dialog's buttons scroll with its message", async () => {
+  setFontScale(2);
+
+  await renderDialog({ message: "This can't be undone." });
+
+  const content = within(screen.UNSAFE_getByType(ScrollView));
+  expect(content.getByRole('button', { name: 'Delete' })).toBeOnTheScreen();
 });
 
 test('opening a sheet dismisses the keyboard', async () => {

@@ -76,6 +76,6 @@ export function FittingsSection({ fitting, onEditPart, ...sectionProps }: Fittin
 const styles = StyleSheet.create({
   section: { gap: spacing.md, marginTop: -spacing.xs },
   scroller: { flexGrow: 0, marginHorizontal: -spacing.lg, marginBottom: -spacing.xs },
-  fittings: { flexGrow: 1, justifyContent: 'space-between', gap: spacing.xs, paddingHorizontal: spacing.md },
+  fittings: { flexGrow: 1, justifyContent: 'space-between', gap: 2, paddingHorizontal: spacing.md },
   largeTextFittings: { gap: spacing.xl, paddingHorizontal: spacing.lg },
 });

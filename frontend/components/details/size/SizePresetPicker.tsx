@@ -12,8 +12,8 @@ import { formatFloorSize } from '@/domain/cabin/cabinSize';
 import { listSizePresets, matchesPreset, type PresetSize, type SizePreset } from '@/domain/cabin/sizePresets';
 import type { CabinSize } from '@/types/design';
 
-const MIN_MM_PER_POINT = 40;
-const MAX_PLAN_DEPTH_POINTS = 44;
+const MIN_MM_PER_POINT = 48;
+const MAX_PLAN_DEPTH_POINTS = 34;
 
 interface PresetCardProps {
   preset: SizePreset;

@@ -47,7 +47,7 @@ export function SizeSection({ draft, design }: SizeSectionProps): ReactNode {
   return (
     <View style={styles.section}>
       <SizePresetPicker size={draft.values} onSelect={draft.changeValues} />
-      <SectionHeader title="Inside the cabin" style={styles.header}>
+      <SectionHeader title="Inside the cabin" variant="label">
         <SegmentedControl
           label="Units"
           choices={UNIT_CHOICES}
@@ -70,6 +70,5 @@ export function SizeSection({ draft, design }: SizeSectionProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  section: { gap: spacing.md },
-  header: { marginBottom: -spacing.xs },
+  section: { gap: spacing.sm, marginTop: -spacing.xs },
 });

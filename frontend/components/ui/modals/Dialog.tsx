@@ -73,7 +73,10 @@ export function Dialog({
       style={[styles.layer, { marginTop: top }]}
     >
       <View style={[styles.dialog, isLargeText && styles.largeTextDialog]}>
-        <FormScrollView bounces={false} contentContainerStyle={styles.content}>
+        <FormScrollView
+          bounces={false}
+          contentContainerStyle={[styles.content, isLargeText && styles.largeTextContent]}
+        >
           <Text role="heading" variant="title">
             {title}
           </Text>
@@ -99,7 +102,9 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radii.sheet,
     backgroundColor: colors.surface,
   },
-  largeTextDialog: { padding: spacing.lg, borderRadius: radii.card },
+  // The padding scrolls, so that a line that is cut at the edge shows that there is more.
+  largeTextDialog: { padding: 0, overflow: 'hidden', borderRadius: radii.card },
+  largeTextContent: { padding: spacing.lg },
   content: { gap: spacing.md },
   buttons: { marginTop: spacing.sm, flexDirection: 'row', flexWrap: 'wrap-reverse', gap: spacing.md },
   button: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.lg },
