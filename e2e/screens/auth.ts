@@ -1,12 +1,12 @@
 import { expect } from '@playwright/test';
 
+import type { ScreenTours } from './types';
 import { sendApiRequest } from '../support/api';
 import { API_URL, APP_URL } from '../support/environment';
 import { holdRequests } from '../support/heldRequests';
 import { generatePhoneNumber, requestSignInCode, signIn } from '../support/signIn';
 import { tapButton } from '../support/wizard';
 import { enterWrongCode } from '../support/wrongCodes';
-import type { ScreenTours } from './types';
 
 export const authTours: ScreenTours = {
   async 'phone sign-in'(page, captureState) {

@@ -1,12 +1,12 @@
 import { expect } from '@playwright/test';
 
+import type { ScreenTours } from './types';
 import { seedCompleteProject } from '../support/api';
 import { waitForCabin } from '../support/cabin';
 import { openStaffCatalog, showStaffCatalog } from '../support/catalog';
 import { pickSamplePhoto, waitForTexture } from '../support/materials';
 import { signInAsStaff } from '../support/staff';
 import { chooseOption, tapButton } from '../support/wizard';
-import type { ScreenTours } from './types';
 
 export const catalogTours: ScreenTours = {
   async 'staff catalog options'(page, captureState) {

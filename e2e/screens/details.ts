@@ -1,13 +1,14 @@
 import { expect, type Page } from '@playwright/test';
 
+import type { ScreenTours } from './types';
 import { seedCompleteProject } from '../support/api';
 import { waitForCabin } from '../support/cabin';
-import { signIn } from '../support/signIn';
+import { createSession, openApp } from '../support/signIn';
 import { chooseOption, runProjectAction, tapButton } from '../support/wizard';
-import type { ScreenTours } from './types';
 
 async function openDetails(page: Page): Promise<void> {
-  await seedCompleteProject(await signIn(page), {
+  const session = await createSession(page);
+  await seedCompleteProject(session, {
     name: 'Harbour Hotel',
     cabinWidthMm: 1600,
     cabinDepthMm: 1400,
@@ -15,7 +16,7 @@ async function openDetails(page: Page): Promise<void> {
     doorWidthMm: 900,
     doorHeightMm: 2100,
   });
-  await page.reload();
+  await openApp(page, session);
   await runProjectAction(page, 'Harbour Hotel', 'Edit design');
   await tapButton(page, 'Size & fittings');
   await waitForCabin(page);

@@ -3,7 +3,7 @@ import { expect, type Page } from '@playwright/test';
 import type { ScreenTours } from './types';
 import { getOptionIdsByCode, listProjects, seedCompleteProject, seedProject } from '../support/api';
 import { holdRequests } from '../support/heldRequests';
-import { signIn } from '../support/signIn';
+import { createSession, openApp, signIn } from '../support/signIn';
 import { chooseOption, runProjectAction, tapButton } from '../support/wizard';
 
 const LONGEST_NAME = 'Wolverhampton Memorial Hospital, north wing passenger lift 2';
@@ -13,7 +13,7 @@ async function expectDialog(page: Page, name: string): Promise<void> {
 }
 
 async function signInWithProjects(page: Page): Promise<void> {
-  const session = await signIn(page);
+  const session = await createSession(page);
   const optionIds = await getOptionIdsByCode(session);
   await seedCompleteProject(session, {
     name: LONGEST_NAME,
@@ -30,7 +30,7 @@ async function signInWithProjects(page: Page): Promise<void> {
     doorWidthMm: 900,
     doorHeightMm: 2100,
   });
-  await page.reload();
+  await openApp(page, session);
   await expect
     .poll(async () => (await listProjects(session)).every((project) => project.thumbnailFileId), {
       timeout: 90_000,

@@ -1,13 +1,13 @@
 import { expect, type Page } from '@playwright/test';
 import sharp from 'sharp';
 
+import type { ScreenTours } from './types';
 import { getOptionIdsByCode, seedCompleteProject, sendApiRequest } from '../support/api';
 import { waitForCabin } from '../support/cabin';
 import { createTestFile, createTestImage, pickImage } from '../support/images';
-import { signIn } from '../support/signIn';
-import { openSeededSummary, scrollToHeading, seedPrint } from '../support/summary';
+import { createSession, openApp } from '../support/signIn';
+import { openSeededSummary, openSummary, scrollToHeading, seedPrint } from '../support/summary';
 import { tapButton } from '../support/wizard';
-import type { ScreenTours } from './types';
 
 const TRANSPARENT_LOGO =
   '<svg width="240" height="240"><path d="M120 10l80 100H40zM120 230l80-100H40z" fill="#14532D"/></svg>';
@@ -20,9 +20,10 @@ async function fillFields(page: Page, valuesByLabel: Record<string, string>): Pr
 
 export const revisionTours: ScreenTours = {
   async 'quote request'(page, captureState) {
-    const session = await signIn(page);
+    const session = await createSession(page);
     const project = await seedCompleteProject(session, { name: 'Harbour Hotel' });
-    await openSeededSummary(page, project.name);
+    await openApp(page, session);
+    await openSummary(page, project.name);
     await page.getByRole('button', { name: 'Add job details' }).click();
     await fillFields(page, {
       Site: '1 Example Quay',

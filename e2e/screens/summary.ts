@@ -2,14 +2,14 @@ import { expect } from '@playwright/test';
 
 import type { AuthSession, Catalog } from '@/types/api';
 
+import type { ScreenTours } from './types';
 import { sendApiRequest, getOptionIdsByCode, seedCompleteProject, seedProject } from '../support/api';
 import { disableWebGl, waitForCabin } from '../support/cabin';
 import { holdRequests } from '../support/heldRequests';
 import { fetchStoredFile } from '../support/prints';
-import { signIn } from '../support/signIn';
-import { openNewSummary, openSeededSummary, scrollToHeading, seedPrint } from '../support/summary';
+import { createSession, openApp } from '../support/signIn';
+import { openNewSummary, openSummary, scrollToHeading, seedPrint } from '../support/summary';
 import { runProjectAction, tapButton } from '../support/wizard';
-import type { ScreenTours } from './types';
 
 const HOTEL_SIZE = {
   cabinWidthMm: 1600,
@@ -28,7 +28,7 @@ async function downloadSkyArtwork(session: AuthSession): Promise<Buffer> {
 
 export const summaryTours: ScreenTours = {
   async 'summary and compare'(page, captureState) {
-    const session = await signIn(page);
+    const session = await createSession(page);
     const optionIds = await getOptionIdsByCode(session);
     await seedCompleteProject(session, { name: 'Lobby A', ...HOTEL_SIZE });
     await seedCompleteProject(session, {
@@ -44,7 +44,8 @@ export const summaryTours: ScreenTours = {
       wallOptionId: optionIds['WL-01'],
       rearWallOptionId: optionIds['WL-26'],
     });
-    await openSeededSummary(page, 'Lobby A');
+    await openApp(page, session);
+    await openSummary(page, 'Lobby A');
     await waitForCabin(page);
     await captureState('summary');
 
@@ -65,7 +66,7 @@ export const summaryTours: ScreenTours = {
   },
 
   async 'summary with a print'(page, captureState) {
-    const session = await signIn(page);
+    const session = await createSession(page);
     const project = await seedCompleteProject(session, {
       name: 'Riverside Medical Centre, east wing, visitor lift (revised)',
       rearWallOptionId: (await getOptionIdsByCode(session))['WL-22'],
@@ -73,7 +74,8 @@ export const summaryTours: ScreenTours = {
       notes: 'Match the veneer to the reception desk.\nSend samples before ordering.',
     });
     await seedPrint(session, project, await downloadSkyArtwork(session));
-    await openSeededSummary(page, project.name);
+    await openApp(page, session);
+    await openSummary(page, project.name);
     await waitForCabin(page);
     await captureState('summary-long-name');
     await scrollToHeading(page, 'Size & fittings');
@@ -87,8 +89,9 @@ export const summaryTours: ScreenTours = {
   },
 
   async 'summary of a draft'(page, captureState) {
-    await seedProject(await signIn(page), { name: 'Tower B' });
-    await page.reload();
+    const session = await createSession(page);
+    await seedProject(session, { name: 'Tower B' });
+    await openApp(page, session);
     await runProjectAction(page, 'Tower B', 'View summary');
     await waitForCabin(page);
     await captureState('summary-draft');

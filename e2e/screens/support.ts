@@ -5,11 +5,12 @@ import sharp from 'sharp';
 
 import type { AuthSession, Project } from '@/types/api';
 
+import type { ScreenTours } from './types';
 import { sendApiRequest, seedCompleteProject } from '../support/api';
 import { API_URL, REPOSITORY_DIRECTORY } from '../support/environment';
 import { holdRequests } from '../support/heldRequests';
 import { createTestFile } from '../support/images';
-import { signIn } from '../support/signIn';
+import { createSession, openApp } from '../support/signIn';
 import { createStaffSession, signInAsStaff } from '../support/staff';
 import {
   attachImage,
@@ -21,7 +22,6 @@ import {
   sendReply,
 } from '../support/tickets';
 import { chooseOption, tapButton } from '../support/wizard';
-import type { ScreenTours } from './types';
 
 const ARTWORK_DIRECTORY = path.join(REPOSITORY_DIRECTORY, 'frontend/assets/artwork');
 const SUBJECT = 'Fluted walnut wall panels';
@@ -48,25 +48,28 @@ async function expectText(page: Page, text: string): Promise<void> {
 }
 
 /** Saves the seconds that software WebGL takes to render a thumbnail. */
-async function seedThumbnail(session: AuthSession, project: Project): Promise<void> {
-  const image = await sharp(path.join(ARTWORK_DIRECTORY, 'cabin-walnut.jpg')).resize(300, 360).toBuffer();
-  const body = new FormData();
-  body.set('file', new Blob([new Uint8Array(image)]));
-  body.set('purpose', 'projectThumbnail');
-  body.set('projectId', project.id);
-  const headers = { Authorization: `Bearer ${session.accessToken}` };
-  const file = await (await fetch(`${API_URL}/files`, { method: 'POST', headers, body })).json();
+async function seedThumbnail({ request }: Page, session: AuthSession, project: Project): Promise<void> {
+  const buffer = await sharp(path.join(ARTWORK_DIRECTORY, 'cabin-walnut.jpg')).resize(300, 360).toBuffer();
+  const response = await request.post(`${API_URL}/files`, {
+    headers: { Authorization: `Bearer ${session.accessToken}` },
+    multipart: {
+      purpose: 'projectThumbnail',
+      projectId: project.id,
+      file: { name: 'thumbnail.jpg', mimeType: 'image/jpeg', buffer },
+    },
+    failOnStatusCode: true,
+  });
   await sendApiRequest(session, 'PATCH', `/projects/${project.id}`, {
-    thumbnailFileId: file.id,
+    thumbnailFileId: (await response.json()).id,
     updatedAt: new Date().toISOString(),
   });
 }
 
 async function signInWithCompleteProject(page: Page) {
-  const session = await signIn(page);
+  const session = await createSession(page);
   const project = await seedCompleteProject(session, { name: 'Lobby A' });
-  await seedThumbnail(session, project);
-  await page.reload();
+  await seedThumbnail(page, session, project);
+  await openApp(page, session);
   return { session, project };
 }
 

@@ -1,8 +1,8 @@
+import type { ScreenTours } from './types';
 import { disableWebGl, waitForCabin } from '../support/cabin';
 import { openNewSummary } from '../support/summary';
 import { openVisualizer, tapRearWall } from '../support/visualizer';
 import { chooseOption, tapButton } from '../support/wizard';
-import type { ScreenTours } from './types';
 
 export const visualizerTours: ScreenTours = {
   async 'visualizer presets'(page, captureState) {

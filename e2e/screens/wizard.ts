@@ -2,11 +2,12 @@ import { expect } from '@playwright/test';
 
 import type { Catalog } from '@/types/api';
 
+import type { ScreenTours } from './types';
 import { seedCompleteProject, sendApiRequest } from '../support/api';
 import { disableWebGl, waitForCabin } from '../support/cabin';
 import { API_URL } from '../support/environment';
 import { holdRequests } from '../support/heldRequests';
-import { signIn } from '../support/signIn';
+import { createSession, openApp, signIn } from '../support/signIn';
 import {
   chooseOption,
   createProject,
@@ -15,7 +16,6 @@ import {
   selectWall,
   tapButton,
 } from '../support/wizard';
-import type { ScreenTours } from './types';
 
 export const wizardTours: ScreenTours = {
   async 'wizard steps'(page, captureState) {
@@ -58,8 +58,9 @@ export const wizardTours: ScreenTours = {
   async 'wizard without 3D'(page, captureState) {
     const name = 'Harbour View Hotel, east tower';
     await disableWebGl(page);
-    await seedCompleteProject(await signIn(page), { name, currentStep: 2 });
-    await page.reload();
+    const session = await createSession(page);
+    await seedCompleteProject(session, { name, currentStep: 2 });
+    await openApp(page, session);
     await runProjectAction(page, name, 'Edit design');
     await waitForCabin(page);
     await selectWall(page, 'Rear wall');
@@ -90,9 +91,9 @@ export const wizardTours: ScreenTours = {
       await route.fulfill({ response, json: { ...catalog, options } });
     });
     await page.route(`${API_URL}/catalog?*`, (route) => route.fulfill({ status: 204 }));
-    const session = await signIn(page);
+    const session = await createSession(page);
     const project = await seedCompleteProject(session, { name: 'Lobby A', currentStep: 2 });
-    await page.reload();
+    await openApp(page, session);
     await runProjectAction(page, 'Lobby A', 'Edit design');
     await expect(page.getByText('Discontinued')).toBeVisible();
     await waitForCabin(page);

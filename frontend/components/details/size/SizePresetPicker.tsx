@@ -6,7 +6,7 @@ import { ChoiceCard } from '@/components/ui/ChoiceCard';
 import { ChoiceScroller } from '@/components/ui/ChoiceScroller';
 import { useCenteredChoice } from '@/components/ui/useCenteredChoice';
 import { useColumnMargin } from '@/components/ui/useColumnMargin';
-import { sizes, spacing } from '@/config/theme';
+import { spacing } from '@/config/theme';
 import { usePreferences } from '@/contexts/PreferencesContext';
 import { formatFloorSize } from '@/domain/cabin/cabinSize';
 import { listSizePresets, matchesPreset, type PresetSize, type SizePreset } from '@/domain/cabin/sizePresets';
