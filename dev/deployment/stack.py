@@ -18,6 +18,7 @@ from dev.server.postgres import create_temporary_database, format_connection_str
 INHERITED_VARIABLE_PREFIXES = ("PATH", "HOME", "PG")
 # Every client has the same address. The limits per phone keep their defaults.
 SHARED_SMS_LIMIT = 1_000_000
+GUNICORN_VARIABLES = ["MALLOC_MMAP_THRESHOLD_=1100000", "MALLOC_TRIM_THRESHOLD_=4200000"]
 
 
 class Service(Protocol):
@@ -54,7 +55,6 @@ class Deployment:
         )
         self.environment |= {
             "TMPDIR": str(directory),
-            "MALLOC_MMAP_THRESHOLD_": "1048576",
             "FLASK_APP": "liftelier.wsgi",
             "DATABASE_URL": self.database_url,
             "SECRET_KEY": secrets.token_hex(32),
@@ -90,7 +90,9 @@ class Deployment:
         port = find_free_port()
         options = ["--config=python:liftelier.gunicorn_config", f"--bind={LOOPBACK_HOST}:{port}", *arguments]
         gunicorn = self._start_process(
-            f"gunicorn-{port}", [self.scripts_directory / "gunicorn", *options], ready_text="Listening at"
+            f"gunicorn-{port}",
+            ["env", *GUNICORN_VARIABLES, self.scripts_directory / "gunicorn", *options],
+            ready_text="Listening at",
         )
         server = ApiServer(f"http://{LOOPBACK_HOST}:{port}", gunicorn)
         with ApiClient(server.url) as client:
