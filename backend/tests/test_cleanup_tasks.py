@@ -9,11 +9,11 @@ from tests.support.factories import count_rows
 
 @pytest.fixture
 def run_task_after(run_task):
-    def run_after(delay, name):
+    def run_delayed_task(delay, name):
         with time_machine.travel(delay):
             run_task(name)
 
-    return run_after
+    return run_delayed_task
 
 
 def test_every_cleanup_task_is_scheduled(app):

@@ -1,4 +1,4 @@
-"""Faults that strike while several phones replay their queues."""
+"""Faults that are injected while several phones replay their queues."""
 
 import itertools
 from concurrent.futures import ThreadPoolExecutor

@@ -1,1 +1,1 @@
-"""Seeded generator of the starter catalogue's tileable textures."""
+"""Seeded generator of the starter catalog's tileable textures."""

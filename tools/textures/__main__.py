@@ -1,4 +1,4 @@
-"""Write the textures that the starter catalogue refers to."""
+"""Write the textures that the starter catalog refers to."""
 
 import argparse
 

@@ -1,4 +1,4 @@
-"""Access to the starter catalogue, which names the textures and sets their colours."""
+"""Access to the starter catalog, which names the textures and sets their colors."""
 
 import json
 from pathlib import Path
@@ -8,7 +8,7 @@ TEXTURE_DIRECTORY = CATALOG_DIRECTORY / "textures"
 
 
 def read_base_colors() -> dict[str, str]:
-    """Return the base colour of each texture, keyed by its file name without the extension."""
+    """Return the base color of each texture, keyed by its file name without the extension."""
     catalog = json.loads((CATALOG_DIRECTORY / "catalog.json").read_text(encoding="utf-8"))
     return {
         Path(entry["texture"]).stem: entry["baseColor"]

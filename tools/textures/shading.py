@@ -1,4 +1,4 @@
-"""Operations that turn scalar fields into colour."""
+"""Operations that turn scalar fields into color."""
 
 import numpy as np
 from scipy.ndimage import map_coordinates

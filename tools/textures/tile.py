@@ -47,7 +47,7 @@ class Tile:
 
 
 def compute_cell_offset(coordinate: Field) -> Field:
-    """Return the offset, from -0.5 to 0.5, of `coordinate` from the centre of its unit cell."""
+    """Return the offset, from -0.5 to 0.5, of `coordinate` from the center of its unit cell."""
     return coordinate % 1 - 0.5
 
 

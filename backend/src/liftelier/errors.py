@@ -94,3 +94,10 @@ class InvalidFieldError(ApiError):
         super().__init__(
             HTTPStatus.UNPROCESSABLE_ENTITY, code, f"{key}: {message}", field_errors={key: [message]}
         )
+
+
+class DuplicateIdError(InvalidFieldError):
+    """A client-chosen `id` names a resource that the request does not repeat."""
+
+    def __init__(self, resource_name: str) -> None:
+        super().__init__("id", f"Another {resource_name} has this id.", ErrorCode.DUPLICATE_VALUE)

@@ -14,12 +14,12 @@ pytestmark = pytest.mark.usefixtures("clock")
 
 @pytest.fixture
 def create_client_at(app):
-    def create_at(address):
+    def create_client(address):
         client = app.test_client()
         client.environ_base["REMOTE_ADDR"] = address
         return client
 
-    return create_at
+    return create_client
 
 
 @pytest.fixture

@@ -29,7 +29,7 @@ def connection(app, revision_0002_connection):
 
 @pytest.fixture
 def insert_project_with_print(connection, media_directory):
-    def insert(*, source_id=None, is_selected=True):
+    def insert_rows(*, source_id=None, is_selected=True):
         print_id = uuid4()
         values = {"owner_id": OWNER_ID, "project_id": uuid4(), "print_id": print_id, "source_id": source_id}
         connection.execute(text(INSERT_PROJECT), values | {"selected_id": print_id if is_selected else None})
@@ -37,7 +37,7 @@ def insert_project_with_print(connection, media_directory):
         (media_directory / f"{print_id}.jpg").write_bytes(b"print")
         return print_id
 
-    return insert
+    return insert_rows
 
 
 def upgrade_and_query(connection, query):

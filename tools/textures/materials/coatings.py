@@ -11,6 +11,6 @@ def generate_solid_color(tile: Tile, base_color: Color) -> Pixels:
 
 
 def generate_matte_coating(tile: Tile, base_color: Color) -> Pixels:
-    # The amplitude is constant in levels, so that the stipple is equally visible on any colour.
+    # The amplitude is constant in levels, so that the stipple is equally visible on any color.
     stipple_levels = 1.4 * tile.generate_noise(70)
     return modulate_brightness(base_color, stipple_levels / max(base_color))

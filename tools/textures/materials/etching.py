@@ -6,8 +6,8 @@ from tools.textures.materials.coatings import generate_solid_color
 from tools.textures.shading import BLACK, WHITE, mix_colors
 from tools.textures.tile import Color, Field, Pixels, Tile, compute_cell_offset, compute_grid_distance
 
-# Texels brighter than the base colour are rendered as frosted. The mirror is slightly darker than
-# the base colour so that JPEG ringing does not frost it.
+# Texels brighter than the base color are rendered as frosted. The mirror is slightly darker than
+# the base color so that JPEG ringing does not frost it.
 FROST_LEVEL_OFFSET = 36
 MIRROR_LEVEL_OFFSET = -4
 LATTICE_COLUMN_COUNT = 3
@@ -60,7 +60,7 @@ def generate_plain_door_mask(tile: Tile, _base_color: Color) -> Pixels:
 
 
 def generate_chevron_door_mask(tile: Tile, _base_color: Color) -> Pixels:
-    """Return nested diamonds centred on the left edge, which is the joint between the leaves."""
+    """Return nested diamonds centered on the left edge, which is the joint between the leaves."""
     phase = (compute_grid_distance(tile.x) + compute_grid_distance(tile.y)) * DOOR_CHEVRON_COUNT
     distance = compute_grid_distance(phase) / DOOR_CHEVRON_COUNT
     bands = tile.stroke_contour(distance, width=0.085)
@@ -69,7 +69,7 @@ def generate_chevron_door_mask(tile: Tile, _base_color: Color) -> Pixels:
 
 
 def _compute_fan_offset(tile: Tile, row: Field) -> tuple[Field, Field]:
-    """Return each pixel's offset, in fan diameters, from the nearest fan centre in `row`."""
+    """Return each pixel's offset, in fan diameters, from the nearest fan center in `row`."""
     return compute_cell_offset(tile.x * FAN_COLUMN_COUNT + row / 2), tile.y * FAN_COLUMN_COUNT - row / 2
 
 

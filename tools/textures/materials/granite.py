@@ -14,7 +14,7 @@ GRAIN_COUNT = 36_000
 
 @dataclass(frozen=True)
 class Granite:
-    # Each palette maps a mineral's colour to its share of the cells.
+    # Each palette maps a mineral's color to its share of the cells.
     grain_palette: dict[Color, float]
     crystal_palette: dict[Color, float]
     crystal_count: int
@@ -50,7 +50,7 @@ def generate_granite(granite: Granite, tile: Tile, base_color: Color) -> Pixels:
 
 
 def _generate_minerals(tile: Tile, palette: dict[Color, float], cell_count: int) -> tuple[Pixels, Field]:
-    """Return the colour of each pixel's cell and its edge distance in mean cell widths."""
+    """Return the color of each pixel's cell and its edge distance in mean cell widths."""
     cells_per_side = cell_count**0.5
     pattern = CellPattern(cell_count, warp=0.16 / cells_per_side, warp_cycles=cells_per_side / 2)
     cells = generate_cells(tile, pattern)

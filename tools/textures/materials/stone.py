@@ -1,4 +1,4 @@
-"""Matt stone and cement: travertine, slate and concrete."""
+"""Matte stone and cement: travertine, slate and concrete."""
 
 import numpy as np
 from scipy.ndimage import gaussian_filter

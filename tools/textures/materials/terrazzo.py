@@ -11,7 +11,7 @@ from tools.textures.shading import modulate_brightness
 from tools.textures.tile import Color, Pixels, Tile
 
 SUPERSAMPLING_FACTOR = 3
-# Maps a chip's colour to its share of the chips.
+# Maps a chip's color to its share of the chips.
 CHIP_PALETTE: dict[Color, float] = {
     (243, 240, 234): 0.3,
     (178, 174, 168): 0.26,
@@ -42,7 +42,7 @@ def generate_terrazzo(tile: Tile, base_color: Color) -> Pixels:
 
 
 def _distribute_chips(random: np.random.Generator) -> Iterator[tuple[NDArray[np.floating], float]]:
-    """Yield the centre and radius of non-overlapping chips, found by rejection sampling."""
+    """Yield the center and radius of non-overlapping chips, found by rejection sampling."""
     centers, radii = np.empty((0, 2)), np.empty(0)
     for attempt_count, nominal_radius in CHIP_GRADES:
         for _ in range(attempt_count):

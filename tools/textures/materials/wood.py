@@ -1,4 +1,4 @@
-"""Wood veneer, modelled as a plane that slices conical growth rings."""
+"""Wood veneer, modeled as a plane that slices conical growth rings."""
 
 from dataclasses import dataclass, replace
 
@@ -23,7 +23,7 @@ class Veneer:
     pore_contrast: float
     band_contrast: float = 0.1
     streak_contrast: float = 0
-    # Distance of the log's axis from the leaf's centre, in leaf widths; above 0.5 the grain is straight.
+    # Distance of the log's axis from the leaf's center, in leaf widths; above 0.5 the grain is straight.
     pith_offset: float = 0
 
 

@@ -6,7 +6,7 @@ from flask import Flask, current_app
 
 from liftelier.config import REDIS_TIMEOUTS_SECONDS, Config
 
-# The schedule enqueues unfinished work again, so tasks would otherwise pile up behind a stalled worker.
+# The schedule enqueues unfinished work again, so tasks would otherwise accumulate behind a stalled worker.
 TASK_EXPIRY_SECONDS = 60
 
 
@@ -32,7 +32,7 @@ def init_app(app: Flask, config: Config) -> Celery:
         broker_transport_options={
             "max_retries": 0,
             # With it, kombu 5.7 crashes a worker that loses Redis while holding a task.
-            # A lost task does no harm, since the schedule repeats its work.
+            # A lost task is safe, since the schedule enqueues its work again.
             "ack_emulation": False,
             **REDIS_TIMEOUTS_SECONDS,
         },

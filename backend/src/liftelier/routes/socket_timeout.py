@@ -34,6 +34,6 @@ def cancel_authentication_timeout() -> None:
 
 
 def _shut_down_connection(connection: socket.socket) -> None:
-    # A close frame would not do, since the client can ignore it.
+    # A close frame is insufficient, since the client can ignore it.
     with suppress(OSError):
         connection.shutdown(socket.SHUT_RDWR)

@@ -80,12 +80,12 @@ def verify_code(phone: str, code: str, client_address: str) -> IssuedTokens:
     origin = build_origin(phone, client_address)
     with transaction():
         verification_limits.check_limits(origin)
-        attempts = _spend_attempts(phone, origin)
+        attempts = _record_attempts(phone, origin)
         if any(hmac.compare_digest(attempt.code_hash, _hash_code(phone, code)) for attempt in attempts):
             db.session.execute(delete(SignInCode).where(SignInCode.phone == phone))
             return auth_sessions.start_session(users.get_or_create_user(phone))
         verification_limits.record_failure(origin, is_guess=bool(attempts))
-    # Raised after the commit; a rollback would refund the attempt.
+    # Raised after the commit; a rollback would undo the increment of attempt_count.
     raise _build_code_error(phone, max((attempt.remaining_count for attempt in attempts), default=0))
 
 
@@ -104,7 +104,7 @@ def _is_active_code(phone: str) -> ColumnElement[bool]:
     return (SignInCode.phone == phone) & (SignInCode.expires_at > get_current_time())
 
 
-def _spend_attempts(phone: str, origin: SignInOrigin) -> list[Attempt]:
+def _record_attempts(phone: str, origin: SignInOrigin) -> list[Attempt]:
     """Count one attempt against each code of `phone` that `origin` may still try."""
     attempt_limit = case(
         (SignInCode.address_hash == origin.address_hash, MAX_ATTEMPT_COUNT),

@@ -119,7 +119,7 @@ def _merge_entry(row: CatalogEntry, entry: StarterEntry, import_image: ImageImpo
     """Apply the starter catalog's changes to `row`, and return the names of the assigned fields."""
     previous_values = row.starter_values or {}
     edited_fields = _list_edited_fields(row, set(entry.values))
-    # A texture, its width and its color only suit each other.
+    # TEXTURE_FIELDS describe one image, so they merge as a group.
     if edited_fields & TEXTURE_FIELDS:
         edited_fields |= TEXTURE_FIELDS
     changes = {

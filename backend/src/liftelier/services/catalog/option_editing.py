@@ -62,8 +62,8 @@ def move_option(option_id: UUID, before_option_id: UUID | None) -> None:
             "before_option_id", f"{before_option_id} is not another {option.surface} option."
         )
     siblings.insert(sibling_ids.index(before_option_id) if before_option_id else len(siblings), option)
-    for position, sibling in enumerate(siblings, start=1):
-        sibling.sort_order = position * SORT_ORDER_STEP
+    for index, sibling in enumerate(siblings, start=1):
+        sibling.sort_order = index * SORT_ORDER_STEP
 
 
 def _get_option(option_id: UUID) -> CatalogOption:

@@ -8,7 +8,7 @@ from werkzeug.utils import secure_filename
 
 from liftelier.clients.image_pool import run_in_image_pool
 from liftelier.config import BYTES_PER_MEGABYTE
-from liftelier.errors import ApiError, ErrorCode, InvalidFieldError
+from liftelier.errors import ApiError, DuplicateIdError, ErrorCode, InvalidFieldError
 from liftelier.models.base import db
 from liftelier.models.files import FilePurpose, StoredFile
 from liftelier.models.projects import Project
@@ -47,7 +47,7 @@ def upload_file(identity: Identity, new_file: NewFile) -> tuple[StoredFile, bool
         lock_user(identity)
         if stored_file := db.session.get(StoredFile, new_file.id):
             if (stored_file.owner_id, stored_file.purpose) != (owner_id, new_file.purpose):
-                raise InvalidFieldError("id", "Another file has this id.", ErrorCode.DUPLICATE_VALUE)
+                raise DuplicateIdError("file")
             return stored_file, False
         if new_file.project_id:
             project = project_lifecycle.lock_project(identity, new_file.project_id)

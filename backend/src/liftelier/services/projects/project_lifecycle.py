@@ -19,7 +19,7 @@ from liftelier.services.projects.project_options import resolve_options
 from liftelier.services.tickets import ticket_threads
 
 MAX_PROJECT_COUNT = 1000
-# Per account. A phone that misses this many deletions creates the projects of any older ones again.
+# Per account. Beyond it, a phone that still caches a deleted project creates it again.
 MAX_TOMBSTONE_COUNT = 10_000
 # Responses truncate times, and a delete may carry the project's own `updatedAt`.
 API_TIME_RESOLUTION = timedelta(milliseconds=1)

@@ -3,7 +3,7 @@ from uuid import UUID, uuid4
 
 from sqlalchemy import select
 
-from liftelier.errors import ErrorCode, InvalidFieldError, NotFoundError
+from liftelier.errors import DuplicateIdError, NotFoundError
 from liftelier.models.base import db
 from liftelier.models.projects import Project
 from liftelier.models.revisions import Revision
@@ -29,7 +29,7 @@ def request_quote(identity: Identity, request: NewQuoteRequest) -> tuple[TicketM
     revision = _get_own_revision(identity, request.revision_id)
     if message := db.session.get(TicketMessage, request.id):
         if message.revision_id is None or message.ticket.project_id != revision.project_id:
-            raise InvalidFieldError("id", "Another message has this id.", ErrorCode.DUPLICATE_VALUE)
+            raise DuplicateIdError("message")
         return message, False
 
     ticket = ticket_lists.find_open_quote_request(revision.project_id, should_lock=True)

@@ -8,7 +8,7 @@ from uuid import UUID
 from sqlalchemy import func, select
 from sqlalchemy.orm import defer
 
-from liftelier.errors import ApiError, ErrorCode, InvalidFieldError, NotFoundError
+from liftelier.errors import ApiError, DuplicateIdError, ErrorCode, NotFoundError
 from liftelier.models.base import db
 from liftelier.models.files import StoredFile
 from liftelier.models.projects import Project
@@ -76,7 +76,7 @@ def create_revision(identity: Identity, project_id: UUID, new_revision: NewRevis
     project = project_lifecycle.lock_project(identity, project_id)
     if revision := db.session.get(Revision, new_revision.id):
         if revision.project_id != project.id:
-            raise InvalidFieldError("id", "Another revision has this id.", ErrorCode.DUPLICATE_VALUE)
+            raise DuplicateIdError("revision")
         return revision, False
     _check_limits(project)
 

@@ -1,4 +1,4 @@
-"""Thumbnails of catalogue options and door finishes, drawn from their layout and material."""
+"""Thumbnails of catalog options and door finishes, drawn from their layout and material."""
 
 from liftelier.services.thumbnails.rendering import (
     render_finish_thumbnail,

@@ -63,14 +63,14 @@ def create_mask(boxes: Sequence[Box] = ()) -> Image.Image:
 
 
 def create_horizontal_gradient(levels: Sequence[int], size: tuple[int, int]) -> Image.Image:
-    """Return a greyscale image that passes through evenly spaced `levels` from left to right."""
+    """Return a grayscale image that passes through evenly spaced `levels` from left to right."""
     row = Image.frombytes("L", (len(levels), 1), bytes(levels))
     row = row.resize((size[0], 1), Image.Resampling.BICUBIC, box=(0.5, 0, len(levels) - 0.5, 1))
     return row.resize(size, Image.Resampling.NEAREST)
 
 
 def create_vertical_gradient(levels: Sequence[int], size: tuple[int, int]) -> Image.Image:
-    """Return a greyscale image that passes through evenly spaced `levels` from top to bottom."""
+    """Return a grayscale image that passes through evenly spaced `levels` from top to bottom."""
     width, height = size
     return create_horizontal_gradient(levels, (height, width)).transpose(Image.Transpose.TRANSPOSE)
 
@@ -101,7 +101,7 @@ def tile_texture(texture: Image.Image, repeat_count: float) -> Image.Image:
 
 
 def draw_bevel(canvas: Image.Image, box: Box, width_px: int, *, is_raised: bool = True) -> None:
-    """Shade a mitred bevel inside the edges of `box`, lit from the top left."""
+    """Shade a mitered bevel inside the edges of `box`, lit from the top left."""
     inner = box.inset_edges(width_px, width_px)
     top_right_miter = [(box.right, box.top), (inner.right, inner.top)]
     bottom_left_miter = [(inner.left, inner.bottom), (box.left, box.bottom)]

@@ -1,4 +1,4 @@
-"""The reflection that distinguishes one material from another of the same colour."""
+"""The reflection that distinguishes one material from another of the same color."""
 
 from dataclasses import dataclass
 from functools import cache
@@ -16,7 +16,7 @@ from liftelier.services.thumbnails.canvas import (
 # A close-up shows one texture repeat, within these limits.
 MIN_CLOSE_UP_WIDTH_MM = 100
 MAX_CLOSE_UP_WIDTH_MM = 1300
-# Etched metal is fully frosted where its albedo is this many levels brighter than its base colour.
+# Etched metal is fully frosted where its albedo is this many levels brighter than its base color.
 FULL_FROST_LEVEL_COUNT = 16
 
 
@@ -93,7 +93,7 @@ def shade_material(albedo: Image.Image, material: Material, base_color: str) -> 
 
 def apply_reflection(albedo: Image.Image, reflection: Reflection) -> Image.Image:
     light_map = _render_light_map(reflection).resize(albedo.size).convert("RGB")
-    # Overlay alone leaves black and white unlit; hard light alone desaturates coloured metal.
+    # Overlay alone leaves black and white unlit; hard light alone desaturates colored metal.
     return Image.blend(ImageChops.overlay(albedo, light_map), ImageChops.hard_light(albedo, light_map), 0.6)
 
 

@@ -1,4 +1,4 @@
-"""Wall thumbnails: a close-up of the material under a diagram of the panelling."""
+"""Wall thumbnails: a close-up of the material under a diagram of the paneling."""
 
 from collections.abc import Callable
 from functools import partial

@@ -7,7 +7,7 @@ from sqlalchemy import ColumnElement, select, update
 from liftelier.clients import events
 from liftelier.clients.task_queue import TaskName, enqueue_task
 from liftelier.clock import get_current_time
-from liftelier.errors import ApiError, ErrorCode, InvalidFieldError, NotFoundError
+from liftelier.errors import ApiError, DuplicateIdError, ErrorCode, InvalidFieldError, NotFoundError
 from liftelier.models.base import db
 from liftelier.models.files import FilePurpose, StoredFile
 from liftelier.models.projects import Project
@@ -74,7 +74,7 @@ def add_message(identity: Identity, ticket_id: UUID, new_message: NewMessage) ->
     # Before the status check: the retry of a delivered reply succeeds even if the ticket has since closed.
     if message := db.session.get(TicketMessage, new_message.id):
         if message.ticket_id != ticket.id or message.author_id != identity.user_id:
-            raise InvalidFieldError("id", "Another message has this id.", ErrorCode.DUPLICATE_VALUE)
+            raise DuplicateIdError("message")
         return message, False
     _require_not_closed(ticket)
     return append_message(identity, ticket, new_message), True
