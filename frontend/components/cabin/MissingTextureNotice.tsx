@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { OverlayLabel } from '@/components/ui/OverlayLabel';
-import { radii, spacing } from '@/config/theme';
+import { radii, sizes, spacing } from '@/config/theme';
 import { createThemedStyles } from '@/hooks/ui/createThemedStyles';
 
 /** Says that the live view shows a plain color in place of an image. The view retries by itself. */
@@ -29,7 +29,7 @@ const useStyles = createThemedStyles((colors) => ({
     inset: 0,
     alignItems: 'center',
     justifyContent: 'center',
-    padding: spacing.lg,
+    paddingHorizontal: sizes.touchTarget + spacing.lg,
     pointerEvents: 'none',
   },
   notice: {

@@ -5,10 +5,13 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { Footer } from '@/components/ui/Footer';
 import { FormScrollView } from '@/components/ui/FormScrollView';
 import { layoutStyles } from '@/components/ui/layoutStyles';
+import { useIsWideWindow } from '@/components/ui/useIsWideWindow';
 import { radii, spacing } from '@/config/theme';
 import { createThemedStyles } from '@/hooks/ui/createThemedStyles';
 
 const PREVIEW_WINDOW_FRACTION = 0.31;
+// A form needs no more height on a tablet than on a phone.
+const WIDE_PREVIEW_WINDOW_FRACTION = 0.42;
 const MIN_SHEET_HEIGHT_POINTS = 150;
 
 interface PreviewFormLayoutProps {
@@ -17,11 +20,14 @@ interface PreviewFormLayoutProps {
   previewOverlay?: ReactNode;
   /** The height of a header that covers the top of the preview. The sheet stays below it. */
   topInset?: number;
+  /** Scales the height of a preview below a tall header. */
+  previewScale?: number;
   footer: ReactNode;
 }
 
 export function usePreviewHeight(topInset: number): number {
-  return topInset + Math.round((useWindowDimensions().height - topInset) * PREVIEW_WINDOW_FRACTION);
+  const fraction = useIsWideWindow() ? WIDE_PREVIEW_WINDOW_FRACTION : PREVIEW_WINDOW_FRACTION;
+  return topInset + Math.round((useWindowDimensions().height - topInset) * fraction);
 }
 
 /** A scrolling form in a sheet below a preview. */
@@ -29,11 +35,12 @@ export function PreviewFormLayout({
   preview,
   previewOverlay,
   topInset = 0,
+  previewScale = 1,
   footer,
   children,
 }: PropsWithChildren<PreviewFormLayoutProps>): ReactNode {
   const styles = useStyles();
-  const previewHeight = usePreviewHeight(topInset);
+  const previewHeight = Math.round(usePreviewHeight(topInset) * previewScale);
 
   return (
     <KeyboardAvoidingView behavior="padding" style={layoutStyles.fill}>

@@ -37,7 +37,7 @@ export function SwatchBoard({ design }: { design: CabinDesign }): ReactNode {
           {label}
         </Text>
         {isTall && (
-          <Text {...TEXT_PROPS} variant="caption" color="onSurfaceVariant" numberOfLines={1}>
+          <Text {...TEXT_PROPS} variant="caption" color="onSurfaceVariant" numberOfLines={2}>
             {part === 'door' && finish ? finish : name}
           </Text>
         )}

@@ -14,7 +14,11 @@ export function ColorForm({ target, draft, footer }: MaterialFormProps): ReactNo
   const { appearance } = draft;
 
   return (
-    <PreviewFormLayout preview={<MaterialCabin target={target} appearance={appearance} />} footer={footer}>
+    <PreviewFormLayout
+      preview={<MaterialCabin target={target} appearance={appearance} />}
+      previewScale={0.8}
+      footer={footer}
+    >
       <NoConnectionBanner message="Saving a sample needs a connection." />
       <ColorField color={appearance.baseColor} />
       <KindField surface={target.surface} appearance={appearance} onChange={draft.changeKind} />

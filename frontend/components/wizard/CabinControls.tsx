@@ -1,8 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { OverlayButton } from '@/components/ui/OverlayButton';
+import { FullScreenButton } from '@/components/visualizer/FullScreenButton';
 import { spacing } from '@/config/theme';
 import type { DesignHistory } from '@/hooks/design/useDesignHistory';
 import type { CameraPreset } from '@/types/design';
@@ -17,7 +16,6 @@ interface CabinControlsProps extends StepControlsProps {
 
 /** Two rows of buttons over the wizard's 3D view, or one row above the swatches that replace it. */
 export function CabinControls({ cameraPreset, history, ...stepProps }: CabinControlsProps): ReactNode {
-  const navigation = useNavigation();
   const { projectId, hasRenderer } = stepProps;
 
   if (!hasRenderer) {
@@ -34,12 +32,7 @@ export function CabinControls({ cameraPreset, history, ...stepProps }: CabinCont
     <>
       <View style={styles.row}>
         <UndoButtons {...history} />
-        <OverlayButton
-          isIconOnly
-          icon="expand-outline"
-          label="View full screen"
-          onPress={() => navigation.navigate('Visualizer', { projectId, preset: cameraPreset })}
-        />
+        <FullScreenButton projectId={projectId} preset={cameraPreset} />
       </View>
       <View style={styles.row}>
         <StepControls {...stepProps} />

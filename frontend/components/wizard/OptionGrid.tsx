@@ -5,7 +5,8 @@ import useLatestCallback from 'use-latest-callback';
 
 import { useTileLabelHeight } from '@/components/ui/SelectableTile';
 import { RING_INSET_POINTS } from '@/components/ui/SelectionRing';
-import { sizes, spacing } from '@/config/theme';
+import { useColumnMargin } from '@/components/ui/useColumnMargin';
+import { spacing } from '@/config/theme';
 import { useFontScale } from '@/hooks/ui/useFontScale';
 import type { Size } from '@/types/size';
 
@@ -40,13 +41,13 @@ export function OptionGrid({
   const [layout, setLayout] = useState<LayoutRectangle>();
   const { width: windowWidth } = useWindowDimensions();
   const fontScale = useFontScale();
-  const gridWidth = Math.min(windowWidth, sizes.maxContentWidth);
-  const tileScale = windowWidth > gridWidth ? TABLET_TILE_SCALE : 1;
+  const columnMargin = useColumnMargin();
+  const tileScale = columnMargin > 0 ? TABLET_TILE_SCALE : 1;
 
   const labelHeight = useTileLabelHeight();
   const minHeight = MIN_TILE_HEIGHT_POINTS + labelHeight;
   const gridHeight = layout?.height ?? minHeight;
-  const preferredRowHeight = preferredTileHeight * tileScale + labelHeight;
+  const preferredRowHeight = Math.max(preferredTileHeight, MIN_TILE_HEIGHT_POINTS * tileScale) + labelHeight;
   const rowCount = clamp(Math.floor(gridHeight / preferredRowHeight), 1, MAX_ROW_COUNT);
   const height = Math.min(Math.floor(gridHeight / rowCount - labelHeight), MAX_TILE_HEIGHT_POINTS);
   const width = TILE_WIDTH_POINTS * Math.max(fontScale, tileScale);
@@ -58,8 +59,8 @@ export function OptionGrid({
   };
 
   const scrollToSelection = useLatestCallback(() => {
-    const columnCenter = (Math.floor(selectedIndex / rowCount) + 0.5) * columnWidth;
-    scrollViewRef.current?.scrollTo({ x: Math.max(columnCenter - gridWidth / 2, 0), animated: false });
+    const columnCenter = columnMargin + (Math.floor(selectedIndex / rowCount) + 0.5) * columnWidth;
+    scrollViewRef.current?.scrollTo({ x: Math.max(columnCenter - windowWidth / 2, 0), animated: false });
   });
   useEffect(() => scrollToSelection(), [scrollKey, scrollToSelection]);
 
@@ -68,7 +69,7 @@ export function OptionGrid({
       role="radiogroup"
       aria-label={label}
       onLayout={(event) => setLayout(event.nativeEvent.layout)}
-      style={{ flexGrow: 1, minHeight }}
+      style={{ flexGrow: 1, minHeight, marginHorizontal: -columnMargin }}
     >
       <ScrollView
         ref={scrollViewRef}
@@ -76,7 +77,7 @@ export function OptionGrid({
         showsHorizontalScrollIndicator={false}
         onContentSizeChange={scrollToSelection}
         style={StyleSheet.absoluteFill}
-        contentContainerStyle={styles.content}
+        contentContainerStyle={{ paddingHorizontal: columnMargin + spacing.lg - RING_INSET_POINTS }}
       >
         <View style={[styles.columns, contentSize]}>{tiles}</View>
       </ScrollView>
@@ -86,5 +87,4 @@ export function OptionGrid({
 
 const styles = StyleSheet.create({
   columns: { flexWrap: 'wrap', columnGap: spacing.xs },
-  content: { paddingHorizontal: spacing.lg - RING_INSET_POINTS },
 });

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { OverlayButton } from '@/components/ui/OverlayButton';
+import { useIsLargeText } from '@/components/ui/useIsLargeText';
 import { useIsNarrowWindow } from '@/components/ui/useIsNarrowWindow';
 import type { WallTarget } from '@/hooks/design/useWallTarget';
 import type { Surface } from '@/types/api';
@@ -35,11 +36,16 @@ export function StepControls({
   ...wallProps
 }: StepControlsProps): ReactNode {
   const isNarrow = useIsNarrowWindow();
+  const isLargeText = useIsLargeText();
 
   if (surface === 'ceiling') {
     return (
       <>
-        <LightsSwitch projectId={projectId} lightsOn={lightsOn} isIconOnly={isNarrow && !hasRenderer} />
+        <LightsSwitch
+          projectId={projectId}
+          lightsOn={lightsOn}
+          isIconOnly={isLargeText || (isNarrow && !hasRenderer)}
+        />
         <UploadPrintButton projectId={projectId} isIconOnly={isNarrow || !hasRenderer} />
       </>
     );
@@ -49,6 +55,7 @@ export function StepControls({
       {surface === 'door' && hasRenderer && (
         <OverlayButton
           icon="code-outline"
+          isIconOnly={isLargeText}
           label={isDoorOpen ? 'Close doors' : 'Open doors'}
           onPress={() => onDoorOpenChange(!isDoorOpen)}
         />

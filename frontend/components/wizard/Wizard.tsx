@@ -29,7 +29,6 @@ import { WizardBody } from './WizardBody';
 import { WizardCabin } from './WizardCabin';
 import { WizardFooter } from './WizardFooter';
 import { WizardHeader } from './WizardHeader';
-import { WizardPanel } from './WizardPanel';
 import { WizardPlaceholder } from './WizardPlaceholder';
 
 interface WizardProps {
@@ -92,16 +91,18 @@ export function Wizard({ project, initialStep, initialWalls, isSingleStep }: Wiz
       <WizardHeader projectId={project.id} name={project.name} />
       {!isSingleStep && <StepBar values={project} currentStep={step} onOpenStep={openStep} />}
       {catalog && design ? (
-        <WizardBody>
-          <WizardCabin
-            projectId={project.id}
-            design={design}
-            catalog={catalog}
-            step={step}
-            history={history}
-            wallTarget={wallTarget}
-          />
-          <WizardPanel>
+        <WizardBody
+          cabin={
+            <WizardCabin
+              projectId={project.id}
+              design={design}
+              catalog={catalog}
+              step={step}
+              history={history}
+              wallTarget={wallTarget}
+            />
+          }
+          options={
             <OptionPicker
               key={`${step.surface}/${revertCount}`}
               project={project}
@@ -110,7 +111,9 @@ export function Wizard({ project, initialStep, initialWalls, isSingleStep }: Wiz
               surface={step.surface}
               wallTarget={wallTarget}
             />
-            {isSingleStep ? (
+          }
+          footer={
+            isSingleStep ? (
               <Footer hasDivider={false}>
                 <Button label="Done" trailingIcon="checkmark" onPress={() => navigation.goBack()} />
               </Footer>
@@ -122,9 +125,9 @@ export function Wizard({ project, initialStep, initialWalls, isSingleStep }: Wiz
                 onBack={openPreviousStep}
                 onContinue={goForward}
               />
-            )}
-          </WizardPanel>
-        </WizardBody>
+            )
+          }
+        />
       ) : (
         <WizardPlaceholder error={error} onRetry={refresh} />
       )}

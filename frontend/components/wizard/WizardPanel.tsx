@@ -13,7 +13,7 @@ export function WizardPanel({ children }: PropsWithChildren): ReactNode {
   const styles = useStyles();
   const { height: windowHeight } = useWindowDimensions();
   // A percentage has no effect inside WizardBody's scroll view.
-  const minHeight = useIsLargeText() ? windowHeight / 2 : '44%';
+  const minHeight = useIsLargeText() ? windowHeight / 3 : '44%';
 
   return <View style={[styles.panel, { minHeight }]}>{children}</View>;
 }
