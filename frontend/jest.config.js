@@ -12,6 +12,9 @@ const TRANSFORMED_PACKAGE_PREFIXES = [
   'three/examples',
 ];
 
+// Compiled output needs none of Babel's plugins, and esbuild converts it in a fraction of the time.
+const COMPILED_PACKAGE_FILES = '/node_modules/.+/(lib/(module|commonjs)|dist)/.+\\.js$';
+
 // These tests import neither React Native nor Expo, so they need no platform preset.
 const PLATFORM_FREE_TESTS =
   '/__tests__/(appConfig|(domain|documents|utils|scene/(camera|figures|lighting|materials|picking|runtime))/.*)\\.test\\.ts$';
@@ -22,6 +25,9 @@ const ANDROID_TESTS = ['CabinView', 'deviceImagePicker', 'WizardScreen'];
 const COMMON_OPTIONS = {
   rootDir: __dirname,
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+  setupFiles: ['<rootDir>/__tests__/support/mockLogger.ts'],
+  // A global is slow to look up in Jest's sandbox, and the geometry code uses this one in its inner loops.
+  sandboxInjectedGlobals: ['Math'],
   clearMocks: true,
 };
 
@@ -32,11 +38,12 @@ function createPlatformProject(platform, testNames) {
     preset: `jest-expo/${platform}`,
     testMatch: testNames.map((name) => `<rootDir>/__tests__/**/${name}.test.ts?(x)`),
     testPathIgnorePatterns: [PLATFORM_FREE_TESTS],
-    // The preset's own transform, with the React Compiler that app.json enables for Metro.
     transform: {
+      [COMPILED_PACKAGE_FILES]: '<rootDir>/__tests__/support/esbuildTransformer.js',
+      // The preset's own transform, with the engine and the React Compiler that Metro compiles for.
       '\\.[jt]sx?$': [
         'babel-jest',
-        { caller: { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true } },
+        { caller: { name: 'metro', bundler: 'jest', platform, engine: 'hermes', supportsReactCompiler: true } },
       ],
     },
     resolver: 'react-native-worklets/jest/resolver.js',

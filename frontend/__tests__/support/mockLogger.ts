@@ -1,0 +1,2 @@
+// Many tests cause a handled error on purpose.
+jest.mock('@/utils/logger', () => ({ logError: () => {}, createErrorLogger: () => () => {} }));
