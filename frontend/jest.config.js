@@ -15,6 +15,10 @@ const TRANSFORMED_PACKAGE_PREFIXES = [
 // Compiled output needs none of Babel's plugins, and esbuild converts it in a fraction of the time.
 const COMPILED_PACKAGE_FILES = '/node_modules/.+/(lib/(module|commonjs)|dist)/.+\\.js$';
 
+// Babel would otherwise transform its own plugins while it loads them.
+const BABEL_PLUGIN_FILES =
+  '/node_modules/(@react-native/(babel-plugin-)?codegen|react-native-worklets/plugin)/';
+
 // These tests import neither React Native nor Expo, so they need no platform preset.
 const PLATFORM_FREE_TESTS =
   '/__tests__/(appConfig|(domain|documents|utils|scene/(camera|figures|lighting|materials|picking|runtime))/.*)\\.test\\.ts$';
@@ -43,11 +47,16 @@ function createPlatformProject(platform, testNames) {
       // The preset's own transform, with the engine and the React Compiler that Metro compiles for.
       '\\.[jt]sx?$': [
         'babel-jest',
-        { caller: { name: 'metro', bundler: 'jest', platform, engine: 'hermes', supportsReactCompiler: true } },
+        {
+          caller: { name: 'metro', bundler: 'jest', platform, engine: 'hermes', supportsReactCompiler: true },
+        },
       ],
     },
     resolver: 'react-native-worklets/jest/resolver.js',
-    transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGE_PREFIXES.join('|')})`],
+    transformIgnorePatterns: [
+      `/node_modules/(?!${TRANSFORMED_PACKAGE_PREFIXES.join('|')})`,
+      BABEL_PLUGIN_FILES,
+    ],
     setupFilesAfterEnv: ['<rootDir>/__tests__/support/setup.ts'],
   };
 }

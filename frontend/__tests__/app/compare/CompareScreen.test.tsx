@@ -6,6 +6,9 @@ import { pressButton } from '@/__tests__/support/interactions';
 import { renderScreen } from '@/__tests__/support/renderSignedIn';
 import { CompareScreen } from '@/app/compare/CompareScreen';
 
+// Real timers would settle the pictures outside `act`.
+jest.useFakeTimers();
+
 function renderComparison(firstValues, secondValues, projectIds = ['first', 'second']) {
   const projects = [
     buildProject({ ...ALL_SURFACES, id: 'first', name: 'Lobby A', ...firstValues }),
