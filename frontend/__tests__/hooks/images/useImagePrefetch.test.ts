@@ -14,6 +14,9 @@ import { useStoredImage } from '@/hooks/images/useStoredImage';
 import { useCachedTextureIds } from '@/hooks/scene/useCachedTextureIds';
 import { createRevisionArchive } from '@/sync/revisionArchive';
 
+// The timeout of a stalled download would outlast its test.
+jest.useFakeTimers();
+
 const catalog = buildCatalog({
   doorFinishes: [],
   options: [
