@@ -1,5 +1,7 @@
 """Settings for `gunicorn --config python:liftelier.gunicorn_config`. Command-line options override them."""
 
+import gc
+
 wsgi_app = "liftelier.wsgi:app"
 # Thread workers stall once sockets occupy every thread.
 worker_class = "gevent"
@@ -11,3 +13,8 @@ keepalive = 75
 graceful_timeout = 10
 # Its default path is in the home directory, which a service account may lack.
 control_socket_disable = True
+
+
+def post_worker_init(_worker: object) -> None:
+    # Each full garbage collection would otherwise scan every imported module, blocking all requests.
+    gc.freeze()
