@@ -9,16 +9,21 @@ from liftelier.services.hashing import compute_hash
 
 # A phone that misses an older deletion sends the project again, and its tombstone refuses it.
 MAX_DELETION_COUNT = 1000
-# Built once, since every return to the foreground runs them. Text needs no conversion to Python values.
-PROJECT_TEXT_STATEMENT = (
-    select(*(cast(column, Text) for column in Project.__table__.columns))
+# Built once, since every return to the foreground runs them.
+PROJECT_STATEMENT = (
+    select(Project)
     .where(Project.owner_id == bindparam("owner_id"))
-    .order_by(Project.id)
+    .order_by(Project.updated_at.desc(), Project.id)
 )
-TOMBSTONE_ID_STATEMENT = (
-    select(cast(DeletedProject.id, Text))
+# Text needs no conversion to Python values.
+PROJECT_TEXT_STATEMENT = PROJECT_STATEMENT.with_only_columns(
+    *(cast(column, Text) for column in Project.__table__.columns)
+)
+DELETION_STATEMENT = (
+    select(DeletedProject)
     .where(DeletedProject.owner_id == bindparam("owner_id"))
-    .order_by(DeletedProject.id)
+    .order_by(DeletedProject.deleted_at.desc().nulls_last(), DeletedProject.id)
+    .limit(MAX_DELETION_COUNT)
 )
 
 
@@ -35,24 +40,17 @@ def list_projects(identity: Identity, since: str | None) -> ProjectList | None:
     version = _compute_version(identity)
     if version == since:
         return None
-    projects = db.session.scalars(
-        select(Project)
-        .where(Project.owner_id == identity.user_id)
-        .order_by(Project.updated_at.desc(), Project.id)
-    ).all()
-    deletions = db.session.scalars(
-        select(DeletedProject)
-        .where(DeletedProject.owner_id == identity.user_id)
-        .order_by(DeletedProject.deleted_at.desc().nulls_last())
-        .limit(MAX_DELETION_COUNT)
-    ).all()
-    return ProjectList(list(projects), list(deletions), version)
+    projects = list(db.session.scalars(PROJECT_STATEMENT, {"owner_id": identity.user_id}))
+    return ProjectList(projects, _list_deletions(identity), version)
+
+
+def _list_deletions(identity: Identity) -> list[DeletedProject]:
+    return list(db.session.scalars(DELETION_STATEMENT, {"owner_id": identity.user_id}))
 
 
 def _compute_version(identity: Identity) -> str:
     """Hash the rows' content. A counter would repeat its values after a backup is restored."""
-    parameters = {"owner_id": identity.user_id}
-    rows = db.session.execute(PROJECT_TEXT_STATEMENT, parameters)
+    rows = db.session.execute(PROJECT_TEXT_STATEMENT, {"owner_id": identity.user_id})
     # Without them, creating and then deleting a project would restore the earlier version.
-    tombstone_ids = db.session.scalars(TOMBSTONE_ID_STATEMENT, parameters)
-    return compute_hash(repr([*tombstone_ids, *map(tuple, rows)]))
+    deleted_ids = [deletion.id for deletion in _list_deletions(identity)]
+    return compute_hash(repr([deleted_ids, *map(tuple, rows)]))
