@@ -7,6 +7,7 @@ import { App } from '@/app/App';
 
 import { getDevApiUrl } from './getDevApiUrl';
 import { browserAdapters } from './standIns/browserAdapters';
+import { enableTextInputGrowth } from './standIns/browserTextInputs';
 import { followBrowserTextSize } from './standIns/browserTextSize';
 
 const adapters = Platform.OS === 'web' ? browserAdapters : deviceAdapters;
@@ -14,5 +15,6 @@ const apiUrl = getDevApiUrl();
 
 if (Platform.OS === 'web') {
   followBrowserTextSize();
+  enableTextInputGrowth();
 }
 registerRootComponent(() => createElement(App, { adapters, apiUrl }));
