@@ -84,6 +84,8 @@ export interface CameraFraming {
   centerHeightMm?: number;
   /** The part of the view's height that a header covers. The subject is centered in the rest. */
   topInsetFraction: number;
+  /** The same for controls along the bottom. */
+  bottomInsetFraction?: number;
   /** The fraction of the view's width that controls cover on its left. */
   leftInsetFraction?: number;
 }

@@ -1,5 +1,5 @@
 import { type ReactNode, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CabinPlaceholder } from '@/components/cabin/CabinPlaceholder';
@@ -9,7 +9,7 @@ import { SharePictureButton } from '@/components/cabin/SharePictureButton';
 import { PrintPickerSheet } from '@/components/print/PrintPickerSheet';
 import { OverlayButton } from '@/components/ui/OverlayButton';
 import { useIsNarrowWindow } from '@/components/ui/useIsNarrowWindow';
-import { spacing } from '@/config/theme';
+import { sizes, spacing } from '@/config/theme';
 import type { ShareSubject } from '@/hooks/documents/useSnapshotShare';
 import { createThemedStyles } from '@/hooks/ui/createThemedStyles';
 import type { CabinDesign, CameraPreset, ScaleFigure } from '@/types/design';
@@ -24,6 +24,8 @@ import { useVisualizerView } from './useVisualizerView';
 import { ViewBar } from './ViewBar';
 import { ViewHint } from './ViewHint';
 import { VisualizerHeader } from './VisualizerHeader';
+
+const VIEW_BAR_INSET_POINTS = sizes.touchTarget + 2 * spacing.lg;
 
 interface VisualizerProps {
   /** Its name is the title. */
@@ -47,6 +49,7 @@ export function Visualizer({
 }: VisualizerProps): ReactNode {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
   const headerHeight = usePreviewHeaderHeight();
   const isNarrow = useIsNarrowWindow();
   const { cabinRef, camera, isDoorOpen, selection, ...view } = useVisualizerView(design, initialPreset);
@@ -56,6 +59,12 @@ export function Visualizer({
   const [openSheet, setOpenSheet] = useState<'parts' | 'print' | null>(null);
   const isEditable = projectId !== undefined;
   const closeSheet = (): void => setOpenSheet(null);
+  // The other presets fill the view; Corner shows the whole cabin, which the controls must not cover.
+  const cornerFraming = {
+    zoom: 1,
+    topInsetFraction: headerHeight / height,
+    bottomInsetFraction: (bottom + VIEW_BAR_INSET_POINTS) / height,
+  };
 
   function pickPrint(): void {
     setOpenSheet('print');
@@ -82,6 +91,7 @@ export function Visualizer({
           {...camera}
           ref={cabinRef}
           design={design}
+          framing={camera.preset === 'corner' ? cornerFraming : undefined}
           isDoorOpen={isDoorOpen}
           figure={figure}
           isInteractive

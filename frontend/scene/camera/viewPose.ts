@@ -18,15 +18,18 @@ export interface CameraView {
   size: Size;
 }
 
+function computeUncoveredFractions(framing: Partial<CameraFraming> = {}): Size {
+  const { topInsetFraction = 0, bottomInsetFraction = 0, leftInsetFraction = 0 } = framing;
+  return { width: 1 - leftInsetFraction, height: 1 - topInsetFraction - bottomInsetFraction };
+}
+
 /** Changes only the lens, so the eye stays clear of the walls. */
-function applyFraming(
-  pose: CameraPose,
-  { zoom, centerHeightMm, topInsetFraction, leftInsetFraction = 0 }: CameraFraming,
-): CameraPose {
-  const halfFovTangent = pose.halfFovTangent / (zoom * (1 - topInsetFraction));
+function applyFraming(pose: CameraPose, framing: CameraFraming): CameraPose {
+  const { zoom, centerHeightMm, topInsetFraction, bottomInsetFraction = 0, leftInsetFraction = 0 } = framing;
+  const halfFovTangent = pose.halfFovTangent / (zoom * computeUncoveredFractions(framing).height);
   const centerHeightMeters =
     centerHeightMm === undefined ? pose.focusHeightMeters : centerHeightMm * METERS_PER_MM;
-  const insetShiftMeters = topInsetFraction * halfFovTangent * pose.distanceMeters;
+  const insetShiftMeters = (topInsetFraction - bottomInsetFraction) * halfFovTangent * pose.distanceMeters;
   return {
     ...pose,
     halfFovTangent,
@@ -36,13 +39,9 @@ function applyFraming(
 }
 
 export function computeViewPose({ design, preset, facedWall, framing, size }: CameraView): CameraPose {
-  const uncoveredWidth = size.width * (1 - (framing?.leftInsetFraction ?? 0));
-  const presetPose = computePresetPose(
-    preset,
-    design.size,
-    uncoveredWidth / size.height,
-    resolveCabin(design),
-  );
+  const uncoveredFractions = computeUncoveredFractions(framing);
+  const aspect = (size.width * uncoveredFractions.width) / (size.height * uncoveredFractions.height);
+  const presetPose = computePresetPose(preset, design.size, aspect, resolveCabin(design));
   const pose = framing ? applyFraming(presetPose, framing) : presetPose;
   return facedWall ? { ...pose, yawRadians: YAW_SIGNS[facedWall] * Math.abs(pose.yawRadians) } : pose;
 }

@@ -24,3 +24,17 @@ test.each([
   expect(Math.min(...xFractions)).toBeGreaterThan(FRAMING.leftInsetFraction);
   expect(Math.max(...xFractions)).toBeLessThan(1);
 });
+
+test('a cabin stands between the top and bottom insets', () => {
+  const design = buildDesign();
+  const { min, max } = computeCabinBounds(design.size);
+  const framing = { zoom: 1, topInsetFraction: 0.25, bottomInsetFraction: 0.1 };
+  const camera = new PerspectiveCamera();
+
+  const pose = computeViewPose({ design, preset: 'corner', framing, size: VIEW_SIZE });
+  applyPose(camera, pose, design.size, VIEW_SIZE.width / VIEW_SIZE.height);
+
+  const projectNearestEdge = (y) => (new Vector3(max.x, y, max.z).project(camera).y + 1) / 2;
+  expect(projectNearestEdge(min.y)).toBeGreaterThan(framing.bottomInsetFraction);
+  expect(projectNearestEdge(max.y)).toBeLessThan(1 - framing.topInsetFraction);
+});
