@@ -36,7 +36,7 @@ export function ProjectColumnHeader({
         {isStacked ? `${number}. ${projectName}` : projectName}
       </Text>
       <View style={styles.caption}>
-        <Text variant="caption" color="onSurfaceMuted">
+        <Text variant="caption" color="onSurfaceMuted" style={styles.mass}>
           {mass}
         </Text>
         <InlineIcon name="chevron-forward" size={13} color="onSurfaceMuted" />
@@ -48,4 +48,5 @@ export function ProjectColumnHeader({
 const styles = StyleSheet.create({
   header: { minHeight: sizes.touchTarget, justifyContent: 'space-between', paddingBottom: spacing.xs },
   caption: { flexDirection: 'row', alignItems: 'center', gap: 2 },
+  mass: { flexShrink: 1 },
 });
