@@ -1,9 +1,19 @@
 import path from 'node:path';
 
-import { test } from '@playwright/test';
+import { expect, type Page, type Request, test } from '@playwright/test';
 
-import { OUTPUT_DIRECTORY } from '../support/environment';
+import { API_URL, OUTPUT_DIRECTORY } from '../support/environment';
 import { loadTours, prepareThemeChanges, runInBothThemes } from '../support/tours';
+
+/** Returns a set that holds the page's unfinished image downloads. */
+function trackDownloads(page: Page): Set<Request> {
+  const downloads = new Set<Request>();
+  page.on('request', (request) => request.url().startsWith(`${API_URL}/files/`) && downloads.add(request));
+  page.on('requestfinished', (request) => downloads.delete(request));
+  page.on('requestfailed', (request) => downloads.delete(request));
+  page.on('domcontentloaded', () => downloads.clear());
+  return downloads;
+}
 
 for (const [tourName, runTour] of Object.entries(loadTours())) {
   test(tourName, async ({ page }, { project }) => {
@@ -14,11 +24,13 @@ for (const [tourName, runTour] of Object.entries(loadTours())) {
     await cdpSession.send('Page.enable');
     await cdpSession.send('Page.setFontSizes', { fontSizes: { standard: fontSizePx } });
     await prepareThemeChanges(page);
+    const downloads = trackDownloads(page);
 
-    await runTour(page, (stateName) =>
-      runInBothThemes(page, (theme) =>
+    await runTour(page, async (stateName) => {
+      await expect.poll(() => downloads.size, { intervals: [20] }).toBe(0);
+      await runInBothThemes(page, (theme) =>
         page.screenshot({ path: path.join(outputDirectory, theme, `${stateName}.png`) }),
-      ),
-    );
+      );
+    });
   });
 }
