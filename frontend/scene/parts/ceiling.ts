@@ -106,7 +106,8 @@ function addLightRing(builder: PartBuilder, ring: NonNullable<CeilingLayout['lig
 function addCoveLight(builder: PartBuilder, { outline, body }: CeilingLayout): void {
   // The strip continues behind the body, so that no dark gap shows from a low angle.
   const hiddenArea = insetRectangle(body, 2 * PLENUM_HEIGHT_MM);
-  for (const strip of subtractRectangle(outline, hiddenArea)) {
+  // It also enters the walls, because an edge that only touches them shows pinholes.
+  for (const strip of subtractRectangle(insetRectangle(outline, -LAMP_DEPTH_MM), hiddenArea)) {
     addPlane(builder.getWriter('lightStrip'), strip, 3 * LAMP_DEPTH_MM - PLENUM_HEIGHT_MM);
   }
 }
