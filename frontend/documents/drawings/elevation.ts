@@ -4,7 +4,7 @@ import partition from 'lodash/partition';
 
 import { getPlateOutline } from '@/domain/cabinLayout/controlPanel';
 import { HANDRAIL_HEIGHT_MM } from '@/domain/cabinLayout/handrails';
-import { getCenter, getWidth, type Rectangle } from '@/domain/cabinLayout/shapes';
+import { getCenter, getWidth } from '@/domain/cabinLayout/shapes';
 import type { DoorLeaf, EntranceLayout, WallLayout, WallName } from '@/domain/cabinLayout/types';
 import { getScheduleRow } from '@/domain/quotation/finishSchedule';
 import { listWallRegions, type Region, type RegionKind } from '@/domain/quotation/regions';

@@ -7,8 +7,8 @@ import { DoorPictogram } from '@/components/pictograms/DoorPictogram';
 import { WallPictogram } from '@/components/pictograms/WallPictogram';
 import { type Tile, TileField } from '@/components/ui/TileField';
 import { spacing } from '@/config/theme';
-import { findDoorHandDisabledReason, findDoorPositionDisabledReason } from '@/domain/cabin/disabledReasons';
 import type { EditedPart } from '@/domain/cabin/detailsView';
+import { findDoorHandDisabledReason, findDoorPositionDisabledReason } from '@/domain/cabin/disabledReasons';
 import { useFontScale } from '@/hooks/ui/useFontScale';
 import type { DesignValues } from '@/types/design';
 

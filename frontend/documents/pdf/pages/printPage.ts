@@ -8,7 +8,6 @@ import {
   PRODUCTION_PRINT_PPI,
 } from '@/domain/images/printResolution';
 import { getScheduleRow } from '@/domain/quotation/finishSchedule';
-import type { Size } from '@/types/size';
 
 import { unrotateCrop } from '../documentImages';
 import { renderDefinition } from '../elements';
