@@ -123,7 +123,11 @@ export function createCabinScene(renderer: WebGLRenderer): CabinScene {
 
   function invalidateReflections(): void {
     if (hasChangedSinceCapture) {
-      pendingCaptures.add('cabin').add('landing');
+      for (const room of ['cabin', 'landing'] as const) {
+        pendingCaptures.add(room);
+        // Part of a room can show from the other one, and must not reflect an earlier design or view.
+        rooms[room].set({ captureMap: null, hasCapture: false });
+      }
     }
     hasChangedSinceCapture = false;
   }

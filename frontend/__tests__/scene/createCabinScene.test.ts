@@ -224,3 +224,15 @@ function buildMostDetailedDesign() {
     floor: buildCatalogOption({ surface: 'floor', layout: 'medallion' }),
   });
 }
+
+test('a picture does not use the reflections of an earlier one', () => {
+  function listCaptureFlags(poses) {
+    const { renderer, renderDesign } = setUpScene();
+    const render = jest.spyOn(renderer, 'render');
+    poses.forEach((pose) => renderDesign(buildDesign(), pose));
+    const [root] = render.mock.lastCall;
+    return root.children.map(({ material }) => material.uniforms.hasCapture.value);
+  }
+
+  expect(listCaptureFlags([CORNER_POSE, ENTRANCE_POSE])).toEqual(listCaptureFlags([ENTRANCE_POSE]));
+});

@@ -46,7 +46,10 @@ interface CaptureRequest {
   isDoorSeeThrough: boolean;
 }
 
-/** Renders the cube map that the materials of a room reflect. Changes the render target. */
+/**
+ * Renders the cube map that the materials of a room reflect, and changes the render target. The room's `captureMap`
+ * must be null, because a texture cannot be sampled while it is the render target.
+ */
 type CapturePass = (request: CaptureRequest) => void;
 
 function listFaceGroups({ room, isDoorSeeThrough }: CaptureRequest, side: RoomSide): PartGroup[] {
@@ -75,8 +78,6 @@ export function createCapturePass({ renderer, rooms, renderPass }: SceneGraph): 
     );
     const target = targets[room];
 
-    // A texture cannot be sampled while it is the render target.
-    rooms[room].set({ captureMap: null, hasCapture: false });
     for (const [faceIndex, face] of CUBE_FACES.entries()) {
       target.texture.generateMipmaps = face === CUBE_FACES.at(-1);
       renderer.setRenderTarget(target, faceIndex);
