@@ -1,6 +1,6 @@
 import { availableParallelism } from 'node:os';
 
-import { defineConfig } from '@playwright/test';
+import { defineConfig, type PlaywrightTestConfig } from '@playwright/test';
 import times from 'lodash/times';
 
 import { getChromiumLaunchOptions } from '../tools/chromium';
@@ -13,6 +13,24 @@ import {
 } from './support/environment';
 
 const WORKER_COUNT = Math.min(availableParallelism(), 3);
+
+export function listWebServers(workerCount: number): PlaywrightTestConfig['webServer'] {
+  return [
+    ...times(workerCount, getServerSettings).map(({ port, mediaDirectory }) => ({
+      command: 'npm run dev:api -- --temporary',
+      cwd: REPOSITORY_DIRECTORY,
+      env: { API_HOST: '127.0.0.1', API_PORT: String(port), MEDIA_DIRECTORY: mediaDirectory },
+      url: `http://127.0.0.1:${port}/health`,
+      timeout: 120_000,
+      gracefulShutdown: { signal: 'SIGTERM', timeout: 10_000 } as const,
+    })),
+    {
+      command: `npx sirv dev/app/dist --host 127.0.0.1 --port ${PREVIEW_PORT} --etag --quiet`,
+      cwd: REPOSITORY_DIRECTORY,
+      url: APP_URL,
+    },
+  ];
+}
 
 export default defineConfig({
   testMatch: '*.spec.ts',
@@ -35,19 +53,5 @@ export default defineConfig({
     contextOptions: { reducedMotion: 'reduce' },
     launchOptions: getChromiumLaunchOptions(),
   },
-  webServer: [
-    ...times(WORKER_COUNT, getServerSettings).map(({ port, mediaDirectory }) => ({
-      command: 'npm run dev:api -- --temporary',
-      cwd: REPOSITORY_DIRECTORY,
-      env: { API_HOST: '127.0.0.1', API_PORT: String(port), MEDIA_DIRECTORY: mediaDirectory },
-      url: `http://127.0.0.1:${port}/health`,
-      timeout: 120_000,
-      gracefulShutdown: { signal: 'SIGTERM', timeout: 10_000 } as const,
-    })),
-    {
-      command: `npx sirv dev/app/dist --host 127.0.0.1 --port ${PREVIEW_PORT} --etag --quiet`,
-      cwd: REPOSITORY_DIRECTORY,
-      url: APP_URL,
-    },
-  ],
+  webServer: listWebServers(WORKER_COUNT),
 });
