@@ -3,7 +3,7 @@ import max from 'lodash/max';
 import { z } from 'zod';
 
 import { isOwnMaterial } from '@/domain/materials/ownMaterials';
-import { createTextSchema , createOptionalTextSchema } from '@/domain/textSchema';
+import { createTextSchema, createOptionalTextSchema } from '@/domain/textSchema';
 import type { Catalog, CatalogOption, CatalogOptionChanges, Layout, Material, Surface } from '@/types/api';
 import type { LengthUnits } from '@/types/design';
 
