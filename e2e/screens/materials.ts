@@ -13,6 +13,8 @@ export const materialTours: ScreenTours = {
     await expect(page.getByText('200 mm')).toBeVisible();
     await captureState('about-option');
     await tapButton(page, 'Done');
+    // A closing sheet returns the focus to its button, which scrolls the options.
+    await expect(page.getByRole('dialog')).toHaveCount(0);
 
     await tapButton(page, 'Your sample');
     await expect(page.getByRole('button', { name: 'Take a photo' })).toBeVisible();
