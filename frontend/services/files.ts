@@ -31,15 +31,13 @@ export async function fetchFileSizeBytes(client: AxiosInstance, fileId: string):
 export async function uploadFile(
   client: AxiosInstance,
   filePart: UploadPart,
-  { id, purpose, projectId, onProgress, signal }: UploadOptions,
+  { onProgress, signal, ...fields }: UploadOptions,
 ): Promise<StoredFile> {
   const form = new FormData();
-  form.append('purpose', purpose);
-  if (id) {
-    form.append('id', id);
-  }
-  if (projectId) {
-    form.append('projectId', projectId);
+  for (const name of ['purpose', 'id', 'projectId', 'catalogRevision'] as const) {
+    if (fields[name] !== undefined) {
+      form.append(name, String(fields[name]));
+    }
   }
   form.append('file', filePart);
 

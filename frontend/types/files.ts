@@ -18,6 +18,8 @@ export interface UploadOptions {
   id?: string;
   purpose: FilePurpose;
   projectId?: string;
+  /** The revision that a project thumbnail was rendered from. The server refuses an outdated one. */
+  catalogRevision?: number;
   onProgress?: (fraction: number) => void;
   signal?: AbortSignal;
 }

@@ -1,7 +1,11 @@
 from concurrent.futures import ThreadPoolExecutor
 
 import pytest
+from sqlalchemy import select
 
+from liftelier.clients import events
+from liftelier.models.base import db
+from liftelier.models.projects import Project
 from liftelier.services.catalog import catalog_thumbnails
 from tests.support.factories import CatalogFileFactory, ProjectFactory
 from tests.support.images import create_image, decode_image, encode_image
@@ -100,6 +104,42 @@ def test_thumbnail_uploaded_before_a_new_texture_is_ignored_if_it_shows_the_opti
     response = edit_project(client, project.id, thumbnailFileId=thumbnail_id)
 
     assert response.json["thumbnailFileId"] == (None if is_option_used else thumbnail_id)
+
+
+def test_thumbnail_rendered_from_an_outdated_catalog_is_refused(client, user, create_option):
+    project = ProjectFactory(owner=user)
+    revision = client.get("/catalog").json["revision"]
+    create_option()
+
+    response = client.upload_file("projectThumbnail", project_id=project.id, catalogRevision=str(revision))
+
+    assert get_invalid_fields(response) == {"catalogRevision"}
+
+
+def test_thumbnail_rendered_from_the_current_catalog_is_stored(client, user):
+    project = ProjectFactory(owner=user)
+    revision = client.get("/catalog").json["revision"]
+
+    response = client.upload_file("projectThumbnail", project_id=project.id, catalogRevision=str(revision))
+
+    assert response.status_code == 201
+
+
+def test_thumbnails_are_cleared_before_the_catalog_event(
+    user, create_option, update_option, upload_texture, monkeypatch
+):
+    option = create_option().json
+    ProjectFactory(owner=user, thumbnail_file_id=CatalogFileFactory().id, wall_option_id=option["id"])
+    thumbnail_ids = []
+
+    def record_thumbnail_ids(_revision):
+        thumbnail_ids.extend(db.session.scalars(select(Project.thumbnail_file_id)))
+
+    monkeypatch.setattr(events, "emit_catalog_changed", record_thumbnail_ids)
+
+    update_option(option, textureFileId=upload_texture("red"))
+
+    assert thumbnail_ids == [None]
 
 
 def test_unrelated_edits_keep_the_thumbnail_of_a_project(client, user, create_option, update_option):

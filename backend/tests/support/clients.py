@@ -65,11 +65,18 @@ class ApiClient(FlaskClient):
         return self.post("/auth/refresh", json={"refreshToken": refresh_token})
 
     def upload_file(
-        self, purpose="ticketAttachment", *, project_id=None, file_id=None, content=None, name="photo.jpg"
+        self,
+        purpose="ticketAttachment",
+        *,
+        project_id=None,
+        file_id=None,
+        content=None,
+        name="photo.jpg",
+        **fields,
     ):
         if content is None:
             content = encode_image(create_image())
-        parts = {"file": FileStorage(BytesIO(content), name), "purpose": purpose}
+        parts = {"file": FileStorage(BytesIO(content), name), "purpose": purpose, **fields}
         if project_id:
             parts["projectId"] = str(project_id)
         if file_id:

@@ -37,7 +37,7 @@ export function useThumbnailSync(
     // A failed upload is repeated the next time the thumbnail is shown.
     uploadFile(
       { uri: snapshot.uri, mimeType: 'image/jpeg' },
-      { purpose: 'projectThumbnail', projectId, signal },
+      { purpose: 'projectThumbnail', projectId, catalogRevision, signal },
     ).then(
       (file) => {
         if (!signal.aborted) {

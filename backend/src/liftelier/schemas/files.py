@@ -19,6 +19,9 @@ class NewFileSchema(CamelCaseSchema):
     project_id = fields.UUID(
         metadata={"description": "Required for projectThumbnail, optional for ceilingPrint, else ignored."}
     )
+    catalog_revision = fields.Integer(
+        metadata={"description": "What a projectThumbnail was rendered from. An outdated one is refused."}
+    )
 
     @validates_schema
     def validate_project_id(self, values: dict[str, Any], **_kwargs: Any) -> None:
@@ -33,6 +36,7 @@ class NewFileSchema(CamelCaseSchema):
             name=values["file"].filename or "",
             purpose=values["purpose"],
             project_id=values.get("project_id") if values["purpose"] in PROJECT_PURPOSES else None,
+            catalog_revision=values.get("catalog_revision"),
         )
 
 

@@ -18,6 +18,7 @@ logger = logging.getLogger(__name__)
 @dataclass
 class TransactionCallbacks:
     after_commit: list[Callable[[], None]] = field(default_factory=list)
+    last_after_commit: list[Callable[[], None]] = field(default_factory=list)
     after_rollback: list[Callable[[], None]] = field(default_factory=list)
 
 
@@ -38,13 +39,20 @@ def transaction() -> Iterator[None]:
         del db.session.info["callbacks"]
     # A commit that raises may still have succeeded on the server, so it runs no rollback callback.
     db.session.commit()
-    _run_callbacks(callbacks.after_commit)
+    _run_callbacks(callbacks.after_commit + callbacks.last_after_commit)
 
 
 def run_after_commit(
     function: Callable[Parameters, None], *args: Parameters.args, **kwargs: Parameters.kwargs
 ) -> None:
     db.session.info["callbacks"].after_commit.append(partial(function, *args, **kwargs))
+
+
+def run_last_after_commit(
+    function: Callable[Parameters, None], *args: Parameters.args, **kwargs: Parameters.kwargs
+) -> None:
+    """Run `function` after every callback of `run_after_commit`, including those registered later."""
+    db.session.info["callbacks"].last_after_commit.append(partial(function, *args, **kwargs))
 
 
 def run_after_rollback(

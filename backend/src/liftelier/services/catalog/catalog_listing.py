@@ -5,7 +5,7 @@ from sqlalchemy import select
 
 from liftelier.models.base import db
 from liftelier.models.catalog import CatalogOption, DoorFinish, ProjectTemplate
-from liftelier.models.counters import Counter, CounterName
+from liftelier.services.catalog.catalog_revision import get_revision
 
 
 @dataclass(frozen=True)
@@ -23,7 +23,7 @@ class TemplateList:
 
 def get_catalog_if_changed(known_revision: int | None) -> Catalog | None:
     # Read first: if an edit commits during this function, the older revision makes the app fetch again.
-    revision = db.session.get_one(Counter, CounterName.CATALOG_REVISION).value
+    revision = get_revision()
     if revision == known_revision:
         return None
     options, finishes = list_options(), list_finishes()

@@ -13,6 +13,7 @@ from liftelier.models.base import db
 from liftelier.models.files import FilePurpose, StoredFile
 from liftelier.models.projects import Project
 from liftelier.services.accounts.identity import Identity, lock_user
+from liftelier.services.catalog.catalog_revision import get_revision
 from liftelier.services.database import transaction
 from liftelier.services.files import file_storage
 from liftelier.services.files.images import EncodedImage, normalize_image
@@ -32,6 +33,7 @@ class NewFile:
     name: str
     purpose: FilePurpose
     project_id: UUID | None
+    catalog_revision: int | None
 
 
 def upload_file(identity: Identity, new_file: NewFile) -> tuple[StoredFile, bool]:
@@ -52,6 +54,8 @@ def upload_file(identity: Identity, new_file: NewFile) -> tuple[StoredFile, bool
         if new_file.project_id:
             project = project_lifecycle.lock_project(identity, new_file.project_id)
             if new_file.purpose is FilePurpose.PROJECT_THUMBNAIL:
+                # Checked under the project's lock, so a later catalog change finds and deletes this file.
+                _validate_catalog_revision(new_file.catalog_revision)
                 project_files.delete_unused_thumbnails(Project.id == project.id)
         stored_file = file_storage.store_image(
             image,
@@ -62,6 +66,11 @@ def upload_file(identity: Identity, new_file: NewFile) -> tuple[StoredFile, bool
             original_name=secure_filename(new_file.name)[:MAX_NAME_LENGTH] or None,
         )
         return stored_file, True
+
+
+def _validate_catalog_revision(revision: int | None) -> None:
+    if revision not in (None, get_revision()):
+        raise InvalidFieldError("catalog_revision", f"The catalog has changed since revision {revision}.")
 
 
 def _read_image(new_file: NewFile, max_side_pixels: int) -> EncodedImage:
