@@ -20,8 +20,6 @@ export function listWebServers(workerCount: number): PlaywrightTestConfig['webSe
       command: 'npm run dev:api -- --temporary',
       cwd: REPOSITORY_DIRECTORY,
       env: { API_HOST: '127.0.0.1', API_PORT: String(port), MEDIA_DIRECTORY: mediaDirectory },
-      url: `http://127.0.0.1:${port}/health`,
-      timeout: 120_000,
       gracefulShutdown: { signal: 'SIGTERM', timeout: 10_000 } as const,
     })),
     {
@@ -53,5 +51,6 @@ export default defineConfig({
     contextOptions: { reducedMotion: 'reduce' },
     launchOptions: getChromiumLaunchOptions(),
   },
+  globalSetup: require.resolve('./support/waitForServers'),
   webServer: listWebServers(WORKER_COUNT),
 });
