@@ -6,6 +6,9 @@ import { delay } from '@/utils/promises';
 
 import type { TextureCache } from './textureCache';
 
+// A decode between two taps in quick succession would delay the second.
+const START_DELAY_MS = 300;
+
 interface TexturePreloadingOptions {
   /** In order of priority. */
   fileIds: string[];
@@ -46,9 +49,13 @@ export function startTexturePreloading({
   }
 
   // After a failure, each remaining texture is loaded when it is selected.
-  preloadTextures().catch(createErrorLogger('Texture preloading'));
+  const timer = setTimeout(
+    () => preloadTextures().catch(createErrorLogger('Texture preloading')),
+    START_DELAY_MS,
+  );
 
   return () => {
     isCanceled = true;
+    clearTimeout(timer);
   };
 }
